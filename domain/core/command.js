@@ -1,0 +1,40 @@
+import { objectField } from './fields.js';
+
+/**
+ * Defines a write that the app, the server and the in-memory fake all run.
+ *
+ * - `method`, `path`: its route. With `:id` in the path the command acts on the
+ *   `entity` record with that id, which must be visible to the actor unless
+ *   `checksVisibility` is false. Otherwise `recordId` is the id to create.
+ * - `roles`: who may run it besides managers. Omitted, any member may.
+ * - `schema`: the payload.
+ * - `checksVersion(payload)`: whether the request must carry the target's version.
+ * - `run(context)`: a generator that returns the `resultEntity` record to answer
+ *   with, or plain data if `resultEntity` is null. See core/execute.js.
+ * - `refusal`: `{ resultEntity, *run(context, error) }`. The server runs it when
+ *   the command is refused, for removed members too, and answers 202 with the
+ *   record that it returns. It rethrows `error` to let the refusal stand.
+ * - `toNote(payload)`: the payload that keeps the user's text and photos as a
+ *   note when a conflict has made the action impossible.
+ */
+export const defineCommand = definition => ({
+  method: 'post',
+  schema: objectField({}),
+  checksVersion: () => definition.method === 'patch',
+  checksVisibility: true,
+  hasTarget: definition.path.includes(':id'),
+  resultEntity: definition.entity,
+  ...definition,
+});
+
+/** Collects the values of every `photoKey` and `photoKeys` property in `value`. */
+export function collectPhotoKeys(value) {
+  if (value === null || typeof value !== 'object') {
+    return [];
+  }
+  return Object.entries(value).flatMap(([key, child]) =>
+    key === 'photoKey' || key === 'photoKeys'
+      ? (child ?? [])
+      : collectPhotoKeys(child),
+  );
+}

@@ -1,0 +1,37 @@
+import { objectField } from './fields.js';
+
+/**
+ * Defines a kind of record. Its table is `name` in snake case.
+ *
+ * - `getAudience(record)`: the roles and user ids that may read the record. This
+ *   one rule serves sync, lists, detail, media and live updates. It is stored
+ *   with each row, so changing it takes a migration.
+ * - `redact(record, member, current)`: the record without what `member` may not
+ *   read. `current` is the record's latest state, which decides access.
+ * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
+ * - `getMediaKeys(record)`: the media that its readers may read.
+ * - `isSynced`: false keeps it on the server, outside the change sequence.
+ * - `path`: serves `GET path` and `GET path/:id`, to `readRoles` if given.
+ * - `listSchema`, `buildListQuery(parameters, { member, project, now })`: the list.
+ * - `expand(record, { records, actor })`: a generator that completes the detail.
+ */
+export const defineEntity = definition => ({
+  isSynced: true,
+  redact: record => record,
+  getClosedAt: () => null,
+  getMediaKeys: () => [],
+  listSchema: objectField({}),
+  buildListQuery: () => ({ sort: ['createdAt', 'id'], isDescending: true }),
+  ...definition,
+  getAudience: record =>
+    [...new Set(definition.getAudience(record))].filter(Boolean),
+});
+
+export const canRead = (entity, record, member) =>
+  entity
+    .getAudience(record)
+    .some(tag => tag === member.id || member.roles.includes(tag));
+
+/** The record as `member` may read it. */
+export const presentRecord = (entity, record, member) =>
+  entity.redact(record, member, record);

@@ -1,0 +1,88 @@
+import { entities, triggers } from '../registry.js';
+import { canRead } from './entity.js';
+import { DomainError } from './errors.js';
+import { deriveId } from './ids.js';
+import { hasAnyRole } from './roles.js';
+import { createUnitOfWork } from './unitOfWork.js';
+
+/**
+ * Runs the generator `run(context)`, then the triggers of what it changed, and
+ * returns `{ result, changes }`. The context is `input` with `records` and
+ * `createId`:
+ *
+ * - `project`, `actor` (a member; null in a job), `recordId`, `payload`, `target`
+ * - `at`: when the user acted; `receivedAt`: the server's time, null in the app
+ * - `epoch`: the database epoch, null in the app
+ * - `records`: the unit of work
+ * - `createId()`: ids that follow from `operationId`, so the app and the server
+ *   give a command's records the same ones
+ */
+export function* executeOperation(input, run, resultEntity) {
+  const records = createUnitOfWork({
+    entities,
+    projectId: input.project.id,
+    at: input.at,
+  });
+  let idCount = 0;
+  const context = {
+    ...input,
+    records,
+    createId: () => deriveId(input.operationId, idCount++),
+  };
+  const result = yield* run(context);
+  for (const { entity, record, previous } of records.listChanges()) {
+    for (const trigger of triggers) {
+      if (trigger.entity === entity) {
+        yield* trigger.run(
+          context,
+          yield* records.get(entity, record.id),
+          previous,
+        );
+      }
+    }
+  }
+  return {
+    result: resultEntity ? yield* records.get(resultEntity, result.id) : result,
+    changes: records.listChanges(),
+  };
+}
+
+function* loadTarget(command, { records, recordId, actor, version }) {
+  const target = yield* records.get(command.entity, recordId);
+  if (
+    !target ||
+    (command.checksVisibility &&
+      !canRead(entities[command.entity], target, actor))
+  ) {
+    throw new DomainError(
+      'not_found',
+      `${command.entity} has no visible record ${recordId}`,
+    );
+  }
+  if (version !== undefined && version !== target.version) {
+    throw new DomainError(
+      'version_conflict',
+      `version ${version} is stale; the current version is ${target.version}`,
+    );
+  }
+  return target;
+}
+
+/** Runs `command` on a parsed payload. `input.version`, if given, must be the target's. */
+export const executeCommand = (command, input) =>
+  executeOperation(
+    input,
+    function* runCommand(context) {
+      if (command.roles && !hasAnyRole(context.actor, command.roles)) {
+        throw new DomainError(
+          'forbidden',
+          `roles [${context.actor.roles}] may not run ${command.name}`,
+        );
+      }
+      const target = command.hasTarget
+        ? yield* loadTarget(command, context)
+        : null;
+      return yield* command.run({ ...context, target });
+    },
+    command.resultEntity,
+  );

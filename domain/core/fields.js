@@ -1,0 +1,140 @@
+// Schema builders shared by forms and the server. None converts between JSON
+// types. Messages are `{ code, ...parameters }`, which the app translates.
+import moment from 'moment-timezone';
+import * as yup from 'yup';
+import { DomainError } from './errors.js';
+import { isUuid } from './ids.js';
+
+export const MAX_PHOTO_COUNT = 9;
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate.
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/u;
+const INSTANT_PATTERN =
+  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+yup.setLocale({
+  mixed: {
+    default: () => ({ code: 'invalid' }),
+    required: () => ({ code: 'required' }),
+    defined: () => ({ code: 'required' }),
+    notNull: () => ({ code: 'required' }),
+    oneOf: () => ({ code: 'invalid' }),
+    notType: () => ({ code: 'wrong_type' }),
+  },
+  string: {
+    matches: () => ({ code: 'invalid' }),
+    email: () => ({ code: 'invalid' }),
+  },
+  number: {
+    min: ({ min }) => ({ code: 'too_small', min }),
+    max: ({ max }) => ({ code: 'too_big', max }),
+    integer: () => ({ code: 'not_integer' }),
+  },
+  array: {
+    min: ({ min }) => ({ code: 'too_few', min }),
+    max: ({ max }) => ({ code: 'too_many', max }),
+  },
+});
+
+const keepInput = (_value, input) => input;
+
+/** An optional string, trimmed and passed through `normalize`. A blank one becomes null. */
+export const stringField = (normalize = text => text) =>
+  yup
+    .string()
+    .transform((_value, input) =>
+      typeof input === 'string' ? normalize(input.trim()) || null : input,
+    )
+    .nullable();
+
+/** Free text of at most `max` code points. */
+export const textField = max =>
+  stringField().test('text', (text, { createError }) => {
+    if (text?.length > max && [...text].length > max) {
+      return createError({ message: { code: 'too_long', max } });
+    }
+    return (
+      !text ||
+      !UNSTORABLE_PATTERN.test(text) ||
+      createError({ message: { code: 'invalid_character' } })
+    );
+  });
+
+export const idField = () =>
+  stringField(text => text.toLowerCase()).test('uuid', id => !id || isUuid(id));
+
+export const enumField = values => stringField().oneOf(values);
+
+export const booleanField = () => yup.boolean().transform(keepInput);
+
+export const numberField = (min, max) =>
+  yup.number().transform(keepInput).nullable().min(min).max(max);
+
+export const integerField = (min, max) => numberField(min, max).integer();
+
+const isInstant = text =>
+  INSTANT_PATTERN.test(text) && !Number.isNaN(Date.parse(text));
+
+/** An ISO 8601 time with an offset, normalized to UTC. */
+export const instantField = () =>
+  stringField(text =>
+    isInstant(text) ? new Date(text).toISOString() : text,
+  ).test('instant', text => !text || isInstant(text));
+
+/** A calendar date, YYYY-MM-DD. */
+export const dateField = () =>
+  stringField().test(
+    'date',
+    text =>
+      !text ||
+      (/^[12]/.test(text) && moment.utc(text, 'YYYY-MM-DD', true).isValid()),
+  );
+
+export const arrayField = (itemSchema, max) =>
+  yup
+    .array(itemSchema)
+    // Truncating bounds the validation work; the surplus item still fails `max`.
+    .transform((_value, input) =>
+      Array.isArray(input) ? input.slice(0, max + 1) : input,
+    )
+    .max(max);
+
+export const photoKeysField = () =>
+  arrayField(idField().required(), MAX_PHOTO_COUNT);
+
+/** An object with the keys of `shape`. Other keys are dropped. */
+export const objectField = shape =>
+  yup.object(shape).transform((value, _input, schema) => {
+    if (!value || !schema.isType(value)) {
+      return value;
+    }
+    const keys = Object.keys(schema.fields).filter(
+      key => value[key] !== undefined,
+    );
+    return Object.fromEntries(keys.map(key => [key, value[key]]));
+  });
+
+/** Returns `input` normalized by `schema`, or throws a DomainError with `fields`. */
+export function parseInput(schema, input) {
+  try {
+    return schema.validateSync(input, {
+      abortEarly: false,
+      disableStackTrace: true,
+    });
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) {
+      throw error;
+    }
+    const fields = {};
+    for (const { path, errors } of error.inner.length ? error.inner : [error]) {
+      fields[path || 'body'] ??= errors[0];
+    }
+    const entries = Object.entries(fields);
+    const message = entries
+      .map(([path, { code }]) => `${path}: ${code}`)
+      .join('; ');
+    throw entries.some(([, { code }]) => code === 'wrong_type')
+      ? new DomainError('malformed_request', message, { fields })
+      : new DomainError('validation_failed', message, { fields });
+  }
+}

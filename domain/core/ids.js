@@ -1,0 +1,10 @@
+import { parse, v5 } from 'uuid';
+
+const NAMESPACE = parse('5d0c7c3e-4b1a-4f6e-9a57-3f2f8e6b1c90');
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+export const isUuid = value =>
+  typeof value === 'string' && UUID_PATTERN.test(value);
+
+/** Derives a UUID that is the same for the same `parts` on every host. */
+export const deriveId = (...parts) => v5(parts.join(':'), NAMESPACE);

@@ -1,0 +1,168 @@
+import { defineCommand } from '../core/command.js';
+import { DomainError } from '../core/errors.js';
+import {
+  enumField,
+  idField,
+  objectField,
+  photoKeysField,
+  textField,
+} from '../core/fields.js';
+import { takeSerial } from '../core/sequences.js';
+import { toLocalDate } from '../core/time.js';
+import { getDeadlineFields } from './deadlines.js';
+import { applyOrderEvent, createEvent, insertEvent } from './events.js';
+import {
+  canChangePriority,
+  canEditOrder,
+  EVENT_RULES,
+  getDeadlineState,
+  isOrderOpen,
+  ORDER_TYPES,
+  PRIORITIES,
+} from './rules.js';
+
+const detailsSchema = objectField({
+  type: enumField(ORDER_TYPES).required(),
+  title: textField(60).required(),
+  description: textField(1000),
+  priority: enumField(PRIORITIES).required(),
+  locationText: textField(120),
+  areaId: idField(),
+  deviceId: idField(),
+  unitId: idField(),
+  residentName: textField(120),
+  residentPhone: textField(60),
+});
+
+const INITIAL_FIELDS = {
+  description: null,
+  locationText: null,
+  areaId: null,
+  deviceId: null,
+  unitId: null,
+  residentName: null,
+  residentPhone: null,
+  sourceTaskId: null,
+  sourceItemId: null,
+  sourceRunId: null,
+  // A copy of the check item or patrol that raised the order.
+  source: null,
+  status: 'New',
+  assigneeId: null,
+  holderIds: [],
+  acceptedAt: null,
+  completedAt: null,
+  resultNote: null,
+  rejectionCount: 0,
+  remindedState: null,
+};
+
+/** Creates the order `id` from a `createOrder` payload. Other modules raise orders through it. */
+export function* insertOrder(
+  context,
+  id,
+  { assigneeId, photoKeys = [], ...details },
+) {
+  const { records, project, actor, at } = context;
+  if (details.areaId) {
+    yield* records.getReferenced('areas', details.areaId, 'areaId');
+  }
+  const day = toLocalDate(at, project.timeZone).replace(/-/g, '');
+  const serial = yield* takeSerial(context, `order:${day}`, 4);
+  const order = records.insert('orders', {
+    ...INITIAL_FIELDS,
+    ...details,
+    ...getDeadlineFields(at, details.priority),
+    id,
+    number: serial && `${project.orderPrefix}${day}${serial}`,
+    creatorId: actor.id,
+    statusChangedAt: at,
+    photoKeys,
+    events: [createEvent(context, id, { kind: 'create', photoKeys })],
+  });
+  return assigneeId
+    ? yield* applyOrderEvent(context, order, { kind: 'assign', assigneeId })
+    : order;
+}
+
+export const createOrder = defineCommand({
+  name: 'createOrder',
+  path: '/orders',
+  entity: 'orders',
+  schema: detailsSchema.shape({
+    photoKeys: photoKeysField(),
+    assigneeId: idField(),
+    sourceTaskId: idField(),
+    sourceItemId: idField(),
+    sourceRunId: idField(),
+  }),
+  run: context => insertOrder(context, context.recordId, context.payload),
+});
+
+function getPriorityFields(context, order, priority) {
+  if (!canChangePriority(context.actor)) {
+    throw new DomainError(
+      'forbidden',
+      `roles [${context.actor.roles}] may not change priority`,
+    );
+  }
+  const deadline = getDeadlineFields(order.createdAt, priority);
+  const state = getDeadlineState({ ...order, ...deadline }, context.at);
+  return {
+    ...deadline,
+    remindedState: state === order.remindedState ? state : null,
+    events: insertEvent(
+      order,
+      createEvent(context, order.id, { kind: 'priority', priority }),
+    ),
+  };
+}
+
+export const editOrder = defineCommand({
+  name: 'editOrder',
+  method: 'patch',
+  path: '/orders/:id',
+  entity: 'orders',
+  schema: detailsSchema.partial(),
+  *run(context) {
+    const { records, target, payload, actor } = context;
+    if (!isOrderOpen(target)) {
+      throw new DomainError(
+        'invalid_transition',
+        `an order in status ${target.status} cannot be edited`,
+      );
+    }
+    if (!canEditOrder(target, actor)) {
+      throw new DomainError(
+        'forbidden',
+        `member ${actor.id} may not edit order ${target.id}`,
+      );
+    }
+    if (payload.areaId) {
+      yield* records.getReferenced('areas', payload.areaId, 'areaId');
+    }
+    const changesPriority =
+      payload.priority && payload.priority !== target.priority;
+    return records.revise('orders', target, {
+      ...payload,
+      ...(changesPriority &&
+        getPriorityFields(context, target, payload.priority)),
+    });
+  },
+});
+
+export const addOrderEvent = defineCommand({
+  name: 'addOrderEvent',
+  path: '/orders/:id/events',
+  entity: 'orders',
+  schema: objectField({
+    kind: enumField(Object.keys(EVENT_RULES)).required(),
+    assigneeId: idField(),
+    text: textField(1000),
+    photoKeys: photoKeysField(),
+  }),
+  checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
+  toNote: ({ text, photoKeys }) =>
+    text || photoKeys?.length ? { kind: 'note', text, photoKeys } : null,
+  run: context => applyOrderEvent(context, context.target, context.payload),
+});

@@ -1,0 +1,52 @@
+import { findMemberIds } from '../projects/members.js';
+import { addReminders } from '../reminders/reminders.js';
+import {
+  getDeadlineState,
+  getDueAt,
+  getNearDueAt,
+  OPEN_STATUSES,
+} from './rules.js';
+
+export function getDeadlineFields(createdAt, priority) {
+  const dueAt = getDueAt(createdAt, priority);
+  return { dueAt, nearDueAt: getNearDueAt({ createdAt, dueAt }) };
+}
+
+export const remindOfOrder = (context, userIds, kind, order, text) =>
+  addReminders(context, userIds, {
+    kind,
+    entity: 'orders',
+    recordId: order.id,
+    text: text ?? order.title,
+    details: { number: order.number, title: order.title },
+  });
+
+export const remindOfDeadlines = {
+  name: 'remindOfDeadlines',
+  *run(context) {
+    const { records, at } = context;
+    const dueOrders = yield* records.find('orders', {
+      filter: {
+        closedAt: null,
+        status: { in: OPEN_STATUSES },
+        or: [
+          { nearDueAt: { lt: at }, remindedState: null },
+          { dueAt: { lt: at }, remindedState: 'near-due' },
+        ],
+      },
+    });
+    const managerIds =
+      dueOrders.length > 0 ? yield* findMemberIds(context, ['manager']) : [];
+    for (const order of dueOrders) {
+      const state = getDeadlineState(order, at);
+      const involvesManagers = state === 'overdue' || !order.assigneeId;
+      remindOfOrder(
+        context,
+        [order.assigneeId, ...(involvesManagers ? managerIds : [])],
+        state,
+        order,
+      );
+      records.update('orders', order, { remindedState: state });
+    }
+  },
+};

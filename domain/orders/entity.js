@@ -1,0 +1,88 @@
+import { defineEntity } from '../core/entity.js';
+import { enumField, idField, objectField, textField } from '../core/fields.js';
+import {
+  canReadAllResidents,
+  OPEN_STATUSES,
+  ORDER_TYPES,
+  STATUS_GROUPS,
+} from './rules.js';
+
+const READER_ROLES = {
+  repair: ['repair'],
+  complaint: [],
+  'public-area': ['repair', 'quality'],
+  'equipment-repair': ['repair'],
+  'quality-rectify': ['repair', 'quality'],
+};
+
+function buildSearchFilter(search, member) {
+  const matchFields = (...fields) =>
+    fields.map(field => ({ [field]: { contains: search } }));
+  const residentFilter = {
+    or: matchFields('residentName', 'residentPhone'),
+    and: canReadAllResidents(member)
+      ? undefined
+      : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
+  };
+  return [...matchFields('number', 'title', 'locationText'), residentFilter];
+}
+
+export const orders = defineEntity({
+  name: 'orders',
+  path: '/orders',
+  getAudience: order => [
+    'manager',
+    'service',
+    ...READER_ROLES[order.type],
+    order.creatorId,
+    ...order.holderIds,
+  ],
+  redact: (order, member, { creatorId, assigneeId }) =>
+    canReadAllResidents(member) ||
+    creatorId === member.id ||
+    assigneeId === member.id
+      ? order
+      : { ...order, residentName: null, residentPhone: null },
+  getClosedAt: ({ status, statusChangedAt }) =>
+    status === 'Verified' || status === 'Cancelled' ? statusChangedAt : null,
+  getMediaKeys: order => order.events.flatMap(event => event.photoKeys),
+  listSchema: objectField({
+    statusGroup: enumField([
+      ...Object.keys(STATUS_GROUPS),
+      'open',
+      'overdue',
+      'supervision',
+    ]),
+    type: enumField(ORDER_TYPES),
+    assigneeId: idField(),
+    areaId: idField(),
+    deviceId: idField(),
+    unitId: idField(),
+    sourceTaskId: idField(),
+    sourceRunId: idField(),
+    search: textField(100),
+  }),
+  buildListQuery({ statusGroup, search, ...fields }, { member, now }) {
+    const filter = {
+      ...fields,
+      or: search ? buildSearchFilter(search, member) : undefined,
+    };
+    if (!statusGroup || statusGroup === 'done') {
+      return {
+        filter: { ...filter, status: { in: STATUS_GROUPS[statusGroup] } },
+        sort: ['createdAt', 'id'],
+        isDescending: true,
+      };
+    }
+    return {
+      filter: {
+        ...filter,
+        closedAt: null,
+        status: { in: STATUS_GROUPS[statusGroup] ?? OPEN_STATUSES },
+        nearDueAt: statusGroup === 'supervision' ? { lt: now } : undefined,
+        dueAt: statusGroup === 'overdue' ? { lt: now } : undefined,
+      },
+      sort: ['dueAt', 'id'],
+    };
+  },
+});

@@ -1,0 +1,3 @@
+import { areas, members, projects } from './entities.js';
+
+export default { entities: [projects, members, areas] };

@@ -1,0 +1,37 @@
+import { createFieldError } from '../core/errors.js';
+
+/** Adds `user` to the project: active with `roles`, or pending if there are none. */
+export const insertMember = ({ records, at }, user, roles) =>
+  records.insert('members', {
+    id: user.id,
+    userId: user.id,
+    name: user.name,
+    phone: user.phone,
+    email: user.email,
+    isManaged: Boolean(user.managedProjectId),
+    roles,
+    formerRoles: {},
+    status: roles.length > 0 ? 'active' : 'pending',
+    joinedAt: roles.length > 0 ? at : null,
+  });
+
+/** Returns the active member that the payload field at `path` refers to. */
+export function* getActiveMember({ records }, userId, path) {
+  const member = yield* records.getReferenced('members', userId, path);
+  if (member.status !== 'active') {
+    throw createFieldError(
+      'member_not_active',
+      path,
+      `${path} ${userId} has status ${member.status}`,
+    );
+  }
+  return member;
+}
+
+/** Lists the ids of the active members who hold one of `roles`. */
+export function* findMemberIds({ records }, roles) {
+  const holders = yield* records.find('members', {
+    filter: { status: 'active', roles: { overlaps: roles } },
+  });
+  return holders.map(({ id }) => id);
+}

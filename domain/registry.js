@@ -1,0 +1,37 @@
+import checks from './checks/index.js';
+import { auditEntries } from './core/audit.js';
+import { counters } from './core/sequences.js';
+import { media } from './core/media.js';
+import fees from './fees/index.js';
+import orders from './orders/index.js';
+import patrol from './patrol/index.js';
+import projects from './projects/index.js';
+import reminders from './reminders/index.js';
+
+/**
+ * A module lists any of:
+ * - `entities` (core/entity.js) and `commands` (core/command.js);
+ * - `triggers`: `{ entity, *run(context, record, previous) }`, run inside each
+ *   write that changes a record of another module's `entity`;
+ * - `jobs`: `{ name, watches, *run(context) }`, idempotent work that the server
+ *   runs for each project: each minute, and before a read once a record of an
+ *   entity in `watches` has changed.
+ */
+const modules = [
+  { entities: [auditEntries, counters, media] },
+  projects,
+  reminders,
+  orders,
+  patrol,
+  checks,
+  fees,
+];
+
+const collect = key => modules.flatMap(definition => definition[key] ?? []);
+const indexByName = items =>
+  Object.fromEntries(items.map(item => [item.name, item]));
+
+export const entities = indexByName(collect('entities'));
+export const commands = indexByName(collect('commands'));
+export const triggers = collect('triggers');
+export const jobs = collect('jobs');

@@ -1,0 +1,3 @@
+import { markRemindersRead, reminders } from './reminders.js';
+
+export default { entities: [reminders], commands: [markRemindersRead] };

@@ -1,0 +1,67 @@
+import { defineCommand } from '../core/command.js';
+import { defineEntity } from '../core/entity.js';
+import { arrayField, idField, objectField } from '../core/fields.js';
+import { deriveId } from '../core/ids.js';
+
+export const MAX_READ_COUNT = 500;
+
+export const reminders = defineEntity({
+  name: 'reminders',
+  path: '/reminders',
+  getAudience: ({ userId }) => [userId],
+  getClosedAt: ({ createdAt }) => createdAt,
+  buildListQuery: (_parameters, { member }) => ({
+    filter: { userId: member.id },
+    sort: ['createdAt', 'id'],
+    isDescending: true,
+  }),
+});
+
+/**
+ * Reminds `userIds`, except the actor, of the record `recordId` of `entity`.
+ * The app words the heading from `kind` and `details`; `text` is users' own text.
+ * Only the server creates reminders.
+ */
+export function addReminders(
+  context,
+  userIds,
+  { kind, entity, recordId, text, details = {} },
+) {
+  const { records, actor, operationId, receivedAt } = context;
+  for (const userId of new Set(userIds)) {
+    if (receivedAt && userId && userId !== actor?.id) {
+      records.insert('reminders', {
+        id: deriveId(operationId, kind, recordId, userId),
+        createdAt: receivedAt,
+        userId,
+        kind,
+        entity,
+        recordId,
+        orderId: entity === 'orders' ? recordId : null,
+        actorId: actor?.id ?? null,
+        text,
+        details,
+        readAt: null,
+      });
+    }
+  }
+}
+
+export const markRemindersRead = defineCommand({
+  name: 'markRemindersRead',
+  path: '/reminders/read',
+  entity: 'reminders',
+  resultEntity: null,
+  schema: objectField({
+    ids: arrayField(idField().required(), MAX_READ_COUNT).required(),
+  }),
+  *run({ records, payload, actor, at }) {
+    const unread = yield* records.find('reminders', {
+      filter: { id: { in: payload.ids }, userId: actor.id, readAt: null },
+    });
+    unread.forEach(reminder =>
+      records.update('reminders', reminder, { readAt: at }),
+    );
+    return { readCount: unread.length };
+  },
+});
