@@ -1,0 +1,37 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { handleError, rejectUnknownRoute } from './middlewares/errors.js';
+import { routers } from './routes/index.js';
+import { createServices } from './services/index.js';
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+/**
+ * Builds the API from `{ models, mailer, passcodeConsole, mediaStore, clock, logger,
+ * config }`. `webHandler` serves the browser app. Handlers find the services on
+ * `request.services`, and entry points on `app.request.services`.
+ */
+export function createApp({ webHandler, ...dependencies }) {
+  const app = express();
+  app.request.services = createServices(dependencies);
+  app
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', dependencies.config.trustProxy ?? false);
+  app.use(['/sync', '/app'], compression());
+  if (webHandler) {
+    app.use(webHandler);
+  }
+  app.use(helmet(), (_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(
+    express.json({ limit: MAX_BODY_BYTES }),
+    routers,
+    rejectUnknownRoute,
+    handleError,
+  );
+  return app;
+}

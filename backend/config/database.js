@@ -1,0 +1,49 @@
+import { fileURLToPath } from 'node:url';
+import createKnex from 'knex';
+import pg from 'pg';
+
+const { builtins } = pg.types;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// Sessions run in UTC, so a timestamptz arrives as `2027-01-07 08:30:00.12+00`.
+const parseInstant = text =>
+  `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+
+export function createPool(databaseUrl, logger) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(builtins.INT8, Number);
+  types.setTypeParser(builtins.NUMERIC, Number);
+  types.setTypeParser(builtins.DATE, String);
+  types.setTypeParser(builtins.TIMESTAMPTZ, parseInstant);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    types,
+  });
+  const logError = error =>
+    logger.warn({ code: error.code }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+/** Applies pending migrations. The advisory lock makes concurrent starts take turns. */
+export async function migrateDatabase(databaseUrl) {
+  const lockClient = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await lockClient.connect();
+  const knex = createKnex({ client: 'pg', connection: databaseUrl });
+  try {
+    await lockClient.query(
+      "SELECT pg_advisory_lock(hashtextextended('migrations', 0))",
+    );
+    await knex.migrate.latest({
+      directory: fileURLToPath(new URL('../migrations', import.meta.url)),
+    });
+  } finally {
+    await Promise.all([knex.destroy(), lockClient.end()]);
+  }
+}

@@ -1,0 +1,107 @@
+import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { executeOperation } from '@estatecrew/domain/core/execute.js';
+import { parseInput } from '@estatecrew/domain/core/fields.js';
+import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import { decodeCursor, encodeCursor } from '../services/cursors.js';
+import { findRecords, getRecord, resolveReads } from '../services/reads.js';
+import { readSyncPage } from '../services/sync.js';
+
+const DEFAULT_LIMIT = 20;
+const MAX_LIMIT = 200;
+
+function parseLimit(text = DEFAULT_LIMIT) {
+  const limit = Number(text);
+  if (!Number.isInteger(limit) || limit < 1 || limit > MAX_LIMIT) {
+    throw new DomainError(
+      'malformed_request',
+      `limit must be an integer from 1 to ${MAX_LIMIT}`,
+    );
+  }
+  return limit;
+}
+
+/** Parses an entity's list parameters. A blank one does not filter. */
+export function parseListParameters(entity, query) {
+  const entries = Object.entries(parseInput(entity.listSchema, query));
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
+}
+
+export const listRecords = entity => async (request, response) => {
+  const { services, access, query } = request;
+  const { member, project } = access;
+  const limit = parseLimit(query.limit);
+  const { filter, sort, isDescending } = entity.buildListQuery(
+    parseListParameters(entity, query),
+    {
+      member,
+      project,
+      now: services.clock.getNow(),
+    },
+  );
+  const records = await findRecords(services.models, project.id, entity.name, {
+    filter: { ...filter, audience: { overlaps: getMemberTags(member) } },
+    sort,
+    isDescending,
+    after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
+    limit: limit + 1,
+  });
+  response.json({
+    data: records
+      .slice(0, limit)
+      .map(record => presentRecord(entity, record, member)),
+    nextCursor:
+      records.length > limit
+        ? encodeCursor(sort.map(field => records[limit - 1][field]))
+        : null,
+  });
+};
+
+export const showRecord = entity => async (request, response) => {
+  const { models } = request.services;
+  const { member, project } = request.access;
+  const record = await getRecord(
+    models,
+    project.id,
+    entity.name,
+    request.params.id,
+  );
+  if (!record || !canRead(entity, record, member)) {
+    throw new DomainError(
+      'not_found',
+      `${entity.name} has no visible record ${request.params.id}`,
+    );
+  }
+  let data = presentRecord(entity, record, member);
+  if (entity.expand) {
+    const expansion = executeOperation({ project, actor: member }, context =>
+      entity.expand(data, context),
+    );
+    ({ result: data } = await resolveReads(models, project.id, expansion));
+  }
+  response.json({ data });
+};
+
+export const runCommand = command => async (request, response) => {
+  const { status, data } = await request.services.commands.runCommand({
+    command,
+    userId: request.access.user.id,
+    projectId: request.projectId,
+    idempotencyKey: request.idempotencyKey,
+    recordId: request.params.id,
+    body: request.body ?? {},
+    knownAccess: request.access,
+  });
+  response.status(status).json({ data });
+};
+
+export async function syncRecords({ services, access, query }, response) {
+  response.json(
+    await readSyncPage(
+      services.models,
+      access,
+      query.cursor,
+      services.clock.getNow(),
+    ),
+  );
+}

@@ -1,0 +1,59 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { isUuid } from '@estatecrew/domain/core/ids.js';
+import { assertMembership } from '../services/membership.js';
+
+const IDEMPOTENCY_KEY_PATTERN = /^[\x21-\x7e]{1,200}$/;
+
+/** Sets `request.access` (see models/access.js), `request.projectId` and `request.idempotencyKey`. */
+export async function authenticate(request, _response, next) {
+  const {
+    authorization,
+    'x-project-id': projectId,
+    'idempotency-key': idempotencyKey,
+  } = request.headers;
+  if (
+    idempotencyKey !== undefined &&
+    !IDEMPOTENCY_KEY_PATTERN.test(idempotencyKey)
+  ) {
+    throw new DomainError(
+      'malformed_request',
+      'Idempotency-Key must be 1 to 200 visible ASCII characters',
+    );
+  }
+  request.projectId = isUuid(projectId) ? projectId.toLowerCase() : undefined;
+  request.idempotencyKey = idempotencyKey;
+  request.access = await request.services.tokens.authenticate(
+    authorization?.match(/^Bearer (\S+)$/i)?.[1],
+    {
+      projectId: request.projectId,
+      idempotencyKey,
+    },
+  );
+  next();
+}
+
+function assertProjectRoute({ projectId, params }) {
+  if (!projectId) {
+    throw new DomainError('malformed_request', 'X-Project-Id must be a UUID');
+  }
+  if (params.id !== undefined && !isUuid(params.id)) {
+    throw new DomainError('not_found', 'the id in the path is not a UUID');
+  }
+  params.id &&= params.id.toLowerCase();
+}
+
+/** For commands, which check the membership inside their transaction. */
+export function requireProjectRoute(request, _response, next) {
+  assertProjectRoute(request);
+  next();
+}
+
+/** Admits the project's active members: all of them, or managers and `roles`. */
+export const requireMember = roles => [
+  authenticate,
+  (request, _response, next) => {
+    assertProjectRoute(request);
+    assertMembership(request.access.member, roles);
+    next();
+  },
+];

@@ -1,0 +1,48 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+
+const CODES_BY_STATUS = { 413: 'too_large', 415: 'unsupported_media' };
+
+function toDomainError(error) {
+  if (error instanceof DomainError) {
+    return error;
+  }
+  // Express and its body parser mark a client's fault with a 4xx status.
+  if (error.status >= 400 && error.status < 500) {
+    const message = error.limit
+      ? `body exceeds ${error.limit} bytes`
+      : error.message;
+    return new DomainError(
+      CODES_BY_STATUS[error.status] ?? 'malformed_request',
+      message,
+    );
+  }
+  return new DomainError(
+    'internal_error',
+    'the server failed to handle the request',
+  );
+}
+
+export function rejectUnknownRoute(request) {
+  throw new DomainError(
+    'not_found',
+    `no route matches ${request.method} ${request.path}`,
+  );
+}
+
+export function handleError(error, request, response, _next) {
+  const refusal = toDomainError(error);
+  if (refusal.status >= 500) {
+    request.services.logger.error(
+      { err: error, method: request.method, route: request.route?.path },
+      'request failed',
+    );
+  }
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  if (refusal.details?.retryAfterSeconds) {
+    response.set('Retry-After', String(refusal.details.retryAfterSeconds));
+  }
+  response.status(refusal.status).json({ error: refusal });
+}

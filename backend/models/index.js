@@ -1,0 +1,89 @@
+import { createAccessReader } from './access.js';
+import { compileCommit } from './commit.js';
+import { translateDatabaseError } from './databaseErrors.js';
+import { loadSchema } from './schema.js';
+import { createTableModel } from './tables.js';
+
+// Bounds the memory that prepared statements hold on each connection.
+const MAX_PREPARED_STATEMENT_COUNT = 400;
+
+function throwTranslated(error) {
+  throw translateDatabaseError(error);
+}
+
+/** The PostgreSQL models. dev/memory/ implements the same interface, except `execute`. */
+export async function createModels(pool) {
+  const schema = await loadSchema(pool);
+  const readAccess = createAccessReader(schema);
+  const statementNames = new Map();
+
+  function getStatementName(text) {
+    if (
+      !statementNames.has(text) &&
+      statementNames.size < MAX_PREPARED_STATEMENT_COUNT
+    ) {
+      statementNames.set(text, `statement${statementNames.size}`);
+    }
+    return statementNames.get(text);
+  }
+
+  function bindModels(connection) {
+    const execute = statement =>
+      connection
+        .query({ name: getStatementName(statement.text), ...statement })
+        .then(({ rows }) => rows, throwTranslated);
+    return {
+      ...createTableModel(execute, schema),
+      /** Runs `{ text, values }` and returns its rows. */
+      execute,
+      readAccess: request => readAccess(execute, request),
+      /** Returns whether the writes were stored. */
+      commit: async changeSet =>
+        (await execute(compileCommit(schema, changeSet))).length > 0,
+    };
+  }
+
+  /** Runs `work(models)` in a transaction that starts with `lockStatement`. */
+  async function runTransaction(lockStatement, work) {
+    const client = await pool.connect().catch(throwTranslated);
+    const models = bindModels(client);
+    let connectionError;
+    try {
+      await models.execute({ text: 'BEGIN' });
+      await models.execute(lockStatement);
+      const result = await work(models);
+      await models.execute({ text: 'COMMIT' });
+      return result;
+    } catch (error) {
+      connectionError = await client.query('ROLLBACK').then(
+        () => undefined,
+        rollbackError => rollbackError,
+      );
+      throw error;
+    } finally {
+      client.release(connectionError);
+    }
+  }
+
+  return {
+    ...bindModels(pool),
+    /** A transaction that excludes every other write to the project's synced records. */
+    withProjectLock: (projectId, work) =>
+      runTransaction(
+        {
+          text: 'SELECT FROM project_sequences WHERE project_id = $1 FOR UPDATE',
+          values: [projectId],
+        },
+        work,
+      ),
+    /** A transaction that excludes others with the same `key`, across server processes. */
+    withLock: (key, work) =>
+      runTransaction(
+        {
+          text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+          values: [key],
+        },
+        work,
+      ),
+  };
+}

@@ -1,0 +1,70 @@
+import { listConditions } from '@estatecrew/domain/core/query.js';
+import { getColumn } from './schema.js';
+
+const OPERATORS = {
+  eq: (column, operand) => `${column} = ${operand}`,
+  ne: (column, operand) => `${column} IS DISTINCT FROM ${operand}`,
+  in: (column, operand) => `${column} = ANY(${operand})`,
+  lt: (column, operand) => `${column} < ${operand}`,
+  lte: (column, operand) => `${column} <= ${operand}`,
+  gt: (column, operand) => `${column} > ${operand}`,
+  gte: (column, operand) => `${column} >= ${operand}`,
+  overlaps: (column, operand) => `${column} && ${operand}`,
+  contains: (column, operand) =>
+    `strpos(lower(${column}), lower(${operand})) > 0`,
+};
+
+/** Calls `build(bind)`, where `bind(value)` returns a placeholder, and returns the statement. */
+export function buildStatement(build) {
+  const values = [];
+  return { text: build(value => `$${values.push(value)}`), values };
+}
+
+export function compileFilter(table, filter, bind) {
+  const clauses = listConditions(filter).map(([field, operator, operand]) => {
+    if (field === null) {
+      const branches = operand.map(branch =>
+        compileFilter(table, branch, bind),
+      );
+      return `(${branches.join(` ${operator.toUpperCase()} `) || operator === 'and'})`;
+    }
+    const column = getColumn(table, field).sql;
+    if (operand === null) {
+      return `${column} IS ${operator === 'ne' ? 'NOT ' : ''}NULL`;
+    }
+    return OPERATORS[operator](column, bind(operand));
+  });
+  return `(${clauses.join(' AND ') || true})`;
+}
+
+/** Compiles a query of domain/core/query.js. */
+export const compileSelect = (
+  table,
+  { filter, sort = [], isDescending, after, limit },
+) =>
+  buildStatement(bind => {
+    const sortColumns = sort.map(
+      field => `${table.name}.${getColumn(table, field).sql}`,
+    );
+    return [
+      `SELECT ${table.selectList} FROM ${table.name} WHERE ${compileFilter(table, filter, bind)}`,
+      after &&
+        `AND (${sortColumns}) ${isDescending ? '<' : '>'} (${after.map(bind)})`,
+      sort.length > 0 &&
+        `ORDER BY ${sortColumns.map(column => (isDescending ? `${column} DESC` : column))}`,
+      limit && `LIMIT ${bind(limit)}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+  });
+
+/** Compiles an INSERT of `rows` from one JSON parameter. A field without a column throws. */
+export function compileInsert(table, rows, bind) {
+  rows.forEach(row =>
+    Object.keys(row).forEach(field => getColumn(table, field)),
+  );
+  const columns = [...table.columns.values()];
+  return `INSERT INTO ${table.name} (${columns.map(({ sql }) => sql)})
+    SELECT * FROM json_to_recordset(${bind(JSON.stringify(rows))})
+    AS input (${columns.map(({ field, type }) => `"${field}" ${type}`)})`;
+}

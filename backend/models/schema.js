@@ -1,0 +1,47 @@
+const toCamelCase = name =>
+  name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+
+// Derived from the entity's audience at each write. They filter rows and are never selected.
+const ACCESS_FIELDS = ['audience', 'pastAudience'];
+
+/**
+ * Reads the migrated tables, so that migrations are the only list of columns.
+ * Tables and fields are keyed by their names in camel case.
+ */
+export async function loadSchema(pool) {
+  const { rows } = await pool.query(`
+    SELECT relname AS name,
+           json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod)) ORDER BY attnum) AS columns
+    FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+    WHERE relnamespace = current_schema()::regnamespace AND relkind IN ('r', 'p')
+      AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+    GROUP BY relname`);
+  return Object.fromEntries(
+    rows.map(row => {
+      const columns = row.columns.map(({ name, type }) => ({
+        field: toCamelCase(name),
+        sql: `"${name}"`,
+        type,
+      }));
+      const table = {
+        name: row.name,
+        columns: new Map(columns.map(column => [column.field, column])),
+        recordColumns: columns.filter(
+          ({ field }) => !ACCESS_FIELDS.includes(field),
+        ),
+      };
+      table.selectList = table.recordColumns
+        .map(({ sql, field }) => `${sql} AS "${field}"`)
+        .join(', ');
+      return [toCamelCase(row.name), table];
+    }),
+  );
+}
+
+export function getColumn(table, field) {
+  const column = table.columns.get(field);
+  if (!column) {
+    throw new Error(`Table ${table.name} has no column for field ${field}`);
+  }
+  return column;
+}

@@ -1,0 +1,6 @@
+import { Router } from 'express';
+
+export default Router().get('/health', async ({ services }, response) => {
+  await services.models.readAccess({});
+  response.json({ data: { status: 'ok' } });
+});

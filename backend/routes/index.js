@@ -1,0 +1,6 @@
+import accountRoutes from './accountRoutes.js';
+import healthRoutes from './healthRoutes.js';
+import mediaRoutes from './mediaRoutes.js';
+import recordRoutes from './recordRoutes.js';
+
+export const routers = [recordRoutes, mediaRoutes, accountRoutes, healthRoutes];

@@ -1,0 +1,33 @@
+import { commands, entities } from '@estatecrew/domain/registry.js';
+import { Router } from 'express';
+import {
+  listRecords,
+  runCommand,
+  showRecord,
+  syncRecords,
+} from '../controllers/recordController.js';
+import {
+  authenticate,
+  requireMember,
+  requireProjectRoute,
+} from '../middlewares/access.js';
+import { runDueJobs } from '../middlewares/dueJobs.js';
+
+// The routes that the domain's entities and commands declare.
+const router = Router().get('/sync', requireMember(), runDueJobs, syncRecords);
+
+for (const command of Object.values(commands)) {
+  router[command.method](
+    command.path,
+    authenticate,
+    requireProjectRoute,
+    runCommand(command),
+  );
+}
+for (const entity of Object.values(entities).filter(({ path }) => path)) {
+  const guards = [requireMember(entity.readRoles), runDueJobs];
+  router.get(entity.path, guards, listRecords(entity));
+  router.get(`${entity.path}/:id`, guards, showRecord(entity));
+}
+
+export default router;

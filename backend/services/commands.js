@@ -1,0 +1,168 @@
+import { randomUUID } from 'node:crypto';
+import { canRead } from '@estatecrew/domain/core/entity.js';
+import {
+  createFieldError,
+  DomainError,
+} from '@estatecrew/domain/core/errors.js';
+import {
+  executeCommand,
+  executeOperation,
+} from '@estatecrew/domain/core/execute.js';
+import {
+  idField,
+  instantField,
+  integerField,
+  objectField,
+  parseInput,
+} from '@estatecrew/domain/core/fields.js';
+import { deriveId } from '@estatecrew/domain/core/ids.js';
+import { getEarliest, getLatest } from '@estatecrew/domain/core/time.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import { attachMedia } from './mediaAccess.js';
+import { assertMembership } from './membership.js';
+import { getRecord, resolveReads } from './reads.js';
+
+const envelopeSchema = objectField({
+  id: idField(),
+  version: integerField(0, 2 ** 31 - 1),
+  occurredAt: instantField(),
+});
+
+function buildInput(
+  { command, recordId, body, idempotencyKey },
+  { member, project, epoch },
+  now,
+) {
+  const payload = parseInput(command.schema, body);
+  const { id, version, occurredAt } = parseInput(envelopeSchema, body);
+  const checksVersion = command.checksVersion(payload);
+  if (checksVersion && !Number.isInteger(version)) {
+    throw createFieldError(
+      'required',
+      'version',
+      `version is required by ${command.name}`,
+    );
+  }
+  const operationId = `${member.id}:${idempotencyKey}`;
+  return {
+    project,
+    epoch,
+    actor: member,
+    operationId,
+    recordId: recordId ?? id ?? deriveId(operationId),
+    payload,
+    version: checksVersion ? version : undefined,
+    at: getEarliest(now, getLatest(occurredAt ?? now, member.joinedAt ?? now)),
+    receivedAt: now,
+  };
+}
+
+/** Applies today's access rules to a reply, which may have been stored under earlier ones. */
+function presentReply({ status, entity, data }, member, current) {
+  if (!entity) {
+    return { status, data };
+  }
+  const isReadable =
+    member.status === 'active' &&
+    current &&
+    canRead(entities[entity], current, member);
+  return {
+    status,
+    data: isReadable
+      ? entities[entity].redact(data, member, current)
+      : { id: data.id, version: data.version },
+  };
+}
+
+async function computeOutcome(models, command, input) {
+  const resolve = generator =>
+    resolveReads(models, input.project.id, generator);
+  try {
+    assertMembership(input.actor);
+    const outcome = await resolve(executeCommand(command, input));
+    const isCreated = outcome.changes.some(
+      ({ record, previous }) => record === outcome.result && !previous,
+    );
+    return {
+      ...outcome,
+      entity: command.resultEntity,
+      status: isCreated ? 201 : 200,
+    };
+  } catch (error) {
+    if (
+      !command.refusal ||
+      !(error instanceof DomainError) ||
+      error.status >= 500
+    ) {
+      throw error;
+    }
+    const { run, resultEntity } = command.refusal;
+    const outcome = await resolve(
+      executeOperation(input, context => run(context, error), resultEntity),
+    );
+    return { ...outcome, entity: resultEntity, status: 202 };
+  }
+}
+
+export function createCommandService({ transactions, clock }) {
+  /** Runs `command` once for each `idempotencyKey` of a user, and returns `{ status, data }`. */
+  function runCommand({
+    userId,
+    projectId,
+    idempotencyKey = randomUUID(),
+    knownAccess,
+    ...request
+  }) {
+    const { command } = request;
+    return transactions.transact(
+      { userId, projectId, idempotencyKey },
+      async ({ models, access, commit }) => {
+        const { member, processedCommand } = access;
+        if (processedCommand) {
+          const { reply } = processedCommand;
+          if (
+            processedCommand.projectId !== projectId ||
+            reply.command !== command.name
+          ) {
+            throw new DomainError(
+              'idempotency_key_reused',
+              'Idempotency-Key was used for another route or project',
+            );
+          }
+          const current =
+            reply.entity &&
+            (await getRecord(models, projectId, reply.entity, reply.data.id));
+          return presentReply(reply, member, current);
+        }
+        if (!command.refusal || !member?.joinedAt) {
+          assertMembership(member, command.roles);
+        }
+        const input = buildInput(
+          { ...request, idempotencyKey },
+          access,
+          clock.getNow(),
+        );
+        const { status, entity, result, changes } = await computeOutcome(
+          models,
+          command,
+          input,
+        );
+        const reply = { command: command.name, status, entity, data: result };
+        await commit(
+          changes.concat(await attachMedia(models, member, changes)),
+          [
+            {
+              table: 'processedCommands',
+              isInsert: true,
+              row: { userId, key: idempotencyKey, projectId, reply },
+            },
+          ],
+        );
+        return presentReply(reply, member, result);
+      },
+      knownAccess,
+    );
+  }
+
+  return { runCommand };
+}

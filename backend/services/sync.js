@@ -1,0 +1,147 @@
+import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
+import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import {
+  addMilliseconds,
+  WORKING_SET_MS,
+} from '@estatecrew/domain/core/time.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import { decodeCursor, encodeCursor } from './cursors.js';
+import { findRecords } from './reads.js';
+
+const PAGE_SIZE = 1000;
+const CURSOR_FIELDS = [
+  'epochId',
+  'roles',
+  'changeSeq',
+  'stage',
+  'lastClosedAt',
+  'lastId',
+];
+const syncedEntities = Object.values(entities).filter(
+  ({ isSynced }) => isSynced,
+);
+
+// A first sync reads each entity's open records, then its recently closed ones.
+const SNAPSHOT_STAGES = syncedEntities.flatMap(entity => [
+  { name: `${entity.name}:open`, entity, isOpen: true },
+  { name: `${entity.name}:closed`, entity, isOpen: false },
+]);
+
+/** Reads a page of the working set. What changes meanwhile follows from `position.changeSeq`. */
+async function readSnapshot(models, { member, sequence }, position, now) {
+  const rows = [];
+  const firstIndex = Math.max(
+    0,
+    SNAPSHOT_STAGES.findIndex(({ name }) => name === position.stage),
+  );
+  const stages = SNAPSHOT_STAGES.slice(firstIndex).filter(
+    ({ entity }) => sequence.entitySeqs[entity.name],
+  );
+  for (const { name, entity, isOpen } of stages) {
+    const { lastClosedAt, lastId } =
+      name === position.stage && position.lastId ? position : {};
+    const records = await findRecords(models, member.projectId, entity.name, {
+      filter: {
+        audience: { overlaps: getMemberTags(member) },
+        closedAt: isOpen
+          ? null
+          : { gte: addMilliseconds(now, -WORKING_SET_MS) },
+        id: isOpen ? { gt: lastId } : undefined,
+      },
+      sort: ['closedAt', 'id'],
+      after: !isOpen && lastId ? [lastClosedAt, lastId] : undefined,
+      limit: PAGE_SIZE - rows.length,
+    });
+    rows.push(...records.map(record => ({ entity, record })));
+    if (rows.length === PAGE_SIZE) {
+      const { closedAt, id } = records.at(-1);
+      return {
+        rows,
+        next: {
+          changeSeq: position.changeSeq,
+          stage: name,
+          lastClosedAt: closedAt,
+          lastId: id,
+        },
+      };
+    }
+  }
+  return { rows, next: { changeSeq: position.changeSeq } };
+}
+
+/** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
+async function readChanges(models, { member, sequence }, { changeSeq }) {
+  const rows = [];
+  for (const entity of syncedEntities.filter(
+    ({ name }) => sequence.entitySeqs[name] > changeSeq,
+  )) {
+    const records = await findRecords(models, member.projectId, entity.name, {
+      filter: {
+        changeSeq: { gt: changeSeq, lte: sequence.changeSeq },
+        pastAudience: { overlaps: getMemberTags(member) },
+      },
+      sort: ['changeSeq'],
+      limit: PAGE_SIZE,
+    });
+    rows.push(...records.map(record => ({ entity, record })));
+  }
+  const page = rows
+    .sort((first, second) => first.record.changeSeq - second.record.changeSeq)
+    .slice(0, PAGE_SIZE);
+  return {
+    rows: page,
+    next: {
+      changeSeq: page[PAGE_SIZE - 1]?.record.changeSeq ?? sequence.changeSeq,
+    },
+  };
+}
+
+function parsePosition(cursor) {
+  const values = decodeCursor(cursor, CURSOR_FIELDS.length);
+  return Object.fromEntries(
+    CURSOR_FIELDS.map((field, index) => [field, values[index]]),
+  );
+}
+
+/** Answers `GET /sync`. With `resetRequired`, the page is the first of a new working set. */
+export async function readSyncPage(models, access, cursor, now) {
+  const { member, sequence, epoch } = access;
+  const identity = { epochId: epoch.id, roles: member.roles.toSorted().join() };
+  const given = cursor ? parsePosition(cursor) : null;
+  const resetRequired =
+    given !== null &&
+    (given.epochId !== identity.epochId ||
+      given.roles !== identity.roles ||
+      given.changeSeq > sequence.changeSeq);
+  const position =
+    given && !resetRequired
+      ? given
+      : { changeSeq: sequence.changeSeq, stage: SNAPSHOT_STAGES[0].name };
+  const { rows, next } = await (position.stage ? readSnapshot : readChanges)(
+    models,
+    access,
+    position,
+    now,
+  );
+
+  const changes = {};
+  const removedIds = {};
+  for (const { entity, record } of rows) {
+    if (canRead(entity, record, member)) {
+      (changes[entity.name] ??= []).push(presentRecord(entity, record, member));
+    } else {
+      (removedIds[entity.name] ??= []).push(record.id);
+    }
+  }
+  const nextPosition = { ...identity, ...next };
+  return {
+    changes,
+    removedIds,
+    cursor: encodeCursor(
+      CURSOR_FIELDS.map(field => nextPosition[field] ?? null),
+    ),
+    hasMore: Boolean(next.stage) || next.changeSeq < sequence.changeSeq,
+    resetRequired,
+    serverTime: now,
+  };
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { executeOperation } from '@estatecrew/domain/core/execute.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import AsyncLock from 'async-lock';
+import { resolveReads } from './reads.js';
+
+/** Numbers the synced records in `changes`, and returns the argument of `models.commit`. */
+function buildChangeSet(projectId, previousSequence, changes) {
+  const expectedChangeSeq = previousSequence?.changeSeq ?? 0;
+  const sequence = {
+    projectId,
+    changeSeq: expectedChangeSeq,
+    entitySeqs: { ...previousSequence?.entitySeqs },
+  };
+  const writes = changes.map(({ entity, record, previous }) => {
+    const { isSynced, getAudience } = entities[entity];
+    record.changeSeq = isSynced ? ++sequence.changeSeq : null;
+    if (isSynced) {
+      sequence.entitySeqs[entity] = record.changeSeq;
+    }
+    const audience = getAudience(record);
+    return {
+      table: entity,
+      isInsert: !previous,
+      row: { ...record, audience, pastAudience: audience },
+    };
+  });
+  return {
+    writes,
+    expectedChangeSeq,
+    sequence: sequence.changeSeq > expectedChangeSeq ? sequence : null,
+  };
+}
+
+/**
+ * Owns every write to a project's records, and makes them serializable.
+ *
+ * An attempt reads without locks and commits in one statement, which succeeds only
+ * if the project's change sequence has not moved since `access` was read. Writes
+ * to one project take turns inside a process, so that usually holds. After a
+ * lost race or a refusal, whose reads may have been inconsistent, the attempt is
+ * repeated under the project's row lock.
+ */
+export function createTransactionService({ models, clock, changeEvents }) {
+  const projectQueues = new AsyncLock({ maxPending: Infinity });
+
+  /**
+   * Runs `work({ models, access, commit })` and returns its result. `work` may run
+   * twice, and calls `commit(changes, extraWrites)` at most once a run.
+   * `knownAccess` spares the first read of `accessRequest`.
+   */
+  function transact(accessRequest, work, knownAccess) {
+    const { projectId } = accessRequest;
+    const initialAccess = projectQueues.isBusy(projectId) ? null : knownAccess;
+    let committedChanges = [];
+
+    async function runAttempt(attemptModels, givenAccess) {
+      const access =
+        givenAccess ?? (await attemptModels.readAccess(accessRequest));
+      async function commit(changes, extraWrites = []) {
+        const changeSet = buildChangeSet(projectId, access.sequence, changes);
+        changeSet.writes = changeSet.writes.concat(extraWrites);
+        if (
+          changeSet.writes.length > 0 &&
+          !(await attemptModels.commit(changeSet))
+        ) {
+          throw new Error(
+            `Project ${projectId} is past changeSeq ${changeSet.expectedChangeSeq}`,
+          );
+        }
+        committedChanges = changes;
+      }
+      return work({ models: attemptModels, access, commit });
+    }
+
+    return projectQueues.acquire(projectId, async () => {
+      const result = await runAttempt(models, initialAccess).catch(error => {
+        // After a lost connection the commit may have succeeded, so it is not repeated here.
+        if (error.code === 'unavailable') {
+          throw error;
+        }
+        return models.withProjectLock(projectId, lockedModels =>
+          runAttempt(lockedModels),
+        );
+      });
+      changeEvents.emit('commit', projectId, committedChanges);
+      return result;
+    });
+  }
+
+  /**
+   * Runs the domain generator `run(context)` in one transaction, with the member
+   * `userId` as its actor if given, and returns its result. It checks no permission.
+   */
+  const runOperation = ({ projectId, userId }, run) =>
+    transact(
+      { projectId, userId },
+      async ({ models: attemptModels, access, commit }) => {
+        const now = clock.getNow();
+        const input = {
+          project: access.project ?? { id: projectId },
+          actor: access.member,
+          epoch: access.epoch,
+          operationId: randomUUID(),
+          at: now,
+          receivedAt: now,
+        };
+        const { result, changes } = await resolveReads(
+          attemptModels,
+          projectId,
+          executeOperation(input, run),
+        );
+        await commit(changes);
+        return result;
+      },
+    );
+
+  return { transact, runOperation };
+}
