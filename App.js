@@ -1,0 +1,35 @@
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/ErrorBoundary.js';
+import Toast from './src/components/Toast.js';
+import { useAppLifecycle } from './src/hooks/useAppLifecycle.js';
+import { AreaContext } from './src/navigation/areaContext.js';
+import { AREAS } from './src/navigation/areas.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import { PlatformContext } from './src/store/context.js';
+
+function AppContent() {
+  useAppLifecycle();
+  return (
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
+  );
+}
+
+/** `platform` holds the device's adapters. `children` are drawn above the screens. */
+export default function App({ platform, children }) {
+  return (
+    <PlatformContext value={platform}>
+      <AreaContext value={AREAS}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppContent />
+          <Toast />
+          {children}
+        </SafeAreaProvider>
+      </AreaContext>
+    </PlatformContext>
+  );
+}

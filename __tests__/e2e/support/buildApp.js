@@ -1,0 +1,28 @@
+import path from 'node:path';
+import { build } from 'vite';
+
+const resolvePath = relativePath =>
+  path.join(import.meta.dirname, '../../..', relativePath);
+
+/** The production entry, and the dev entry with its panel and simulated sensors. */
+export const BUILDS = {
+  production: {
+    root: resolvePath('web'),
+    outputDirectory: resolvePath('build/test-production'),
+  },
+  dev: {
+    root: resolvePath('dev/web'),
+    outputDirectory: resolvePath('build/test-dev'),
+  },
+};
+
+export default async function buildApp() {
+  for (const { root, outputDirectory } of Object.values(BUILDS)) {
+    await build({
+      configFile: resolvePath('vite.config.js'),
+      root,
+      logLevel: 'error',
+      build: { outDir: outputDirectory, reportCompressedSize: false },
+    });
+  }
+}

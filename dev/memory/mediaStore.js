@@ -1,0 +1,8 @@
+export function createMemoryMediaStore() {
+  const files = new Map();
+  return {
+    writeFile: async (name, bytes) => files.set(name, bytes),
+    readFile: async name => files.get(name),
+    deleteFile: async name => files.delete(name),
+  };
+}

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
+import AsyncLock from 'async-lock';
+
+const copyRow = row => JSON.parse(JSON.stringify(row));
+const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
+const getRowKey = ({ projectId, id }) =>
+  id ? `${projectId}:${id}` : randomUUID();
+
+/** The models of backend/models/index.js, in memory. */
+export function createMemoryModels() {
+  const tables = {};
+  const lock = new AsyncLock({ maxPending: Infinity });
+  const epoch = { id: randomUUID(), restoredAt: null };
+  const getTable = name => (tables[name] ??= new Map());
+
+  function findRows(name, query = {}) {
+    const { projectId, id } = query.filter ?? {};
+    const isKeyLookup = typeof projectId === 'string' && typeof id === 'string';
+    const rows = isKeyLookup
+      ? [getTable(name).get(getRowKey(query.filter))].filter(Boolean)
+      : getTable(name).values();
+    return runQuery(rows, query);
+  }
+
+  const findFirst = (name, filter) =>
+    findRows(name, { filter }).map(toRecord)[0] ?? null;
+
+  const models = {
+    find: async (name, query) => findRows(name, query).map(toRecord),
+
+    async insert(name, row) {
+      getTable(name).set(getRowKey(row), copyRow(row));
+    },
+
+    update: async (name, filter, fields) =>
+      findRows(name, { filter }).map(row =>
+        toRecord(Object.assign(row, fields)),
+      ),
+
+    async delete(name, filter) {
+      const matches = createPredicate(filter);
+      const entries = [...getTable(name)].filter(([, row]) => matches(row));
+      entries.forEach(([key]) => getTable(name).delete(key));
+      return entries.map(([, row]) => toRecord(row));
+    },
+
+    async readAccess({
+      tokenHash,
+      userId: givenUserId,
+      projectId = null,
+      idempotencyKey = null,
+    }) {
+      const token = tokenHash && findFirst('tokens', { hash: tokenHash });
+      const userId = (tokenHash ? token?.userId : givenUserId) ?? null;
+      return {
+        epoch,
+        token,
+        user: findFirst('users', { id: userId }),
+        member: findFirst('members', { projectId, id: userId }),
+        project: findFirst('projects', { projectId }),
+        sequence: findFirst('projectSequences', { projectId }),
+        processedCommand:
+          idempotencyKey &&
+          findFirst('processedCommands', { userId, key: idempotencyKey }),
+      };
+    },
+
+    async commit({ writes, sequence, expectedChangeSeq }) {
+      const sequences = getTable('projectSequences');
+      if (
+        sequence &&
+        (sequences.get(sequence.projectId)?.changeSeq ?? 0) !==
+          expectedChangeSeq
+      ) {
+        return false;
+      }
+      const duplicate = writes.find(
+        ({ table, isInsert, row }) =>
+          isInsert && getTable(table).has(getRowKey(row)),
+      );
+      if (duplicate) {
+        throw new DomainError(
+          'duplicate',
+          `${duplicate.table} already has id ${duplicate.row.id}`,
+        );
+      }
+      for (const { table, row } of writes) {
+        const pastAudience =
+          getTable(table).get(getRowKey(row))?.pastAudience ?? [];
+        getTable(table).set(
+          getRowKey(row),
+          copyRow({
+            ...row,
+            pastAudience: [...new Set(pastAudience.concat(row.audience))],
+          }),
+        );
+      }
+      if (sequence) {
+        sequences.set(sequence.projectId, sequence);
+      }
+      return true;
+    },
+
+    withLock: (key, work) => lock.acquire(key, () => work(models)),
+    withProjectLock: (projectId, work) => models.withLock(projectId, work),
+  };
+  return models;
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, Text } from 'react-native';
+import { TEXT_STYLES } from '../constants/theme.js';
+
+/** `variant` is a key of TEXT_STYLES. */
+export default function AppText({
+  variant = 'body',
+  color,
+  headingLevel,
+  style,
+  ...props
+}) {
+  const headingProps = headingLevel && {
+    role: 'heading',
+    'aria-level': headingLevel,
+  };
+  return (
+    <Text
+      {...headingProps}
+      {...props}
+      style={[styles.text, styles[variant], color && { color }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, text: { flexShrink: 1 } });

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../hooks/useForm.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Sheet from './Sheet.js';
+
+/** Closes once `onConfirm` has succeeded, and shows its error otherwise. */
+export default function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const form = useForm({
+    async onSubmit() {
+      await onConfirm();
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      form={form}
+      footer={
+        <>
+          <Button
+            grow
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onClose()}
+          />
+          <Button
+            grow
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <AppText>{message}</AppText>
+      {children}
+    </Sheet>
+  );
+}

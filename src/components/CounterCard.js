@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { TONES } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import Row from './Row.js';
+
+/** Place these in a wrapping Row: two fit across a phone. */
+export default function CounterCard({
+  label,
+  value,
+  icon,
+  tone = 'blue',
+  onPress,
+}) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row isSpread gap={4}>
+        <AppText variant="overline">{label}</AppText>
+        <Icon name={icon} size={18} color={TONES[tone].text} />
+      </Row>
+      <AppText variant="figure" color={TONES[tone].text}>
+        {value}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, MIN_TARGET_SIZE } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+
+/** An icon and a line of detail, as a link with `onPress`. Renders nothing without `text`. */
+export default function InfoRow({ icon, text, onPress, numberOfLines }) {
+  const Container = onPress ? Touchable : View;
+  return text ? (
+    <Container
+      {...(onPress && { onPress })}
+      style={[styles.row, onPress && styles.link]}
+    >
+      <Icon name={icon} size={16} color={COLORS.caption} />
+      <AppText
+        variant="detail"
+        color={onPress && COLORS.action}
+        numberOfLines={numberOfLines}
+      >
+        {text}
+      </AppText>
+    </Container>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  link: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
+});

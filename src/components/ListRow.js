@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, GAP, MIN_TARGET_SIZE, RADII } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import TintedIcon from './TintedIcon.js';
+import Touchable from './Touchable.js';
+
+/** A row of a card, menu or sheet. `accessory` replaces the chevron. */
+export default function ListRow({
+  icon,
+  tone,
+  title,
+  hint,
+  accessory,
+  isFilled,
+  ...props
+}) {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container {...props} style={[styles.row, isFilled && styles.filled]}>
+      {icon && <TintedIcon name={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText variant="strong">{title}</AppText>
+        {hint ? <AppText variant="detail">{hint}</AppText> : null}
+      </View>
+      {accessory ??
+        (props.onPress && (
+          <Icon name="chevron-forward" color={COLORS.mutedIcon} />
+        ))}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: MIN_TARGET_SIZE,
+  },
+  filled: {
+    padding: GAP,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.lightFill,
+    borderWidth: 1,
+    borderColor: COLORS.fill,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { COLORS } from '../constants/theme.js';
+import { describeError } from '../utils/errorText.js';
+import Button from './Button.js';
+import EmptyState from './EmptyState.js';
+
+const ERROR_STATES = {
+  offline: { icon: 'cloud-offline-outline', titleKey: 'states.offline' },
+  not_found: { icon: 'eye-off-outline', titleKey: 'states.notFound' },
+};
+
+/** Stands in for content that is loading, or that failed to load with `error`. */
+export default function LoadState({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (!error) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={COLORS.action}
+        style={styles.spinner}
+      />
+    );
+  }
+  const { icon = 'alert-circle-outline', titleKey = 'states.failed' } =
+    ERROR_STATES[error.code] ?? {};
+  return (
+    <EmptyState icon={icon} title={t(titleKey)} hint={describeError(error)}>
+      {onRetry && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => onRetry()}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { paddingVertical: 48 } });

@@ -1,0 +1,72 @@
+import { MAX_PHOTO_COUNT } from '@estatecrew/domain/core/fields.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhotoPicker } from '../hooks/usePhotoPicker.js';
+import { describeError } from '../utils/errorText.js';
+import Button from './Button.js';
+import Field from './Field.js';
+import PhotoGrid from './PhotoGrid.js';
+import Row from './Row.js';
+
+/** Edits a list of photo keys. `name` must end in `photoKeys`, which is how the queue finds them. */
+export default function PhotoField({
+  form,
+  name = 'photoKeys',
+  maxCount = MAX_PHOTO_COUNT,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+  const pickPhotos = usePhotoPicker();
+  const [pickError, setPickError] = useState(null);
+  const photoKeys = form.getValue(name) ?? [];
+
+  async function addPhotos(source) {
+    setPickError(null);
+    try {
+      form.setValue(name, [
+        ...photoKeys,
+        ...(await pickPhotos(source, maxCount - photoKeys.length)),
+      ]);
+    } catch (error) {
+      setPickError(error);
+    }
+  }
+
+  return (
+    <Field
+      label={t('photos.label')}
+      {...fieldProps}
+      error={pickError ? describeError(pickError) : form.getError(name)}
+    >
+      <PhotoGrid
+        photoKeys={photoKeys}
+        onRemove={removedKey =>
+          form.setValue(
+            name,
+            photoKeys.filter(key => key !== removedKey),
+          )
+        }
+      />
+      {photoKeys.length < maxCount && (
+        <Row>
+          <Button
+            grow
+            variant="pill"
+            tone="blue"
+            icon="camera-outline"
+            label={t('photos.take')}
+            onPress={() => addPhotos('camera')}
+          />
+          <Button
+            grow
+            variant="pill"
+            tone="blue"
+            icon="images-outline"
+            label={t('photos.choose')}
+            onPress={() => addPhotos('library')}
+          />
+        </Row>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GAP, PAGE_PADDING } from '../constants/theme.js';
+import { useWorkspace } from '../store/context.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import LoadState from './LoadState.js';
+
+const NO_POSITION_MAINTENANCE = { disabled: true };
+const getId = ({ id }) => id;
+const Separator = () => <View style={styles.separator} />;
+
+function HistoryFooter({ history }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.footer}>
+      {history.error && (
+        <AppText variant="detail">{t('common.olderNeedsConnection')}</AppText>
+      )}
+      {(history.hasMore || history.error) && (
+        <Button
+          variant="link"
+          label={t('common.loadOlder')}
+          onPress={history.loadMore}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A virtualized list with pull to refresh. `history` comes from useHistoryPages. Rows are recycled. */
+export default function RecordList({ header, empty, history, ...props }) {
+  const workspace = useWorkspace();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRecords() {
+    setIsRefreshing(true);
+    await workspace.synchronize();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      keyExtractor={getId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
+      ListEmptyComponent={history?.isLoading ? <LoadState /> : empty}
+      ListFooterComponent={history && <HistoryFooter history={history} />}
+      onEndReached={history?.hasMore ? history.loadMore : undefined}
+      refreshing={isRefreshing}
+      onRefresh={refreshRecords}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: GAP,
+    paddingBottom: 92,
+  },
+  header: { gap: GAP, marginBottom: GAP },
+  separator: { height: GAP },
+  footer: { alignItems: 'center', paddingTop: GAP },
+});

@@ -1,0 +1,118 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  COLORS,
+  CONTENT_WIDTHS,
+  GAP,
+  PAGE_PADDING,
+} from '../constants/theme.js';
+import { isTabScreen } from '../navigation/navigate.js';
+import FormError from './FormError.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+import ScreenHeader from './ScreenHeader.js';
+import SyncBanner from './SyncBanner.js';
+
+const HEADER_OVERLAP = 40;
+
+/**
+ * The frame of every screen: header, sync banner, safe areas and keyboard.
+ *
+ * - `actions`: header buttons, each `{ icon, label, onPress }`; `onBack: null` hides Back.
+ * - `footer`: buttons in the bar under the thumb, with the error of `form` above them.
+ * - `addAction`: `{ label, onPress }` of the floating button.
+ * - `scrolls: false` is for content that scrolls by itself, such as RecordList.
+ */
+export default function Screen({
+  footer,
+  form,
+  addAction,
+  width = 'normal',
+  scrolls = true,
+  hasBanner = true,
+  overlapsHeader,
+  children,
+  ...headerProps
+}) {
+  const route = useContext(NavigationRouteContext);
+  const insets = useSafeAreaInsets();
+  const bottomInset = {
+    paddingBottom: route && isTabScreen(route.name) ? 0 : insets.bottom,
+  };
+  const columnStyle = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
+  const overlap = overlapsHeader ? HEADER_OVERLAP : 0;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <ScreenHeader
+        {...headerProps}
+        overlap={overlap}
+        columnStyle={columnStyle}
+      />
+      <View style={[styles.body, { marginTop: -overlap }]}>
+        <View style={columnStyle}>{route && hasBanner && <SyncBanner />}</View>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              columnStyle,
+              styles.content,
+              addAction && styles.contentAboveAddButton,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[columnStyle, styles.body]}>{children}</View>
+        )}
+        {addAction && (
+          <IconButton
+            variant="add"
+            icon="add"
+            {...addAction}
+            style={styles.addButton}
+          />
+        )}
+      </View>
+      <View style={[footer && styles.footer, bottomInset]}>
+        {footer && (
+          <View style={[columnStyle, styles.footerContent]}>
+            {form && <FormError form={form} />}
+            <Row gap={GAP}>{footer}</Row>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.page },
+  body: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { gap: GAP, padding: PAGE_PADDING, paddingTop: GAP },
+  contentAboveAddButton: { paddingBottom: 92 },
+  addButton: {
+    position: 'absolute',
+    right: PAGE_PADDING,
+    bottom: PAGE_PADDING,
+  },
+  footer: {
+    backgroundColor: COLORS.surface,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  footerContent: {
+    gap: 8,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: GAP,
+  },
+});

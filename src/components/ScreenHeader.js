@@ -1,0 +1,77 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  COLORS,
+  GAP,
+  HEADER_GRADIENT,
+  PAGE_PADDING,
+  RADII,
+} from '../constants/theme.js';
+import { goBack, isTabScreen } from '../navigation/navigate.js';
+import { usePlatform } from '../store/context.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+
+export default function ScreenHeader({
+  title,
+  subtitle,
+  actions = [],
+  onBack,
+  overlap,
+  columnStyle,
+}) {
+  const { t } = useTranslation();
+  const { Gradient } = usePlatform();
+  const { top } = useSafeAreaInsets();
+  const route = useContext(NavigationRouteContext);
+  const handleBack =
+    onBack === undefined && route && !isTabScreen(route.name) ? goBack : onBack;
+  return (
+    <Gradient
+      colors={HEADER_GRADIENT}
+      style={[styles.header, { paddingTop: top, paddingBottom: overlap }]}
+    >
+      <Row gap={GAP} style={[styles.row, columnStyle]}>
+        {handleBack && (
+          <IconButton
+            variant="header"
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={() => handleBack()}
+          />
+        )}
+        <View style={styles.texts}>
+          <AppText variant="header" headingLevel={1} numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="detail" color={COLORS.onBrand} numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {actions.filter(Boolean).map(action => (
+          <IconButton key={action.label} variant="header" {...action} />
+        ))}
+      </Row>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  row: {
+    minHeight: 88,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: 22,
+    paddingBottom: PAGE_PADDING,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, MIN_TARGET_SIZE, RADII } from '../constants/theme.js';
+import AppText from './AppText.js';
+import Touchable from './Touchable.js';
+
+/** `options` are `{ value, label }`. */
+export default function SegmentedTabs({ options, value, onChange }) {
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? COLORS.onBrand : COLORS.detail}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 6,
+    borderRadius: RADII.input,
+  },
+  selected: { backgroundColor: COLORS.action },
+  label: { textAlign: 'center' },
+});

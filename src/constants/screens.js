@@ -1,0 +1,23 @@
+export const TABS = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Orders', icon: 'clipboard' },
+  { name: 'Scan', icon: 'scan' },
+  { name: 'Reminders', icon: 'notifications' },
+  { name: 'Profile', icon: 'person' },
+];
+
+/** The screen that shows a record of each entity, given the parameter `id`. */
+export const RECORD_SCREENS = {
+  orders: 'OrderDetail',
+  members: 'MemberDetail',
+  patrolRuns: 'PatrolRun',
+  routes: 'RouteEditor',
+  devices: 'DeviceDetail',
+  checkTasks: 'CheckTask',
+  units: 'UnitDetail',
+  bills: 'BillDetail',
+  payments: 'Receipt',
+  paymentExceptions: 'PaymentException',
+};
+
+export const TILE_SECTIONS = ['work', 'admin'];

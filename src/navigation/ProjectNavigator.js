@@ -1,0 +1,127 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ErrorBoundary from '../components/ErrorBoundary.js';
+import { COLORS } from '../constants/theme.js';
+import { useIsWide } from '../hooks/useIsWide.js';
+import { useContributions } from './areaContext.js';
+import { AREAS } from './areas.js';
+import { isTabScreen, navigationRef } from './navigate.js';
+import Sidebar from './Sidebar.js';
+import TabBar from './TabBar.js';
+import { useTabs } from './useTabs.js';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.page },
+};
+const SCREEN_OPTIONS = { headerShown: false };
+const LAZY_COMPONENTS = AREAS.flatMap(area => Object.values(area).flat())
+  .filter(({ load }) => load)
+  .map(({ Component }) => Component);
+
+const renderScreenLayout = ({ children }) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+const renderTabBar = props => <TabBar {...props} />;
+const renderNothing = () => null;
+const getPaths = screens =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+function TabNavigator() {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+      tabBar={isWide ? renderNothing : renderTabBar}
+    >
+      {useTabs().map(({ name, Component }) => (
+        <Tab.Screen key={name} name={name} component={Component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function buildLinking(screens) {
+  return {
+    prefixes: [],
+    config: {
+      path: 'app',
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: getPaths(screens.filter(({ name }) => isTabScreen(name))),
+        },
+        ...getPaths(screens.filter(({ name }) => !isTabScreen(name))),
+      },
+    },
+  };
+}
+
+export default function ProjectNavigator() {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const screens = useContributions('screens');
+  const effects = useContributions('effects');
+  const linking = useMemo(() => buildLinking(screens), [screens]);
+  const [activeScreen, setActiveScreen] = useState(null);
+  const updateActiveScreen = () =>
+    setActiveScreen(navigationRef.getCurrentRoute().name);
+
+  // Every screen is loaded after the first one, so that losing the network blocks none.
+  useEffect(() => {
+    const loadAll = () =>
+      Promise.allSettled(LAZY_COMPONENTS.map(({ preload }) => preload()));
+    screens
+      .find(({ name }) => name === activeScreen)
+      ?.Component.preload()
+      .then(loadAll, loadAll);
+  }, [screens, activeScreen]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{
+        formatter: (_options, route) =>
+          [route && t(`screens.${route.name}`), t('app.name')]
+            .filter(Boolean)
+            .join(' · '),
+      }}
+      onReady={updateActiveScreen}
+      onStateChange={updateActiveScreen}
+    >
+      <View style={styles.layout}>
+        {isWide && <Sidebar activeScreen={activeScreen} />}
+        <View role="main" style={styles.content}>
+          <Stack.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={renderScreenLayout}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {screens
+              .filter(({ name }) => !isTabScreen(name))
+              .map(({ name, Component }) => (
+                <Stack.Screen key={name} name={name} component={Component} />
+              ))}
+          </Stack.Navigator>
+        </View>
+      </View>
+      {activeScreen &&
+        effects.map(({ name, Component }) => <Component key={name} />)}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+});

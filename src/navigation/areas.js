@@ -1,0 +1,61 @@
+import checks from '../screens/Checks/index.js';
+import devices from '../screens/Devices/index.js';
+import fees from '../screens/Fees/index.js';
+import home from '../screens/Home/index.js';
+import imports from '../screens/Imports/index.js';
+import orders from '../screens/Orders/index.js';
+import patrol from '../screens/Patrol/index.js';
+import permissions from '../screens/Permissions/index.js';
+import profile from '../screens/Profile/index.js';
+import reminders from '../screens/Reminders/index.js';
+import reports from '../screens/Reports/index.js';
+import staff from '../screens/Staff/index.js';
+import supervision from '../screens/Supervision/index.js';
+import sync from '../screens/Sync/index.js';
+import { createLazyComponent } from './createLazyComponent.js';
+
+const addComponent = entry =>
+  entry.load ? { ...entry, Component: createLazyComponent(entry.load) } : entry;
+
+const addComponents = area =>
+  Object.fromEntries(
+    Object.entries(area).map(([slot, entries]) => [
+      slot,
+      entries.map(addComponent),
+    ]),
+  );
+
+/**
+ * An area lists what it adds to the app, by slot. Any entry may have `roles`
+ * (managers always qualify) and `position`. `load` imports a component, which
+ * the entry then has as `Component`; it stays out of the first screen's code.
+ *
+ * - `screens`: `{ name, path, load, useBadgeCount? }`; its title is `screens.<name>`.
+ * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home and in the sidebar.
+ * - `counters`, `homeCards`: `{ name, Component }`, on Home.
+ * - `effects`: `{ name, load }`, mounted while a project is open.
+ * - `profileSections`: `{ name, load }`, cards on Profile.
+ * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
+ * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
+ * - `queueDescriptions`: `{ entity, describeItem(item, { records, project }), editItem?(item) }`,
+ *   which words a queue item as `{ title, subtitle, lines }`, and opens it for editing.
+ * - `deadlines`: `{ listDeadlines({ records, member, project, now }) }`, the local
+ *   notifications to schedule, each `{ kind, at, title, body, entity, recordId }`.
+ * - `openWork`: `{ labelKey, countOpenWork(records, userId) }`, shown before a removal.
+ */
+export const AREAS = [
+  home,
+  orders,
+  supervision,
+  patrol,
+  devices,
+  checks,
+  fees,
+  reminders,
+  staff,
+  imports,
+  reports,
+  profile,
+  permissions,
+  sync,
+].map(addComponents);

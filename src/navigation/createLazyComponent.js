@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import LoadState from '../components/LoadState.js';
+
+/**
+ * Wraps the default export of `load()`. Unlike React.lazy it renders at once when
+ * `preload` has finished, and can be retried after a failed download.
+ */
+export function createLazyComponent(load) {
+  let Loaded = null;
+  const preload = async () => {
+    Loaded ??= (await load()).default;
+  };
+
+  function LazyComponent(props) {
+    const [outcome, setOutcome] = useState(null);
+    const isMissing = !Loaded;
+    useEffect(() => {
+      if (isMissing && !outcome) {
+        preload().then(
+          () => setOutcome({}),
+          error => setOutcome({ error }),
+        );
+      }
+    }, [isMissing, outcome]);
+    if (!isMissing) {
+      return <Loaded {...props} />;
+    }
+    return props.route ? (
+      <LoadState error={outcome?.error} onRetry={() => setOutcome(null)} />
+    ) : null;
+  }
+
+  return Object.assign(LazyComponent, { preload });
+}

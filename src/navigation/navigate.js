@@ -1,0 +1,30 @@
+import {
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
+import { RECORD_SCREENS, TABS } from '../constants/screens.js';
+
+export const navigationRef = createNavigationContainerRef();
+
+export const isTabScreen = name => TABS.some(tab => tab.name === name);
+
+export function openScreen(name, params) {
+  const current = navigationRef.getCurrentRoute();
+  if (isTabScreen(name)) {
+    navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
+  } else if (
+    current.name !== name ||
+    JSON.stringify(current.params) !== JSON.stringify(params)
+  ) {
+    navigationRef.dispatch(StackActions.push(name, params));
+  }
+}
+
+export const replaceScreen = (name, params) =>
+  navigationRef.dispatch(StackActions.replace(name, params));
+
+export const openRecord = (entity, id) =>
+  openScreen(RECORD_SCREENS[entity], { id });
+
+export const goBack = () =>
+  navigationRef.canGoBack() ? navigationRef.goBack() : openScreen('Home');

@@ -1,0 +1,12 @@
+import { TABS } from '../constants/screens.js';
+import { useContributions } from './areaContext.js';
+
+/** The member's tab screens, each with its icon. */
+export function useTabs() {
+  const screens = useContributions('screens');
+  return TABS.flatMap(tab =>
+    screens
+      .filter(({ name }) => name === tab.name)
+      .map(screen => ({ ...screen, ...tab })),
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import { TILE_SECTIONS } from '../../constants/screens.js';
+import { GAP } from '../../constants/theme.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useContributions } from '../../navigation/areaContext.js';
+import { openScreen } from '../../navigation/navigate.js';
+import { useMember, useProject } from '../../store/context.js';
+import { formatWeekdayDate } from '../../utils/dates.js';
+import TileSection from './TileSection.js';
+
+const renderContribution = ({ name, Component }) => <Component key={name} />;
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const project = useProject();
+  const roleNames = useMember().roles.map(role => t(`roles.${role}`));
+  return (
+    <Screen
+      overlapsHeader
+      width="wide"
+      title={project.name}
+      subtitle={`${roleNames.join(t('common.listSeparator'))} · ${formatWeekdayDate(useNow(), project.timeZone)}`}
+      actions={[
+        {
+          icon: 'swap-horizontal',
+          label: t('home.switchProject'),
+          onPress: () => openScreen('Projects'),
+        },
+      ]}
+    >
+      <Row wraps gap={GAP}>
+        {useContributions('counters').map(renderContribution)}
+      </Row>
+      {useContributions('homeCards').map(renderContribution)}
+      {TILE_SECTIONS.map(section => (
+        <TileSection key={section} section={section} />
+      ))}
+    </Screen>
+  );
+}

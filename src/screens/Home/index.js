@@ -1,0 +1,3 @@
+export default {
+  screens: [{ name: 'Home', path: '', load: () => import('./HomeScreen.js') }],
+};

@@ -1,0 +1,94 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { executeCommand } from '@estatecrew/domain/core/execute.js';
+import { runQuery } from '@estatecrew/domain/core/query.js';
+import { commands } from '@estatecrew/domain/registry.js';
+import { listUnsentItems } from './queueOrder.js';
+
+/** Runs a queue item's command on `records`, and returns `{ result, changes }` or throws its refusal. */
+export function runLocally(
+  records,
+  { userId, projectId },
+  { op, localId, recordId, payload, occurredAt },
+) {
+  const project = records.projects.get(projectId);
+  const actor = records.members.get(userId);
+  if (!project || !actor) {
+    throw new DomainError(
+      'not_found',
+      `project ${projectId} is not in the cache`,
+    );
+  }
+  const generator = executeCommand(commands[op], {
+    project,
+    actor,
+    operationId: `${userId}:${localId}`,
+    recordId,
+    payload,
+    at: occurredAt,
+    receivedAt: null,
+    epoch: null,
+  });
+  let step = generator.next();
+  while (!step.done) {
+    const { entity, id, query } = step.value;
+    step = generator.next(
+      query
+        ? runQuery(records[entity].values(), query)
+        : records[entity].get(id),
+    );
+  }
+  return step.value;
+}
+
+/** Returns the changes that `item` makes to `records`, or null if they refuse it. */
+export function tryLocally(records, identity, item) {
+  try {
+    return runLocally(records, identity, item).changes;
+  } catch (error) {
+    if (error instanceof DomainError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/**
+ * Returns `baseRecords` with the queue's `items` replayed over them. A record that
+ * an unsent command changed has `isUnsynced`, and one that it created `draftNumber`.
+ */
+export function replayItems(baseRecords, identity, items) {
+  const records = { ...baseRecords };
+  function setRecord(entity, record) {
+    if (records[entity] === baseRecords[entity]) {
+      records[entity] = new Map(baseRecords[entity]);
+    }
+    records[entity].set(record.id, record);
+  }
+
+  const unsentItems = new Set(listUnsentItems(items));
+  for (const item of items) {
+    const isUnsynced = unsentItems.has(item);
+    const { resultEntity } = commands[item.op];
+    const serverRecord =
+      resultEntity && item.result?.changeSeq ? item.result : null;
+    // A sync can deliver a command's effect before its reply arrives.
+    const isDelivered = serverRecord
+      ? baseRecords[resultEntity].get(serverRecord.id)?.changeSeq >=
+        serverRecord.changeSeq
+      : item.created.some(({ entity, id }) => baseRecords[entity].has(id));
+    if (isDelivered || !(isUnsynced || item.status === 'acknowledged')) {
+      continue;
+    }
+    for (const { entity, record } of tryLocally(records, identity, item) ??
+      []) {
+      const draftNumber = item.created.find(
+        ({ id }) => id === record.id,
+      )?.draftNumber;
+      setRecord(entity, { draftNumber, ...record, isUnsynced });
+    }
+    if (serverRecord) {
+      setRecord(resultEntity, serverRecord);
+    }
+  }
+  return records;
+}

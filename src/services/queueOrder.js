@@ -1,0 +1,73 @@
+export const hasFailed = ({ status }) =>
+  status === 'conflict' || status === 'refused';
+
+const isVersioned = ({ version }) => version !== undefined;
+
+/**
+ * Maps the `localId` of each item that a failure holds to that of the failed item.
+ * A failed create holds what refers to its records; a failed edit or state change
+ * holds the later ones of its record.
+ */
+export function findHeldItems(items) {
+  const causes = new Map();
+  const causesByCreatedId = new Map();
+  const causesByVersionedId = new Map();
+  for (const item of items.filter(
+    candidate => candidate.status === 'pending' || hasFailed(candidate),
+  )) {
+    const cause =
+      [item.recordId, ...item.referencedIds]
+        .map(id => causesByCreatedId.get(id))
+        .find(Boolean) ??
+      (isVersioned(item) ? causesByVersionedId.get(item.recordId) : undefined);
+    if (cause) {
+      causes.set(item.localId, cause);
+    }
+    if (cause || hasFailed(item)) {
+      item.created.forEach(({ id }) =>
+        causesByCreatedId.set(id, cause ?? item.localId),
+      );
+      if (isVersioned(item)) {
+        causesByVersionedId.set(item.recordId, cause ?? item.localId);
+      }
+    }
+  }
+  return causes;
+}
+
+/** The failed item `localId`, followed by the items that it holds. */
+export function getChain(items, localId) {
+  const causes = findHeldItems(items);
+  return items.filter(
+    item =>
+      (item.localId === localId && hasFailed(item)) ||
+      causes.get(item.localId) === localId,
+  );
+}
+
+/** The pending items that no failure holds. */
+export function listUnsentItems(items) {
+  const causes = findHeldItems(items);
+  return items.filter(
+    ({ status, localId }) => status === 'pending' && !causes.has(localId),
+  );
+}
+
+/** The unsent items that follow no other unsent item. */
+export function listSendableItems(items) {
+  const changedIds = new Set();
+  const referencedIds = new Set();
+  return listUnsentItems(items).filter(item => {
+    const isFirst =
+      !referencedIds.has(item.recordId) &&
+      ![...item.changedIds, ...item.referencedIds].some(id =>
+        changedIds.has(id),
+      );
+    item.changedIds.forEach(id => changedIds.add(id));
+    item.referencedIds.forEach(id => referencedIds.add(id));
+    return isFirst;
+  });
+}
+
+export const countActions = items =>
+  new Set(items.map(({ actionId }) => actionId)).size;

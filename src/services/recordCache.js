@@ -1,0 +1,165 @@
+import {
+  addMilliseconds,
+  WORKING_SET_MS,
+} from '@estatecrew/domain/core/time.js';
+import { entities } from '@estatecrew/domain/registry.js';
+
+const CHUNK_SIZE = 40;
+const STATE_KEY = 'state';
+const EMPTY_STATE = {
+  cursor: null,
+  isComplete: false,
+  serverTime: null,
+  clockOffsetMs: 0,
+};
+
+export const createEmptyRecords = () =>
+  Object.fromEntries(Object.keys(entities).map(name => [name, new Map()]));
+
+/**
+ * The member's working set, written by sync pages alone. Records are stored in
+ * chunks of one entity, together with the cursor that they correspond to.
+ */
+export function createRecordCache(storage) {
+  let state;
+  let records;
+  let chunks;
+  let chunksByRecord;
+  let storedCursor = null;
+  const unsavedChunks = new Set();
+
+  function resetMemory() {
+    state = EMPTY_STATE;
+    records = createEmptyRecords();
+    chunks = [];
+    chunksByRecord = new Map();
+    unsavedChunks.clear();
+  }
+
+  async function load() {
+    const stored = await storage.readAll();
+    resetMemory();
+    state = stored.get(STATE_KEY) ?? EMPTY_STATE;
+    storedCursor = state.cursor;
+    for (let index = 0; stored.has(String(index)); index++) {
+      const { entity, items } = stored.get(String(index));
+      const chunk = { index, entity, ids: new Set() };
+      chunks.push(chunk);
+      for (const record of items) {
+        (records[entity] ??= new Map()).set(record.id, record);
+        chunk.ids.add(record.id);
+        chunksByRecord.set(entity + record.id, chunk);
+      }
+    }
+  }
+
+  function findChunkWithSpace(entity) {
+    const chunk = chunks.find(
+      ({ ids, ...other }) =>
+        ids.size === 0 || (other.entity === entity && ids.size < CHUNK_SIZE),
+    ) ?? {
+      index: chunks.length,
+      ids: new Set(),
+    };
+    chunks[chunk.index] = Object.assign(chunk, { entity });
+    return chunk;
+  }
+
+  /** Applies `edits`, a list of `[id, record]` in which a null record is a removal. */
+  function applyEdits(entity, edits) {
+    if (edits.length === 0) {
+      return;
+    }
+    const entityRecords = new Map(records[entity]);
+    records = { ...records, [entity]: entityRecords };
+    for (const [id, record] of edits) {
+      const chunk =
+        chunksByRecord.get(entity + id) ??
+        (record && findChunkWithSpace(entity));
+      if (record) {
+        entityRecords.set(id, record);
+        chunksByRecord.set(entity + id, chunk);
+        chunk.ids.add(id);
+      } else {
+        entityRecords.delete(id);
+        chunksByRecord.delete(entity + id);
+        chunk?.ids.delete(id);
+      }
+      if (chunk) {
+        unsavedChunks.add(chunk);
+      }
+    }
+  }
+
+  function removeRecords(matches) {
+    for (const [entity, entityRecords] of Object.entries(records)) {
+      applyEdits(
+        entity,
+        [...entityRecords.values()].filter(matches).map(({ id }) => [id, null]),
+      );
+    }
+  }
+
+  /** Applies a reply of `GET /sync` in memory. `save` stores it. */
+  function applyPage(
+    { changes, removedIds, cursor, hasMore, resetRequired, serverTime },
+    clockOffsetMs,
+  ) {
+    if (resetRequired) {
+      removeRecords(() => true);
+    }
+    Object.entries(changes).forEach(([entity, items]) =>
+      applyEdits(
+        entity,
+        items.map(record => [record.id, record]),
+      ),
+    );
+    Object.entries(removedIds).forEach(([entity, ids]) =>
+      applyEdits(
+        entity,
+        ids.map(id => [id, null]),
+      ),
+    );
+    const oldestClosedAt = addMilliseconds(serverTime, -WORKING_SET_MS);
+    removeRecords(({ closedAt }) => closedAt && closedAt < oldestClosedAt);
+    state = {
+      cursor,
+      isComplete: !hasMore || (state.isComplete && !resetRequired),
+      serverTime,
+      clockOffsetMs,
+    };
+  }
+
+  async function save() {
+    const values = { [STATE_KEY]: state };
+    for (const { index, entity, ids } of unsavedChunks) {
+      values[index] = {
+        entity,
+        items: Array.from(ids, id => records[entity].get(id)),
+      };
+    }
+    await storage.write(values);
+    unsavedChunks.clear();
+    storedCursor = state.cursor;
+  }
+
+  resetMemory();
+  return {
+    getState: () => state,
+    getRecords: () => records,
+    load,
+    applyPage,
+    save,
+    /** Reloads if another browser tab has stored a different cursor. */
+    async refresh() {
+      if (((await storage.read(STATE_KEY))?.cursor ?? null) !== storedCursor) {
+        await load();
+      }
+    },
+    async clear() {
+      resetMemory();
+      await storage.clear();
+      storedCursor = null;
+    },
+  };
+}

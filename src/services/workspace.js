@@ -1,0 +1,232 @@
+import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
+import { parseInput } from '@estatecrew/domain/core/fields.js';
+import { getLatest, toInstant } from '@estatecrew/domain/core/time.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import { createApiClient, sendCommand } from './apiClient.js';
+import { createCommandQueue } from './commandQueue.js';
+import { createDrafts } from './drafts.js';
+import { createHistoryRecords } from './historyRecords.js';
+import { listenForSignals } from './liveSignals.js';
+import { createLocalId } from '../utils/localIds.js';
+import { replayItems, tryLocally } from './localView.js';
+import { planDispatch, planNotes, planResend } from './queueItems.js';
+import { findHeldItems, getChain } from './queueOrder.js';
+import { createRecordCache } from './recordCache.js';
+import { createSyncEngine } from './syncEngine.js';
+
+/**
+ * One user's cache, queue and drafts for one project, in `storage`. It reports
+ * `records`, `queueItems` and the sync status to `onChange`.
+ */
+export function createWorkspace({
+  platform,
+  storage,
+  serverUrl,
+  accessToken,
+  userId,
+  projectId,
+  onChange,
+}) {
+  const {
+    coordinator,
+    photoStore,
+    connectSocket,
+    httpAdapter,
+    getDeviceTime = Date.now,
+  } = platform;
+  const identity = { userId, projectId };
+  const api = createApiClient({
+    serverUrl,
+    httpAdapter,
+    accessToken,
+    projectId,
+  });
+  const cache = createRecordCache(storage.getScope('cache'));
+  const drafts = createDrafts(storage.getScope('drafts'));
+  const history = createHistoryRecords();
+  const queueStorage = storage.getScope('queue');
+  const queue = createCommandQueue(queueStorage, coordinator, publishRecords);
+  const unsubscribers = [];
+  let records = cache.getRecords();
+  let isClosed = false;
+
+  const publish = state => !isClosed && onChange(state);
+  const getServerRecords = () => history.mergeInto(cache.getRecords());
+
+  function publishRecords(addedItem) {
+    const queueItems = queue.getItems();
+    const { isComplete, serverTime } = cache.getState();
+    records =
+      addedItem && !findHeldItems(queueItems).has(addedItem.localId)
+        ? replayItems(records, identity, [addedItem])
+        : replayItems(getServerRecords(), identity, queueItems);
+    publish({
+      records,
+      queueItems,
+      hasWorkingSet: isComplete,
+      lastSyncAt: serverTime,
+    });
+  }
+
+  /** The server's time as this device estimates it, never before the last sync. */
+  function getNow() {
+    const { clockOffsetMs, serverTime } = cache.getState();
+    return getLatest(
+      toInstant(getDeviceTime() + clockOffsetMs),
+      serverTime ?? '',
+    );
+  }
+
+  /** Deletes the device's copies of `photoKeys`, except those that a queue item or draft holds. */
+  async function releasePhotos(photoKeys) {
+    const heldKeys = collectPhotoKeys([
+      queue.getItems().map(({ payload }) => payload),
+      drafts.listValues(),
+    ]);
+    await Promise.all(
+      photoKeys
+        .filter(key => !heldKeys.includes(key))
+        .map(key => photoStore.remove(key)),
+    );
+  }
+
+  async function releaseItemPhotos(items) {
+    const photoKeys = collectPhotoKeys(items.map(({ payload }) => payload));
+    if (photoKeys.length > 0) {
+      await releasePhotos(photoKeys);
+    }
+  }
+
+  const engine = createSyncEngine({
+    api,
+    cache,
+    queue,
+    platform,
+    lockName: storage.prefix,
+    onStatus: publish,
+    onItemsRemoved: releaseItemPhotos,
+    onPage(page) {
+      history.applyPage(page);
+      publishRecords();
+    },
+  });
+
+  async function editQueue(plan) {
+    const edit = await queue.edit(items =>
+      plan(items, {
+        identity,
+        records,
+        serverRecords: getServerRecords(),
+        now: getNow(),
+      }),
+    );
+    engine.requestPush();
+    return edit;
+  }
+
+  async function fetchRecords(entity, url, parameters) {
+    const reply = await api.get(url, parameters);
+    history.add(entity, [reply.data].flat());
+    publishRecords();
+    return reply;
+  }
+
+  return {
+    projectId,
+    api,
+    storage,
+    drafts,
+    getNow,
+    getServerRecords,
+    releasePhotos,
+    synchronize: engine.synchronize,
+
+    async load() {
+      await Promise.all([cache.load(), drafts.load()]);
+      await queue.load();
+      publishRecords();
+    },
+
+    /** Keeps the workspace in sync until `close`. */
+    start() {
+      engine.start();
+      unsubscribers.push(
+        listenForSignals(
+          { connectSocket, serverUrl, accessToken, projectId },
+          () => engine.pull(),
+        ),
+        coordinator.subscribe(queueStorage.prefix, () =>
+          queue.load().then(engine.requestPush, engine.requestPush),
+        ),
+      );
+    },
+
+    close() {
+      isClosed = true;
+      engine.close();
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+    },
+
+    /**
+     * Validates `command`, stores it in the queue and shows its effect; it never
+     * waits for the network. Resolves to its result, or rejects with its refusal.
+     * `options`: `{ recordId, payload, version, actionId, localId, occurredAt }`.
+     */
+    dispatch: async (command, options = {}) =>
+      (
+        await editQueue((items, scope) =>
+          planDispatch(items, scope, command, options),
+        )
+      ).result,
+
+    /** Runs a command that needs the server's answer, and resolves to its result once it is synced. */
+    async runOnServer(
+      command,
+      {
+        localId = createLocalId(),
+        recordId = createLocalId(),
+        payload = {},
+        version,
+      },
+    ) {
+      const { data } = await sendCommand(api, command, {
+        localId,
+        recordId,
+        payload: parseInput(command.schema, payload),
+        version: version ?? records[command.entity].get(recordId)?.version,
+      }).catch(error => {
+        engine.pull();
+        throw error;
+      });
+      await engine.pull();
+      return data;
+    },
+
+    /** Whether the failed `item` would be allowed on the record as it is now. */
+    canReapply: item => tryLocally(records, identity, item) !== null,
+    resend: (localId, payload) =>
+      editQueue((items, scope) => planResend(items, scope, localId, payload)),
+    postAsNote: localId => editQueue(items => planNotes(items, localId)),
+
+    /** Deletes a failed item with its chain, or an escalated item. */
+    async discard(localId) {
+      const isEscalated = item =>
+        item.localId === localId && item.status === 'escalated';
+      const { remove } = await editQueue(items => ({
+        remove: [...getChain(items, localId), ...items.filter(isEscalated)],
+      }));
+      await releaseItemPhotos(remove);
+    },
+
+    /** Adds a page of the entity's list to `records`, and resolves to `{ data, nextCursor }`. */
+    fetchPage: (entity, parameters) =>
+      fetchRecords(entity, entities[entity].path, parameters),
+    fetchRecord: async (entity, id) =>
+      (
+        await fetchRecords(
+          entity,
+          `${entities[entity].path}/${encodeURIComponent(id)}`,
+        )
+      ).data,
+  };
+}

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig, transformWithOxc } from 'vite';
+
+// Libraries ship their browser variants under the first two extensions.
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' };
+const resolvePath = relativePath =>
+  path.join(import.meta.dirname, relativePath);
+
+const jsxInJavaScript = {
+  name: 'jsx-in-javascript',
+  enforce: 'pre',
+  transform: (code, id) =>
+    id.endsWith('.js') && !id.includes('/node_modules/')
+      ? transformWithOxc(code, id, { lang: 'jsx' })
+      : null,
+};
+
+export default defineConfig(({ mode }) => ({
+  root: resolvePath('web'),
+  base: '/app/',
+  publicDir: resolvePath('web/public'),
+  cacheDir: resolvePath('node_modules/.vite'),
+  plugins: [jsxInJavaScript, react()],
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: {
+    extensions,
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+  },
+  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  build: {
+    outDir: resolvePath('build/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: { moduleTypes },
+  },
+}));

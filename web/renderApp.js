@@ -1,0 +1,18 @@
+import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
+import i18next from 'i18next';
+import { AppRegistry } from 'react-native';
+import './page.css';
+
+export function renderApp(Root) {
+  const iconFont = new FontFace('Ionicons', `url(${iconFontUrl})`, {
+    display: 'block',
+  });
+  document.fonts.add(iconFont);
+  i18next.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
+  AppRegistry.registerComponent('EstateCrew', () => Root);
+  AppRegistry.runApplication('EstateCrew', {
+    rootTag: document.getElementById('root'),
+  });
+}
