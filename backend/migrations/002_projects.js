@@ -14,6 +14,8 @@ export async function up(knex) {
      currency text NOT NULL,
      country text NOT NULL,
      order_prefix text NOT NULL,
+     track_retention_days integer NOT NULL CHECK (track_retention_days > 0),
+     uses_gcj02 boolean NOT NULL,
      UNIQUE (id),
      CHECK (id = project_id)`,
   );

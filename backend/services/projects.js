@@ -18,6 +18,8 @@ export function createProjectService({ models, transactions }) {
       function* insertProject(context) {
         insertMember(context, user, ['manager']);
         return context.records.insert('projects', {
+          trackRetentionDays: 365,
+          usesGcj02: settings.country === 'CN',
           ...settings,
           id,
           inviteCode: generateInviteCode(),

@@ -1,3 +1,7 @@
 import { areas, members, projects } from './entities.js';
+import { updateMember } from './updateMember.js';
 
-export default { entities: [projects, members, areas] };
+export default {
+  entities: [projects, members, areas],
+  commands: [updateMember],
+};

@@ -35,3 +35,6 @@ export function* findMemberIds({ records }, roles) {
   });
   return holders.map(({ id }) => id);
 }
+
+/** False once the member has deleted their account, which erases both contact details. */
+export const hasAccount = ({ email, phone }) => Boolean(email ?? phone);

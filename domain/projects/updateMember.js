@@ -1,0 +1,130 @@
+import { addAuditEntry } from '../core/audit.js';
+import { defineCommand } from '../core/command.js';
+import { createFieldError, DomainError } from '../core/errors.js';
+import { arrayField, enumField, idField, objectField } from '../core/fields.js';
+import { ROLES } from '../core/roles.js';
+import { findMemberIds, getActiveMember, hasAccount } from './members.js';
+
+export const MEMBER_STATUSES = ['pending', 'active', 'removed'];
+
+/** The roles that `member` may be given. A managed account cannot be a manager. */
+export const getAssignableRoles = ({ isManaged }) =>
+  ROLES.filter(role => !isManaged || role !== 'manager');
+
+export const rolesField = () =>
+  arrayField(enumField(ROLES).required(), ROLES.length);
+
+const getHeldRoles = ({ status, roles }) => (status === 'active' ? roles : []);
+
+/** Returns `roles` once each, in the order of ROLES, or throws if `member` cannot hold them in `status`. */
+export function normalizeRoles(member, status, roles) {
+  if (roles.some(role => !getAssignableRoles(member).includes(role))) {
+    throw createFieldError(
+      'managed_manager',
+      'roles',
+      'roles of a managed account cannot include manager',
+    );
+  }
+  if (status === 'active' && roles.length === 0) {
+    throw createFieldError(
+      'role_required',
+      'roles',
+      'roles of an active member cannot be empty',
+    );
+  }
+  return ROLES.filter(role => status !== 'removed' && roles.includes(role));
+}
+
+/** Stores `status` and `roles`. `formerRoles` maps each lost role to the time of its loss. */
+export function reviseMembership(context, member, { status, roles }) {
+  // Access changes when the server stores it, whatever `occurredAt` says.
+  const now = context.receivedAt ?? context.at;
+  const heldRoles = getHeldRoles({ status, roles });
+  const losses = [
+    ...Object.entries(member.formerRoles),
+    ...getHeldRoles(member).map(role => [role, now]),
+  ];
+  return context.records.revise('members', member, {
+    status,
+    roles,
+    formerRoles: Object.fromEntries(
+      losses.filter(([role]) => !heldRoles.includes(role)),
+    ),
+    joinedAt: member.joinedAt ?? (status === 'active' ? now : null),
+  });
+}
+
+export function* isLastManager(context, member) {
+  return (
+    getHeldRoles(member).includes('manager') &&
+    (yield* findMemberIds(context, ['manager'])).length === 1
+  );
+}
+
+function getAuditAction(member, { status, roles }) {
+  if (status === member.status) {
+    return String(roles) === String(member.roles) ? null : 'rolesChanged';
+  }
+  if (status === 'active') {
+    return 'memberApproved';
+  }
+  return member.status === 'pending' ? 'memberDeclined' : 'memberRemoved';
+}
+
+/** Applies a manager's change of `status` or `roles` to `member`, and logs it. */
+export function* changeMembership(context, member, changes) {
+  const status = changes.status ?? member.status;
+  if (status === 'pending' && member.status !== 'pending') {
+    throw createFieldError(
+      'invalid',
+      'status',
+      `status cannot go from ${member.status} to pending`,
+    );
+  }
+  if (status !== member.status && status === 'active' && !hasAccount(member)) {
+    throw new DomainError(
+      'account_deleted',
+      `the account of member ${member.id} is deleted`,
+    );
+  }
+  const roles = normalizeRoles(member, status, changes.roles ?? member.roles);
+  if (!roles.includes('manager') && (yield* isLastManager(context, member))) {
+    throw new DomainError(
+      'last_manager',
+      `member ${member.id} is the project's last manager`,
+      { details: { projectName: context.project.name } },
+    );
+  }
+  const action = getAuditAction(member, { status, roles });
+  if (action) {
+    addAuditEntry(context, action, {
+      memberId: member.id,
+      name: member.name,
+      roles,
+      previousRoles: member.roles,
+    });
+  }
+  return reviseMembership(context, member, { status, roles });
+}
+
+export const updateMember = defineCommand({
+  name: 'updateMember',
+  method: 'patch',
+  path: '/members/:id',
+  entity: 'members',
+  roles: [],
+  schema: objectField({
+    roles: rolesField(),
+    status: enumField(MEMBER_STATUSES),
+    // Other modules' triggers hand a removed member's open work to this member.
+    reassignToId: idField(),
+  }),
+  *run(context) {
+    const { target, payload } = context;
+    const member = yield* changeMembership(context, target, payload);
+    if (payload.reassignToId) {
+      yield* getActiveMember(context, payload.reassignToId, 'reassignToId');
+    }
+    return member;
+  },
+});
