@@ -38,7 +38,9 @@ const addComponents = area =>
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project }), editItem?(item) }`,
- *   which words a queue item as `{ title, subtitle, lines }`, and opens it for editing.
+ *   which words a queue item as `{ title, subtitle, lines }`, and opens it for editing
+ *   (false asks for the general editor). Its `describeRecord(record, { records, project })`
+ *   returns texts by label, which a conflict compares to show what changed.
  * - `deadlines`: `{ listDeadlines({ records, member, project, now }) }`, the local
  *   notifications to schedule, each `{ kind, at, title, body, entity, recordId }`.
  * - `openWork`: `{ labelKey, countOpenWork(records, userId) }`, shown before a removal.

@@ -15,11 +15,11 @@ export function createCommandQueue(storage, coordinator, onChange) {
 
   const runExclusive = work => coordinator.runExclusive(storage.prefix, work);
 
-  function setItems(unsortedItems, addedItem) {
+  function setItems(unsortedItems, addedItems) {
     items = unsortedItems.sort(
       (first, second) => first.position - second.position,
     );
-    onChange(addedItem);
+    onChange(addedItems);
   }
 
   return {
@@ -43,7 +43,7 @@ export function createCommandQueue(storage, coordinator, onChange) {
       runExclusive(async () => {
         const edit = plan(items);
         const { add, remove = [] } = edit;
-        const saved = add ? [add] : (edit.save ?? []);
+        const saved = add ?? edit.save ?? [];
         if (saved.length + remove.length > 0) {
           if (saved.length > 0) {
             await storage.write(

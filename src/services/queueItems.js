@@ -2,7 +2,7 @@ import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { createLocalId } from '../utils/localIds.js';
-import { runLocally } from './localView.js';
+import { replayItems, runLocally } from './localView.js';
 import { getChain, hasFailed } from './queueOrder.js';
 
 // Functions that plan an edit of the queue. `scope` is `{ identity, serverRecords, records, now }`,
@@ -37,8 +37,8 @@ const setsVersion = (item, recordId) =>
   item.recordId === recordId &&
   (item.version !== undefined || !commands[item.op].hasTarget);
 
-/** Validates and runs a new command. Returns the item to add, and the command's result. */
-export function planDispatch(items, scope, command, options) {
+/** Validates and runs a new command. Returns its item and its result. */
+function buildItem(items, scope, { command, ...options }) {
   const {
     localId = createLocalId(),
     recordId = createLocalId(),
@@ -77,7 +77,25 @@ export function planDispatch(items, scope, command, options) {
     ...new Set([recordId, ...changes.map(({ record }) => record.id)]),
   ];
   item.referencedIds = collectIds(item.payload);
-  return { add: item, result };
+  return { item, result };
+}
+
+/** Adds the commands of one user action. Each runs on the effects of those before it. */
+export function planDispatch(items, scope, requests) {
+  const add = [];
+  const results = [];
+  let { records } = scope;
+  for (const request of requests) {
+    records = replayItems(records, scope.identity, add.slice(-1));
+    const { item, result } = buildItem(
+      [...items, ...add],
+      { ...scope, records },
+      { actionId: add[0]?.actionId, ...request },
+    );
+    add.push(item);
+    results.push(result);
+  }
+  return { add, results };
 }
 
 export function planAcknowledgement(items, item, { status, data }) {

@@ -71,3 +71,27 @@ export function listSendableItems(items) {
 
 export const countActions = items =>
   new Set(items.map(({ actionId }) => actionId)).size;
+
+/**
+ * Groups the items that the user must know of by action, as `{ id, status, items,
+ * causes }`. `causes` are the group's own items; `items` adds those that they hold.
+ */
+export function groupByAction(items) {
+  const causeIds = findHeldItems(items);
+  const groups = new Map();
+  const groupsByLocalId = new Map();
+  for (const item of items) {
+    if (causeIds.has(item.localId)) {
+      groupsByLocalId.get(causeIds.get(item.localId)).items.push(item);
+    } else if (item.status !== 'acknowledged' && item.status !== 'discarded') {
+      const id = `${item.actionId}:${item.status}`;
+      if (!groups.has(id)) {
+        groups.set(id, { id, status: item.status, causes: [], items: [] });
+      }
+      groups.get(id).causes.push(item);
+      groups.get(id).items.push(item);
+      groupsByLocalId.set(item.localId, groups.get(id));
+    }
+  }
+  return [...groups.values()];
+}

@@ -53,12 +53,12 @@ export function createWorkspace({
   const publish = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
 
-  function publishRecords(addedItem) {
+  function publishRecords(addedItems) {
     const queueItems = queue.getItems();
     const { isComplete, serverTime } = cache.getState();
     records =
-      addedItem && !findHeldItems(queueItems).has(addedItem.localId)
-        ? replayItems(records, identity, [addedItem])
+      addedItems && findHeldItems(queueItems).size === 0
+        ? replayItems(records, identity, addedItems)
         : replayItems(getServerRecords(), identity, queueItems);
     publish({
       records,
@@ -124,6 +124,10 @@ export function createWorkspace({
     return edit;
   }
 
+  const dispatchAll = async requests =>
+    (await editQueue((items, scope) => planDispatch(items, scope, requests)))
+      .results;
+
   async function fetchRecords(entity, url, parameters) {
     const reply = await api.get(url, parameters);
     history.add(entity, [reply.data].flat());
@@ -173,11 +177,10 @@ export function createWorkspace({
      * `options`: `{ recordId, payload, version, actionId, localId, occurredAt }`.
      */
     dispatch: async (command, options = {}) =>
-      (
-        await editQueue((items, scope) =>
-          planDispatch(items, scope, command, options),
-        )
-      ).result,
+      (await dispatchAll([{ command, ...options }]))[0],
+
+    /** Dispatches a list of `{ command, ...options }` as one user action: all are stored, or none. */
+    dispatchAll,
 
     /** Runs a command that needs the server's answer, and resolves to its result once it is synced. */
     async runOnServer(

@@ -9,6 +9,7 @@ export {
   countActions,
   findHeldItems,
   getChain,
+  groupByAction,
   hasFailed,
   listUnsentItems,
 } from '../services/queueOrder.js';

@@ -1,1 +1,9 @@
-export default {};
+export default {
+  screens: [
+    {
+      name: 'Unsynced',
+      path: 'unsynced',
+      load: () => import('./UnsyncedScreen.js'),
+    },
+  ],
+};

@@ -1,0 +1,56 @@
+import { commands } from '@estatecrew/domain/registry.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import PhotoField from '../../components/PhotoField.js';
+import Sheet from '../../components/Sheet.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useWorkspace } from '../../store/context.js';
+import { TEXT_FIELDS } from './useQueueWording.js';
+
+const MULTILINE_FIELDS = ['description', 'text', 'note', 'reason'];
+
+export const listEditableFields = ({ op, payload }) =>
+  [...TEXT_FIELDS, 'photoKeys'].filter(
+    field => field in payload && field in commands[op].schema.fields,
+  );
+
+/** Edits the text and photos of a refused item, and queues it again. */
+export default function EditItemSheet({ item, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const form = useForm({
+    draftKey: `resend:${item.localId}`,
+    initialValues: item.payload,
+    onSubmit: payload => workspace.resend(item.localId, payload).then(onClose),
+  });
+  return (
+    <Sheet
+      title={t('sync.remedies.editAndResend')}
+      form={form}
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label={t('sync.remedies.resend')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      {listEditableFields(item).map(field =>
+        field === 'photoKeys' ? (
+          <PhotoField key={field} form={form} />
+        ) : (
+          <TextField
+            key={field}
+            form={form}
+            name={field}
+            label={t(`sync.fields.${field}`)}
+            multiline={MULTILINE_FIELDS.includes(field)}
+          />
+        ),
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Note from '../../components/Note.js';
+import { describeError, describeFieldError } from '../../utils/errorText.js';
+import { useQueueWording } from './useQueueWording.js';
+
+export default function FailureReason({ item }) {
+  const { t } = useTranslation();
+  const { listChanges } = useQueueWording();
+  if (item.status === 'refused') {
+    const [fieldError] = Object.values(item.error.fields ?? {});
+    return (
+      <Note
+        tone="red"
+        text={
+          fieldError
+            ? describeFieldError(fieldError)
+            : describeError(item.error)
+        }
+      />
+    );
+  }
+  return (
+    <Note text={t('sync.conflictReason')}>
+      {listChanges(item).map(change => (
+        <AppText key={change.label} variant="label">
+          {t('sync.changedField', change)}
+        </AppText>
+      ))}
+    </Note>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { useContributions } from '../../navigation/areaContext.js';
+import { useAppStore } from '../../store/context.js';
+import { selectProject } from '../../store/selectors.js';
+
+/** The payload fields that hold typed text. Each has a label under `sync.fields`. */
+export const TEXT_FIELDS = [
+  'code',
+  'name',
+  'title',
+  'description',
+  'locationText',
+  'text',
+  'note',
+  'reason',
+  'reference',
+];
+
+// A removed member's cache is empty, but their list of projects still has this one's settings.
+const selectKnownProject = state =>
+  selectProject(state) ??
+  state.projects?.find(({ id }) => id === state.projectId);
+
+/** Words queue items through the areas' `queueDescriptions`. */
+export function useQueueWording() {
+  const { t } = useTranslation();
+  const descriptions = useContributions('queueDescriptions');
+  const records = useAppStore(state => state.records);
+  const project = useAppStore(selectKnownProject);
+  const scope = { records, project };
+  const findEntry = item =>
+    descriptions.find(({ entity }) => entity === item.entity);
+
+  return {
+    timeZone: project?.timeZone ?? 'UTC',
+    getEditor: item => findEntry(item)?.editItem,
+
+    describeItem: item =>
+      findEntry(item)?.describeItem(item, scope) ?? {
+        title: t('sync.change'),
+        lines: TEXT_FIELDS.map(field => item.payload[field]),
+      },
+
+    /** Lists `{ label, before, after }` for what others changed since the user saw the item's record. */
+    listChanges(item) {
+      const describeRecord = findEntry(item)?.describeRecord;
+      const current = records[item.entity].get(item.recordId);
+      if (!describeRecord || !item.seenRecord || !current) {
+        return [];
+      }
+      const before = describeRecord(item.seenRecord, scope);
+      const after = describeRecord(current, scope);
+      return Object.keys({ ...before, ...after })
+        .map(label => ({
+          label,
+          before: before[label] || t('common.none'),
+          after: after[label] || t('common.none'),
+        }))
+        .filter(change => change.before !== change.after);
+    },
+  };
+}
