@@ -1,7 +1,9 @@
 import { MAX_PHOTO_COUNT } from '@estatecrew/domain/core/fields.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePermissionGate } from '../hooks/usePermissionGate.js';
 import { usePhotoPicker } from '../hooks/usePhotoPicker.js';
+import { usePlatform } from '../store/context.js';
 import { describeError } from '../utils/errorText.js';
 import Button from './Button.js';
 import Field from './Field.js';
@@ -17,12 +19,21 @@ export default function PhotoField({
 }) {
   const { t } = useTranslation();
   const pickPhotos = usePhotoPicker();
+  const { needsCameraPermission } = usePlatform().photoPicker;
+  const { ensurePermission, permissionSheet } = usePermissionGate('camera');
   const [pickError, setPickError] = useState(null);
   const photoKeys = form.getValue(name) ?? [];
 
   async function addPhotos(source) {
     setPickError(null);
     try {
+      if (
+        source === 'camera' &&
+        needsCameraPermission &&
+        !(await ensurePermission())
+      ) {
+        return;
+      }
       form.setValue(name, [
         ...photoKeys,
         ...(await pickPhotos(source, maxCount - photoKeys.length)),
@@ -67,6 +78,7 @@ export default function PhotoField({
           />
         </Row>
       )}
+      {permissionSheet}
     </Field>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary.js';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { usePlatform } from '../store/context.js';
 import { useContributions } from './areaContext.js';
 import { AREAS } from './areas.js';
 import { isTabScreen, navigationRef } from './navigate.js';
@@ -68,6 +69,7 @@ function buildLinking(screens) {
 export default function ProjectNavigator() {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const { MapView, QrScanner } = usePlatform();
   const screens = useContributions('screens');
   const effects = useContributions('effects');
   const linking = useMemo(() => buildLinking(screens), [screens]);
@@ -78,12 +80,16 @@ export default function ProjectNavigator() {
   // Every screen is loaded after the first one, so that losing the network blocks none.
   useEffect(() => {
     const loadAll = () =>
-      Promise.allSettled(LAZY_COMPONENTS.map(({ preload }) => preload()));
+      Promise.allSettled(
+        [...LAZY_COMPONENTS, MapView, QrScanner].map(Component =>
+          Component?.preload?.(),
+        ),
+      );
     screens
       .find(({ name }) => name === activeScreen)
       ?.Component.preload()
       .then(loadAll, loadAll);
-  }, [screens, activeScreen]);
+  }, [screens, activeScreen, MapView, QrScanner]);
 
   return (
     <NavigationContainer

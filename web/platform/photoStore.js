@@ -17,6 +17,13 @@ const readDataUrl = blob =>
     reader.readAsDataURL(blob);
   });
 
+async function getDataUrl(key, remoteSource) {
+  const blob =
+    (await get(key, photos)) ??
+    (await fetchPhoto(remoteSource).catch(() => null));
+  return blob && readDataUrl(blob);
+}
+
 export const photoStore = {
   save: (key, blob) =>
     set(key, blob, photos).catch(error => {
@@ -27,10 +34,9 @@ export const photoStore = {
     }),
   remove: key => del(key, photos),
   getUploadFile: async key => (await get(key, photos)) ?? null,
+  getDataUrl,
   async getSource(key, remoteSource) {
-    const blob =
-      (await get(key, photos)) ??
-      (await fetchPhoto(remoteSource).catch(() => null));
-    return blob && { uri: await readDataUrl(blob) };
+    const uri = await getDataUrl(key, remoteSource);
+    return uri && { uri };
   },
 };

@@ -1,0 +1,55 @@
+const STATUS_BY_STATE = {
+  granted: 'granted',
+  denied: 'blocked',
+  prompt: 'undetermined',
+  default: 'undetermined',
+};
+
+const queryStatus = async name =>
+  STATUS_BY_STATE[(await navigator.permissions.query({ name })).state];
+
+const PERMISSIONS = {
+  // A browser reports no position to a page in the background.
+  location: {
+    async check() {
+      const status = await queryStatus('geolocation');
+      return status === 'granted' ? 'while-using' : status;
+    },
+    // With `timeout: 0` the call ends as soon as the prompt is answered, without waiting for a fix.
+    request: () =>
+      new Promise(resolve =>
+        navigator.geolocation.getCurrentPosition(
+          () => resolve('while-using'),
+          error =>
+            resolve(
+              error.code === error.PERMISSION_DENIED
+                ? 'blocked'
+                : 'while-using',
+            ),
+          { maximumAge: Infinity, timeout: 0 },
+        ),
+      ),
+  },
+  camera: {
+    check: () => queryStatus('camera'),
+    request: () =>
+      navigator.mediaDevices.getUserMedia({ video: true }).then(
+        stream => {
+          stream.getTracks().forEach(track => track.stop());
+          return 'granted';
+        },
+        error => (error.name === 'NotAllowedError' ? 'blocked' : 'unavailable'),
+      ),
+  },
+  // Safari on iOS has no Notification API.
+  notifications: window.Notification && {
+    check: () => STATUS_BY_STATE[Notification.permission],
+    request: async () =>
+      STATUS_BY_STATE[await Notification.requestPermission()],
+  },
+};
+
+export const devicePermissions = {
+  check: async name => PERMISSIONS[name]?.check() ?? 'unavailable',
+  request: async name => PERMISSIONS[name]?.request() ?? 'unavailable',
+};

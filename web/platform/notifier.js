@@ -1,0 +1,46 @@
+// setTimeout runs its callback at once when given a longer delay.
+const MAX_DELAY_MS = 2 ** 31 - 1;
+
+/** Desktop notifications, for as long as the page is open. */
+export function createNotifier() {
+  const listeners = new Set();
+  const notificationsById = new Map();
+  let timers = [];
+
+  async function show({ id, title, body, data }) {
+    if (window.Notification?.permission !== 'granted') {
+      return;
+    }
+    // The browser shows one notification for a `tag`, however many tabs create it.
+    const notification = new Notification(title, { body, tag: id });
+    notification.addEventListener('click', () => {
+      window.focus();
+      notification.close();
+      listeners.forEach(listener => listener(data));
+    });
+    notificationsById.set(id, notification);
+  }
+
+  async function replaceScheduled(notifications) {
+    timers.forEach(timer => clearTimeout(timer));
+    timers = notifications
+      .filter(({ timestamp }) => timestamp - Date.now() <= MAX_DELAY_MS)
+      .map(notification =>
+        setTimeout(show, notification.timestamp - Date.now(), notification),
+      );
+  }
+
+  return {
+    show,
+    replaceScheduled,
+    async clear() {
+      await replaceScheduled([]);
+      notificationsById.forEach(notification => notification.close());
+      notificationsById.clear();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
