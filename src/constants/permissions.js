@@ -2,7 +2,7 @@
 export const PERMISSIONS = {
   location: { icon: 'location-outline', tone: 'blue' },
   steps: { icon: 'footsteps-outline', tone: 'green', isOptional: true },
-  camera: { icon: 'camera-outline', tone: 'purple' },
+  camera: { icon: 'camera-outline', tone: 'violet' },
   notifications: {
     icon: 'notifications-outline',
     tone: 'amber',

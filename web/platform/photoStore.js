@@ -1,5 +1,5 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const photos = createStore('estatecrew-photos', 'photos');
 
@@ -33,6 +33,7 @@ export const photoStore = {
       );
     }),
   remove: key => del(key, photos),
+  listKeys: () => keys(photos),
   getUploadFile: async key => (await get(key, photos)) ?? null,
   getDataUrl,
   async getSource(key, remoteSource) {
