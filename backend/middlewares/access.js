@@ -5,7 +5,7 @@ import { assertMembership } from '../services/membership.js';
 const IDEMPOTENCY_KEY_PATTERN = /^[\x21-\x7e]{1,200}$/;
 
 /** Sets `request.access` (see models/access.js), `request.projectId` and `request.idempotencyKey`. */
-export async function authenticate(request, _response, next) {
+export async function authenticate(request, response, next) {
   const {
     authorization,
     'x-project-id': projectId,
@@ -29,6 +29,8 @@ export async function authenticate(request, _response, next) {
       idempotencyKey,
     },
   );
+  // The app compares it between replies to detect a restore from backup.
+  response.setHeader('X-Database-Epoch', request.access.epoch.id);
   next();
 }
 

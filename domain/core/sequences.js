@@ -1,5 +1,9 @@
 import { defineEntity } from './entity.js';
 import { deriveId } from './ids.js';
+import { toLocalDate } from './time.js';
+
+// No project's calendar is ahead of this zone's.
+const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 export const counters = defineEntity({
   name: 'counters',
@@ -7,18 +11,45 @@ export const counters = defineEntity({
   getAudience: () => [],
 });
 
-/**
- * Takes the next value of the project's gapless sequence `name`, padded to
- * `width` digits. Only the server numbers records: in the app this returns null.
- */
-export function* takeSerial({ records, epoch }, name, width) {
-  if (!epoch) {
-    return null;
-  }
+function* incrementCounter(records, name, width) {
   const id = deriveId('counter', name);
   const counter = yield* records.get('counters', id);
   const { value } = counter
     ? records.update('counters', counter, { value: counter.value + 1 })
     : records.insert('counters', { id, name, value: 1 });
   return String(value).padStart(width, '0');
+}
+
+// A restored counter repeats the values taken after the backup. Each restore has a random epoch id.
+const getEpochTag = epoch => `-${epoch.id.slice(0, 6).toUpperCase()}`;
+
+/**
+ * Takes the next value of the project's gapless sequence `name`, padded to
+ * `width` digits, and followed by the epoch's tag in a restored database. Only
+ * the server numbers records: in the app this returns null.
+ */
+export function* takeSerial({ records, epoch }, name, width) {
+  if (!epoch) {
+    return null;
+  }
+  const digits = yield* incrementCounter(records, name, width);
+  return epoch.restoredAt ? digits + getEpochTag(epoch) : digits;
+}
+
+/**
+ * Takes the next serial of the project's sequence `name` on the local date of `at`:
+ * YYYYMMDD and four or more digits. In a restored database, the epoch's tag follows
+ * for each date that had begun by the restore. In the app this returns null.
+ */
+export function* takeDailySerial({ records, epoch, project, at }, name) {
+  if (!epoch) {
+    return null;
+  }
+  const date = toLocalDate(at, project.timeZone);
+  const day = date.replace(/-/g, '');
+  const serial = day + (yield* incrementCounter(records, `${name}:${day}`, 4));
+  const mayRepeat =
+    epoch.restoredAt &&
+    date <= toLocalDate(epoch.restoredAt, EARLIEST_TIME_ZONE);
+  return mayRepeat ? serial + getEpochTag(epoch) : serial;
 }
