@@ -1,0 +1,79 @@
+import { defineCommand } from '../core/command.js';
+import { createFieldError } from '../core/errors.js';
+import { arrayField, idField, objectField, textField } from '../core/fields.js';
+import { getActiveMember } from '../projects/members.js';
+import { canCollect } from './rules.js';
+
+export const MAX_SELECTED_BILL_COUNT = 1000;
+
+export const buildingsField = () =>
+  arrayField(textField(60).required(), 1000).min(1);
+
+/** Throws unless `collectorId` is absent or names a member who may collect. */
+export function* assertCollector(context, collectorId) {
+  if (
+    collectorId &&
+    !canCollect(yield* getActiveMember(context, collectorId, 'collectorId'))
+  ) {
+    throw createFieldError(
+      'member_cannot_collect',
+      'collectorId',
+      `collectorId ${collectorId} is neither a clerk nor a manager`,
+    );
+  }
+}
+
+/** Gives the open bills that match `filter` to `collectorId`, and returns their count. */
+function* assignBills({ records }, filter, collectorId) {
+  const bills = yield* records.find('bills', {
+    filter: { closedAt: null, collectorId: { ne: collectorId }, ...filter },
+  });
+  bills.forEach(bill => records.revise('bills', bill, { collectorId }));
+  return bills.length;
+}
+
+/** Makes `collectorId` the collector of the future bills of the units that match `filter`. */
+function* assignUnits({ records }, filter, collectorId) {
+  const units = yield* records.find('units', {
+    filter: { collectorId: { ne: collectorId }, ...filter },
+  });
+  units.forEach(unit => records.update('units', unit, { collectorId }));
+}
+
+export const assignCollector = defineCommand({
+  name: 'assignCollector',
+  path: '/bills/assign',
+  entity: 'bills',
+  resultEntity: null,
+  roles: ['manager'],
+  schema: objectField({
+    collectorId: idField().defined(),
+    billIds: arrayField(idField().required(), MAX_SELECTED_BILL_COUNT).min(1),
+    buildings: buildingsField().when('billIds', ([billIds], schema) =>
+      billIds ? schema : schema.required(),
+    ),
+  }),
+  *run(context) {
+    const { collectorId, billIds, buildings } = context.payload;
+    const filter = { id: { in: billIds }, building: { in: buildings } };
+    if (!billIds) {
+      yield* assignUnits(context, filter, collectorId);
+    }
+    return { billCount: yield* assignBills(context, filter, collectorId) };
+  },
+});
+
+export const reassignBillsOfFormerCollector = {
+  entity: 'members',
+  *run(context, member, previous) {
+    if (!previous || !canCollect(previous) || canCollect(member)) {
+      return;
+    }
+    const successorId = context.payload?.reassignToId;
+    const successor =
+      successorId && (yield* context.records.get('members', successorId));
+    const collectorId = successor && canCollect(successor) ? successorId : null;
+    yield* assignUnits(context, { collectorId: member.id }, collectorId);
+    yield* assignBills(context, { collectorId: member.id }, collectorId);
+  },
+};

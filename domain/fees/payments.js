@@ -1,0 +1,142 @@
+import { addAuditEntry } from '../core/audit.js';
+import { defineCommand } from '../core/command.js';
+import { defineEntity } from '../core/entity.js';
+import { createFieldError, DomainError } from '../core/errors.js';
+import {
+  dateField,
+  enumField,
+  idField,
+  objectField,
+  textField,
+} from '../core/fields.js';
+import { takeSerial } from '../core/sequences.js';
+import { getLatest, toLocalDate } from '../core/time.js';
+import { reasonSchema } from './bills.js';
+import { formatNeutralMoney } from './money.js';
+import { FEE_ROLES, getBalanceCents, PAYMENT_METHODS } from './rules.js';
+
+const REFUSAL_CODES = { void: 'bill_void', paid: 'bill_paid' };
+
+export const payments = defineEntity({
+  name: 'payments',
+  path: '/payments',
+  readRoles: FEE_ROLES,
+  getAudience: () => FEE_ROLES,
+  // A payment is open until it is handed over, so a cache holds all that a handover counts.
+  getClosedAt: ({ handoverId, exceptionId, updatedAt }) =>
+    handoverId || exceptionId ? updatedAt : null,
+  listSchema: objectField({
+    billId: idField(),
+    unitId: idField(),
+    groupId: idField(),
+    handoverId: idField(),
+    collectorId: idField(),
+    method: enumField(PAYMENT_METHODS),
+    from: dateField(),
+    to: dateField(),
+    search: textField(100),
+  }),
+  buildListQuery: ({ from, to, search, ...fields }) => ({
+    filter: {
+      ...fields,
+      paidOn: { gte: from, lte: to },
+      or: search
+        ? ['receiptNo', 'temporaryReceiptNo', 'reference'].map(field => ({
+            [field]: { contains: search },
+          }))
+        : undefined,
+    },
+    sort: ['at', 'id'],
+    isDescending: true,
+  }),
+});
+
+function getBillStatus({ amountCents }, paidCents) {
+  if (paidCents === 0) {
+    return 'unpaid';
+  }
+  return paidCents === amountCents ? 'paid' : 'partial';
+}
+
+/** Stores a payment, or with a negative amount a reversal, and moves the bill's `paidCents` by it. */
+export function* insertPayment(context, bill, fields) {
+  const { records, project, actor, at, receivedAt } = context;
+  const balanceCents = getBalanceCents(bill);
+  if (fields.amountCents > balanceCents) {
+    throw createFieldError(
+      REFUSAL_CODES[bill.status] ?? 'amount_exceeds_balance',
+      'amountCents',
+      `amountCents ${fields.amountCents} exceeds the balance ${balanceCents} of a bill in status ${bill.status}`,
+      {
+        balanceCents,
+        balance: formatNeutralMoney(balanceCents, project.currency),
+      },
+    );
+  }
+  const paidCents = bill.paidCents + fields.amountCents;
+  records.update('bills', bill, {
+    paidCents,
+    status: getBillStatus(bill, paidCents),
+  });
+  const serial = yield* takeSerial(context, 'receipt', 6);
+  return records.insert('payments', {
+    billId: bill.id,
+    unitId: bill.unitId,
+    period: bill.period,
+    item: bill.item,
+    billBalanceCents: bill.amountCents - paidCents,
+    receiptNo: serial && `R${serial}`,
+    temporaryReceiptNo: null,
+    // The payments of one group share a printed receipt.
+    groupId: fields.id,
+    reference: null,
+    recorderId: actor.id,
+    at,
+    receivedAt,
+    paidOn: toLocalDate(at, project.timeZone),
+    exceptionId: null,
+    reversedPaymentId: null,
+    reason: null,
+    reversalId: null,
+    handoverId: null,
+    ...fields,
+  });
+}
+
+export const canReverse = payment =>
+  payment.amountCents > 0 && !payment.reversalId;
+
+export const reversePayment = defineCommand({
+  name: 'reversePayment',
+  path: '/payments/:id/reverse',
+  entity: 'payments',
+  roles: ['manager'],
+  schema: reasonSchema,
+  *run(context) {
+    const { records, target, payload, project, at, createId } = context;
+    if (!canReverse(target)) {
+      throw new DomainError(
+        'payment_not_reversible',
+        `payment ${target.id} is a reversal or has one`,
+      );
+    }
+    const bill = yield* records.getReferenced('bills', target.billId, 'billId');
+    const reversal = yield* insertPayment(context, bill, {
+      id: createId(),
+      amountCents: -target.amountCents,
+      method: target.method,
+      reference: target.receiptNo,
+      collectorId: target.collectorId,
+      at: getLatest(at, target.at),
+      reversedPaymentId: target.id,
+      reason: payload.reason,
+    });
+    records.update('payments', target, { reversalId: reversal.id });
+    addAuditEntry(context, 'paymentReversed', {
+      receiptNo: target.receiptNo,
+      amount: formatNeutralMoney(target.amountCents, project.currency),
+      reason: payload.reason,
+    });
+    return reversal;
+  },
+});
