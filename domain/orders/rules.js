@@ -21,6 +21,16 @@ export const OPEN_STATUSES = [
 ];
 const NEAR_DUE_FRACTION = 0.2;
 
+const DEFAULT_TYPES = {
+  service: 'complaint',
+  quality: 'quality-rectify',
+  security: 'public-area',
+};
+
+/** The type of order that `member` most often reports. */
+export const getDefaultOrderType = member =>
+  (member.roles.length === 1 && DEFAULT_TYPES[member.roles[0]]) || 'repair';
+
 export const isOrderOpen = order => OPEN_STATUSES.includes(order.status);
 
 export const getDueAt = (createdAt, priority) =>

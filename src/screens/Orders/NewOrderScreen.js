@@ -1,38 +1,104 @@
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
+import {
+  canAssignOrder,
+  getDefaultOrderType,
+  ORDER_TYPES,
+} from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
+import AssigneeField from '../../components/AssigneeField.js';
 import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
 import PhotoField from '../../components/PhotoField.js';
 import Screen from '../../components/Screen.js';
-import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { goBack } from '../../navigation/navigate.js';
-import { useWorkspace } from '../../store/context.js';
+import { useMember, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import OrderFields from './OrderFields.js';
+import SameLocationOrders from './SameLocationOrders.js';
+import { useOrderAssignees } from './useOrderAssignees.js';
+import { useRefusedItem } from './useRefusedItem.js';
 
-export default function NewOrderScreen() {
+const LINK_PARAMETERS = [
+  'deviceId',
+  'unitId',
+  'sourceRunId',
+  'sourceTaskId',
+  'sourceItemId',
+];
+const PREFILL_PARAMETERS = [
+  'title',
+  'description',
+  'locationText',
+  'areaId',
+  'residentName',
+  'residentPhone',
+  ...LINK_PARAMETERS,
+];
+
+/** The parameters prefill the form, or `localId` names a refused new order to edit and resend. */
+export default function NewOrderScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const member = useMember();
+  const refusedItem = useRefusedItem(params.localId);
   const form = useForm({
-    draftKey: 'newOrder',
-    initialValues: {
-      type: 'repair',
+    // Each linked record has its own draft, so that a prefilled form never shows another's.
+    draftKey:
+      !refusedItem &&
+      ['newOrder', ...LINK_PARAMETERS.flatMap(name => params[name] ?? [])].join(
+        ':',
+      ),
+    initialValues: refusedItem?.payload ?? {
+      ...Object.fromEntries(
+        PREFILL_PARAMETERS.map(name => [name, params[name] ?? null]),
+      ),
+      type: ORDER_TYPES.includes(params.type)
+        ? params.type
+        : getDefaultOrderType(member),
       priority: 'normal',
-      title: '',
       photoKeys: [],
     },
-    onSubmit: payload =>
-      workspace.dispatch(createOrder, { payload }).then(goBack),
+    toPayload: values =>
+      canAssignOrder(values, member) ? values : { ...values, assigneeId: null },
+    async onSubmit(payload) {
+      await (refusedItem
+        ? workspace.resend(refusedItem.localId, payload)
+        : workspace.dispatch(createOrder, { payload }));
+      showToast(t('orders.confirmations.create'));
+      goBack();
+    },
   });
+  const assignees = useOrderAssignees(form.values.type);
   return (
     <Screen
       title={t('screens.NewOrder')}
       form={form}
-      footer={<Button grow label={t('common.save')} onPress={form.submit} />}
+      footer={
+        <Button
+          grow
+          icon="checkmark"
+          label={t('common.save')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
     >
-      <Card>
-        <TextField form={form} name="title" label={t('orders.fields.title')} />
+      <OrderFields
+        form={form}
+        locationNote={
+          !form.isSubmitting && <SameLocationOrders values={form.values} />
+        }
+      >
+        {canAssignOrder(form.values, member) && (
+          <AssigneeField
+            form={form}
+            isOptional
+            placeholder={t('orders.notAssigned')}
+            {...assignees}
+          />
+        )}
         <PhotoField form={form} isOptional />
-      </Card>
+      </OrderFields>
     </Screen>
   );
 }

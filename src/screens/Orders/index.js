@@ -11,6 +11,7 @@ export default {
       load: () => import('./NewOrderScreen.js'),
     },
   ],
+  effects: [{ name: 'orderSheets', load: () => import('./OrderSheetHost.js') }],
   tiles: [
     {
       screen: 'Orders',

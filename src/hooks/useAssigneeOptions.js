@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { formatMemberName } from './useMemberName.js';
+import { useRecords } from './useRecords.js';
+
+/**
+ * OptionSheet options for the active members who hold one of `roles` (default: all).
+ * Holders of `preferredRole` come first. `describeWorkload(userId)` extends each hint.
+ */
+export function useAssigneeOptions({
+  roles,
+  preferredRole,
+  describeWorkload,
+} = {}) {
+  const { t } = useTranslation();
+  const members = useRecords('members', {
+    filter: { status: 'active', roles: { overlaps: roles } },
+    sort: ['name', 'id'],
+  });
+  const isPreferred = member => member.roles.includes(preferredRole);
+  return [
+    ...members.filter(isPreferred),
+    ...members.filter(member => !isPreferred(member)),
+  ].map(member => ({
+    value: member.id,
+    label: formatMemberName(member),
+    hint: [
+      member.roles
+        .map(role => t(`roles.${role}`))
+        .join(t('common.listSeparator')),
+      describeWorkload?.(member.id),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  }));
+}

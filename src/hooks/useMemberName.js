@@ -1,0 +1,15 @@
+import { t } from 'i18next';
+import { useRecordMap } from '../store/context.js';
+
+export function formatMemberName(member) {
+  const name = member?.name ?? t('memberNames.unknown');
+  return member?.status === 'removed'
+    ? t('memberNames.removed', { name })
+    : name;
+}
+
+/** Returns `getMemberName(userId)`. */
+export function useMemberName() {
+  const members = useRecordMap('members');
+  return userId => formatMemberName(members.get(userId));
+}

@@ -1,0 +1,69 @@
+import { addOrderEvent } from '@estatecrew/domain/orders/commands.js';
+import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import DraftNote from '../../components/DraftNote.js';
+import Note from '../../components/Note.js';
+import PhotoField from '../../components/PhotoField.js';
+import Sheet from '../../components/Sheet.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useMember } from '../../store/context.js';
+
+const DESTRUCTIVE_KINDS = ['reject', 'cancel'];
+
+/** Takes the text and photos of an event. If `order` stops allowing `kind`, they become a note. */
+export default function OrderEventSheet({
+  order,
+  kind,
+  refusedPayload,
+  onSubmit,
+  onClose,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const isAllowed = canAddEvent(order, useMember(), { kind });
+  const form = useForm({
+    schema: addOrderEvent.schema,
+    draftKey: !refusedPayload && `orderEvent:${order.id}:${kind}`,
+    initialValues: { text: '', photoKeys: [], ...refusedPayload },
+    toPayload: values => ({ ...values, kind: isAllowed ? kind : 'note' }),
+    onSubmit: payload => onSubmit(payload).then(onClose),
+  });
+  // While it is submitted, the event itself has already changed the order's status.
+  const submittedKind = isAllowed || form.isSubmitting ? kind : 'note';
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={onClose}
+      form={form}
+      footer={
+        <Button
+          grow
+          variant={
+            DESTRUCTIVE_KINDS.includes(submittedKind) ? 'danger' : 'primary'
+          }
+          label={t(`orders.submitLabels.${submittedKind}`)}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      {submittedKind !== kind && (
+        <Note role="alert" text={t('orders.noLongerAllowed')} />
+      )}
+      <DraftNote form={form} />
+      <TextField
+        form={form}
+        name="text"
+        multiline
+        autoFocus
+        label={t(`orders.textLabels.${kind}`)}
+        placeholder={t(`orders.textPlaceholders.${kind}`)}
+      />
+      {kind !== 'supervise' && kind !== 'cancel' && (
+        <PhotoField form={form} isOptional={kind !== 'complete'} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  DUE_HOURS,
+  ORDER_TYPES,
+  PRIORITIES,
+} from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import ChipField from '../../components/ChipField.js';
+import DraftNote from '../../components/DraftNote.js';
+import PickerField from '../../components/PickerField.js';
+import SelectField from '../../components/SelectField.js';
+import TextField from '../../components/TextField.js';
+import { useAreaOptions } from '../../hooks/useAreaOptions.js';
+import { useContributions } from '../../navigation/areaContext.js';
+
+/** The fields that New Order and Edit share. `children` end the first card, and `locationNote` follows the location. */
+export default function OrderFields({
+  form,
+  hasPriority = true,
+  locationNote,
+  children,
+}) {
+  const { t } = useTranslation();
+  const areaOptions = useAreaOptions(form.values.areaId);
+  const bindField = name => ({ form, name, label: t(`orders.fields.${name}`) });
+  return (
+    <>
+      <DraftNote form={form} />
+      <Card>
+        <PickerField
+          {...bindField('type')}
+          options={ORDER_TYPES.map(value => ({
+            value,
+            label: t(`orders.types.${value}`),
+          }))}
+        />
+        <TextField
+          {...bindField('title')}
+          placeholder={t('orders.titlePlaceholder')}
+        />
+        <TextField
+          {...bindField('locationText')}
+          isOptional
+          placeholder={t('orders.locationPlaceholder')}
+        />
+        {locationNote}
+        {hasPriority && (
+          <ChipField
+            {...bindField('priority')}
+            hint={t('orders.priorityHint', {
+              hours: DUE_HOURS[form.values.priority],
+            })}
+            options={PRIORITIES.map(value => ({
+              value,
+              label: t(`orders.priorities.${value}`),
+            }))}
+          />
+        )}
+        {children}
+      </Card>
+      <Card title={t('orders.sections.details')} icon="document-text">
+        <TextField {...bindField('description')} isOptional multiline />
+        {areaOptions.length > 0 && (
+          <SelectField
+            {...bindField('areaId')}
+            isOptional
+            options={areaOptions}
+          />
+        )}
+        {useContributions('orderFields').map(({ name, Component }) => (
+          <Component key={name} form={form} />
+        ))}
+        <TextField
+          {...bindField('residentName')}
+          isOptional
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <TextField
+          {...bindField('residentPhone')}
+          isOptional
+          inputMode="tel"
+          autoComplete="off"
+        />
+      </Card>
+    </>
+  );
+}

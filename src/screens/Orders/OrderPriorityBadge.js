@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge.js';
+import { PRIORITY_TONES } from './appearance.js';
+
+export default function OrderPriorityBadge({ priority }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      isUpperCase
+      label={t(`orders.priorities.${priority}`)}
+      tone={PRIORITY_TONES[priority]}
+    />
+  );
+}

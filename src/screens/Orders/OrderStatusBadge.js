@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge.js';
+import { STATUS_APPEARANCE } from './appearance.js';
+
+export default function OrderStatusBadge({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      isUpperCase
+      label={t(`orders.statuses.${status}`)}
+      {...STATUS_APPEARANCE[status]}
+    />
+  );
+}
