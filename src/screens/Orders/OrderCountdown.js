@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
+import { formatDuration } from '../../utils/dates.js';
 
 const TICK_INTERVAL_MS = 10_000;
 const STATE_COLORS = {
