@@ -1,0 +1,99 @@
+import { addAuditEntry } from '../core/audit.js';
+import { defineCommand } from '../core/command.js';
+import { createFieldError } from '../core/errors.js';
+import {
+  dateField,
+  enumField,
+  idField,
+  instantField,
+  integerField,
+  objectField,
+  stringField,
+  textField,
+} from '../core/fields.js';
+import { getActiveMember } from '../projects/members.js';
+import { insertDevice, reviseDevice, settleDeviceEdits } from './devices.js';
+import { DEVICE_STATUSES, toMatchKey } from './rules.js';
+import { getUsableTemplate } from './templates.js';
+
+const MAX_INTERVAL_DAYS = 3650;
+const dateSchema = dateField();
+const instantSchema = instantField();
+
+export const deviceSchema = objectField({
+  code: textField(60).required(),
+  name: textField(120).required(),
+  category: textField(60),
+  locationText: textField(120),
+  status: enumField(DEVICE_STATUSES),
+  maintIntervalDays: integerField(1, MAX_INTERVAL_DAYS),
+  // An instant, or a date in the project's calendar.
+  lastMaintAt: stringField(text => instantSchema.cast(text)).test(
+    'dateOrInstant',
+    text => dateSchema.isValidSync(text) || instantSchema.isValidSync(text),
+  ),
+  maintTemplateId: idField(),
+  maintAssigneeId: idField(),
+});
+
+function* checkReferences(context) {
+  const { records, payload, recordId, target } = context;
+  const isChanged = field =>
+    payload[field] && payload[field] !== target?.[field];
+  if (isChanged('code')) {
+    const [other] = yield* records.find('devices', {
+      filter: { codeKey: toMatchKey(payload.code), id: { ne: recordId } },
+    });
+    if (other) {
+      throw createFieldError(
+        'device_code_taken',
+        'code',
+        `code ${payload.code} belongs to device ${other.id}`,
+        { name: other.name },
+      );
+    }
+  }
+  if (isChanged('maintTemplateId')) {
+    yield* getUsableTemplate(
+      context,
+      payload.maintTemplateId,
+      'maintTemplateId',
+      ['maintenance'],
+    );
+  }
+  if (isChanged('maintAssigneeId')) {
+    yield* getActiveMember(context, payload.maintAssigneeId, 'maintAssigneeId');
+  }
+}
+
+export const createDevice = defineCommand({
+  name: 'createDevice',
+  path: '/devices',
+  entity: 'devices',
+  roles: ['manager'],
+  schema: deviceSchema,
+  *run(context) {
+    yield* checkReferences(context);
+    return insertDevice(context, context.recordId, context.payload);
+  },
+});
+
+export const editDevice = defineCommand({
+  name: 'editDevice',
+  method: 'patch',
+  path: '/devices/:id',
+  entity: 'devices',
+  roles: ['manager'],
+  schema: deviceSchema.partial(),
+  *run(context) {
+    const { target, payload } = context;
+    yield* checkReferences(context);
+    const device = reviseDevice(context, target, payload);
+    yield* settleDeviceEdits(context);
+    if (device.status === 'retired' && target.status !== 'retired') {
+      const { code, name } = device;
+      addAuditEntry(context, 'device-retired', { code, name });
+    }
+    return device;
+  },
+});

@@ -1,0 +1,121 @@
+import { canRead } from '../core/entity.js';
+import { createFieldError } from '../core/errors.js';
+import { findAnswer, formatLimits, formatReading } from './answers.js';
+import { deriveDeviceStatuses } from './devices.js';
+import { checkTasks } from './entities.js';
+
+function truncateText(text, maxLength) {
+  const characters = [...text];
+  return characters.length > maxLength
+    ? `${characters.slice(0, maxLength - 1).join('')}…`
+    : text;
+}
+
+export const findItemOrder = (task, itemId) =>
+  task.itemOrders.find(link => link.itemId === itemId);
+
+/** The `createOrder` payload for the failed `answer` to `item`. `device` is the task's, if any. */
+export function buildItemOrder(task, item, { value, note, photoKeys }, device) {
+  const finding =
+    item.answer === 'number'
+      ? `${item.label}: ${formatReading(value, item.unit)} (${formatLimits(item)})`
+      : `✗ ${item.label}`;
+  return {
+    type: task.kind === 'quality' ? 'quality-rectify' : 'equipment-repair',
+    title: truncateText(device ? `${device.name} · ${finding}` : finding, 60),
+    description: [task.name, finding, note].filter(Boolean).join('\n'),
+    priority: 'normal',
+    deviceId: task.deviceId,
+    areaId: task.areaId,
+    locationText: device?.locationText ?? null,
+    photoKeys,
+    sourceTaskId: task.id,
+    sourceItemId: item.id,
+  };
+}
+
+/** The copy of an item and its answer that lets an order's holder read them without the task. */
+export const buildOrderSource = (task, itemId) => ({
+  kind: task.kind,
+  name: task.name,
+  item: task.items.find(({ id }) => id === itemId) ?? null,
+  answer: findAnswer(task, itemId) ?? null,
+});
+
+function assertSourceIsFree({ actor }, order, task) {
+  const { sourceTaskId, sourceItemId } = order;
+  if (!task || !canRead(checkTasks, task, actor)) {
+    throw createFieldError(
+      'reference_not_found',
+      'sourceTaskId',
+      `sourceTaskId ${sourceTaskId} is not a visible task`,
+    );
+  }
+  if (sourceItemId && !task.items.some(({ id }) => id === sourceItemId)) {
+    throw createFieldError(
+      'reference_not_found',
+      'sourceItemId',
+      `sourceItemId ${sourceItemId} is not an item of task ${task.id}`,
+    );
+  }
+  const link = findItemOrder(task, sourceItemId);
+  if (link && link.orderId !== order.id) {
+    throw createFieldError(
+      'item_has_order',
+      'sourceItemId',
+      `sourceItemId ${sourceItemId} already has order ${link.orderId}`,
+    );
+  }
+}
+
+/** Links a new order to its check item, and keeps the task's copy of its status current. */
+export const linkOrderToTask = {
+  entity: 'orders',
+  *run(context, order, previous) {
+    const { records, receivedAt } = context;
+    const { sourceTaskId, sourceItemId: itemId, number, status } = order;
+    if (!(sourceTaskId || itemId) || status === previous?.status) {
+      return;
+    }
+    const task =
+      sourceTaskId && (yield* records.get('checkTasks', sourceTaskId));
+    if (!task && !receivedAt) {
+      return;
+    }
+    if (!previous) {
+      assertSourceIsFree(context, order, task);
+      records.update('orders', order, {
+        source: buildOrderSource(task, itemId),
+      });
+    }
+    if (itemId) {
+      records.update('checkTasks', task, {
+        itemOrders: [
+          ...task.itemOrders.filter(link => link.itemId !== itemId),
+          { itemId, orderId: order.id, number, status },
+        ],
+      });
+    }
+  },
+};
+
+const getFaultyDeviceId = order =>
+  order?.type === 'equipment-repair' && !order.closedAt ? order.deviceId : null;
+
+/** Checks an order's device, and keeps a device faulty while it has an open repair. */
+export const linkOrderToDevice = {
+  entity: 'orders',
+  *run(context, order, previous) {
+    const { records } = context;
+    if (order.deviceId && order.deviceId !== previous?.deviceId) {
+      yield* records.getReferenced('devices', order.deviceId, 'deviceId');
+    }
+    const deviceIds = [order, previous].map(getFaultyDeviceId);
+    if (deviceIds[0] !== deviceIds[1]) {
+      const devices = yield* records.find('devices', {
+        filter: { id: { in: deviceIds.filter(Boolean) } },
+      });
+      yield* deriveDeviceStatuses(context, devices);
+    }
+  },
+};

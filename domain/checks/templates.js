@@ -1,0 +1,148 @@
+import { defineCommand } from '../core/command.js';
+import { createFieldError, DomainError } from '../core/errors.js';
+import {
+  arrayField,
+  booleanField,
+  enumField,
+  idField,
+  numberField,
+  objectField,
+  textField,
+} from '../core/fields.js';
+import { deriveId } from '../core/ids.js';
+import { ANSWER_TYPES, CHECK_KINDS } from './rules.js';
+
+export const MAX_ITEM_COUNT = 100;
+const MAX_LIMIT = 1e12;
+
+const itemSchema = objectField({
+  id: idField(),
+  label: textField(200).required(),
+  answer: enumField(ANSWER_TYPES).required(),
+  min: numberField(-MAX_LIMIT, MAX_LIMIT).test(
+    'range',
+    () => ({ code: 'min_above_max' }),
+    (min, { parent }) => !((min ?? -Infinity) > (parent.max ?? Infinity)),
+  ),
+  max: numberField(-MAX_LIMIT, MAX_LIMIT),
+  unit: textField(20),
+});
+
+const templateSchema = objectField({
+  kind: enumField(CHECK_KINDS).required(),
+  name: textField(120).required(),
+  items: arrayField(itemSchema.required(), MAX_ITEM_COUNT).min(1).required(),
+});
+
+const buildItems = ({ createId }, items) =>
+  items.map(({ id, label, answer, ...measure }, index) => {
+    if (id && items.findIndex(item => item.id === id) < index) {
+      throw createFieldError(
+        'invalid',
+        `items[${index}].id`,
+        `item id ${id} is repeated`,
+      );
+    }
+    const {
+      min = null,
+      max = null,
+      unit = null,
+    } = answer === 'number' ? measure : {};
+    return { id: id ?? createId(), label, answer, min, max, unit };
+  });
+
+export const insertTemplate = (context, id, { kind, name, items }) =>
+  context.records.insert('templates', {
+    id,
+    kind,
+    name,
+    items: buildItems(context, items),
+    archivedAt: null,
+  });
+
+const getRevisionId = (templateId, version) => deriveId(templateId, version);
+
+/**
+ * Returns the unarchived template of one of `kinds` that the payload field at `path`
+ * refers to, as it was at `version` if that is given.
+ */
+export function* getUsableTemplate({ records }, id, path, kinds, version) {
+  const current = yield* records.getReferenced('templates', id, path);
+  const revision =
+    version && version < current.version
+      ? yield* records.get('templateRevisions', getRevisionId(id, version))
+      : null;
+  const template = { ...current, ...revision?.content };
+  if (template.archivedAt) {
+    throw createFieldError(
+      'template_archived',
+      path,
+      `${path} ${id} is archived`,
+    );
+  }
+  if (!kinds.includes(template.kind)) {
+    throw createFieldError(
+      'template_kind_mismatch',
+      path,
+      `${path} ${id} has kind ${template.kind}, not one of [${kinds}]`,
+    );
+  }
+  return template;
+}
+
+export const createTemplate = defineCommand({
+  name: 'createTemplate',
+  path: '/templates',
+  entity: 'templates',
+  roles: ['manager'],
+  schema: templateSchema,
+  *run(context) {
+    return insertTemplate(context, context.recordId, context.payload);
+  },
+});
+
+function* assertUnscheduled({ records }, templateId) {
+  const [schedule] = yield* records.find('checkSchedules', {
+    filter: { templateId, closedAt: null, status: 'active' },
+  });
+  if (schedule) {
+    throw new DomainError(
+      'template_in_use',
+      `template ${templateId} is used by active schedule ${schedule.id}`,
+    );
+  }
+}
+
+export const editTemplate = defineCommand({
+  name: 'editTemplate',
+  method: 'patch',
+  path: '/templates/:id',
+  entity: 'templates',
+  roles: ['manager'],
+  schema: templateSchema.partial().shape({ isArchived: booleanField() }),
+  *run(context) {
+    const { records, target, payload, at } = context;
+    const { id, version, name, items, archivedAt } = target;
+    if (payload.kind && payload.kind !== target.kind) {
+      throw createFieldError(
+        'template_kind_mismatch',
+        'kind',
+        `kind cannot change from ${target.kind}; create another template`,
+      );
+    }
+    if (payload.isArchived) {
+      yield* assertUnscheduled(context, id);
+    }
+    records.insert('templateRevisions', {
+      id: getRevisionId(id, version),
+      templateId: id,
+      content: { name, items, archivedAt },
+    });
+    return records.revise('templates', target, {
+      name: payload.name ?? name,
+      items: payload.items ? buildItems(context, payload.items) : items,
+      archivedAt:
+        (payload.isArchived ?? archivedAt) ? (archivedAt ?? at) : null,
+    });
+  },
+});
