@@ -27,6 +27,47 @@ const restrictImports = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+// React Native's own rules declare these, so `no-undef` does not reject them as it does other browser globals.
+const GLOBALS_ABSENT_ON_PHONES = [
+  'alert',
+  'Atomics',
+  'document',
+  'FinalizationRegistry',
+  'navigator',
+  'SharedArrayBuffer',
+  'window',
+];
+// Absent from Hermes 250829098 and React Native's polyfills. NumberFormat's `formatToParts` aborts on iOS.
+const PROPERTIES_ABSENT_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Error', property: 'isError' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Math', property: 'sumPrecise' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'URL', property: 'canParse' },
+  { object: 'URL', property: 'parse' },
+  {
+    object: 'Intl',
+    allowProperties: [
+      'Collator',
+      'DateTimeFormat',
+      'getCanonicalLocales',
+      'NumberFormat',
+    ],
+  },
+];
+const ITERATOR_HELPER_CALL =
+  'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+  ':matches([object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0], [object.callee.property.name="matchAll"])';
+const addPhoneMessage = restriction => ({
+  ...restriction,
+  message: 'Hermes does not provide it.',
+});
+
 export default [
   { ignores: ['build/', '.data/', 'test-results/', 'android/', 'ios/'] },
   ...reactNative,
@@ -56,6 +97,24 @@ export default [
   {
     files: ['web/**', 'dev/web/**', 'benchmarks/**', '__tests__/e2e/**'],
     languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**', 'domain/**'],
+    languageOptions: { globals: { TextEncoder: 'readonly' } },
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...GLOBALS_ABSENT_ON_PHONES.map(name => addPhoneMessage({ name })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_ABSENT_ON_PHONES.map(addPhoneMessage),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        addPhoneMessage({ selector: ITERATOR_HELPER_CALL }),
+      ],
+    },
   },
   // Playwright names a fixture's callback `use`, and requires its first parameter to be a pattern.
   {
