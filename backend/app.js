@@ -2,6 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { handleError, rejectUnknownRoute } from './middlewares/errors.js';
+import { logRequests } from './middlewares/requestLog.js';
 import { routers } from './routes/index.js';
 import { createServices } from './services/index.js';
 
@@ -19,6 +20,9 @@ export function createApp({ webHandler, ...dependencies }) {
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', dependencies.config.trustProxy ?? false);
+  if (dependencies.logger.isLevelEnabled('info')) {
+    app.use(logRequests(dependencies.logger));
+  }
   app.use(['/sync', '/app'], compression());
   if (webHandler) {
     app.use(webHandler);

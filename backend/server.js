@@ -1,48 +1,66 @@
 import { fileURLToPath } from 'node:url';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import nodemailer from 'nodemailer';
 import { systemClock } from './config/clock.js';
 import { createPool, migrateDatabase } from './config/database.js';
 import { createLogger } from './config/logger.js';
-import { readSettings, SettingError } from './config/settings.js';
+import { createMailer } from './config/mailer.js';
+import {
+  exitWithError,
+  readSettings,
+  SettingError,
+} from './config/settings.js';
+import { createSocketAdapter } from './config/socketAdapter.js';
 import { startServer } from './listen.js';
 import { createModels } from './models/index.js';
 import { createWebConsole } from './routes/webConsole.js';
 import { createDiskMediaStore } from './services/diskMediaStore.js';
+import { restrictImageDecoders } from './services/images.js';
 
-async function runServer() {
-  const config = readSettings(process.env);
-  const logger = createLogger();
-  await migrateDatabase(config.databaseUrl).catch(error => {
+const BUILD_DIRECTORY = fileURLToPath(new URL('../build/web', import.meta.url));
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function assertEpoch(models) {
+  if ((await models.find('databaseEpoch', {})).length === 0) {
     throw new SettingError(
-      `DATABASE_URL must name a reachable database: ${error.message || error.code}`,
+      'DATABASE_URL names a restored database without an epoch: run `npm run restore:finish`',
     );
-  });
-  const pool = createPool(config.databaseUrl, logger);
-  const server = await startServer({
-    config,
-    logger,
-    clock: systemClock,
-    models: await createModels(pool),
-    mailer: nodemailer.createTransport(config.smtpUrl, {
-      from: config.mailFrom,
-    }),
-    mediaStore: createDiskMediaStore(config.mediaDirectory),
-    socketAdapter: createAdapter(pool),
-    webHandler: createWebConsole(
-      fileURLToPath(new URL('../build/web', import.meta.url)),
-    ),
-  });
-  logger.info({ url: server.url }, 'listening');
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await server.close();
-      await pool.end();
-    });
   }
 }
 
-await runServer().catch(error => {
-  console.error(error instanceof SettingError ? error.message : error);
-  process.exit(1);
-});
+async function runServer() {
+  const config = readSettings(process.env);
+  const logger = createLogger(config.logLevel);
+  await migrateDatabase(config.databaseUrl);
+  const pool = createPool(config.databaseUrl, logger, config.databasePoolSize);
+  const models = await createModels(pool);
+  await assertEpoch(models);
+  restrictImageDecoders();
+  const server = await startServer({
+    config,
+    logger,
+    models,
+    clock: systemClock,
+    mailer: createMailer(config),
+    mediaStore: createDiskMediaStore(config.mediaDirectory),
+    socketAdapter: createSocketAdapter(pool, logger),
+    webHandler: createWebConsole(BUILD_DIRECTORY),
+  });
+
+  // Node's own report would print the error's message, which may quote personal data.
+  process.on('uncaughtException', error => {
+    logger.fatal({ err: error }, 'crashed');
+    process.exit(1);
+  });
+  const signal = await new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    logger.info({ url: server.url }, 'listening');
+  });
+  logger.info({ signal }, 'stopping');
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await server.close();
+  await pool.end();
+}
+
+await runServer().catch(exitWithError);

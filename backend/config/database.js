@@ -1,15 +1,17 @@
 import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
 import pg from 'pg';
+import { SettingError } from './settings.js';
 
 const { builtins } = pg.types;
 const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 60_000;
 
 // Sessions run in UTC, so a timestamptz arrives as `2027-01-07 08:30:00.12+00`.
 const parseInstant = text =>
   `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, maxConnectionCount) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(builtins.INT8, Number);
   types.setTypeParser(builtins.NUMERIC, Number);
@@ -18,6 +20,13 @@ export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: maxConnectionCount,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // These two end the wait, and free the locks, when the other side vanishes without closing.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: STATEMENT_TIMEOUT_MS,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types,
   });
@@ -34,7 +43,11 @@ export async function migrateDatabase(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await lockClient.connect();
+  await lockClient.connect().catch(error => {
+    throw new SettingError(
+      `DATABASE_URL must name a reachable database: ${error.message || error.code}`,
+    );
+  });
   const knex = createKnex({ client: 'pg', connection: databaseUrl });
   try {
     await lockClient.query(

@@ -1,21 +1,38 @@
 import cron from 'node-cron';
+import { deleteExpiredData, runProjectJobs } from './tasks.js';
 
-/** Runs the domain's jobs for every project. The lock makes server processes take turns. */
-export const runProjectJobs = ({ models, jobs }) =>
-  models.withLock('cron:projectJobs', async () => {
-    for (const sequence of await models.find('projectSequences', {})) {
-      await jobs.runDueJobs(sequence);
-    }
-  });
+const SCHEDULES = [
+  ['* * * * *', runProjectJobs],
+  ['17 * * * *', deleteExpiredData],
+];
 
 export function startCron(services) {
-  const task = cron.schedule(
-    '* * * * *',
-    () =>
-      runProjectJobs(services).catch(error =>
-        services.logger.error({ err: error }, 'cron failed'),
-      ),
-    { noOverlap: true },
+  const abortController = new AbortController();
+  const runs = new Map();
+
+  // Every task catches up on what is due, so a tick that is missed or overlaps a run is skipped.
+  function startRun(task) {
+    if (!runs.has(task)) {
+      const run = task(services, abortController.signal)
+        .catch(error =>
+          services.logger.error({ err: error, task: task.name }, 'cron failed'),
+        )
+        .finally(() => runs.delete(task));
+      runs.set(task, run);
+    }
+  }
+
+  const schedules = SCHEDULES.map(([expression, task]) =>
+    cron.schedule(expression, () => startRun(task), {
+      suppressMissedWarning: true,
+    }),
   );
-  return { stop: () => task.destroy() };
+  return {
+    /** Resolves once each run in progress has finished its current project. */
+    async stop() {
+      abortController.abort();
+      await Promise.all(schedules.map(schedule => schedule.destroy()));
+      await Promise.all(runs.values());
+    },
+  };
 }

@@ -31,6 +31,7 @@ export function rejectUnknownRoute(request) {
 
 export function handleError(error, request, response, _next) {
   const refusal = toDomainError(error);
+  response.locals.errorCode = refusal.code;
   if (refusal.status >= 500) {
     request.services.logger.error(
       { err: error, method: request.method, route: request.route?.path },

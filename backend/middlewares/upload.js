@@ -1,12 +1,37 @@
+import { finished } from 'node:stream';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
+import AsyncLock from 'async-lock';
 import multer from 'multer';
 
-/** Reads the multipart field `file`, of at most `maxBytes`, into `request.file.buffer`. */
+const LARGE_UPLOAD_BYTES = 1024 * 1024;
+
+const largeUploadQueues = new AsyncLock({ maxPending: Infinity });
+
+/** A file is held in memory until its reply, so an account's large ones are read one at a time. */
+function queueLargeUpload(request, response, next) {
+  if (Number(request.headers['content-length']) <= LARGE_UPLOAD_BYTES) {
+    next();
+    return;
+  }
+  const replyEnd = new Promise(resolve => finished(response, resolve));
+  largeUploadQueues.acquire(request.access.user.id, () => {
+    next();
+    return replyEnd;
+  });
+}
+
+/** Reads the multipart field `file`, of at most `maxBytes`, into `request.file.buffer`. It follows `authenticate`. */
 export function receiveFile(maxBytes) {
   const parseMultipart = multer({
-    limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 64 * 1024 },
+    limits: {
+      fileSize: maxBytes,
+      files: 1,
+      fields: 20,
+      fieldSize: 64 * 1024,
+      fieldArrayIndexLimit: 20,
+    },
   }).single('file');
-  return (request, response, next) =>
+  const readFile = (request, response, next) =>
     parseMultipart(request, response, error => {
       if (error?.code === 'LIMIT_FILE_SIZE') {
         next(new DomainError('too_large', `file exceeds ${maxBytes} bytes`));
@@ -21,4 +46,5 @@ export function receiveFile(maxBytes) {
         next();
       }
     });
+  return [queueLargeUpload, readFile];
 }

@@ -54,6 +54,7 @@ export async function up(knex) {
     knex,
     'media',
     `uploader_id uuid NOT NULL,
+     file_id uuid NOT NULL,
      byte_count integer NOT NULL,
      attachments jsonb NOT NULL,
      FOREIGN KEY (project_id, uploader_id) REFERENCES members`,

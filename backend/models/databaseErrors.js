@@ -1,8 +1,9 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import pg from 'pg';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_PATTERN = /^(08|53|57)/;
+// SQLSTATEs that a retry can outlast: a failed or refused connection, a read-only standby, an idle
+// transaction's timeout, a deadlock, insufficient resources, operator intervention, an I/O error.
+const UNAVAILABLE_PATTERN = /^(08|28|3D|55|25006|25P03|40|53|57|58)/;
 
 /** Converts an error of the pg driver to the refusal that it stands for, if any. */
 export function translateDatabaseError(error) {
@@ -13,6 +14,7 @@ export function translateDatabaseError(error) {
     return new DomainError(
       'unavailable',
       `the database is unavailable (${error.code ?? error.message})`,
+      { cause: error },
     );
   }
   if (error.code === '23505') {
@@ -27,7 +29,7 @@ export function translateDatabaseError(error) {
       `an id is not in this project (${error.constraint})`,
     );
   }
-  if (error.code.startsWith('22')) {
+  if (/^(22|54)/.test(error.code)) {
     return new DomainError(
       'malformed_request',
       `a value cannot be stored (SQLSTATE ${error.code})`,

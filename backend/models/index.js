@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import { createAccessReader } from './access.js';
 import { compileCommit } from './commit.js';
 import { translateDatabaseError } from './databaseErrors.js';
@@ -16,6 +17,7 @@ export async function createModels(pool) {
   const schema = await loadSchema(pool);
   const readAccess = createAccessReader(schema);
   const statementNames = new Map();
+  const lockQueues = new AsyncLock({ maxPending: Infinity });
 
   function getStatementName(text) {
     if (
@@ -76,14 +78,19 @@ export async function createModels(pool) {
         },
         work,
       ),
-    /** A transaction that excludes others with the same `key`, across server processes. */
+    /**
+     * A transaction that excludes others with the same `key`, across server processes.
+     * Callers wait in this process first, so that one key holds one connection of the pool.
+     */
     withLock: (key, work) =>
-      runTransaction(
-        {
-          text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-          values: [key],
-        },
-        work,
+      lockQueues.acquire(key, () =>
+        runTransaction(
+          {
+            text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+            values: [key],
+          },
+          work,
+        ),
       ),
   };
 }

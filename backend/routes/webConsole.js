@@ -1,12 +1,64 @@
+import path from 'node:path';
 import express from 'express';
+import helmet from 'helmet';
+
+const SELF = "'self'";
+const NONE = "'none'";
+
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: NONE,
+    scriptSrc: SELF,
+    connectSrc: SELF,
+    fontSrc: SELF,
+    manifestSrc: SELF,
+    // Photos are fetched with the bearer token, and shown from memory.
+    imgSrc: [SELF, 'data:', 'blob:'],
+    // react-native-web and the printable pages create style elements.
+    styleSrc: [SELF, "'unsafe-inline'"],
+    baseUri: NONE,
+    formAction: NONE,
+    frameAncestors: NONE,
+  },
+};
+
+const requireRevalidation = response =>
+  response.setHeader('Cache-Control', 'no-cache');
 
 /** Serves the browser build in `buildDirectory` under /app/, with its page for every screen's URL. */
 export function createWebConsole(buildDirectory) {
+  function sendPage(_request, response, next) {
+    requireRevalidation(response);
+    response.sendFile('index.html', { root: buildDirectory }, error => {
+      if (error?.code === 'ENOENT') {
+        response
+          .status(404)
+          .type('text')
+          .send('The console is not built: run `npm run build:web`.');
+      } else if (error && error.code !== 'ECONNABORTED') {
+        next(error);
+      }
+    });
+  }
+
+  const appRouter = express
+    .Router()
+    .use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }))
+    // An asset's name holds the hash of its content. A missing one is a 404, not the page.
+    .use(
+      '/assets',
+      express.static(path.join(buildDirectory, 'assets'), {
+        immutable: true,
+        maxAge: '1y',
+      }),
+      (_request, _response, next) => next('router'),
+    )
+    .use(express.static(buildDirectory, { setHeaders: requireRevalidation }))
+    .get('/{*screen}', sendPage);
+
   return express
     .Router()
     .get('/', (_request, response) => response.redirect('/app/'))
-    .use('/app', express.static(buildDirectory))
-    .get('/app/*screen', (_request, response) =>
-      response.sendFile('index.html', { root: buildDirectory }),
-    );
+    .use('/app', appRouter);
 }

@@ -1,22 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+
+function throwUnavailable(cause) {
+  throw new DomainError(
+    'media_unavailable',
+    `the media directory failed a ${cause.syscall} call (${cause.code})`,
+    { cause },
+  );
+}
 
 export function createDiskMediaStore(mediaDirectory) {
   const getPath = name => path.join(mediaDirectory, name);
   return {
-    /** Replaces the file atomically, and resolves once its bytes are on disk. */
-    async writeFile(name, bytes) {
-      const temporaryPath = `${getPath(name)}.${randomUUID()}.tmp`;
-      await fs.mkdir(path.dirname(temporaryPath), { recursive: true });
-      try {
-        await fs.writeFile(temporaryPath, bytes, { flush: true });
-        await fs.rename(temporaryPath, getPath(name));
-      } finally {
-        await fs.rm(temporaryPath, { force: true });
-      }
-    },
-    readFile: name => fs.readFile(getPath(name)),
-    deleteFile: name => fs.rm(getPath(name), { force: true }),
+    /** Resolves once `bytes` are on disk. After a failure, the caller deletes the partial file. */
+    writeFile: (name, bytes) =>
+      fs
+        .mkdir(path.dirname(getPath(name)), { recursive: true })
+        .then(() => fs.writeFile(getPath(name), bytes, { flush: true }))
+        .catch(throwUnavailable),
+    readFile: name => fs.readFile(getPath(name)).catch(throwUnavailable),
+    deleteFile: name =>
+      fs.rm(getPath(name), { force: true }).catch(throwUnavailable),
   };
 }

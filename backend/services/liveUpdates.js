@@ -19,6 +19,7 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
+    connectTimeout: 15_000,
   });
   if (socketAdapter) {
     io.adapter(socketAdapter);
@@ -82,7 +83,10 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
     /** Disconnects the sockets, and closes `httpServer` once its requests have ended. */
     close() {
       services.changeEvents.off('commit', queueSignals);
-      clearTimeout(timer);
+      if (timer) {
+        clearTimeout(timer);
+        sendSignals();
+      }
       return io.close();
     },
   };

@@ -8,13 +8,8 @@ export async function canReadMedia(models, member, media) {
     return true;
   }
   for (const { entity, id } of media.attachments) {
-    if (
-      canRead(
-        entities[entity],
-        await getRecord(models, member.projectId, entity, id),
-        member,
-      )
-    ) {
+    const record = await getRecord(models, member.projectId, entity, id);
+    if (record && canRead(entities[entity], record, member)) {
       return true;
     }
   }

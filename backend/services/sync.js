@@ -11,6 +11,7 @@ import { findRecords } from './reads.js';
 const PAGE_SIZE = 1000;
 const CURSOR_FIELDS = [
   'epochId',
+  'projectId',
   'roles',
   'changeSeq',
   'stage',
@@ -106,12 +107,16 @@ function parsePosition(cursor) {
 /** Answers `GET /sync`. With `resetRequired`, the page is the first of a new working set. */
 export async function readSyncPage(models, access, cursor, now) {
   const { member, sequence, epoch } = access;
-  const identity = { epochId: epoch.id, roles: member.roles.toSorted().join() };
+  const identity = {
+    epochId: epoch.id,
+    projectId: member.projectId,
+    roles: member.roles.toSorted().join(),
+  };
   const given = cursor ? parsePosition(cursor) : null;
   const resetRequired =
     given !== null &&
-    (given.epochId !== identity.epochId ||
-      given.roles !== identity.roles ||
+    (Object.keys(identity).some(field => given[field] !== identity[field]) ||
+      !Number.isSafeInteger(given.changeSeq) ||
       given.changeSeq > sequence.changeSeq);
   const position =
     given && !resetRequired

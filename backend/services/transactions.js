@@ -25,6 +25,13 @@ function buildChangeSet(projectId, previousSequence, changes) {
       row: { ...record, audience, pastAudience: audience },
     };
   });
+  // An update overwrites what was read, so it is guarded even if its record is not synced.
+  if (
+    sequence.changeSeq === expectedChangeSeq &&
+    writes.some(({ isInsert }) => !isInsert)
+  ) {
+    sequence.changeSeq++;
+  }
   return {
     writes,
     expectedChangeSeq,

@@ -11,8 +11,11 @@ export const ERROR_STATUSES = {
   too_large: 413,
   unsupported_media: 415,
   rate_limited: 429,
+  upload_quota_exceeded: 429,
   internal_error: 500,
   unavailable: 503,
+  mail_failed: 503,
+  media_unavailable: 503,
 };
 
 /**
@@ -21,8 +24,8 @@ export const ERROR_STATUSES = {
  * holds the parameters of the text for `code`.
  */
 export class DomainError extends Error {
-  constructor(code, message, { fields, details, status } = {}) {
-    super(message);
+  constructor(code, message, { fields, details, status, cause } = {}) {
+    super(message, cause && { cause });
     this.name = 'DomainError';
     this.code = code;
     this.status = status ?? ERROR_STATUSES[code] ?? 422;

@@ -1,0 +1,16 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+
+/** Carries socket.io's signals between server processes, on one connection of `pool`. */
+export function createSocketAdapter(pool, logger) {
+  // The adapter replaces a lost connection without releasing it, which would exhaust the pool.
+  async function connect() {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return createAdapter(
+    { connect, query: (text, values) => pool.query(text, values) },
+    {
+      errorHandler: error => logger.warn({ err: error }, 'live update failed'),
+    },
+  );
+}

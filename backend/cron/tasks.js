@@ -1,0 +1,31 @@
+import { addMilliseconds } from '@estatecrew/domain/core/time.js';
+import { TOKEN_IDLE_TIMEOUT_MS } from '../services/tokens.js';
+
+// Tasks are idempotent. Their advisory locks make server processes take turns.
+
+async function visitProjects(models, signal, visit) {
+  for (const sequence of await models.find('projectSequences', {})) {
+    if (!signal?.aborted) {
+      await visit(sequence);
+    }
+  }
+}
+
+/** Runs the domain's jobs for every project. */
+export const runProjectJobs = ({ models, jobs }, signal) =>
+  models.withLock('cron:projectJobs', () =>
+    visitProjects(models, signal, jobs.runDueJobs),
+  );
+
+/** Deletes expired sign-in data, and media that nothing refers to. */
+export const deleteExpiredData = ({ models, media, clock }, signal) =>
+  models.withLock('cron:expiredData', async () => {
+    const now = clock.getNow();
+    await models.delete('passcodes', { expiresAt: { lt: now } });
+    await models.delete('tokens', {
+      lastUsedAt: { lt: addMilliseconds(now, -TOKEN_IDLE_TIMEOUT_MS) },
+    });
+    await visitProjects(models, signal, ({ projectId }) =>
+      media.deleteUnattachedMedia(projectId),
+    );
+  });

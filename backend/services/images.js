@@ -1,0 +1,66 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { PHOTO_LONG_SIDE_PX } from '@estatecrew/domain/core/media.js';
+import AsyncLock from 'async-lock';
+import sharp from 'sharp';
+
+const MAX_PIXEL_COUNT = 25_000_000;
+const LONG_SIDE_PX = { full: PHOTO_LONG_SIDE_PX, thumbnail: 320 };
+const DECODERS_BY_FORMAT = {
+  jpeg: 'VipsForeignLoadJpegBuffer',
+  png: 'VipsForeignLoadPngBuffer',
+  webp: 'VipsForeignLoadWebpBuffer',
+};
+
+export const IMAGE_SIZES = Object.keys(LONG_SIDE_PX);
+
+const largeImageQueue = new AsyncLock({ maxPending: Infinity });
+
+/** For the whole process: keeps uploads from the parsers of other formats, and out of sharp's cache. */
+export function restrictImageDecoders() {
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: Object.values(DECODERS_BY_FORMAT) });
+  sharp.cache(false);
+}
+
+function throwUnreadable() {
+  throw new DomainError(
+    'unsupported_media',
+    'file is not a readable JPEG, PNG or WebP image',
+  );
+}
+
+// sharp drops all metadata, GPS included, unless asked to keep it.
+const encodeJpeg = (bytes, size) =>
+  sharp(bytes)
+    .rotate()
+    .resize(LONG_SIDE_PX[size], LONG_SIDE_PX[size], {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer()
+    .catch(throwUnreadable);
+
+const readHeader = async bytes =>
+  sharp(bytes, { limitInputPixels: false }).metadata();
+
+/** Re-encodes an uploaded image, and returns a JPEG for each of IMAGE_SIZES. */
+export async function encodeSizes(bytes) {
+  const { format, width, height } =
+    await readHeader(bytes).catch(throwUnreadable);
+  if (!DECODERS_BY_FORMAT[format]) {
+    throwUnreadable();
+  }
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new DomainError(
+      'too_large',
+      `image of ${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`,
+    );
+  }
+  // A progressive image is decoded whole, so those larger than the app's take turns to bound memory.
+  const full = await (width * height > PHOTO_LONG_SIDE_PX ** 2
+    ? largeImageQueue.acquire('decode', () => encodeJpeg(bytes, 'full'))
+    : encodeJpeg(bytes, 'full'));
+  return { full, thumbnail: await encodeJpeg(full, 'thumbnail') };
+}
