@@ -7,8 +7,7 @@ import {
   photoKeysField,
   textField,
 } from '../core/fields.js';
-import { takeSerial } from '../core/sequences.js';
-import { toLocalDate } from '../core/time.js';
+import { takeDailySerial } from '../core/sequences.js';
 import { getDeadlineFields } from './deadlines.js';
 import { applyOrderEvent, createEvent, insertEvent } from './events.js';
 import {
@@ -20,6 +19,7 @@ import {
   ORDER_TYPES,
   PRIORITIES,
 } from './rules.js';
+import { getPhoneDigits } from './search.js';
 
 const detailsSchema = objectField({
   type: enumField(ORDER_TYPES).required(),
@@ -67,18 +67,19 @@ export function* insertOrder(
   if (details.areaId) {
     yield* records.getReferenced('areas', details.areaId, 'areaId');
   }
-  const day = toLocalDate(at, project.timeZone).replace(/-/g, '');
-  const serial = yield* takeSerial(context, `order:${day}`, 4);
+  const serial = yield* takeDailySerial(context, 'order');
+  const event = createEvent(context, id, { kind: 'create', photoKeys });
   const order = records.insert('orders', {
     ...INITIAL_FIELDS,
     ...details,
     ...getDeadlineFields(at, details.priority),
     id,
-    number: serial && `${project.orderPrefix}${day}${serial}`,
+    number: serial && project.orderPrefix + serial,
+    residentPhoneDigits: getPhoneDigits(details.residentPhone),
     creatorId: actor.id,
     statusChangedAt: at,
-    photoKeys,
-    events: [createEvent(context, id, { kind: 'create', photoKeys })],
+    photoKeys: event.photoKeys,
+    events: [event],
   });
   return assigneeId
     ? yield* applyOrderEvent(context, order, { kind: 'assign', assigneeId })
@@ -145,6 +146,9 @@ export const editOrder = defineCommand({
       payload.priority && payload.priority !== target.priority;
     return records.revise('orders', target, {
       ...payload,
+      residentPhoneDigits: getPhoneDigits(
+        { ...target, ...payload }.residentPhone,
+      ),
       ...(changesPriority &&
         getPriorityFields(context, target, payload.priority)),
     });

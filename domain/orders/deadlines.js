@@ -7,6 +7,9 @@ import {
   OPEN_STATUSES,
 } from './rules.js';
 
+// Bounds one transaction after downtime; the next run takes the remainder.
+const MAX_ORDERS_PER_RUN = 500;
+
 export function getDeadlineFields(createdAt, priority) {
   const dueAt = getDueAt(createdAt, priority);
   return { dueAt, nearDueAt: getNearDueAt({ createdAt, dueAt }) };
@@ -34,6 +37,8 @@ export const remindOfDeadlines = {
           { dueAt: { lt: at }, remindedState: 'near-due' },
         ],
       },
+      sort: ['dueAt', 'id'],
+      limit: MAX_ORDERS_PER_RUN,
     });
     const managerIds =
       dueOrders.length > 0 ? yield* findMemberIds(context, ['manager']) : [];

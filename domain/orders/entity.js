@@ -1,11 +1,18 @@
 import { defineEntity } from '../core/entity.js';
-import { enumField, idField, objectField, textField } from '../core/fields.js';
+import {
+  enumField,
+  idField,
+  instantField,
+  objectField,
+  textField,
+} from '../core/fields.js';
 import {
   canReadAllResidents,
   OPEN_STATUSES,
   ORDER_TYPES,
   STATUS_GROUPS,
 } from './rules.js';
+import { buildSearchFilter } from './search.js';
 
 const READER_ROLES = {
   repair: ['repair'],
@@ -14,18 +21,6 @@ const READER_ROLES = {
   'equipment-repair': ['repair'],
   'quality-rectify': ['repair', 'quality'],
 };
-
-function buildSearchFilter(search, member) {
-  const matchFields = (...fields) =>
-    fields.map(field => ({ [field]: { contains: search } }));
-  const residentFilter = {
-    or: matchFields('residentName', 'residentPhone'),
-    and: canReadAllResidents(member)
-      ? undefined
-      : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
-  };
-  return [...matchFields('number', 'title', 'locationText'), residentFilter];
-}
 
 export const orders = defineEntity({
   name: 'orders',
@@ -42,7 +37,12 @@ export const orders = defineEntity({
     creatorId === member.id ||
     assigneeId === member.id
       ? order
-      : { ...order, residentName: null, residentPhone: null },
+      : {
+          ...order,
+          residentName: null,
+          residentPhone: null,
+          residentPhoneDigits: null,
+        },
   getClosedAt: ({ status, statusChangedAt }) =>
     status === 'Verified' || status === 'Cancelled' ? statusChangedAt : null,
   getMediaKeys: order => order.events.flatMap(event => event.photoKeys),
@@ -60,11 +60,16 @@ export const orders = defineEntity({
     unitId: idField(),
     sourceTaskId: idField(),
     sourceRunId: idField(),
+    createdBefore: instantField(),
     search: textField(100),
   }),
-  buildListQuery({ statusGroup, search, ...fields }, { member, now }) {
+  buildListQuery(
+    { statusGroup, search, createdBefore, ...fields },
+    { member, now },
+  ) {
     const filter = {
       ...fields,
+      createdAt: { lt: createdBefore },
       or: search ? buildSearchFilter(search, member) : undefined,
     };
     if (!statusGroup || statusGroup === 'done') {

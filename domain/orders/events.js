@@ -7,13 +7,13 @@ import { EVENT_RULES } from './rules.js';
 export const createEvent = (
   { createId, actor, at, receivedAt },
   orderId,
-  fields,
+  { photoKeys, ...fields },
 ) => ({
   id: createId(),
   orderId,
-  actorId: actor.id,
+  actorId: actor?.id ?? null,
   text: null,
-  photoKeys: [],
+  photoKeys: [...new Set(photoKeys)],
   at,
   receivedAt,
   ...fields,
@@ -58,9 +58,48 @@ function* findRecipientIds(context, order, kind) {
   if (kind === 'complete') {
     return [order.creatorId, ...(yield* findMemberIds(context, ['manager']))];
   }
-  return ['assign', 'supervise', 'reject'].includes(kind)
+  // Clerks dispatch orders, so they answer for one that has no assignee.
+  if (kind === 'supervise' && !order.assigneeId) {
+    return yield* findMemberIds(context, ['service']);
+  }
+  return ['assign', 'supervise', 'reject', 'cancel'].includes(kind)
     ? [order.assigneeId]
     : [];
+}
+
+// By event kind: the order's fields that it sets besides the status.
+const EVENT_EFFECTS = {
+  assign: (order, { assigneeId }) => ({
+    assigneeId,
+    holderIds: [...new Set([...order.holderIds, assigneeId])],
+  }),
+  unassign: () => ({ assigneeId: null }),
+  accept: (order, { at }) => ({ acceptedAt: order.acceptedAt ?? at }),
+  complete: (_order, { at, text }) => ({ completedAt: at, resultNote: text }),
+  reject: order => ({
+    completedAt: null,
+    resultNote: null,
+    rejectionCount: order.rejectionCount + 1,
+  }),
+};
+
+/** Adds an event without checking it, moves the order to `status` if given, and returns the order. */
+export function* recordOrderEvent(context, order, eventFields, status) {
+  const { records } = context;
+  const at = status ? getLatest(context.at, order.statusChangedAt) : context.at;
+  const event = createEvent(context, order.id, { ...eventFields, at });
+  const events = insertEvent(order, event);
+  const changed = status
+    ? records.revise('orders', order, {
+        ...EVENT_EFFECTS[event.kind]?.(order, event),
+        events,
+        status,
+        statusChangedAt: at,
+      })
+    : records.update('orders', order, { events });
+  const recipientIds = yield* findRecipientIds(context, changed, event.kind);
+  remindOfOrder(context, recipientIds, event.kind, changed, event.text);
+  return changed;
 }
 
 /** Checks and applies one event of the actor's, and returns the changed order. */
@@ -69,7 +108,7 @@ export function* applyOrderEvent(
   order,
   { kind, text = null, photoKeys = [], assigneeId },
 ) {
-  const { records, actor } = context;
+  const { actor } = context;
   const rule = EVENT_RULES[kind];
   if (!rule.isPermitted(order, actor, { assigneeId })) {
     throw new DomainError(
@@ -85,40 +124,13 @@ export function* applyOrderEvent(
   }
   assertEventContent({ kind, text, photoKeys, assigneeId });
 
-  const at = rule.to
-    ? getLatest(context.at, order.statusChangedAt)
-    : context.at;
-  const event = createEvent(context, order.id, { kind, text, photoKeys, at });
-  const fields = { events: insertEvent(order, event) };
+  const eventFields = { kind, text, photoKeys };
   if (kind === 'assign') {
     yield* getActiveMember(context, assigneeId, 'assigneeId');
-    event.assigneeId = assigneeId;
-    fields.assigneeId = assigneeId;
-    fields.holderIds = [...new Set([...order.holderIds, assigneeId])];
-  } else if (kind === 'accept') {
-    fields.acceptedAt = order.acceptedAt ?? at;
-  } else if (kind === 'complete') {
-    Object.assign(fields, { completedAt: at, resultNote: text });
-  } else if (kind === 'reject') {
-    Object.assign(fields, {
-      completedAt: null,
-      resultNote: null,
-      rejectionCount: order.rejectionCount + 1,
-    });
+    eventFields.assigneeId = assigneeId;
+    if (order.assigneeId !== assigneeId) {
+      remindOfOrder(context, [order.assigneeId], 'reassign', order);
+    }
   }
-  const changed = rule.to
-    ? records.revise('orders', order, {
-        ...fields,
-        status: rule.to,
-        statusChangedAt: at,
-      })
-    : records.update('orders', order, fields);
-  remindOfOrder(
-    context,
-    yield* findRecipientIds(context, changed, kind),
-    kind,
-    changed,
-    text,
-  );
-  return changed;
+  return yield* recordOrderEvent(context, order, eventFields, rule.to);
 }

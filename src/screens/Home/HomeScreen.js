@@ -24,6 +24,11 @@ export default function HomeScreen() {
       subtitle={`${roleNames.join(t('common.listSeparator'))} · ${formatWeekdayDate(useNow(), project.timeZone)}`}
       actions={[
         {
+          icon: 'add',
+          label: t('screens.NewOrder'),
+          onPress: () => openScreen('NewOrder'),
+        },
+        {
           icon: 'swap-horizontal',
           label: t('home.switchProject'),
           onPress: () => openScreen('Projects'),

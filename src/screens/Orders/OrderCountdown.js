@@ -7,7 +7,7 @@ import { COLORS, TONES } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatDuration } from '../../utils/dates.js';
 
-const TICK_INTERVAL_MS = 10_000;
+export const TICK_INTERVAL_MS = 10_000;
 const STATE_COLORS = {
   'on-time': COLORS.detail,
   'near-due': TONES.amber.text,

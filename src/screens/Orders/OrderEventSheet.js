@@ -16,7 +16,6 @@ const DESTRUCTIVE_KINDS = ['reject', 'cancel'];
 export default function OrderEventSheet({
   order,
   kind,
-  refusedPayload,
   onSubmit,
   onClose,
   ...sheetProps
@@ -25,8 +24,8 @@ export default function OrderEventSheet({
   const isAllowed = canAddEvent(order, useMember(), { kind });
   const form = useForm({
     schema: addOrderEvent.schema,
-    draftKey: !refusedPayload && `orderEvent:${order.id}:${kind}`,
-    initialValues: { text: '', photoKeys: [], ...refusedPayload },
+    draftKey: `orderEvent:${order.id}:${kind}`,
+    initialValues: { text: '', photoKeys: [] },
     toPayload: values => ({ ...values, kind: isAllowed ? kind : 'note' }),
     onSubmit: payload => onSubmit(payload).then(onClose),
   });

@@ -15,20 +15,17 @@ export default function OrderSheetHost() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const getMemberName = useMemberName();
-  const { name, seenOrder, queueItem } =
-    useOrderSheetStore(state => state.sheet) ?? {};
+  const { name, seenOrder } = useOrderSheetStore(state => state.sheet) ?? {};
   const order = useRecord('orders', seenOrder?.id) ?? seenOrder;
   useEffect(() => closeOrderSheet, [workspace]);
   useEffect(() => navigationRef.addListener('state', closeOrderSheet), []);
 
   async function submitEvent(payload) {
-    await (queueItem
-      ? workspace.resend(queueItem.localId, payload)
-      : workspace.dispatch(addOrderEvent, {
-          recordId: order.id,
-          version: seenOrder.version,
-          payload,
-        }));
+    await workspace.dispatch(addOrderEvent, {
+      recordId: order.id,
+      version: seenOrder.version,
+      payload,
+    });
     showToast(
       t(`orders.confirmations.${payload.kind}`, {
         name: getMemberName(payload.assigneeId),
@@ -52,10 +49,6 @@ export default function OrderSheetHost() {
   return name === 'assign' || name === 'reassign' ? (
     <AssignSheet {...sheetProps} />
   ) : (
-    <OrderEventSheet
-      {...sheetProps}
-      kind={name}
-      refusedPayload={queueItem?.payload}
-    />
+    <OrderEventSheet {...sheetProps} kind={name} />
   );
 }

@@ -1,3 +1,16 @@
+import { runQuery } from '@estatecrew/domain/core/query.js';
+import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
+import { listDeadlines } from './deadlines.js';
+import OrderCounter from './OrderCounter.js';
+import { orderQueueDescription } from './queueDescription.js';
+import WaitingOrdersCard from './WaitingOrdersCard.js';
+
+const countOpenWork = (records, userId) =>
+  runQuery(
+    records.orders.values(),
+    buildViewQuery('mine', { member: { id: userId } }),
+  ).length;
+
 export default {
   screens: [
     {
@@ -10,8 +23,22 @@ export default {
       path: 'orders/new',
       load: () => import('./NewOrderScreen.js'),
     },
+    {
+      name: 'OrderView',
+      path: 'orders/views/:view',
+      load: () => import('./OrderViewScreen.js'),
+    },
+    {
+      name: 'OrderDetail',
+      path: 'orders/:id',
+      load: () => import('./OrderDetailScreen.js'),
+    },
+    {
+      name: 'EditOrder',
+      path: 'orders/:id/edit',
+      load: () => import('./EditOrderScreen.js'),
+    },
   ],
-  effects: [{ name: 'orderSheets', load: () => import('./OrderSheetHost.js') }],
   tiles: [
     {
       screen: 'Orders',
@@ -22,4 +49,25 @@ export default {
       position: 10,
     },
   ],
+  counters: [
+    {
+      name: 'myOrders',
+      position: 10,
+      Component: () => <OrderCounter view="mine" icon="clipboard-outline" />,
+    },
+    {
+      name: 'overdueOrders',
+      position: 20,
+      Component: () => (
+        <OrderCounter view="overdue" icon="alarm-outline" tone="red" />
+      ),
+    },
+  ],
+  homeCards: [
+    { name: 'waitingOrders', position: 90, Component: WaitingOrdersCard },
+  ],
+  effects: [{ name: 'orderSheets', load: () => import('./OrderSheetHost.js') }],
+  queueDescriptions: [orderQueueDescription],
+  deadlines: [{ listDeadlines }],
+  openWork: [{ labelKey: 'orders.openWork', countOpenWork }],
 };

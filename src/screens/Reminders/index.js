@@ -1,1 +1,21 @@
-export default {};
+import { t } from 'i18next';
+import { useUnreadReminders } from './useUnreadReminders.js';
+
+const useBadgeCount = () => useUnreadReminders().length;
+
+export default {
+  screens: [
+    {
+      name: 'Reminders',
+      path: 'reminders',
+      useBadgeCount,
+      load: () => import('./RemindersScreen.js'),
+    },
+  ],
+  queueDescriptions: [
+    {
+      entity: 'reminders',
+      describeItem: () => ({ title: t('reminders.markedRead'), lines: [] }),
+    },
+  ],
+};

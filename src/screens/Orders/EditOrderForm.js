@@ -1,0 +1,79 @@
+import { editOrder } from '@estatecrew/domain/orders/commands.js';
+import {
+  canChangePriority,
+  canEditOrder,
+} from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Note from '../../components/Note.js';
+import Screen from '../../components/Screen.js';
+import { useForm } from '../../hooks/useForm.js';
+import { goBack } from '../../navigation/navigate.js';
+import { useMember, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import { formatOrderNumber } from '../../utils/orderNumber.js';
+import OrderFields from './OrderFields.js';
+import { useRefusedItem } from './useRefusedItem.js';
+
+const FIELD_NAMES = Object.keys(editOrder.schema.fields);
+
+const pickFields = (source, names) =>
+  Object.fromEntries(names.map(name => [name, source[name]]));
+
+/** Sends only the changed fields. `localId` names a refused edit to correct and resend. */
+export default function EditOrderForm({ order, localId }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const member = useMember();
+  const refusedItem = useRefusedItem(localId);
+  const isEditable = canEditOrder(order, member);
+  const details = pickFields(order, FIELD_NAMES);
+  const form = useForm({
+    draftKey: !refusedItem && `editOrder:${order.id}`,
+    // `seen` and `version` are part of the draft, so a restored one still detects a colleague's edit.
+    initialValues: {
+      ...details,
+      ...refusedItem?.payload,
+      seen: details,
+      version: order.version,
+    },
+    toPayload: values =>
+      pickFields(
+        values,
+        FIELD_NAMES.filter(name => values[name] !== values.seen[name]),
+      ),
+    async onSubmit(payload, { version }) {
+      if (refusedItem) {
+        await workspace.resend(localId, payload);
+      } else if (Object.keys(payload).length > 0) {
+        await workspace.dispatch(editOrder, {
+          recordId: order.id,
+          version,
+          payload,
+        });
+      }
+      showToast(t('orders.confirmations.edit'));
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      title={t('screens.EditOrder')}
+      subtitle={formatOrderNumber(order)}
+      form={form}
+      footer={
+        <Button
+          grow
+          label={t('common.save')}
+          icon="checkmark"
+          disabled={!isEditable}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      {!isEditable && <Note role="alert" text={t('orders.notEditable')} />}
+      <OrderFields form={form} hasPriority={canChangePriority(member)} />
+    </Screen>
+  );
+}

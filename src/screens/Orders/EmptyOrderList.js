@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import EmptyState from '../../components/EmptyState.js';
+import { useRecordMap } from '../../store/context.js';
+
+export default function EmptyOrderList({ list: { tab, setTab, parameters } }) {
+  const { t } = useTranslation();
+  const hasOrders = useRecordMap('orders').size > 0;
+  const { statusGroup, ...criteria } = parameters;
+  if (Object.values(criteria).some(Boolean)) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('common.noMatches')}
+        hint={t('common.noMatchesHint')}
+      >
+        {statusGroup && (
+          <Button
+            variant="link"
+            label={t('orders.searchAll')}
+            onPress={() => setTab('all')}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+  return hasOrders ? (
+    <EmptyState
+      icon="clipboard-outline"
+      title={t(`orders.emptyTabs.${tab}`)}
+      hint={t('orders.emptyTabHint')}
+    />
+  ) : (
+    <EmptyState icon="clipboard-outline" title={t('orders.empty')} />
+  );
+}

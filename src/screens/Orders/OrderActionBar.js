@@ -1,0 +1,20 @@
+import { STEP_ACTIONS } from '@estatecrew/domain/orders/actions.js';
+import Button from '../../components/Button.js';
+import { useOrderActions } from './useOrderActions.js';
+
+/** The order's next step for the member, beside Reject or Add note. */
+export default function OrderActionBar({ order }) {
+  const actions = useOrderActions(order);
+  const findAction = names => actions.find(({ name }) => names.includes(name));
+  const step = findAction(STEP_ACTIONS);
+  return [findAction(['reject', 'note']), step ?? findAction(['reassign'])]
+    .filter(Boolean)
+    .map(({ name, label, icon, onPress }) => (
+      <Button
+        key={name}
+        grow={name === step?.name ? 3 : 1}
+        variant={name === step?.name ? 'primary' : 'secondary'}
+        {...{ label, icon, onPress }}
+      />
+    ));
+}

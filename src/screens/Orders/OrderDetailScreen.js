@@ -1,0 +1,5 @@
+import OrderDetail from './OrderDetail.js';
+
+export default function OrderDetailScreen({ route }) {
+  return <OrderDetail id={route.params.id} />;
+}

@@ -1,0 +1,82 @@
+import { getElapsedMs } from '@estatecrew/domain/core/time.js';
+import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import InfoRow from '../../components/InfoRow.js';
+import PhotoGrid from '../../components/PhotoGrid.js';
+import Row from '../../components/Row.js';
+import { TONES } from '../../constants/theme.js';
+import { useContributions } from '../../navigation/areaContext.js';
+import { useProject, useRecord } from '../../store/context.js';
+import { formatDateTime, formatDuration } from '../../utils/dates.js';
+import { callPhone } from '../../utils/phoneCalls.js';
+import DeadlineBar from './DeadlineBar.js';
+import OrderCountdown from './OrderCountdown.js';
+import OrderPriorityBadge from './OrderPriorityBadge.js';
+import OrderStatusBadge from './OrderStatusBadge.js';
+import { formatLocation } from './orderText.js';
+import { useAssigneeText } from './useAssigneeText.js';
+
+export default function OrderSummary({ order }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const area = useRecord('areas', order.areaId);
+  const { residentName, residentPhone, completedAt, dueAt } = order;
+  const isLate = completedAt > dueAt;
+  return (
+    <Card>
+      <Row isSpread wraps>
+        <Row gap={6}>
+          <OrderStatusBadge status={order.status} />
+          <OrderPriorityBadge priority={order.priority} />
+        </Row>
+        {isOrderOpen(order) && <OrderCountdown order={order} />}
+        {completedAt && (
+          <AppText
+            variant="detail"
+            color={TONES[isLate ? 'red' : 'green'].text}
+          >
+            {isLate
+              ? t('orders.finishedLate', {
+                  duration: formatDuration(getElapsedMs(dueAt, completedAt)),
+                })
+              : t('orders.finishedOnTime')}
+          </AppText>
+        )}
+      </Row>
+      <AppText variant="title" headingLevel={2} selectable>
+        {order.title}
+      </AppText>
+      {isOrderOpen(order) && <DeadlineBar order={order} />}
+      {order.description && <AppText selectable>{order.description}</AppText>}
+      <View>
+        <View style={styles.facts}>
+          <InfoRow icon="location-outline" text={formatLocation(order, area)} />
+          <InfoRow icon="person-outline" text={useAssigneeText(order)} />
+          <InfoRow
+            icon="alarm-outline"
+            text={t('orders.dueAt', { time: formatDateTime(dueAt, timeZone) })}
+          />
+          {!residentPhone && (
+            <InfoRow icon="home-outline" text={residentName} />
+          )}
+        </View>
+        {residentPhone && (
+          <InfoRow
+            icon="call-outline"
+            text={[residentName, residentPhone].filter(Boolean).join(' · ')}
+            onPress={() => callPhone(residentPhone)}
+          />
+        )}
+        {useContributions('orderLinks').map(({ name, Component }) => (
+          <Component key={name} order={order} />
+        ))}
+      </View>
+      <PhotoGrid photoKeys={order.photoKeys} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: 8 } });

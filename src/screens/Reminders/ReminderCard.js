@@ -1,0 +1,72 @@
+import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Card from '../../components/Card.js';
+import RecentTime from '../../components/RecentTime.js';
+import Row from '../../components/Row.js';
+import TintedIcon from '../../components/TintedIcon.js';
+import { GAP } from '../../constants/theme.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useMemberName } from '../../hooks/useMemberName.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useWorkspace } from '../../store/context.js';
+
+const KIND_ICONS = {
+  assign: { name: 'person-add', tone: 'violet' },
+  reassign: { name: 'swap-horizontal', tone: 'grey' },
+  cancel: { name: 'close-circle', tone: 'grey' },
+  supervise: { name: 'eye', tone: 'amber' },
+  reject: { name: 'arrow-undo', tone: 'red' },
+  complete: { name: 'checkmark-done', tone: 'green' },
+  'near-due': { name: 'time', tone: 'amber' },
+  overdue: { name: 'alarm', tone: 'red' },
+};
+
+export default function ReminderCard({ reminder }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const getMemberName = useMemberName();
+  const { kind, details, text, actorId, readAt } = reminder;
+  const openReminder = useAction(async () => {
+    openRecord(reminder.entity, reminder.recordId);
+    if (!readAt) {
+      await workspace.dispatch(markRemindersRead, {
+        payload: { ids: [reminder.id] },
+      });
+    }
+  });
+  return (
+    <Card onPress={openReminder}>
+      <Row gap={GAP} style={styles.row}>
+        <TintedIcon name="notifications" {...KIND_ICONS[kind]} />
+        <View style={styles.texts}>
+          <Row isSpread>
+            <AppText variant="strong">
+              {t(`reminderKinds.${kind}`, { replace: details })}
+            </AppText>
+            {!readAt && <Badge tone="blue" label={t('reminders.unread')} />}
+          </Row>
+          {details.title && <AppText>{details.title}</AppText>}
+          {text && text !== details.title ? (
+            <AppText variant="detail" numberOfLines={3}>
+              {text}
+            </AppText>
+          ) : null}
+          <Row gap={4} wraps>
+            {actorId && (
+              <AppText variant="caption">{getMemberName(actorId)} ·</AppText>
+            )}
+            <RecentTime instant={reminder.createdAt} />
+          </Row>
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  texts: { flex: 1, gap: 4 },
+});

@@ -1,0 +1,81 @@
+import { orders } from '@estatecrew/domain/orders/entity.js';
+import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import EmptyState from '../../components/EmptyState.js';
+import RecordList from '../../components/RecordList.js';
+import Screen from '../../components/Screen.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useContributions } from '../../navigation/areaContext.js';
+import OrderCard from '../Orders/OrderCard.js';
+
+const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
+
+const getRowType = ({ type }) => type;
+
+const renderRow = ({ item: { Component, item, heading } }) =>
+  Component ? (
+    <Component item={item} />
+  ) : (
+    <AppText variant="section" headingLevel={2}>
+      {heading}
+    </AppText>
+  );
+
+export default function SupervisionScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const dueOrders = useRecords(
+    'orders',
+    orders.buildListQuery({ statusGroup: 'supervision' }, { now }),
+  );
+  const [overdue, nearDue] = ['overdue', 'near-due'].map(state => ({
+    name: state,
+    titleKey: `supervision.states.${state}`,
+    Component: SupervisedOrder,
+    items: dueOrders.filter(order => getDeadlineState(order, now) === state),
+  }));
+  // A manager qualifies for every section, so these hooks run in a constant order.
+  const otherSections = useContributions('supervisionSections').map(
+    section => ({ ...section, items: section.useItems(now) }),
+  );
+  const rows = [overdue, nearDue, ...otherSections]
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ name, titleKey, Component, items }) => [
+      {
+        id: name,
+        type: 'heading',
+        heading: `${t(titleKey)} · ${items.length}`,
+      },
+      ...items.map(item => ({
+        id: `${name}:${item.id}`,
+        type: name,
+        Component,
+        item,
+      })),
+    ]);
+  return (
+    <Screen
+      title={t('screens.Supervision')}
+      subtitle={t('supervision.summary', {
+        overdueCount: overdue.items.length,
+        nearDueCount: nearDue.items.length,
+      })}
+      scrolls={false}
+    >
+      <RecordList
+        data={rows}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('supervision.empty')}
+            hint={t('supervision.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
