@@ -14,9 +14,11 @@ import {
   GAP,
   PAGE_PADDING,
 } from '../constants/theme.js';
+import { useHardwareBack } from '../hooks/useHardwareBack.js';
 import { isTabScreen } from '../navigation/navigate.js';
 import FormError from './FormError.js';
 import IconButton from './IconButton.js';
+import LeaveGuard from './LeaveGuard.js';
 import Row from './Row.js';
 import ScreenHeader from './ScreenHeader.js';
 import SyncBanner from './SyncBanner.js';
@@ -44,6 +46,7 @@ export default function Screen({
 }) {
   const route = useContext(NavigationRouteContext);
   const insets = useSafeAreaInsets();
+  useHardwareBack(headerProps.onBack);
   const bottomInset = {
     paddingBottom: route && isTabScreen(route.name) ? 0 : insets.bottom,
   };
@@ -90,6 +93,7 @@ export default function Screen({
           </View>
         )}
       </View>
+      {route && form && <LeaveGuard form={form} />}
     </KeyboardAvoidingView>
   );
 }

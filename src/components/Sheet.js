@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -10,22 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, GAP, PAGE_PADDING, RADII } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import AppText from './AppText.js';
+import Button from './Button.js';
 import FormError from './FormError.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 
-/**
- * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted.
- * iOS presents a second sheet only if it is rendered inside the first.
- */
-export default function Sheet({
-  title,
-  subtitle,
-  onClose,
-  footer,
-  form,
-  children,
-}) {
+function SheetFrame({ title, subtitle, onClose, footer, form, children }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -90,6 +81,62 @@ export default function Sheet({
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+export function DiscardSheet({ onDiscard, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <SheetFrame
+      title={t('unsavedInput.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            grow
+            variant="secondary"
+            label={t('unsavedInput.keep')}
+            onPress={() => onClose()}
+          />
+          <Button
+            grow
+            variant="danger"
+            label={t('unsavedInput.discard')}
+            onPress={() => {
+              onClose();
+              onDiscard();
+            }}
+          />
+        </>
+      }
+    >
+      <AppText>{t('unsavedInput.message')}</AppText>
+    </SheetFrame>
+  );
+}
+
+/**
+ * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted.
+ * Dismissing it asks first if `form` has unsaved input.
+ * iOS presents a second sheet only if it is rendered inside the first.
+ */
+export default function Sheet({ onClose, children, ...props }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <SheetFrame
+      {...props}
+      onClose={
+        props.form?.hasUnsavedInput ? () => setIsConfirming(true) : onClose
+      }
+    >
+      {children}
+      {isConfirming && (
+        <DiscardSheet
+          onDiscard={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </SheetFrame>
   );
 }
 

@@ -28,6 +28,7 @@ export function useForm({
     Boolean(draftKey && drafts.get(draftKey)),
   );
   const [error, setError] = useState(null);
+  const [savedValues, setSavedValues] = useState(null);
   const isSubmitting = useRef(false);
   const removeDraft = () =>
     draftKey && drafts.remove(draftKey).catch(reportDraftFailure);
@@ -40,6 +41,7 @@ export function useForm({
         const payload = toPayload(values);
         await onSubmit(schema ? parseInput(schema, payload) : payload, values);
         setError(null);
+        setSavedValues(values);
         await removeDraft();
       } catch (submitError) {
         setError(submitError);
@@ -71,6 +73,8 @@ export function useForm({
     error,
     hasRestoredDraft,
     isDirty: dirty || hasRestoredDraft,
+    hasUnsavedInput:
+      dirty && !draftKey && !formik.isSubmitting && values !== savedValues,
     isSubmitting: formik.isSubmitting,
     getValue: path => getIn(values, path),
     getError: path =>
