@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { insertMember } from '@estatecrew/domain/projects/members.js';
+import { createUser } from '../backend/services/users.js';
 
 const PROJECT_SETTINGS = {
   name: 'Riverside Gardens',
@@ -10,21 +10,9 @@ const PROJECT_SETTINGS = {
   orderPrefix: 'RG',
 };
 
-export async function insertUser(
-  { models, clock },
-  { name = null, email = null, phone = null },
-) {
-  const user = {
-    id: randomUUID(),
-    name,
-    email,
-    phone,
-    managedProjectId: null,
-    createdAt: clock.getNow(),
-  };
-  await models.insert('users', user);
-  return user;
-}
+/** Creates an account that signs in with its `email` and its `phone`. */
+export const insertUser = (services, { name, email, phone }) =>
+  createUser(services, { name, email, phone, verifiedPhone: phone });
 
 /**
  * Creates a project with an account and an active membership for each entry of `staff`

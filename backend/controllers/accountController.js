@@ -1,23 +1,73 @@
 import {
+  countryField,
+  parsePhone,
+  phoneField,
+} from '@estatecrew/domain/accounts/phones.js';
+import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
+import {
+  emailField,
+  MAX_DEVICE_KEY_COUNT,
+  passcodeField,
+} from '@estatecrew/domain/accounts/signIn.js';
+import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import {
+  arrayField,
   objectField,
   parseInput,
+  stringField,
   textField,
 } from '@estatecrew/domain/core/fields.js';
+import { DEVICE_KEY_PATTERN } from '../services/credentials.js';
 
 const contactSchema = objectField({
-  email: textField(254).lowercase().email().required(),
+  email: emailField(),
+  phone: phoneField(),
+  country: textField(2),
+  deviceKeys: arrayField(
+    stringField().matches(DEVICE_KEY_PATTERN).required(),
+    MAX_DEVICE_KEY_COUNT,
+  ),
 });
-const verifySchema = contactSchema.shape({ code: textField(6).required() });
+const sendSchema = contactSchema.shape({ language: textField(35) });
+const verifySchema = contactSchema.shape({ code: passcodeField().required() });
+const updateSchema = profileSchema.shape({ country: countryField() });
+
+/** Parses `body`, with its `phone` in E.164. */
+function parseWithPhone(schema, body = {}) {
+  const { phone, country, ...input } = parseInput(schema, body);
+  return { ...input, phone: phone && parsePhone(phone, country) };
+}
+
+function parseContact(schema, body) {
+  const input = parseWithPhone(schema, body);
+  if (Boolean(input.email) === Boolean(input.phone)) {
+    throw createFieldError(
+      'required',
+      'email',
+      'exactly one of email and phone is required',
+    );
+  }
+  return input;
+}
 
 export async function sendPasscode({ services, body }, response) {
-  await services.signIn.sendPasscode(parseInput(contactSchema, body));
-  response.json({ data: {} });
+  const delivery = await services.passcodes.sendPasscode(
+    parseContact(sendSchema, body),
+  );
+  response.json({ data: { delivery } });
 }
 
 export async function verifyPasscode({ services, body }, response) {
   response.json(
-    await services.signIn.verifyPasscode(parseInput(verifySchema, body)),
+    await services.signIn.verifyPasscode(parseContact(verifySchema, body)),
   );
+}
+
+export function listDeviceKeys({ services, access }, response) {
+  response.json({
+    data: services.signIn.listDeviceKeys(access),
+    nextCursor: null,
+  });
 }
 
 export async function signOut({ services, access }, response) {
@@ -25,9 +75,29 @@ export async function signOut({ services, access }, response) {
   response.json({ data: {} });
 }
 
-export async function listProjects({ services, access }, response) {
-  response.json({
-    data: await services.projects.listProjects(access.user),
-    nextCursor: null,
+export async function issuePasscode({ services, access, params }, response) {
+  response.status(201).json({
+    data: await services.passcodes.issueManagedPasscode(
+      access.member,
+      params.id,
+    ),
   });
+}
+
+export function showProfile({ access }, response) {
+  response.json({ data: access.user });
+}
+
+export async function updateProfile({ services, access, body }, response) {
+  response.json({
+    data: await services.users.updateProfile(
+      access.user,
+      parseWithPhone(updateSchema, body),
+    ),
+  });
+}
+
+export async function deleteAccount({ services, access }, response) {
+  await services.users.deleteAccount(access.user);
+  response.json({ data: {} });
 }

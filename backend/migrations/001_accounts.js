@@ -5,13 +5,13 @@ export const up = knex =>
     CREATE TABLE users (
       id uuid PRIMARY KEY,
       name text,
-      email text,
+      email text UNIQUE,
       phone text,
+      verified_phone text UNIQUE,
       managed_project_id uuid,
-      created_at timestamptz NOT NULL
+      created_at timestamptz NOT NULL,
+      CHECK (managed_project_id IS NULL OR (email IS NULL AND verified_phone IS NULL))
     );
-    CREATE UNIQUE INDEX ON users (email);
-    CREATE UNIQUE INDEX ON users (phone) WHERE managed_project_id IS NULL;
 
     CREATE TABLE tokens (
       hash text PRIMARY KEY,
@@ -19,11 +19,21 @@ export const up = knex =>
       last_used_at timestamptz NOT NULL
     );
     CREATE INDEX ON tokens (user_id);
+    CREATE INDEX ON tokens (last_used_at);
 
     CREATE TABLE passcodes (
-      contact text NOT NULL,
+      requester_key text PRIMARY KEY,
       hash text NOT NULL,
       expires_at timestamptz NOT NULL
     );
-    CREATE INDEX ON passcodes (contact);
+    CREATE INDEX ON passcodes (hash);
+    CREATE INDEX ON passcodes (expires_at);
+
+    CREATE TABLE attempt_counts (
+      key text PRIMARY KEY,
+      count integer NOT NULL,
+      locked_until timestamptz,
+      expires_at timestamptz NOT NULL
+    );
+    CREATE INDEX ON attempt_counts (expires_at);
   `);

@@ -19,10 +19,11 @@ export async function up(knex) {
      UNIQUE (id),
      CHECK (id = project_id)`,
   );
+  // A managed member has no row in `users` before their first sign-in.
   await createRecordTable(
     knex,
     'members',
-    `user_id uuid NOT NULL REFERENCES users (id) CHECK (user_id = id),
+    `user_id uuid NOT NULL CHECK (user_id = id),
      name text,
      phone text,
      email text,
@@ -30,7 +31,8 @@ export async function up(knex) {
      roles text[] NOT NULL,
      former_roles jsonb NOT NULL,
      status text NOT NULL CHECK (status IN ('pending', 'active', 'removed')),
-     joined_at timestamptz`,
+     joined_at timestamptz,
+     CHECK (NOT (is_managed AND 'manager' = ANY (roles)))`,
   );
   await createRecordTable(
     knex,
@@ -61,6 +63,7 @@ export async function up(knex) {
   );
   await knex.raw(`
     CREATE INDEX ON members (user_id);
+    CREATE INDEX ON members (phone);
     CREATE INDEX ON audit_entries (project_id, created_at, id);
     CREATE INDEX ON media (uploader_id, created_at);
 

@@ -1,32 +1,46 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { presentRecord } from '@estatecrew/domain/core/entity.js';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { insertMember } from '@estatecrew/domain/projects/members.js';
+import { completeSettings } from '@estatecrew/domain/projects/settings.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import { generateInviteCode } from './invites.js';
 
-const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
-
-const generateInviteCode = () =>
-  Array.from(
-    { length: 6 },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-  ).join('');
+/** The project as `member` may read it, with their `status` and `roles`. */
+const presentProject = (project, member) => ({
+  ...(member.status === 'active'
+    ? presentRecord(entities.projects, project, member)
+    : { id: project.id, name: project.name }),
+  status: member.status,
+  roles: member.roles,
+});
 
 export function createProjectService({ models, transactions }) {
-  const createProject = (user, { id = randomUUID(), ...settings }) =>
-    transactions.runOperation(
-      { projectId: id },
+  /** Creates a project with `user` as its manager. A repeat with the same `id` returns that project. */
+  async function createProject(user, { id: givenId, ...settings }) {
+    const id = givenId ?? randomUUID();
+    const { project, member } = await transactions.runOperation(
+      { projectId: id, userId: user.id },
       function* insertProject(context) {
-        insertMember(context, user, ['manager']);
-        return context.records.insert('projects', {
-          trackRetentionDays: 365,
-          usesGcj02: settings.country === 'CN',
-          ...settings,
-          id,
-          inviteCode: generateInviteCode(),
-          createdBy: user.id,
-        });
+        if (context.project.createdBy === user.id) {
+          return { project: context.project, member: context.actor };
+        }
+        if (context.project.createdBy) {
+          throw new DomainError('duplicate', `id ${id} is in use`);
+        }
+        return {
+          member: insertMember(context, user, ['manager']),
+          project: context.records.insert('projects', {
+            ...completeSettings(settings),
+            id,
+            inviteCode: generateInviteCode(),
+            createdBy: user.id,
+          }),
+        };
       },
     );
+    return presentProject(project, member);
+  }
 
   async function listProjects(user) {
     const members = await models.find('members', {
@@ -36,14 +50,12 @@ export function createProjectService({ models, transactions }) {
       filter: { id: { in: members.map(({ projectId }) => projectId) } },
       sort: ['createdAt', 'id'],
     });
-    return projects.map(project => {
-      const member = members.find(({ projectId }) => projectId === project.id);
-      const visible =
-        member.status === 'active'
-          ? presentRecord(entities.projects, project, member)
-          : { id: project.id, name: project.name };
-      return { ...visible, status: member.status, roles: member.roles };
-    });
+    return projects.map(project =>
+      presentProject(
+        project,
+        members.find(({ projectId }) => projectId === project.id),
+      ),
+    );
   }
 
   return { createProject, listProjects };

@@ -1,57 +1,92 @@
-import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { addMilliseconds, MINUTE_MS } from '@estatecrew/domain/core/time.js';
+import {
+  createRateLimitError,
+  readAttemptCount,
+  resetAttemptCounts,
+} from './attemptCounts.js';
+import { createCredentials } from './credentials.js';
+import { createUser } from './users.js';
 
-const PASSCODE_LIFETIME_MS = 10 * MINUTE_MS;
+const MAX_FAILURE_COUNT = 5;
 
-export function createSignInService({ models, mailer, tokens, clock, config }) {
-  const hashPasscode = (contact, code) =>
-    createHmac('sha256', config.appSecret)
-      .update(`${contact}:${code}`)
-      .digest('hex');
+/**
+ * Lists the accounts that a contact detail may sign in: its own, whether or not that
+ * exists yet, and each managed account with that phone. `identity` selects the user.
+ */
+async function listAccounts(models, { email, phone }) {
+  if (email) {
+    return [{ login: email, identity: { email } }];
+  }
+  const managedMembers = await models.find('members', {
+    filter: { phone, isManaged: true, status: 'active' },
+  });
+  return [
+    { login: phone, identity: { verifiedPhone: phone }, profile: { phone } },
+    ...managedMembers.map(({ id, name, projectId }) => ({
+      login: id,
+      identity: { id, managedProjectId: projectId },
+      profile: { name, phone },
+    })),
+  ];
+}
 
-  async function sendPasscode({ email }) {
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
-    await models.delete('passcodes', { contact: email });
-    await models.insert('passcodes', {
-      contact: email,
-      hash: hashPasscode(email, code),
-      expiresAt: addMilliseconds(clock.getNow(), PASSCODE_LIFETIME_MS),
-    });
-    await mailer.sendMail({
-      to: email,
-      subject: 'Your EstateCrew passcode',
-      text: `Your EstateCrew passcode is ${code}. It works for 10 minutes.`,
-    });
+export function createSignInService({ models, tokens, clock, config }) {
+  const credentials = createCredentials(config.appSecret);
+
+  async function upsertUser(lockedModels, { identity, profile }) {
+    const fields = { ...identity, ...profile };
+    const [user] = await lockedModels.update('users', identity, fields);
+    return user ?? createUser({ models: lockedModels, clock }, fields);
   }
 
-  async function verifyPasscode({ email, code }) {
+  /** Tries `code` on each account that is not locked. Returns its user, or null after counting the failure. */
+  async function tryPasscode(lockedModels, { code, deviceKeys, ...contact }) {
     const now = clock.getNow();
-    const used = await models.delete('passcodes', {
-      contact: email,
-      hash: hashPasscode(email, code),
-      expiresAt: { gt: now },
-    });
-    if (used.length === 0) {
+    const counts = [];
+    for (const account of await listAccounts(lockedModels, contact)) {
+      const keys = credentials.getRequesterKeys(account.login, deviceKeys);
+      const count = await readAttemptCount(lockedModels, keys.failureKey, now);
+      counts.push(count);
+      if (count.lockMs === 0) {
+        const usedPasscodes = await lockedModels.delete('passcodes', {
+          hash: credentials.hashPasscode(account.login, code),
+          expiresAt: { gt: now },
+        });
+        if (usedPasscodes.length > 0) {
+          await resetAttemptCounts(lockedModels, Object.values(keys));
+          return upsertUser(lockedModels, account);
+        }
+      }
+    }
+    const waitMs = Math.min(...counts.map(({ lockMs }) => lockMs));
+    if (waitMs > 0) {
+      throw createRateLimitError('wrong passcodes', waitMs);
+    }
+    for (const count of counts.filter(({ lockMs }) => lockMs === 0)) {
+      await count.addAttempt(MAX_FAILURE_COUNT);
+    }
+    return null;
+  }
+
+  async function verifyPasscode(attempt) {
+    const user = await models.withLock(
+      `signIn:${attempt.email ?? attempt.phone}`,
+      lockedModels => tryPasscode(lockedModels, attempt),
+    );
+    if (!user) {
       throw new DomainError(
         'passcode_invalid',
         'code is wrong, used or expired',
       );
     }
-    let [user] = await models.find('users', { filter: { email } });
-    if (!user) {
-      user = {
-        id: randomUUID(),
-        name: null,
-        email,
-        phone: null,
-        managedProjectId: null,
-        createdAt: now,
-      };
-      await models.insert('users', user);
-    }
     return { accessToken: await tokens.issueToken(user.id), user };
   }
 
-  return { sendPasscode, verifyPasscode };
+  /** The keys that give this token's device its own counts at later sign-ins. */
+  const listDeviceKeys = ({ user, token }) =>
+    (user.managedProjectId ? [user.id] : [user.email, user.verifiedPhone])
+      .filter(Boolean)
+      .map(login => credentials.createDeviceKey(login, token));
+
+  return { verifyPasscode, listDeviceKeys };
 }

@@ -1,7 +1,8 @@
+import { createArea, updateArea } from './areas.js';
 import { areas, members, projects } from './entities.js';
 import { updateMember } from './updateMember.js';
 
 export default {
   entities: [projects, members, areas],
-  commands: [updateMember],
+  commands: [updateMember, createArea, updateArea],
 };

@@ -38,3 +38,6 @@ export function* findMemberIds({ records }, roles) {
 
 /** False once the member has deleted their account, which erases both contact details. */
 export const hasAccount = ({ email, phone }) => Boolean(email ?? phone);
+
+/** A command's reply is stored for ever, so it leaves out what account deletion must erase. */
+export const omitContactDetails = ({ email, phone, ...member }) => member;

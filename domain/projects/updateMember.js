@@ -3,7 +3,12 @@ import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import { arrayField, enumField, idField, objectField } from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
-import { findMemberIds, getActiveMember, hasAccount } from './members.js';
+import {
+  findMemberIds,
+  getActiveMember,
+  hasAccount,
+  omitContactDetails,
+} from './members.js';
 
 export const MEMBER_STATUSES = ['pending', 'active', 'removed'];
 
@@ -61,6 +66,13 @@ export function* isLastManager(context, member) {
   );
 }
 
+export const createLastManagerError = (project, member) =>
+  new DomainError(
+    'last_manager',
+    `member ${member.id} is the last manager of project ${project.id}`,
+    { details: { projectName: project.name } },
+  );
+
 function getAuditAction(member, { status, roles }) {
   if (status === member.status) {
     return String(roles) === String(member.roles) ? null : 'rolesChanged';
@@ -89,11 +101,7 @@ export function* changeMembership(context, member, changes) {
   }
   const roles = normalizeRoles(member, status, changes.roles ?? member.roles);
   if (!roles.includes('manager') && (yield* isLastManager(context, member))) {
-    throw new DomainError(
-      'last_manager',
-      `member ${member.id} is the project's last manager`,
-      { details: { projectName: context.project.name } },
-    );
+    throw createLastManagerError(context.project, member);
   }
   const action = getAuditAction(member, { status, roles });
   if (action) {
@@ -112,6 +120,7 @@ export const updateMember = defineCommand({
   method: 'patch',
   path: '/members/:id',
   entity: 'members',
+  resultEntity: null,
   roles: [],
   schema: objectField({
     roles: rolesField(),
@@ -125,6 +134,6 @@ export const updateMember = defineCommand({
     if (payload.reassignToId) {
       yield* getActiveMember(context, payload.reassignToId, 'reassignToId');
     }
-    return member;
+    return omitContactDetails(member);
   },
 });

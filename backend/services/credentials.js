@@ -1,0 +1,42 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+export const DEVICE_KEY_PATTERN = /^[0-9a-f]{64}\.[0-9a-f]{64}$/;
+
+/**
+ * Derives what sign-in stores from `appSecret`, so that no table holds a passcode or
+ * an unverified contact detail. A `login` is what a passcode signs in: an e-mail
+ * address, a phone in E.164, or the id of a managed account.
+ */
+export function createCredentials(appSecret) {
+  const computeHmac = (...parts) =>
+    createHmac('sha256', appSecret).update(JSON.stringify(parts)).digest('hex');
+
+  const signDevice = (login, deviceId) =>
+    `${deviceId}.${computeHmac('device', login, deviceId)}`;
+
+  const isDeviceKeyOf = (login, deviceKey) =>
+    timingSafeEqual(
+      Buffer.from(deviceKey),
+      Buffer.from(signDevice(login, deviceKey.split('.')[0])),
+    );
+
+  return {
+    hashPasscode: (login, code) => computeHmac('passcode', login, code),
+
+    /** Proof that a device has signed in as `login`. A token yields only one. */
+    createDeviceKey: (login, token) =>
+      signDevice(login, computeHmac('deviceId', token.hash)),
+
+    /**
+     * The keys of a requester's counts of failures and of sent passcodes. Each device
+     * that has signed in as `login` is a requester, and all other devices together are one.
+     */
+    getRequesterKeys(login, deviceKeys = []) {
+      const deviceKey = deviceKeys.find(key => isDeviceKeyOf(login, key));
+      return {
+        failureKey: computeHmac('failures', login, deviceKey),
+        requesterKey: computeHmac('requester', login, deviceKey),
+      };
+    },
+  };
+}

@@ -1,0 +1,95 @@
+// Staff with only a phone. These commands need the server and the phone metadata,
+// so backend/routes/accountRoutes.js serves them instead of the registry.
+import { addAuditEntry } from '../core/audit.js';
+import { defineCommand } from '../core/command.js';
+import { createFieldError, DomainError } from '../core/errors.js';
+import { objectField } from '../core/fields.js';
+import { insertMember, omitContactDetails } from '../projects/members.js';
+import { normalizeRoles, rolesField } from '../projects/updateMember.js';
+import { parsePhone, phoneField } from './phones.js';
+import { personNameField } from './signIn.js';
+
+const detailsSchema = objectField({
+  name: personNameField().required(),
+  phone: phoneField().required(),
+});
+
+export function assertManaged(member) {
+  if (!member.isManaged) {
+    throw new DomainError(
+      'forbidden',
+      `member ${member.id} does not have a managed account`,
+    );
+  }
+}
+
+function* parseUnusedPhone({ records, project }, text, memberId) {
+  const phone = parsePhone(text, project.country);
+  const [holder] = yield* records.find('members', {
+    filter: { phone, status: 'active', id: { ne: memberId } },
+  });
+  if (holder) {
+    throw createFieldError(
+      'phone_in_use',
+      'phone',
+      `phone belongs to member ${holder.id}`,
+      { name: holder.name },
+    );
+  }
+  return phone;
+}
+
+/**
+ * Adds an active member whose account belongs to this project alone. Its id is never
+ * the client's, which could name another user. The account is created at its first sign-in.
+ */
+export function* insertManagedMember(context, details) {
+  const user = {
+    id: context.createId(),
+    name: details.name,
+    phone: yield* parseUnusedPhone(context, details.phone),
+    email: null,
+    managedProjectId: context.project.id,
+  };
+  const roles = normalizeRoles({ isManaged: true }, 'active', details.roles);
+  addAuditEntry(context, 'memberAdded', {
+    memberId: user.id,
+    name: user.name,
+    roles,
+  });
+  return insertMember(context, user, roles);
+}
+
+export const addManagedMember = defineCommand({
+  name: 'addManagedMember',
+  path: '/members',
+  entity: 'members',
+  resultEntity: null,
+  roles: [],
+  schema: detailsSchema.shape({ roles: rolesField().required() }),
+  *run(context) {
+    return omitContactDetails(
+      yield* insertManagedMember(context, context.payload),
+    );
+  },
+});
+
+export const editManagedMember = defineCommand({
+  name: 'editManagedMember',
+  method: 'patch',
+  path: '/members/:id/details',
+  entity: 'members',
+  resultEntity: null,
+  roles: [],
+  schema: detailsSchema,
+  *run(context) {
+    const { records, target, payload } = context;
+    assertManaged(target);
+    return omitContactDetails(
+      records.revise('members', target, {
+        name: payload.name,
+        phone: yield* parseUnusedPhone(context, payload.phone, target.id),
+      }),
+    );
+  },
+});

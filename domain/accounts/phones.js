@@ -1,0 +1,32 @@
+import {
+  getCountries,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+import { createFieldError } from '../core/errors.js';
+import { stringField, textField } from '../core/fields.js';
+import { normalizeCode } from './signIn.js';
+
+export const COUNTRIES = getCountries();
+
+export const countryField = () => stringField(normalizeCode).oneOf(COUNTRIES);
+
+export const phoneField = () => textField(40);
+
+/** Returns `text` in E.164. A number without a calling code is read as one of `country`. */
+export function parsePhone(text, country) {
+  const number = parsePhoneNumberFromString(
+    text.normalize('NFKC'),
+    country ?? undefined,
+  );
+  if (!number?.isPossible()) {
+    throw createFieldError(
+      'invalid_phone',
+      'phone',
+      `phone is neither an international number nor one of country ${country}`,
+    );
+  }
+  return number.number;
+}
+
+export const formatPhone = phone =>
+  phone && (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);

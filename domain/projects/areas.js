@@ -1,0 +1,56 @@
+import { defineCommand } from '../core/command.js';
+import { createFieldError } from '../core/errors.js';
+import { booleanField, objectField, textField } from '../core/fields.js';
+
+const nameField = textField(60);
+
+function* assertNameIsFree({ records }, { id, name }) {
+  const others = yield* records.find('areas', {
+    filter: { archivedAt: null, id: { ne: id } },
+  });
+  if (others.some(area => area.name.toLowerCase() === name.toLowerCase())) {
+    throw createFieldError(
+      'area_name_in_use',
+      'name',
+      'name belongs to another area',
+    );
+  }
+}
+
+export const createArea = defineCommand({
+  name: 'createArea',
+  path: '/areas',
+  entity: 'areas',
+  roles: [],
+  schema: objectField({ name: nameField.required() }),
+  *run(context) {
+    const area = { id: context.recordId, name: context.payload.name };
+    yield* assertNameIsFree(context, area);
+    return context.records.insert('areas', { ...area, archivedAt: null });
+  },
+});
+
+/** An archived area leaves the pickers, and stays on the records that name it. */
+export const updateArea = defineCommand({
+  name: 'updateArea',
+  method: 'patch',
+  path: '/areas/:id',
+  entity: 'areas',
+  roles: [],
+  schema: objectField({
+    name: nameField.nonNullable(),
+    isArchived: booleanField(),
+  }),
+  *run(context) {
+    const { records, target, payload, at } = context;
+    const { name = target.name, isArchived = Boolean(target.archivedAt) } =
+      payload;
+    if (!isArchived) {
+      yield* assertNameIsFree(context, { id: target.id, name });
+    }
+    return records.revise('areas', target, {
+      name,
+      archivedAt: isArchived ? (target.archivedAt ?? at) : null,
+    });
+  },
+});

@@ -1,0 +1,104 @@
+import countryToCurrency from 'country-to-currency';
+import moment from 'moment-timezone';
+import { COUNTRIES, countryField } from '../accounts/phones.js';
+import { guessCountry, normalizeCode } from '../accounts/signIn.js';
+import { addAuditEntry } from '../core/audit.js';
+import { defineCommand } from '../core/command.js';
+import { createFieldError } from '../core/errors.js';
+import {
+  booleanField,
+  integerField,
+  objectField,
+  stringField,
+  textField,
+} from '../core/fields.js';
+
+export const INVITE_CODE_LENGTH = 6;
+export const CURRENCIES = [...new Set(Object.values(countryToCurrency))].sort();
+
+const DEFAULT_TRACK_RETENTION_DAYS = 365;
+
+export const projectSchema = objectField({
+  name: textField(80).required(),
+  addressText: textField(200).required(),
+  timeZone: stringField().oneOf(moment.tz.names()),
+  country: countryField(),
+  currency: stringField(normalizeCode).oneOf(CURRENCIES),
+  orderPrefix: stringField(normalizeCode).matches(/^[A-Z0-9]{1,8}$/, () => ({
+    code: 'invalid_order_prefix',
+  })),
+  trackRetentionDays: integerField(1, 3650),
+  usesGcj02: booleanField(),
+});
+
+export const inviteSchema = objectField({
+  inviteCode: stringField(normalizeCode)
+    .required()
+    .matches(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), () => ({
+      code: 'invite_code_invalid',
+    })),
+});
+
+/** The initials of a name in Latin letters, or WO (work order) for any other name. */
+export function deriveOrderPrefix(name) {
+  const words =
+    name
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f'’]/g, '')
+      .toUpperCase()
+      .match(/[A-Z]+/g) ?? [];
+  return words.length > 1
+    ? words
+        .slice(0, 4)
+        .map(([initial]) => initial)
+        .join('')
+    : (words[0]?.slice(0, 2) ?? 'WO');
+}
+
+/** Fills in each setting that `given` lacks. `locale` is the creator's, if known. */
+export function completeSettings(given, locale) {
+  const timeZone = given.timeZone ?? 'UTC';
+  const country = [given.country, guessCountry(timeZone, locale), 'US'].find(
+    code => COUNTRIES.includes(code),
+  );
+  return {
+    ...given,
+    timeZone,
+    country,
+    currency: given.currency ?? countryToCurrency[country] ?? 'USD',
+    orderPrefix: given.orderPrefix ?? deriveOrderPrefix(given.name),
+    trackRetentionDays:
+      given.trackRetentionDays ?? DEFAULT_TRACK_RETENTION_DAYS,
+    usesGcj02: given.usesGcj02 ?? country === 'CN',
+  };
+}
+
+/** Served by backend/routes/accountRoutes.js, which keeps the country data out of the registry. */
+export const updateProject = defineCommand({
+  name: 'updateProject',
+  method: 'patch',
+  path: '/projects/:id',
+  entity: 'projects',
+  roles: [],
+  schema: projectSchema.partial(),
+  *run(context) {
+    const { records, target, payload } = context;
+    const changes = Object.fromEntries(
+      Object.entries(payload).filter(
+        ([field, value]) => value !== null && value !== target[field],
+      ),
+    );
+    if (
+      changes.currency &&
+      (yield* records.find('bills', { limit: 1 })).length > 0
+    ) {
+      throw createFieldError(
+        'currency_in_use',
+        'currency',
+        `currency must stay ${target.currency} because the project has bills`,
+      );
+    }
+    addAuditEntry(context, 'projectSettingsChanged', { changes });
+    return records.revise('projects', target, changes);
+  },
+});
