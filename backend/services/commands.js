@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { canRead } from '@estatecrew/domain/core/entity.js';
 import {
   createFieldError,
@@ -28,6 +28,8 @@ const envelopeSchema = objectField({
   occurredAt: instantField(),
 });
 
+const createSecret = () => randomBytes(16).toString('base64url');
+
 function buildInput(
   { command, recordId, body, idempotencyKey },
   { member, project, epoch },
@@ -54,6 +56,7 @@ function buildInput(
     version: checksVersion ? version : undefined,
     at: getEarliest(now, getLatest(occurredAt ?? now, member.joinedAt ?? now)),
     receivedAt: now,
+    createSecret,
   };
 }
 

@@ -13,6 +13,7 @@ import { createUnitOfWork } from './unitOfWork.js';
  * - `project`, `actor` (a member; null in a job), `recordId`, `payload`, `target`
  * - `at`: when the user acted; `receivedAt`: the server's time, null in the app
  * - `epoch`: the database epoch, null in the app
+ * - `createSecret()`: unguessable text, in a command on the server only
  * - `records`: the unit of work
  * - `createId()`: ids that follow from `operationId`, so the app and the server
  *   give a command's records the same ones

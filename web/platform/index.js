@@ -31,6 +31,9 @@ export const createBrowserPlatform = () => ({
   notifier: createNotifier(),
   filePicker,
   documentPrinter,
+  MapView: createLazyComponent(
+    () => import('../../src/components/PlanView.js'),
+  ),
   QrScanner: createLazyComponent(() => import('./QrScanner.js')),
   DateInput,
   Gradient,

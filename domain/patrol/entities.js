@@ -1,0 +1,83 @@
+import { defineEntity } from '../core/entity.js';
+import { dateField, enumField, idField, objectField } from '../core/fields.js';
+import { isManager } from '../core/roles.js';
+import { addDays, fromLocalTime } from '../core/time.js';
+import { removeLabelTokens } from './labels.js';
+import { RUN_STATUSES } from './rules.js';
+
+export const routes = defineEntity({
+  name: 'routes',
+  path: '/routes',
+  getAudience: ({ guardIds }) => ['manager', ...guardIds],
+  redact: (route, member) =>
+    isManager(member)
+      ? route
+      : { ...route, checkpoints: removeLabelTokens(route.checkpoints) },
+  listSchema: objectField({ archived: enumField(['true', 'false']) }),
+  buildListQuery: ({ archived }) => ({
+    filter: { archivedAt: archived === 'true' ? { ne: null } : null },
+    sort: ['name', 'id'],
+  }),
+});
+
+/**
+ * A run whose time was taken off its route has the status `cancelled` and no
+ * readers. `formerCheckpoints` keeps the copies that route edits replaced, for a
+ * phone that starts the run before it has heard of them.
+ */
+export const patrolRuns = defineEntity({
+  name: 'patrolRuns',
+  path: '/patrol-runs',
+  getAudience: ({ status, guardId, guardIds }) =>
+    status === 'cancelled'
+      ? []
+      : ['manager', ...(guardId ? [guardId] : guardIds)],
+  redact: ({ formerCheckpoints, ...run }) => run,
+  getClosedAt: ({ status, flagged, finishedAt, scheduledAt }) =>
+    status === 'scheduled' || status === 'active' || flagged
+      ? null
+      : (finishedAt ?? scheduledAt),
+  getMediaKeys: ({ checkIns }) =>
+    checkIns.flatMap(({ photoKey }) => photoKey ?? []),
+  listSchema: objectField({
+    routeId: idField(),
+    guardId: idField(),
+    status: enumField(RUN_STATUSES),
+    flagged: enumField(['true', 'false']),
+    from: dateField(),
+    to: dateField(),
+  }),
+  buildListQuery: ({ flagged, from, to, ...fields }, { project }) => ({
+    filter: {
+      ...fields,
+      flagged: flagged && flagged === 'true',
+      scheduledAt: {
+        gte: from && fromLocalTime(from, '00:00', project.timeZone),
+        lt: to && fromLocalTime(addDays(to, 1), '00:00', project.timeZone),
+      },
+    },
+    sort: ['scheduledAt', 'id'],
+    isDescending: true,
+  }),
+});
+
+/** The track points of one request. Retention empties `points`. */
+export const trackBatches = defineEntity({
+  name: 'trackBatches',
+  path: '/track-batches',
+  isSynced: false,
+  getAudience: ({ guardId }) => ['manager', guardId],
+  listSchema: objectField({ runId: idField() }),
+  buildListQuery: ({ runId }) => ({
+    filter: { runId },
+    sort: ['runId', 'createdAt', 'id'],
+  }),
+});
+
+export const sitePlans = defineEntity({
+  name: 'sitePlans',
+  path: '/site-plans',
+  getAudience: ({ removedAt }) => (removedAt ? [] : ['manager', 'security']),
+  getClosedAt: ({ removedAt }) => removedAt,
+  getMediaKeys: ({ photoKey, removedAt }) => (removedAt ? [] : [photoKey]),
+});

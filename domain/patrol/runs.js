@@ -1,0 +1,77 @@
+import { canRead } from '../core/entity.js';
+import { DomainError } from '../core/errors.js';
+import { deriveId } from '../core/ids.js';
+import { getLatest } from '../core/time.js';
+import { patrolRuns } from './entities.js';
+import { hasTooFewSteps } from './rules.js';
+import { measureTrack } from './track.js';
+
+/** The id of the run that `guardId` gets when another guard started `runId` first. */
+export const getSecondRunId = (runId, guardId) =>
+  deriveId('secondRun', runId, guardId);
+
+export const isFinishedByGuard = run =>
+  run.status === 'done' && !run.isClosedByServer;
+
+/** Whether the instant `at` lies in the run's time. Only the guard's own finish ends that. */
+export const isDuringRun = (run, at) =>
+  at >= run.startedAt && !(isFinishedByGuard(run) && at > run.finishedAt);
+
+export const createRunNotFoundError = ({ id }) =>
+  new DomainError('not_found', `patrolRuns has no visible record ${id}`);
+
+/** Returns `run` if the actor started it, otherwise their second run of it, or null. */
+export function* findOwnRun({ records, actor }, run) {
+  return run.guardId === actor.id
+    ? run
+    : yield* records.get('patrolRuns', getSecondRunId(run.id, actor.id));
+}
+
+/** Returns the started run that a command of the actor's on `target` applies to. */
+export function* getOwnRun(context) {
+  const { target, actor } = context;
+  const run = yield* findOwnRun(context, target);
+  if (run) {
+    return run;
+  }
+  if (!canRead(patrolRuns, target, actor)) {
+    throw createRunNotFoundError(target);
+  }
+  throw target.guardId
+    ? new DomainError('forbidden', `run ${target.id} has another guardId`)
+    : new DomainError('run_not_started', `run ${target.id} is not started`);
+}
+
+export const shouldFlag = run =>
+  run.status === 'done' && !run.review?.dismissesFlag && hasTooFewSteps(run);
+
+/**
+ * Stores what its track says about `run`, if that is done. Only the server has the
+ * track. A run that the server closed ends with the last thing that it recorded.
+ */
+export function* remeasureRun({ records, receivedAt }, run) {
+  if (!receivedAt || run.status !== 'done' || run.isTrackExpired) {
+    return run;
+  }
+  const batches = yield* records.find('trackBatches', {
+    filter: { runId: run.id },
+  });
+  const points = batches.flatMap(batch => batch.points);
+  const finishedAt = run.isClosedByServer
+    ? [...points, ...run.checkIns].reduce(
+        (latest, { at }) => getLatest(latest, at),
+        run.startedAt,
+      )
+    : run.finishedAt;
+  const { distanceM, gaps, hasMockedPoints } = measureTrack(points, {
+    from: run.startedAt,
+    to: finishedAt,
+  });
+  return records.update('patrolRuns', run, {
+    finishedAt,
+    distanceM,
+    gaps,
+    hasMockedPoints,
+    flagged: shouldFlag({ ...run, distanceM }),
+  });
+}

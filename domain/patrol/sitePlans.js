@@ -1,0 +1,92 @@
+import { defineCommand } from '../core/command.js';
+import { createFieldError } from '../core/errors.js';
+import {
+  arrayField,
+  idField,
+  numberField,
+  objectField,
+} from '../core/fields.js';
+import { COORDINATE_FIELDS } from './fields.js';
+import { getLength } from './plane.js';
+import { getDistanceM } from './rules.js';
+
+const MIN_ANCHOR_DISTANCE_M = 5;
+const MIN_ANCHOR_FRACTION = 0.05;
+
+/** Where the picture lies on `plane`: its `center`, size and clockwise `angle` in radians. */
+export function getPlanPlacement({ aspectRatio, anchors }, plane) {
+  const getAngle = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
+  const toPicturePoint = ({ x, y }) => ({ x, y: y / aspectRatio });
+  const onPicture = anchors.map(toPicturePoint);
+  const onGround = anchors.map(plane.toPoint);
+  const widthM = getLength(...onGround) / getLength(...onPicture);
+  const angle = getAngle(...onGround) - getAngle(...onPicture);
+  const pictureCenter = toPicturePoint({ x: 0.5, y: 0.5 });
+  const centerDistanceM = getLength(onPicture[0], pictureCenter) * widthM;
+  const centerAngle = getAngle(onPicture[0], pictureCenter) + angle;
+  return {
+    center: {
+      x: onGround[0].x + centerDistanceM * Math.cos(centerAngle),
+      y: onGround[0].y + centerDistanceM * Math.sin(centerAngle),
+    },
+    widthM,
+    heightM: widthM / aspectRatio,
+    angle,
+  };
+}
+
+/** Replaces the project's site plan. An anchor's `x` and `y` are fractions of the picture. */
+export const createSitePlan = defineCommand({
+  name: 'createSitePlan',
+  path: '/site-plans',
+  entity: 'sitePlans',
+  roles: ['manager'],
+  schema: objectField({
+    photoKey: idField().required(),
+    aspectRatio: numberField(0.01, 100).required(),
+    anchors: arrayField(
+      objectField({
+        x: numberField(0, 1).required(),
+        y: numberField(0, 1).required(),
+        ...COORDINATE_FIELDS,
+      }).required(),
+      2,
+    )
+      .min(2)
+      .required(),
+  }),
+  *run({ records, recordId, payload, at }) {
+    if (
+      getLength(...payload.anchors) < MIN_ANCHOR_FRACTION ||
+      getDistanceM(...payload.anchors) < MIN_ANCHOR_DISTANCE_M
+    ) {
+      throw createFieldError(
+        'anchors_too_close',
+        'anchors',
+        `anchors must be ${MIN_ANCHOR_DISTANCE_M} m and ${MIN_ANCHOR_FRACTION} of the picture apart`,
+      );
+    }
+    const replaced = yield* records.find('sitePlans', {
+      filter: { closedAt: null, id: { ne: recordId } },
+    });
+    replaced.forEach(plan =>
+      records.revise('sitePlans', plan, { removedAt: at }),
+    );
+    return records.insert('sitePlans', {
+      ...payload,
+      id: recordId,
+      removedAt: null,
+    });
+  },
+});
+
+export const removeSitePlan = defineCommand({
+  name: 'removeSitePlan',
+  path: '/site-plans/:id/remove',
+  entity: 'sitePlans',
+  roles: ['manager'],
+  checksVersion: () => true,
+  *run({ records, target, at }) {
+    return records.revise('sitePlans', target, { removedAt: at });
+  },
+});
