@@ -26,6 +26,8 @@ export function createTestPhone(server) {
   const phone = {
     isOnline: true,
     clockErrorMs: 0,
+    /** How long the monotonic clock has stood still. */
+    sleepMs: 0,
     intercept: (_config, send) => send(),
     storedValues: new Map(),
     photos: new Map(),
@@ -59,6 +61,7 @@ export function createTestPhone(server) {
     serverUrl: server.url,
     storage: createMemoryStorage(phone.storedValues),
     getDeviceTime: () => Date.parse(server.clock.getNow()) + phone.clockErrorMs,
+    getMonotonicTime: () => Date.parse(server.clock.getNow()) - phone.sleepMs,
     httpAdapter: config =>
       phone.isOnline
         ? phone.intercept(config, () => sendRequest(config))
@@ -74,6 +77,7 @@ export function createTestPhone(server) {
     },
     photoStore: {
       getUploadFile: async key => phone.photos.get(key) ?? null,
+      listKeys: async () => [...phone.photos.keys()],
       remove: async key => phone.photos.delete(key),
     },
   };

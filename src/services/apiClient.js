@@ -3,11 +3,13 @@ import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
+const MAX_FOREIGN_RETRY_AFTER_MS = 60_000;
 const REPLY_KEYS = ['data', 'key', 'changes', 'accessToken'];
 
 /** Whether repeating the request that failed with `error` may succeed. */
 export const isRetryable = error =>
   !(error instanceof DomainError) ||
+  error.code === 'storage_failed' ||
   error.status >= 500 ||
   [0, 408, 429].includes(error.status);
 
@@ -16,9 +18,16 @@ const createOfflineError = cause =>
     status: 0,
   });
 
+/** Reads a Retry-After header, which holds seconds or a date. */
+function getRetryAfterMs({ 'retry-after': value, date } = {}) {
+  const delayMs = Number(value) * 1000 || Date.parse(value) - Date.parse(date);
+  return delayMs > 0 ? delayMs : undefined;
+}
+
 /**
- * Requests resolve to the reply's body and reject with a DomainError. Its code is
- * `offline` when the server did not answer, or something else answered in its place.
+ * Requests resolve to the reply's body, with its `status` and the database's `epochId`.
+ * They reject with a DomainError, which may have `retryAfterMs`. Its code is `offline`
+ * when the server did not answer, or something else answered in its place.
  */
 export function createApiClient({
   serverUrl,
@@ -39,7 +48,11 @@ export function createApiClient({
   });
 
   async function request({ idempotencyKey, ...options }) {
-    const { status, data } = await client
+    const {
+      status,
+      data,
+      headers: replyHeaders,
+    } = await client
       .request({
         ...options,
         headers: { ...options.headers, 'Idempotency-Key': idempotencyKey },
@@ -48,15 +61,24 @@ export function createApiClient({
         throw createOfflineError(error.message);
       });
     if (status < 300 && REPLY_KEYS.some(key => data?.[key] !== undefined)) {
-      return { ...data, status };
+      return { ...data, status, epochId: replyHeaders?.['x-database-epoch'] };
     }
+    const retryAfterMs = getRetryAfterMs(replyHeaders);
     if (status >= 400 && typeof data?.error?.code === 'string') {
-      throw new DomainError(data.error.code, data.error.message, {
-        ...data.error,
-        status,
-      });
+      const { code, message, ...fields } = data.error;
+      throw Object.assign(
+        new DomainError(code, message, { ...fields, status }),
+        { retryAfterMs },
+      );
     }
-    throw createOfflineError(`status ${status} with a foreign body`);
+    // A captive portal's Retry-After must not outlast the connection to it.
+    throw Object.assign(
+      createOfflineError(`status ${status} with a foreign body`),
+      {
+        retryAfterMs:
+          retryAfterMs && Math.min(retryAfterMs, MAX_FOREIGN_RETRY_AFTER_MS),
+      },
+    );
   }
 
   return {

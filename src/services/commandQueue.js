@@ -1,68 +1,93 @@
+import { createLocalId } from '../utils/localIds.js';
+import { joinKey } from './storage.js';
+
+const REVISION_KEY = 'queueRevision';
+
 /**
- * PendingSync: the user's commands, one storage key each. An item holds
- * `localId` (the idempotency key), `op` (the command's name), `entity`, `recordId`,
- * `payload`, `version`, `occurredAt`, `attempts`, `position`, and:
+ * PendingSync: the user's commands, one key each under the project's `storage`. An
+ * item holds `localId` (the idempotency key), `op` (the command's name), `entity`,
+ * `recordId`, `payload`, `version`, `occurredAt`, `attempts`, `position`, and:
  *
  * - `actionId`: shared by the commands of one user action;
  * - `seenRecord`: the target as the user saw it;
+ * - `clockReading`: see serverClock.js;
  * - `created`, `changedIds`, `referencedIds`: the records that order it among others;
+ * - `changesStatus`: whether it changes the target's `status`;
+ * - `predecessorId`: the unanswered item whose effect on the target it builds on;
  * - `status`: `pending`; `acknowledged` with `result`, until a sync delivers its
- *   effect; `conflict` or `refused` with `error`; or `escalated` with `result`,
- *   when the server passed it to a manager.
+ *   effect; `conflict` or `refused` with `error`; `escalated` with `result`, when
+ *   the server passed it to a manager; or `discarded`, until the next sync.
  */
 export function createCommandQueue(storage, coordinator, onChange) {
+  const itemStorage = storage.getScope('queue');
+  const topic = itemStorage.prefix;
   let items = [];
+  let revision;
 
-  const runExclusive = work => coordinator.runExclusive(storage.prefix, work);
-
-  function setItems(unsortedItems, addedItems) {
+  function setItems(unsortedItems, edit) {
     items = unsortedItems.sort(
       (first, second) => first.position - second.position,
     );
-    onChange(addedItems);
+    onChange(edit);
+  }
+
+  async function readItems(storedRevision) {
+    const stored = await itemStorage.readAll();
+    revision = storedRevision;
+    setItems([...stored.values()], {});
   }
 
   return {
     getItems: () => items,
+    /** Calls `listener` when another browser tab has edited the queue. */
+    subscribe: listener => coordinator.subscribe(topic, listener),
 
     load: () =>
-      runExclusive(async () => {
-        const stored = await storage.readAll();
-        const isCurrent = item =>
-          JSON.stringify(stored.get(item.localId)) === JSON.stringify(item);
-        if (stored.size !== items.length || !items.every(isCurrent)) {
-          setItems([...stored.values()]);
+      coordinator.runExclusive(topic, async () => {
+        const storedRevision = await storage.read(REVISION_KEY);
+        // A removal leaves the revision as it is, so that it works on full storage.
+        if (
+          storedRevision !== revision ||
+          (await itemStorage.listKeys()).length !== items.length
+        ) {
+          await readItems(storedRevision);
         }
       }),
 
     /**
      * Applies the `{ add, save, remove }` that `plan(items)` returns, to storage
-     * first, and returns it. Calls take turns, so a plan sees every earlier edit.
+     * first, and returns it. Its `relatedValues` are stored in the same write.
+     * Calls take turns, across tabs too, so a plan sees every earlier write.
      */
     edit: plan =>
-      runExclusive(async () => {
-        const edit = plan(items);
-        const { add, remove = [] } = edit;
-        const saved = add ?? edit.save ?? [];
-        if (saved.length + remove.length > 0) {
-          if (saved.length > 0) {
-            await storage.write(
-              Object.fromEntries(saved.map(item => [item.localId, item])),
-            );
-          }
-          await storage.remove(remove.map(({ localId }) => localId));
-          const editedIds = new Set(
-            [...saved, ...remove].map(({ localId }) => localId),
-          );
-          setItems(
-            [
-              ...items.filter(({ localId }) => !editedIds.has(localId)),
-              ...saved,
-            ],
-            add,
-          );
-          coordinator.notifyOthers(storage.prefix);
+      coordinator.runExclusive(topic, async () => {
+        const storedRevision = await storage.read(REVISION_KEY);
+        if (storedRevision !== revision) {
+          await readItems(storedRevision);
         }
+        const edit = plan(items);
+        const { add, save = [], remove = [], relatedValues } = edit;
+        const saved = add ?? save;
+        if (saved.length + remove.length === 0) {
+          return edit;
+        }
+        if (saved.length > 0) {
+          const values = { ...relatedValues, [REVISION_KEY]: createLocalId() };
+          for (const item of saved) {
+            values[joinKey('queue', item.localId)] = item;
+          }
+          await storage.write(values);
+          revision = values[REVISION_KEY];
+        }
+        await itemStorage.remove(remove.map(({ localId }) => localId));
+        const editedIds = new Set(
+          [...saved, ...remove].map(({ localId }) => localId),
+        );
+        setItems(
+          [...items.filter(({ localId }) => !editedIds.has(localId)), ...saved],
+          edit,
+        );
+        coordinator.notifyOthers(topic);
         return edit;
       }),
   };

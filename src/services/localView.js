@@ -45,10 +45,11 @@ export function tryLocally(records, identity, item) {
   try {
     return runLocally(records, identity, item).changes;
   } catch (error) {
-    if (error instanceof DomainError) {
-      return null;
+    // A defect in one command must not keep the app from starting and sending its queue.
+    if (!(error instanceof DomainError)) {
+      console.error(`Replay of ${item.op} failed`, error);
     }
-    throw error;
+    return null;
   }
 }
 
@@ -79,12 +80,20 @@ export function replayItems(baseRecords, identity, items) {
     if (isDelivered || !(isUnsynced || item.status === 'acknowledged')) {
       continue;
     }
-    for (const { entity, record } of tryLocally(records, identity, item) ??
-      []) {
+    for (const { entity, record, previous } of tryLocally(
+      records,
+      identity,
+      item,
+    ) ?? []) {
       const draftNumber = item.created.find(
         ({ id }) => id === record.id,
       )?.draftNumber;
-      setRecord(entity, { draftNumber, ...record, isUnsynced });
+      // The cached version may already count this command, if its reply was lost.
+      const version =
+        item.version && !item.predecessorId && record.id === item.recordId
+          ? Math.max(previous.version, item.version + 1)
+          : record.version;
+      setRecord(entity, { draftNumber, ...record, version, isUnsynced });
     }
     if (serverRecord) {
       setRecord(resultEntity, serverRecord);

@@ -1,12 +1,14 @@
 import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
+import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { createLocalId } from '../utils/localIds.js';
-import { replayItems, runLocally } from './localView.js';
-import { getChain, hasFailed } from './queueOrder.js';
+import { replayItems, runLocally, tryLocally } from './localView.js';
+import { getChain, hasFailed, listUnsentItems } from './queueOrder.js';
+import { getJournalEntries } from './restoreJournal.js';
 
-// Functions that plan an edit of the queue. `scope` is `{ identity, serverRecords, records, now }`,
-// where `records` are the server's with the queue replayed.
+// Functions that plan an edit of the queue. `scope` is `{ identity, clock, serverRecords,
+// records }`, where `records` are the server's with the queue replayed.
 
 function collectIds(value) {
   if (value !== null && typeof value === 'object') {
@@ -15,8 +17,14 @@ function collectIds(value) {
   return isUuid(value) ? [value] : [];
 }
 
-const getServerVersion = ({ serverRecords }, { entity, recordId }) =>
-  serverRecords[entity].get(recordId)?.version;
+/** The latest version of the item's target that a sync or a reply has brought. */
+const getServerVersion = (items, { serverRecords }, { entity, recordId }) =>
+  Math.max(
+    serverRecords[entity].get(recordId)?.version ?? 1,
+    ...items
+      .filter(({ result }) => result?.id === recordId)
+      .map(({ result }) => result.version ?? 1),
+  );
 
 function numberDrafts(items, changes) {
   const lastNumbers = {};
@@ -33,9 +41,27 @@ function numberDrafts(items, changes) {
     });
 }
 
-const setsVersion = (item, recordId) =>
-  item.recordId === recordId &&
-  (item.version !== undefined || !commands[item.op].hasTarget);
+/**
+ * A versioned item builds on the last unsent one that sets its target's version.
+ * An append builds on the last change of status, if it would be refused without it.
+ */
+function findPredecessor(items, scope, item, isVersioned) {
+  const candidates = listUnsentItems(items)
+    .filter(({ recordId }) => recordId === item.recordId)
+    .reverse();
+  if (isVersioned) {
+    return candidates.find(
+      ({ op, version }) => version !== undefined || !commands[op].hasTarget,
+    );
+  }
+  const statusChange = candidates.find(({ changesStatus }) => changesStatus);
+  // The server keeps a command with `refusal` whatever happened before it.
+  return statusChange &&
+    !commands[item.op].refusal &&
+    !tryLocally(scope.serverRecords, scope.identity, item)
+    ? statusChange
+    : undefined;
+}
 
 /** Validates and runs a new command. Returns its item and its result. */
 function buildItem(items, scope, { command, ...options }) {
@@ -55,21 +81,24 @@ function buildItem(items, scope, { command, ...options }) {
     entity: command.entity,
     recordId,
     payload: parseInput(command.schema, options.payload ?? {}),
-    occurredAt: options.occurredAt ?? scope.now,
+    occurredAt: options.occurredAt ?? scope.clock.getNow(),
+    clockReading: scope.clock.getReading(),
     seenRecord: scope.records[command.entity].get(recordId) ?? null,
     status: 'pending',
     attempts: 0,
   };
   const { result, changes } = runLocally(scope.records, scope.identity, item);
-  if (command.checksVersion(item.payload)) {
-    const hasPredecessor = items.some(
-      other =>
-        setsVersion(other, recordId) &&
-        (other.status === 'pending' || hasFailed(other)),
-    );
-    // The predecessor's reply raises the version of the commands that follow it.
-    item.version = hasPredecessor
-      ? (getServerVersion(scope, item) ?? 1)
+  const isVersioned = command.checksVersion(item.payload);
+  item.predecessorId = findPredecessor(
+    items,
+    scope,
+    item,
+    isVersioned,
+  )?.localId;
+  if (isVersioned) {
+    // The predecessor's reply raises this version.
+    item.version = item.predecessorId
+      ? getServerVersion(items, scope, item)
       : (options.version ?? item.seenRecord.version);
   }
   item.created = numberDrafts(items, changes);
@@ -77,6 +106,10 @@ function buildItem(items, scope, { command, ...options }) {
     ...new Set([recordId, ...changes.map(({ record }) => record.id)]),
   ];
   item.referencedIds = collectIds(item.payload);
+  item.changesStatus = changes.some(
+    ({ record, previous }) =>
+      record.id === recordId && record.status !== previous?.status,
+  );
   return { item, result };
 }
 
@@ -95,49 +128,83 @@ export function planDispatch(items, scope, requests) {
     add.push(item);
     results.push(result);
   }
-  return { add, results };
+  const { id, name, timeZone, currency } = records.projects.get(
+    scope.identity.projectId,
+  );
+  // `project` outlives the cache, so that a removed member can be told what was not sent.
+  return {
+    add,
+    results,
+    relatedValues: { project: { id, name, timeZone, currency } },
+  };
 }
 
-export function planAcknowledgement(items, item, { status, data }) {
-  const successors = items.filter(
-    other =>
-      setsVersion(item, other.recordId) &&
-      other.position > item.position &&
-      other.version < data.version &&
-      data.id === other.recordId,
-  );
-  return {
-    save: [
-      {
-        ...item,
-        status: status === 202 ? 'escalated' : 'acknowledged',
-        result: data,
-      },
-      ...successors.map(other => ({ ...other, version: data.version })),
-    ],
+export function planAcknowledgement(items, item, reply, now) {
+  const { status, data, epochId } = reply;
+  const answered = {
+    ...item,
+    status: status === 202 ? 'escalated' : 'acknowledged',
+    result: data,
+    epochId,
   };
+  const successors = items
+    .filter(({ predecessorId }) => predecessorId === item.localId)
+    .map(successor => ({
+      ...successor,
+      predecessorId: undefined,
+      version:
+        successor.version && Math.max(successor.version, data.version ?? 1),
+    }));
+  return {
+    save: [answered, ...successors],
+    relatedValues: getJournalEntries(answered, now),
+    isConfirmation: answered.status === 'acknowledged',
+  };
+}
+
+/** Shifts every `at` property in `value`, such as those of track points. */
+function shiftTimes(value, shiftMs) {
+  return JSON.parse(JSON.stringify(value), (key, child) =>
+    key === 'at' && child ? addMilliseconds(child, shiftMs) : child,
+  );
+}
+
+/** Corrects the times of the items that were queued after the device's clock was set. */
+export const planTimeCorrection = (items, clock) => ({
+  save: items.flatMap(item => {
+    const shiftMs =
+      item.status === 'pending' && item.clockReading
+        ? clock.getCorrectionMs(item.clockReading)
+        : 0;
+    return shiftMs === 0
+      ? []
+      : {
+          ...item,
+          occurredAt: addMilliseconds(item.occurredAt, shiftMs),
+          payload: shiftTimes(item.payload, shiftMs),
+          clockReading: null,
+        };
+  }),
+});
+
+function editPayload(scope, item, editedPayload) {
+  const payload = parseInput(commands[item.op].schema, editedPayload);
+  const edited = { ...item, payload, referencedIds: collectIds(payload) };
+  runLocally(scope.records, scope.identity, edited);
+  return edited;
 }
 
 /** Queues a failed item's chain again on the record's current version, with its original times. */
-export function planResend(items, scope, localId, editedPayload) {
-  return {
-    save: getChain(items, localId).map(item => {
-      const payload =
-        editedPayload && item.localId === localId
-          ? parseInput(commands[item.op].schema, editedPayload)
-          : item.payload;
-      return {
-        ...item,
-        payload,
-        referencedIds: collectIds(payload),
-        version:
-          item.version && (getServerVersion(scope, item) ?? item.version),
-        status: 'pending',
-        error: undefined,
-      };
-    }),
-  };
-}
+export const planResend = (items, scope, localId, editedPayload) => ({
+  save: getChain(items, localId).map(item => ({
+    ...(editedPayload && item.localId === localId
+      ? editPayload(scope, item, editedPayload)
+      : item),
+    version: item.version && getServerVersion(items, scope, item),
+    status: 'pending',
+    error: undefined,
+  })),
+});
 
 /** Turns a failed item's chain into notes. Items without text or photos have nothing to keep. */
 export function planNotes(items, localId) {
@@ -149,6 +216,8 @@ export function planNotes(items, localId) {
           ...item,
           payload,
           version: undefined,
+          predecessorId: undefined,
+          changesStatus: false,
           status: 'pending',
           error: undefined,
         };
@@ -157,8 +226,8 @@ export function planNotes(items, localId) {
       return commands[item.op].toNote
         ? { ...item, status: 'discarded' }
         : {
-            error: { code: 'version_conflict' },
             ...item,
+            error: item.error ?? { code: 'version_conflict' },
             status: hasFailed(item) ? item.status : 'conflict',
           };
     }),

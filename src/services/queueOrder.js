@@ -1,34 +1,26 @@
 export const hasFailed = ({ status }) =>
   status === 'conflict' || status === 'refused';
 
-const isVersioned = ({ version }) => version !== undefined;
-
 /**
  * Maps the `localId` of each item that a failure holds to that of the failed item.
- * A failed create holds what refers to its records; a failed edit or state change
- * holds the later ones of its record.
+ * A failure holds the items that build on it, or refer to a record that it creates.
  */
 export function findHeldItems(items) {
   const causes = new Map();
-  const causesByCreatedId = new Map();
-  const causesByVersionedId = new Map();
-  for (const item of items.filter(
-    candidate => candidate.status === 'pending' || hasFailed(candidate),
-  )) {
+  // By the `localId` of each failed or held item, and the id of each record that it creates.
+  const causesByDependency = new Map();
+  for (const item of items.some(hasFailed) ? items : []) {
     const cause =
-      [item.recordId, ...item.referencedIds]
-        .map(id => causesByCreatedId.get(id))
-        .find(Boolean) ??
-      (isVersioned(item) ? causesByVersionedId.get(item.recordId) : undefined);
+      (item.status === 'pending' || hasFailed(item)) &&
+      [item.predecessorId, item.recordId, ...item.referencedIds]
+        .map(id => causesByDependency.get(id))
+        .find(Boolean);
     if (cause) {
       causes.set(item.localId, cause);
     }
     if (cause || hasFailed(item)) {
-      item.created.forEach(({ id }) =>
-        causesByCreatedId.set(id, cause ?? item.localId),
-      );
-      if (isVersioned(item)) {
-        causesByVersionedId.set(item.recordId, cause ?? item.localId);
+      for (const id of [item.localId, ...item.created.map(each => each.id)]) {
+        causesByDependency.set(id, cause || item.localId);
       }
     }
   }

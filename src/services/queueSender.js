@@ -1,49 +1,80 @@
 import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { isRetryable, sendCommand } from './apiClient.js';
-import { planAcknowledgement } from './queueItems.js';
+import { planAcknowledgement, planTimeCorrection } from './queueItems.js';
 import { listSendableItems } from './queueOrder.js';
+import { createRetryGate } from './retryGate.js';
 
 const MAX_PARALLEL_REQUEST_COUNT = 5;
+// After one of these the other items would fail too.
+const INTERRUPTING_CODES = ['offline', 'unauthenticated', 'unavailable'];
 
-export function createQueueSender({ api, queue, photoStore, isClosed }) {
-  const uploadedKeys = new Set();
-  const attemptCounts = new Map();
+export function createQueueSender({ api, queue, clock, platform, isClosed }) {
+  const runUpload = createRetryGate(platform);
+  const runCommand = createRetryGate(platform);
+  // `{ count, uploadedKeys }` by the `localId` of each item that is being retried.
+  const attempts = new Map();
+  const countAttempts = ({ localId }) => attempts.get(localId)?.count ?? 0;
 
-  async function uploadPhotos({ payload }) {
+  async function uploadPhotos({ payload }, uploadedKeys) {
     for (const key of collectPhotoKeys(payload)) {
-      const file = uploadedKeys.has(key)
-        ? null
-        : await photoStore.getUploadFile(key);
-      if (file) {
-        await api.upload('/media', { id: key, file });
+      const file =
+        !uploadedKeys.has(key) &&
+        (await platform.photoStore.getUploadFile(key));
+      if (file && !isClosed()) {
+        await runUpload(() => api.upload('/media', { id: key, file }));
         uploadedKeys.add(key);
       }
     }
   }
 
-  async function sendItem(queuedItem) {
-    const attempts =
-      (attemptCounts.get(queuedItem.localId) ?? queuedItem.attempts) + 1;
-    const item = { ...queuedItem, attempts };
-    attemptCounts.set(item.localId, attempts);
+  async function transmitItem(item, uploadedKeys) {
+    const hasEarlierUploads = uploadedKeys.size > 0;
+    await uploadPhotos(item, uploadedKeys);
+    if (isClosed()) {
+      return null;
+    }
     try {
-      await uploadPhotos(item);
-      const reply = await sendCommand(api, commands[item.op], item);
-      await queue.edit(items =>
-        isClosed() ? {} : planAcknowledgement(items, item, reply),
-      );
+      return await runCommand(() => sendCommand(api, commands[item.op], item));
     } catch (error) {
-      if (isRetryable(error) || error.status === 401 || isClosed()) {
+      if (error.code !== 'media_not_found' || !hasEarlierUploads) {
         throw error;
       }
-      collectPhotoKeys(item.payload).forEach(key => uploadedKeys.delete(key));
-      const status = error.status === 409 ? 'conflict' : 'refused';
-      await queue.edit(() => ({
-        save: [{ ...item, status, error: error.toJSON() }],
-      }));
+      // A restore has taken away what an earlier attempt uploaded.
+      uploadedKeys.clear();
+      return transmitItem(item, uploadedKeys);
     }
-    attemptCounts.delete(item.localId);
+  }
+
+  /** Stores the server's answer to the item, or throws the error that calls for a retry. */
+  async function sendItem(queuedItem) {
+    const { localId } = queuedItem;
+    const { count = 0, uploadedKeys = new Set() } = attempts.get(localId) ?? {};
+    attempts.set(localId, { count: count + 1, uploadedKeys });
+    const item = { ...queuedItem, attempts: queuedItem.attempts + count + 1 };
+    const plan = await transmitItem(item, uploadedKeys).then(
+      reply => items => planAcknowledgement(items, item, reply, clock.getNow()),
+      error => {
+        if (isRetryable(error) || error.status === 401) {
+          throw error;
+        }
+        const status = error.status === 409 ? 'conflict' : 'refused';
+        return () => ({ save: [{ ...item, status, error: error.toJSON() }] });
+      },
+    );
+    await queue.edit(items => (isClosed() ? {} : plan(items)));
+    attempts.delete(localId);
+  }
+
+  async function correctTimes() {
+    const isUnchecked = ({ status, clockReading }) =>
+      status === 'pending' && clockReading;
+    if (queue.getItems().some(isUnchecked)) {
+      if (!clock.isVerified()) {
+        await clock.measure(() => runCommand(() => api.get('/health')));
+      }
+      await queue.edit(items => planTimeCorrection(items, clock));
+    }
   }
 
   /** Tries each sendable item once, several records at a time. `errors` are those that call for a retry. */
@@ -62,16 +93,17 @@ export function createQueueSender({ api, queue, photoStore, isClosed }) {
         isInterrupted = false;
       } catch (error) {
         outcome.errors.push(error);
-        isInterrupted = ['offline', 'unauthenticated', 'unavailable'].includes(
-          error.code,
-        );
+        isInterrupted ||= INTERRUPTING_CODES.includes(error.code);
       }
     }
 
     function startRequests() {
       const sendable =
         isInterrupted || isClosed() ? [] : listSendableItems(queue.getItems());
-      const untried = sendable.filter(({ localId }) => !triedIds.has(localId));
+      // The least tried go first, so that items that keep timing out cannot starve the rest.
+      const untried = sendable
+        .filter(({ localId }) => !triedIds.has(localId))
+        .sort((first, second) => countAttempts(first) - countAttempts(second));
       for (const item of untried.slice(
         0,
         MAX_PARALLEL_REQUEST_COUNT - requests.size,
@@ -81,6 +113,7 @@ export function createQueueSender({ api, queue, photoStore, isClosed }) {
       }
     }
 
+    await correctTimes();
     for (startRequests(); requests.size > 0; startRequests()) {
       await Promise.race(requests);
     }

@@ -10,7 +10,8 @@ const EMPTY_STATE = {
   cursor: null,
   isComplete: false,
   serverTime: null,
-  clockOffsetMs: 0,
+  epochId: null,
+  chunkCount: 0,
 };
 
 export const createEmptyRecords = () =>
@@ -39,9 +40,16 @@ export function createRecordCache(storage) {
   async function load() {
     const stored = await storage.readAll();
     resetMemory();
-    state = stored.get(STATE_KEY) ?? EMPTY_STATE;
-    storedCursor = state.cursor;
-    for (let index = 0; stored.has(String(index)); index++) {
+    const storedState = stored.get(STATE_KEY) ?? EMPTY_STATE;
+    storedCursor = storedState.cursor;
+    // A tab that saves a page while another signs out leaves a cursor without its records.
+    const indexes = Array.from({ length: storedState.chunkCount }, (_, index) =>
+      String(index),
+    );
+    if (indexes.every(index => stored.has(index))) {
+      state = storedState;
+    }
+    for (let index = 0; index < state.chunkCount; index++) {
       const { entity, items } = stored.get(String(index));
       const chunk = { index, entity, ids: new Set() };
       chunks.push(chunk);
@@ -55,8 +63,8 @@ export function createRecordCache(storage) {
 
   function findChunkWithSpace(entity) {
     const chunk = chunks.find(
-      ({ ids, ...other }) =>
-        ids.size === 0 || (other.entity === entity && ids.size < CHUNK_SIZE),
+      ({ ids, entity: chunkEntity }) =>
+        ids.size === 0 || (chunkEntity === entity && ids.size < CHUNK_SIZE),
     ) ?? {
       index: chunks.length,
       ids: new Set(),
@@ -101,10 +109,15 @@ export function createRecordCache(storage) {
   }
 
   /** Applies a reply of `GET /sync` in memory. `save` stores it. */
-  function applyPage(
-    { changes, removedIds, cursor, hasMore, resetRequired, serverTime },
-    clockOffsetMs,
-  ) {
+  function applyPage({
+    changes,
+    removedIds,
+    cursor,
+    hasMore,
+    resetRequired,
+    serverTime,
+    epochId,
+  }) {
     if (resetRequired) {
       removeRecords(() => true);
     }
@@ -126,12 +139,12 @@ export function createRecordCache(storage) {
       cursor,
       isComplete: !hasMore || (state.isComplete && !resetRequired),
       serverTime,
-      clockOffsetMs,
+      epochId,
     };
   }
 
   async function save() {
-    const values = { [STATE_KEY]: state };
+    const values = { [STATE_KEY]: { ...state, chunkCount: chunks.length } };
     for (const { index, entity, ids } of unsavedChunks) {
       values[index] = {
         entity,
@@ -150,11 +163,18 @@ export function createRecordCache(storage) {
     load,
     applyPage,
     save,
-    /** Reloads if another browser tab has stored a different cursor. */
+    /** Reloads if another browser tab has stored a different cursor, and returns the removals as a page. */
     async refresh() {
-      if (((await storage.read(STATE_KEY))?.cursor ?? null) !== storedCursor) {
-        await load();
+      if (((await storage.read(STATE_KEY))?.cursor ?? null) === storedCursor) {
+        return null;
       }
+      const previousRecords = records;
+      await load();
+      const removals = Object.entries(previousRecords).map(([entity, map]) => [
+        entity,
+        [...map.keys()].filter(id => !records[entity]?.has(id)),
+      ]);
+      return { changes: {}, removedIds: Object.fromEntries(removals) };
     },
     async clear() {
       resetMemory();

@@ -2,6 +2,14 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 
 const SEPARATOR = '|';
 
+export const joinKey = (...names) => names.join(SEPARATOR);
+
+/** Whether the root storage's `key` holds a user's project list or cached records. */
+export function isCacheKey(key) {
+  const [, , userKey, projectKey] = key.split(SEPARATOR);
+  return userKey === 'account' || projectKey === 'cache';
+}
+
 // Entry n takes the root storage from format version n + 1 to n + 2.
 const STORAGE_MIGRATIONS = [];
 
@@ -19,10 +27,7 @@ export function createJsonStorage(asyncStorage, prefix = '') {
   const storage = {
     prefix,
     getScope: (...names) =>
-      createJsonStorage(
-        asyncStorage,
-        prefix + names.join(SEPARATOR) + SEPARATOR,
-      ),
+      createJsonStorage(asyncStorage, prefix + joinKey(...names, '')),
 
     /** Lists the keys below this scope, each split into its scope names. */
     listKeyPaths: async () =>
@@ -40,8 +45,8 @@ export function createJsonStorage(asyncStorage, prefix = '') {
         await asyncStorage.getItem(addPrefix(key)).catch(throwStorageError),
       ),
 
-    async readAll() {
-      const keys = await storage.listKeys();
+    async readAll(isIncluded = () => true) {
+      const keys = (await storage.listKeys()).filter(isIncluded);
       const texts =
         keys.length > 0
           ? await asyncStorage

@@ -1,5 +1,7 @@
-import { createQueueSender } from './queueSender.js';
 import { listUnsentItems } from './queueOrder.js';
+import { createQueueSender } from './queueSender.js';
+import { createRestoreJournal } from './restoreJournal.js';
+import { createRetryGate } from './retryGate.js';
 
 const POLL_INTERVAL_MS = 60_000;
 const MIN_RETRY_DELAY_MS = 1000;
@@ -9,17 +11,33 @@ const MAX_RETRY_DELAY_MS = 60_000;
 function coalesceCalls(task) {
   let lastRun = Promise.resolve();
   let waitingRun = null;
+  const startRun = () => {
+    waitingRun = null;
+    return task();
+  };
   return () => {
     if (!waitingRun) {
-      waitingRun = lastRun.then(() => {
-        waitingRun = null;
-        return task();
-      });
+      waitingRun = lastRun.then(startRun, startRun);
       lastRun = waitingRun;
     }
     return waitingRun;
   };
 }
+
+/** Exponential backoff with jitter, or the first moment that Retry-After allows one of `errors` again. */
+export function getRetryDelayMs(failureCount, errors) {
+  const backoffMs = Math.min(
+    MAX_RETRY_DELAY_MS,
+    MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1),
+  );
+  return Math.max(
+    backoffMs * (0.5 + Math.random() / 2),
+    Math.min(...errors.map(({ retryAfterMs }) => retryAfterMs ?? 0)),
+  );
+}
+
+const isSettled = ({ status }) =>
+  status === 'acknowledged' || status === 'discarded';
 
 /**
  * Sends the queue and pulls changes. Neither ever rejects: failures are reported
@@ -29,140 +47,178 @@ export function createSyncEngine({
   api,
   cache,
   queue,
+  clock,
   platform,
-  lockName,
+  storage,
   onPage,
+  onPushed,
   onItemsRemoved,
   onStatus,
 }) {
-  const { coordinator, photoStore, getDeviceTime = Date.now } = platform;
-  const timers = {};
-  const failureCounts = { pull: 0, push: 0 };
+  const { coordinator } = platform;
+  const journal = createRestoreJournal(storage, queue);
+  const runPull = createRetryGate(platform);
+  const pulls = { failureCount: 0, error: null, timer: null };
+  const pushes = { ...pulls };
   let isStarted = false;
   let isClosed = false;
   let isServerUnreachable = false;
   const sender = createQueueSender({
     api,
     queue,
-    photoStore,
+    clock,
+    platform,
     isClosed: () => isClosed,
   });
 
-  function reportOutcome(name, task, error) {
-    failureCounts[name] = error ? failureCounts[name] + 1 : 0;
-    clearTimeout(timers[name]);
-    if (isClosed) {
-      return;
-    }
-    if (isStarted && (error || name === 'pull')) {
-      const backoffMs = Math.min(
-        MAX_RETRY_DELAY_MS,
-        MIN_RETRY_DELAY_MS * 2 ** (failureCounts[name] - 1),
+  /** Schedules the next run of `task`, whose state is `runs`, and publishes the status. */
+  function reportOutcome(runs, task, errors, hasReachedServer) {
+    const error = errors.find(({ status }) => status === 401) ?? errors[0];
+    runs.failureCount = error ? runs.failureCount + 1 : 0;
+    runs.error = error;
+    clearTimeout(runs.timer);
+    if (isStarted && (error || runs === pulls)) {
+      runs.timer = setTimeout(
+        task,
+        error ? getRetryDelayMs(runs.failureCount, errors) : POLL_INTERVAL_MS,
       );
-      const delayMs = error
-        ? backoffMs * (0.5 + Math.random() / 2)
-        : POLL_INTERVAL_MS;
-      timers[name] = setTimeout(task, delayMs);
     }
-    if (error) {
-      onStatus({ isOnline: error.code !== 'offline', syncError: error });
+    const otherError = [pushes.error, pulls.error].find(
+      other => other && !(hasReachedServer && other.code === 'offline'),
+    );
+    onStatus({
+      syncError: error ?? otherError ?? null,
+      ...((error || hasReachedServer) && {
+        isOnline: hasReachedServer || error.code !== 'offline',
+      }),
+    });
+  }
+
+  async function pullPage() {
+    const { cursor, epochId, serverTime } = cache.getState();
+    const page = await clock.measure(() =>
+      runPull(() => api.get('/sync', { cursor })),
+    );
+    if (page.epochId !== epochId) {
+      await journal.requeueItems(page.epochId);
+      requestPush();
     }
+    if (page.serverTime.slice(0, 10) !== serverTime?.slice(0, 10)) {
+      await journal.removeExpired(page.serverTime);
+    }
+    if (!isClosed) {
+      cache.applyPage(page);
+      // The write is issued before listeners run, since one of them may sign out and clear the cache.
+      const saving = cache.save();
+      onPage(page);
+      await saving;
+    }
+    return page.hasMore;
   }
 
   async function pullPages() {
-    await cache.refresh();
-    const deliveredIds = new Set(
-      queue
-        .getItems()
-        .filter(
-          ({ status }) => status === 'acknowledged' || status === 'discarded',
-        )
-        .map(({ localId }) => localId),
-    );
-    let page;
-    do {
-      const requestedAt = getDeviceTime();
-      page = await api.get('/sync', { cursor: cache.getState().cursor });
-      if (isClosed) {
-        return;
-      }
-      cache.applyPage(
-        page,
-        Math.round(
-          Date.parse(page.serverTime) - (requestedAt + getDeviceTime()) / 2,
+    await refreshCache();
+    const settledItems = queue.getItems().filter(isSettled);
+    const settledIds = new Set(settledItems.map(({ localId }) => localId));
+    let hasMore = true;
+    while (hasMore && !isClosed) {
+      hasMore = await pullPage();
+    }
+    if (settledIds.size > 0 && !isClosed) {
+      const { remove } = await queue.edit(items => ({
+        remove: items.filter(
+          item => settledIds.has(item.localId) && isSettled(item),
         ),
-      );
+      }));
+      await onItemsRemoved(remove);
+    }
+  }
+
+  async function refreshCache() {
+    const page = await cache.refresh();
+    if (page) {
       onPage(page);
-      await cache.save();
-    } while (page.hasMore);
-    const { remove } = await queue.edit(items => ({
-      remove: items.filter(({ localId }) => deliveredIds.has(localId)),
-    }));
-    await onItemsRemoved(remove);
+    }
   }
 
   async function handleRemoval() {
     // The server answers each queued command: it keeps payments, and refuses the rest.
     await push();
     if (listUnsentItems(queue.getItems()).length === 0) {
-      await cache.clear();
+      // The project's screens close before their records disappear.
+      onStatus({ isRemoved: true, hasWorkingSet: false });
+      const clearing = cache.clear();
       onPage({ resetRequired: true, changes: {}, removedIds: {} });
-      onStatus({ isRemoved: true });
+      await clearing;
     }
   }
 
+  const runExclusive = (name, work) =>
+    coordinator.runExclusive(storage.prefix + name, work);
+
   const pull = coalesceCalls(async () => {
     try {
-      await coordinator.runExclusive(`${lockName}pull`, async () => {
-        if (!isClosed) {
-          await pullPages().catch(async error => {
-            if (error.code === 'member_removed') {
-              await handleRemoval();
-            }
-            throw error;
-          });
-        }
-      });
-      onStatus({ isOnline: true, syncError: null });
-      if (isStarted && isServerUnreachable) {
-        push();
-      }
-      reportOutcome('pull', pull);
+      await runExclusive('pull', () =>
+        pullPages().catch(async error => {
+          if (error.code === 'member_removed') {
+            await handleRemoval();
+          }
+          throw error;
+        }),
+      );
     } catch (error) {
-      reportOutcome('pull', pull, error);
+      reportOutcome(pulls, pull, [error], false);
+      return;
+    }
+    onStatus({ isRemoved: false });
+    reportOutcome(pulls, pull, [], true);
+    if (isStarted && isServerUnreachable) {
+      push();
     }
   });
 
   const push = coalesceCalls(async () => {
-    const { errors, answerCount } = await coordinator
-      .runExclusive(`${lockName}push`, () =>
-        queue.load().then(sender.sendItems),
-      )
-      .catch(error => ({ errors: [error], answerCount: 0 }));
+    const { errors, answerCount } = await runExclusive('push', () =>
+      queue.load().then(sender.sendItems),
+    ).catch(error => ({ errors: [error], answerCount: 0 }));
     isServerUnreachable =
       answerCount === 0 && errors.some(({ code }) => code === 'offline');
-    reportOutcome(
-      'push',
-      push,
-      errors.find(({ status }) => status === 401) ?? errors[0],
-    );
+    onPushed();
+    reportOutcome(pushes, push, errors, answerCount > 0);
     if (answerCount > 0 && isStarted) {
       pull();
     }
   });
 
+  /** Sends the queue, unless it is waiting for the server to become reachable. */
+  function requestPush() {
+    if (isStarted && !isServerUnreachable) {
+      push();
+    }
+  }
+
   return {
     pull,
-    /** Sends the queue, unless it is waiting for the server to become reachable. */
-    requestPush() {
-      if (isStarted && !isServerUnreachable) {
-        push();
+    requestPush,
+    /** Takes over what another browser tab has stored. */
+    async reload() {
+      try {
+        await Promise.all([runExclusive('pull', refreshCache), queue.load()]);
+      } catch (syncError) {
+        onStatus({ syncError });
       }
+      requestPush();
     },
     /** Sends the queue and pulls, now. */
     async synchronize() {
+      const { epochId } = cache.getState();
       await push();
       await pull();
+      const isNewEpoch = cache.getState().epochId !== epochId;
+      if (isNewEpoch && listUnsentItems(queue.getItems()).length > 0) {
+        await push();
+        await pull();
+      }
     },
     start() {
       isStarted = true;
@@ -171,7 +227,8 @@ export function createSyncEngine({
     },
     close() {
       isClosed = true;
-      Object.values(timers).forEach(timer => clearTimeout(timer));
+      isStarted = false;
+      [pulls, pushes].forEach(({ timer }) => clearTimeout(timer));
     },
   };
 }

@@ -1,6 +1,5 @@
 import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { parseInput } from '@estatecrew/domain/core/fields.js';
-import { getLatest, toInstant } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { createApiClient, sendCommand } from './apiClient.js';
 import { createCommandQueue } from './commandQueue.js';
@@ -14,6 +13,8 @@ import { findHeldItems, getChain } from './queueOrder.js';
 import { createRecordCache } from './recordCache.js';
 import { createSyncEngine } from './syncEngine.js';
 
+const REPLAY_DELAY_MS = 500;
+
 /**
  * One user's cache, queue and drafts for one project, in `storage`. It reports
  * `records`, `queueItems` and the sync status to `onChange`.
@@ -21,19 +22,14 @@ import { createSyncEngine } from './syncEngine.js';
 export function createWorkspace({
   platform,
   storage,
+  clock,
   serverUrl,
   accessToken,
   userId,
   projectId,
   onChange,
 }) {
-  const {
-    coordinator,
-    photoStore,
-    connectSocket,
-    httpAdapter,
-    getDeviceTime = Date.now,
-  } = platform;
+  const { coordinator, photoStore, connectSocket, httpAdapter } = platform;
   const identity = { userId, projectId };
   const api = createApiClient({
     serverUrl,
@@ -44,22 +40,21 @@ export function createWorkspace({
   const cache = createRecordCache(storage.getScope('cache'));
   const drafts = createDrafts(storage.getScope('drafts'));
   const history = createHistoryRecords();
-  const queueStorage = storage.getScope('queue');
-  const queue = createCommandQueue(queueStorage, coordinator, publishRecords);
+  const queue = createCommandQueue(storage, coordinator, handleQueueEdit);
   const unsubscribers = [];
   let records = cache.getRecords();
   let isClosed = false;
+  let replayTimer = null;
 
   const publish = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
 
-  function publishRecords(addedItems) {
+  function publishRecords() {
+    clearTimeout(replayTimer);
+    replayTimer = null;
     const queueItems = queue.getItems();
     const { isComplete, serverTime } = cache.getState();
-    records =
-      addedItems && findHeldItems(queueItems).size === 0
-        ? replayItems(records, identity, addedItems)
-        : replayItems(getServerRecords(), identity, queueItems);
+    records = replayItems(getServerRecords(), identity, queueItems);
     publish({
       records,
       queueItems,
@@ -68,13 +63,18 @@ export function createWorkspace({
     });
   }
 
-  /** The server's time as this device estimates it, never before the last sync. */
-  function getNow() {
-    const { clockOffsetMs, serverTime } = cache.getState();
-    return getLatest(
-      toInstant(getDeviceTime() + clockOffsetMs),
-      serverTime ?? '',
-    );
+  // Replaying the whole queue after each addition or reply would take quadratic time.
+  function handleQueueEdit({ add, isConfirmation }) {
+    const queueItems = queue.getItems();
+    const heldItems = findHeldItems(queueItems);
+    if (isConfirmation) {
+      replayTimer ??= setTimeout(publishRecords, REPLAY_DELAY_MS);
+    } else if (add?.every(({ localId }) => !heldItems.has(localId))) {
+      records = replayItems(records, identity, add);
+      publish({ records, queueItems });
+    } else {
+      publishRecords();
+    }
   }
 
   /** Deletes the device's copies of `photoKeys`, except those that a queue item or draft holds. */
@@ -102,7 +102,9 @@ export function createWorkspace({
     cache,
     queue,
     platform,
-    lockName: storage.prefix,
+    clock,
+    storage,
+    onPushed: () => replayTimer && publishRecords(),
     onStatus: publish,
     onItemsRemoved: releaseItemPhotos,
     onPage(page) {
@@ -117,7 +119,7 @@ export function createWorkspace({
         identity,
         records,
         serverRecords: getServerRecords(),
-        now: getNow(),
+        clock,
       }),
     );
     engine.requestPush();
@@ -140,7 +142,8 @@ export function createWorkspace({
     api,
     storage,
     drafts,
-    getNow,
+    /** The server's time as this device estimates it, never before the last sync. */
+    getNow: clock.getNow,
     getServerRecords,
     releasePhotos,
     synchronize: engine.synchronize,
@@ -159,14 +162,13 @@ export function createWorkspace({
           { connectSocket, serverUrl, accessToken, projectId },
           () => engine.pull(),
         ),
-        coordinator.subscribe(queueStorage.prefix, () =>
-          queue.load().then(engine.requestPush, engine.requestPush),
-        ),
+        queue.subscribe(engine.reload),
       );
     },
 
     close() {
       isClosed = true;
+      clearTimeout(replayTimer);
       engine.close();
       unsubscribers.forEach(unsubscribe => unsubscribe());
     },

@@ -1,158 +1,140 @@
-import { getElapsedMs, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../services/apiClient.js';
-import { createEmptyRecords } from '../services/recordCache.js';
-import { createJsonStorage, migrateStorage } from '../services/storage.js';
-import { createWorkspace } from '../services/workspace.js';
+import { removeAbandonedPhotos } from '../services/photoCleanup.js';
+import { createServerClock } from '../services/serverClock.js';
+import {
+  createJsonStorage,
+  isCacheKey,
+  migrateStorage,
+} from '../services/storage.js';
+import { createProjectSlice, NO_WORKSPACE } from './projectSlice.js';
 
-const MAX_OFFLINE_MS = 30 * DAY_MS;
+const SESSION_TOPIC = 'session';
 
-const NO_WORKSPACE = {
-  workspace: null,
-  records: createEmptyRecords(),
-  queueItems: [],
-  hasWorkingSet: false,
-  lastSyncAt: null,
-  syncError: null,
-  isRemoved: false,
-};
 // `projects` is null until the server has listed them once.
 const NO_SESSION = {
   ...NO_WORKSPACE,
   session: null,
+  clock: null,
   projects: null,
   projectId: null,
 };
 
 /** The app's state: the device's settings, the session, and the open project's workspace. */
 export function createAppStore(platform) {
-  const { tokenStore, httpAdapter } = platform;
+  const { tokenStore, httpAdapter, coordinator } = platform;
   const rootStorage = createJsonStorage(platform.storage);
 
   return createStore((set, get) => {
-    const getUserStorage = () =>
-      rootStorage.getScope(get().settings.serverUrl, get().session.user.id);
+    const getUserStorage = (session = get().session) =>
+      rootStorage.getScope(get().settings.serverUrl, session.user.id);
 
-    const buildWorkspace = (projectId, onChange) =>
-      createWorkspace({
-        platform,
-        projectId,
-        onChange,
-        storage: getUserStorage().getScope(projectId),
+    const createApi = session =>
+      createApiClient({
         serverUrl: get().settings.serverUrl,
-        accessToken: get().session.accessToken,
-        userId: get().session.user.id,
+        httpAdapter,
+        accessToken: session?.accessToken,
       });
 
-    async function listStoredProjectIds(
-      scopeName,
-      userStorage = getUserStorage(),
-    ) {
-      const paths = await userStorage.listKeyPaths();
-      return [
-        ...new Set(
-          paths
-            .filter(path => path[1] === scopeName)
-            .map(([projectId]) => projectId),
-        ),
-      ];
-    }
+    const { openWorkspace, closeWorkspaces, sendOtherQueues, actions } =
+      createProjectSlice({
+        set,
+        get,
+        platform,
+        getUserStorage,
+        onSyncError: handleSyncError,
+      });
 
-    /** Leaves the session. The queue and drafts stay for their owner. */
-    async function endSession(isSessionExpired) {
-      const userStorage = getUserStorage();
-      get().workspace?.close();
+    /** Leaves the session in memory. The queue and drafts stay for their owner. */
+    function closeSession(isSessionExpired) {
+      closeWorkspaces();
       set({ ...NO_SESSION, isSessionExpired });
-      await tokenStore.clear();
-      if (!isSessionExpired) {
-        await userStorage.remove(['account']);
-        for (const projectId of await listStoredProjectIds(
-          'cache',
-          userStorage,
-        )) {
-          await userStorage.getScope(projectId, 'cache').clear();
+    }
+
+    /** Opens `session`, unless its cache is locked for lack of contact with the server. */
+    async function openSession(session, { isConfirmed } = {}) {
+      const userStorage = getUserStorage(session);
+      const clock = createServerClock(platform, userStorage);
+      const [account] = await Promise.all([
+        userStorage.read('account'),
+        clock.load(),
+      ]);
+      if (isConfirmed) {
+        await clock.recordContact();
+      }
+      closeSession(clock.isOutOfContact());
+      if (!clock.isOutOfContact()) {
+        set({ ...account, session, clock });
+        await openWorkspace();
+      }
+    }
+
+    /** Deletes every user's cache, except those under `keptPrefix`. */
+    async function clearCaches(keptPrefix) {
+      const keys = (await rootStorage.listKeys()).filter(isCacheKey);
+      await rootStorage.remove(
+        keys.filter(key => !keptPrefix || !key.startsWith(keptPrefix)),
+      );
+    }
+
+    /** Deletes the stored session if it is still `session`: another tab may have replaced it. */
+    async function forgetToken({ accessToken }) {
+      if ((await tokenStore.read())?.accessToken === accessToken) {
+        await tokenStore.clear();
+      }
+    }
+
+    async function handleSyncError({ status }) {
+      const { session, clock } = get();
+      if (status === 401 || clock.isOutOfContact()) {
+        closeSession(true);
+      }
+      if (status === 401) {
+        await forgetToken(session).catch(syncError => set({ syncError }));
+      }
+    }
+
+    // A wrong device clock can cause a lock, so the token is kept. After a real 30 days the server refuses it.
+    async function unlockSession() {
+      const session = await tokenStore.read();
+      if (session) {
+        const { status } = await createApi(session)
+          .get('/projects')
+          .catch(error => error);
+        if (status === 401) {
+          await forgetToken(session);
+        } else if (get().isSessionExpired) {
+          await openSession(session, { isConfirmed: status === 200 });
         }
       }
     }
 
-    async function expireSessionOn(error) {
-      if (error?.status === 401 && get().session) {
-        await endSession(true);
+    async function followStoredSession() {
+      const session = await tokenStore.read();
+      if (!session) {
+        closeSession(false);
+        await clearCaches();
+      } else if (session.accessToken === get().session?.accessToken) {
+        set({ session });
+      } else {
+        await openSession(session);
+        await get().synchronize();
       }
     }
 
-    /** Locks the cache after MAX_OFFLINE_MS without the server. Returns whether it did. */
-    async function lockIfOutOfContact() {
-      const { workspace, lastSyncAt, session } = get();
-      const isOutOfContact =
-        Boolean(lastSyncAt) &&
-        [lastSyncAt, session.signedInAt].every(
-          at => getElapsedMs(at, workspace.getNow()) > MAX_OFFLINE_MS,
-        );
-      if (isOutOfContact) {
-        await endSession(true);
-      }
-      return isOutOfContact;
-    }
+    // Another browser tab has signed in or out.
+    coordinator.subscribe(SESSION_TOPIC, () =>
+      followStoredSession().catch(syncError => set({ syncError })),
+    );
 
-    async function sendOtherQueues() {
-      const { session } = get();
-      for (const projectId of await listStoredProjectIds('queue')) {
-        if (
-          get().session === session &&
-          projectId !== get().workspace?.projectId
-        ) {
-          const workspace = buildWorkspace(
-            projectId,
-            () => get().session !== session && workspace.close(),
-          );
-          await workspace
-            .load()
-            .then(workspace.synchronize)
-            .finally(workspace.close);
-        }
-      }
-    }
-
-    async function openWorkspace() {
-      const { projects, projectId, workspace: previous } = get();
-      previous?.close();
-      set(NO_WORKSPACE);
-      if (projects?.find(({ id }) => id === projectId)?.status !== 'active') {
-        return;
-      }
-      const workspace = buildWorkspace(projectId, state => {
-        set(state);
-        expireSessionOn(state.syncError);
-      });
-      set({ workspace });
-      await workspace.load();
-      if (
-        get().workspace === workspace &&
-        !(await lockIfOutOfContact()) &&
-        platform.connectSocket
-      ) {
-        workspace.start();
-      }
-    }
-
-    const saveAccount = () =>
-      getUserStorage().write({
-        account: { projects: get().projects, projectId: get().projectId },
-      });
-
-    async function openSession(session) {
-      set({ session, isSessionExpired: false });
-      set({
-        projects: null,
-        projectId: null,
-        ...(await getUserStorage().read('account')),
-      });
-      await openWorkspace();
+    async function storeSession(session) {
+      await (session ? tokenStore.write(session) : tokenStore.clear());
+      coordinator.notifyOthers(SESSION_TOPIC);
     }
 
     return {
       ...NO_SESSION,
+      ...actions,
       isStarted: false,
       startError: null,
       isSessionExpired: false,
@@ -161,7 +143,7 @@ export function createAppStore(platform) {
 
       /** Opens the stored session from the cache, without the network. */
       start: () =>
-        platform.coordinator.runExclusive('start', async () => {
+        coordinator.runExclusive('start', async () => {
           if (get().isStarted) {
             return;
           }
@@ -177,20 +159,22 @@ export function createAppStore(platform) {
             }
             set({ isStarted: true, startError: null });
           } catch (startError) {
-            get().workspace?.close();
             set({ startError });
+            return;
           }
+          // The next start repeats a cleanup that fails.
+          await removeAbandonedPhotos(platform, rootStorage).catch(() => {});
         }),
 
       /** A client for the routes outside a project. */
-      getApi: () =>
-        createApiClient({
-          serverUrl: get().settings.serverUrl,
-          httpAdapter,
-          accessToken: get().session?.accessToken,
-        }),
+      getApi: () => createApi(get().session),
 
       async saveSettings(changes) {
+        const { serverUrl = get().settings.serverUrl } = changes;
+        if (serverUrl !== get().settings.serverUrl) {
+          // The token of a locked session must not reach another server.
+          await tokenStore.clear();
+        }
         await rootStorage.write({
           settings: { ...(await rootStorage.read('settings')), ...changes },
         });
@@ -198,21 +182,16 @@ export function createAppStore(platform) {
       },
 
       async signIn({ accessToken, user }) {
-        const session = {
-          accessToken,
-          user,
-          signedInAt: new Date(
-            (platform.getDeviceTime ?? Date.now)(),
-          ).toISOString(),
-        };
-        await tokenStore.write(session);
-        await openSession(session);
+        const session = { accessToken, user };
+        await clearCaches(getUserStorage(session).prefix);
+        await storeSession(session);
+        await openSession(session, { isConfirmed: true });
         await get().refreshProjects();
       },
 
       async setUser(user) {
         const session = { ...get().session, user };
-        await tokenStore.write(session);
+        await storeSession(session);
         set({ session });
       },
 
@@ -222,70 +201,27 @@ export function createAppStore(platform) {
           .getApi()
           .post('/auth/sign-out')
           .catch(() => {});
-        await endSession(false);
-      },
-
-      /** Reloads the user's projects, and opens one if none is open. */
-      async refreshProjects() {
-        const { accessToken } = get().session;
-        try {
-          const { data } = await get().getApi().get('/projects');
-          const { session, workspace, projects, projectId, isRemoved } = get();
-          if (session?.accessToken !== accessToken) {
-            return;
-          }
-          if (workspace && !isRemoved) {
-            // The open project stays listed until its own sync has sent the queue and reported the removal.
-            const unlisted = projects.filter(
-              ({ id }) =>
-                id === projectId && !data.some(project => project.id === id),
-            );
-            set({ projects: [...data, ...unlisted] });
-            await saveAccount();
-          } else {
-            set({ projects: data, isOnline: true });
-            const next =
-              data.find(({ id }) => id === projectId) ??
-              data.find(({ status }) => status === 'active') ??
-              data[0];
-            await get().selectProject(next?.id ?? null);
-          }
-        } catch (error) {
-          if (get().session?.accessToken === accessToken) {
-            set({ syncError: error, isOnline: error.code !== 'offline' });
-            await expireSessionOn(error);
-          }
-        }
-      },
-
-      async selectProject(projectId) {
-        set({ projectId });
-        await Promise.all([saveAccount(), openWorkspace()]);
+        closeSession(false);
+        await storeSession(null);
+        await clearCaches();
       },
 
       /** Syncs the open project, and sends what is queued for the user's other projects. */
       async synchronize() {
-        if (!get().session || (await lockIfOutOfContact())) {
-          return;
+        try {
+          if (get().isSessionExpired) {
+            await unlockSession();
+          }
+          await get().workspace?.synchronize();
+          if (get().session && !get().isRemoved) {
+            await get().refreshProjects();
+          }
+          if (get().session) {
+            await sendOtherQueues();
+          }
+        } catch (syncError) {
+          set({ syncError });
         }
-        await get().workspace?.synchronize();
-        if (get().session && !get().isRemoved) {
-          await get().refreshProjects();
-        }
-        if (get().session) {
-          await sendOtherQueues().catch(syncError => set({ syncError }));
-        }
-      },
-
-      /** Lists the user's queue items in every project. */
-      async listAllQueueItems() {
-        const projectIds = await listStoredProjectIds('queue');
-        const queues = await Promise.all(
-          projectIds.map(id =>
-            getUserStorage().getScope(id, 'queue').readAll(),
-          ),
-        );
-        return queues.flatMap(items => [...items.values()]);
       },
     };
   });
