@@ -17,6 +17,7 @@ export async function up(knex) {
      unit_id uuid,
      resident_name text,
      resident_phone text,
+     resident_phone_digits text,
      source_task_id uuid,
      source_item_id uuid,
      source_run_id uuid,

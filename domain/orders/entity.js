@@ -1,3 +1,4 @@
+import { collectPhotoKeys } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import {
   enumField,
@@ -45,7 +46,7 @@ export const orders = defineEntity({
         },
   getClosedAt: ({ status, statusChangedAt }) =>
     status === 'Verified' || status === 'Cancelled' ? statusChangedAt : null,
-  getMediaKeys: order => order.events.flatMap(event => event.photoKeys),
+  getMediaKeys: order => collectPhotoKeys([order.events, order.source]),
   listSchema: objectField({
     statusGroup: enumField([
       ...Object.keys(STATUS_GROUPS),

@@ -1,8 +1,10 @@
+import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import {
   canAssignOrder,
   getDefaultOrderType,
   ORDER_TYPES,
+  PRIORITIES,
 } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
 import AssigneeField from '../../components/AssigneeField.js';
@@ -55,8 +57,10 @@ export default function NewOrderScreen({ route: { params = {} } }) {
       type: ORDER_TYPES.includes(params.type)
         ? params.type
         : getDefaultOrderType(member),
-      priority: 'normal',
-      photoKeys: [],
+      priority: PRIORITIES.includes(params.priority)
+        ? params.priority
+        : 'normal',
+      photoKeys: params.photoKeys?.split(',').filter(isUuid) ?? [],
     },
     toPayload: values =>
       canAssignOrder(values, member) ? values : { ...values, assigneeId: null },
