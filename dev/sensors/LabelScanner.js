@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import Button from '../../src/components/Button.js';
+import { useAppStore } from '../../src/store/context.js';
+import { selectActiveRun } from '../../src/store/patrolSelectors.js';
+
+/** Adds a button to `QrScanner` for each label of the active run, which stands in for scanning it. */
+export const createLabelScanner = QrScanner =>
+  function LabelScanner(props) {
+    const getApi = useAppStore(state => state.getApi);
+    const routeId = useAppStore(state => selectActiveRun(state)?.routeId);
+    const [labels, setLabels] = useState([]);
+    useEffect(() => {
+      if (routeId) {
+        getApi()
+          .get(`/dev/labels/${routeId}`)
+          .then(
+            ({ data }) => setLabels(data),
+            () => setLabels([]),
+          );
+      }
+    }, [getApi, routeId]);
+    return (
+      <>
+        <QrScanner {...props} />
+        {labels.map(({ name, text }) => (
+          <Button
+            key={text}
+            variant="pill"
+            icon="qr-code-outline"
+            label={`Simulate scanning ${name}`}
+            onPress={() => props.onScan(text)}
+          />
+        ))}
+      </>
+    );
+  };

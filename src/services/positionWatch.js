@@ -1,0 +1,62 @@
+const MAX_FIX_AGE_MS = 20_000;
+const FIX_TIMEOUT_MS = 10_000;
+
+/** One watch of the device's position. It reports `fix` and `locationError` to `onChange`. */
+export function createPositionWatch(
+  { locationProvider, getDeviceTime = Date.now },
+  onChange,
+) {
+  const fixListeners = new Set();
+  let stopWatch = null;
+  let latestFix = null;
+
+  const getFreshFix = () =>
+    latestFix && getDeviceTime() - latestFix.timestamp <= MAX_FIX_AGE_MS
+      ? latestFix
+      : null;
+
+  function stop() {
+    stopWatch?.();
+    stopWatch = null;
+    latestFix = null;
+    onChange({ fix: null, locationError: null });
+  }
+
+  function start() {
+    stop();
+    stopWatch = locationProvider.watchPosition({
+      runsInBackground: true,
+      onError: locationError => onChange({ locationError }),
+      onFix(fix) {
+        latestFix = fix;
+        if (getFreshFix()) {
+          onChange({ fix, locationError: null });
+          fixListeners.forEach(listener => listener());
+        }
+      },
+    });
+  }
+
+  return {
+    start,
+    stop,
+    getFreshFix,
+
+    /** Resolves to a fresh fix, or null. A provider may fall silent while the user stands, so it is restarted. */
+    async waitForFreshFix() {
+      if (stopWatch && !getFreshFix()) {
+        await new Promise(resolve => {
+          const timer = setTimeout(endWait, FIX_TIMEOUT_MS);
+          function endWait() {
+            clearTimeout(timer);
+            fixListeners.delete(endWait);
+            resolve();
+          }
+          fixListeners.add(endWait);
+          start();
+        });
+      }
+      return getFreshFix();
+    },
+  };
+}
