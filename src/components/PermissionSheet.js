@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { isPermissionUsable, PERMISSIONS } from '../constants/permissions.js';
 import { GAP } from '../constants/theme.js';
 import { useForm } from '../hooks/useForm.js';
@@ -75,6 +75,11 @@ export default function PermissionSheet({ name, initialStatus, onClose }) {
           {t(`permissions.reasons.${name}`)}
         </AppText>
       </Row>
+      {name === 'location' &&
+        nextStep === 'request' &&
+        Platform.OS !== 'web' && (
+          <Note tone="blue" text={t('permissions.backgroundHint')} />
+        )}
       {status !== 'undetermined' && (
         <Note
           role="alert"

@@ -52,7 +52,7 @@ function TabNavigator() {
 
 function buildLinking(screens) {
   return {
-    prefixes: [],
+    prefixes: ['estatecrew://'],
     config: {
       path: 'app',
       initialRouteName: 'Tabs',

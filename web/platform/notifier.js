@@ -1,6 +1,9 @@
 // setTimeout runs its callback at once when given a longer delay.
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
+const cancelTimers = timers =>
+  timers.forEach(({ timerId }) => clearTimeout(timerId));
+
 /** Desktop notifications, for as long as the page is open. */
 export function createNotifier() {
   const listeners = new Set();
@@ -22,19 +25,21 @@ export function createNotifier() {
   }
 
   async function replaceScheduled(notifications) {
-    timers.forEach(timer => clearTimeout(timer));
+    // A timer whose time has passed is only late, as in a hidden tab, so it is left to fire.
+    cancelTimers(timers.filter(({ timestamp }) => timestamp > Date.now()));
     timers = notifications
       .filter(({ timestamp }) => timestamp - Date.now() <= MAX_DELAY_MS)
-      .map(notification =>
-        setTimeout(show, notification.timestamp - Date.now(), notification),
-      );
+      .map(({ timestamp, ...notification }) => ({
+        timestamp,
+        timerId: setTimeout(show, timestamp - Date.now(), notification),
+      }));
   }
 
   return {
     show,
     replaceScheduled,
     async clear() {
-      await replaceScheduled([]);
+      cancelTimers(timers);
       notificationsById.forEach(notification => notification.close());
       notificationsById.clear();
     },

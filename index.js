@@ -1,0 +1,4 @@
+import { createPhonePlatform } from './src/platform/index.js';
+import { registerApp } from './src/platform/registerApp.js';
+
+registerApp(createPhonePlatform());

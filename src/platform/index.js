@@ -1,0 +1,45 @@
+import { SERVER_URL } from '@env';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { io } from 'socket.io-client';
+import { createProcessCoordinator } from '../services/processCoordinator.js';
+import { backgroundTasks } from './backgroundTasks.js';
+import DateInput from './DateInput.js';
+import { devicePermissions } from './devicePermissions.js';
+import { documentPrinter } from './documentPrinter.js';
+import { filePicker } from './filePicker.js';
+import Gradient from './Gradient.js';
+import { createLocationProvider } from './locationProvider.js';
+import MapView from './MapView.js';
+import { network } from './network.js';
+import { createNotifier } from './notifier.js';
+import { photoPicker } from './photoPicker.js';
+import { photoStore } from './photoStore.js';
+import QrScanner from './QrScanner.js';
+import { stepCounter } from './stepCounter.js';
+import { createTokenStore } from './tokenStore.js';
+
+export function createPhonePlatform() {
+  const storage = createAsyncStorage('estatecrew');
+  return {
+    serverUrl: (SERVER_URL ?? '').replace(/\/+$/, ''),
+    canChangeServer: true,
+    storage,
+    tokenStore: createTokenStore(storage),
+    coordinator: createProcessCoordinator(),
+    connectSocket: io,
+    network,
+    photoPicker,
+    photoStore,
+    devicePermissions,
+    locationProvider: createLocationProvider(),
+    stepCounter,
+    notifier: createNotifier(),
+    backgroundTasks,
+    filePicker,
+    documentPrinter,
+    MapView,
+    QrScanner,
+    DateInput,
+    Gradient,
+  };
+}

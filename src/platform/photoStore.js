@@ -1,0 +1,72 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+} from '@dr.pogodin/react-native-fs';
+import AsyncLock from 'async-lock';
+import { rethrowAs } from './adapterError.js';
+import {
+  DOWNLOAD_DIRECTORY,
+  downloadToPath,
+  removeIfPresent,
+  toFileUri,
+  toSafeFileName,
+} from './files.js';
+
+// The system purges neither this directory nor its files. Its absolute path changes with an iOS update.
+const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
+const EXTENSION = '.jpg';
+const downloadLock = new AsyncLock();
+
+const getPhotoPath = key => `${PHOTO_DIRECTORY}/${key}${EXTENSION}`;
+
+/** The path of the device's own copy, or else of a download. Null if there is neither. */
+async function findPhotoPath(key, remoteSource) {
+  if (await exists(getPhotoPath(key))) {
+    return getPhotoPath(key);
+  }
+  // The last segment of the address holds the key and the size.
+  const name = toSafeFileName(remoteSource.uri.split('/').at(-1));
+  const path = `${DOWNLOAD_DIRECTORY}/${name}${EXTENSION}`;
+  return downloadLock
+    .acquire(path, async () => {
+      if (!(await exists(path))) {
+        await downloadToPath(remoteSource, path);
+      }
+      return path;
+    })
+    .catch(() => null);
+}
+
+export const photoStore = {
+  save: (key, { path }) =>
+    mkdir(PHOTO_DIRECTORY, { NSURLIsExcludedFromBackupKey: true })
+      .then(() => moveFile(path, getPhotoPath(key)))
+      .catch(rethrowAs('storage_failed', `saving photo ${key}`)),
+  remove: key => removeIfPresent(getPhotoPath(key)),
+  async listKeys() {
+    const names = (await exists(PHOTO_DIRECTORY))
+      ? await readdir(PHOTO_DIRECTORY)
+      : [];
+    return names.map(name => name.replace(EXTENSION, ''));
+  },
+  getUploadFile: async key =>
+    (await exists(getPhotoPath(key)))
+      ? {
+          uri: toFileUri(getPhotoPath(key)),
+          name: key + EXTENSION,
+          type: 'image/jpeg',
+        }
+      : null,
+  async getSource(key, remoteSource) {
+    const path = await findPhotoPath(key, remoteSource);
+    return path && { uri: toFileUri(path) };
+  },
+  async getDataUrl(key, remoteSource) {
+    const path = await findPhotoPath(key, remoteSource);
+    return path && `data:image/jpeg;base64,${await readFile(path, 'base64')}`;
+  },
+};

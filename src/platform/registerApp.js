@@ -1,0 +1,48 @@
+// Hermes has no Intl.PluralRules, and i18next would apply English plurals to Chinese.
+import 'intl-pluralrules';
+import notifee from '@notifee/react-native';
+import { AppRegistry } from 'react-native';
+import App from '../../App.js';
+import appConfig from '../../app.json';
+import { applyLanguage } from '../locales/index.js';
+import { AREAS } from '../navigation/areas.js';
+import { getAppStore } from '../store/appStore.js';
+import { updateNotifications } from '../store/notifications.js';
+import { clearDownloads } from './files.js';
+import { MapsKeyContext } from './MapView.js';
+import { runTrackingTask } from './trackingService.js';
+
+/** Shares the screens' store, and so its locks: the two never send the queue at the same time. */
+async function synchronizeInBackground(platform) {
+  const { getState } = getAppStore(platform);
+  await getState().start();
+  if (getState().isStarted) {
+    await applyLanguage(getState().settings.language);
+    await getState().synchronize();
+    await updateNotifications(platform, AREAS);
+  }
+}
+
+/** Registers the screens, and the handlers that the system calls without them. `overlay` is drawn above the screens. */
+export function registerApp(platform, overlay) {
+  notifee.onForegroundEvent(platform.notifier.handleEvent);
+  notifee.onBackgroundEvent(platform.notifier.handleEvent);
+  notifee.registerForegroundService(runTrackingTask);
+  platform.backgroundTasks.register(() => synchronizeInBackground(platform));
+
+  getAppStore(platform).subscribe((state, previous) => {
+    if (
+      (previous.session && !state.session) ||
+      (state.isRemoved && !previous.isRemoved)
+    ) {
+      clearDownloads();
+    }
+  });
+
+  const Root = ({ hasMapsKey }) => (
+    <MapsKeyContext value={hasMapsKey}>
+      <App platform={platform}>{overlay}</App>
+    </MapsKeyContext>
+  );
+  AppRegistry.registerComponent(appConfig.name, () => Root);
+}

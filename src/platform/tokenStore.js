@@ -1,0 +1,51 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import { rethrowAs } from './adapterError.js';
+
+const ENTRY = { service: 'com.estatecrew.app.session' };
+const MARKER_KEY = 'hasKeychainSession';
+const rethrow = rethrowAs('storage_failed', 'keychain access');
+
+/** The iOS keychain outlives the app, so an entry counts only with its marker in `storage`, which does not. */
+export function createTokenStore(storage) {
+  async function clear() {
+    await storage.removeItem(MARKER_KEY);
+    await resetGenericPassword(ENTRY);
+  }
+
+  async function read() {
+    if (!(await storage.getItem(MARKER_KEY))) {
+      await resetGenericPassword(ENTRY);
+      return null;
+    }
+    const credentials = await getGenericPassword(ENTRY).catch(error => {
+      // The entry cannot be decrypted, and signing in again replaces it.
+      if (['E_AUTH_INVALIDATED', 'E_INTERNAL_ERROR'].includes(error.code)) {
+        return false;
+      }
+      throw error;
+    });
+    return credentials ? JSON.parse(credentials.password) : null;
+  }
+
+  async function write(session) {
+    await setGenericPassword('session', JSON.stringify(session), {
+      ...ENTRY,
+      // Readable by a background sync on a locked phone, and never restored to another phone.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    await storage.setItem(MARKER_KEY, 'true');
+  }
+
+  return {
+    read: () => read().catch(rethrow),
+    write: session => write(session).catch(rethrow),
+    clear: () => clear().catch(rethrow),
+  };
+}

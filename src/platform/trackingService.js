@@ -1,0 +1,61 @@
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+} from '@notifee/react-native';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+import { buildNotification, ensureChannel } from './notifications.js';
+
+let isRunning = false;
+let finishTask = null;
+
+/** The JavaScript task of Android's foreground service. Timers keep running until it resolves. */
+export const runTrackingTask = () =>
+  // Android restarts the service of a killed app, which then has nothing to track.
+  isRunning
+    ? new Promise(resolve => {
+        finishTask = resolve;
+      })
+    : notifee.stopForegroundService();
+
+/** Lets an Android app receive positions in the background. Android refuses it unless the app is visible. */
+export async function startTrackingService() {
+  if (Platform.OS !== 'android' || isRunning) {
+    return;
+  }
+  isRunning = true;
+  try {
+    const channelId = await ensureChannel('patrol', {
+      importance: AndroidImportance.LOW,
+    });
+    await notifee.displayNotification(
+      buildNotification(
+        {
+          id: 'patrol',
+          title: t('notifications.trackingTitle'),
+          body: t('notifications.trackingBody'),
+        },
+        {
+          channelId,
+          ongoing: true,
+          autoCancel: false,
+          asForegroundService: true,
+          foregroundServiceTypes: [
+            AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+          ],
+        },
+      ),
+    );
+  } catch (error) {
+    isRunning = false;
+    throw error;
+  }
+}
+
+export async function stopTrackingService() {
+  if (isRunning) {
+    isRunning = false;
+    finishTask?.();
+    await notifee.stopForegroundService();
+  }
+}
