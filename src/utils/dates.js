@@ -17,6 +17,10 @@ function formatMoment(value, patternKey) {
 /** Formats a calendar date (YYYY-MM-DD). */
 export const formatDate = date => formatMoment(moment.utc(date), 'date');
 
+/** Formats a calendar date without its year. */
+export const formatDayAndMonth = date =>
+  formatMoment(moment.utc(date), 'dayAndMonth');
+
 /** Formats a month (YYYY-MM). */
 export const formatMonth = month => formatMoment(moment.utc(month), 'month');
 

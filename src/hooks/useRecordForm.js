@@ -1,0 +1,48 @@
+import { t } from 'i18next';
+import { useState } from 'react';
+import { goBack } from '../navigation/navigate.js';
+import { useRecord, useWorkspace } from '../store/context.js';
+import { showToast } from '../store/toasts.js';
+import { useForm } from './useForm.js';
+import { useRefusedItem } from '../screens/Orders/useRefusedItem.js';
+
+/**
+ * A useForm form that queues `createCommand`, or `editCommand` on the record `id`, or
+ * resends the refused queue item `localId`, and then goes back. `toValues(fields)`
+ * gives its initial values. It also has `record`, the record being edited.
+ */
+export function useRecordForm({
+  createCommand,
+  editCommand,
+  id,
+  localId,
+  draftId = id ?? 'new',
+  toValues,
+  toPayload,
+}) {
+  const workspace = useWorkspace();
+  const refusedItem = useRefusedItem(localId);
+  const record = useRecord(createCommand.entity, id ?? refusedItem?.recordId);
+  // The draft keeps the version that the user saw, so that a colleague's edit meanwhile is a conflict.
+  const [initialValues] = useState(() => ({
+    ...toValues({ ...record, ...refusedItem?.payload }),
+    version: record?.version,
+  }));
+  const form = useForm({
+    draftKey: !refusedItem && `${createCommand.entity}:${draftId}`,
+    initialValues,
+    toPayload,
+    async onSubmit(payload, { version }) {
+      await (refusedItem
+        ? workspace.resend(localId, payload)
+        : workspace.dispatch(id ? editCommand : createCommand, {
+            recordId: id,
+            payload,
+            version,
+          }));
+      showToast(t('recordForm.saved'));
+      goBack();
+    },
+  });
+  return { ...form, record };
+}

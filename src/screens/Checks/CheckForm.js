@@ -1,0 +1,94 @@
+import {
+  getAnswerPath,
+  gradeValue,
+} from '@estatecrew/domain/checks/answers.js';
+import { completeCheckTask } from '@estatecrew/domain/checks/completion.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import PhotoField from '../../components/PhotoField.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecord, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import { getDraftKey, listDraftAnswers } from './answerDraft.js';
+import CheckItemCard from './CheckItemCard.js';
+import { joinParts } from './checkText.js';
+import TaskSummary from './TaskSummary.js';
+
+/** The form's error, naming the refused items, which may be out of view in a long checklist. */
+function summarizeError({ items }, form) {
+  const numbers = items.flatMap(({ id }, index) =>
+    ['value', 'note'].some(field => form.getError(getAnswerPath(id, field)))
+      ? [index + 1]
+      : [],
+  );
+  return numbers.length > 0
+    ? { code: 'items_incomplete', details: { numbers: numbers.join(', ') } }
+    : form.error;
+}
+
+export default function CheckForm({ task }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const device = useRecord('devices', task.deviceId);
+  const area = useRecord('areas', task.areaId);
+  const form = useForm({
+    draftKey: getDraftKey(task),
+    initialValues: { answers: {}, note: null, photoKeys: [] },
+    async onSubmit(values) {
+      await workspace.dispatch(completeCheckTask, {
+        recordId: task.id,
+        payload: { ...values, answers: listDraftAnswers(task, values) },
+      });
+      showToast(t('checks.submitted'));
+    },
+  });
+  const itemCount = task.items.length;
+  const answeredCount = task.items.filter(
+    item => !gradeValue(item, form.values.answers[item.id]?.value).errorCode,
+  ).length;
+  return (
+    <Screen
+      title={task.name}
+      subtitle={joinParts(
+        device?.code ?? area?.name,
+        t('checks.progress', { answeredCount, itemCount }),
+      )}
+      form={{ error: summarizeError(task, form) }}
+      footer={
+        <Button
+          grow
+          icon="checkmark"
+          label={t(`checks.submit.${task.kind}`)}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <ProgressBar fraction={answeredCount / itemCount} />
+      {task.items.map((item, index) => (
+        <CheckItemCard
+          key={item.id}
+          form={form}
+          task={task}
+          item={item}
+          number={index + 1}
+        />
+      ))}
+      <Card>
+        <TextField
+          form={form}
+          name="note"
+          label={t('checks.fields.note')}
+          isOptional
+          multiline
+        />
+        <PhotoField form={form} isOptional />
+      </Card>
+      <TaskSummary task={task} />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { CHECK_KINDS } from '@estatecrew/domain/checks/rules.js';
+import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import DateField from '../../components/DateField.js';
+import Screen from '../../components/Screen.js';
+import SelectField from '../../components/SelectField.js';
+import { useAreaOptions } from '../../hooks/useAreaOptions.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useToday } from '../../hooks/useToday.js';
+import { goBack, replaceScreen } from '../../navigation/navigate.js';
+import { useMember, useRecordMap, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import DeviceField from '../Devices/DeviceField.js';
+import CheckAssigneeField from './CheckAssigneeField.js';
+import { useTemplateOptions } from './useTemplateOptions.js';
+
+/** A manager creates a task for anyone; others start an unscheduled check of their own. */
+export default function NewCheckScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const canAssign = isManager(useMember());
+  const today = useToday();
+  const templates = useRecordMap('templates');
+  const templateOptions = useTemplateOptions(
+    params.kind ? [params.kind] : CHECK_KINDS,
+  );
+  const areaOptions = useAreaOptions();
+  const form = useForm({
+    initialValues: {
+      templateId:
+        templateOptions.length === 1 ? templateOptions[0].value : null,
+      deviceId: params.deviceId ?? null,
+      dueDate: today,
+    },
+    async onSubmit(values) {
+      const templateVersion = templates.get(values.templateId)?.version;
+      const { id } = await workspace.dispatch(createCheckTask, {
+        payload: { ...values, templateVersion },
+      });
+      if (canAssign) {
+        showToast(t('checks.created'));
+        goBack();
+      } else {
+        replaceScreen('CheckTask', { id });
+      }
+    },
+  });
+  const bindField = name => ({ form, name, label: t(`checks.fields.${name}`) });
+  return (
+    <Screen
+      title={t('screens.NewCheck')}
+      form={form}
+      footer={
+        <Button
+          grow
+          icon={canAssign ? 'checkmark' : 'play'}
+          label={canAssign ? t('common.save') : t('checks.start')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card>
+        <SelectField {...bindField('templateId')} options={templateOptions} />
+        <DeviceField form={form} />
+        {areaOptions.length > 0 && (
+          <SelectField
+            {...bindField('areaId')}
+            isOptional
+            options={areaOptions}
+          />
+        )}
+        {canAssign && (
+          <>
+            <CheckAssigneeField
+              form={form}
+              kind={templates.get(form.values.templateId)?.kind}
+            />
+            <DateField {...bindField('dueDate')} minimumDate={today} />
+          </>
+        )}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { FREQUENCIES } from '@estatecrew/domain/checks/recurrence.js';
+import {
+  createCheckSchedule,
+  editCheckSchedule,
+  SCHEDULED_KINDS,
+  SCOPES,
+} from '@estatecrew/domain/checks/schedules.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import ChipField from '../../components/ChipField.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
+import SelectField from '../../components/SelectField.js';
+import TextField from '../../components/TextField.js';
+import { useAreaOptions } from '../../hooks/useAreaOptions.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecord } from '../../store/context.js';
+import {
+  useCategoryOptions,
+  useDeviceOptions,
+} from '../Devices/deviceOptions.js';
+import CheckAssigneeField from './CheckAssigneeField.js';
+import { formatWeekday } from './checkText.js';
+import { parseNumberText, toNumberText } from './formNumbers.js';
+import { useTemplateOptions } from './useTemplateOptions.js';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const toValues = schedule => ({
+  frequency: 'weekly',
+  scope: 'devices',
+  deviceIds: [],
+  ...schedule,
+  weekday: schedule.weekday ?? 1,
+  dayOfMonth: toNumberText(schedule.dayOfMonth ?? 1),
+});
+
+const toPayload = values => ({
+  ...values,
+  dayOfMonth:
+    values.frequency === 'monthly'
+      ? parseNumberText(values.dayOfMonth, 'dayOfMonth')
+      : null,
+});
+
+export default function ScheduleFormScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    createCommand: createCheckSchedule,
+    editCommand: editCheckSchedule,
+    id: params.id,
+    localId: params.localId,
+    toValues,
+    toPayload,
+  });
+  const { templateId, frequency, scope, deviceIds, areaId } = form.values;
+  const template = useRecord('templates', templateId);
+  const bindField = name => ({
+    form,
+    name,
+    label: t(`schedules.fields.${name}`),
+  });
+  const scopeFields = {
+    devices: {
+      ...bindField('deviceIds'),
+      options: useDeviceOptions(deviceIds),
+    },
+    category: {
+      ...bindField('category'),
+      options: useCategoryOptions(),
+      hint: t('schedules.categoryHint'),
+    },
+    area: { ...bindField('areaId'), options: useAreaOptions(areaId) },
+  };
+  return (
+    <RecordFormScreen
+      form={form}
+      title={form.record ? t('schedules.edit') : t('schedules.new')}
+    >
+      <Card>
+        <SelectField
+          form={form}
+          name="templateId"
+          label={t('checks.fields.templateId')}
+          options={useTemplateOptions(SCHEDULED_KINDS)}
+        />
+        <ChipField
+          {...bindField('scope')}
+          options={SCOPES.map(value => ({
+            value,
+            label: t(`schedules.scopes.${value}`),
+          }))}
+        />
+        <SelectField key={scope} {...scopeFields[scope]} />
+        <CheckAssigneeField form={form} kind={template?.kind} />
+      </Card>
+      <Card>
+        <ChipField
+          {...bindField('frequency')}
+          options={FREQUENCIES.map(value => ({
+            value,
+            label: t(`schedules.frequencies.${value}`),
+          }))}
+        />
+        {frequency === 'weekly' && (
+          <ChipField
+            {...bindField('weekday')}
+            options={WEEKDAYS.map(value => ({
+              value,
+              label: formatWeekday(value),
+            }))}
+          />
+        )}
+        {frequency === 'monthly' && (
+          <TextField
+            {...bindField('dayOfMonth')}
+            inputMode="numeric"
+            hint={t('schedules.dayOfMonthHint')}
+          />
+        )}
+      </Card>
+    </RecordFormScreen>
+  );
+}

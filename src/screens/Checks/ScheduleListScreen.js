@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState.js';
+import RecordList from '../../components/RecordList.js';
+import Screen from '../../components/Screen.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { openScreen } from '../../navigation/navigate.js';
+import ScheduleCard from './ScheduleCard.js';
+
+const renderSchedule = ({ item }) => <ScheduleCard schedule={item} />;
+
+export default function ScheduleListScreen() {
+  const { t } = useTranslation();
+  const schedules = useRecords('checkSchedules', {
+    filter: { closedAt: null },
+    sort: ['createdAt', 'id'],
+    isDescending: true,
+  });
+  return (
+    <Screen
+      scrolls={false}
+      title={t('screens.Schedules')}
+      subtitle={t('schedules.subtitle')}
+      addAction={{
+        label: t('schedules.new'),
+        onPress: () => openScreen('ScheduleForm'),
+      }}
+    >
+      <RecordList
+        data={schedules}
+        renderItem={renderSchedule}
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            title={t('schedules.empty')}
+            hint={t('schedules.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

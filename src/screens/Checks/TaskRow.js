@@ -1,0 +1,18 @@
+import ListRow from '../../components/ListRow.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { joinParts } from './checkText.js';
+import TaskStatusBadge from './TaskStatusBadge.js';
+import { useTaskText } from './useTaskText.js';
+
+export default function TaskRow({ task, ...rowProps }) {
+  const { time, person } = useTaskText(task);
+  return (
+    <ListRow
+      title={task.name}
+      hint={joinParts(time, person)}
+      accessory={<TaskStatusBadge task={task} />}
+      onPress={() => openRecord('checkTasks', task.id)}
+      {...rowProps}
+    />
+  );
+}

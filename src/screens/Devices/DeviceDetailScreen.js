@@ -1,0 +1,95 @@
+import { hasAnyRole, isManager } from '@estatecrew/domain/core/roles.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import LoadState from '../../components/LoadState.js';
+import Screen from '../../components/Screen.js';
+import { useRecordDetail } from '../../hooks/useRecordDetail.js';
+import { openRecord, openScreen } from '../../navigation/navigate.js';
+import { useMember } from '../../store/context.js';
+import { useTasksToDo } from '../Checks/useTasksToDo.js';
+import DeviceHistory from './DeviceHistory.js';
+import DeviceMenuSheet from './DeviceMenuSheet.js';
+import DeviceReadings from './DeviceReadings.js';
+import DeviceSummary from './DeviceSummary.js';
+import InspectSheet from './InspectSheet.js';
+import RetireSheet from './RetireSheet.js';
+
+const openFaultReport = ({ id, locationText }) =>
+  openScreen('NewOrder', {
+    type: 'equipment-repair',
+    deviceId: id,
+    ...(locationText && { locationText }),
+  });
+
+export default function DeviceDetailScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const { record: device, error } = useRecordDetail('devices', params.id);
+  const tasksToDo = useTasksToDo({ deviceId: params.id });
+  const [openSheet, setOpenSheet] = useState(null);
+  if (!device) {
+    return (
+      <Screen title={t('screens.DeviceDetail')}>
+        <LoadState error={error} />
+      </Screen>
+    );
+  }
+
+  const canInspect =
+    tasksToDo.length > 0 || hasAnyRole(member, ['repair', 'quality']);
+  const sheetProps = { device, onClose: () => setOpenSheet(null) };
+  const inspectDevice = () =>
+    tasksToDo.length === 1 && tasksToDo[0].kind !== 'maintenance'
+      ? openRecord('checkTasks', tasksToDo[0].id)
+      : setOpenSheet('inspect');
+
+  return (
+    <Screen
+      title={device.name}
+      subtitle={device.code}
+      actions={[
+        isManager(member) && {
+          icon: 'ellipsis-vertical',
+          label: t('common.moreActions'),
+          onPress: () => setOpenSheet('menu'),
+        },
+      ]}
+      footer={
+        device.status !== 'retired' && (
+          <>
+            <Button
+              grow
+              variant={canInspect ? 'secondary' : 'primary'}
+              icon="warning-outline"
+              label={t('devices.reportFault')}
+              onPress={() => openFaultReport(device)}
+            />
+            {canInspect && (
+              <Button
+                grow={2}
+                icon="checkbox-outline"
+                label={t('devices.inspect')}
+                onPress={inspectDevice}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <DeviceSummary device={device} />
+      <DeviceReadings deviceId={device.id} />
+      <DeviceHistory deviceId={device.id} />
+      {openSheet === 'inspect' && (
+        <InspectSheet {...sheetProps} openTasks={tasksToDo} />
+      )}
+      {openSheet === 'menu' && (
+        <DeviceMenuSheet
+          {...sheetProps}
+          onRetire={() => setOpenSheet('retire')}
+        />
+      )}
+      {openSheet === 'retire' && <RetireSheet {...sheetProps} />}
+    </Screen>
+  );
+}

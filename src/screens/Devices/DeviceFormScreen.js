@@ -1,0 +1,127 @@
+import {
+  createDevice,
+  editDevice,
+} from '@estatecrew/domain/checks/deviceCommands.js';
+import { toLocalDate } from '@estatecrew/domain/core/time.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import ChipGroup from '../../components/ChipGroup.js';
+import DateField from '../../components/DateField.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
+import SelectField from '../../components/SelectField.js';
+import TextField from '../../components/TextField.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useProject } from '../../store/context.js';
+import CheckAssigneeField from '../Checks/CheckAssigneeField.js';
+import { parseNumberText, toNumberText } from '../Checks/formNumbers.js';
+import { useTemplateOptions } from '../Checks/useTemplateOptions.js';
+import { useCategoryOptions } from './deviceOptions.js';
+
+const MAX_SUGGESTION_COUNT = 8;
+const PLAIN_FIELDS = [
+  'code',
+  'name',
+  'category',
+  'locationText',
+  'maintTemplateId',
+  'maintAssigneeId',
+];
+
+function toValues(device, timeZone) {
+  const { lastMaintAt = null } = device;
+  const date = lastMaintAt?.includes('T')
+    ? toLocalDate(lastMaintAt, timeZone)
+    : lastMaintAt;
+  return {
+    ...Object.fromEntries(
+      PLAIN_FIELDS.map(field => [field, device[field] ?? null]),
+    ),
+    maintIntervalDays: toNumberText(device.maintIntervalDays),
+    lastMaintAt: date,
+    // A refused payload holds a typed date; only the record holds an instant.
+    storedMaintDate: date === lastMaintAt ? null : date,
+  };
+}
+
+// Completing maintenance sets `lastMaintAt` without a new version, so an untouched date is not sent over it.
+const toPayload = values => ({
+  ...values,
+  lastMaintAt:
+    values.lastMaintAt === values.storedMaintDate
+      ? undefined
+      : values.lastMaintAt,
+  maintIntervalDays: parseNumberText(
+    values.maintIntervalDays,
+    'maintIntervalDays',
+  ),
+});
+
+export default function DeviceFormScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const categories = useCategoryOptions().slice(0, MAX_SUGGESTION_COUNT);
+  const form = useRecordForm({
+    createCommand: createDevice,
+    editCommand: editDevice,
+    id: params.id,
+    localId: params.localId,
+    toValues: device => toValues(device, timeZone),
+    toPayload,
+  });
+  const bindField = name => ({
+    form,
+    name,
+    label: t(`devices.fields.${name}`),
+  });
+  return (
+    <RecordFormScreen
+      form={form}
+      title={form.record ? t('devices.edit') : t('devices.new')}
+    >
+      <Card>
+        <TextField
+          {...bindField('code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          hint={t('devices.codeHint')}
+        />
+        <TextField {...bindField('name')} />
+        <TextField {...bindField('category')} isOptional />
+        {categories.length > 0 && (
+          <ChipGroup
+            label={t('devices.categorySuggestions')}
+            options={categories}
+            value={form.values.category}
+            onChange={category => form.setValue('category', category)}
+          />
+        )}
+        <TextField {...bindField('locationText')} isOptional />
+      </Card>
+      <Card title={t('checks.kinds.maintenance')} icon="build">
+        <TextField
+          {...bindField('maintIntervalDays')}
+          isOptional
+          inputMode="numeric"
+          hint={t('devices.intervalHint')}
+        />
+        <DateField
+          {...bindField('lastMaintAt')}
+          isOptional
+          maximumDate={useToday()}
+          hint={t('devices.lastMaintenanceHint')}
+        />
+        <SelectField
+          {...bindField('maintTemplateId')}
+          isOptional
+          placeholder={t('devices.defaultTemplate')}
+          options={useTemplateOptions(['maintenance'])}
+        />
+        <CheckAssigneeField
+          {...bindField('maintAssigneeId')}
+          kind="maintenance"
+        />
+      </Card>
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import { buildLabelFilter } from '@estatecrew/domain/checks/labels.js';
+import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import { objectField, stringField } from '@estatecrew/domain/core/fields.js';
+import { runQuery } from '@estatecrew/domain/core/query.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { openRecord, openScreen } from '../../navigation/navigate.js';
+import { useRecordMap } from '../../store/context.js';
+import Viewfinder from './Viewfinder.js';
+
+const codeSchema = objectField({ code: stringField().required() });
+
+export default function ScanScreen() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const devices = useRecordMap('devices');
+
+  /** Returns whether `text` is the label or the code of a device. */
+  function openDevice(text) {
+    const [device] = runQuery(devices.values(), {
+      filter: buildLabelFilter(text),
+    });
+    if (device) {
+      openRecord('devices', device.id);
+    }
+    return Boolean(device);
+  }
+
+  const form = useForm({
+    schema: codeSchema,
+    initialValues: { code: '' },
+    onSubmit({ code }) {
+      if (!openDevice(code)) {
+        throw createFieldError(
+          'device_code_unknown',
+          'code',
+          `no device has code ${code}`,
+        );
+      }
+      form.setValue('code', '');
+    },
+  });
+
+  return (
+    <Screen title={t('screens.Scan')} subtitle={t('scan.subtitle')}>
+      {isFocused && <Viewfinder onScan={openDevice} />}
+      <Card>
+        <TextField
+          form={form}
+          name="code"
+          label={t('scan.code')}
+          hint={t('scan.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            label={t('scan.allDevices')}
+            onPress={() => openScreen('Devices')}
+          />
+          <Button
+            grow
+            icon="arrow-forward"
+            label={t('scan.open')}
+            onPress={form.submit}
+          />
+        </Row>
+      </Card>
+    </Screen>
+  );
+}
