@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createServices } from '../../backend/services/index.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
+import { seedChecks } from './checks.js';
 import { DEMO_STAFF } from './staff.js';
 
 const AREA_NAMES = [
@@ -16,7 +17,7 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [];
+const SEEDERS = [seedChecks];
 
 async function createDemo(dependencies) {
   const clock = createAdjustableClock();
