@@ -1,12 +1,11 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import { receiveJson } from './middlewares/bodyLimits.js';
 import { handleError, rejectUnknownRoute } from './middlewares/errors.js';
 import { logRequests } from './middlewares/requestLog.js';
 import { routers } from './routes/index.js';
 import { createServices } from './services/index.js';
-
-const MAX_BODY_BYTES = 512 * 1024;
 
 /**
  * Builds the API from `{ models, mailer, passcodeConsole, mediaStore, clock, logger,
@@ -31,11 +30,6 @@ export function createApp({ webHandler, ...dependencies }) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(
-    express.json({ limit: MAX_BODY_BYTES }),
-    routers,
-    rejectUnknownRoute,
-    handleError,
-  );
+  app.use(receiveJson, routers, rejectUnknownRoute, handleError);
   return app;
 }

@@ -9,8 +9,8 @@ export async function startMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onMailFrom: (_address, _session, callback) =>
-      callback(mailbox.isRefusing ? new Error('Mailbox is refusing') : null),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(mailbox.isRefusing ? new Error(`${address} is refused`) : null),
     onData(stream, _session, callback) {
       simpleParser(stream).then(message => {
         mailbox.messages.push(message);

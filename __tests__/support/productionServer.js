@@ -88,6 +88,8 @@ export async function startProductionServer(settings) {
     MAIL_FROM: 'EstateCrew <crew@example.com>',
     MEDIA_DIRECTORY: mediaDirectory,
     PORT: '0',
+    // As `npm run server` sets it.
+    MALLOC_MMAP_THRESHOLD_: '1048576',
     ...settings,
   };
   const server = {

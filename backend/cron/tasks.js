@@ -22,6 +22,7 @@ export const deleteExpiredData = ({ models, media, clock }, signal) =>
   models.withLock('cron:expiredData', async () => {
     const now = clock.getNow();
     await models.delete('passcodes', { expiresAt: { lt: now } });
+    await models.delete('attemptCounts', { expiresAt: { lt: now } });
     await models.delete('tokens', {
       lastUsedAt: { lt: addMilliseconds(now, -TOKEN_IDLE_TIMEOUT_MS) },
     });

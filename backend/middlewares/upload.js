@@ -2,8 +2,10 @@ import { finished } from 'node:stream';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import AsyncLock from 'async-lock';
 import multer from 'multer';
+import { declaresLargerBody } from './bodyLimits.js';
 
 const LARGE_UPLOAD_BYTES = 1024 * 1024;
+const MAX_FORM_OVERHEAD_BYTES = 256 * 1024;
 
 const largeUploadQueues = new AsyncLock({ maxPending: Infinity });
 
@@ -31,10 +33,18 @@ export function receiveFile(maxBytes) {
       fieldArrayIndexLimit: 20,
     },
   }).single('file');
+  const createSizeError = () =>
+    new DomainError('too_large', `file exceeds ${maxBytes} bytes`);
+  const checkLength = (request, _response, next) =>
+    next(
+      declaresLargerBody(request, maxBytes + MAX_FORM_OVERHEAD_BYTES)
+        ? createSizeError()
+        : undefined,
+    );
   const readFile = (request, response, next) =>
     parseMultipart(request, response, error => {
       if (error?.code === 'LIMIT_FILE_SIZE') {
-        next(new DomainError('too_large', `file exceeds ${maxBytes} bytes`));
+        next(createSizeError());
       } else if (error || !request.file) {
         next(
           new DomainError(
@@ -46,5 +56,5 @@ export function receiveFile(maxBytes) {
         next();
       }
     });
-  return [queueLargeUpload, readFile];
+  return [checkLength, queueLargeUpload, readFile];
 }

@@ -4,6 +4,8 @@ import AsyncLock from 'async-lock';
 import sharp from 'sharp';
 
 const MAX_PIXEL_COUNT = 25_000_000;
+// A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes a pixel.
+const MAX_PROGRESSIVE_PIXEL_COUNT = 12_500_000;
 const LONG_SIDE_PX = { full: PHOTO_LONG_SIDE_PX, thumbnail: 320 };
 const DECODERS_BY_FORMAT = {
   jpeg: 'VipsForeignLoadJpegBuffer',
@@ -47,18 +49,21 @@ const readHeader = async bytes =>
 
 /** Re-encodes an uploaded image, and returns a JPEG for each of IMAGE_SIZES. */
 export async function encodeSizes(bytes) {
-  const { format, width, height } =
+  const { format, width, height, isProgressive } =
     await readHeader(bytes).catch(throwUnreadable);
   if (!DECODERS_BY_FORMAT[format]) {
     throwUnreadable();
   }
-  if (width * height > MAX_PIXEL_COUNT) {
+  const maxPixelCount = isProgressive
+    ? MAX_PROGRESSIVE_PIXEL_COUNT
+    : MAX_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
     throw new DomainError(
       'too_large',
-      `image of ${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`,
+      `image of ${width}x${height} exceeds ${maxPixelCount} pixels`,
     );
   }
-  // A progressive image is decoded whole, so those larger than the app's take turns to bound memory.
+  // Images larger than the app's own take turns, which bounds the decoders' memory.
   const full = await (width * height > PHOTO_LONG_SIDE_PX ** 2
     ? largeImageQueue.acquire('decode', () => encodeJpeg(bytes, 'full'))
     : encodeJpeg(bytes, 'full'));

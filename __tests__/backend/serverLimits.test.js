@@ -1,0 +1,169 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { after, before, describe, it } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { expect } from 'expect';
+import sharp from 'sharp';
+import { MAX_UPLOAD_BYTES } from '../../backend/services/media.js';
+import { createJpeg } from '../support/apiClient.js';
+import {
+  createNoiseJpeg,
+  ORDER,
+  repeatInParallel,
+  requestUpload,
+} from '../support/operations.js';
+import { startProductionServer } from '../support/productionServer.js';
+
+const MEBIBYTE = Buffer.alloc(1024 * 1024, ' ');
+const HEAP_LIMIT_MIB = 256;
+
+async function* generateBody(prefix) {
+  yield Buffer.from(prefix);
+  for (let index = 0; index <= HEAP_LIMIT_MIB; index++) {
+    yield MEBIBYTE;
+  }
+}
+
+/** A small JPEG whose frame header declares `sidePx` by `sidePx` pixels. */
+async function createJpegDeclaring(sidePx) {
+  const jpeg = await createJpeg();
+  const frameOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(sidePx, frameOffset + 5);
+  jpeg.writeUInt16BE(sidePx, frameOffset + 7);
+  return jpeg;
+}
+
+describe(
+  `limits of a server with a ${HEAP_LIMIT_MIB} MiB heap`,
+  { timeout: 600_000 },
+  () => {
+    let server;
+    let manager;
+    before(async () => {
+      server = await startProductionServer({
+        NODE_OPTIONS: `--max-old-space-size=${HEAP_LIMIT_MIB}`,
+      });
+      ({ manager } = await server.createCommunity());
+    });
+    after(() => server.close());
+
+    const getHeaders = overrides => ({
+      Authorization: `Bearer ${manager.accessToken}`,
+      'X-Project-Id': manager.projectId,
+      'Content-Type': 'application/json',
+      ...overrides,
+    });
+
+    async function postRawBody(path, body, headers) {
+      const response = await fetch(server.url + path, {
+        method: 'POST',
+        body,
+        duplex: 'half',
+        headers: getHeaders(headers),
+      });
+      return { status: response.status, body: await response.json() };
+    }
+
+    const upload = async bytes => requestUpload(manager, await bytes);
+
+    for (const [description, sendRequest] of Object.entries({
+      'a JSON body of 1 MiB': () =>
+        manager.request('POST', '/orders', {
+          ...ORDER,
+          description: `${MEBIBYTE}`,
+        }),
+      'a chunked JSON body larger than the heap': () =>
+        postRawBody('/orders', generateBody('{')),
+      'a gzip body that unpacks to twice the heap': () =>
+        postRawBody(
+          '/orders',
+          Buffer.concat(Array(2 * HEAP_LIMIT_MIB).fill(gzipSync(MEBIBYTE))),
+          {
+            'Content-Encoding': 'gzip',
+          },
+        ),
+      'a file one byte over the limit': () =>
+        upload(Buffer.alloc(MAX_UPLOAD_BYTES + 1)),
+      'a chunked file larger than the heap': () =>
+        postRawBody(
+          '/media',
+          generateBody(
+            '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n',
+          ),
+          { 'Content-Type': 'multipart/form-data; boundary=b' },
+        ),
+      'an image just over 25 megapixels': () =>
+        upload(createJpegDeclaring(5001)),
+      'a progressive image over 12.5 megapixels': async () =>
+        upload(
+          sharp(await createJpeg('teal', 3600, 3600))
+            .jpeg({ progressive: true })
+            .toBuffer(),
+        ),
+      'an image of 3,600 megapixels': () => upload(createJpegDeclaring(60_000)),
+    })) {
+      it(`refuses ${description} with 413`, async () => {
+        expect(await sendRequest()).toMatchObject({
+          status: 413,
+          body: { error: { code: 'too_large' } },
+        });
+      });
+    }
+
+    for (const [description, createBytes] of Object.entries({
+      'an empty file': () => '',
+      'an SVG': () =>
+        '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+      'a truncated JPEG': async () =>
+        (await createNoiseJpeg()).subarray(0, 9000),
+    })) {
+      it(`refuses ${description} with 415`, async () => {
+        expect((await upload(createBytes())).status).toBe(415);
+      });
+    }
+
+    for (const [path, contentType] of [
+      ['/orders', 'application/json'],
+      ['/media', 'multipart/form-data; boundary=b'],
+    ]) {
+      it(`refuses a declared gigabyte at ${path} before receiving it`, async () => {
+        const request = http.request(server.url + path, {
+          method: 'POST',
+          headers: getHeaders({
+            'Content-Type': contentType,
+            'Content-Length': 2 ** 30,
+          }),
+        });
+        request.flushHeaders();
+        const [response] = await once(request, 'response');
+        response.destroy();
+        expect(response.statusCode).toBe(413);
+      });
+    }
+
+    it('answers parallel uploads of the largest size', async () => {
+      const bytes = Buffer.concat([await createJpeg()], MAX_UPLOAD_BYTES);
+      const replies = await repeatInParallel(8, () => upload(bytes));
+      expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(201));
+    });
+
+    for (const format of ['jpeg', 'png', 'webp']) {
+      it(`stores a large ${format} as a JPEG of 1600 px without its metadata`, async () => {
+        const bytes = await sharp(await createJpeg('teal', 2400, 1200))
+          .withExif({ IFD0: { Artist: 'Resident' } })
+          .toFormat(format)
+          .toBuffer();
+        const stored = await manager.get(
+          `/media/${await manager.uploadPhoto(bytes)}`,
+        );
+        const metadata = await sharp(stored).metadata();
+        expect(metadata).toMatchObject({
+          format: 'jpeg',
+          width: 1600,
+          height: 800,
+        });
+        expect(metadata.exif).toBeUndefined();
+      });
+    }
+  },
+);
