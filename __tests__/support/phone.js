@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 import axios from 'axios';
 import { createProcessCoordinator } from '../../src/services/processCoordinator.js';
 import { createAppStore } from '../../src/store/appStore.js';
@@ -6,16 +7,57 @@ import { createJpeg } from './apiClient.js';
 
 const sendRequest = axios.getAdapter('http');
 
-/** The AsyncStorage interface over the Map `values`. */
-export const createMemoryStorage = values => ({
-  getAllKeys: async () => [...values.keys()],
-  getItem: async key => values.get(key) ?? null,
-  getMany: async keys =>
-    Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-  setMany: async entries =>
-    Object.entries(entries).forEach(([key, text]) => values.set(key, text)),
-  removeMany: async keys => keys.forEach(key => values.delete(key)),
-});
+/** Makes each method of `adapter` call `guard` first, which may reject it. */
+const guardMethods = (adapter, guard) =>
+  Object.fromEntries(
+    Object.keys(adapter).map(name => [
+      name,
+      async (...methodArguments) => {
+        guard();
+        return adapter[name](...methodArguments);
+      },
+    ]),
+  );
+
+/** The AsyncStorage interface over the phone's `storedValues`. */
+function createStorage(phone) {
+  const values = phone.storedValues;
+  return {
+    getAllKeys: async () => [...values.keys()],
+    getItem: async key => values.get(key) ?? null,
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    async setMany(entries) {
+      if (phone.isStorageFull) {
+        throw new Error('database or disk is full');
+      }
+      Object.entries(entries).forEach(([key, text]) => values.set(key, text));
+      phone.onWrite(entries);
+    },
+    async removeMany(keys) {
+      keys.forEach(key => values.delete(key));
+      phone.onWrite({});
+    },
+  };
+}
+
+/** Returns a function that creates the coordinator of one more browser tab. */
+function createTabGroup() {
+  const { runExclusive } = createProcessCoordinator();
+  const channel = new EventEmitter();
+  return () => {
+    const tab = {
+      runExclusive,
+      notifyOthers: topic => channel.emit(topic, tab),
+      subscribe(topic, listener) {
+        const handleMessage = sender => sender !== tab && listener();
+        channel.on(topic, handleMessage);
+        return () => channel.off(topic, handleMessage);
+      },
+    };
+    return tab;
+  };
+}
 
 /**
  * The app's real store, queue and sync engine without screens. It has no socket or
@@ -23,12 +65,15 @@ export const createMemoryStorage = values => ({
  */
 export function createTestPhone(server) {
   let session = null;
+  let appProcess = null;
   const phone = {
     isOnline: true,
     clockErrorMs: 0,
     /** How long the monotonic clock has stood still. */
     sleepMs: 0,
     intercept: (_config, send) => send(),
+    isStorageFull: false,
+    onWrite() {},
     storedValues: new Map(),
     photos: new Map(),
     getState: () => phone.store.getState(),
@@ -36,14 +81,37 @@ export function createTestPhone(server) {
     dispatch: (command, options) =>
       phone.getState().workspace.dispatch(command, options),
     synchronize: () => phone.getState().synchronize(),
+    isRunning: () => appProcess !== null,
+    /** Cuts the running app off from the device and the network. */
+    kill() {
+      appProcess = null;
+      phone.store?.getState().workspace?.close();
+    },
     /** Starts the app from its storage, as after being killed. */
     async restart() {
-      phone.store?.getState().workspace?.close();
-      phone.store = createAppStore({
+      phone.kill();
+      appProcess = { createCoordinator: createTabGroup() };
+      phone.store = await phone.openTab();
+    },
+    /** Starts another store on the same storage. */
+    async openTab() {
+      const owner = appProcess;
+      const { storage, tokenStore, photoStore, httpAdapter } = phone.platform;
+      function assertRunning() {
+        if (appProcess !== owner) {
+          throw new Error('The app process was killed');
+        }
+      }
+      const store = createAppStore({
         ...phone.platform,
-        coordinator: createProcessCoordinator(),
+        ...guardMethods({ httpAdapter }, assertRunning),
+        storage: guardMethods(storage, assertRunning),
+        tokenStore: guardMethods(tokenStore, assertRunning),
+        photoStore: guardMethods(photoStore, assertRunning),
+        coordinator: owner.createCoordinator(),
       });
-      await phone.getState().start();
+      await store.getState().start();
+      return store;
     },
     async signIn({ accessToken, user }) {
       await phone.restart();
@@ -59,7 +127,7 @@ export function createTestPhone(server) {
   };
   phone.platform = {
     serverUrl: server.url,
-    storage: createMemoryStorage(phone.storedValues),
+    storage: createStorage(phone),
     getDeviceTime: () => Date.parse(server.clock.getNow()) + phone.clockErrorMs,
     getMonotonicTime: () => Date.parse(server.clock.getNow()) - phone.sleepMs,
     httpAdapter: config =>

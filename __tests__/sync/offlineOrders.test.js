@@ -1,99 +1,240 @@
-import { after, before, describe, it } from 'node:test';
-import {
-  addOrderEvent,
-  createOrder,
-} from '@estatecrew/domain/orders/commands.js';
+import { describe, it } from 'node:test';
+import { HOUR_MS } from '@estatecrew/domain/core/time.js';
+import { editOrder } from '@estatecrew/domain/orders/commands.js';
 import { expect } from 'expect';
-import { selectUnsyncedCount } from '../../src/store/selectors.js';
-import { createTestPhone } from '../support/phone.js';
-import { BACKENDS, startTestServer } from '../support/server.js';
-
-const LEAK = { type: 'repair', title: 'Leak', priority: 'urgent' };
+import {
+  selectNotSentCount,
+  selectUnsyncedCount,
+} from '../../src/store/selectors.js';
+import {
+  dropReply,
+  LEAK,
+  listGroups,
+  listGroupStatuses,
+  queueEvent,
+  queueOrder,
+  queueRepair,
+  resolveFirstGroup,
+  setUpOfflineSuite,
+  synchronizeWith,
+} from '../support/offline.js';
+import { BACKENDS } from '../support/server.js';
 
 for (const backend of BACKENDS) {
   describe(`offline orders on ${backend}`, () => {
-    let server;
-    before(async () => {
-      server = await startTestServer({ backend });
-    });
-    after(() => server.close());
+    const suite = setUpOfflineSuite({ backend });
+    const getOrder = ({ id }) => suite.manager.get(`/orders/${id}`);
+    const renameOrder = async order =>
+      suite.manager.patch(`/orders/${order.id}`, {
+        version: (await getOrder(order)).version,
+        title: 'Large leak',
+      });
 
-    it('makes one order from a lost reply and its retry', async () => {
-      const { clerk, manager } = await server.createCommunity();
-      const phone = await createTestPhone(server).signIn(clerk);
-      const photoKeys = [await phone.takePhoto()];
-      await phone.dispatch(createOrder, { payload: { ...LEAK, photoKeys } });
-      expect(phone.listRecords('orders')).toMatchObject([
-        { number: null, draftNumber: 1 },
-      ]);
-
-      phone.intercept = async ({ url }, send) => {
-        const response = await send();
-        return url === '/orders'
-          ? Promise.reject(new Error('timeout'))
-          : response;
-      };
-      await phone.synchronize();
-      expect(selectUnsyncedCount(phone.getState())).toBe(1);
-      expect(phone.listRecords('orders')).toHaveLength(1);
-
-      phone.intercept = (_config, send) => send();
-      await phone.restart();
-      await phone.synchronize();
-      const orders = await manager.get('/orders');
-      expect(orders).toMatchObject([
-        { number: expect.stringMatching(/^RG\d{8}0001$/), photoKeys },
-      ]);
-      expect(phone.listRecords('orders')).toEqual(orders);
-      expect([phone.getState().queueItems.length, phone.photos.size]).toEqual([
-        0, 0,
-      ]);
-      expect(
-        (await manager.request('GET', `/media/${photoKeys[0]}`)).status,
-      ).toBe(200);
-    });
-
-    it('reapplies a whole chain after a conflict', async () => {
-      const { technician, manager } = await server.createCommunity();
+    async function openAssignedOrder() {
+      const { manager, technician } = suite;
       const order = await manager.post('/orders', {
         ...LEAK,
         assigneeId: technician.id,
       });
-      const phone = await createTestPhone(server).signIn(technician);
-      const completion = {
-        kind: 'complete',
-        text: 'Fixed',
-        photoKeys: [await phone.takePhoto()],
-      };
-      for (const payload of [
-        { kind: 'accept' },
-        { kind: 'start' },
-        completion,
-      ]) {
-        await phone.dispatch(addOrderEvent, { recordId: order.id, payload });
-      }
-      await manager.patch(`/orders/${order.id}`, {
-        version: order.version,
-        title: 'Large leak',
-      });
+      return { order, phone: await suite.openPhone(technician) };
+    }
+
+    async function expectRepairAsNote(phone, order, photoKey) {
       await phone.synchronize();
-      const { queueItems, workspace } = phone.getState();
-      expect(queueItems.map(({ status }) => status)).toEqual([
-        'conflict',
-        'pending',
-        'pending',
+      const [{ status, causes }] = listGroups(phone);
+      expect(status).toBe('conflict');
+      expect(phone.getState().workspace.canReapply(causes[0])).toBe(false);
+
+      await resolveFirstGroup(phone, 'postAsNote');
+      const { events } = await getOrder(order);
+      expect(
+        events.filter(({ actorId }) => actorId === suite.technician.id),
+      ).toMatchObject([{ kind: 'note', text: 'Fixed', photoKeys: [photoKey] }]);
+      expect(
+        (await suite.manager.request('GET', `/media/${photoKey}`)).status,
+      ).toBe(200);
+      expect(phone.getState().queueItems).toEqual([]);
+    }
+
+    it('makes one order from a lost reply and its retry', async () => {
+      const phone = await suite.openPhone(suite.clerk);
+      const photoKeys = await Promise.all([1, 2, 3].map(phone.takePhoto));
+      await queueOrder(phone, { photoKeys });
+      expect(phone.listRecords('orders')).toMatchObject([
+        { number: null, draftNumber: 1 },
       ]);
 
-      await workspace.resend(queueItems[0].localId);
+      await synchronizeWith(phone, /orders/, dropReply);
+      expect(selectUnsyncedCount(phone.getState())).toBe(1);
+      expect(phone.listRecords('orders')).toHaveLength(1);
+      expect(phone.photos.size).toBe(3);
+
+      await phone.restart();
       await phone.synchronize();
-      expect(await manager.get(`/orders/${order.id}`)).toMatchObject({
-        status: 'Completed',
+      const orders = await suite.manager.get('/orders');
+      expect(orders).toMatchObject([{ number: 'RG202703100001', photoKeys }]);
+      expect(phone.listRecords('orders')).toEqual(orders);
+      expect(phone.getState().queueItems).toEqual([]);
+      expect(phone.photos.size).toBe(0);
+    });
+
+    it('reapplies a whole chain with its original times', async () => {
+      const { order, phone } = await openAssignedOrder();
+      suite.server.clock.advance(HOUR_MS);
+      await queueRepair(phone, order);
+      suite.server.clock.advance(HOUR_MS);
+      await renameOrder(order);
+      await phone.synchronize();
+      expect(listGroups(phone)).toMatchObject([
+        {
+          status: 'conflict',
+          items: [{ seenRecord: { title: 'Leak' } }, {}, {}],
+        },
+      ]);
+      expect(selectNotSentCount(phone.getState())).toBe(1);
+      expect(phone.listRecords('orders')).toMatchObject([
+        { title: 'Large leak', status: 'Assigned' },
+      ]);
+
+      await resolveFirstGroup(phone, 'resend');
+      expect(await getOrder(order)).toMatchObject({
         title: 'Large leak',
         resultNote: 'Fixed',
+        completedAt: '2027-03-10T09:00:00.000Z',
       });
-      expect(await manager.get('/reminders')).toMatchObject([
-        { kind: 'complete', orderId: order.id },
+    });
+
+    it('keeps text and photos through a reassignment', async () => {
+      const { order, phone } = await openAssignedOrder();
+      const photoKey = await queueRepair(phone, order);
+      await suite.manager.post(`/orders/${order.id}/events`, {
+        kind: 'assign',
+        version: order.version,
+        assigneeId: suite.secondTechnician.id,
+      });
+      await expectRepairAsNote(phone, order, photoKey);
+    });
+
+    it('keeps text and photos through a rival claim', async () => {
+      const { manager, technician, secondTechnician } = suite;
+      const order = await manager.post('/orders', LEAK);
+      const phone = await suite.openPhone(technician);
+      const rivalPhone = await suite.openPhone(secondTechnician);
+      await queueEvent(phone, order, 'assign', { assigneeId: technician.id });
+      const photoKey = await queueRepair(phone, order);
+      await queueEvent(rivalPhone, order, 'assign', {
+        assigneeId: secondTechnician.id,
+      });
+      await rivalPhone.synchronize();
+      await expectRepairAsNote(phone, order, photoKey);
+      expect((await getOrder(order)).assigneeId).toBe(secondTechnician.id);
+    });
+
+    it('sends notes and other records past a conflict', async () => {
+      const { order, phone } = await openAssignedOrder();
+      await queueEvent(phone, order, 'note', { text: 'On my way' });
+      await queueEvent(phone, order, 'accept');
+      await queueEvent(phone, order, 'note', { text: 'Arrived' });
+      await queueOrder(phone);
+      await renameOrder(order);
+      await phone.synchronize();
+      expect(phone.getState().queueItems).toMatchObject([
+        { status: 'conflict', payload: { kind: 'accept' } },
       ]);
+      expect((await getOrder(order)).events.slice(-2)).toMatchObject([
+        { text: 'On my way' },
+        { text: 'Arrived' },
+      ]);
+      expect(await suite.manager.get('/orders')).toHaveLength(2);
+    });
+
+    it('does not hold an action that was taken after a conflict appeared', async () => {
+      const { order, phone } = await openAssignedOrder();
+      await queueEvent(phone, order, 'accept');
+      await renameOrder(order);
+      await phone.synchronize();
+      await queueRepair(phone, order);
+      expect(phone.listRecords('orders')[0].status).toBe('Completed');
+      await resolveFirstGroup(phone, 'discard');
+      expect((await getOrder(order)).status).toBe('Completed');
+    });
+
+    it("detects another member's change in the middle of a chain", async () => {
+      const { order, phone } = await openAssignedOrder();
+      await queueRepair(phone, order);
+      await synchronizeWith(phone, /events/, dropReply);
+      await renameOrder(order);
+      await phone.synchronize();
+      expect(listGroups(phone)).toMatchObject([
+        { status: 'conflict', causes: [{ payload: { kind: 'start' } }] },
+      ]);
+    });
+
+    it('does not conflict with its own edit after a lost reply', async () => {
+      const order = await suite.clerk.post('/orders', LEAK);
+      const phone = await suite.openPhone(suite.clerk);
+      const queueTitle = (title, version) =>
+        phone.dispatch(editOrder, {
+          recordId: order.id,
+          payload: { title },
+          version,
+        });
+      await queueTitle('First');
+      await synchronizeWith(phone, /orders/, dropReply);
+      const [{ version: formVersion }] = phone.listRecords('orders');
+      await phone.synchronize();
+      await queueTitle('Second', formVersion);
+      await phone.synchronize();
+      expect((await getOrder(order)).title).toBe('Second');
+    });
+
+    describe('a refused order', () => {
+      async function openRefusedOrder() {
+        const phone = await suite.openPhone(suite.clerk);
+        const photoKeys = await Promise.all([1, 2].map(phone.takePhoto));
+        phone.photos.set(photoKeys[1], new Blob(['not an image']));
+        const order = await queueOrder(phone, { photoKeys });
+        await queueEvent(phone, order, 'note', { text: 'Called again' });
+        await phone.synchronize();
+        await phone.restart();
+        return { phone, order, photoKeys };
+      }
+
+      it('keeps its content and dependents until it is edited and resent', async () => {
+        const { phone, order, photoKeys } = await openRefusedOrder();
+        expect(listGroups(phone)).toMatchObject([
+          {
+            status: 'refused',
+            items: [
+              { error: { code: 'unsupported_media' } },
+              { payload: { kind: 'note' } },
+            ],
+          },
+        ]);
+        expect(selectUnsyncedCount(phone.getState())).toBe(0);
+        expect(phone.photos.size).toBe(2);
+
+        await expect(
+          resolveFirstGroup(phone, 'resend', { ...LEAK, title: '' }),
+        ).rejects.toMatchObject({ fields: { title: { code: 'required' } } });
+        expect(listGroupStatuses(phone)).toEqual(['refused']);
+        await resolveFirstGroup(phone, 'resend', {
+          ...LEAK,
+          photoKeys: [photoKeys[0]],
+        });
+        expect(await getOrder(order)).toMatchObject({
+          photoKeys: [photoKeys[0]],
+          events: [{ kind: 'create' }, { text: 'Called again' }],
+        });
+      });
+
+      it('is discarded with its dependents and photos', async () => {
+        const { phone } = await openRefusedOrder();
+        await resolveFirstGroup(phone, 'discard');
+        expect(phone.getState().queueItems).toEqual([]);
+        expect(phone.photos.size).toBe(0);
+        expect(await suite.manager.get('/orders')).toEqual([]);
+      });
     });
   });
 }

@@ -43,7 +43,7 @@ function numberDrafts(items, changes) {
 
 /**
  * A versioned item builds on the last unsent one that sets its target's version.
- * An append builds on the last change of status, if it would be refused without it.
+ * An append builds on the last change of status before which it would be refused.
  */
 function findPredecessor(items, scope, item, isVersioned) {
   const candidates = listUnsentItems(items)
@@ -54,13 +54,22 @@ function findPredecessor(items, scope, item, isVersioned) {
       ({ op, version }) => version !== undefined || !commands[op].hasTarget,
     );
   }
-  const statusChange = candidates.find(({ changesStatus }) => changesStatus);
+  const isRefusedBefore = ({ seenRecord }) =>
+    !tryLocally(
+      {
+        ...scope.records,
+        [item.entity]: new Map(scope.records[item.entity]).set(
+          item.recordId,
+          seenRecord,
+        ),
+      },
+      scope.identity,
+      item,
+    );
   // The server keeps a command with `refusal` whatever happened before it.
-  return statusChange &&
-    !commands[item.op].refusal &&
-    !tryLocally(scope.serverRecords, scope.identity, item)
-    ? statusChange
-    : undefined;
+  return commands[item.op].refusal
+    ? undefined
+    : candidates.find(other => other.changesStatus && isRefusedBefore(other));
 }
 
 /** Validates and runs a new command. Returns its item and its result. */

@@ -2,7 +2,7 @@ import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { isRetryable, sendCommand } from './apiClient.js';
 import { planAcknowledgement, planTimeCorrection } from './queueItems.js';
-import { listSendableItems } from './queueOrder.js';
+import { listSendableItems, listUnsentItems } from './queueOrder.js';
 import { createRetryGate } from './retryGate.js';
 
 const MAX_PARALLEL_REQUEST_COUNT = 5;
@@ -15,6 +15,9 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
   // `{ count, uploadedKeys }` by the `localId` of each item that is being retried.
   const attempts = new Map();
   const countAttempts = ({ localId }) => attempts.get(localId)?.count ?? 0;
+  const timeCheckedIds = new Set();
+  const isTimeChecked = ({ localId, clockReading }) =>
+    !clockReading || timeCheckedIds.has(localId);
 
   async function uploadPhotos({ payload }, uploadedKeys) {
     for (const key of collectPhotoKeys(payload)) {
@@ -67,13 +70,15 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
   }
 
   async function correctTimes() {
-    const isUnchecked = ({ status, clockReading }) =>
-      status === 'pending' && clockReading;
-    if (queue.getItems().some(isUnchecked)) {
-      if (!clock.isVerified()) {
+    const uncheckedItems = listUnsentItems(queue.getItems()).filter(
+      item => !isTimeChecked(item),
+    );
+    if (uncheckedItems.length > 0) {
+      while (!clock.isVerified() && !isClosed()) {
         await clock.measure(() => runCommand(() => api.get('/health')));
       }
       await queue.edit(items => planTimeCorrection(items, clock));
+      uncheckedItems.forEach(({ localId }) => timeCheckedIds.add(localId));
     }
   }
 
@@ -102,7 +107,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
         isInterrupted || isClosed() ? [] : listSendableItems(queue.getItems());
       // The least tried go first, so that items that keep timing out cannot starve the rest.
       const untried = sendable
-        .filter(({ localId }) => !triedIds.has(localId))
+        .filter(item => !triedIds.has(item.localId) && isTimeChecked(item))
         .sort((first, second) => countAttempts(first) - countAttempts(second));
       for (const item of untried.slice(
         0,

@@ -195,7 +195,9 @@ export function createAppStore(platform) {
         set({ session });
       },
 
-      async signOut() {
+      /** `erasesUserData` also deletes the queues and drafts, for an account that no longer exists. */
+      async signOut({ erasesUserData } = {}) {
+        const userStorage = getUserStorage();
         // Offline, the token cannot be revoked, and expires by itself.
         get()
           .getApi()
@@ -204,6 +206,9 @@ export function createAppStore(platform) {
         closeSession(false);
         await storeSession(null);
         await clearCaches();
+        if (erasesUserData) {
+          await userStorage.clear();
+        }
       },
 
       /** Syncs the open project, and sends what is queued for the user's other projects. */

@@ -12,6 +12,8 @@ export const NO_WORKSPACE = {
   isRemoved: false,
 };
 
+const isActive = ({ status }) => status === 'active';
+
 /** The signed-in user's projects and their workspaces. `actions` go into the store. */
 export function createProjectSlice({
   set,
@@ -137,20 +139,24 @@ export function createProjectSlice({
   }
 
   async function applyProjectList(listed, queues) {
-    const { workspace, projectId, isRemoved } = get();
+    const { workspace, projects, projectId, isRemoved } = get();
+    const userStorage = getUserStorage();
     const unreported = listUnreportedProjects(listed, queues);
-    set({ projects: [...listed, ...unreported] });
+    const kept = [...listed, ...unreported];
+    set({ projects: kept });
     const current = listed.find(({ id }) => id === projectId);
     if (workspace && !isRemoved && current?.status !== 'pending') {
       await saveAccount();
     } else {
       const next =
-        unreported[0] ??
-        current ??
-        listed.find(({ status }) => status === 'active') ??
-        listed[0];
+        unreported[0] ?? current ?? listed.find(isActive) ?? listed[0];
       set({ isOnline: true });
       await selectProject(next?.id ?? null);
+    }
+    for (const { id } of projects?.filter(isActive) ?? []) {
+      if (!kept.some(each => each.id === id && isActive(each))) {
+        await userStorage.getScope(id, 'cache').clear();
+      }
     }
   }
 
