@@ -1,0 +1,43 @@
+import { test } from 'node:test';
+import { listOrderActions } from '@estatecrew/domain/orders/actions.js';
+import { isSameLocation } from '@estatecrew/domain/orders/locations.js';
+import { expect } from 'expect';
+
+for (const [first, second, expected] of [
+  ['Tower 3, room 1204', '3-1204', true],
+  ['3栋1204室', 'ｔｏｗｅｒ ３ １２０４', true],
+  ['Tower 1, room 0101', '1/101', true],
+  ['Tower 3, room 1204', ' TOWER 3 ', true],
+  ['Steps by the east gate', 'east gate', true],
+  ['东门岗亭', '东门', true],
+  ['Tower 3, room 1204', 'Tower 3, room 1205', false],
+  ['Tower 3, room 1204', 'Tower 13', false],
+  ['Tower 1, floor 2', 'Tower 2, floor 1', false],
+  ['East gate', 'West gate', false],
+  ['Tower 3', '3', false],
+  [null, '', false],
+]) {
+  test(`"${first}" and "${second}" are ${expected ? 'one location' : 'different locations'}`, () => {
+    const orders = [first, second].map(locationText => ({ locationText, unitId: null }));
+    expect([isSameLocation(...orders), isSameLocation(...orders.reverse())]).toEqual([expected, expected]);
+  });
+}
+
+test('orders on one device share a location, whatever their text', () => {
+  expect(isSameLocation({ deviceId: 'pump', locationText: 'B2' }, { deviceId: 'pump' })).toBe(true);
+});
+
+for (const [role, status, assigneeId, expected] of [
+  ['repair', 'New', null, ['claim', 'note', 'print']],
+  ['repair', 'Assigned', 'self', ['accept', 'note', 'print']],
+  ['repair', 'InProgress', 'colleague', ['note', 'print']],
+  ['service', 'New', null, ['assign', 'note', 'edit', 'print', 'cancel']],
+  ['service', 'Completed', 'colleague', ['note', 'print']],
+  ['manager', 'InProgress', 'colleague', ['note', 'supervise', 'reassign', 'edit', 'print']],
+  ['manager', 'Completed', 'colleague', ['verify', 'reject', 'note', 'print']],
+]) {
+  test(`role ${role} is offered ${expected.join(', ')} in status ${status}`, () => {
+    const order = { type: 'repair', creatorId: 'colleague', status, assigneeId };
+    expect(listOrderActions(order, { id: 'self', roles: [role] })).toEqual(expected);
+  });
+}

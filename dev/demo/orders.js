@@ -1,0 +1,150 @@
+import { addMilliseconds, DAY_MS, fromLocalTime, HOUR_MS, toLocalDate } from '@estatecrew/domain/core/time.js';
+import { addOrderEvent, createOrder } from '@estatecrew/domain/orders/commands.js';
+import { DUE_HOURS } from '@estatecrew/domain/orders/rules.js';
+import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
+import { findRecords } from '../../backend/services/reads.js';
+import { AREA_LOCATIONS, ORDER_CASES } from './orderCases.js';
+import { drawPicture } from './pictures.js';
+
+const HISTORY_DAY_COUNT = 92;
+const HISTORY_ORDER_COUNT = 72;
+const CREATORS = {
+  repair: 'clerk',
+  complaint: 'secondClerk',
+  'public-area': 'guard',
+  'equipment-repair': 'secondTechnician',
+  'quality-rectify': 'inspector',
+};
+const STARTED = ['assign', 'accept', 'start'];
+const COMPLETED = [...STARTED, 'complete'];
+
+// [case, priority, age in hours, assignee, event kinds]
+const RECENT_ORDERS = [
+  ['fireDoor', 'low', 61, 'secondTechnician', [...COMPLETED, 'reject']],
+  ['plaster', 'low', 50, 'technician', ['assign', 'accept', 'note']],
+  ['rubbish', 'normal', 29, 'clerk', ['assign']],
+  ['pump', 'normal', 24.7, 'technician', [...STARTED, 'supervise']],
+  ['sink', 'normal', 22, 'secondTechnician', COMPLETED],
+  ['rampLight', 'normal', 9, 'technician', COMPLETED],
+  ['rampLight', 'normal', 8, null, ['cancel']],
+  ['paint', 'low', 6, 'secondTechnician', ['assign']],
+  ['slamming', 'normal', 3, null, []],
+  ['ceiling', 'urgent', 1.7, 'technician', ['assign']],
+  ['pathLight', 'normal', 1, null, []],
+];
+
+const EVENT_TEXTS = {
+  note: 'The resident is away until tomorrow morning. Visit agreed for 9:00.',
+  supervise: 'Top floors have weak water. Please update me within the hour.',
+  reject: 'The fault was still there when I checked. Please look again.',
+  cancel: 'Already reported in another order.',
+};
+
+function planPastOrder({ now, project: { timeZone } }, index) {
+  const cases = Object.values(ORDER_CASES);
+  // The squared term makes some faults recur more than others.
+  const orderCase = cases[(index * 3 + Math.floor(index ** 2 / 7)) % cases.length];
+  const priority = ['normal', 'low', 'normal', 'urgent', 'normal'][index % 5];
+  const ageDays = 5 + (HISTORY_DAY_COUNT - 5) * (1 - index / HISTORY_ORDER_COUNT);
+  const date = toLocalDate(addMilliseconds(now, -ageDays * DAY_MS), timeZone);
+  const technician = index % 3 === 0 ? 'secondTechnician' : 'technician';
+  const rework = index % 11 === 4 ? ['reject', 'complete'] : [];
+  const dueFraction = index % 8 === 2 ? 1.5 : 0.2 + (index % 7) / 10;
+  return {
+    orderCase,
+    priority,
+    createdAt: fromLocalTime(date, `1${index % 6}:${10 + ((index * 17) % 50)}`, timeZone),
+    durationMs: DUE_HOURS[priority] * HOUR_MS * dueFraction,
+    assignee: orderCase.type === 'complaint' ? 'clerk' : technician,
+    kinds: index % 19 === 7 ? ['cancel'] : [...COMPLETED, ...rework, 'verify'],
+  };
+}
+
+function getLocationFields({ areaName, scene }, { areaIds, units, devices }, index) {
+  if (areaName) {
+    return {
+      areaId: areaIds[areaName],
+      locationText: AREA_LOCATIONS[areaName],
+      deviceId: devices.find(({ code }) => scene === 'pump' && code === 'PUMP-002')?.id,
+    };
+  }
+  const unit = units[((index % 23) * 37) % units.length];
+  return {
+    unitId: unit.id,
+    areaId: areaIds[unit.building],
+    locationText: `${unit.building}, room ${unit.room}`,
+    residentName: unit.ownerName,
+    residentPhone: unit.ownerPhone,
+  };
+}
+
+/** Returns `getPhotoKeys(staffKey, scene, isFaulty)`, which uploads each picture once for each member. */
+function createPhotoCache(demo) {
+  const photoKeys = {};
+  return async (staffKey, scene, isFaulty) => {
+    const cacheKey = [staffKey, scene, isFaulty].join();
+    photoKeys[cacheKey] ??= await demo.uploadPhoto(staffKey, await drawPicture(scene, { isFaulty }));
+    return [photoKeys[cacheKey]];
+  };
+}
+
+async function seedOrder(demo, plan, index) {
+  const { orderCase, priority, createdAt, durationMs, assignee, kinds } = plan;
+  const { type, title, description, scene, resultNote } = orderCase;
+  let order = await demo.runCommand(CREATORS[type], createdAt, createOrder, {
+    type, title, description, priority,
+    ...getLocationFields(orderCase, demo, index),
+    photoKeys: await demo.getPhotoKeys(CREATORS[type], scene, true),
+  });
+  for (const [stepIndex, kind] of kinds.entries()) {
+    const isAssigneeStep = ['accept', 'start', 'note', 'complete'].includes(kind);
+    const content =
+      kind === 'complete'
+        ? { text: resultNote, photoKeys: await demo.getPhotoKeys(assignee, scene, false) }
+        : { text: EVENT_TEXTS[kind] };
+    // Dispatch takes a small share of the duration, and the work the rest.
+    const fraction = STARTED.includes(kind)
+      ? 0.06 * (stepIndex + 1)
+      : 1 - 0.08 * (kinds.length - stepIndex);
+    order = await demo.runCommand(
+      isAssigneeStep ? assignee : 'manager',
+      addMilliseconds(createdAt, durationMs * fraction),
+      addOrderEvent,
+      { kind, assigneeId: demo.users[assignee]?.id, ...content },
+      order,
+    );
+  }
+}
+
+async function readOldReminders({ services, project, users, now, runCommand }) {
+  for (const [staffKey, user] of Object.entries(users)) {
+    const reminders = await findRecords(services.models, project.id, 'reminders', {
+      filter: { userId: user.id, entity: 'orders', createdAt: { lt: addMilliseconds(now, -DAY_MS) } },
+    });
+    await runCommand(staffKey, now, markRemindersRead, { ids: reminders.map(({ id }) => id) });
+  }
+}
+
+/** Three months of closed orders, and recent ones in every status. It needs the demo's units and devices. */
+export async function seedOrders(demo) {
+  const listRecords = (entity, sort) => findRecords(demo.services.models, demo.project.id, entity, { sort });
+  const scope = {
+    ...demo,
+    units: await listRecords('units', ['building', 'room']),
+    devices: await listRecords('devices'),
+    getPhotoKeys: createPhotoCache(demo),
+  };
+  const plans = [
+    ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) => planPastOrder(demo, index)),
+    ...RECENT_ORDERS.map(([caseName, priority, ageHours, assignee, kinds]) => ({
+      orderCase: ORDER_CASES[caseName],
+      createdAt: addMilliseconds(demo.now, -ageHours * HOUR_MS),
+      durationMs: ageHours * HOUR_MS,
+      priority, assignee, kinds,
+    })),
+  ];
+  for (const [index, plan] of plans.entries()) {
+    await seedOrder(scope, plan, index);
+  }
+  await readOldReminders(demo);
+}
