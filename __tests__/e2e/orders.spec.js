@@ -1,0 +1,221 @@
+import {
+  addMilliseconds,
+  getElapsedMs,
+  HOUR_MS,
+} from '@estatecrew/domain/core/time.js';
+import {
+  createOrderInStatus,
+  postEvent,
+  postOrder,
+} from '../support/orders.js';
+import {
+  expect,
+  getButton,
+  getText,
+  openTab,
+  test,
+} from './support/fixtures.js';
+import {
+  addPhotos,
+  getOrderCard,
+  getTimelineEvents,
+} from './support/orders.js';
+import { startTapCounter } from './support/tapCounter.js';
+
+const getHoursAgo = (server, hourCount) =>
+  addMilliseconds(server.clock.getNow(), -hourCount * HOUR_MS);
+
+test("acceptance check 2: an urgent order reaches the technician's open Pending tab, due in 2 h", async ({
+  community: { manager, technician },
+  openApp,
+}) => {
+  const technicianPage = await openApp(technician, { path: 'orders' });
+  await expect(getText(technicianPage, 'No orders yet')).toBeVisible();
+  const page = await openApp(manager);
+  await getButton(page, 'New order').click();
+  const title = '漏水 💧 <script>alert(1)</script>';
+  await page.getByLabel('Title').fill(title);
+  await page.getByRole('radio', { name: 'Urgent' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, /Unassigned orders/).click();
+  await getButton(page, 'Assign').click();
+  await page.getByRole('radio', { name: /Marco Silva.*0 open orders/ }).click();
+
+  await expect(getOrderCard(technicianPage, title)).toContainText(
+    'Assigned to you',
+  );
+  await expect(getText(technicianPage, title)).toBeVisible();
+  await expect(technicianPage.getByRole('tab', { selected: true })).toHaveText(
+    'Pending 1',
+  );
+  const [{ type, createdAt, dueAt }] = await technician.get('/orders');
+  expect([type, getElapsedMs(createdAt, dueAt)]).toEqual([
+    'repair',
+    2 * HOUR_MS,
+  ]);
+});
+
+test('acceptance check 3: completing needs a photo, and takes at most 5 taps', async ({
+  community,
+  openApp,
+}) => {
+  const { technician } = community;
+  const { id } = await createOrderInStatus(community, 'InProgress');
+  const page = await openApp(technician);
+  const getTapCount = await startTapCounter(page);
+  await getButton(page, /My open orders/).click();
+  await getButton(page, 'Complete').click();
+  await page.getByLabel('Result note').fill('Replaced the valve');
+  await getButton(page, 'Complete order').click();
+  await expect(getText(page, 'Add at least one photo')).toBeVisible();
+  expect((await technician.get(`/orders/${id}`)).status).toBe('InProgress');
+
+  await addPhotos(page, 1);
+  await getButton(page, 'Complete order').click();
+  await expect
+    .poll(() => technician.get(`/orders/${id}`))
+    .toMatchObject({ status: 'Completed', resultNote: 'Replaced the valve' });
+  expect(await getTapCount()).toBe(5);
+});
+
+test('acceptance check 4: a supervision note on an overdue order takes 3 taps and reminds the assignee', async ({
+  community,
+  openApp,
+  server,
+}) => {
+  await createOrderInStatus(community, 'InProgress', {
+    title: 'Late',
+    occurredAt: getHoursAgo(server, 31),
+  });
+  await createOrderInStatus(community, 'InProgress', { title: 'On time' });
+  const page = await openApp(community.manager);
+  const getTapCount = await startTapCounter(page);
+  await getButton(page, 'Supervision').click();
+  await expect(getOrderCard(page, 'Late')).toContainText('Overdue 7 h');
+  await expect(getOrderCard(page, 'On time')).toBeHidden();
+  await getButton(page, 'Add note').click();
+  await page.getByRole('textbox').fill('Update me by noon');
+  await getButton(page, 'Send note').click();
+  expect(await getTapCount()).toBe(3);
+
+  const technicianPage = await openApp(community.technician);
+  await getButton(technicianPage, 'Reminders (4)').click();
+  await getButton(technicianPage, /Update me by noon/).click();
+  await expect(getTimelineEvents(technicianPage).first()).toHaveText(
+    /Supervision note · Grace Lin.*Update me by noon/,
+  );
+  await getButton(technicianPage, 'Back').click();
+  await expect(getText(technicianPage, '3 unread')).toBeVisible();
+  await getButton(technicianPage, 'Mark all as read').click();
+  await expect(getButton(technicianPage, 'Reminders')).toBeVisible();
+});
+
+test('a complaint is logged and assigned in 6 taps, and accepted in 2', async ({
+  community: { manager, clerk },
+  openApp,
+}) => {
+  const page = await openApp(manager);
+  const getTapCount = await startTapCounter(page);
+  await getButton(page, 'New order').click();
+  await page.getByLabel('Type').selectOption('Complaint');
+  await page.getByLabel('Title').fill('Noise at night');
+  await getButton(page, /^Assign to/).click();
+  await page.getByRole('radio', { name: 'Amina Yusuf' }).click();
+  await getButton(page, 'Save').click();
+  expect(await getTapCount()).toBe(6);
+
+  const clerkPage = await openApp(clerk);
+  const getClerkTapCount = await startTapCounter(clerkPage);
+  await getButton(clerkPage, /My open orders/).click();
+  await getButton(clerkPage, 'Accept').click();
+  await expect
+    .poll(() => clerk.get('/orders'))
+    .toMatchObject([{ type: 'complaint', status: 'Accepted' }]);
+  expect(await getClerkTapCount()).toBe(2);
+});
+
+test('New Order shows open orders at its location, and keeps its draft until it is discarded', async ({
+  community: { clerk },
+  openApp,
+}) => {
+  await postOrder(clerk, {
+    title: 'Ceiling leak',
+    locationText: 'Tower 3, room 1204',
+  });
+  const page = await openApp(clerk, { path: 'orders/new' });
+  const location = page.getByRole('textbox', { name: 'Location' });
+  await location.fill('3-1204');
+  await expect(getButton(page, /Ceiling leak/)).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'This is required.')).toBeVisible();
+
+  await page.reload();
+  await expect(location).toHaveValue('3-1204');
+  await getButton(page, 'Discard draft').click();
+  await expect(location).toHaveValue('');
+});
+
+test("a colleague's change while a form is open loses neither side's work", async ({
+  community,
+  openApp,
+}) => {
+  const { manager, technician, secondTechnician } = community;
+  const { id } = await createOrderInStatus(
+    { ...community, clerk: technician },
+    'InProgress',
+  );
+  const getOrder = () => manager.get(`/orders/${id}`);
+  const page = await openApp(technician, { path: `orders/${id}` });
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Edit/).click();
+  await page.getByLabel('Title').fill('Burst pipe');
+  await manager.patch(`/orders/${id}`, {
+    version: (await getOrder()).version,
+    priority: 'urgent',
+  });
+  await getButton(page, 'Save').click();
+  await getButton(page, /1 not sent/).click();
+  await expect(getText(page, 'Priority: Normal → Urgent')).toBeVisible();
+  await getButton(page, 'Reapply').click();
+  await expect
+    .poll(getOrder)
+    .toMatchObject({ title: 'Burst pipe', priority: 'urgent' });
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Complete').click();
+  await page.getByLabel('Result note').fill('Replaced the valve');
+  await postEvent(manager, await getOrder(), 'assign', {
+    assigneeId: secondTechnician.id,
+  });
+  await getButton(page, 'Post note').click();
+  await expect
+    .poll(async () => (await getOrder()).events)
+    .toContainEqual(
+      expect.objectContaining({ kind: 'note', text: 'Replaced the valve' }),
+    );
+});
+
+test('search and filters reach history beyond the cache', async ({
+  community,
+  openApp,
+  server,
+}) => {
+  const occurredAt = getHoursAgo(server, 60 * 24);
+  await createOrderInStatus(community, 'Verified', {
+    title: 'Valve 50% open',
+    occurredAt,
+  });
+  await postOrder(community.clerk, { type: 'complaint', title: 'Noise' });
+  const page = await openApp(community.manager, { path: 'orders' });
+  await page.getByRole('searchbox').fill('%');
+  await getButton(page, 'Search all orders').click();
+  await expect(getOrderCard(page, 'Valve 50% open')).toBeVisible();
+  await expect(getOrderCard(page, 'Noise')).toBeHidden();
+
+  await getButton(page, 'Clear search').click();
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: 'Complaint' }).click();
+  await getButton(page, 'Done').click();
+  await expect(getOrderCard(page, 'Noise')).toBeVisible();
+  await expect(getOrderCard(page, 'Valve 50% open')).toBeHidden();
+});
