@@ -18,13 +18,24 @@ for (const [first, second, expected] of [
   [null, '', false],
 ]) {
   test(`"${first}" and "${second}" are ${expected ? 'one location' : 'different locations'}`, () => {
-    const orders = [first, second].map(locationText => ({ locationText, unitId: null }));
-    expect([isSameLocation(...orders), isSameLocation(...orders.reverse())]).toEqual([expected, expected]);
+    const orders = [first, second].map(locationText => ({
+      locationText,
+      unitId: null,
+    }));
+    expect([
+      isSameLocation(...orders),
+      isSameLocation(...orders.reverse()),
+    ]).toEqual([expected, expected]);
   });
 }
 
 test('orders on one device share a location, whatever their text', () => {
-  expect(isSameLocation({ deviceId: 'pump', locationText: 'B2' }, { deviceId: 'pump' })).toBe(true);
+  expect(
+    isSameLocation(
+      { deviceId: 'pump', locationText: 'B2' },
+      { deviceId: 'pump' },
+    ),
+  ).toBe(true);
 });
 
 for (const [role, status, assigneeId, expected] of [
@@ -33,11 +44,23 @@ for (const [role, status, assigneeId, expected] of [
   ['repair', 'InProgress', 'colleague', ['note', 'print']],
   ['service', 'New', null, ['assign', 'note', 'edit', 'print', 'cancel']],
   ['service', 'Completed', 'colleague', ['note', 'print']],
-  ['manager', 'InProgress', 'colleague', ['note', 'supervise', 'reassign', 'edit', 'print']],
+  [
+    'manager',
+    'InProgress',
+    'colleague',
+    ['note', 'supervise', 'reassign', 'edit', 'print'],
+  ],
   ['manager', 'Completed', 'colleague', ['verify', 'reject', 'note', 'print']],
 ]) {
   test(`role ${role} is offered ${expected.join(', ')} in status ${status}`, () => {
-    const order = { type: 'repair', creatorId: 'colleague', status, assigneeId };
-    expect(listOrderActions(order, { id: 'self', roles: [role] })).toEqual(expected);
+    const order = {
+      type: 'repair',
+      creatorId: 'colleague',
+      status,
+      assigneeId,
+    };
+    expect(listOrderActions(order, { id: 'self', roles: [role] })).toEqual(
+      expected,
+    );
   });
 }

@@ -22,7 +22,7 @@ test('acceptance check 11: an order created in airplane mode gets its number', a
   ).toBeVisible();
   await setOffline(page, true);
   await getButton(page, 'New order').click();
-  await page.getByLabel('Title').fill('Leak in the lobby');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Leak in the lobby');
   await addPhotos(page, 3);
   await getButton(page, 'Save').click();
   await expect(getText(page, '1 unsynced item')).toBeVisible();
@@ -85,7 +85,7 @@ test('a refused new order is corrected and resent with its text and photo', asyn
   const page = await openApp(clerk);
   await getButton(page, 'New order').click();
   await setOffline(page, true);
-  await page.getByLabel('Title').fill('Noise at night');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Noise at night');
   await addPhotos(page, 1);
   await getButton(page, /^Assign to/).click();
   await page.getByRole('radio', { name: 'Marco Silva' }).click();

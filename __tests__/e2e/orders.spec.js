@@ -34,7 +34,7 @@ test("acceptance check 2: an urgent order reaches the technician's open Pending 
   const page = await openApp(manager);
   await getButton(page, 'New order').click();
   const title = '漏水 💧 <script>alert(1)</script>';
-  await page.getByLabel('Title').fill(title);
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await page.getByRole('radio', { name: 'Urgent' }).click();
   await getButton(page, 'Save').click();
   await getButton(page, /Unassigned orders/).click();
@@ -118,7 +118,7 @@ test('a complaint is logged and assigned in 6 taps, and accepted in 2', async ({
   const getTapCount = await startTapCounter(page);
   await getButton(page, 'New order').click();
   await page.getByLabel('Type').selectOption('Complaint');
-  await page.getByLabel('Title').fill('Noise at night');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Noise at night');
   await getButton(page, /^Assign to/).click();
   await page.getByRole('radio', { name: 'Amina Yusuf' }).click();
   await getButton(page, 'Save').click();
@@ -168,7 +168,7 @@ test("a colleague's change while a form is open loses neither side's work", asyn
   const page = await openApp(technician, { path: `orders/${id}` });
   await getButton(page, 'More actions').click();
   await getButton(page, /^Edit/).click();
-  await page.getByLabel('Title').fill('Burst pipe');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Burst pipe');
   await manager.patch(`/orders/${id}`, {
     version: (await getOrder()).version,
     priority: 'urgent',

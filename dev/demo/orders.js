@@ -1,5 +1,14 @@
-import { addMilliseconds, DAY_MS, fromLocalTime, HOUR_MS, toLocalDate } from '@estatecrew/domain/core/time.js';
-import { addOrderEvent, createOrder } from '@estatecrew/domain/orders/commands.js';
+import {
+  addMilliseconds,
+  DAY_MS,
+  fromLocalTime,
+  HOUR_MS,
+  toLocalDate,
+} from '@estatecrew/domain/core/time.js';
+import {
+  addOrderEvent,
+  createOrder,
+} from '@estatecrew/domain/orders/commands.js';
 import { DUE_HOURS } from '@estatecrew/domain/orders/rules.js';
 import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
 import { findRecords } from '../../backend/services/reads.js';
@@ -43,9 +52,11 @@ const EVENT_TEXTS = {
 function planPastOrder({ now, project: { timeZone } }, index) {
   const cases = Object.values(ORDER_CASES);
   // The squared term makes some faults recur more than others.
-  const orderCase = cases[(index * 3 + Math.floor(index ** 2 / 7)) % cases.length];
+  const orderCase =
+    cases[(index * 3 + Math.floor(index ** 2 / 7)) % cases.length];
   const priority = ['normal', 'low', 'normal', 'urgent', 'normal'][index % 5];
-  const ageDays = 5 + (HISTORY_DAY_COUNT - 5) * (1 - index / HISTORY_ORDER_COUNT);
+  const ageDays =
+    5 + (HISTORY_DAY_COUNT - 5) * (1 - index / HISTORY_ORDER_COUNT);
   const date = toLocalDate(addMilliseconds(now, -ageDays * DAY_MS), timeZone);
   const technician = index % 3 === 0 ? 'secondTechnician' : 'technician';
   const rework = index % 11 === 4 ? ['reject', 'complete'] : [];
@@ -53,19 +64,29 @@ function planPastOrder({ now, project: { timeZone } }, index) {
   return {
     orderCase,
     priority,
-    createdAt: fromLocalTime(date, `1${index % 6}:${10 + ((index * 17) % 50)}`, timeZone),
+    createdAt: fromLocalTime(
+      date,
+      `1${index % 6}:${10 + ((index * 17) % 50)}`,
+      timeZone,
+    ),
     durationMs: DUE_HOURS[priority] * HOUR_MS * dueFraction,
     assignee: orderCase.type === 'complaint' ? 'clerk' : technician,
     kinds: index % 19 === 7 ? ['cancel'] : [...COMPLETED, ...rework, 'verify'],
   };
 }
 
-function getLocationFields({ areaName, scene }, { areaIds, units, devices }, index) {
+function getLocationFields(
+  { areaName, scene },
+  { areaIds, units, devices },
+  index,
+) {
   if (areaName) {
     return {
       areaId: areaIds[areaName],
       locationText: AREA_LOCATIONS[areaName],
-      deviceId: devices.find(({ code }) => scene === 'pump' && code === 'PUMP-002')?.id,
+      deviceId: devices.find(
+        ({ code }) => scene === 'pump' && code === 'PUMP-002',
+      )?.id,
     };
   }
   const unit = units[((index % 23) * 37) % units.length];
@@ -83,7 +104,10 @@ function createPhotoCache(demo) {
   const photoKeys = {};
   return async (staffKey, scene, isFaulty) => {
     const cacheKey = [staffKey, scene, isFaulty].join();
-    photoKeys[cacheKey] ??= await demo.uploadPhoto(staffKey, await drawPicture(scene, { isFaulty }));
+    photoKeys[cacheKey] ??= await demo.uploadPhoto(
+      staffKey,
+      await drawPicture(scene, { isFaulty }),
+    );
     return [photoKeys[cacheKey]];
   };
 }
@@ -92,15 +116,23 @@ async function seedOrder(demo, plan, index) {
   const { orderCase, priority, createdAt, durationMs, assignee, kinds } = plan;
   const { type, title, description, scene, resultNote } = orderCase;
   let order = await demo.runCommand(CREATORS[type], createdAt, createOrder, {
-    type, title, description, priority,
+    type,
+    title,
+    description,
+    priority,
     ...getLocationFields(orderCase, demo, index),
     photoKeys: await demo.getPhotoKeys(CREATORS[type], scene, true),
   });
   for (const [stepIndex, kind] of kinds.entries()) {
-    const isAssigneeStep = ['accept', 'start', 'note', 'complete'].includes(kind);
+    const isAssigneeStep = ['accept', 'start', 'note', 'complete'].includes(
+      kind,
+    );
     const content =
       kind === 'complete'
-        ? { text: resultNote, photoKeys: await demo.getPhotoKeys(assignee, scene, false) }
+        ? {
+            text: resultNote,
+            photoKeys: await demo.getPhotoKeys(assignee, scene, false),
+          }
         : { text: EVENT_TEXTS[kind] };
     // Dispatch takes a small share of the duration, and the work the rest.
     const fraction = STARTED.includes(kind)
@@ -118,16 +150,28 @@ async function seedOrder(demo, plan, index) {
 
 async function readOldReminders({ services, project, users, now, runCommand }) {
   for (const [staffKey, user] of Object.entries(users)) {
-    const reminders = await findRecords(services.models, project.id, 'reminders', {
-      filter: { userId: user.id, entity: 'orders', createdAt: { lt: addMilliseconds(now, -DAY_MS) } },
+    const reminders = await findRecords(
+      services.models,
+      project.id,
+      'reminders',
+      {
+        filter: {
+          userId: user.id,
+          entity: 'orders',
+          createdAt: { lt: addMilliseconds(now, -DAY_MS) },
+        },
+      },
+    );
+    await runCommand(staffKey, now, markRemindersRead, {
+      ids: reminders.map(({ id }) => id),
     });
-    await runCommand(staffKey, now, markRemindersRead, { ids: reminders.map(({ id }) => id) });
   }
 }
 
 /** Three months of closed orders, and recent ones in every status. It needs the demo's units and devices. */
 export async function seedOrders(demo) {
-  const listRecords = (entity, sort) => findRecords(demo.services.models, demo.project.id, entity, { sort });
+  const listRecords = (entity, sort) =>
+    findRecords(demo.services.models, demo.project.id, entity, { sort });
   const scope = {
     ...demo,
     units: await listRecords('units', ['building', 'room']),
@@ -135,12 +179,16 @@ export async function seedOrders(demo) {
     getPhotoKeys: createPhotoCache(demo),
   };
   const plans = [
-    ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) => planPastOrder(demo, index)),
+    ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) =>
+      planPastOrder(demo, index),
+    ),
     ...RECENT_ORDERS.map(([caseName, priority, ageHours, assignee, kinds]) => ({
       orderCase: ORDER_CASES[caseName],
       createdAt: addMilliseconds(demo.now, -ageHours * HOUR_MS),
       durationMs: ageHours * HOUR_MS,
-      priority, assignee, kinds,
+      priority,
+      assignee,
+      kinds,
     })),
   ];
   for (const [index, plan] of plans.entries()) {
