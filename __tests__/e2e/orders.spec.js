@@ -8,13 +8,7 @@ import {
   postEvent,
   postOrder,
 } from '../support/orders.js';
-import {
-  expect,
-  getButton,
-  getText,
-  openTab,
-  test,
-} from './support/fixtures.js';
+import { expect, getButton, getText, test } from './support/fixtures.js';
 import {
   addPhotos,
   getOrderCard,
