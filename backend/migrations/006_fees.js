@@ -130,6 +130,7 @@ export async function up(knex) {
     CREATE INDEX ON payments (project_id, paid_on);
     CREATE INDEX ON payments (project_id, collector_id, at, id);
     CREATE INDEX ON payments (project_id, handover_id) WHERE handover_id IS NOT NULL;
+    CREATE INDEX ON payments (project_id, exception_id) WHERE exception_id IS NOT NULL;
     CREATE UNIQUE INDEX ON payments (project_id, reversed_payment_id) WHERE reversed_payment_id IS NOT NULL;
     CREATE INDEX ON payment_exceptions (project_id, at, id);
     CREATE INDEX ON handovers (project_id, created_at, id);

@@ -11,7 +11,8 @@ import {
 import { formatNeutralMoney, sumCents } from './money.js';
 import { FEE_ROLES, PAYMENT_METHODS } from './rules.js';
 
-export const MAX_HANDOVER_CENTS = 1e15;
+// A total is negative when refunds and reversals exceed the takings.
+const totalField = () => integerField(-1e15, 1e15);
 
 export const handovers = defineEntity({
   name: 'handovers',
@@ -78,8 +79,8 @@ export const recordHandover = defineCommand({
   roles: ['manager'],
   schema: objectField({
     collectorId: idField().required(),
-    countedCents: integerField(0, MAX_HANDOVER_CENTS).required(),
-    expectedCents: integerField(-MAX_HANDOVER_CENTS, MAX_HANDOVER_CENTS),
+    countedCents: totalField().required(),
+    expectedCents: totalField(),
     note: textField(500),
   }),
   *run(context) {

@@ -12,7 +12,7 @@ import {
 import { takeSerial } from '../core/sequences.js';
 import { getLatest, toLocalDate } from '../core/time.js';
 import { reasonSchema } from './bills.js';
-import { formatNeutralMoney } from './money.js';
+import { formatNeutralMoney, sumCents } from './money.js';
 import { FEE_ROLES, getBalanceCents, PAYMENT_METHODS } from './rules.js';
 
 const REFUSAL_CODES = { void: 'bill_void', paid: 'bill_paid' };
@@ -30,6 +30,7 @@ export const payments = defineEntity({
     unitId: idField(),
     groupId: idField(),
     handoverId: idField(),
+    exceptionId: idField(),
     collectorId: idField(),
     method: enumField(PAYMENT_METHODS),
     from: dateField(),
@@ -58,21 +59,25 @@ function getBillStatus({ amountCents }, paidCents) {
   return paidCents === amountCents ? 'paid' : 'partial';
 }
 
+/** Refuses more than the balance of `bills`. The error's `balance` is worded by `formatCents`. */
+export function assertWithinBalance(bills, amountCents, formatCents) {
+  const balanceCents = sumCents(bills, getBalanceCents);
+  if (amountCents > balanceCents) {
+    throw createFieldError(
+      REFUSAL_CODES[bills[0]?.status] ?? 'amount_exceeds_balance',
+      'amountCents',
+      `amountCents ${amountCents} exceeds the balance of ${balanceCents}`,
+      { balanceCents, balance: formatCents(balanceCents) },
+    );
+  }
+}
+
 /** Stores a payment, or with a negative amount a reversal, and moves the bill's `paidCents` by it. */
 export function* insertPayment(context, bill, fields) {
   const { records, project, actor, at, receivedAt } = context;
-  const balanceCents = getBalanceCents(bill);
-  if (fields.amountCents > balanceCents) {
-    throw createFieldError(
-      REFUSAL_CODES[bill.status] ?? 'amount_exceeds_balance',
-      'amountCents',
-      `amountCents ${fields.amountCents} exceeds the balance ${balanceCents} of a bill in status ${bill.status}`,
-      {
-        balanceCents,
-        balance: formatNeutralMoney(balanceCents, project.currency),
-      },
-    );
-  }
+  assertWithinBalance([bill], fields.amountCents, cents =>
+    formatNeutralMoney(cents, project.currency),
+  );
   const paidCents = bill.paidCents + fields.amountCents;
   records.update('bills', bill, {
     paidCents,

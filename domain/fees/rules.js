@@ -26,9 +26,9 @@ export const getBalanceCents = bill =>
 export const getUnresolvedCents = exception =>
   exception.amountCents - exception.appliedCents - exception.refundedCents;
 
-export const compareBillsByAge = createComparator({
-  sort: ['period', 'createdAt', 'id'],
-});
+export const BILL_AGE_SORT = ['period', 'createdAt', 'id'];
+
+export const compareBillsByAge = createComparator({ sort: BILL_AGE_SORT });
 
 /** Splits `amountCents` over `bills`, oldest first, into `{ bill, amountCents }` shares. */
 export function allocatePayment(bills, amountCents) {

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Row from '../../components/Row.js';
+import { COLORS } from '../../constants/theme.js';
+
+/** A label that may wrap, and a figure that never does. `children` follow the figure. */
+export default function AmountRow({
+  label,
+  value,
+  isHeading,
+  color,
+  children,
+}) {
+  return (
+    <Row>
+      <AppText variant={isHeading ? 'title' : 'body'} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        variant={isHeading ? 'title' : 'strong'}
+        color={color ?? (isHeading && COLORS.brand)}
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,68 @@
+import { applyException } from '@estatecrew/domain/fees/exceptions.js';
+import {
+  getBalanceCents,
+  getUnresolvedCents,
+} from '@estatecrew/domain/fees/rules.js';
+import { useTranslation } from 'react-i18next';
+import ChipField from '../../components/ChipField.js';
+import Note from '../../components/Note.js';
+import Sheet from '../../components/Sheet.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useProject, useWorkspace } from '../../store/context.js';
+import { formatAmount } from '../../utils/money.js';
+import SubmitButton from './SubmitButton.js';
+import UnitField from './UnitField.js';
+import { useOpenBills } from './useOpenBills.js';
+import { formatCharge, joinFacts } from './wording.js';
+
+export default function ApplyExceptionSheet({ exception, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const project = useProject();
+  const [oldestBill] = useOpenBills(exception.unitId);
+  const form = useForm({
+    initialValues: { unitId: exception.unitId, billId: oldestBill?.id },
+    async onSubmit(payload) {
+      await workspace.dispatch(applyException, {
+        recordId: exception.id,
+        payload,
+      });
+      onClose();
+    },
+  });
+  const bills = useOpenBills(form.values.unitId);
+  return (
+    <Sheet
+      title={t('fees.commands.applyException')}
+      subtitle={formatAmount(getUnresolvedCents(exception), project)}
+      form={form}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('fees.exceptions.apply')}
+          disabled={bills.length === 0}
+        />
+      }
+    >
+      <UnitField form={form} onSelect={() => form.setValue('billId', null)} />
+      {bills.length > 0 ? (
+        <ChipField
+          form={form}
+          name="billId"
+          label={t('screens.BillDetail')}
+          hint={t('fees.exceptions.applyHint')}
+          options={bills.map(bill => ({
+            value: bill.id,
+            label: joinFacts(
+              formatCharge(bill),
+              formatAmount(getBalanceCents(bill), project),
+            ),
+          }))}
+        />
+      ) : (
+        <Note text={t('fees.exceptions.noOpenBill')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { assignCollector } from '@estatecrew/domain/fees/collectors.js';
+import { FEE_ROLES } from '@estatecrew/domain/fees/rules.js';
+import { useTranslation } from 'react-i18next';
+import ChipField from '../../components/ChipField.js';
+import Sheet from '../../components/Sheet.js';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import SubmitButton from './SubmitButton.js';
+import { useBuildingOptions } from './useBuildingOptions.js';
+
+/** Assigns the bills `billIds`, or else the buildings that the user picks. */
+export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const buildingOptions = useBuildingOptions();
+  const collectorOptions = useAssigneeOptions({
+    roles: FEE_ROLES,
+    preferredRole: 'service',
+  });
+  const form = useForm({
+    initialValues: billIds ? { billIds } : { buildings: [] },
+    async onSubmit(payload) {
+      const { billCount } = await workspace.dispatch(assignCollector, {
+        payload,
+      });
+      showToast(t('fees.bills.assigned', { count: billCount }));
+      onAssigned?.();
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('fees.commands.assignCollector')}
+      subtitle={
+        billIds
+          ? t('fees.bills.count', { count: billIds.length })
+          : t('fees.bills.actionHints.byBuilding')
+      }
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} />}
+    >
+      {!billIds && (
+        <ChipField
+          form={form}
+          name="buildings"
+          label={t('fees.fields.buildings')}
+          options={buildingOptions}
+        />
+      )}
+      <ChipField
+        form={form}
+        name="collectorId"
+        label={t('fees.fields.collector')}
+        options={[
+          ...collectorOptions,
+          { value: null, label: t('fees.bills.unassigned') },
+        ]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  formatUnitLabel,
+  getBalanceCents,
+} from '@estatecrew/domain/fees/rules.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import { useMemberName } from '../../hooks/useMemberName.js';
+import { useRecord } from '../../store/context.js';
+import BillStatusBadge from './BillStatusBadge.js';
+import MoneyRow from './MoneyRow.js';
+import { formatCharge } from './wording.js';
+
+/** With a boolean `isSelected` the card is a checkbox. */
+export default function BillCard({ bill, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const unit = useRecord('units', bill.unitId);
+  const getMemberName = useMemberName();
+  const selectionProps = isSelected !== undefined && {
+    role: 'checkbox',
+    'aria-checked': isSelected,
+    icon: isSelected ? 'checkbox' : 'square-outline',
+    tone: isSelected ? 'blue' : 'grey',
+  };
+  const collectorName = bill.collectorId
+    ? getMemberName(bill.collectorId)
+    : t('fees.bills.unassigned');
+  return (
+    <Card>
+      <MoneyRow
+        {...selectionProps}
+        title={unit ? formatUnitLabel(unit) : bill.building}
+        hint={`${formatCharge(bill)}\n${collectorName}`}
+        amountCents={getBalanceCents(bill) || bill.amountCents}
+        badge={<BillStatusBadge status={bill.status} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

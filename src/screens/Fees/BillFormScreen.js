@@ -1,0 +1,108 @@
+import {
+  createBill,
+  editBill,
+  getBillKey,
+} from '@estatecrew/domain/fees/bills.js';
+import { periodField } from '@estatecrew/domain/fees/rules.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import DraftNote from '../../components/DraftNote.js';
+import Note from '../../components/Note.js';
+import Screen from '../../components/Screen.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { goBack } from '../../navigation/navigate.js';
+import { useProject, useRecordMap, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import { formatAmountInput, parseAmountField } from '../../utils/money.js';
+import AmountField from './AmountField.js';
+import ChargeFields from './ChargeFields.js';
+import CollectorField from './CollectorField.js';
+import RecordLoader from './RecordLoader.js';
+import SubmitButton from './SubmitButton.js';
+import UnitField from './UnitField.js';
+import { useToday } from './useToday.js';
+import { findUnitLabel } from './wording.js';
+
+function BillForm({ bill, unitId }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const project = useProject();
+  const units = useRecordMap('units');
+  const today = useToday();
+  const command = bill ? editBill : createBill;
+  const form = useForm({
+    draftKey: `bill:${bill?.id ?? unitId ?? 'new'}`,
+    initialValues: bill
+      ? { ...bill, amountCents: formatAmountInput(bill.amountCents, project) }
+      : {
+          unitId,
+          period: today.slice(0, 7),
+          item: t('fees.bills.defaultItem'),
+          collectorId: units.get(unitId)?.collectorId,
+        },
+    toPayload: values => ({
+      ...values,
+      amountCents: parseAmountField(values, 'amountCents', {
+        currency: project.currency,
+      }),
+    }),
+    async onSubmit(payload, { version }) {
+      await workspace.dispatch(command, {
+        recordId: bill?.id,
+        payload,
+        version,
+      });
+      showToast(t('fees.bills.saved'));
+      goBack();
+    },
+  });
+  const { values } = form;
+  const billKey = getBillKey({
+    ...values,
+    period: periodField().cast(values.period),
+  });
+  const isRepeat = useRecords('bills', {
+    filter: {
+      unitId: values.unitId ?? null,
+      status: { ne: 'void' },
+      id: { ne: bill?.id },
+    },
+  }).some(other => getBillKey(other) === billKey);
+
+  return (
+    <Screen
+      title={t(`fees.commands.${command.name}`)}
+      subtitle={findUnitLabel({ units }, bill?.unitId)}
+      form={form}
+      footer={<SubmitButton form={form} />}
+    >
+      <DraftNote form={form} />
+      <Card>
+        {!bill && (
+          <UnitField
+            form={form}
+            onSelect={id =>
+              form.setValue('collectorId', units.get(id).collectorId)
+            }
+          />
+        )}
+        <ChargeFields form={form} />
+        {isRepeat && !form.isSubmitting && (
+          <Note text={t('fees.bills.repeatWarning')} />
+        )}
+        <AmountField form={form} />
+        <CollectorField form={form} />
+      </Card>
+    </Screen>
+  );
+}
+
+export default function BillFormScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader entity="bills" id={params?.id} title={t('screens.BillForm')}>
+      {bill => <BillForm bill={bill} unitId={params?.unitId} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../components/Badge.js';
+
+const STATUS_TONES = {
+  unpaid: 'red',
+  partial: 'amber',
+  paid: 'green',
+  void: 'grey',
+};
+
+export default function BillStatusBadge({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      isUpperCase
+      label={t(`fees.statuses.${status}`)}
+      tone={STATUS_TONES[status]}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import { isBillOpen } from '@estatecrew/domain/fees/rules.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import Icon from '../../components/Icon.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import Row from '../../components/Row.js';
+import { COLORS } from '../../constants/theme.js';
+import { openScreen } from '../../navigation/navigate.js';
+import { useMember, useRecordMap } from '../../store/context.js';
+import { formatMonth } from '../../utils/dates.js';
+import { useToday } from './useToday.js';
+
+function summarizeBills(bills, member, period) {
+  const unitIds = new Set();
+  const totals = { billedCents: 0, paidCents: 0 };
+  for (const bill of bills.values()) {
+    if (
+      isBillOpen(bill) &&
+      (isManager(member) || bill.collectorId === member.id)
+    ) {
+      unitIds.add(bill.unitId);
+    }
+    if (bill.period === period && bill.status !== 'void') {
+      totals.billedCents += bill.amountCents;
+      totals.paidCents += bill.paidCents;
+    }
+  }
+  return { ...totals, unitCount: unitIds.size };
+}
+
+export default function CollectionCard() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const bills = useRecordMap('bills');
+  const period = useToday().slice(0, 7);
+  const { unitCount, billedCents, paidCents } = useMemo(
+    () => summarizeBills(bills, member, period),
+    [bills, member, period],
+  );
+  const month = formatMonth(period);
+  return (
+    <Card onPress={() => openScreen('Collection')} style={styles.card}>
+      <Row>
+        <Icon name="wallet" color={COLORS.onBrand} />
+        <AppText variant="strong" color={COLORS.onBrand} style={styles.title}>
+          {t('screens.Collection')}
+        </AppText>
+        <AppText variant="figure" color={COLORS.onBrand}>
+          {unitCount}
+        </AppText>
+      </Row>
+      <ProgressBar
+        fraction={billedCents && paidCents / billedCents}
+        color={COLORS.accent}
+        trackColor={COLORS.onBrandFill}
+      />
+      <AppText variant="detail" color={COLORS.onBrand}>
+        {billedCents > 0
+          ? t('fees.collection.progress', {
+              percent: Math.floor((paidCents * 100) / billedCents),
+              month,
+            })
+          : t('fees.collection.notBilled', { month })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: COLORS.brand },
+  title: { flex: 1 },
+});

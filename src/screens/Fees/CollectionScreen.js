@@ -1,0 +1,134 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import {
+  listCollectionTasks,
+  selectTasks,
+} from '@estatecrew/domain/fees/collectionTasks.js';
+import { sumCents } from '@estatecrew/domain/fees/money.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionSheet from '../../components/ActionSheet.js';
+import EmptyState from '../../components/EmptyState.js';
+import RecordList from '../../components/RecordList.js';
+import Screen from '../../components/Screen.js';
+import SearchBar from '../../components/SearchBar.js';
+import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { openScreen } from '../../navigation/navigate.js';
+import { useMember, useProject, useRecordMap } from '../../store/context.js';
+import { formatAmount } from '../../utils/money.js';
+import CollectionTaskCard from './CollectionTaskCard.js';
+import PaymentSheet from './PaymentSheet.js';
+import VisitSheet from './VisitSheet.js';
+
+const SCOPES = ['mine', 'unassigned', 'all'];
+const SHORTCUTS = [
+  { screen: 'Receipts', icon: 'receipt', tone: 'blue' },
+  { screen: 'Handover', icon: 'cash', tone: 'green' },
+  { screen: 'Units', icon: 'business', tone: 'cyan' },
+];
+
+export default function CollectionScreen() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const project = useProject();
+  const units = useRecords('units', { sort: ['sortKey'] });
+  const bills = useRecordMap('bills');
+  const visits = useRecordMap('visits');
+  const allTasks = useMemo(
+    () => listCollectionTasks(units, bills.values(), visits.values()),
+    [units, bills, visits],
+  );
+  const [scope, setScope] = useState(() =>
+    isManager(member) ||
+    selectTasks(allTasks, member, { scope: 'mine' }).length === 0
+      ? 'all'
+      : 'mine',
+  );
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const tasks = useMemo(
+    () => selectTasks(allTasks, member, { scope, search }),
+    [allTasks, member, scope, search],
+  );
+  const isSearching = Boolean(search.trim());
+
+  return (
+    <Screen
+      scrolls={false}
+      title={t('screens.Collection')}
+      subtitle={t('fees.collection.summary', {
+        count: tasks.length,
+        amount: formatAmount(
+          sumCents(tasks, task => task.balanceCents),
+          project,
+        ),
+      })}
+      actions={[
+        {
+          icon: 'ellipsis-vertical',
+          label: t('common.moreActions'),
+          onPress: () => setSheet({ name: 'menu' }),
+        },
+      ]}
+    >
+      <RecordList
+        data={tasks}
+        header={
+          <>
+            <SearchBar
+              value={search}
+              onChange={setSearch}
+              placeholder={t('fees.units.search')}
+            />
+            {!isSearching && (
+              <SegmentedTabs
+                options={SCOPES.map(value => ({
+                  value,
+                  label: t(`fees.collection.scopes.${value}`),
+                }))}
+                value={scope}
+                onChange={setScope}
+              />
+            )}
+          </>
+        }
+        empty={
+          isSearching ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('common.noMatches')}
+              hint={t('fees.collection.noMatchesHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="wallet-outline"
+              title={t('fees.collection.empty')}
+              hint={t('fees.collection.emptyHint')}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <CollectionTaskCard task={item} onOpenSheet={setSheet} />
+        )}
+      />
+      {sheet?.name === 'payment' && (
+        <PaymentSheet unit={sheet.unit} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'visit' && (
+        <VisitSheet unit={sheet.unit} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'menu' && (
+        <ActionSheet
+          onClose={closeSheet}
+          actions={SHORTCUTS.map(({ screen, ...action }) => ({
+            ...action,
+            title: t(`screens.${screen}`),
+            hint: t(`fees.collection.shortcutHints.${screen}`),
+            onPress: () => openScreen(screen),
+          }))}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  formatUnitLabel,
+  getBalanceCents,
+} from '@estatecrew/domain/fees/rules.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import IconButton from '../../components/IconButton.js';
+import InfoRow from '../../components/InfoRow.js';
+import { COLORS } from '../../constants/theme.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject } from '../../store/context.js';
+import { formatDateTime } from '../../utils/dates.js';
+import { formatAmount } from '../../utils/money.js';
+import { callPhone } from '../../utils/phoneCalls.js';
+import AmountRow from './AmountRow.js';
+import BillStatusBadge from './BillStatusBadge.js';
+import { formatCharge, formatVisit, joinFacts } from './wording.js';
+
+const MAX_BILL_LINE_COUNT = 3;
+
+function CollectionTaskCard({
+  task: { unit, bills, balanceCents, lastVisit },
+  onOpenSheet,
+}) {
+  const { t } = useTranslation();
+  const project = useProject();
+  return (
+    <Card
+      onPress={() => openRecord('units', unit.id)}
+      actions={
+        <>
+          <Button
+            grow
+            variant="pill"
+            tone="green"
+            icon="cash-outline"
+            label={t('fees.collection.collect')}
+            onPress={() => onOpenSheet({ name: 'payment', unit })}
+          />
+          <Button
+            grow
+            variant="pill"
+            tone="amber"
+            icon="walk-outline"
+            label={t('fees.collection.visit')}
+            onPress={() => onOpenSheet({ name: 'visit', unit })}
+          />
+          {unit.ownerPhone && (
+            <IconButton
+              variant="outlined"
+              icon="call-outline"
+              color={COLORS.action}
+              label={t('fees.units.call', {
+                name: unit.ownerName ?? unit.ownerPhone,
+              })}
+              onPress={() => callPhone(unit.ownerPhone)}
+            />
+          )}
+        </>
+      }
+    >
+      <AmountRow
+        isHeading
+        label={formatUnitLabel(unit)}
+        value={formatAmount(balanceCents, project)}
+      />
+      <InfoRow icon="person-outline" text={unit.ownerName} numberOfLines={1} />
+      {bills.slice(0, MAX_BILL_LINE_COUNT).map((bill, index) => (
+        <AmountRow
+          key={index}
+          label={formatCharge(bill)}
+          value={formatAmount(getBalanceCents(bill), project)}
+        >
+          <BillStatusBadge status={bill.status} />
+        </AmountRow>
+      ))}
+      {bills.length > MAX_BILL_LINE_COUNT && (
+        <AppText variant="detail">
+          {t('fees.collection.moreBills', {
+            count: bills.length - MAX_BILL_LINE_COUNT,
+          })}
+        </AppText>
+      )}
+      {lastVisit && (
+        <InfoRow
+          icon="walk-outline"
+          text={joinFacts(
+            formatVisit(lastVisit),
+            !lastVisit.promisedOn &&
+              formatDateTime(lastVisit.createdAt, project.timeZone),
+          )}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default memo(CollectionTaskCard);

@@ -1,0 +1,121 @@
+import {
+  generateBills,
+  MAX_RATE_CENTS_PER_M2,
+} from '@estatecrew/domain/fees/generation.js';
+import { getDecimalCount } from '@estatecrew/domain/fees/money.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import ChipField from '../../components/ChipField.js';
+import DraftNote from '../../components/DraftNote.js';
+import Screen from '../../components/Screen.js';
+import SelectField from '../../components/SelectField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useProject, useWorkspace } from '../../store/context.js';
+import { parseAmountField } from '../../utils/money.js';
+import AmountField from './AmountField.js';
+import ChargeFields from './ChargeFields.js';
+import CollectorField from './CollectorField.js';
+import GenerationPreviewSheet from './GenerationPreviewSheet.js';
+import SubmitButton from './SubmitButton.js';
+import { useBuildingOptions } from './useBuildingOptions.js';
+import { useToday } from './useToday.js';
+
+const BASES = ['fixed', 'area'];
+
+function parsePrice(values, { currency }) {
+  if (values.basis === 'fixed') {
+    return {
+      amountCents: parseAmountField(values, 'amountCents', { currency }),
+    };
+  }
+  // A rate has two decimals more than the currency.
+  const rate = parseAmountField(values, 'rateCentsPerM2', {
+    currency,
+    decimalCount: getDecimalCount(currency) + 2,
+    max: MAX_RATE_CENTS_PER_M2 * 100,
+  });
+  return { rateCentsPerM2: rate / 100 };
+}
+
+export default function GenerateBillsScreen() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const project = useProject();
+  const [preview, setPreview] = useState(null);
+  const form = useForm({
+    schema: generateBills.schema,
+    draftKey: 'generateBills',
+    initialValues: {
+      period: useToday().slice(0, 7),
+      item: t('fees.bills.defaultItem'),
+      basis: 'fixed',
+      buildings: [],
+    },
+    toPayload: values => ({
+      period: values.period,
+      item: values.item,
+      buildings: values.buildings.length > 0 ? values.buildings : undefined,
+      collectorId: values.collectorId ?? undefined,
+      ...parsePrice(values, project),
+    }),
+    async onSubmit(payload) {
+      const summary = await workspace.runOnServer(generateBills, {
+        payload: { ...payload, dryRun: true },
+      });
+      setPreview({ payload, summary });
+    },
+  });
+  return (
+    <Screen
+      title={t('screens.GenerateBills')}
+      form={form}
+      footer={
+        <SubmitButton
+          form={form}
+          icon="eye-outline"
+          label={t('fees.generation.preview')}
+        />
+      }
+    >
+      <DraftNote form={form} />
+      <Card>
+        <ChargeFields form={form} />
+        <ChipField
+          form={form}
+          name="basis"
+          label={t('fees.fields.basis')}
+          options={BASES.map(value => ({
+            value,
+            label: t(`fees.generation.bases.${value}`),
+          }))}
+        />
+        {form.values.basis === 'fixed' ? (
+          <AmountField form={form} />
+        ) : (
+          <AmountField
+            form={form}
+            name="rateCentsPerM2"
+            label={t('fees.fields.rate')}
+          />
+        )}
+      </Card>
+      <Card>
+        <SelectField
+          form={form}
+          name="buildings"
+          label={t('fees.fields.buildings')}
+          placeholder={t('fees.generation.allBuildings')}
+          options={useBuildingOptions()}
+        />
+        <CollectorField
+          form={form}
+          placeholder={t('fees.generation.usualCollector')}
+        />
+      </Card>
+      {preview && (
+        <GenerationPreviewSheet {...preview} onClose={() => setPreview(null)} />
+      )}
+    </Screen>
+  );
+}

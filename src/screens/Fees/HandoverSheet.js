@@ -1,0 +1,86 @@
+import { recordHandover } from '@estatecrew/domain/fees/handovers.js';
+import { useTranslation } from 'react-i18next';
+import Note from '../../components/Note.js';
+import Sheet from '../../components/Sheet.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useProject, useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import {
+  formatAmount,
+  parseAmountField,
+  tryParsing,
+} from '../../utils/money.js';
+import AmountField from './AmountField.js';
+import AmountRow from './AmountRow.js';
+import SubmitButton from './SubmitButton.js';
+import { describeDifference } from './wording.js';
+
+export default function HandoverSheet({
+  collectorId,
+  name,
+  expectedCents,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const project = useProject();
+  // After refunds the total can be negative, and then the cash goes to the collector.
+  const sign = expectedCents < 0 ? -1 : 1;
+  const parseCounted = values =>
+    sign *
+    parseAmountField(values, 'countedCents', {
+      currency: project.currency,
+      allowsZero: true,
+    });
+  const form = useForm({
+    draftKey: `handover:${collectorId}`,
+    toPayload: values => ({
+      collectorId,
+      expectedCents,
+      countedCents: parseCounted(values),
+      note: values.note,
+    }),
+    async onSubmit(payload) {
+      await workspace.runOnServer(recordHandover, { payload });
+      showToast(t('fees.handover.saved'));
+      onClose();
+    },
+  });
+  const countedCents = tryParsing(() => parseCounted(form.values));
+  const difference =
+    countedCents !== null &&
+    describeDifference(countedCents - expectedCents, project);
+
+  return (
+    <Sheet
+      title={t('screens.Handover')}
+      subtitle={name}
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t('fees.handover.submit')} />}
+    >
+      <AmountRow
+        isHeading
+        label={t('fees.handover.expected')}
+        value={formatAmount(expectedCents, project)}
+      />
+      <AmountField
+        form={form}
+        name="countedCents"
+        label={
+          sign < 0 ? t('fees.handover.paidOut') : t('fees.handover.counted')
+        }
+      />
+      {difference && (
+        <Note role="status" tone={difference.tone} text={difference.label} />
+      )}
+      <TextField
+        form={form}
+        name="note"
+        label={t('fees.fields.note')}
+        isOptional
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import { refundException } from '@estatecrew/domain/fees/exceptions.js';
+import { getUnresolvedCents } from '@estatecrew/domain/fees/rules.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import InfoRow from '../../components/InfoRow.js';
+import Note from '../../components/Note.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import { useMemberName } from '../../hooks/useMemberName.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useMember, useProject } from '../../store/context.js';
+import { formatDateTime } from '../../utils/dates.js';
+import { formatAmount } from '../../utils/money.js';
+import ApplyExceptionSheet from './ApplyExceptionSheet.js';
+import FactList from './FactList.js';
+import PaymentsCard from './PaymentsCard.js';
+import ReasonSheet from './ReasonSheet.js';
+import RecordLoader from './RecordLoader.js';
+import UnitLink from './UnitLink.js';
+import { formatMethod } from './wording.js';
+
+function PaymentException({ exception }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const getMemberName = useMemberName();
+  const isOpen = exception.status === 'open';
+  const canResolve = isManager(useMember()) && isOpen;
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const formatPart = cents => cents > 0 && formatAmount(cents, project);
+  const unresolvedAmount = formatPart(getUnresolvedCents(exception));
+
+  return (
+    <Screen
+      title={t('screens.PaymentException')}
+      subtitle={exception.temporaryReceiptNo}
+      footer={
+        canResolve && (
+          <>
+            <Button
+              grow
+              variant="secondary"
+              label={t('fees.commands.refundException')}
+              onPress={() => setSheet('refund')}
+            />
+            <Button
+              grow
+              label={t('fees.commands.applyException')}
+              onPress={() => setSheet('apply')}
+            />
+          </>
+        )
+      }
+    >
+      <Card>
+        <View>
+          <Row isSpread>
+            <AppText variant="overline">{t('fees.fields.received')}</AppText>
+            <Badge
+              isUpperCase
+              tone={isOpen ? 'amber' : 'green'}
+              label={t(`fees.exceptions.statuses.${exception.status}`)}
+            />
+          </Row>
+          <AppText variant="figure">
+            {formatAmount(exception.amountCents, project)}
+          </AppText>
+        </View>
+        <Note text={t(`fees.exceptions.reasons.${exception.reason}`)} />
+        <FactList
+          facts={[
+            [t('fees.fields.collector'), getMemberName(exception.collectorId)],
+            [t('fees.fields.method'), formatMethod(exception)],
+            [t('fees.fields.reference'), exception.reference],
+            [
+              t('fees.fields.time'),
+              formatDateTime(exception.at, project.timeZone),
+            ],
+            [t('fees.fields.applied'), formatPart(exception.appliedCents)],
+            [t('fees.fields.refunded'), formatPart(exception.refundedCents)],
+            [t('fees.fields.note'), exception.refundNote],
+            [
+              t('fees.fields.unresolved'),
+              exception.appliedCents > 0 && unresolvedAmount,
+            ],
+          ]}
+        />
+        {exception.billId && (
+          <View>
+            <UnitLink unitId={exception.unitId} />
+            <InfoRow
+              icon="receipt-outline"
+              text={t('fees.exceptions.openBill')}
+              onPress={() => openRecord('bills', exception.billId)}
+            />
+          </View>
+        )}
+      </Card>
+      {exception.appliedCents > 0 && (
+        <PaymentsCard filter={{ exceptionId: exception.id }} />
+      )}
+      {sheet === 'apply' && (
+        <ApplyExceptionSheet exception={exception} onClose={closeSheet} />
+      )}
+      {sheet === 'refund' && (
+        <ReasonSheet
+          command={refundException}
+          record={exception}
+          subtitle={unresolvedAmount}
+          message={t('fees.exceptions.refundMessage', {
+            name: getMemberName(exception.collectorId),
+          })}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function PaymentExceptionScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader
+      entity="paymentExceptions"
+      id={params.id}
+      title={t('screens.PaymentException')}
+    >
+      {exception => <PaymentException exception={exception} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,154 @@
+import { sumCents } from '@estatecrew/domain/fees/money.js';
+import { assertWithinBalance } from '@estatecrew/domain/fees/payments.js';
+import {
+  planPayments,
+  recordPayment,
+} from '@estatecrew/domain/fees/recordPayment.js';
+import {
+  allocatePayment,
+  formatUnitLabel,
+  getBalanceCents,
+} from '@estatecrew/domain/fees/rules.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import DateField from '../../components/DateField.js';
+import DraftNote from '../../components/DraftNote.js';
+import PickerField from '../../components/PickerField.js';
+import Sheet from '../../components/Sheet.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject, useWorkspace } from '../../store/context.js';
+import { createLocalId } from '../../utils/localIds.js';
+import {
+  formatAmount,
+  formatAmountInput,
+  parseAmountField,
+  tryParsing,
+} from '../../utils/money.js';
+import AmountField from './AmountField.js';
+import AmountRow from './AmountRow.js';
+import SubmitButton from './SubmitButton.js';
+import { useOpenBills } from './useOpenBills.js';
+import { useToday } from './useToday.js';
+import { formatCharge, joinFacts, listMethodOptions } from './wording.js';
+
+function parseAmount(values, bills, project) {
+  const amountCents = parseAmountField(values, 'amountCents', {
+    currency: project.currency,
+  });
+  assertWithinBalance(bills, amountCents, cents =>
+    formatAmount(cents, project),
+  );
+  return amountCents;
+}
+
+/** Takes one amount for `bill`, or else for all the open bills of `unit`, oldest first. */
+export default function PaymentSheet({ unit, bill, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const project = useProject();
+  const today = useToday();
+  const openBills = useOpenBills(unit.id);
+  const bills = bill ? [bill] : openBills;
+  const balanceCents = sumCents(bills, getBalanceCents);
+  // Fixed while the sheet is open, so that a repeated submit repeats the same receipt numbers.
+  const [groupId] = useState(createLocalId);
+  // A draft typed against another balance is not restored.
+  const [draftKey] = useState(`payment:${(bill ?? unit).id}:${balanceCents}`);
+  const form = useForm({
+    schema: recordPayment.schema,
+    draftKey,
+    initialValues: {
+      amountCents: formatAmountInput(balanceCents, project),
+      method: 'cash',
+      paidOn: today,
+    },
+    toPayload: values => ({
+      ...values,
+      amountCents: parseAmount(values, bills, project),
+    }),
+    async onSubmit(payload) {
+      const [payment] = await workspace.dispatchAll(
+        planPayments(bills, groupId, payload).map(options => ({
+          command: recordPayment,
+          ...options,
+        })),
+      );
+      onClose();
+      openRecord('payments', payment.id);
+    },
+  });
+  const amountCents =
+    tryParsing(() => parseAmount(form.values, bills, project)) ?? 0;
+
+  return (
+    <Sheet
+      title={t('fees.commands.recordPayment')}
+      subtitle={joinFacts(
+        formatUnitLabel(unit),
+        bills.length === 1 ? formatCharge(bills[0]) : unit.ownerName,
+      )}
+      form={form}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          form={form}
+          icon="receipt-outline"
+          label={
+            amountCents
+              ? t('fees.payment.submit', {
+                  amount: formatAmount(amountCents, project),
+                })
+              : t('fees.commands.recordPayment')
+          }
+        />
+      }
+    >
+      <DraftNote form={form} />
+      <AmountRow
+        label={t('fees.fields.balance')}
+        value={formatAmount(balanceCents, project)}
+      />
+      <AmountField
+        form={form}
+        hint={
+          bills.length > 1
+            ? allocatePayment(bills, amountCents)
+                .map(share =>
+                  joinFacts(
+                    formatCharge(share.bill),
+                    formatAmount(share.amountCents, project),
+                  ),
+                )
+                .join('\n')
+            : bills[0]?.paidCents > 0 &&
+              t('fees.payment.alreadyPaid', {
+                paid: formatAmount(bills[0].paidCents, project),
+                amount: formatAmount(bills[0].amountCents, project),
+              })
+        }
+      />
+      <PickerField
+        form={form}
+        name="method"
+        label={t('fees.fields.method')}
+        options={listMethodOptions()}
+      />
+      {form.values.method === 'bank-transfer' && (
+        <DateField
+          form={form}
+          name="paidOn"
+          label={t('fees.fields.paidOn')}
+          maximumDate={today}
+        />
+      )}
+      <TextField
+        form={form}
+        name="reference"
+        label={t('fees.fields.reference')}
+        isOptional
+      />
+    </Sheet>
+  );
+}

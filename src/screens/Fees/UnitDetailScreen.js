@@ -1,0 +1,161 @@
+import { sumCents } from '@estatecrew/domain/fees/money.js';
+import {
+  BILL_AGE_SORT,
+  formatUnitLabel,
+  getBalanceCents,
+} from '@estatecrew/domain/fees/rules.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import InfoRow from '../../components/InfoRow.js';
+import ListRow from '../../components/ListRow.js';
+import Note from '../../components/Note.js';
+import Screen from '../../components/Screen.js';
+import { useMemberName } from '../../hooks/useMemberName.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject } from '../../store/context.js';
+import { formatDateTime, formatMonth } from '../../utils/dates.js';
+import { formatAmount, formatNumberInput } from '../../utils/money.js';
+import { callPhone } from '../../utils/phoneCalls.js';
+import OrderRow from '../Orders/OrderRow.js';
+import BillStatusBadge from './BillStatusBadge.js';
+import HistoryCard from './HistoryCard.js';
+import MoneyRow from './MoneyRow.js';
+import PaymentsCard from './PaymentsCard.js';
+import PaymentSheet from './PaymentSheet.js';
+import RecordLoader from './RecordLoader.js';
+import UnitActionSheet from './UnitActionSheet.js';
+import { useOpenBills } from './useOpenBills.js';
+import VisitSheet from './VisitSheet.js';
+import { formatVisit, joinFacts } from './wording.js';
+
+const renderBill = bill => (
+  <MoneyRow
+    key={bill.id}
+    title={bill.item}
+    hint={formatMonth(bill.period)}
+    amountCents={getBalanceCents(bill) || bill.amountCents}
+    badge={<BillStatusBadge status={bill.status} />}
+    onPress={() => openRecord('bills', bill.id)}
+  />
+);
+
+const renderOrder = order => <OrderRow key={order.id} order={order} />;
+
+function UnitDetail({ unit }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const getMemberName = useMemberName();
+  const balanceCents = sumCents(useOpenBills(unit.id), getBalanceCents);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  const filter = { unitId: unit.id };
+
+  return (
+    <Screen
+      title={formatUnitLabel(unit)}
+      subtitle={project.name}
+      actions={[
+        {
+          icon: 'ellipsis-vertical',
+          label: t('common.moreActions'),
+          onPress: () => setSheet('menu'),
+        },
+      ]}
+      footer={
+        balanceCents > 0 && (
+          <>
+            <Button
+              grow
+              variant="secondary"
+              icon="walk-outline"
+              label={t('fees.collection.visit')}
+              onPress={() => setSheet('visit')}
+            />
+            <Button
+              grow={2}
+              icon="cash-outline"
+              label={t('fees.commands.recordPayment')}
+              onPress={() => setSheet('payment')}
+            />
+          </>
+        )
+      }
+    >
+      <Card>
+        <View>
+          <AppText variant="overline">{t('fees.fields.balance')}</AppText>
+          <AppText variant="figure">
+            {formatAmount(balanceCents, project)}
+          </AppText>
+        </View>
+        <InfoRow icon="person-outline" text={unit.ownerName} />
+        <InfoRow
+          icon="resize-outline"
+          text={
+            unit.floorAreaM2 &&
+            t('fees.units.floorArea', {
+              area: formatNumberInput(unit.floorAreaM2),
+            })
+          }
+        />
+        <InfoRow
+          icon="call-outline"
+          text={unit.ownerPhone}
+          onPress={() => callPhone(unit.ownerPhone)}
+        />
+      </Card>
+      <HistoryCard
+        entity="bills"
+        filter={filter}
+        sort={BILL_AGE_SORT}
+        title={t('screens.Bills')}
+        icon="receipt"
+        emptyText={t('fees.bills.empty')}
+        renderRow={renderBill}
+      />
+      <PaymentsCard filter={filter} />
+      <HistoryCard
+        entity="visits"
+        filter={filter}
+        title={t('fees.visit.listTitle')}
+        icon="walk"
+        renderRow={visit => (
+          <View key={visit.id}>
+            <ListRow
+              title={formatVisit(visit)}
+              hint={joinFacts(
+                getMemberName(visit.collectorId),
+                formatDateTime(visit.createdAt, project.timeZone),
+              )}
+            />
+            {visit.note && <Note text={visit.note} />}
+          </View>
+        )}
+      />
+      <HistoryCard
+        entity="orders"
+        filter={filter}
+        title={t('screens.Orders')}
+        icon="construct"
+        emptyText={t('fees.units.noOrders')}
+        renderRow={renderOrder}
+      />
+      {sheet === 'payment' && <PaymentSheet unit={unit} onClose={closeSheet} />}
+      {sheet === 'visit' && <VisitSheet unit={unit} onClose={closeSheet} />}
+      {sheet === 'menu' && <UnitActionSheet unit={unit} onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+export default function UnitDetailScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader entity="units" id={params.id} title={t('screens.UnitDetail')}>
+      {unit => <UnitDetail unit={unit} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,71 @@
+import { addDays } from '@estatecrew/domain/core/time.js';
+import {
+  formatUnitLabel,
+  VISIT_OUTCOMES,
+} from '@estatecrew/domain/fees/rules.js';
+import { recordVisit } from '@estatecrew/domain/fees/visits.js';
+import { useTranslation } from 'react-i18next';
+import ChipField from '../../components/ChipField.js';
+import DateField from '../../components/DateField.js';
+import Sheet from '../../components/Sheet.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import SubmitButton from './SubmitButton.js';
+import { useToday } from './useToday.js';
+import { formatVisit, joinFacts } from './wording.js';
+
+export default function VisitSheet({ unit, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const today = useToday();
+  const form = useForm({
+    draftKey: `visit:${unit.id}`,
+    initialValues: {
+      unitId: unit.id,
+      outcome: 'not-home',
+      promisedOn: addDays(today, 1),
+    },
+    async onSubmit(payload) {
+      await workspace.dispatch(recordVisit, { payload });
+      showToast(t('fees.visit.saved'));
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('fees.commands.recordVisit')}
+      subtitle={joinFacts(formatUnitLabel(unit), unit.ownerName)}
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} />}
+    >
+      <ChipField
+        form={form}
+        name="outcome"
+        label={t('fees.fields.outcome')}
+        options={VISIT_OUTCOMES.map(outcome => ({
+          value: outcome,
+          label: formatVisit({ outcome }),
+        }))}
+      />
+      {form.values.outcome === 'promised' && (
+        <DateField
+          form={form}
+          name="promisedOn"
+          label={t('fees.fields.promisedOn')}
+          hint={t('fees.visit.promiseHint')}
+          minimumDate={today}
+        />
+      )}
+      <TextField
+        form={form}
+        name="note"
+        label={t('fees.fields.note')}
+        isOptional
+        multiline
+      />
+    </Sheet>
+  );
+}

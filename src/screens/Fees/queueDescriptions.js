@@ -1,0 +1,80 @@
+import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
+import { t } from 'i18next';
+import { formatAmount, formatNumberInput } from '../../utils/money.js';
+import {
+  findUnitLabel,
+  formatCharge,
+  formatMethod,
+  formatVisit,
+  joinFacts,
+} from './wording.js';
+
+function describeItem({ op, payload, seenRecord }, { records, project }) {
+  const fields = { ...seenRecord, ...payload };
+  const { amountCents, method, period, room, unitId } = fields;
+  return {
+    title: t(`fees.commands.${op}`),
+    subtitle: room ? formatUnitLabel(fields) : findUnitLabel(records, unitId),
+    lines: [
+      period && formatCharge(fields),
+      joinFacts(
+        amountCents && project && formatAmount(amountCents, project),
+        method && formatMethod(fields),
+        fields.receiptNo ?? fields.temporaryReceiptNo,
+      ),
+      payload.outcome && formatVisit(payload),
+      joinFacts(payload.ownerName, payload.ownerPhone),
+      joinFacts(
+        records.members.get(payload.collectorId)?.name,
+        ...(payload.buildings ?? []),
+      ),
+      payload.reference,
+      payload.reason,
+      payload.note,
+    ],
+  };
+}
+
+const labelFields = texts =>
+  Object.fromEntries(
+    Object.entries(texts).map(([field, text]) => [
+      t(`fees.fields.${field}`),
+      text,
+    ]),
+  );
+
+export const QUEUE_DESCRIPTIONS = [
+  {
+    entity: 'units',
+    describeItem,
+    describeRecord: unit =>
+      labelFields({
+        unit: formatUnitLabel(unit),
+        ownerName: unit.ownerName,
+        ownerPhone: unit.ownerPhone,
+        floorAreaM2: formatNumberInput(unit.floorAreaM2),
+      }),
+  },
+  {
+    entity: 'bills',
+    describeItem,
+    describeRecord: (bill, { records, project }) =>
+      labelFields({
+        item: formatCharge(bill),
+        amount: formatAmount(bill.amountCents, project),
+        status: t(`fees.statuses.${bill.status}`),
+        collector: records.members.get(bill.collectorId)?.name,
+      }),
+  },
+  {
+    entity: 'paymentExceptions',
+    describeItem,
+    describeRecord: (exception, { project }) =>
+      labelFields({
+        applied: formatAmount(exception.appliedCents, project),
+        refunded: formatAmount(exception.refundedCents, project),
+      }),
+  },
+  { entity: 'payments', describeItem },
+  { entity: 'visits', describeItem },
+];
