@@ -30,3 +30,7 @@ export async function editTestMember(manager, member, fields) {
   const { version } = await manager.get(`/members/${member.id}`);
   return manager.patch(`/members/${member.id}`, { version, ...fields });
 }
+
+/** A reply's status and error code, as in `422 bill_paid`. */
+export const getOutcome = ({ status, body }) =>
+  [status, body.error?.code].filter(Boolean).join(' ');

@@ -93,7 +93,6 @@ export async function up(knex) {
      unit_id uuid NOT NULL,
      period text NOT NULL,
      item text NOT NULL,
-     bill_balance_cents bigint NOT NULL,
      receipt_no text NOT NULL,
      recorder_id uuid NOT NULL,
      exception_id uuid,

@@ -55,6 +55,7 @@ export const assignCollector = defineCommand({
   }),
   *run(context) {
     const { collectorId, billIds, buildings } = context.payload;
+    yield* assertCollector(context, collectorId);
     const filter = { id: { in: billIds }, building: { in: buildings } };
     if (!billIds) {
       yield* assignUnits(context, filter, collectorId);

@@ -72,24 +72,21 @@ export function assertWithinBalance(bills, amountCents, formatCents) {
   }
 }
 
-/** Stores a payment, or with a negative amount a reversal, and moves the bill's `paidCents` by it. */
-export function* insertPayment(context, bill, fields) {
-  const { records, project, actor, at, receivedAt } = context;
-  assertWithinBalance([bill], fields.amountCents, cents =>
-    formatNeutralMoney(cents, project.currency),
-  );
-  const paidCents = bill.paidCents + fields.amountCents;
+function addPaidCents({ records }, bill, amountCents) {
+  const paidCents = bill.paidCents + amountCents;
   records.update('bills', bill, {
     paidCents,
     status: getBillStatus(bill, paidCents),
   });
+}
+
+function* insertReceipt(context, { unitId, period, item }, fields) {
+  const { records, project, actor, at, receivedAt } = context;
   const serial = yield* takeSerial(context, 'receipt', 6);
   return records.insert('payments', {
-    billId: bill.id,
-    unitId: bill.unitId,
-    period: bill.period,
-    item: bill.item,
-    billBalanceCents: bill.amountCents - paidCents,
+    unitId,
+    period,
+    item,
     receiptNo: serial && `R${serial}`,
     temporaryReceiptNo: null,
     // The payments of one group share a printed receipt.
@@ -106,6 +103,15 @@ export function* insertPayment(context, bill, fields) {
     handoverId: null,
     ...fields,
   });
+}
+
+/** Stores a payment of `bill`, or refuses an amount above its balance. */
+export function* insertPayment(context, bill, fields) {
+  assertWithinBalance([bill], fields.amountCents, cents =>
+    formatNeutralMoney(cents, context.project.currency),
+  );
+  addPaidCents(context, bill, fields.amountCents);
+  return yield* insertReceipt(context, bill, { ...fields, billId: bill.id });
 }
 
 export const canReverse = payment =>
@@ -125,9 +131,14 @@ export const reversePayment = defineCommand({
         `payment ${target.id} is a reversal or has one`,
       );
     }
-    const bill = yield* records.getReferenced('bills', target.billId, 'billId');
-    const reversal = yield* insertPayment(context, bill, {
+    // A phone's cache may have dropped a bill that was paid long ago.
+    const bill = yield* records.get('bills', target.billId);
+    if (bill) {
+      addPaidCents(context, bill, -target.amountCents);
+    }
+    const reversal = yield* insertReceipt(context, target, {
       id: createId(),
+      billId: target.billId,
       amountCents: -target.amountCents,
       method: target.method,
       reference: target.receiptNo,

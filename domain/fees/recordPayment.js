@@ -108,12 +108,13 @@ function* findRepeat({ records, recordId, payload }, entity, money) {
   return existing;
 }
 
-const mayCauseException = ({ actor, receivedAt }) =>
+const mayCauseException = ({ actor, at, receivedAt }) =>
   canCollect(actor) ||
   FEE_ROLES.some(
     role =>
       actor.formerRoles[role] &&
-      getElapsedMs(actor.formerRoles[role], receivedAt) <= FORMER_ROLE_GRACE_MS,
+      getElapsedMs(actor.formerRoles[role], receivedAt ?? at) <=
+        FORMER_ROLE_GRACE_MS,
   );
 
 function* escalatePayment(context, error) {
@@ -129,7 +130,7 @@ function* escalatePayment(context, error) {
   const reason = EXCEPTION_REASONS[error.code];
   const bill = yield* records.get('bills', recordId);
   // Only a restore can take away a bill that a phone has seen.
-  const isBillPlausible = Boolean(bill || epoch.restoredAt);
+  const isBillPlausible = Boolean(bill || epoch?.restoredAt);
   if (
     !reason ||
     !isBillPlausible ||

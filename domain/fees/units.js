@@ -33,8 +33,8 @@ export const hundredthsField = max =>
 
 export const unitSchema = objectField({
   building: textField(60).required(),
-  entrance: textField(60),
-  room: textField(60).required(),
+  entrance: textField(40),
+  room: textField(40).required(),
   ownerName: textField(120),
   ownerPhone: textField(60),
   floorAreaM2: hundredthsField(MAX_FLOOR_AREA_M2),

@@ -11,6 +11,7 @@ import Note from '../../components/Note.js';
 import Screen from '../../components/Screen.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useProject, useRecordMap, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
@@ -21,7 +22,6 @@ import CollectorField from './CollectorField.js';
 import RecordLoader from './RecordLoader.js';
 import SubmitButton from './SubmitButton.js';
 import UnitField from './UnitField.js';
-import { useToday } from './useToday.js';
 import { findUnitLabel } from './wording.js';
 
 function BillForm({ bill, unitId }) {

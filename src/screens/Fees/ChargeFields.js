@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import TextField from '../../components/TextField.js';
-import { useToday } from './useToday.js';
+import { useToday } from '../../hooks/useToday.js';
 
 /** The period and item of a bill. */
 export default function ChargeFields({ form }) {

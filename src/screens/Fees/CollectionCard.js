@@ -9,10 +9,10 @@ import Icon from '../../components/Icon.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Row from '../../components/Row.js';
 import { COLORS } from '../../constants/theme.js';
+import { useToday } from '../../hooks/useToday.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useRecordMap } from '../../store/context.js';
 import { formatMonth } from '../../utils/dates.js';
-import { useToday } from './useToday.js';
 
 function summarizeBills(bills, member, period) {
   const unitIds = new Set();

@@ -11,6 +11,7 @@ import DraftNote from '../../components/DraftNote.js';
 import Screen from '../../components/Screen.js';
 import SelectField from '../../components/SelectField.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { parseAmountField } from '../../utils/money.js';
 import AmountField from './AmountField.js';
@@ -19,7 +20,6 @@ import CollectorField from './CollectorField.js';
 import GenerationPreviewSheet from './GenerationPreviewSheet.js';
 import SubmitButton from './SubmitButton.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
-import { useToday } from './useToday.js';
 
 const BASES = ['fixed', 'area'];
 

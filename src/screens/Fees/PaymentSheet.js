@@ -17,6 +17,7 @@ import PickerField from '../../components/PickerField.js';
 import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useToday } from '../../hooks/useToday.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { createLocalId } from '../../utils/localIds.js';
@@ -30,7 +31,6 @@ import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
 import SubmitButton from './SubmitButton.js';
 import { useOpenBills } from './useOpenBills.js';
-import { useToday } from './useToday.js';
 import { formatCharge, joinFacts, listMethodOptions } from './wording.js';
 
 function parseAmount(values, bills, project) {

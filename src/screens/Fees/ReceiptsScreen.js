@@ -12,13 +12,13 @@ import SearchBar from '../../components/SearchBar.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useRecordMap } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import EmptyList from './EmptyList.js';
 import MoneyRow from './MoneyRow.js';
 import PaymentBadge from './PaymentBadge.js';
-import { useToday } from './useToday.js';
 import {
   findUnitLabel,
   formatMethod,

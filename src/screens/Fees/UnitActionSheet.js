@@ -3,6 +3,7 @@ import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useToday } from '../../hooks/useToday.js';
 import { openScreen } from '../../navigation/navigate.js';
 import {
   useMember,
@@ -12,7 +13,6 @@ import {
 } from '../../store/context.js';
 import { createDemandNotice } from './printedPages.js';
 import { useOpenBills } from './useOpenBills.js';
-import { useToday } from './useToday.js';
 
 export default function UnitActionSheet({ unit, onClose }) {
   const { t } = useTranslation();

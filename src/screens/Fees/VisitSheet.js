@@ -10,10 +10,10 @@ import DateField from '../../components/DateField.js';
 import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import SubmitButton from './SubmitButton.js';
-import { useToday } from './useToday.js';
 import { formatVisit, joinFacts } from './wording.js';
 
 export default function VisitSheet({ unit, onClose }) {

@@ -3,9 +3,9 @@ import { BILL_STATUSES, FEE_ROLES } from '@estatecrew/domain/fees/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useRecordMap } from '../../store/context.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
-import { useToday } from './useToday.js';
 
 const RECENT_MONTH_COUNT = 6;
 

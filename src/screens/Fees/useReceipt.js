@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useProject, useRecord } from '../../store/context.js';
 import { formatDate, formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import { useOpenBills } from './useOpenBills.js';
-import { useToday } from './useToday.js';
 import { formatCharge, formatMethod } from './wording.js';
 
 /**
