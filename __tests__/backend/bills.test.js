@@ -303,7 +303,7 @@ for (const backend of BACKENDS) {
         getOutcome(
           await manager.request('PATCH', path, { version, currency: 'JPY' }),
         ),
-      ).toBe('422 currency_locked');
+      ).toBe('422 currency_in_use');
     });
 
     it('reminds of a promise once, on its date, unless it is paid', async context => {

@@ -192,7 +192,7 @@ export const lockCurrency = {
       (yield* records.find('bills', { limit: 1 })).length > 0
     ) {
       throw createFieldError(
-        'currency_locked',
+        'currency_in_use',
         'currency',
         `currency cannot change to ${currency}: bills exist in ${previous.currency}`,
       );
