@@ -21,14 +21,12 @@ import { createTestPhone } from '../support/phone.js';
 import { startTestServer } from '../support/server.js';
 
 const takeCash = (phone, amountCents) =>
-  phone
-    .getState()
-    .workspace.dispatchAll(
-      planPayments(phone.listRecords('bills'), randomUUID(), {
-        amountCents,
-        method: 'cash',
-      }).map(options => ({ command: recordPayment, ...options })),
-    );
+  phone.getState().workspace.dispatchAll(
+    planPayments(phone.listRecords('bills'), randomUUID(), {
+      amountCents,
+      method: 'cash',
+    }).map(options => ({ command: recordPayment, ...options })),
+  );
 
 const getCashCents = phone =>
   sumByMethod(
