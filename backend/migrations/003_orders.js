@@ -21,6 +21,7 @@ export async function up(knex) {
      source_task_id uuid,
      source_item_id uuid,
      source_run_id uuid,
+     source_checkpoint_id uuid,
      source jsonb,
      status text NOT NULL,
      status_changed_at timestamptz NOT NULL,

@@ -69,8 +69,8 @@ export const ORDER_CASES = {
     'equipment-repair',
     'Tower 1',
     'pump',
-    'Booster pump 2 loses pressure',
-    'Outlet pressure drops to 0.21 MPa after start-up.',
+    'Booster pump 1 leaks at the shaft',
+    'Water collects under the pump whenever it runs.',
     'Replaced the mechanical seal. Pressure holds at 0.45 MPa.',
   ),
   fireDoor: defineCase(

@@ -85,7 +85,7 @@ function getLocationFields(
       areaId: areaIds[areaName],
       locationText: AREA_LOCATIONS[areaName],
       deviceId: devices.find(
-        ({ code }) => scene === 'pump' && code === 'PUMP-002',
+        ({ code }) => scene === 'pump' && code === 'PUMP-001',
       )?.id,
     };
   }

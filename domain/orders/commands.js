@@ -45,6 +45,7 @@ const INITIAL_FIELDS = {
   sourceTaskId: null,
   sourceItemId: null,
   sourceRunId: null,
+  sourceCheckpointId: null,
   // A copy of the check item or patrol that raised the order.
   source: null,
   status: 'New',
@@ -96,6 +97,7 @@ export const createOrder = defineCommand({
     sourceTaskId: idField(),
     sourceItemId: idField(),
     sourceRunId: idField(),
+    sourceCheckpointId: idField(),
   }),
   run: context => insertOrder(context, context.recordId, context.payload),
 });

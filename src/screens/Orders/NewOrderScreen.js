@@ -24,6 +24,7 @@ const LINK_PARAMETERS = [
   'deviceId',
   'unitId',
   'sourceRunId',
+  'sourceCheckpointId',
   'sourceTaskId',
   'sourceItemId',
 ];
