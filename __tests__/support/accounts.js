@@ -46,7 +46,7 @@ export async function signInUser(
 /** Returns the client of a new user who has asked to join `project`. */
 export async function createApplicant(server, project, name = 'Noor Haddad') {
   const client = await signInUser(server, undefined, project.id);
-  await client.patch('/me', { name });
+  client.user = await client.patch('/me', { name });
   await client.post('/projects/join', { inviteCode: project.inviteCode });
   return client;
 }

@@ -1,8 +1,4 @@
-import {
-  countryField,
-  parsePhone,
-  phoneField,
-} from '@estatecrew/domain/accounts/phones.js';
+import { parsePhone, phoneField } from '@estatecrew/domain/accounts/phones.js';
 import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
 import {
   emailField,
@@ -30,7 +26,6 @@ const contactSchema = objectField({
 });
 const sendSchema = contactSchema.shape({ language: textField(35) });
 const verifySchema = contactSchema.shape({ code: passcodeField().required() });
-const updateSchema = profileSchema.shape({ country: countryField() });
 
 /** Parses `body`, with its `phone` in E.164. */
 function parseWithPhone(schema, body = {}) {
@@ -92,7 +87,7 @@ export async function updateProfile({ services, access, body }, response) {
   response.json({
     data: await services.users.updateProfile(
       access.user,
-      parseWithPhone(updateSchema, body),
+      parseWithPhone(profileSchema, body),
     ),
   });
 }

@@ -1,5 +1,6 @@
 import {
   getCountries,
+  getCountryCallingCode,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 import { createFieldError } from '../core/errors.js';
@@ -30,3 +31,6 @@ export function parsePhone(text, country) {
 
 export const formatPhone = phone =>
   phone && (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);
+
+export const formatCallingCode = country =>
+  `+${getCountryCallingCode(country)} (${country})`;

@@ -4,7 +4,6 @@ import { COUNTRIES, countryField } from '../accounts/phones.js';
 import { guessCountry, normalizeCode } from '../accounts/signIn.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
-import { createFieldError } from '../core/errors.js';
 import {
   booleanField,
   integerField,
@@ -55,21 +54,26 @@ export function deriveOrderPrefix(name) {
     : (words[0]?.slice(0, 2) ?? 'WO');
 }
 
-/** Fills in each setting that `given` lacks. `locale` is the creator's, if known. */
-export function completeSettings(given, locale) {
+/** Returns `{ timeZone, country, currency }`; each that `given` lacks follows from the one before. */
+export function completeRegion(given) {
   const timeZone = given.timeZone ?? 'UTC';
-  const country = [given.country, guessCountry(timeZone, locale), 'US'].find(
-    code => COUNTRIES.includes(code),
+  const country = [given.country, guessCountry(timeZone), 'US'].find(code =>
+    COUNTRIES.includes(code),
   );
+  const currency = given.currency ?? countryToCurrency[country] ?? 'USD';
+  return { timeZone, country, currency };
+}
+
+/** Fills in each setting that `given` lacks. */
+export function completeSettings(given) {
+  const region = completeRegion(given);
   return {
     ...given,
-    timeZone,
-    country,
-    currency: given.currency ?? countryToCurrency[country] ?? 'USD',
+    ...region,
     orderPrefix: given.orderPrefix ?? deriveOrderPrefix(given.name),
     trackRetentionDays:
       given.trackRetentionDays ?? DEFAULT_TRACK_RETENTION_DAYS,
-    usesGcj02: given.usesGcj02 ?? country === 'CN',
+    usesGcj02: given.usesGcj02 ?? region.country === 'CN',
   };
 }
 
@@ -80,7 +84,9 @@ export const updateProject = defineCommand({
   path: '/projects/:id',
   entity: 'projects',
   roles: [],
-  schema: projectSchema.partial(),
+  schema: projectSchema
+    .partial()
+    .shape({ orderPrefix: projectSchema.fields.orderPrefix.nonNullable() }),
   *run(context) {
     const { records, target, payload } = context;
     const changes = Object.fromEntries(
@@ -88,16 +94,6 @@ export const updateProject = defineCommand({
         ([field, value]) => value !== null && value !== target[field],
       ),
     );
-    if (
-      changes.currency &&
-      (yield* records.find('bills', { limit: 1 })).length > 0
-    ) {
-      throw createFieldError(
-        'currency_in_use',
-        'currency',
-        `currency must stay ${target.currency} because the project has bills`,
-      );
-    }
     addAuditEntry(context, 'projectSettingsChanged', { changes });
     return records.revise('projects', target, changes);
   },

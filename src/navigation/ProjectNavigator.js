@@ -66,7 +66,7 @@ function buildLinking(screens) {
   };
 }
 
-export default function ProjectNavigator() {
+export default function ProjectNavigator({ initialState }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { MapView, QrScanner } = usePlatform();
@@ -96,6 +96,7 @@ export default function ProjectNavigator() {
       ref={navigationRef}
       theme={THEME}
       linking={linking}
+      initialState={initialState}
       documentTitle={{
         formatter: (_options, route) =>
           [route && t(`screens.${route.name}`), t('app.name')]

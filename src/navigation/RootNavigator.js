@@ -1,34 +1,83 @@
-import { useTranslation } from 'react-i18next';
-import LoadState from '../components/LoadState.js';
-import Screen from '../components/Screen.js';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import LoadingScreen from '../screens/Auth/LoadingScreen.js';
 import SignInScreen from '../screens/Auth/SignInScreen.js';
 import { useAppStore, useStoreApi } from '../store/context.js';
+import { selectMember, selectProject } from '../store/selectors.js';
+import { createLazyComponent } from './createLazyComponent.js';
 import ProjectNavigator from './ProjectNavigator.js';
 
-function selectStage({ isStarted, session, hasWorkingSet }) {
-  if (isStarted && !session) {
-    return 'signIn';
+// The lazy stages follow a reply of the server, so their code can be downloaded too.
+const STAGES = {
+  loading: LoadingScreen,
+  signIn: SignInScreen,
+  name: createLazyComponent(() => import('../screens/Auth/NameScreen.js')),
+  addProject: createLazyComponent(
+    () => import('../screens/Auth/FirstProjectScreen.js'),
+  ),
+  waiting: createLazyComponent(
+    () => import('../screens/Auth/WaitingScreen.js'),
+  ),
+  removed: createLazyComponent(
+    () => import('../screens/Auth/RemovedScreen.js'),
+  ),
+};
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
+
+// A project's screens unmount in the render in which its project or member record is gone.
+function selectStage(state) {
+  const { isStarted, session, isRemoved, projects, projectId } = state;
+  if (!isStarted || !session) {
+    return isStarted ? 'signIn' : 'loading';
   }
-  return isStarted && hasWorkingSet ? 'project' : 'loading';
+  if (!session.user.name) {
+    return 'name';
+  }
+  if (isRemoved) {
+    return 'removed';
+  }
+  if (state.hasWorkingSet && selectProject(state) && selectMember(state)) {
+    return 'project';
+  }
+  if (projects?.length === 0) {
+    return 'addProject';
+  }
+  return projects?.find(({ id }) => id === projectId)?.status === 'pending'
+    ? 'waiting'
+    : 'loading';
+}
+
+/** Whether the user has left a project, after which the browser's address names a screen of that project. */
+function useHasLeftProject() {
+  const store = useStoreApi();
+  const [hasLeftProject, setHasLeftProject] = useState(false);
+  useEffect(
+    () =>
+      store.subscribe(({ projectId }, previous) => {
+        if (previous.projectId && projectId !== previous.projectId) {
+          setHasLeftProject(true);
+        }
+      }),
+    [store],
+  );
+  return hasLeftProject;
 }
 
 export default function RootNavigator() {
-  const { t } = useTranslation();
-  const { start, synchronize } = useStoreApi().getState();
   const stage = useAppStore(selectStage);
-  const startError = useAppStore(state => state.startError);
-  const syncError = useAppStore(state =>
-    stage === 'loading' ? state.syncError : null,
+  const projectId = useAppStore(state => state.projectId);
+  const hasLeftProject = useHasLeftProject();
+  const Stage = STAGES[stage];
+  return Stage ? (
+    <View role="main" style={styles.stage}>
+      <Stage key={projectId} route={{ name: stage }} />
+    </View>
+  ) : (
+    <ProjectNavigator
+      key={projectId}
+      initialState={hasLeftProject ? HOME_STATE : undefined}
+    />
   );
-  if (stage === 'loading') {
-    return (
-      <Screen title={t('app.name')}>
-        <LoadState
-          error={startError ?? syncError}
-          onRetry={startError ? start : synchronize}
-        />
-      </Screen>
-    );
-  }
-  return stage === 'signIn' ? <SignInScreen /> : <ProjectNavigator />;
 }
+
+const styles = StyleSheet.create({ stage: { flex: 1 } });

@@ -31,6 +31,7 @@ export const createBrowserPlatform = () => ({
   notifier: createNotifier(),
   filePicker,
   documentPrinter,
+  copyText: text => navigator.clipboard.writeText(text),
   MapView: createLazyComponent(
     () => import('../../src/components/PlanView.js'),
   ),

@@ -1,41 +1,112 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
-import Screen from '../../components/Screen.js';
-import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useStoreApi } from '../../store/context.js';
+import FormError from '../../components/FormError.js';
+import Note from '../../components/Note.js';
+import { RADII, SHADOWS } from '../../constants/theme.js';
+import { useAppStore, usePlatform } from '../../store/context.js';
+import LanguageSheet from '../Profile/LanguageSheet.js';
+import PrivacySheet from '../Profile/PrivacySheet.js';
+import AuthInput from './AuthInput.js';
+import AuthPage from './AuthPage.js';
+import LockNote from './LockNote.js';
+import PasscodeBoxes from './PasscodeBoxes.js';
+import ServerSheet from './ServerSheet.js';
+import { isPhoneText, useSignIn } from './useSignIn.js';
+
+const SHEETS = {
+  language: LanguageSheet,
+  privacy: PrivacySheet,
+  server: ServerSheet,
+};
 
 export default function SignInScreen() {
   const { t } = useTranslation();
-  const { getApi, signIn } = useStoreApi().getState();
-  const [isPasscodeSent, setIsPasscodeSent] = useState(false);
-  const form = useForm({
-    async onSubmit(values) {
-      if (isPasscodeSent) {
-        await signIn(await getApi().post('/auth/verify', values));
-      } else {
-        await getApi().post('/auth/code', values);
-        setIsPasscodeSent(true);
-      }
-    },
-  });
+  const { canChangeServer } = usePlatform();
+  const isSessionExpired = useAppStore(state => state.isSessionExpired);
+  const serverUrl = useAppStore(state => state.settings.serverUrl);
+  const { form, delivery, lock, clearLock, resendPasscode } = useSignIn();
+  const [sheetName, setSheetName] = useState(null);
+  const OpenSheet = SHEETS[sheetName];
+
+  // Store listings and Health Connect link to the notice, also for someone who is signed out.
+  useEffect(() => {
+    Linking.getInitialURL().then(
+      url => url?.endsWith('/privacy') && setSheetName('privacy'),
+    );
+  }, []);
+
+  const renderLink = (name, label) => (
+    <Button variant="link" label={label} onPress={() => setSheetName(name)} />
+  );
+
   return (
-    <Screen
+    <AuthPage
       title={t('signIn.title')}
-      form={form}
-      footer={
-        <Button
-          grow
-          label={t(isPasscodeSent ? 'signIn.title' : 'signIn.sendPasscode')}
-          onPress={form.submit}
-        />
+      hint={t(`signIn.hints.${delivery ?? (serverUrl ? 'start' : 'server')}`)}
+      links={
+        <>
+          {renderLink('language', t('profile.language'))}
+          {renderLink('privacy', t('screens.Privacy'))}
+          {canChangeServer &&
+            Boolean(serverUrl) &&
+            renderLink('server', t('signIn.server'))}
+        </>
       }
     >
-      <TextField form={form} name="email" label={t('signIn.contact')} />
-      {isPasscodeSent && (
-        <TextField form={form} name="code" label={t('signIn.passcode')} />
+      {isSessionExpired && <Note text={t('signIn.sessionExpired')} />}
+      {serverUrl ? (
+        <>
+          <AuthInput
+            form={form}
+            name="contact"
+            label={t('signIn.contact')}
+            icon={
+              isPhoneText(form.values.contact) ? 'call-outline' : 'mail-outline'
+            }
+            autoCapitalize="none"
+            autoComplete="username"
+            inputMode="email"
+          />
+          {delivery && <PasscodeBoxes form={form} name="code" />}
+          {lock && <LockNote endsAt={lock.endsAt} onEnd={clearLock} />}
+          {!form.error?.fields && form.error?.status !== 429 && (
+            <FormError form={form} />
+          )}
+          <Button
+            label={t(delivery ? 'signIn.title' : 'signIn.sendPasscode')}
+            isBusy={form.isSubmitting}
+            disabled={lock?.path === (delivery ? '/auth/verify' : '/auth/code')}
+            onPress={form.submit}
+            style={styles.button}
+          />
+        </>
+      ) : (
+        <Button
+          label={t('signIn.server')}
+          onPress={() => setSheetName('server')}
+          style={styles.button}
+        />
       )}
-    </Screen>
+      {delivery && delivery !== 'manager' && (
+        <Button
+          variant="link"
+          label={t('signIn.resend')}
+          disabled={Boolean(lock)}
+          onPress={resendPasscode}
+        />
+      )}
+      {OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
+    </AuthPage>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 56,
+    marginTop: 8,
+    borderRadius: RADII.card,
+    boxShadow: SHADOWS.raised,
+  },
+});

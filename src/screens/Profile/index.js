@@ -1,1 +1,24 @@
-export default {};
+export default {
+  screens: [
+    {
+      name: 'Profile',
+      path: 'profile',
+      load: () => import('./ProfileScreen.js'),
+    },
+    {
+      name: 'Projects',
+      path: 'projects',
+      load: () => import('./ProjectsScreen.js'),
+    },
+    {
+      name: 'AddProject',
+      path: 'projects/new',
+      load: () => import('../Auth/AddProjectScreen.js'),
+    },
+    {
+      name: 'Privacy',
+      path: 'privacy',
+      load: () => import('./PrivacyScreen.js'),
+    },
+  ],
+};

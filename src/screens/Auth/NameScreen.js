@@ -1,0 +1,48 @@
+import { personNameField } from '@estatecrew/domain/accounts/signIn.js';
+import { objectField } from '@estatecrew/domain/core/fields.js';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import FormError from '../../components/FormError.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useStoreApi } from '../../store/context.js';
+import { saveProfile } from '../Profile/saveProfile.js';
+import AuthInput from './AuthInput.js';
+import AuthPage from './AuthPage.js';
+
+const schema = objectField({ name: personNameField().required() });
+
+export default function NameScreen() {
+  const { t } = useTranslation();
+  const store = useStoreApi();
+  const form = useForm({
+    schema,
+    onSubmit: payload => saveProfile(store, payload),
+  });
+  const signOut = useAction(() => store.getState().signOut());
+  return (
+    <AuthPage
+      title={t('signIn.nameTitle')}
+      hint={t('signIn.nameHint')}
+      links={
+        <Button variant="link" label={t('profile.signOut')} onPress={signOut} />
+      }
+    >
+      <AuthInput
+        autoFocus
+        form={form}
+        name="name"
+        label={t('profile.name')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      {!form.error?.fields && <FormError form={form} />}
+      <Button
+        label={t('signIn.continue')}
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </AuthPage>
+  );
+}

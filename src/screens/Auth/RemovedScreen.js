@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import EmptyState from '../../components/EmptyState.js';
+import Screen from '../../components/Screen.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useAppStore, useStoreApi } from '../../store/context.js';
+import QueueItemList from '../Sync/QueueItemList.js';
+
+export default function RemovedScreen() {
+  const { t } = useTranslation();
+  const store = useStoreApi();
+  const projectName = useAppStore(
+    ({ projects, projectId }) =>
+      projects?.find(({ id }) => id === projectId)?.name,
+  );
+  const form = useForm({
+    async onSubmit() {
+      await store.getState().refreshProjects();
+      if (store.getState().isRemoved) {
+        throw store.getState().syncError;
+      }
+    },
+  });
+  return (
+    <Screen
+      title={projectName ?? t('app.name')}
+      form={form}
+      footer={
+        <Button
+          grow
+          label={t('signIn.continue')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('projects.removed')}
+        hint={t('projects.removedHint')}
+      />
+      <QueueItemList />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/Screen.js';
+import PrivacyNotice from './PrivacyNotice.js';
+
+export default function PrivacyScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('screens.Privacy')} subtitle={t('privacy.summary')}>
+      <PrivacyNotice />
+    </Screen>
+  );
+}

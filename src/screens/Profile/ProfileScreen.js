@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import Screen from '../../components/Screen.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useContributions } from '../../navigation/areaContext.js';
+import { openScreen } from '../../navigation/navigate.js';
+import {
+  useAppStore,
+  useMember,
+  useProject,
+  useStoreApi,
+} from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import { formatDateTime } from '../../utils/dates.js';
+import MemberSummary from '../Staff/MemberSummary.js';
+import AccountCard from './AccountCard.js';
+import EditProfileSheet from './EditProfileSheet.js';
+
+function LastSyncRow() {
+  const { t } = useTranslation();
+  const store = useStoreApi();
+  const lastSyncAt = useAppStore(state => state.lastSyncAt);
+  const syncNow = useAction(async () => {
+    await store.getState().synchronize();
+    const { syncError } = store.getState();
+    if (syncError) {
+      throw syncError;
+    }
+    showToast(t('profile.synced'));
+  });
+  return (
+    <ListRow
+      icon="sync"
+      tone="green"
+      title={t('profile.lastSync')}
+      hint={formatDateTime(lastSyncAt, useProject().timeZone)}
+      accessory={
+        <Button variant="pill" label={t('profile.syncNow')} onPress={syncNow} />
+      }
+    />
+  );
+}
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const project = useProject();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Screen title={t('screens.Profile')} subtitle={project.name}>
+      <Card>
+        <MemberSummary
+          member={useMember()}
+          accessory={
+            <IconButton
+              variant="outlined"
+              icon="create-outline"
+              label={t('profile.edit')}
+              onPress={() => setIsEditing(true)}
+            />
+          }
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon="swap-horizontal"
+          title={t('home.switchProject')}
+          hint={project.name}
+          onPress={() => openScreen('Projects')}
+        />
+        <LastSyncRow />
+      </Card>
+      {useContributions('profileSections').map(({ name, Component }) => (
+        <Component key={name} />
+      ))}
+      <AccountCard onOpenPrivacy={() => openScreen('Privacy')} />
+      {isEditing && <EditProfileSheet onClose={() => setIsEditing(false)} />}
+    </Screen>
+  );
+}

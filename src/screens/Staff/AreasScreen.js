@@ -1,0 +1,117 @@
+import { createArea, updateArea } from '@estatecrew/domain/projects/areas.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import EmptyState from '../../components/EmptyState.js';
+import FormSheet from '../../components/FormSheet.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import RecordList from '../../components/RecordList.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useProject, useWorkspace } from '../../store/context.js';
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+const compareAreas = (first, second) =>
+  Boolean(first.archivedAt) - Boolean(second.archivedAt) ||
+  collator.compare(first.name, second.name);
+
+function AreaSheet({ area, onClose }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const form = useForm({
+    initialValues: { name: area.name ?? '' },
+    onSubmit: payload =>
+      workspace
+        .dispatch(area.id ? updateArea : createArea, {
+          recordId: area.id,
+          payload,
+        })
+        .then(onClose),
+  });
+  return (
+    <FormSheet
+      title={t(area.id ? 'areas.edit' : 'areas.add')}
+      form={form}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        form={form}
+        name="name"
+        label={t('areas.name')}
+        hint={t('areas.nameHint')}
+        onSubmitEditing={form.submit}
+      />
+    </FormSheet>
+  );
+}
+
+export default function AreasScreen() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const areas = [...useRecords('areas')].sort(compareAreas);
+  const [editedArea, setEditedArea] = useState(null);
+  const toggleArchived = useAction(({ id, archivedAt }) =>
+    workspace.dispatch(updateArea, {
+      recordId: id,
+      payload: { isArchived: !archivedAt },
+    }),
+  );
+
+  const renderArea = ({ item: area }) => (
+    <Card>
+      <ListRow
+        title={area.name}
+        hint={area.archivedAt && t('areas.archived')}
+        accessory={
+          <Row>
+            <IconButton
+              variant="outlined"
+              icon="create-outline"
+              label={t('areas.rename', { name: area.name })}
+              onPress={() => setEditedArea(area)}
+            />
+            <IconButton
+              variant="outlined"
+              icon={area.archivedAt ? 'arrow-undo-outline' : 'archive-outline'}
+              label={t(area.archivedAt ? 'areas.restore' : 'areas.archive', {
+                name: area.name,
+              })}
+              onPress={() => toggleArchived(area)}
+            />
+          </Row>
+        }
+      />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title={t('screens.Areas')}
+      subtitle={useProject().name}
+      scrolls={false}
+      addAction={{ label: t('areas.add'), onPress: () => setEditedArea({}) }}
+    >
+      <RecordList
+        data={areas}
+        renderItem={renderArea}
+        empty={
+          <EmptyState
+            icon="layers-outline"
+            title={t('areas.empty')}
+            hint={t('areas.emptyHint')}
+          />
+        }
+      />
+      {editedArea && (
+        <AreaSheet area={editedArea} onClose={() => setEditedArea(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { updateProject } from '@estatecrew/domain/projects/settings.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import ChipField from '../../components/ChipField.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useForm } from '../../hooks/useForm.js';
+import { goBack } from '../../navigation/navigate.js';
+import { useProject } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import CommunityFields from './CommunityFields.js';
+import RegionFields from './RegionFields.js';
+import { useServerEdit } from './useServerEdit.js';
+
+/** The settings that the user has changed, so that saving after a conflict keeps the other manager's changes. */
+function listChanges(project, values) {
+  const trackRetentionDays = Number(
+    values.trackRetentionDays.normalize('NFKC'),
+  );
+  return Object.fromEntries(
+    Object.entries({ ...values, trackRetentionDays }).filter(
+      ([field, value]) => value !== project[field],
+    ),
+  );
+}
+
+export default function ProjectSettingsScreen() {
+  const { t } = useTranslation();
+  const [project] = useState(useProject());
+  const saveEdit = useServerEdit(updateProject, project);
+  const form = useForm({
+    initialValues: {
+      ...project,
+      trackRetentionDays: String(project.trackRetentionDays),
+    },
+    async onSubmit(values) {
+      await saveEdit(listChanges(project, values));
+      showToast(t('projects.saved'));
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      title={t('screens.ProjectSettings')}
+      subtitle={project.name}
+      form={form}
+      footer={
+        <Button
+          grow
+          label={t('common.save')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Card title={t('projects.community')} icon="business">
+        <CommunityFields form={form} />
+        <TextField
+          form={form}
+          name="orderPrefix"
+          label={t('projects.orderPrefix')}
+          hint={t('projects.orderPrefixHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
+      <Card title={t('projects.region')} icon="globe">
+        <RegionFields form={form} />
+      </Card>
+      <Card title={t('projects.patrols')} icon="walk">
+        <TextField
+          form={form}
+          name="trackRetentionDays"
+          label={t('projects.trackRetention')}
+          hint={t('projects.trackRetentionHint')}
+          inputMode="numeric"
+        />
+        <ChipField
+          form={form}
+          name="usesGcj02"
+          label={t('projects.map')}
+          hint={t('projects.mapHint')}
+          options={[
+            { value: false, label: t('projects.mapStandard') },
+            { value: true, label: t('projects.mapChina') },
+          ]}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import EmptyState from '../../components/EmptyState.js';
+import RecordList from '../../components/RecordList.js';
+import Screen from '../../components/Screen.js';
+import SearchBar from '../../components/SearchBar.js';
+import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject } from '../../store/context.js';
+import { formatRoles } from '../../utils/roleNames.js';
+import InviteCard from './InviteCard.js';
+import ManagedMemberSheet from './ManagedMemberSheet.js';
+import MemberSummary from './MemberSummary.js';
+import RemovalSheet from './RemovalSheet.js';
+import RolesSheet from './RolesSheet.js';
+
+const TAB_STATUSES = { current: ['pending', 'active'], removed: ['removed'] };
+
+const normalizeSearch = text => text.toLowerCase().replace(/[\s()-]/g, '');
+
+const matchesSearch = ({ name, email, phone, roles }, search) =>
+  normalizeSearch([name, email, phone, formatRoles(roles)].join()).includes(
+    normalizeSearch(search),
+  );
+
+export default function StaffScreen() {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState('current');
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState(null);
+  const members = useRecords('members', { sort: ['name', 'id'] }).filter(
+    member =>
+      (member.joinedAt || member.status === 'pending') &&
+      matchesSearch(member, search),
+  );
+  const listTab = name =>
+    TAB_STATUSES[name].flatMap(status =>
+      members.filter(member => member.status === status),
+    );
+
+  const renderMember = ({ item: member }) => (
+    <Card
+      onPress={() => openRecord('members', member.id)}
+      actions={
+        member.status === 'pending' && (
+          <>
+            <Button
+              grow
+              variant="pill"
+              tone="green"
+              icon="checkmark"
+              label={t('staff.roleActions.pending')}
+              onPress={() => setSheet({ Component: RolesSheet, member })}
+            />
+            <Button
+              grow
+              variant="pill"
+              tone="red"
+              icon="close"
+              label={t('staff.removalActions.pending')}
+              onPress={() => setSheet({ Component: RemovalSheet, member })}
+            />
+          </>
+        )
+      }
+    >
+      <MemberSummary member={member} />
+    </Card>
+  );
+
+  return (
+    <Screen
+      title={t('screens.Staff')}
+      subtitle={useProject().name}
+      scrolls={false}
+      addAction={{
+        label: t('staff.add'),
+        onPress: () => setSheet({ Component: ManagedMemberSheet }),
+      }}
+    >
+      <RecordList
+        data={listTab(tab)}
+        renderItem={renderMember}
+        header={
+          <>
+            <InviteCard />
+            <SearchBar
+              value={search}
+              onChange={setSearch}
+              placeholder={t('staff.search')}
+            />
+            <SegmentedTabs
+              value={tab}
+              onChange={setTab}
+              options={Object.keys(TAB_STATUSES).map(value => ({
+                value,
+                label: `${t(`staff.tabs.${value}`)} ${listTab(value).length}`,
+              }))}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t(search ? 'common.noMatches' : 'staff.noneRemoved')}
+            hint={t(search ? 'common.noMatchesHint' : 'staff.noneRemovedHint')}
+          />
+        }
+      />
+      {sheet && (
+        <sheet.Component member={sheet.member} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
