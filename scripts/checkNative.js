@@ -44,6 +44,7 @@ function buildBundle(platform, bundlePath) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
@@ -99,10 +100,12 @@ function generateSpecifications(platform, packageNames) {
     `--outputPath=${outputPath}`,
   );
   const generatedPaths = readdirSync(outputPath, { recursive: true });
-  const names = packageNames.flatMap(
-    name =>
-      readJson(`node_modules/${name}/package.json`).codegenConfig?.name ?? [],
-  );
+  const names = packageNames
+    .flatMap(
+      name => readJson(`node_modules/${name}/package.json`).codegenConfig ?? [],
+    )
+    .filter(({ includesGeneratedCode }) => !includesGeneratedCode)
+    .map(({ name }) => name);
   assertEmpty(
     names.filter(
       name =>

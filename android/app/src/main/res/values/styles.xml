@@ -1,9 +1,14 @@
 <resources>
+  <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+    <item name="colorPrimary">@color/brand</item>
+    <item name="colorAccent">@color/action</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:forceDarkAllowed">false</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+  </style>
 
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-    </style>
-
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+    <item name="android:statusBarColor">@color/brand</item>
+  </style>
 </resources>
