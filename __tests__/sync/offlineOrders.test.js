@@ -6,8 +6,8 @@ import {
   selectNotSentCount,
   selectUnsyncedCount,
 } from '../../src/store/selectors.js';
+import { dropReply } from '../support/networkFaults.js';
 import {
-  dropReply,
   LEAK,
   listGroups,
   listGroupStatuses,

@@ -6,6 +6,8 @@ import {
   buildErrorReply,
   buildPortalReply,
   dropRequest,
+} from '../support/networkFaults.js';
+import {
   listGroupStatuses,
   queueOrder,
   setUpOfflineSuite,

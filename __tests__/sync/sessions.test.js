@@ -4,9 +4,8 @@ import { recordPayment } from '@estatecrew/domain/fees/recordPayment.js';
 import { expect } from 'expect';
 import { createTestClient } from '../support/apiClient.js';
 import { createTestBill, editTestMember } from '../support/fees.js';
+import { buildErrorReply, dropRequest } from '../support/networkFaults.js';
 import {
-  buildErrorReply,
-  dropRequest,
   LEAK,
   listGroupStatuses,
   queueOrder,

@@ -16,7 +16,8 @@ const REVISION_KEY = 'queueRevision';
  * - `predecessorId`: the unanswered item whose effect on the target it builds on;
  * - `status`: `pending`; `acknowledged` with `result`, until a sync delivers its
  *   effect; `conflict` or `refused` with `error`; `escalated` with `result`, when
- *   the server passed it to a manager; or `discarded`, until the next sync.
+ *   the server passed it to a manager, and `isDelivered` after a sync; or
+ *   `discarded`, until the next sync.
  */
 export function createCommandQueue(storage, coordinator, onChange) {
   const itemStorage = storage.getScope('queue');

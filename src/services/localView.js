@@ -1,5 +1,8 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { executeCommand } from '@estatecrew/domain/core/execute.js';
+import {
+  executeCommand,
+  executeOperation,
+} from '@estatecrew/domain/core/execute.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { listUnsentItems } from './queueOrder.js';
@@ -9,6 +12,7 @@ export function runLocally(
   records,
   { userId, projectId },
   { op, localId, recordId, payload, occurredAt },
+  execute = executeCommand,
 ) {
   const project = records.projects.get(projectId);
   const actor = records.members.get(userId);
@@ -18,7 +22,7 @@ export function runLocally(
       `project ${projectId} is not in the cache`,
     );
   }
-  const generator = executeCommand(commands[op], {
+  const generator = execute(commands[op], {
     project,
     actor,
     operationId: `${userId}:${localId}`,
@@ -41,15 +45,29 @@ export function runLocally(
 }
 
 /** Returns the changes that `item` makes to `records`, or null if they refuse it. */
-export function tryLocally(records, identity, item) {
+export function tryLocally(records, identity, item, execute) {
   try {
-    return runLocally(records, identity, item).changes;
+    return runLocally(records, identity, item, execute).changes;
   } catch (error) {
     // A defect in one command must not keep the app from starting and sending its queue.
     if (!(error instanceof DomainError)) {
       console.error(`Replay of ${item.op} failed`, error);
     }
     return null;
+  }
+}
+
+/** Runs a queued command as the server will: if it is refused, its `refusal` says what is kept. */
+function* executeQueued(command, input) {
+  try {
+    return yield* executeCommand(command, input);
+  } catch (error) {
+    if (!command.refusal) {
+      throw error;
+    }
+    return yield* executeOperation(input, context =>
+      command.refusal.run(context, error),
+    );
   }
 }
 
@@ -66,25 +84,9 @@ export function replayItems(baseRecords, identity, items) {
     records[entity].set(record.id, record);
   }
 
-  const unsentItems = new Set(listUnsentItems(items));
-  for (const item of items) {
-    const isUnsynced = unsentItems.has(item);
-    const { resultEntity } = commands[item.op];
-    const serverRecord =
-      resultEntity && item.result?.changeSeq ? item.result : null;
-    // A sync can deliver a command's effect before its reply arrives.
-    const isDelivered = serverRecord
-      ? baseRecords[resultEntity].get(serverRecord.id)?.changeSeq >=
-        serverRecord.changeSeq
-      : item.created.some(({ entity, id }) => baseRecords[entity].has(id));
-    if (isDelivered || !(isUnsynced || item.status === 'acknowledged')) {
-      continue;
-    }
-    for (const { entity, record, previous } of tryLocally(
-      records,
-      identity,
-      item,
-    ) ?? []) {
+  function applyItem(item, isUnsynced) {
+    const changes = tryLocally(records, identity, item, executeQueued) ?? [];
+    for (const { entity, record, previous } of changes) {
       const draftNumber = item.created.find(
         ({ id }) => id === record.id,
       )?.draftNumber;
@@ -94,6 +96,29 @@ export function replayItems(baseRecords, identity, items) {
           ? Math.max(previous.version, item.version + 1)
           : record.version;
       setRecord(entity, { draftNumber, ...record, version, isUnsynced });
+    }
+  }
+
+  const unsentItems = new Set(listUnsentItems(items));
+  for (const item of baseRecords.projects.has(identity.projectId)
+    ? items
+    : []) {
+    const isUnsynced = unsentItems.has(item);
+    const isEscalated = item.status === 'escalated';
+    const command = commands[item.op];
+    const { resultEntity } = isEscalated ? command.refusal : command;
+    const serverRecord =
+      resultEntity && item.result?.changeSeq ? item.result : null;
+    // A sync can deliver a command's effect before its reply arrives.
+    const isDelivered = serverRecord
+      ? baseRecords[resultEntity].get(serverRecord.id)?.changeSeq >=
+        serverRecord.changeSeq
+      : item.created.some(({ entity, id }) => baseRecords[entity].has(id));
+    if (isDelivered || item.isDelivered) {
+      continue;
+    }
+    if (isUnsynced || item.status === 'acknowledged') {
+      applyItem(item, isUnsynced);
     }
     if (serverRecord) {
       setRecord(resultEntity, serverRecord);

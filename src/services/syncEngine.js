@@ -36,8 +36,12 @@ export function getRetryDelayMs(failureCount, errors) {
   );
 }
 
-const isSettled = ({ status }) =>
-  status === 'acknowledged' || status === 'discarded';
+const isEscalated = ({ status }) => status === 'escalated';
+
+/** Whether the item waits only for a sync to deliver its effect. */
+const isSettled = item =>
+  ['acknowledged', 'discarded'].includes(item.status) ||
+  (isEscalated(item) && !item.isDelivered);
 
 /**
  * Sends the queue and pulls changes. Neither ever rejects: failures are reported
@@ -116,22 +120,34 @@ export function createSyncEngine({
     return page.hasMore;
   }
 
+  /** Deletes `settledItems`, except escalated ones, which the user has yet to see. */
+  async function retireItems(settledItems) {
+    const ids = new Set(settledItems.map(({ localId }) => localId));
+    if (ids.size === 0 || isClosed) {
+      return;
+    }
+    const { remove } = await queue.edit(items => {
+      const retired = items.filter(
+        item => ids.has(item.localId) && isSettled(item),
+      );
+      return {
+        save: retired
+          .filter(isEscalated)
+          .map(item => ({ ...item, isDelivered: true })),
+        remove: retired.filter(item => !isEscalated(item)),
+      };
+    });
+    await onItemsRemoved(remove);
+  }
+
   async function pullPages() {
     await refreshCache();
     const settledItems = queue.getItems().filter(isSettled);
-    const settledIds = new Set(settledItems.map(({ localId }) => localId));
     let hasMore = true;
     while (hasMore && !isClosed) {
       hasMore = await pullPage();
     }
-    if (settledIds.size > 0 && !isClosed) {
-      const { remove } = await queue.edit(items => ({
-        remove: items.filter(
-          item => settledIds.has(item.localId) && isSettled(item),
-        ),
-      }));
-      await onItemsRemoved(remove);
-    }
+    await retireItems(settledItems);
   }
 
   async function refreshCache() {
@@ -150,6 +166,7 @@ export function createSyncEngine({
       const clearing = cache.clear();
       onPage({ resetRequired: true, changes: {}, removedIds: {} });
       await clearing;
+      await retireItems(queue.getItems().filter(isSettled));
     }
   }
 

@@ -1,0 +1,215 @@
+import { isDeepStrictEqual } from 'node:util';
+import { groupByAction, hasFailed } from '../../src/store/selectors.js';
+import { isRemoved } from './faults.js';
+import { mayReceive } from './visibility.js';
+
+const TABLES = [
+  'orders',
+  'media',
+  'patrolRuns',
+  'trackBatches',
+  'checkTasks',
+  'bills',
+  'payments',
+  'paymentExceptions',
+  'visits',
+];
+
+const sumField = (rows, field) =>
+  rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
+
+/** Checks a reply as it leaves the server, whether or not it reaches the phone. */
+export async function checkReply(world, config, { status, data: text }) {
+  const user = world.usersByToken.get(
+    config.headers.Authorization?.split(' ')[1],
+  );
+  const entry = world.ledger.get(config.headers['Idempotency-Key']);
+  const { changes = {}, data } = JSON.parse(text);
+  const isAllowed = (entity, record) =>
+    user.possibleRoles.some(roles =>
+      mayReceive({ id: user.id, roles }, entity, record),
+    );
+  const assertAllowed = (entity, record) =>
+    world.verify(
+      isAllowed(entity, record),
+      `${user.key} received ${entity} ${record.id} from ${config.url}`,
+    );
+
+  for (const [entity, records] of Object.entries(changes)) {
+    records.forEach(record => assertAllowed(entity, record));
+  }
+  if (entry) {
+    world.verify(entry.user === user, `${entry.label} was sent as ${user.key}`);
+    if (status < 500 && status !== 401) {
+      entry.firstStatus ??= status;
+    }
+    const entity =
+      status === 202 ? 'paymentExceptions' : entry.command.resultEntity;
+    if (data?.projectId && !isAllowed(entity, data)) {
+      // A repeat is answered with the first result, to a member who may see the record now.
+      const [current] = await world.cluster.server.models.find(entity, {
+        filter: { projectId: data.projectId, id: data.id },
+      });
+      const { assigneeId, events } = current;
+      assertAllowed(entity, { ...data, assigneeId, events });
+    }
+  }
+}
+
+async function readDatabase({ cluster: { server }, community: { project } }) {
+  const database = {
+    revisions: await server.models.execute({
+      text: 'SELECT before, after FROM revisions WHERE project_id = $1',
+      values: [project.id],
+    }),
+  };
+  for (const table of TABLES) {
+    database[table] = await server.models.find(table, {
+      filter: { projectId: project.id },
+    });
+  }
+  return database;
+}
+
+function checkEffect(
+  { verify },
+  database,
+  { label, user, actedAt, photoKeys },
+  effect,
+) {
+  const { actorId = user.id, at = actedAt } = effect;
+  verify(actorId === user.id, `${label} is attributed to ${actorId}`);
+  verify(at === actedAt, `${label} happened at ${actedAt}, not ${at}`);
+  verify(
+    photoKeys.every(
+      key =>
+        effect.photoKeys.includes(key) &&
+        database.media.some(({ id }) => id === key),
+    ),
+    `${label} lost its photos on the way`,
+  );
+}
+
+function checkAction(world, database, entry) {
+  const { label, localId, user, isAccepted, isDiscarded, firstStatus } = entry;
+  const effects = entry.findEffects(database);
+  const isShown = groupByAction(user.phone.getState().queueItems).some(
+    group =>
+      hasFailed(group) && group.items.some(item => item.localId === localId),
+  );
+  const expectedCount = isAccepted && !isShown && !isDiscarded ? 1 : 0;
+  // A delayed copy of a refused request succeeds if the cause of the refusal has gone.
+  const isLateSuccess = firstStatus >= 400 && effects.length === 1;
+  world.verify(
+    effects.length === expectedCount || isLateSuccess,
+    `${label} took effect ${effects.length} times, expected ${expectedCount}`,
+  );
+  effects.forEach(effect => checkEffect(world, database, entry, effect));
+  if (isAccepted) {
+    const outcome = isShown ? 'shownAsNotSent' : 'applied';
+    world.countEvent('outcomes', isDiscarded ? 'discardedByUser' : outcome);
+  }
+  return isShown;
+}
+
+function checkMoney(
+  { verify, ledger, countEvent },
+  { bills, payments, paymentExceptions },
+) {
+  const takenCents = sumField(
+    [...ledger.values()].filter(({ isAccepted }) => isAccepted),
+    'cashCents',
+  );
+  const recordedCents = sumField(
+    [...payments, ...paymentExceptions].filter(row => row.temporaryReceiptNo),
+    'amountCents',
+  );
+  verify(
+    takenCents === recordedCents,
+    `${takenCents} cents were taken, and ${recordedCents} recorded`,
+  );
+  paymentExceptions.forEach(() => countEvent('outcomes', 'paymentExceptions'));
+  for (const { id, amountCents, paidCents, status } of bills) {
+    const sumCents = sumField(
+      payments.filter(({ billId }) => billId === id),
+      'amountCents',
+    );
+    const expectedStatuses = { 0: ['unpaid', 'void'], [amountCents]: ['paid'] }[
+      sumCents
+    ] ?? ['partial'];
+    verify(
+      paidCents === sumCents &&
+        sumCents >= 0 &&
+        sumCents <= amountCents &&
+        expectedStatuses.includes(status),
+      `bill ${id} of ${amountCents} is ${status} with paidCents ${paidCents} and payments of ${sumCents}`,
+    );
+  }
+}
+
+async function readFreshSync({ client }) {
+  const records = new Map();
+  for (let page = { hasMore: true, cursor: '' }; page.hasMore;) {
+    page = await client.get(`/sync?cursor=${page.cursor}`);
+    for (const [entity, changed] of Object.entries(page.changes)) {
+      changed.forEach(record => records.set(`${entity} ${record.id}`, record));
+    }
+  }
+  return records;
+}
+
+function checkCache({ verify }, { key, phone }, expected) {
+  const actual = new Map(
+    Object.entries(phone.getState().records).flatMap(([entity, records]) =>
+      Array.from(records, ([id, record]) => [`${entity} ${id}`, record]),
+    ),
+  );
+  for (const name of new Set([...expected.keys(), ...actual.keys()])) {
+    verify(
+      isDeepStrictEqual(actual.get(name), expected.get(name)),
+      `the cache of ${key} differs from a fresh sync at ${name}`,
+    );
+  }
+}
+
+/** Checks the state after the network has healed. Problems go to `world.verify`. */
+export async function checkOutcome(world) {
+  const { verify, users, ledger } = world;
+  for (const user of users) {
+    const expected = isRemoved(user) ? new Map() : await readFreshSync(user);
+    checkCache(world, user, expected);
+    await user.phone.restart();
+    checkCache(world, user, expected);
+  }
+  const database = await readDatabase(world);
+  const shownEntries = [...ledger.values()].filter(entry =>
+    checkAction(world, database, entry),
+  );
+  for (const { key, phone } of users) {
+    const shown = shownEntries.filter(({ user }) => user.key === key);
+    verify(
+      phone.getState().queueItems.length === shown.length,
+      `the queue of ${key} is not empty`,
+    );
+    verify(
+      isDeepStrictEqual(
+        new Set(phone.photos.keys()),
+        new Set(shown.flatMap(({ photoKeys }) => photoKeys)),
+      ),
+      `the photos on the phone of ${key} are not those of its unsent work`,
+    );
+  }
+  checkMoney(world, database);
+  for (const [table, field] of [
+    ['orders', 'number'],
+    ['payments', 'receiptNo'],
+  ]) {
+    const numbers = new Set(
+      database[table].map(row => row[field]).filter(Boolean),
+    );
+    verify(
+      numbers.size === database[table].length,
+      `${field} is not unique in ${table}`,
+    );
+  }
+}

@@ -1,0 +1,45 @@
+import pino from 'pino';
+import { startServer } from '../../backend/listen.js';
+import { startTestServer } from '../support/server.js';
+
+// Later edits overwrite an edit, so the checker counts edits in this log.
+const REVISION_LOG_STATEMENTS = [
+  'CREATE TABLE revisions (project_id uuid, before jsonb, after jsonb)',
+  `CREATE FUNCTION log_revision() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+     INSERT INTO revisions VALUES (NEW.project_id, to_jsonb(OLD), to_jsonb(NEW));
+     RETURN NULL;
+   END $$`,
+  ...['orders', 'devices', 'check_tasks', 'routes', 'units', 'bills'].map(
+    table => `CREATE TRIGGER log_revision AFTER UPDATE ON ${table} FOR EACH ROW
+      WHEN (OLD.version <> NEW.version) EXECUTE FUNCTION log_revision()`,
+  ),
+];
+
+/** Two servers on one new database. The second can be restarted; `errors` collects what they log. */
+export async function startCluster() {
+  const errors = [];
+  const logger = pino({ level: 'error' }, { write: line => errors.push(line) });
+  const server = await startTestServer({ logger });
+  for (const text of REVISION_LOG_STATEMENTS) {
+    await server.models.execute({ text });
+  }
+  const { services, httpServer, url, close, ...dependencies } = server;
+  let secondServer = await startServer(dependencies);
+
+  function stopSecondServer() {
+    const closing = secondServer.close();
+    secondServer.httpServer.closeAllConnections();
+    return closing;
+  }
+
+  return {
+    server,
+    errors,
+    listUrls: () => [url, secondServer.url],
+    async restartServer() {
+      await stopSecondServer();
+      secondServer = await startServer(dependencies);
+    },
+    close: () => stopSecondServer().then(close),
+  };
+}

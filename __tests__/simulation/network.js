@@ -1,0 +1,60 @@
+import axios from 'axios';
+import {
+  buildErrorReply,
+  buildPortalReply,
+  dropReply,
+  dropRequest,
+} from '../support/networkFaults.js';
+
+const FAULT_PROBABILITY = 0.25;
+const sendRequest = axios.getAdapter('http');
+
+const NETWORK_FAULTS = {
+  lostRequest: dropRequest,
+  lostReply: dropReply,
+  duplicateRequest: async send => {
+    const [first, second] = await Promise.allSettled([send(), send()]);
+    return second.value ?? first.value ?? dropRequest();
+  },
+  // The phone times out, and the request reaches the server in a later round.
+  delayedRequest(send, { delayedRequests }) {
+    delayedRequests.push(send);
+    return dropRequest();
+  },
+  // The reply is overtaken by that of a later request.
+  async delayedReply(send, { cluster }) {
+    const reply = await send();
+    await axios.get(`${cluster.server.url}/health`, { proxy: false });
+    return reply;
+  },
+  serverErrorBeforeWrite: () => buildErrorReply(503, 'unavailable'),
+  serverErrorAfterWrite: send =>
+    send().then(() => buildErrorReply(500, 'internal_error')),
+  rateLimit: () =>
+    buildErrorReply(429, 'rate_limited', { 'retry-after': '30' }),
+  captivePortal: (_send, _world, random) =>
+    buildPortalReply(random.pickItem([200, 302, 401, 403, 511])),
+};
+
+/** Returns the `intercept` of `user`'s phone, which spreads requests over the servers and injects faults. */
+export const createFaultyNetwork = (world, user, random) => async config => {
+  const urls = world.cluster.listUrls;
+  let serverIndex = random.drawInteger(0, 1);
+  async function send() {
+    const baseURL = urls()[serverIndex++ % 2];
+    const reply = await sendRequest({
+      ...config,
+      baseURL,
+      proxy: false,
+      maxRedirects: 0,
+    });
+    await world.observeReply(config, reply);
+    return reply;
+  }
+  if (world.isHealthy || !random.drawBoolean(FAULT_PROBABILITY)) {
+    return send();
+  }
+  const name = random.pickItem(Object.keys(NETWORK_FAULTS));
+  world.logEvent('faults', name, user, `${config.method} ${config.url}`);
+  return NETWORK_FAULTS[name](send, world, random);
+};

@@ -1,0 +1,17 @@
+import { CHECK_WORK } from './checks.js';
+import { FEE_WORK } from './fees.js';
+import { ORDER_WORK } from './orders.js';
+import { PATROL_WORK } from './patrol.js';
+
+/**
+ * What users do, by name. `weights` says how often each role does it, with `any` for
+ * all. `plan(context)` returns nothing, or the requests of `workspace.dispatchAll`. A
+ * request's `findEffects(database)` lists its traces on the server by a value that is
+ * unique to it, each with whichever of `actorId`, `at` and `photoKeys` it records.
+ */
+export const WORK = {
+  ...ORDER_WORK,
+  ...PATROL_WORK,
+  ...CHECK_WORK,
+  ...FEE_WORK,
+};

@@ -1,0 +1,115 @@
+import { addCheckIn } from '@estatecrew/domain/patrol/checkIns.js';
+import { editRoute } from '@estatecrew/domain/patrol/routeCommands.js';
+import { getStartState } from '@estatecrew/domain/patrol/rules.js';
+import {
+  addTrackPoints,
+  createPatrolRun,
+  finishPatrolRun,
+  startPatrolRun,
+} from '@estatecrew/domain/patrol/runCommands.js';
+import { defineEdit } from './edits.js';
+
+/** Work on a run that the guard has started. `plan` also gets one of its checkpoints. */
+const defineRunWork = (weight, command, plan) => ({
+  weights: { security: weight },
+  plan(context) {
+    const { pickRecord, member, random } = context;
+    const run = pickRecord(
+      'patrolRuns',
+      ({ status, guardId }) => status === 'active' && guardId === member.id,
+    );
+    return (
+      run && {
+        command,
+        recordId: run.id,
+        ...plan(context, random.pickItem(run.checkpoints)),
+      }
+    );
+  },
+});
+
+export const PATROL_WORK = {
+  editRoute: defineEdit({ manager: 1 }, editRoute, 'name'),
+  createRun: {
+    weights: { security: 1 },
+    plan: ({ pickRecord, newId }) => ({
+      command: createPatrolRun,
+      recordId: newId,
+      payload: { routeId: pickRecord('routes')?.id },
+      findEffects: ({ patrolRuns }) =>
+        patrolRuns
+          .filter(({ id }) => id === newId)
+          .map(run => ({ at: run.scheduledAt })),
+    }),
+  },
+  startRun: {
+    weights: { security: 4 },
+    plan({ pickRecord, member, now, isFirstAttempt }) {
+      const run = pickRecord(
+        'patrolRuns',
+        each => !each.guardId && getStartState(each, now) === 'open',
+      );
+      return (
+        run &&
+        isFirstAttempt(run.id) && {
+          command: startPatrolRun,
+          recordId: run.id,
+          payload: { routeVersion: run.routeVersion },
+          findEffects: ({ patrolRuns }) =>
+            patrolRuns
+              .filter(
+                ({ id, originalRunId, guardId }) =>
+                  (originalRunId ?? id) === run.id && guardId === member.id,
+              )
+              .map(({ startedAt }) => ({ at: startedAt })),
+        }
+      );
+    },
+  },
+  checkIn: defineRunWork(
+    5,
+    addCheckIn,
+    ({ serial, takePhotos }, { id, lat, lng }) => {
+      const accuracyM = 5 + serial / 1024;
+      return {
+        payload: {
+          checkpointId: id,
+          lat,
+          lng,
+          accuracyM,
+          photoKey: takePhotos(0.1)[0],
+        },
+        findEffects: ({ patrolRuns }) =>
+          patrolRuns.flatMap(({ checkIns, guardId }) =>
+            checkIns
+              .filter(checkIn => checkIn.accuracyM === accuracyM)
+              .map(({ at, photoKey }) => ({
+                actorId: guardId,
+                at,
+                photoKeys: photoKey ? [photoKey] : [],
+              })),
+          ),
+      };
+    },
+  ),
+  addTrackPoints: defineRunWork(
+    4,
+    addTrackPoints,
+    ({ serial, now }, { lat, lng }) => ({
+      payload: {
+        points: [{ at: now, lat, lng, accuracyM: 5, stepsCum: serial }],
+      },
+      findEffects: ({ trackBatches }) =>
+        trackBatches
+          .flatMap(({ points }) => points)
+          .filter(({ stepsCum }) => stepsCum === serial),
+    }),
+  ),
+  finishRun: defineRunWork(2, finishPatrolRun, ({ serial }) => ({
+    payload: { steps: serial },
+    findEffects: ({ patrolRuns }) =>
+      patrolRuns
+        .filter(({ steps }) => steps === serial)
+        .map(run => ({ actorId: run.guardId, at: run.finishedAt })),
+  })),
+};

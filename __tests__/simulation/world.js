@@ -1,0 +1,103 @@
+import { DAY_MS } from '@estatecrew/domain/core/time.js';
+import { DEMO_STAFF } from '../../dev/demo/staff.js';
+import { getDaysAgo } from '../support/checks.js';
+import { createTestBill, createTestUnit } from '../support/fees.js';
+import { createTestRoute } from '../support/patrols.js';
+import { createTestPhone } from '../support/phone.js';
+import { checkReply } from './checker.js';
+import { createFaultyNetwork } from './network.js';
+import { createRandom } from './random.js';
+
+// A seed lasts 45 minutes on average, so most cross midnight and a patrol's start window.
+const START_TIME = '2027-03-10T23:30:00Z';
+const PATROL_TIMES = ['23:30', '00:00', '00:30'];
+
+async function createRecords(server, community) {
+  const { manager } = community;
+  await createTestRoute(community, { times: PATROL_TIMES });
+  for (const number of ['1', '2', '3']) {
+    await manager.post('/devices', {
+      code: `PUMP-${number}`,
+      name: 'Pump',
+      maintIntervalDays: 30,
+      lastMaintAt: getDaysAgo(server, 31),
+    });
+    const unit = await createTestUnit(manager, {
+      room: number,
+      ownerName: 'Mr Wu',
+      ownerPhone: '202 555 0150',
+    });
+    for (const period of ['2027-01', '2027-02']) {
+      await createTestBill(manager, { unitId: unit.id, period });
+    }
+  }
+}
+
+/**
+ * A new community with a phone for each member. `ledger` is the checker's own record
+ * of each command that a user issued, by idempotency key.
+ */
+export async function createWorld(cluster, seed) {
+  const { server } = cluster;
+  server.clock.setNow(START_TIME, { isFrozen: true });
+  const community = await server.createCommunity();
+  await createRecords(server, community);
+  const world = {
+    cluster,
+    community,
+    random: createRandom(seed),
+    isHealthy: true,
+    ledger: new Map(),
+    usersByToken: new Map(),
+    delayedRequests: [],
+    report: { seed, problems: [], log: [], counts: {} },
+    verify: (condition, problem) =>
+      condition || world.report.problems.push(problem),
+    observeReply: (config, reply) =>
+      checkReply(world, config, reply).catch(error =>
+        world.verify(false, error.stack),
+      ),
+    countEvent(group, name) {
+      const { counts } = world.report;
+      counts[`${group}.${name}`] = (counts[`${group}.${name}`] ?? 0) + 1;
+    },
+    logEvent(group, name, user, details = '') {
+      world.countEvent(group, name);
+      world.report.log.push(
+        `${server.clock.getNow()} ${user.key} ${group}.${name} ${details}`,
+      );
+    },
+    async issueSession(user) {
+      const accessToken = await server.services.tokens.issueToken(user.id);
+      world.usersByToken.set(accessToken, user);
+      return { accessToken, user: user.client.user };
+    },
+    /** Runs `work(state)` in the user's app, which may be killed or out of storage meanwhile. */
+    runOnPhone: ({ phone }, work) =>
+      work(phone.getState()).catch(error => {
+        if (phone.isRunning() && !phone.isStorageFull) {
+          throw error;
+        }
+      }),
+  };
+  world.users = Object.entries(DEMO_STAFF).map(([key, { roles }], index) => {
+    const user = {
+      key,
+      id: community[key].id,
+      client: community[key],
+      possibleRoles: [roles],
+      phone: createTestPhone(server),
+      random: createRandom(`${seed}:${key}`),
+      serial: 1000 * (index + 1),
+      attemptedIds: new Set(),
+    };
+    user.phone.clockErrorMs = user.random.pickItem([-DAY_MS, 0, 0, DAY_MS]);
+    user.phone.intercept = createFaultyNetwork(
+      world,
+      user,
+      createRandom(`${seed}:${key}:network`),
+    );
+    return user;
+  });
+  return world;
+}
