@@ -12,6 +12,8 @@ const OPERATORS = {
   overlaps: (column, operand) => `${column} && ${operand}`,
   contains: (column, operand) =>
     `strpos(lower(${column}), lower(${operand})) > 0`,
+  mayContain: (column, operand) =>
+    `list_grams(${column}) @> list_grams(${operand})`,
 };
 
 /** Calls `build(bind)`, where `bind(value)` returns a placeholder, and returns the statement. */

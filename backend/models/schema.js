@@ -11,21 +11,26 @@ const ACCESS_FIELDS = ['audience', 'pastAudience'];
 export async function loadSchema(pool) {
   const { rows } = await pool.query(`
     SELECT relname AS name,
-           json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod)) ORDER BY attnum) AS columns
+           json_agg(json_build_object('name', attname, 'type', format_type(atttypid, atttypmod), 'isGenerated', attgenerated <> '') ORDER BY attnum) AS columns
     FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
     WHERE relnamespace = current_schema()::regnamespace AND relkind IN ('r', 'p')
-      AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+      AND attnum > 0 AND NOT attisdropped
     GROUP BY relname`);
   return Object.fromEntries(
     rows.map(row => {
-      const columns = row.columns.map(({ name, type }) => ({
+      const allColumns = row.columns.map(({ name, ...column }) => ({
         field: toCamelCase(name),
         sql: `"${name}"`,
-        type,
+        ...column,
       }));
+      const columns = allColumns.filter(({ isGenerated }) => !isGenerated);
       const table = {
         name: row.name,
         columns: new Map(columns.map(column => [column.field, column])),
+        // A generated column can be filtered on, but is neither written nor selected.
+        filterColumns: new Map(
+          allColumns.map(column => [column.field, column]),
+        ),
         recordColumns: columns.filter(
           ({ field }) => !ACCESS_FIELDS.includes(field),
         ),
@@ -39,7 +44,7 @@ export async function loadSchema(pool) {
 }
 
 export function getColumn(table, field) {
-  const column = table.columns.get(field);
+  const column = table.filterColumns.get(field);
   if (!column) {
     throw new Error(`Table ${table.name} has no column for field ${field}`);
   }

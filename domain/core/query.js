@@ -16,6 +16,8 @@ const OPERATORS = {
   overlaps: (values, operand) => operand.some(item => values.includes(item)),
   contains: (value, operand) =>
     value !== null && value.toLowerCase().includes(operand.toLowerCase()),
+  // Lets PostgreSQL narrow a `contains` by a search index. It never excludes a match.
+  mayContain: () => true,
 };
 
 /** Flattens `filter` to `[field, operator, operand]` triples. */

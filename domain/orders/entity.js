@@ -13,7 +13,7 @@ import {
   ORDER_TYPES,
   STATUS_GROUPS,
 } from './rules.js';
-import { buildSearchFilter } from './search.js';
+import { buildSearchFilters } from './search.js';
 
 const READER_ROLES = {
   repair: ['repair'],
@@ -71,7 +71,7 @@ export const orders = defineEntity({
     const filter = {
       ...fields,
       createdAt: { lt: createdBefore },
-      or: search ? buildSearchFilter(search, member) : undefined,
+      and: search ? buildSearchFilters(search, member) : undefined,
     };
     if (!statusGroup || statusGroup === 'done') {
       return {

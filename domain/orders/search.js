@@ -6,8 +6,8 @@ const PHONE_SEARCH_PATTERN = /^[\d\s+()-]{5,}$/;
 export const getPhoneDigits = phoneText =>
   phoneText?.normalize('NFKC').replace(/\D/g, '') || null;
 
-/** Lists the filters of which an order must match one. A resident matches only for those who may read them. */
-export function buildSearchFilter(search, member) {
+/** Lists the filters that a match satisfies. A resident matches only for those who may read them. */
+export function buildSearchFilters(search, member) {
   const matchFields = (...fields) =>
     fields.map(field => ({ [field]: { contains: search } }));
   const digits =
@@ -21,5 +21,11 @@ export function buildSearchFilter(search, member) {
       ? undefined
       : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
   };
-  return [...matchFields('number', 'title', 'locationText'), residentFilter];
+  const indexFilters = [search, digits]
+    .filter(Boolean)
+    .map(text => ({ searchText: { mayContain: text } }));
+  return [
+    { or: indexFilters },
+    { or: [...matchFields('number', 'title', 'locationText'), residentFilter] },
+  ];
 }
