@@ -34,6 +34,26 @@ export const findCheckIn = ({ checkIns }, checkpointId) =>
 export const listUncheckedCheckpoints = run =>
   run.checkpoints.filter(({ id }) => !findCheckIn(run, id));
 
+/** The unchecked checkpoint that a guard at `fix` means: the nearest, or without a usable fix the next of the route. */
+export function suggestCheckpoint(run, fix) {
+  const unchecked = listUncheckedCheckpoints(run);
+  if (!fix || !isAccurate(fix)) {
+    const latestId = run.checkIns[run.checkIns.length - 1]?.checkpointId;
+    const ahead = run.checkpoints.slice(
+      run.checkpoints.findIndex(({ id }) => id === latestId) + 1,
+    );
+    return (
+      unchecked.find(checkpoint => ahead.includes(checkpoint)) ?? unchecked[0]
+    );
+  }
+  unchecked.sort(
+    (first, second) => getDistanceM(first, fix) - getDistanceM(second, fix),
+  );
+  return (
+    unchecked.find(checkpoint => isInRange(checkpoint, fix)) ?? unchecked[0]
+  );
+}
+
 export function getCoveragePct(run) {
   const total = run.checkpoints.length;
   return ((total - listUncheckedCheckpoints(run).length) * 100) / total;
@@ -86,19 +106,15 @@ export function isTodaysRun(run, now, timeZone) {
   );
 }
 
-/** Returns 'flagged', 'missed', 'incomplete' or null. */
-export function getRunProblem({ flagged, status, coveragePct }) {
-  if (flagged) {
-    return 'flagged';
-  }
-  if (status === 'missed') {
-    return 'missed';
-  }
-  return status === 'done' && coveragePct < 100 ? 'incomplete' : null;
-}
+export const isRunIncomplete = ({ status, coveragePct }) =>
+  status === 'done' && coveragePct < 100;
+
+export const hasMockedPositions = ({ hasMockedPoints, checkIns }) =>
+  hasMockedPoints || checkIns.some(({ isMocked }) => isMocked);
 
 export const canReviewRun = run =>
-  run.flagged || (!run.review && getRunProblem(run) !== null);
+  run.flagged ||
+  (!run.review && (run.status === 'missed' || isRunIncomplete(run)));
 
 /** Whether the run belongs on the Supervision board. A flag stays until it is dismissed. */
 export const needsSupervision = (run, now) =>

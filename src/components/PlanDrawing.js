@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Circle, Polyline, Svg } from 'react-native-svg';
 import { COLORS, TONES } from '../constants/theme.js';
-import AppText from './AppText.js';
-
-const MARKER_SIZE = 24;
+import PlanMarker from './PlanMarker.js';
 
 /** The route, track and position of a PlanView. `toPixels` maps coordinates to the view. */
 export default function PlanDrawing({
@@ -66,26 +64,14 @@ export default function PlanDrawing({
           />
         )}
       </Svg>
-      {checkpoints.map(checkpoint => {
-        const { x: left, y: top } = toPixels(checkpoint);
-        return (
-          <View
-            key={checkpoint.id}
-            style={[
-              styles.marker,
-              { left, top, backgroundColor: getColor(checkpoint) },
-            ]}
-          >
-            <AppText
-              variant="badge"
-              color={COLORS.onBrand}
-              allowFontScaling={false}
-            >
-              {checkpoint.label}
-            </AppText>
-          </View>
-        );
-      })}
+      {checkpoints.map(checkpoint => (
+        <PlanMarker
+          key={checkpoint.id}
+          {...toPixels(checkpoint)}
+          label={checkpoint.label}
+          color={getColor(checkpoint)}
+        />
+      ))}
       {position && (
         <View
           style={[
@@ -99,15 +85,6 @@ export default function PlanDrawing({
 }
 
 const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    margin: -MARKER_SIZE / 2,
-    borderRadius: MARKER_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   position: {
     position: 'absolute',
     width: 16,

@@ -178,12 +178,12 @@ export function createPatrolTracker({
   }
 
   /** Measures what this device has recorded of `run`, or returns null if it has nothing. */
-  function measureRun(run) {
+  function measureRun(run, now = workspace.getNow()) {
     const recording = findRecording(run);
     return recording && run.startedAt
       ? measureTrack(recording.points, {
           from: run.startedAt,
-          to: run.finishedAt ?? workspace.getNow(),
+          to: run.finishedAt ?? now,
         })
       : null;
   }

@@ -1,1 +1,104 @@
-export default {};
+import { needsSupervision } from '@estatecrew/domain/patrol/rules.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { listDeadlines } from './deadlines.js';
+import PatrolCounter from './PatrolCounter.js';
+import { patrolQueueDescriptions } from './queueDescriptions.js';
+
+const GUARDS = ['security'];
+const MANAGERS = ['manager'];
+
+const useSupervisedRuns = now =>
+  useRecords('patrolRuns', {
+    sort: ['scheduledAt', 'id'],
+    isDescending: true,
+  }).filter(run => needsSupervision(run, now));
+
+const countOpenWork = (records, userId) =>
+  [...records.routes.values()].filter(
+    ({ guardIds, archivedAt }) => !archivedAt && guardIds.includes(userId),
+  ).length;
+
+export default {
+  screens: [
+    {
+      name: 'Patrol',
+      path: 'patrols',
+      roles: GUARDS,
+      load: () => import('./PatrolScreen.js'),
+    },
+    {
+      name: 'PatrolRun',
+      path: 'patrols/:id',
+      roles: GUARDS,
+      load: () => import('./PatrolRunScreen.js'),
+    },
+    {
+      name: 'Routes',
+      path: 'routes',
+      roles: MANAGERS,
+      load: () => import('./RouteListScreen.js'),
+    },
+    {
+      name: 'RouteEditor',
+      path: 'route-editor/:id?',
+      roles: MANAGERS,
+      load: () => import('./RouteEditorScreen.js'),
+    },
+    {
+      name: 'SitePlan',
+      path: 'site-plan',
+      roles: MANAGERS,
+      load: () => import('./SitePlanScreen.js'),
+    },
+  ],
+  tiles: [
+    {
+      screen: 'Patrol',
+      labelKey: 'screens.Patrol',
+      icon: 'walk',
+      tone: 'violet',
+      section: 'work',
+      position: 30,
+      roles: GUARDS,
+    },
+    {
+      screen: 'Routes',
+      labelKey: 'screens.Routes',
+      icon: 'map',
+      tone: 'violet',
+      section: 'admin',
+      position: 120,
+      roles: MANAGERS,
+    },
+  ],
+  counters: [
+    { name: 'patrols', position: 30, roles: GUARDS, Component: PatrolCounter },
+  ],
+  homeCards: [
+    {
+      name: 'activeRun',
+      position: -10,
+      roles: GUARDS,
+      load: () => import('./ActiveRunCard.js'),
+    },
+  ],
+  effects: [
+    {
+      name: 'patrolTracking',
+      roles: GUARDS,
+      load: () => import('./PatrolTracking.js'),
+    },
+  ],
+  supervisionSections: [
+    {
+      name: 'patrols',
+      titleKey: 'patrol.supervision',
+      useItems: useSupervisedRuns,
+      load: () => import('./RunCard.js'),
+    },
+  ],
+  orderLinks: [{ name: 'patrolRun', load: () => import('./OrderRunLink.js') }],
+  queueDescriptions: patrolQueueDescriptions,
+  deadlines: [{ listDeadlines }],
+  openWork: [{ labelKey: 'routes.openWork', countOpenWork }],
+};

@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+import { usePlatform, useStoreApi } from '../store/context.js';
+import { getPatrolStore } from '../store/patrolStore.js';
+
+export const usePatrolStore = selector =>
+  useStore(getPatrolStore(useStoreApi(), usePlatform()), selector);
+
+/** Whether this device is recording `run`. */
+export const useIsTracked = ({ id, originalRunId }) =>
+  usePatrolStore(({ trackedRunId }) => trackedRunId === (originalRunId ?? id));

@@ -1,0 +1,171 @@
+import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import { timeOfDayField } from '@estatecrew/domain/patrol/fields.js';
+import {
+  checkpointSchema,
+  createRoute,
+  editRoute,
+} from '@estatecrew/domain/patrol/routeCommands.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import ConfirmSheet from '../../components/ConfirmSheet.js';
+import DraftNote from '../../components/DraftNote.js';
+import LoadState from '../../components/LoadState.js';
+import Note from '../../components/Note.js';
+import Screen from '../../components/Screen.js';
+import SelectField from '../../components/SelectField.js';
+import TextField from '../../components/TextField.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecordDetail } from '../../hooks/useRecordDetail.js';
+import { goBack } from '../../navigation/navigate.js';
+import { useWorkspace } from '../../store/context.js';
+import { showToast } from '../../store/toasts.js';
+import { useRefusedItem } from '../Orders/useRefusedItem.js';
+import CheckpointsField from './CheckpointsField.js';
+import RouteLabels from './RouteLabels.js';
+
+const EMPTY_ROUTE = { name: '', checkpoints: [], times: [], guardIds: [] };
+
+const toValues = ({ name, checkpoints, times, guardIds }) => ({
+  name,
+  checkpoints: checkpoints.map(checkpoint => checkpointSchema.cast(checkpoint)),
+  times: times.join(', '),
+  guardIds,
+});
+
+function parseTimes(text) {
+  const times = text.split(/[\s,;，；、]+/).filter(Boolean);
+  if (!times.every(time => timeOfDayField().isValidSync(time))) {
+    throw createFieldError(
+      'time_of_day_invalid',
+      'times',
+      `times ${text} has an entry that is not HH:mm`,
+    );
+  }
+  return times;
+}
+
+function RouteForm({ route, refusedItem }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const guardOptions = useAssigneeOptions({
+    roles: ['security', 'manager'],
+    preferredRole: 'security',
+  });
+  const [isArchiving, setIsArchiving] = useState(false);
+  const savedText = JSON.stringify(toValues(route ?? EMPTY_ROUTE));
+  const form = useForm({
+    draftKey: !refusedItem && `route:${route?.id ?? 'new'}`,
+    initialValues: {
+      ...toValues(refusedItem?.payload ?? route ?? EMPTY_ROUTE),
+      base: { version: route?.version, savedText },
+    },
+    toPayload: values => ({
+      ...values,
+      times: parseTimes(values.times),
+      guardIds: values.guardIds.filter(id =>
+        guardOptions.some(({ value }) => value === id),
+      ),
+    }),
+    async onSubmit({ base, ...payload }) {
+      await (refusedItem
+        ? workspace.resend(refusedItem.localId, payload)
+        : workspace.dispatch(route ? editRoute : createRoute, {
+            recordId: route?.id,
+            // Replacing a label raises the version without changing a field of this form.
+            version: base.savedText === savedText ? undefined : base.version,
+            payload,
+          }));
+      showToast(t('routes.saved'));
+      goBack();
+    },
+  });
+  const setArchived = isArchived =>
+    workspace.dispatch(editRoute, {
+      recordId: route.id,
+      payload: { isArchived },
+    });
+  const restoreRoute = useAction(() => setArchived(false));
+  return (
+    <Screen
+      title={route ? t('screens.RouteEditor') : t('routes.add')}
+      subtitle={route?.name}
+      form={form}
+      actions={[
+        route &&
+          !route.archivedAt && {
+            icon: 'archive-outline',
+            label: t('routes.archive'),
+            onPress: () => setIsArchiving(true),
+          },
+      ]}
+      footer={
+        <Button
+          grow
+          icon="checkmark"
+          label={t('common.save')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <DraftNote form={form} />
+      {route?.archivedAt && (
+        <Note text={t('errors.route_archived')}>
+          <Button
+            variant="link"
+            label={t('routes.restore')}
+            onPress={restoreRoute}
+          />
+        </Note>
+      )}
+      <Card>
+        <TextField form={form} name="name" label={t('routes.name')} />
+        <TextField
+          form={form}
+          name="times"
+          label={t('routes.times')}
+          hint={t('routes.timesHint')}
+          keyboardType="numbers-and-punctuation"
+        />
+        <SelectField
+          form={form}
+          name="guardIds"
+          label={t('routes.guards')}
+          options={guardOptions}
+        />
+      </Card>
+      <CheckpointsField form={form} />
+      {route && <RouteLabels route={route} />}
+      {route && <AppText variant="caption">{t('routes.editHint')}</AppText>}
+      {isArchiving && (
+        <ConfirmSheet
+          isDestructive
+          title={t('routes.archive')}
+          message={t('routes.archiveHint')}
+          confirmLabel={t('routes.archiveConfirm')}
+          onConfirm={() => setArchived(true)}
+          onClose={() => setIsArchiving(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Edits the route `id`, or a new one. `localId` names a refused save to edit and resend. */
+export default function RouteEditorScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const { record, error } = useRecordDetail('routes', params.id);
+  const refusedItem = useRefusedItem(params.localId);
+  return params.id && !record ? (
+    <Screen title={t('screens.RouteEditor')}>
+      <LoadState error={error} />
+    </Screen>
+  ) : (
+    <RouteForm route={record} refusedItem={refusedItem} />
+  );
+}

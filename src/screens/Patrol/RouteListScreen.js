@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import EmptyState from '../../components/EmptyState.js';
+import InfoRow from '../../components/InfoRow.js';
+import ListRow from '../../components/ListRow.js';
+import RecordList from '../../components/RecordList.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { openRecord, openScreen } from '../../navigation/navigate.js';
+import { useProject } from '../../store/context.js';
+import GuardNames from './GuardNames.js';
+import { usePrintLabels } from './usePrintLabels.js';
+
+function RouteCard({ route }) {
+  const { t } = useTranslation();
+  const printLabels = usePrintLabels();
+  return (
+    <Card
+      onPress={() => openRecord('routes', route.id)}
+      actions={
+        !route.archivedAt &&
+        route.checkpoints.some(({ isIndoor }) => isIndoor) && (
+          <Button
+            grow
+            variant="pill"
+            tone="blue"
+            icon="print-outline"
+            label={t('routes.labels.print')}
+            onPress={() => printLabels(route)}
+          />
+        )
+      }
+    >
+      {route.archivedAt && (
+        <Row>
+          <Badge
+            isUpperCase
+            icon="archive-outline"
+            label={t('routes.archived')}
+          />
+        </Row>
+      )}
+      <AppText variant="title">{route.name}</AppText>
+      <InfoRow
+        icon="location-outline"
+        text={t('routes.checkpointCount', { count: route.checkpoints.length })}
+      />
+      <InfoRow
+        icon="time-outline"
+        text={
+          route.times.join(t('common.listSeparator')) || t('routes.noTimes')
+        }
+      />
+      <GuardNames guardIds={route.guardIds} />
+    </Card>
+  );
+}
+
+const renderRoute = ({ item }) => <RouteCard route={item} />;
+
+export default function RouteListScreen() {
+  const { t } = useTranslation();
+  const routes = useRecords('routes', { sort: ['name', 'id'] });
+  return (
+    <Screen
+      title={t('screens.Routes')}
+      subtitle={useProject().name}
+      scrolls={false}
+      addAction={{
+        label: t('routes.add'),
+        onPress: () => openScreen('RouteEditor'),
+      }}
+    >
+      <RecordList
+        data={[
+          ...routes.filter(({ archivedAt }) => !archivedAt),
+          ...routes.filter(({ archivedAt }) => archivedAt),
+        ]}
+        renderItem={renderRoute}
+        header={
+          <Card>
+            <ListRow
+              icon="image-outline"
+              tone="violet"
+              title={t('screens.SitePlan')}
+              hint={t('sitePlan.hint')}
+              onPress={() => openScreen('SitePlan')}
+            />
+          </Card>
+        }
+        empty={
+          <EmptyState
+            icon="map-outline"
+            title={t('routes.empty')}
+            hint={t('routes.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import InfoRow from '../../components/InfoRow.js';
+import Note from '../../components/Note.js';
+import { useNow } from '../../hooks/useNow.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useMember, useProject } from '../../store/context.js';
+import { formatRecentTime } from '../../utils/dates.js';
+import GuardNames from './GuardNames.js';
+import RunBadges from './RunBadges.js';
+import { describeFlag, describeProgress } from './runTexts.js';
+import { useCanStartRun } from './useStartRun.js';
+
+/** `onStart(run)` is given where a run can be started. */
+export default function RunCard({ item: run, onStart }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const now = useNow();
+  const canStart = useCanStartRun(run, now) && Boolean(onStart);
+  const isOwnActiveRun =
+    useMember().id === run.guardId && run.status === 'active';
+  const openRun = () => openRecord('patrolRuns', run.id);
+  return (
+    <Card
+      onPress={openRun}
+      actions={
+        (canStart && (
+          <Button
+            grow
+            icon="play"
+            label={t('patrol.start')}
+            onPress={() => onStart(run)}
+          />
+        )) ||
+        (isOwnActiveRun && (
+          <Button
+            grow
+            icon="walk"
+            label={t('patrol.resume')}
+            onPress={openRun}
+          />
+        ))
+      }
+    >
+      <RunBadges run={run} now={now} />
+      <AppText variant="title">{run.routeName}</AppText>
+      <InfoRow
+        icon="time-outline"
+        text={formatRecentTime(run.scheduledAt, timeZone, now)}
+      />
+      <GuardNames guardIds={run.guardId ? [run.guardId] : run.guardIds} />
+      <InfoRow
+        icon="location-outline"
+        text={
+          run.startedAt
+            ? describeProgress(run)
+            : t('routes.checkpointCount', { count: run.checkpoints.length })
+        }
+      />
+      {run.flagged && <Note tone="red" text={describeFlag(run)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
+import { createFieldError } from '@estatecrew/domain/core/errors.js';
+
+const PAIR_PATTERN =
+  /^\s*([^\s,，;]+\.\d+°?\s*[NS]?)[\s,，;]+([^\s,，;]+\.\d+°?\s*[EW]?)\s*$/i;
+
+export const formatCoordinates = ({ lat, lng }) => ({
+  lat: lat.toFixed(6),
+  lng: lng.toFixed(6),
+});
+
+/** Splits "latitude, longitude" as map apps copy it, or returns null. */
+export function splitCoordinates(text) {
+  const [, lat, lng] = text.match(PAIR_PATTERN) ?? [];
+  return lat ? { lat, lng } : null;
+}
+
+/** The number typed into the field at `path`, or null if that is blank. */
+export function parseNumberField(text, path) {
+  if (!text?.trim()) {
+    return null;
+  }
+  const { value, errorCode } = parseDecimal(text);
+  if (errorCode) {
+    throw createFieldError(errorCode, path, `${path} is not a decimal number`);
+  }
+  return value;
+}
+
+/** Parses decimal degrees, which may end in a degree sign and a hemisphere. `prefix` is their form path. */
+export function parseCoordinates(values, prefix = '') {
+  function parseDegrees(name, negativePattern, suffixPattern) {
+    const text = values[name]?.trim() ?? '';
+    const degrees = parseNumberField(
+      text.replace(suffixPattern, '').replace(',', '.'),
+      prefix + name,
+    );
+    return negativePattern.test(text) && degrees > 0 ? -degrees : degrees;
+  }
+  return {
+    lat: parseDegrees('lat', /S$/i, /°?\s*[NS]?$/i),
+    lng: parseDegrees('lng', /W$/i, /°?\s*[EW]?$/i),
+  };
+}

@@ -1,0 +1,58 @@
+import { t } from 'i18next';
+import { formatMemberName } from '../../hooks/useMemberName.js';
+import { openScreen } from '../../navigation/navigate.js';
+
+const joinTexts = texts => texts.join(t('common.listSeparator'));
+
+function describeItem(
+  { op, entity, payload, recordId, seenRecord },
+  { records },
+) {
+  const record = records[entity].get(recordId) ?? seenRecord;
+  const checkpoint = record?.checkpoints?.find(
+    ({ id }) => id === payload.checkpointId,
+  );
+  return {
+    title: t(`patrol.queue.${op}`),
+    subtitle: payload.name ?? record?.routeName ?? record?.name,
+    lines: [checkpoint?.name, payload.note].filter(Boolean),
+  };
+}
+
+export const patrolQueueDescriptions = [
+  {
+    entity: 'patrolRuns',
+    describeItem,
+    describeRecord: ({ status, review }) => ({
+      [t('patrol.filters.status')]: t(`patrol.statuses.${status}`),
+      ...(review && {
+        [t('patrol.review.note')]: review.note ?? t('patrol.review.done'),
+      }),
+    }),
+  },
+  {
+    entity: 'routes',
+    describeItem,
+    describeRecord: ({ name, checkpoints, times, guardIds }, { records }) => ({
+      [t('routes.name')]: name,
+      [t('routes.checkpoints')]: joinTexts(
+        checkpoints.map(checkpoint => checkpoint.name),
+      ),
+      [t('routes.times')]: joinTexts(times),
+      [t('routes.guards')]: joinTexts(
+        guardIds.map(id => formatMemberName(records.members.get(id))),
+      ),
+    }),
+    editItem({ localId, payload, seenRecord }) {
+      const isFromEditor = Boolean(payload.checkpoints);
+      if (isFromEditor) {
+        openScreen('RouteEditor', {
+          localId,
+          ...(seenRecord && { id: seenRecord.id }),
+        });
+      }
+      return isFromEditor;
+    },
+  },
+  { entity: 'sitePlans', describeItem },
+];
