@@ -4,6 +4,7 @@ import { createServices } from '../../backend/services/index.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
 import { seedChecks } from './checks.js';
+import { seedPatrols } from './patrol.js';
 import { DEMO_STAFF } from './staff.js';
 
 const AREA_NAMES = [
@@ -17,7 +18,7 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [seedChecks];
+const SEEDERS = [seedChecks, seedPatrols];
 
 async function createDemo(dependencies) {
   const clock = createAdjustableClock();
