@@ -20,6 +20,11 @@ import {
 import { createTestPhone } from '../support/phone.js';
 import { startTestServer } from '../support/server.js';
 
+const SERVER_ERROR = {
+  status: 500,
+  data: { error: { code: 'internal_error' } },
+};
+
 const takeCash = (phone, amountCents) =>
   phone.getState().workspace.dispatchAll(
     planPayments(phone.listRecords('bills'), randomUUID(), {
@@ -81,9 +86,7 @@ describe('offline payments', () => {
     for (const losesReply of [true, false]) {
       phone.intercept = async ({ method }, send) => {
         const reply = await send();
-        return losesReply && method === 'post'
-          ? { status: 500, data: { error: { code: 'internal_error' } } }
-          : reply;
+        return losesReply && method === 'post' ? SERVER_ERROR : reply;
       };
       await phone.synchronize();
       expect(phone.listRecords('bills')).toMatchObject([{ paidCents: 100 }]);
@@ -92,6 +95,19 @@ describe('offline payments', () => {
     expect(await manager.get('/payments')).toMatchObject([
       { receiptNo: 'R000001' },
     ]);
+  });
+
+  it('keeps counting unsent cash after a pull shows its bill as paid', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    const bill = await createTestBill(manager);
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 30000);
+    await sendPayment(manager, bill, 50000, { method: 'other' });
+    phone.intercept = async ({ method }, send) =>
+      method === 'post' ? SERVER_ERROR : send();
+    await phone.synchronize();
+    expect(phone.listRecords('bills')).toMatchObject([{ status: 'paid' }]);
+    expect(getCashCents(phone)).toBe(30000);
   });
 
   it("passes a removed clerk's queued cash to the manager", async () => {

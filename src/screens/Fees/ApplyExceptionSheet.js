@@ -4,13 +4,13 @@ import {
   getUnresolvedCents,
 } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
 import ChipField from '../../components/ChipField.js';
 import Note from '../../components/Note.js';
 import Sheet from '../../components/Sheet.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
-import SubmitButton from './SubmitButton.js';
 import UnitField from './UnitField.js';
 import { useOpenBills } from './useOpenBills.js';
 import { formatCharge, joinFacts } from './wording.js';
@@ -38,10 +38,11 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
       form={form}
       onClose={onClose}
       footer={
-        <SubmitButton
-          form={form}
+        <Button
+          grow
           label={t('fees.exceptions.apply')}
           disabled={bills.length === 0}
+          onPress={form.submit}
         />
       }
     >

@@ -2,12 +2,11 @@ import { assignCollector } from '@estatecrew/domain/fees/collectors.js';
 import { FEE_ROLES } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
 import ChipField from '../../components/ChipField.js';
-import Sheet from '../../components/Sheet.js';
+import FormSheet from '../../components/FormSheet.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import SubmitButton from './SubmitButton.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
 
 /** Assigns the bills `billIds`, or else the buildings that the user picks. */
@@ -31,7 +30,7 @@ export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('fees.commands.assignCollector')}
       subtitle={
         billIds
@@ -40,7 +39,6 @@ export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
       }
       form={form}
       onClose={onClose}
-      footer={<SubmitButton form={form} />}
     >
       {!billIds && (
         <ChipField
@@ -59,6 +57,6 @@ export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
           { value: null, label: t('fees.bills.unassigned') },
         ]}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

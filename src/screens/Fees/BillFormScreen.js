@@ -6,12 +6,10 @@ import {
 import { periodField } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
-import DraftNote from '../../components/DraftNote.js';
 import Note from '../../components/Note.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useProject, useRecordMap, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
@@ -20,8 +18,8 @@ import AmountField from './AmountField.js';
 import ChargeFields from './ChargeFields.js';
 import CollectorField from './CollectorField.js';
 import RecordLoader from './RecordLoader.js';
-import SubmitButton from './SubmitButton.js';
 import UnitField from './UnitField.js';
+import { useInitialCharge } from './useInitialCharge.js';
 import { findUnitLabel } from './wording.js';
 
 function BillForm({ bill, unitId }) {
@@ -29,7 +27,7 @@ function BillForm({ bill, unitId }) {
   const workspace = useWorkspace();
   const project = useProject();
   const units = useRecordMap('units');
-  const today = useToday();
+  const initialCharge = useInitialCharge();
   const command = bill ? editBill : createBill;
   const form = useForm({
     draftKey: `bill:${bill?.id ?? unitId ?? 'new'}`,
@@ -37,8 +35,7 @@ function BillForm({ bill, unitId }) {
       ? { ...bill, amountCents: formatAmountInput(bill.amountCents, project) }
       : {
           unitId,
-          period: today.slice(0, 7),
-          item: t('fees.bills.defaultItem'),
+          ...initialCharge,
           collectorId: units.get(unitId)?.collectorId,
         },
     toPayload: values => ({
@@ -71,13 +68,11 @@ function BillForm({ bill, unitId }) {
   }).some(other => getBillKey(other) === billKey);
 
   return (
-    <Screen
+    <RecordFormScreen
       title={t(`fees.commands.${command.name}`)}
       subtitle={findUnitLabel({ units }, bill?.unitId)}
       form={form}
-      footer={<SubmitButton form={form} />}
     >
-      <DraftNote form={form} />
       <Card>
         {!bill && (
           <UnitField
@@ -94,7 +89,7 @@ function BillForm({ bill, unitId }) {
         <AmountField form={form} />
         <CollectorField form={form} />
       </Card>
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

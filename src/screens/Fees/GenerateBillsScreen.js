@@ -5,21 +5,21 @@ import {
 import { getDecimalCount } from '@estatecrew/domain/fees/money.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
 import DraftNote from '../../components/DraftNote.js';
 import Screen from '../../components/Screen.js';
 import SelectField from '../../components/SelectField.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useToday } from '../../hooks/useToday.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { parseAmountField } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import ChargeFields from './ChargeFields.js';
 import CollectorField from './CollectorField.js';
 import GenerationPreviewSheet from './GenerationPreviewSheet.js';
-import SubmitButton from './SubmitButton.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
+import { useInitialCharge } from './useInitialCharge.js';
 
 const BASES = ['fixed', 'area'];
 
@@ -47,8 +47,7 @@ export default function GenerateBillsScreen() {
     schema: generateBills.schema,
     draftKey: 'generateBills',
     initialValues: {
-      period: useToday().slice(0, 7),
-      item: t('fees.bills.defaultItem'),
+      ...useInitialCharge(),
       basis: 'fixed',
       buildings: [],
     },
@@ -71,10 +70,12 @@ export default function GenerateBillsScreen() {
       title={t('screens.GenerateBills')}
       form={form}
       footer={
-        <SubmitButton
-          form={form}
+        <Button
+          grow
           icon="eye-outline"
           label={t('fees.generation.preview')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
         />
       }
     >

@@ -1,6 +1,7 @@
 import { generateBills } from '@estatecrew/domain/fees/generation.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
 import Note from '../../components/Note.js';
 import Sheet from '../../components/Sheet.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -9,7 +10,6 @@ import { useProject, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatAmount } from '../../utils/money.js';
 import AmountRow from './AmountRow.js';
-import SubmitButton from './SubmitButton.js';
 import { formatCharge, joinFacts } from './wording.js';
 
 /** Shows the `summary` of a dry run of `generateBills`, and runs its `payload` on confirmation. */
@@ -38,9 +38,11 @@ export default function GenerationPreviewSheet({ payload, summary, onClose }) {
       onClose={onClose}
       footer={
         summary.billCount > 0 && (
-          <SubmitButton
-            form={form}
+          <Button
+            grow
             label={t('fees.generation.create', { count: summary.billCount })}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
           />
         )
       }

@@ -1,7 +1,7 @@
 import { recordHandover } from '@estatecrew/domain/fees/handovers.js';
 import { useTranslation } from 'react-i18next';
+import FormSheet from '../../components/FormSheet.js';
 import Note from '../../components/Note.js';
-import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useProject, useWorkspace } from '../../store/context.js';
@@ -13,7 +13,6 @@ import {
 } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
-import SubmitButton from './SubmitButton.js';
 import { describeDifference } from './wording.js';
 
 export default function HandoverSheet({
@@ -53,12 +52,12 @@ export default function HandoverSheet({
     describeDifference(countedCents - expectedCents, project);
 
   return (
-    <Sheet
+    <FormSheet
       title={t('screens.Handover')}
       subtitle={name}
       form={form}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t('fees.handover.submit')} />}
+      submitLabel={t('fees.handover.submit')}
     >
       <AmountRow
         isHeading
@@ -81,6 +80,6 @@ export default function HandoverSheet({
         label={t('fees.fields.note')}
         isOptional
       />
-    </Sheet>
+    </FormSheet>
   );
 }

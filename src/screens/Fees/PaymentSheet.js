@@ -13,8 +13,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateField from '../../components/DateField.js';
 import DraftNote from '../../components/DraftNote.js';
+import FormSheet from '../../components/FormSheet.js';
 import PickerField from '../../components/PickerField.js';
-import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -29,7 +29,6 @@ import {
 } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
-import SubmitButton from './SubmitButton.js';
 import { useOpenBills } from './useOpenBills.js';
 import { formatCharge, joinFacts, listMethodOptions } from './wording.js';
 
@@ -83,7 +82,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
     tryParsing(() => parseAmount(form.values, bills, project)) ?? 0;
 
   return (
-    <Sheet
+    <FormSheet
       title={t('fees.commands.recordPayment')}
       subtitle={joinFacts(
         formatUnitLabel(unit),
@@ -91,18 +90,12 @@ export default function PaymentSheet({ unit, bill, onClose }) {
       )}
       form={form}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          icon="receipt-outline"
-          label={
-            amountCents
-              ? t('fees.payment.submit', {
-                  amount: formatAmount(amountCents, project),
-                })
-              : t('fees.commands.recordPayment')
-          }
-        />
+      submitLabel={
+        amountCents
+          ? t('fees.payment.submit', {
+              amount: formatAmount(amountCents, project),
+            })
+          : t('fees.commands.recordPayment')
       }
     >
       <DraftNote form={form} />
@@ -149,6 +142,6 @@ export default function PaymentSheet({ unit, bill, onClose }) {
         label={t('fees.fields.reference')}
         isOptional
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
-import Sheet from '../../components/Sheet.js';
+import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useWorkspace } from '../../store/context.js';
-import SubmitButton from './SubmitButton.js';
 
 /** Confirms an irreversible `command` on `record`. The command's payload is one text. */
 export default function ReasonSheet({
@@ -26,14 +25,13 @@ export default function ReasonSheet({
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle={subtitle}
       form={form}
       onClose={onClose}
-      footer={
-        <SubmitButton form={form} variant="danger" icon={null} label={title} />
-      }
+      isDestructive
+      submitLabel={title}
     >
       <AppText>{message}</AppText>
       <TextField
@@ -43,6 +41,6 @@ export default function ReasonSheet({
         isOptional={field.optional}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

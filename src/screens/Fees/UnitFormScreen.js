@@ -1,8 +1,7 @@
 import { createUnit, editUnit } from '@estatecrew/domain/fees/units.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
-import DraftNote from '../../components/DraftNote.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { goBack } from '../../navigation/navigate.js';
@@ -10,7 +9,6 @@ import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatNumberInput, parseAmountField } from '../../utils/money.js';
 import RecordLoader from './RecordLoader.js';
-import SubmitButton from './SubmitButton.js';
 
 const parseFloorArea = values =>
   values.floorAreaM2.trim()
@@ -44,12 +42,7 @@ function UnitForm({ unit }) {
     label: t(`fees.fields.${name}`),
   });
   return (
-    <Screen
-      title={t(`fees.commands.${command.name}`)}
-      form={form}
-      footer={<SubmitButton form={form} />}
-    >
-      <DraftNote form={form} />
+    <RecordFormScreen title={t(`fees.commands.${command.name}`)} form={form}>
       <Card>
         <TextField {...getFieldProps('building')} />
         <TextField {...getFieldProps('entrance')} isOptional />
@@ -73,7 +66,7 @@ function UnitForm({ unit }) {
           inputMode="tel"
         />
       </Card>
-    </Screen>
+    </RecordFormScreen>
   );
 }
 

@@ -7,13 +7,12 @@ import { recordVisit } from '@estatecrew/domain/fees/visits.js';
 import { useTranslation } from 'react-i18next';
 import ChipField from '../../components/ChipField.js';
 import DateField from '../../components/DateField.js';
-import Sheet from '../../components/Sheet.js';
+import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import SubmitButton from './SubmitButton.js';
 import { formatVisit, joinFacts } from './wording.js';
 
 export default function VisitSheet({ unit, onClose }) {
@@ -34,12 +33,11 @@ export default function VisitSheet({ unit, onClose }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('fees.commands.recordVisit')}
       subtitle={joinFacts(formatUnitLabel(unit), unit.ownerName)}
       form={form}
       onClose={onClose}
-      footer={<SubmitButton form={form} />}
     >
       <ChipField
         form={form}
@@ -66,6 +64,6 @@ export default function VisitSheet({ unit, onClose }) {
         isOptional
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }
