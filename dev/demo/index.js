@@ -5,6 +5,7 @@ import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
 import { seedChecks } from './checks.js';
 import { seedPatrols } from './patrol.js';
+import { seedFees } from './fees.js';
 import { DEMO_STAFF } from './staff.js';
 
 const AREA_NAMES = [
@@ -18,7 +19,7 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [seedChecks, seedPatrols];
+const SEEDERS = [seedFees, seedChecks, seedPatrols];
 
 async function createDemo(dependencies) {
   const clock = createAdjustableClock();
