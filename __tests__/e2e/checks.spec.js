@@ -237,7 +237,7 @@ test('a manager copies a checklist, schedules it and assigns its task', async ({
   await getButton(page, 'New schedule').click();
   await getButton(page, /^Checklist:/).click();
   await chooseOption(page, /Night round/);
-  await chooseOption(page, 'A category');
+  await chooseOption(page, 'Category');
   await getButton(page, /^Category:/).click();
   await chooseOption(page, PUMP.category);
   await chooseOption(page, 'Daily');

@@ -4,6 +4,7 @@ import {
   editDevice,
 } from '@estatecrew/domain/checks/deviceCommands.js';
 import { buildItemOrder } from '@estatecrew/domain/checks/itemOrders.js';
+import { createMaintenanceTasks } from '@estatecrew/domain/checks/jobs.js';
 import { createCheckSchedule } from '@estatecrew/domain/checks/schedules.js';
 import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import {
@@ -70,17 +71,8 @@ function createSeeder(demo, templates) {
   const getTemplateId = name =>
     templates.find(template => template.name.startsWith(name)).id;
 
-  /** Does a check `daysAgo`. An item passes unless `answers` has an entry at its index. */
-  async function runCheck(staffKey, daysAgo, templateName, subject, answers) {
-    const task = await demo.runCommand(
-      staffKey,
-      getInstant(daysAgo, '09:10'),
-      createCheckTask,
-      {
-        ...subject,
-        templateId: getTemplateId(templateName),
-      },
-    );
+  /** Completes `task` `daysAgo`. An item passes unless `answers` has an entry at its index. */
+  function completeTask(staffKey, daysAgo, task, answers) {
     const body = {
       answers: task.items.map(({ id }, index) => ({
         itemId: id,
@@ -92,7 +84,24 @@ function createSeeder(demo, templates) {
     return demo.runCommand(staffKey, doneAt, completeCheckTask, body, task);
   }
 
-  return { ...demo, getDate, getInstant, getTemplateId, runCheck };
+  async function runCheck(staffKey, daysAgo, templateName, subject, answers) {
+    const task = await demo.runCommand(
+      staffKey,
+      getInstant(daysAgo, '09:10'),
+      createCheckTask,
+      { ...subject, templateId: getTemplateId(templateName) },
+    );
+    return completeTask(staffKey, daysAgo, task, answers);
+  }
+
+  return {
+    ...demo,
+    getDate,
+    getInstant,
+    getTemplateId,
+    completeTask,
+    runCheck,
+  };
 }
 
 async function seedDevices({ runCommand, getDate, getInstant, users }) {
@@ -166,9 +175,6 @@ async function seedEquipmentChecks(seeder, devices) {
       2: { value: 26 + (week % 2) },
     });
   }
-  await checkDevice('LIFT-001', 4, 'Routine', {
-    5: { value: 'Greased the guide rails and replaced two door rollers.' },
-  });
 
   const photoKey = await uploadPhoto('technician', await drawPicture('pump'));
   const task = await checkDevice('PUMP-002', 1, 'Water pump', {
@@ -185,6 +191,22 @@ async function seedEquipmentChecks(seeder, devices) {
     ...order,
     priority: 'low',
     assigneeId: users.technician.id,
+  });
+}
+
+async function seedMaintenance(seeder, devices) {
+  const { services, clock, project, getInstant, completeTask } = seeder;
+  const projectId = project.id;
+  clock.setNow(getInstant(4, '00:01'));
+  await services.transactions.runOperation(
+    { projectId },
+    createMaintenanceTasks.run,
+  );
+  const [task] = await services.models.find('checkTasks', {
+    filter: { projectId, deviceId: devices['LIFT-001'].id, closedAt: null },
+  });
+  await completeTask('secondTechnician', 4, task, {
+    5: { value: 'Greased the guide rails and replaced two door rollers.' },
   });
 }
 
@@ -270,6 +292,7 @@ export async function seedChecks(demo) {
   const seeder = createSeeder(demo, templates);
   const devices = await seedDevices(seeder);
   await seedEquipmentChecks(seeder, devices);
+  await seedMaintenance(seeder, devices);
   await seedQualityChecks(seeder);
   await seedSchedules(seeder, devices);
 }

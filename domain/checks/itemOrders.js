@@ -18,12 +18,15 @@ export const findItemOrder = (task, itemId) =>
 export function buildItemOrder(task, item, { value, note, photoKeys }, device) {
   const finding =
     item.answer === 'number'
-      ? `${item.label}: ${formatReading(value, item.unit)} (${formatLimits(item)})`
+      ? `${item.label}: ${formatReading(value, item.unit)}`
       : `✗ ${item.label}`;
+  const limits = formatLimits(item);
   return {
     type: task.kind === 'quality' ? 'quality-rectify' : 'equipment-repair',
     title: truncateText(device ? `${device.name} · ${finding}` : finding, 60),
-    description: [task.name, finding, note].filter(Boolean).join('\n'),
+    description: [limits ? `${finding} (${limits})` : finding, note]
+      .filter(Boolean)
+      .join('\n'),
     priority: 'normal',
     deviceId: task.deviceId,
     areaId: task.areaId,

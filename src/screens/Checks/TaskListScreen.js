@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
+import NoMatches from '../../components/NoMatches.js';
 import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import SearchBar from '../../components/SearchBar.js';
@@ -89,11 +90,7 @@ export default function TaskListScreen({ route }) {
         }
         empty={
           search || filterText ? (
-            <EmptyState
-              icon="search-outline"
-              title={t('common.noMatches')}
-              hint={t('common.noMatchesHint')}
-            />
+            <NoMatches />
           ) : (
             <EmptyState
               icon="checkbox-outline"

@@ -1,5 +1,5 @@
-import Button from '../../components/Button.js';
 import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import InfoRow from '../../components/InfoRow.js';
 import Row from '../../components/Row.js';

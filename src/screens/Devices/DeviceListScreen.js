@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
+import NoMatches from '../../components/NoMatches.js';
 import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import SearchBar from '../../components/SearchBar.js';
@@ -100,11 +101,7 @@ export default function DeviceListScreen() {
         }
         empty={
           search || filterLabels.length > 0 ? (
-            <EmptyState
-              icon="search-outline"
-              title={t('common.noMatches')}
-              hint={t('common.noMatchesHint')}
-            />
+            <NoMatches />
           ) : (
             <EmptyState
               icon="hardware-chip-outline"
