@@ -8,3 +8,9 @@ body,
 #root {
   display: flex;
 }
+/* SVG text, unlike React Native's Text, inherits the page's font. */
+body {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
+    sans-serif;
+}
