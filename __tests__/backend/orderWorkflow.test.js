@@ -248,6 +248,18 @@ describeContract('order workflow', { now: NOW }, fixture => {
     ]);
   });
 
+  test('rejected work of a removed member becomes New', async () => {
+    const { manager, technician } = fixture;
+    const order = await createOrderInStatus(fixture, 'Completed');
+    await manager.patch(`/members/${technician.id}`, {
+      version: 1,
+      status: 'removed',
+    });
+    expect(
+      await postEvent(manager, order, 'reject', { text: 'Still wet' }),
+    ).toMatchObject({ status: 'New', assigneeId: null, rejectionCount: 1 });
+  });
+
   for (const hasSuccessor of [true, false]) {
     test(`a removed member's open orders ${hasSuccessor ? 'go to reassignToId' : 'become New'}`, async () => {
       const { manager, technician, secondTechnician } = fixture;

@@ -69,6 +69,7 @@ test('acceptance check 3: completing needs a photo, and takes at most 5 taps', a
   await expect
     .poll(() => technician.get(`/orders/${id}`))
     .toMatchObject({ status: 'Completed', resultNote: 'Replaced the valve' });
+  // The count includes the refused attempt.
   expect(await getTapCount()).toBe(5);
 });
 
@@ -181,6 +182,9 @@ test("a colleague's change while a form is open loses neither side's work", asyn
   await postEvent(manager, await getOrder(), 'assign', {
     assigneeId: secondTechnician.id,
   });
+  await expect(getText(page, 'no longer possible')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Add note').click();
   await getButton(page, 'Post note').click();
   await expect
     .poll(async () => (await getOrder()).events)

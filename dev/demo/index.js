@@ -4,6 +4,7 @@ import { createServices } from '../../backend/services/index.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
 import { seedChecks } from './checks.js';
+import { seedOrders } from './orders.js';
 import { seedPatrols } from './patrol.js';
 import { seedFees } from './fees.js';
 import { DEMO_STAFF } from './staff.js';
@@ -19,7 +20,7 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [seedFees, seedChecks, seedPatrols];
+const SEEDERS = [seedFees, seedChecks, seedPatrols, seedOrders];
 
 async function createDemo(dependencies) {
   const clock = createAdjustableClock();

@@ -16,7 +16,7 @@ import { AREA_LOCATIONS, ORDER_CASES } from './orderCases.js';
 import { drawPicture } from './pictures.js';
 
 const HISTORY_DAY_COUNT = 92;
-const HISTORY_ORDER_COUNT = 72;
+const HISTORY_ORDER_COUNT = 60;
 const CREATORS = {
   repair: 'clerk',
   complaint: 'secondClerk',

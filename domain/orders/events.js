@@ -33,10 +33,15 @@ export function insertEvent({ events }, event) {
 
 function assertEventContent({ kind, text, photoKeys, assigneeId }) {
   if (kind === 'complete' && photoKeys.length === 0) {
-    throw createFieldError(
+    throw new DomainError(
       'photo_required',
-      'photoKeys',
       'kind complete needs at least one of photoKeys',
+      {
+        fields: {
+          photoKeys: { code: 'photo_required' },
+          ...(!text && { text: { code: 'required' } }),
+        },
+      },
     );
   }
   if (
@@ -102,6 +107,15 @@ export function* recordOrderEvent(context, order, eventFields, status) {
   return changed;
 }
 
+/** Makes the order of a removed assignee New, so that it is dispatched again. */
+export const unassignOrder = (context, order) =>
+  recordOrderEvent(
+    context,
+    order,
+    { kind: 'unassign', assigneeId: order.assigneeId },
+    'New',
+  );
+
 /** Checks and applies one event of the actor's, and returns the changed order. */
 export function* applyOrderEvent(
   context,
@@ -132,5 +146,12 @@ export function* applyOrderEvent(
       remindOfOrder(context, [order.assigneeId], 'reassign', order);
     }
   }
-  return yield* recordOrderEvent(context, order, eventFields, rule.to);
+  const changed = yield* recordOrderEvent(context, order, eventFields, rule.to);
+  const assignee =
+    kind === 'reject'
+      ? yield* context.records.get('members', order.assigneeId)
+      : null;
+  return assignee?.status === 'removed'
+    ? yield* unassignOrder(context, changed)
+    : changed;
 }

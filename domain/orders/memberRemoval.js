@@ -1,4 +1,4 @@
-import { recordOrderEvent } from './events.js';
+import { recordOrderEvent, unassignOrder } from './events.js';
 import { OPEN_STATUSES } from './rules.js';
 
 /** Assigns a removed member's open orders to `payload.reassignToId`, or else makes them New. */
@@ -8,11 +8,7 @@ export const releaseRemovedMemberOrders = {
     if (member.status !== 'removed' || previous?.status !== 'active') {
       return;
     }
-    const successorId = context.payload?.reassignToId;
-    const [eventFields, status] =
-      successorId && successorId !== member.id
-        ? [{ kind: 'assign', assigneeId: successorId }, 'Assigned']
-        : [{ kind: 'unassign', assigneeId: member.id }, 'New'];
+    const assigneeId = context.payload?.reassignToId;
     const openOrders = yield* context.records.find('orders', {
       filter: {
         assigneeId: member.id,
@@ -21,7 +17,14 @@ export const releaseRemovedMemberOrders = {
       },
     });
     for (const order of openOrders) {
-      yield* recordOrderEvent(context, order, eventFields, status);
+      yield* assigneeId
+        ? recordOrderEvent(
+            context,
+            order,
+            { kind: 'assign', assigneeId },
+            'Assigned',
+          )
+        : unassignOrder(context, order);
     }
   },
 };

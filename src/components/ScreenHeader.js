@@ -10,6 +10,7 @@ import {
   PAGE_PADDING,
   RADII,
 } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { goBack, isTabScreen } from '../navigation/navigate.js';
 import { usePlatform } from '../store/context.js';
 import AppText from './AppText.js';
@@ -26,6 +27,7 @@ export default function ScreenHeader({
 }) {
   const { t } = useTranslation();
   const { Gradient } = usePlatform();
+  const isCompact = useIsCompact();
   const { top } = useSafeAreaInsets();
   const route = useContext(NavigationRouteContext);
   const handleBack =
@@ -45,7 +47,12 @@ export default function ScreenHeader({
           />
         )}
         <View style={styles.texts}>
-          <AppText variant="header" headingLevel={1} numberOfLines={2}>
+          <AppText
+            variant={isCompact ? 'heading' : 'header'}
+            color={COLORS.onBrand}
+            headingLevel={1}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
           {subtitle ? (

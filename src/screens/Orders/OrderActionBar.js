@@ -1,20 +1,30 @@
 import { STEP_ACTIONS } from '@estatecrew/domain/orders/actions.js';
 import Button from '../../components/Button.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useOrderActions } from './useOrderActions.js';
 
-/** The order's next step for the member, beside Reject or Add note. */
+/** The order's next step for the member, beside Reject or Add note. With no step, a manager supervises. */
 export default function OrderActionBar({ order }) {
+  const isCompact = useIsCompact();
   const actions = useOrderActions(order);
   const findAction = names => actions.find(({ name }) => names.includes(name));
   const step = findAction(STEP_ACTIONS);
-  return [findAction(['reject', 'note']), step ?? findAction(['reassign'])]
+  const buttons = step
+    ? [findAction(['reject', 'note']), step]
+    : [
+        findAction(['supervise']) ?? findAction(['note']),
+        findAction(['reassign']),
+      ];
+  return buttons
     .filter(Boolean)
     .map(({ name, label, icon, onPress }) => (
       <Button
         key={name}
         grow={name === step?.name ? 3 : 1}
         variant={name === step?.name ? 'primary' : 'secondary'}
-        {...{ label, icon, onPress }}
+        label={label}
+        icon={isCompact ? null : icon}
+        onPress={onPress}
       />
     ));
 }

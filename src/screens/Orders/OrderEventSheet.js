@@ -1,5 +1,6 @@
 import { addOrderEvent } from '@estatecrew/domain/orders/commands.js';
-import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
+import { canAddEvent, EVENT_RULES } from '@estatecrew/domain/orders/rules.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import DraftNote from '../../components/DraftNote.js';
@@ -8,9 +9,19 @@ import PhotoField from '../../components/PhotoField.js';
 import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useMember } from '../../store/context.js';
+import { useMember, useWorkspace } from '../../store/context.js';
 
 const DESTRUCTIVE_KINDS = ['reject', 'cancel'];
+
+/** Each kind has its own draft. A note takes over the draft of a kind that is no longer allowed. */
+function getDraftKey(drafts, order, member, kind) {
+  const getKey = name => `orderEvent:${order.id}:${name}`;
+  const isUnreachable = name =>
+    drafts.get(getKey(name)) && !canAddEvent(order, member, { kind: name });
+  return getKey(
+    (kind === 'note' && Object.keys(EVENT_RULES).find(isUnreachable)) || kind,
+  );
+}
 
 /** Takes the text and photos of an event. If `order` stops allowing `kind`, they become a note. */
 export default function OrderEventSheet({
@@ -21,10 +32,13 @@ export default function OrderEventSheet({
   ...sheetProps
 }) {
   const { t } = useTranslation();
-  const isAllowed = canAddEvent(order, useMember(), { kind });
+  const member = useMember();
+  const { drafts } = useWorkspace();
+  const [draftKey] = useState(() => getDraftKey(drafts, order, member, kind));
+  const isAllowed = canAddEvent(order, member, { kind });
   const form = useForm({
     schema: addOrderEvent.schema,
-    draftKey: `orderEvent:${order.id}:${kind}`,
+    draftKey,
     initialValues: { text: '', photoKeys: [] },
     toPayload: values => ({ ...values, kind: isAllowed ? kind : 'note' }),
     onSubmit: payload => onSubmit(payload).then(onClose),

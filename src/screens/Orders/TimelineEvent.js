@@ -60,7 +60,7 @@ export default function TimelineEvent({ event, isOldest }) {
           ) : (
             <AppText selectable>{text}</AppText>
           ))}
-        <PhotoGrid photoKeys={event.photoKeys} />
+        {kind !== 'create' && <PhotoGrid photoKeys={event.photoKeys} />}
         {!receivedAt && (
           <InfoRow
             icon="cloud-upload-outline"

@@ -23,6 +23,12 @@ const KIND_ICONS = {
   'near-due': { name: 'time', tone: 'amber' },
   overdue: { name: 'alarm', tone: 'red' },
 };
+const ENTITY_ICONS = {
+  checkTasks: { name: 'checkbox', tone: 'amber' },
+  patrolRuns: { name: 'walk', tone: 'violet' },
+  units: { name: 'wallet', tone: 'green' },
+  paymentExceptions: { name: 'wallet', tone: 'red' },
+};
 
 export default function ReminderCard({ reminder }) {
   const { t } = useTranslation();
@@ -40,7 +46,10 @@ export default function ReminderCard({ reminder }) {
   return (
     <Card onPress={openReminder}>
       <Row gap={GAP} style={styles.row}>
-        <TintedIcon name="notifications" {...KIND_ICONS[kind]} />
+        <TintedIcon
+          name="notifications"
+          {...(KIND_ICONS[kind] ?? ENTITY_ICONS[reminder.entity])}
+        />
         <View style={styles.texts}>
           <Row isSpread>
             <AppText variant="strong">
