@@ -242,7 +242,11 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   await getButton(page, /^Riverside Park/).click();
   await expect(getHeading(page, 'Riverside Park')).toBeVisible();
 
-  await openProfileAction(page, /^Language/);
+  await openProfileAction(page, 'Edit profile');
+  await getInput(page, 'Phone').fill('202-555-0188');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, '+1 202 555 0188')).toBeVisible();
+  await getButton(page, /^Language/).click();
   await page.getByRole('radio', { name: '简体中文' }).click();
   await getButton(page, /^隐私说明/).click();
   await expect(getText(page, '轨迹保留 90 天')).toBeVisible();

@@ -25,5 +25,10 @@ export const personNameField = () => textField(60);
 export function guessCountry(timeZone, locale = '') {
   const countries = moment.tz.zone(timeZone)?.countries() ?? [];
   const region = locale.match(/-([A-Z]{2})\b/)?.[1];
-  return countries.includes(region) ? region : (countries[0] ?? region);
+  return (
+    countries.find(code => code === region) ??
+    countries.find(code => moment.tz.zonesForCountry(code).length === 1) ??
+    countries[0] ??
+    region
+  );
 }

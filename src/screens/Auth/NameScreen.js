@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useStoreApi } from '../../store/context.js';
 import { saveProfile } from '../Profile/saveProfile.js';
+import AuthButton from './AuthButton.js';
 import AuthInput from './AuthInput.js';
 import AuthPage from './AuthPage.js';
 
@@ -38,7 +39,7 @@ export default function NameScreen() {
         autoComplete="name"
       />
       {!form.error?.fields && <FormError form={form} />}
-      <Button
+      <AuthButton
         label={t('signIn.continue')}
         isBusy={form.isSubmitting}
         onPress={form.submit}

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import Button from '../../components/Button.js';
 import FormError from '../../components/FormError.js';
 import Note from '../../components/Note.js';
-import { RADII, SHADOWS } from '../../constants/theme.js';
 import { useAppStore, usePlatform } from '../../store/context.js';
 import LanguageSheet from '../Profile/LanguageSheet.js';
 import PrivacySheet from '../Profile/PrivacySheet.js';
+import AuthButton from './AuthButton.js';
 import AuthInput from './AuthInput.js';
 import AuthPage from './AuthPage.js';
 import LockNote from './LockNote.js';
@@ -74,19 +74,17 @@ export default function SignInScreen() {
           {!form.error?.fields && form.error?.status !== 429 && (
             <FormError form={form} />
           )}
-          <Button
+          <AuthButton
             label={t(delivery ? 'signIn.title' : 'signIn.sendPasscode')}
             isBusy={form.isSubmitting}
             disabled={lock?.path === (delivery ? '/auth/verify' : '/auth/code')}
             onPress={form.submit}
-            style={styles.button}
           />
         </>
       ) : (
-        <Button
+        <AuthButton
           label={t('signIn.server')}
           onPress={() => setSheetName('server')}
-          style={styles.button}
         />
       )}
       {delivery && delivery !== 'manager' && (
@@ -101,12 +99,3 @@ export default function SignInScreen() {
     </AuthPage>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: 56,
-    marginTop: 8,
-    borderRadius: RADII.card,
-    boxShadow: SHADOWS.raised,
-  },
-});

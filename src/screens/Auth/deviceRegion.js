@@ -1,8 +1,10 @@
 import { guessCountry } from '@estatecrew/domain/accounts/signIn.js';
 import moment from 'moment-timezone';
-import { getDeviceLocale } from '../../locales/index.js';
 
 export function getDeviceRegion() {
-  const timeZone = moment.tz.guess();
-  return { timeZone, country: guessCountry(timeZone, getDeviceLocale()) };
+  const { timeZone: zoneName, locale } =
+    Intl.DateTimeFormat().resolvedOptions();
+  // moment's own guess matches by offset, which turns UTC into Africa/Abidjan.
+  const timeZone = moment.tz.zone(zoneName)?.name ?? moment.tz.guess();
+  return { timeZone, country: guessCountry(timeZone, locale) };
 }
