@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createServices } from '../../backend/services/index.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
+import { seedAccounts } from './accounts.js';
 import { seedChecks } from './checks.js';
 import { seedOrders } from './orders.js';
 import { seedPatrols } from './patrol.js';
@@ -20,7 +21,7 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [seedFees, seedChecks, seedPatrols, seedOrders];
+const SEEDERS = [seedFees, seedChecks, seedPatrols, seedOrders, seedAccounts];
 
 async function createDemo(dependencies) {
   const clock = createAdjustableClock();
