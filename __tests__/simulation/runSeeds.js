@@ -48,10 +48,10 @@ async function runRound(world) {
   ]);
 }
 
-async function synchronizePhones(world) {
+async function synchronizePhones(world, synchronize = synchronizePhone) {
   for (const user of world.users) {
     await reopenApp(world, user);
-    await synchronizePhone(user);
+    await synchronize(user);
   }
 }
 
@@ -67,10 +67,11 @@ async function healFaults(world) {
     });
   }
   await deliverRequests(world.delayedRequests);
-  // The first pass finds expired tokens, the second sends the last queues, the third spreads their effects.
-  for (let pass = 0; pass < 3; pass++) {
-    await synchronizePhones(world);
-  }
+  // The first pass, a return to the foreground, finds expired tokens. The second
+  // sends the last queues, and the third spreads their effects.
+  await synchronizePhones(world, ({ phone }) => phone.synchronize());
+  await synchronizePhones(world);
+  await synchronizePhones(world);
 }
 
 /** Users dismiss their escalated payments, and open the app on two later days, which deletes abandoned photos. */

@@ -94,8 +94,9 @@ export function createServerClock(
         candidate >= minimumTime - TOLERANCE_MS &&
         candidate <= getTime() + TOLERANCE_MS;
       const isWrong =
-        !isNear(time, correctedTime) &&
-        (isLowerBound || !isPossible(time) || isNear(origin, getOrigin()));
+        isLowerBound ||
+        (!isNear(time, correctedTime) &&
+          (!isPossible(time) || isNear(origin, getOrigin())));
       return isVerified() && isWrong && isPossible(correctedTime)
         ? correctedTime - time
         : 0;
