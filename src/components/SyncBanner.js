@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -9,25 +10,52 @@ import {
 } from '../constants/theme.js';
 import { openScreen } from '../navigation/navigate.js';
 import { useAppStore } from '../store/context.js';
-import { selectNotSentCount, selectUnsyncedCount } from '../store/selectors.js';
+import {
+  selectEscalatedCount,
+  selectNotSentCount,
+  selectUnsyncedCount,
+} from '../store/selectors.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
+// Work that is sent within this time shows no banner, which would move the screen under the user's thumb.
+const SEND_GRACE_MS = 2000;
+
+function useShownUnsyncedCount(hasSyncProblem) {
+  const count = useAppStore(selectUnsyncedCount);
+  const [isDelayed, setIsDelayed] = useState(false);
+  const hasItems = count > 0;
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsDelayed(hasItems),
+      hasItems && !hasSyncProblem ? SEND_GRACE_MS : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [hasItems, hasSyncProblem]);
+  return isDelayed || hasSyncProblem ? count : 0;
+}
+
 export default function SyncBanner() {
   const { t } = useTranslation();
   const isOnline = useAppStore(state => state.isOnline);
-  const unsyncedCount = useAppStore(selectUnsyncedCount);
+  const errorCode = useAppStore(state => state.syncError?.code);
+  const unsyncedCount = useShownUnsyncedCount(!isOnline || Boolean(errorCode));
   const notSentCount = useAppStore(selectNotSentCount);
+  const escalatedCount = useAppStore(selectEscalatedCount);
+  const isStorageFull = errorCode === 'storage_failed';
   const parts = [
     !isOnline && t('banner.offline'),
+    isStorageFull && t('banner.storageFull'),
     unsyncedCount > 0 && t('banner.unsynced', { count: unsyncedCount }),
     notSentCount > 0 && t('banner.notSent', { count: notSentCount }),
+    escalatedCount > 0 && t('banner.escalated', { count: escalatedCount }),
   ].filter(Boolean);
   if (parts.length === 0) {
     return null;
   }
-  const { fill, text } = notSentCount > 0 ? TONES.red : TONES.amber;
+  const { fill, text } =
+    notSentCount > 0 || isStorageFull ? TONES.red : TONES.amber;
   return (
     <Touchable
       onPress={() => openScreen('Unsynced')}

@@ -29,3 +29,6 @@ export function selectNotSentCount({ queueItems }) {
     queueItems.filter(item => hasFailed(item) && !heldItems.has(item.localId)),
   );
 }
+
+export const selectEscalatedCount = ({ queueItems }) =>
+  countActions(queueItems.filter(({ status }) => status === 'escalated'));
