@@ -53,7 +53,7 @@ async function runBatches() {
   while (remainingSeeds.length > 0) {
     const seeds = remainingSeeds.splice(0, batchSize);
     const worker = fork(new URL('./worker.js', import.meta.url), seeds);
-    worker.on('message', reports => reports.forEach(addReport));
+    worker.on('message', addReport);
     const [exitCode] = await once(worker, 'close');
     console.log(
       `Seeds ${seeds[0]} to ${seeds.at(-1)} ${exitCode === 0 ? 'ran' : 'crashed'}`,

@@ -112,18 +112,16 @@ async function runSeed(cluster, seed) {
   return world.report;
 }
 
-/** Runs `seeds` on one new database, and returns a `{ seed, problems, log, counts }` for each. */
-export async function runSeeds(seeds) {
+/** Runs `seeds` on one new database, and yields a `{ seed, problems, log, counts }` for each. */
+export async function* runSeeds(seeds) {
   const cluster = await startCluster();
-  const reports = [];
   try {
     for (const seed of seeds) {
-      reports.push(await runSeed(cluster, seed));
+      yield await runSeed(cluster, seed);
     }
   } finally {
     await cluster.close();
   }
-  return reports;
 }
 
 export const formatFailure = ({ seed, problems, log }) =>

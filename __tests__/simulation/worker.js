@@ -1,3 +1,5 @@
 import { runSeeds } from './runSeeds.js';
 
-process.send(await runSeeds(process.argv.slice(2).map(Number)));
+for await (const report of runSeeds(process.argv.slice(2).map(Number))) {
+  process.send(report);
+}

@@ -10,6 +10,8 @@ import { TEXT_FIELDS } from './useQueueWording.js';
 
 const MULTILINE_FIELDS = ['description', 'text', 'note', 'reason'];
 
+export const getDraftKey = ({ localId }) => `resend:${localId}`;
+
 export const listEditableFields = ({ op, payload }) =>
   [...TEXT_FIELDS, 'photoKeys'].filter(
     field => field in payload && field in commands[op].schema.fields,
@@ -20,7 +22,7 @@ export default function EditItemSheet({ item, onClose }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const form = useForm({
-    draftKey: `resend:${item.localId}`,
+    draftKey: getDraftKey(item),
     initialValues: item.payload,
     onSubmit: payload => workspace.resend(item.localId, payload).then(onClose),
   });

@@ -1,11 +1,13 @@
-import { commands } from '@estatecrew/domain/registry.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import ConfirmSheet from '../../components/ConfirmSheet.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useMember, useRecord, useWorkspace } from '../../store/context.js';
-import EditItemSheet, { listEditableFields } from './EditItemSheet.js';
+import { useWorkspace } from '../../store/context.js';
+import EditItemSheet, {
+  getDraftKey,
+  listEditableFields,
+} from './EditItemSheet.js';
 import { useQueueWording } from './useQueueWording.js';
 
 const REMEDY_ICONS = {
@@ -15,42 +17,31 @@ const REMEDY_ICONS = {
   editAndResend: 'create-outline',
 };
 
-/** The buttons of a failed group: the remedy that can still succeed, and Discard. */
-export default function FailureActions({ group: { status, causes, items } }) {
+/** The buttons of a failed group: its `remedy`, if it has one, and Discard. */
+export default function FailureActions({ causes, remedy }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [item] = causes;
-  const member = useMember();
-  const record = useRecord(item.entity, item.recordId);
   const editItem = useQueueWording().getEditor(item);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const applyToCauses = method =>
     Promise.all(causes.map(({ localId }) => workspace[method](localId)));
 
-  function chooseRemedy() {
-    const isAllowed = workspace.canReapply(item);
-    if (status === 'conflict' && isAllowed) {
-      return 'reapply';
-    }
-    const hasNote = ({ op, payload }) => commands[op].toNote?.(payload);
-    if (!isAllowed && record && items.some(hasNote)) {
-      return 'postAsNote';
-    }
-    if (status === 'conflict') {
-      return null;
-    }
-    return editItem || listEditableFields(item).length > 0
-      ? 'editAndResend'
-      : 'resend';
+  async function discardGroup() {
+    await workspace.drafts.remove(getDraftKey(item));
+    await applyToCauses('discard');
   }
 
-  const remedy = member && chooseRemedy();
   const applyRemedy = useAction(async () => {
-    if (remedy !== 'editAndResend') {
-      await applyToCauses(remedy === 'postAsNote' ? remedy : 'resend');
-    } else if (!editItem || editItem(item) === false) {
+    const edits = remedy === 'editAndResend';
+    if (edits && editItem && editItem(item) !== false) {
+      return;
+    }
+    if (edits && listEditableFields(item).length > 0) {
       setOpenSheet('edit');
+    } else {
+      await applyToCauses(remedy === 'postAsNote' ? remedy : 'resend');
     }
   });
 
@@ -83,7 +74,7 @@ export default function FailureActions({ group: { status, causes, items } }) {
           title={t('sync.discardTitle')}
           message={t('sync.discardMessage')}
           confirmLabel={t('sync.discard')}
-          onConfirm={() => applyToCauses('discard')}
+          onConfirm={discardGroup}
           onClose={closeSheet}
         />
       )}

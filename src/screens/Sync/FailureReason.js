@@ -4,7 +4,7 @@ import Note from '../../components/Note.js';
 import { describeError, describeFieldError } from '../../utils/errorText.js';
 import { useQueueWording } from './useQueueWording.js';
 
-export default function FailureReason({ item }) {
+export default function FailureReason({ item, remedy }) {
   const { t } = useTranslation();
   const { listChanges } = useQueueWording();
   if (item.status === 'refused') {
@@ -21,7 +21,13 @@ export default function FailureReason({ item }) {
     );
   }
   return (
-    <Note text={t('sync.conflictReason')}>
+    <Note
+      text={t(
+        remedy === 'reapply'
+          ? 'sync.conflictReason'
+          : 'sync.finalConflictReason',
+      )}
+    >
       {listChanges(item).map(change => (
         <AppText key={change.label} variant="label">
           {t('sync.changedField', change)}

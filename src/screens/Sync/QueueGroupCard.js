@@ -16,6 +16,7 @@ import FailureActions from './FailureActions.js';
 import FailureReason from './FailureReason.js';
 import QueueItemContent from './QueueItemContent.js';
 import { useQueueWording } from './useQueueWording.js';
+import { useRemedy } from './useRemedy.js';
 
 const STATUS_BADGES = {
   pending: { tone: 'blue', icon: 'time-outline' },
@@ -32,6 +33,7 @@ export default function QueueGroupCard({ group }) {
   const { status, causes, items } = group;
   const [{ entity, recordId, occurredAt }] = causes;
   const record = useRecord(entity, recordId);
+  const remedy = useRemedy(group);
   const dismissGroup = useAction(() =>
     Promise.all(causes.map(({ localId }) => workspace.discard(localId))),
   );
@@ -48,7 +50,11 @@ export default function QueueGroupCard({ group }) {
   return (
     <Card
       actions={
-        hasFailed(group) ? <FailureActions group={group} /> : dismissButton
+        hasFailed(group) ? (
+          <FailureActions causes={causes} remedy={remedy} />
+        ) : (
+          dismissButton
+        )
       }
     >
       <Row isSpread>
@@ -62,7 +68,7 @@ export default function QueueGroupCard({ group }) {
         </AppText>
       </Row>
       <QueueItemContent items={items} />
-      {hasFailed(group) && <FailureReason item={causes[0]} />}
+      {hasFailed(group) && <FailureReason item={causes[0]} remedy={remedy} />}
       {status === 'escalated' && (
         <Note tone="violet" text={t('sync.escalatedReason')} />
       )}

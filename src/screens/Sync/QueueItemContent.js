@@ -34,4 +34,4 @@ export default function QueueItemContent({ items }) {
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: 4 } });
+const styles = StyleSheet.create({ item: { gap: 6 } });
