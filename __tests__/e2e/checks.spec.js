@@ -194,7 +194,7 @@ test('a technician scans a printed label offline, fails a reading and raises the
   ).toBeVisible();
 });
 
-test('the second person to complete a task offline can still read their answers', async ({
+test('people whose task a colleague completed first can still read their answers', async ({
   community,
   openApp,
 }) => {
@@ -206,7 +206,14 @@ test('the second person to complete a task offline can still read their answers'
   await setOffline(page, true);
   await getTextbox(page, 'Pressure').fill('0.44');
   await getButton(page, 'Submit inspection').click();
+  const managerPage = await openApp(community.manager, {
+    path: `checks/${task.id}`,
+  });
+  await getTextbox(managerPage, 'Pressure').fill('0.55');
   await requestCompletion(community.technician, task);
+  await expect(getText(managerPage, 'Your answers, not sent')).toBeVisible();
+  await expect(getText(managerPage, 'Pressure: 0.55 MPa')).toBeVisible();
+
   await setOffline(page, false);
   await getButton(page, /1 not sent/).click();
   await expect(getText(page, 'No leaks: Pass')).toBeVisible();
