@@ -66,6 +66,7 @@ export default function TrendChart({
             formatXLabel={index => points[index].label}
             formatYLabel={formatValue}
             labelStrategy="skip"
+            labelMinGap={28}
             showHorizontalGridLines
             showDots={points.length <= MAX_DOT_COUNT}
             referenceLines={limits.map(limit => ({

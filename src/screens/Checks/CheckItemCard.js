@@ -45,7 +45,18 @@ export default function CheckItemCard({ form, task, item, number }) {
   const hasEvidenceFields =
     isFailed || isExpanded || note !== undefined || photoKeys.length > 0;
   const label = item.unit ? `${item.label} (${item.unit})` : item.label;
-  const bindField = field => ({ form, name: getAnswerPath(item.id, field) });
+  const itemForm = {
+    ...form,
+    // A photo or a passing value also resolves the error that is shown at the note.
+    setValue(path, fieldValue) {
+      form.setValue(getAnswerPath(item.id, 'note'), note);
+      form.setValue(path, fieldValue);
+    },
+  };
+  const bindField = field => ({
+    form: itemForm,
+    name: getAnswerPath(item.id, field),
+  });
 
   return (
     <Card
