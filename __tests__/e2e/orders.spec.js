@@ -1,5 +1,6 @@
 import {
   addMilliseconds,
+  DAY_MS,
   getElapsedMs,
   HOUR_MS,
 } from '@estatecrew/domain/core/time.js';
@@ -15,9 +16,6 @@ import {
   getTimelineEvents,
 } from './support/orders.js';
 import { startTapCounter } from './support/tapCounter.js';
-
-const getHoursAgo = (server, hourCount) =>
-  addMilliseconds(server.clock.getNow(), -hourCount * HOUR_MS);
 
 test("acceptance check 2: an urgent order reaches the technician's open Pending tab, due in 2 h", async ({
   community: { manager, technician },
@@ -80,8 +78,8 @@ test('acceptance check 4: a supervision note on an overdue order takes 3 taps an
 }) => {
   await createOrderInStatus(community, 'InProgress', {
     title: 'Late',
-    occurredAt: getHoursAgo(server, 31),
   });
+  server.clock.advance(31 * HOUR_MS);
   await createOrderInStatus(community, 'InProgress', { title: 'On time' });
   const page = await openApp(community.manager);
   const getTapCount = await startTapCounter(page);
@@ -198,7 +196,7 @@ test('search and filters reach history beyond the cache', async ({
   openApp,
   server,
 }) => {
-  const occurredAt = getHoursAgo(server, 60 * 24);
+  const occurredAt = addMilliseconds(server.clock.getNow(), -60 * DAY_MS);
   await createOrderInStatus(community, 'Verified', {
     title: 'Valve 50% open',
     occurredAt,
@@ -216,4 +214,20 @@ test('search and filters reach history beyond the cache', async ({
   await getButton(page, 'Done').click();
   await expect(getOrderCard(page, 'Noise')).toBeVisible();
   await expect(getOrderCard(page, 'Valve 50% open')).toBeHidden();
+});
+
+test('the work sheet holds the text as typed, and the photos', async ({
+  community,
+  openApp,
+}) => {
+  const title = '<b>Leak</b> & 漏水';
+  const { id, number } = await createOrderInStatus(community, 'Verified', {
+    title,
+  });
+  const page = await openApp(community.manager, { path: `orders/${id}` });
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Print work sheet/).click();
+  const sheet = page.frameLocator('iframe');
+  await expect(sheet.locator('header')).toContainText(`${number} ${title}`);
+  await expect(sheet.locator('img')).toHaveJSProperty('naturalWidth', 64);
 });

@@ -10,6 +10,10 @@ import {
   renderFacts,
   renderTable,
 } from '../../utils/printablePage.js';
+import {
+  loadPrintablePhotos,
+  PHOTO_STYLE,
+} from '../../utils/printablePhotos.js';
 import { describeEvent, formatLocation } from './orderText.js';
 
 const SIGNERS = ['assignee', 'resident', 'verifier'];
@@ -17,15 +21,15 @@ const SHEET_STYLE = `
   td { white-space: pre-line; }
   td:first-child { white-space: nowrap; }
   td:not(:last-child) { min-width: 26mm; }
-  figure { display: inline-block; box-sizing: border-box; width: 33.3%; margin: 0; padding: 0 2mm 3mm 0; vertical-align: top; break-inside: avoid; }
-  figure img, figure p { display: block; width: 100%; height: 44mm; margin: 0; object-fit: contain; background: ${COLORS.fill}; }
-  figure p { align-content: center; text-align: center; }
+  ${PHOTO_STYLE}
+  .photos img { max-width: 58mm; max-height: 44mm; }
+  figure { display: inline-block; margin: 0 2mm 3mm 0; vertical-align: top; break-inside: avoid; }
   figcaption { font-size: 11px; color: ${COLORS.detail}; }
   footer { display: flex; gap: 8mm; padding-top: 16mm; break-inside: avoid; }
   footer div { flex: 1; padding-top: 4px; border-top: 1px solid ${COLORS.detail}; }
 `;
 
-function createWorkSheet(order, { project, records, photoUrls }) {
+function createWorkSheet(order, { project, records, renderPhotos }) {
   const getName = id => id && formatMemberName(records.members.get(id));
   const formatInstant = instant =>
     instant && formatDateTime(instant, project.timeZone);
@@ -43,16 +47,21 @@ function createWorkSheet(order, { project, records, photoUrls }) {
     description: order.description,
     resultNote: order.resultNote,
   };
-  const renderPhoto = (event, url) =>
-    html`<figure>
-      ${url ? html`<img src="${url}" alt="" />` : html`<p>${t('orders.workSheet.photoUnavailable')}</p>`}
-      <figcaption>
-        ${describeEvent(event, getName)} · ${formatInstant(event.at)}
-      </figcaption>
-    </figure>`;
-  const photos = order.events.flatMap(event =>
-    event.photoKeys.map(key => renderPhoto(event, photoUrls.get(key))),
-  );
+  const formatCaption = event =>
+    [
+      describeEvent(event, getName),
+      formatInstant(event.at),
+      t('orders.workSheet.photoCount', { count: event.photoKeys.length }),
+    ].join(' · ');
+  const photos = order.events
+    .filter(({ photoKeys }) => photoKeys.length > 0)
+    .map(
+      event =>
+        html`<figure>
+          <figcaption>${formatCaption(event)}</figcaption>
+          ${renderPhotos(event.photoKeys)}
+        </figure>`,
+    );
   return createPrintablePage({
     project,
     title: t('orders.workSheet.title', { number: formatOrderNumber(order) }),
@@ -78,30 +87,21 @@ function createWorkSheet(order, { project, records, photoUrls }) {
   });
 }
 
-/** Prints `order` from the app's `state`. A photo that cannot be loaded leaves a labelled frame. */
+/** Prints `order` from the app's `state`. */
 export async function printWorkSheet(
   order,
   state,
   { photoStore, documentPrinter },
 ) {
-  const { api } = state.workspace;
-  const loadPhoto = async key => [
-    key,
-    await photoStore.getDataUrl(key, {
-      uri: `${api.serverUrl}/media/${key}?size=full`,
-      headers: api.headers,
-    }),
-  ];
-  const photoUrls = new Map(
-    await Promise.all(
-      order.events.flatMap(event => event.photoKeys).map(loadPhoto),
-    ),
+  const renderPhotos = await loadPrintablePhotos(
+    order.events.flatMap(event => event.photoKeys),
+    { photoStore, api: state.workspace.api },
   );
   await documentPrinter.printDocument(
     createWorkSheet(order, {
       project: selectProject(state),
       records: state.records,
-      photoUrls,
+      renderPhotos,
     }),
   );
 }
