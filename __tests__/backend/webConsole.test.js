@@ -45,7 +45,7 @@ describe('web console', () => {
           "frame-ancestors 'none'",
         ]),
       );
-      expect(policy).not.toMatch(/\*|https?:/);
+      expect(policy).not.toMatch(/\*|https?:|unsafe/);
     });
   }
 

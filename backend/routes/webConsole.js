@@ -1,9 +1,11 @@
+import { hash } from 'node:crypto';
 import path from 'node:path';
 import express from 'express';
 import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
+const EMPTY_CONTENT = `'sha256-${hash('sha256', '', 'base64')}'`;
 
 const CONTENT_SECURITY_POLICY = {
   useDefaults: false,
@@ -15,8 +17,8 @@ const CONTENT_SECURITY_POLICY = {
     manifestSrc: SELF,
     // Photos are fetched with the bearer token, and shown from memory.
     imgSrc: [SELF, 'data:', 'blob:'],
-    // react-native-web and the printable pages create style elements.
-    styleSrc: [SELF, "'unsafe-inline'"],
+    // react-native-web adds an empty style element, and fills it through the CSSOM.
+    styleSrc: [SELF, EMPTY_CONTENT],
     baseUri: NONE,
     formAction: NONE,
     frameAncestors: NONE,
