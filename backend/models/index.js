@@ -22,6 +22,8 @@ export async function createModels(pool) {
   function getStatementName(text) {
     if (
       !statementNames.has(text) &&
+      // The best plan for a search depends on its term, so it is never prepared.
+      !text.includes('list_grams(') &&
       statementNames.size < MAX_PREPARED_STATEMENT_COUNT
     ) {
       statementNames.set(text, `statement${statementNames.size}`);
