@@ -63,8 +63,11 @@ export function useSignIn() {
   }
 
   /** Stores the keys that give this device its own failure count at the user's next sign-in. */
-  async function storeDeviceKeys(userId) {
-    const { data } = await getApi().get('/auth/device-key');
+  async function storeDeviceKeys({ accessToken, user: { id: userId } }) {
+    const { data } = await getApi().request({
+      url: '/auth/device-key',
+      headers: { Authorization: `Bearer ${accessToken}` },
+    });
     await saveSettings({
       deviceKeys: [
         ...data.map(key => ({ key, userId, serverUrl })),
@@ -82,9 +85,9 @@ export function useSignIn() {
       );
     }
     const session = await sendRequest('/auth/verify', values);
-    await signIn(session);
     // Without a key the device shares the count of unknown devices, and can still sign in.
-    await storeDeviceKeys(session.user.id).catch(() => {});
+    await storeDeviceKeys(session).catch(() => {});
+    await signIn(session);
   }
 
   const form = useForm({
