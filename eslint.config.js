@@ -116,6 +116,7 @@ export default [
       ],
     },
   },
+  { files: ['__tests__/app/**'], languageOptions: { globals: globals.jest } },
   // Playwright names a fixture's callback `use`, and requires its first parameter to be a pattern.
   {
     files: ['__tests__/e2e/**'],

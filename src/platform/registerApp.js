@@ -14,12 +14,12 @@ import { runTrackingTask } from './trackingService.js';
 
 /** Shares the screens' store, and so its locks: the two never send the queue at the same time. */
 async function synchronizeInBackground(platform) {
-  const { getState } = getAppStore(platform);
-  await getState().start();
-  if (getState().isStarted) {
-    await applyLanguage(getState().settings.language);
-    await getState().synchronize();
-    await updateNotifications(platform, AREAS);
+  const store = getAppStore(platform);
+  await store.getState().start();
+  if (store.getState().isStarted) {
+    await applyLanguage(store.getState().settings.language);
+    await store.getState().synchronize();
+    await updateNotifications(platform, store, AREAS);
   }
 }
 

@@ -7,7 +7,6 @@ import {
   MINUTE_MS,
 } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
-import { getAppStore } from './appStore.js';
 import { selectMember, selectProject } from './selectors.js';
 
 const STORAGE_KEY = 'notifications';
@@ -60,14 +59,10 @@ function listUpcomingDeadlines(state, areas, now) {
  * Finds the reminders to announce, and the `log` to store after that. The log has the
  * `seenIds` of reminders created after `since`, and the `deadlineTimes` that were scheduled.
  */
-function planAnnouncements({ records, session }, storedLog, deadlines, now) {
+function planAnnouncements({ records }, storedLog, deadlines, now) {
   // What is in the inbox at sign-in is not new.
-  const isFirstRun = storedLog?.signedInAt !== session.signedInAt;
-  const {
-    since = '',
-    seenIds = [],
-    deadlineTimes = {},
-  } = isFirstRun ? {} : storedLog;
+  const isFirstRun = !storedLog;
+  const { since = '', seenIds = [], deadlineTimes = {} } = storedLog ?? {};
   const recentReminders = sortByInstant(
     [...records.reminders.values()].filter(
       ({ createdAt }) => createdAt > since,
@@ -92,7 +87,6 @@ function planAnnouncements({ records, session }, storedLog, deadlines, now) {
         !firedTimes[getNotificationId(reminder)],
     ),
     log: {
-      signedInAt: session.signedInAt,
       since: nextSince,
       seenIds: newest
         ? recentReminders
@@ -109,11 +103,11 @@ function planAnnouncements({ records, session }, storedLog, deadlines, now) {
   };
 }
 
-async function applyNotifications(platform, areas) {
+async function applyNotifications(platform, store, areas) {
   const { notifier, devicePermissions } = platform;
   const isAllowed =
     (await devicePermissions.check('notifications')) === 'granted';
-  const state = getAppStore(platform).getState();
+  const state = store.getState();
   const { workspace, projectId } = state;
   if (!workspace || state.isRemoved) {
     scheduleTexts.delete(notifier);
@@ -126,7 +120,9 @@ async function applyNotifications(platform, areas) {
   const now = workspace.getNow();
   const deviceNow = Date.now();
   const deadlines = isAllowed ? listUpcomingDeadlines(state, areas, now) : [];
-  const storedLog = await workspace.storage.read(STORAGE_KEY);
+  // Sign-out deletes the log with the cache.
+  const storage = workspace.storage.getScope('cache');
+  const storedLog = await storage.read(STORAGE_KEY);
   const { reminders, log } = planAnnouncements(
     state,
     storedLog,
@@ -147,8 +143,11 @@ async function applyNotifications(platform, areas) {
   for (const reminder of isAllowed ? reminders.slice(-MAX_SHOWN_COUNT) : []) {
     await notifier.show(toNotification(describeReminder(reminder), projectId));
   }
-  if (JSON.stringify(log) !== JSON.stringify(storedLog)) {
-    await workspace.storage.write({ [STORAGE_KEY]: log });
+  if (
+    store.getState().workspace === workspace &&
+    JSON.stringify(log) !== JSON.stringify(storedLog)
+  ) {
+    await storage.write({ [STORAGE_KEY]: log });
   }
 }
 
@@ -156,9 +155,9 @@ async function applyNotifications(platform, areas) {
  * Shows each new reminder once and schedules the `deadlines` of `areas`; without an open
  * project it clears both. A failure is left to the next call, since the inbox has every reminder.
  */
-export const updateNotifications = (platform, areas) =>
+export const updateNotifications = (platform, store, areas) =>
   platform.coordinator
-    .runExclusive(STORAGE_KEY, () => applyNotifications(platform, areas))
+    .runExclusive(STORAGE_KEY, () => applyNotifications(platform, store, areas))
     .catch(error =>
       console.warn(`updateNotifications failed: ${error.message}`),
     );

@@ -28,7 +28,7 @@ export default function NotificationEffect() {
     function update() {
       clearTimeout(timer);
       timer = null;
-      updateNotifications(platform, areas);
+      updateNotifications(platform, store, areas);
     }
     const unsubscribe = store.subscribe(() => {
       // Android stops timers in the background, where the socket still delivers changes.

@@ -1,0 +1,87 @@
+import { writeFileSync } from 'node:fs';
+import { NativeModules } from 'react-native';
+import { documentPrinter } from '../../src/platform/documentPrinter.js';
+import { filePicker } from '../../src/platform/filePicker.js';
+
+const { HtmlToPdf, ReactNativeFs, RNShare } = NativeModules;
+const { NativeDocumentPicker } = jest.requireMock(
+  '../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker',
+);
+const DOWNLOAD = {
+  uri: 'http://127.0.0.1/exports/units',
+  headers: {},
+  fileName: 'units.xlsx',
+};
+const PAGE = { title: '收据 ../#12', html: '<p>Paid</p>' };
+
+function getSharedUrl() {
+  const [{ url, urls }] = RNShare.open.mock.lastCall;
+  return url ?? urls[0];
+}
+
+describe('filePicker', () => {
+  test('gives a form part, also when the provider reports no type', async () => {
+    const uri = 'content://downloads/7';
+    NativeDocumentPicker.pick.mockResolvedValueOnce([
+      { uri, name: 'units.csv', type: null, size: 120 },
+    ]);
+    expect(await filePicker.pickSpreadsheet()).toEqual({
+      name: 'units.csv',
+      size: 120,
+      file: { uri, name: 'units.csv', type: 'application/octet-stream' },
+    });
+  });
+
+  test('tells cancelling from failing', async () => {
+    NativeDocumentPicker.pick
+      .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
+      .mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+    expect(await filePicker.pickSpreadsheet()).toBeNull();
+    await expect(filePicker.pickSpreadsheet()).rejects.toMatchObject({
+      code: 'file_unavailable',
+    });
+  });
+
+  test('shares a download under its name', async () => {
+    ReactNativeFs.downloadFile.mockImplementationOnce(async ({ toFile }) => {
+      writeFileSync(toFile, 'rows');
+      return { statusCode: 200 };
+    });
+    await filePicker.saveDownload(DOWNLOAD);
+    expect(getSharedUrl()).toMatch(/^file:\/\/\/.*\/caches\/.*\/units.xlsx$/);
+  });
+
+  test('shares nothing when the download is refused or fails', async () => {
+    ReactNativeFs.downloadFile
+      .mockResolvedValueOnce({ statusCode: 403 })
+      .mockRejectedValueOnce(new Error('timeout'));
+    await expect(filePicker.saveDownload(DOWNLOAD)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+    await expect(filePicker.saveDownload(DOWNLOAD)).rejects.toMatchObject({
+      code: 'offline',
+    });
+    expect(RNShare.open).not.toHaveBeenCalled();
+  });
+});
+
+describe('documentPrinter', () => {
+  test('shares a PDF with a safe name, and accepts a dismissed share sheet', async () => {
+    HtmlToPdf.convert.mockImplementationOnce(async ({ fileName }) => ({
+      filePath: `/cache/${fileName}.pdf`,
+    }));
+    RNShare.open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
+    await documentPrinter.printDocument(PAGE);
+    expect(HtmlToPdf.convert.mock.lastCall[0].html).toBe(PAGE.html);
+    expect(decodeURI(getSharedUrl())).toBe(
+      'file:///cache/EstateCrew-收据-..-12.pdf',
+    );
+  });
+
+  test('reports a failed conversion', async () => {
+    HtmlToPdf.convert.mockRejectedValueOnce(new Error('PDF_CONVERSION_ERROR'));
+    await expect(documentPrinter.printDocument(PAGE)).rejects.toMatchObject({
+      code: 'share_failed',
+    });
+  });
+});

@@ -1,0 +1,17 @@
+// Runs in a child process, because the server's ES modules do not load under React Native's Jest preset.
+import { seedDemoCommunity } from '../../../dev/demo/index.js';
+import { startProductionServer } from '../../support/productionServer.js';
+
+const server = await startProductionServer();
+
+const HANDLERS = {
+  createCommunity: () => server.createCommunity(),
+  seedDemoCommunity: () => seedDemoCommunity(server.services),
+  readPasscode: email => server.mailbox.readPasscode(email),
+};
+
+process.on('message', async ({ name, argument }) =>
+  process.send({ result: await HANDLERS[name](argument) }),
+);
+process.on('disconnect', () => server.close());
+process.send({ result: server.url });
