@@ -66,13 +66,11 @@ export function setStepSamples(samples, total) {
     dataOrigins: ['android'],
   });
   QuantityTypeModule.queryQuantitySamples.mockResolvedValue(
-    samples
-      .slice(-1)
-      .map(({ from, to, count }) => ({
-        startDate: new Date(from),
-        endDate: new Date(to),
-        quantity: count,
-      })),
+    samples.slice(-1).map(({ from, to, count }) => ({
+      startDate: new Date(from),
+      endDate: new Date(to),
+      quantity: count,
+    })),
   );
   QuantityTypeModule.queryStatisticsForQuantity.mockResolvedValue({
     sources: [],
