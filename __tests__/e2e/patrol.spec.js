@@ -115,11 +115,13 @@ test('a round walked offline, with a reload and an issue, arrives complete two h
     ],
   });
   const page = await openOffline(openApp, community.guard);
+  await jumpTo(page, 'Main gate', 0);
   await startPatrol(page);
   await getButton(page, 'Check in').click();
   await chooseFiles(getButton(page, 'Add photo'), [await createJpeg()]);
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
   await travelRoute(page, server, 'Walk the route', 85);
+  await jumpTo(page, 'Pump room', 0);
   await expect(getText(page, '4 unsynced items')).toBeVisible();
 
   await page.reload();

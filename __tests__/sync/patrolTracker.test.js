@@ -53,6 +53,9 @@ async function createGuardPhone(client, clockErrorMs = 0) {
   return device.signIn(client);
 }
 
+const listTrackKeys = () =>
+  [...phone.storedValues.keys()].filter(key => key.includes('|tracks|'));
+
 async function readSyncedRun() {
   await phone.getTracker().refresh();
   await phone.synchronize();
@@ -94,9 +97,7 @@ test('an offline run survives a kill on a phone whose clock is a day behind', as
     gaps: [],
   });
   await phone.getTracker().refresh();
-  expect(
-    [...phone.storedValues.keys()].filter(key => key.includes('|tracks|')),
-  ).toEqual([]);
+  expect(listTrackKeys()).toEqual([]);
 });
 
 test('the bytes written for a point do not grow with the track', async () => {
@@ -190,6 +191,7 @@ const ENDINGS = {
     });
     phone.isOnline = true;
     await phone.synchronize();
+    expect(listTrackKeys()).toEqual([]);
   },
   'after 12 hours'() {
     server.clock.advance(12 * HOUR_MS);

@@ -44,7 +44,7 @@ function* assertLabel({ records, payload }, run, checkpoint) {
 }
 
 /** Returns whether the position in `fix` proves the visit, or throws if it refutes it. */
-function verifyPosition(checkpoint, fix) {
+export function verifyPosition(checkpoint, fix) {
   const missingField = FIX_FIELDS.find(field => fix[field] === null);
   if (checkpoint.isIndoor && (missingField || !isAccurate(fix))) {
     return false;

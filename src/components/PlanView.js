@@ -1,4 +1,5 @@
 import { createPlane } from '@estatecrew/domain/patrol/plane.js';
+import { getDistanceM } from '@estatecrew/domain/patrol/rules.js';
 import { getPlanPlacement } from '@estatecrew/domain/patrol/sitePlans.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import IconButton from './IconButton.js';
 import PlanDrawing from './PlanDrawing.js';
 
 const MIN_EXTENT_M = 150;
+const MAX_FITTED_DISTANCE_M = 5000;
 const MARGIN_PX = 20;
 const CONTROLS_WIDTH_PX = 44;
 const SCALE_BAR_MAX_PX = 90;
@@ -113,12 +115,18 @@ export default function PlanView({
   const [size, setSize] = useState(null);
   const [chosenViewport, setChosenViewport] = useState(null);
   const showsWholePlan = sitePlan && (onPick || checkpoints.length === 0);
-  const locations = [
+  const routeLocations = [
     ...checkpoints,
-    ...trackSegments.flat(),
     ...(showsWholePlan ? sitePlan.anchors : []),
-    ...(position ? [position] : []),
   ];
+  // A fix from another town would shrink the route to a dot.
+  const isNearRoute = location =>
+    location &&
+    getDistanceM(routeLocations[0] ?? location, location) <
+      MAX_FITTED_DISTANCE_M;
+  const locations = routeLocations.concat(
+    [...trackSegments.flat(), position].filter(isNearRoute),
+  );
   const viewport =
     chosenViewport ??
     (size && locations.length > 0 ? fitViewport(locations, size) : null);

@@ -54,6 +54,8 @@ export function createRecording(workspace, runId, storedValues = new Map()) {
   return recording;
 }
 
+export const removeRecordings = workspace => getRootStorage(workspace).clear();
+
 export async function loadRecordings(workspace) {
   const storage = getRootStorage(workspace);
   const runIds = new Set(

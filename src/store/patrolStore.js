@@ -1,6 +1,7 @@
 import { startPatrolRun } from '@estatecrew/domain/patrol/runCommands.js';
 import { createStore } from 'zustand/vanilla';
 import { createPatrolTracker } from '../services/patrolTracker.js';
+import { removeRecordings } from '../services/trackRecording.js';
 import { selectOwnRun } from './patrolSelectors.js';
 
 const NO_TRACKER = {
@@ -48,6 +49,11 @@ function createPatrolStore(appStore, platform) {
   appStore.subscribe((state, previous) => {
     if (selectOpenWorkspace(state) !== selectOpenWorkspace(previous)) {
       replaceTracker(selectOpenWorkspace(state));
+      if (state.isRemoved) {
+        removeRecordings(previous.workspace).catch(storageError =>
+          store.setState({ storageError }),
+        );
+      }
     } else if (state.records.patrolRuns !== previous.records.patrolRuns) {
       store.getState().tracker?.refresh();
     }

@@ -2,6 +2,7 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
   addCheckIn,
   findLabeledCheckpoint,
+  verifyPosition,
 } from '@estatecrew/domain/patrol/checkIns.js';
 import { parseLabelText } from '@estatecrew/domain/patrol/labels.js';
 import { suggestCheckpoint } from '@estatecrew/domain/patrol/rules.js';
@@ -56,23 +57,30 @@ export function useCheckIn(run) {
     setIsScanning(false);
   }
 
-  const openScanner = async () =>
-    setIsScanning(Boolean(await camera.ensurePermission()));
-
-  const checkIn = useAction(async chosen => {
-    const findCheckpoint = fix => chosen ?? suggestCheckpoint(run, fix);
-    if (findCheckpoint(tracker.getFreshFix()).isIndoor) {
-      return openScanner();
-    }
+  async function waitForFix() {
     setIsLocating(true);
     const fix = await tracker.waitForFreshFix();
     setIsLocating(false);
     if (!fix) {
       throw new DomainError('location_unavailable', 'no fresh fix arrived');
     }
-    return findCheckpoint(fix).isIndoor
-      ? openScanner()
-      : recordCheckIn(findCheckpoint(fix), fix);
+    return fix;
+  }
+
+  const checkIn = useAction(async chosen => {
+    const findCheckpoint = fix => chosen ?? suggestCheckpoint(run, fix);
+    const fix =
+      tracker.getFreshFix() ??
+      (findCheckpoint(null).isIndoor ? null : await waitForFix());
+    const checkpoint = findCheckpoint(fix);
+    if (!checkpoint.isIndoor) {
+      await recordCheckIn(checkpoint, fix);
+      return;
+    }
+    if (fix) {
+      verifyPosition(checkpoint, fix);
+    }
+    setIsScanning(Boolean(await camera.ensurePermission()));
   });
 
   const checkInSheet = isScanning ? (
