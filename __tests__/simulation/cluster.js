@@ -15,12 +15,22 @@ const REVISION_LOG_STATEMENTS = [
   ),
 ];
 
+// One command in five commits slowly, so that other requests see the database in the middle of a write.
+const SLOW_COMMIT_STATEMENTS = [
+  `CREATE FUNCTION delay_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+     PERFORM pg_sleep(0.04);
+     RETURN NULL;
+   END $$`,
+  `CREATE TRIGGER delay_commit AFTER INSERT ON processed_commands FOR EACH ROW
+     WHEN (hashtext(NEW.key) % 5 = 0) EXECUTE FUNCTION delay_commit()`,
+];
+
 /** Two servers on one new database. The second can be restarted; `errors` collects what they log. */
 export async function startCluster() {
   const errors = [];
   const logger = pino({ level: 'error' }, { write: line => errors.push(line) });
   const server = await startTestServer({ logger });
-  for (const text of REVISION_LOG_STATEMENTS) {
+  for (const text of [...REVISION_LOG_STATEMENTS, ...SLOW_COMMIT_STATEMENTS]) {
     await server.models.execute({ text });
   }
   const { services, httpServer, url, close, ...dependencies } = server;
