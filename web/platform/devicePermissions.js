@@ -5,6 +5,10 @@ const STATUS_BY_STATE = {
   default: 'undetermined',
 };
 
+// Safari on iOS has no Notification API, and Chrome on Android offers it only to service workers.
+const canCreateNotifications =
+  window.Notification && !navigator.userAgent.includes('Android');
+
 const queryStatus = async name =>
   STATUS_BY_STATE[(await navigator.permissions.query({ name })).state];
 
@@ -15,7 +19,7 @@ const PERMISSIONS = {
       const status = await queryStatus('geolocation');
       return status === 'granted' ? 'while-using' : status;
     },
-    // With `timeout: 0` the call ends as soon as the prompt is answered, without waiting for a fix.
+    // `timeout` starts once the prompt is answered. With 0, Chromium times out without asking.
     request: () =>
       new Promise(resolve =>
         navigator.geolocation.getCurrentPosition(
@@ -26,7 +30,7 @@ const PERMISSIONS = {
                 ? 'blocked'
                 : 'while-using',
             ),
-          { maximumAge: Infinity, timeout: 0 },
+          { maximumAge: Infinity, timeout: 500 },
         ),
       ),
   },
@@ -41,8 +45,7 @@ const PERMISSIONS = {
         error => (error.name === 'NotAllowedError' ? 'blocked' : 'unavailable'),
       ),
   },
-  // Safari on iOS has no Notification API.
-  notifications: window.Notification && {
+  notifications: canCreateNotifications && {
     check: () => STATUS_BY_STATE[Notification.permission],
     request: async () =>
       STATUS_BY_STATE[await Notification.requestPermission()],
@@ -50,6 +53,6 @@ const PERMISSIONS = {
 };
 
 export const devicePermissions = {
-  check: async name => PERMISSIONS[name]?.check() ?? 'unavailable',
-  request: async name => PERMISSIONS[name]?.request() ?? 'unavailable',
+  check: async name => PERMISSIONS[name]?.check?.() ?? 'unavailable',
+  request: async name => PERMISSIONS[name]?.request?.() ?? 'unavailable',
 };
