@@ -26,17 +26,17 @@ export function exitWithDatabaseHint(error) {
   process.exit(1);
 }
 
-async function runAdminStatement(text) {
+export async function runAdminStatement(text) {
   const client = new pg.Client(process.env.DATABASE_URL || getLocalServerUrl());
   await client.connect().catch(exitWithDatabaseHint);
-  await client.query(text).finally(() => client.end());
+  return client.query(text).finally(() => client.end());
 }
 
-/** Creates the database `name` unless it exists, and returns its address. */
-export async function ensureDatabase(name) {
-  await runAdminStatement(`CREATE DATABASE ${pg.escapeIdentifier(name)}`).catch(
-    error => error.code === '42P04' || exitWithDatabaseHint(error),
-  );
+/** Creates the database `name` as a copy of `templateName` unless it exists, and returns its address. */
+export async function ensureDatabase(name, templateName = 'template1') {
+  await runAdminStatement(
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  ).catch(error => error.code === '42P04' || exitWithDatabaseHint(error));
   return getDatabaseUrl(name);
 }
 

@@ -70,10 +70,11 @@ export async function spawnServer(environment, commandPrefix = []) {
  * Starts the production server on an empty database, a media directory and an SMTP
  * `mailbox` of its own. `settings` adds or replaces environment variables. The
  * result has the properties of `spawnServer`'s, and `services` in this process on
- * the same storage, for seeding and inspection.
+ * the same storage, for seeding and inspection. With `templateName`, the database
+ * starts as a copy of that one.
  */
-export async function startProductionServer(settings) {
-  const { databaseUrl, drop } = await createTestDatabase();
+export async function startProductionServer(settings, templateName) {
+  const { databaseUrl, drop } = await createTestDatabase(templateName);
   const mediaDirectory = await mkdtemp(
     path.join(tmpdir(), 'estatecrew-media-'),
   );

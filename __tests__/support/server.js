@@ -21,11 +21,11 @@ import { createTestClient } from './apiClient.js';
 /** The `backend` values of `startTestServer`. A contract suite runs on both. */
 export const BACKENDS = ['postgres', 'memory'];
 
-/** Creates an empty database, and returns its `databaseUrl` and `drop`. */
-export async function createTestDatabase() {
+/** Creates a database, empty or a copy of `templateName`, and returns its `databaseUrl` and `drop`. */
+export async function createTestDatabase(templateName) {
   const name = `estatecrew_test_${randomUUID().slice(0, 8)}`;
   return {
-    databaseUrl: await ensureDatabase(name),
+    databaseUrl: await ensureDatabase(name, templateName),
     drop: () => dropDatabase(name),
   };
 }

@@ -15,7 +15,7 @@ const DEFAULT_DAILY_UPLOAD_QUOTA = 1000;
 const UNATTACHED_RETENTION_MS = 60 * DAY_MS;
 
 // Each upload has its own `fileId`, so no rival upload or deletion of its key touches its files.
-const getFileName = ({ projectId, fileId }, size) =>
+export const getFileName = ({ projectId, fileId }, size) =>
   `${projectId}/${fileId.slice(0, 2)}/${fileId}.${size}.jpg`;
 
 /** Files are written before their row and deleted after it, so a row always has its files. */

@@ -5,7 +5,7 @@ import AsyncLock from 'async-lock';
 import { resolveReads } from './reads.js';
 
 /** Numbers the synced records in `changes`, and returns the argument of `models.commit`. */
-function buildChangeSet(projectId, previousSequence, changes) {
+export function buildChangeSet(projectId, previousSequence, changes) {
   const expectedChangeSeq = previousSequence?.changeSeq ?? 0;
   const sequence = {
     projectId,
