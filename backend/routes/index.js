@@ -2,5 +2,12 @@ import accountRoutes from './accountRoutes.js';
 import healthRoutes from './healthRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import recordRoutes from './recordRoutes.js';
+import spreadsheetRoutes from './spreadsheetRoutes.js';
 
-export const routers = [recordRoutes, mediaRoutes, accountRoutes, healthRoutes];
+export const routers = [
+  recordRoutes,
+  mediaRoutes,
+  accountRoutes,
+  spreadsheetRoutes,
+  healthRoutes,
+];

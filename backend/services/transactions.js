@@ -95,6 +95,20 @@ export function createTransactionService({ models, clock, changeEvents }) {
     });
   }
 
+  /** Runs the domain generator `run(context)`, stores nothing, and returns `{ result, changes }`. */
+  function computeOperation(readModels, projectId, access, run) {
+    const now = clock.getNow();
+    const input = {
+      project: access.project ?? { id: projectId },
+      actor: access.member,
+      epoch: access.epoch,
+      operationId: randomUUID(),
+      at: now,
+      receivedAt: now,
+    };
+    return resolveReads(readModels, projectId, executeOperation(input, run));
+  }
+
   /**
    * Runs the domain generator `run(context)` in one transaction, with the member
    * `userId` as its actor if given, and returns its result. It checks no permission.
@@ -103,24 +117,53 @@ export function createTransactionService({ models, clock, changeEvents }) {
     transact(
       { projectId, userId },
       async ({ models: attemptModels, access, commit }) => {
-        const now = clock.getNow();
-        const input = {
-          project: access.project ?? { id: projectId },
-          actor: access.member,
-          epoch: access.epoch,
-          operationId: randomUUID(),
-          at: now,
-          receivedAt: now,
-        };
-        const { result, changes } = await resolveReads(
+        const { result, changes } = await computeOperation(
           attemptModels,
           projectId,
-          executeOperation(input, run),
+          access,
+          run,
         );
         await commit(changes);
         return result;
       },
     );
 
-  return { transact, runOperation };
+  /**
+   * For a write too large for one statement. Runs `work({ models, access, runBatch })`
+   * in one transaction under the project's row lock, and rolls back if it throws.
+   * Each `runBatch(run)` runs a domain generator, which reads the earlier ones' writes.
+   */
+  async function transactInBatches(accessRequest, work) {
+    const { projectId } = accessRequest;
+    const changeLists = [];
+    const outcome = await models.withProjectLock(
+      projectId,
+      async lockedModels => {
+        const access = await lockedModels.readAccess(accessRequest);
+        let { sequence } = access;
+        async function runBatch(run) {
+          const { result, changes } = await computeOperation(
+            lockedModels,
+            projectId,
+            access,
+            run,
+          );
+          if (changes.length > 0) {
+            const changeSet = buildChangeSet(projectId, sequence, changes);
+            await lockedModels.commit(changeSet);
+            sequence = changeSet.sequence ?? sequence;
+            changeLists.push(changes);
+          }
+          return result;
+        }
+        return work({ models: lockedModels, access, runBatch });
+      },
+    );
+    changeLists.forEach(changes =>
+      changeEvents.emit('commit', projectId, changes),
+    );
+    return outcome;
+  }
+
+  return { transact, computeOperation, runOperation, transactInBatches };
 }

@@ -42,12 +42,13 @@ function* parseUnusedPhone({ records, project }, text, memberId) {
 /**
  * Adds an active member whose account belongs to this project alone. Its id is never
  * the client's, which could name another user. The account is created at its first sign-in.
+ * It reads nothing: the caller checks that `details.phone`, in E.164, is unused.
  */
-export function* insertManagedMember(context, details) {
+export function insertManagedMember(context, details) {
   const user = {
     id: context.createId(),
     name: details.name,
-    phone: yield* parseUnusedPhone(context, details.phone),
+    phone: details.phone,
     email: null,
     managedProjectId: context.project.id,
   };
@@ -68,8 +69,9 @@ export const addManagedMember = defineCommand({
   roles: [],
   schema: detailsSchema.shape({ roles: rolesField().required() }),
   *run(context) {
+    const phone = yield* parseUnusedPhone(context, context.payload.phone);
     return omitContactDetails(
-      yield* insertManagedMember(context, context.payload),
+      insertManagedMember(context, { ...context.payload, phone }),
     );
   },
 });

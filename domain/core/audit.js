@@ -1,4 +1,29 @@
 import { defineEntity } from './entity.js';
+import { enumField, idField, objectField } from './fields.js';
+
+/** The actions that the log's `topic` filter selects. */
+export const AUDIT_TOPICS = {
+  staff: [
+    'memberApproved',
+    'memberDeclined',
+    'memberAdded',
+    'memberRemoved',
+    'rolesChanged',
+    'passcodeIssued',
+    'accountDeleted',
+    'inviteCodeRotated',
+  ],
+  fees: [
+    'billsGenerated',
+    'billAmountChanged',
+    'billVoided',
+    'paymentReversed',
+    'exceptionApplied',
+    'exceptionRefunded',
+    'handoverRecorded',
+  ],
+  files: ['recordsImported', 'recordsExported'],
+};
 
 export const auditEntries = defineEntity({
   name: 'auditEntries',
@@ -6,6 +31,15 @@ export const auditEntries = defineEntity({
   isSynced: false,
   readRoles: ['manager'],
   getAudience: () => ['manager'],
+  listSchema: objectField({
+    topic: enumField(Object.keys(AUDIT_TOPICS)),
+    actorId: idField(),
+  }),
+  buildListQuery: ({ topic, actorId }) => ({
+    filter: { action: { in: AUDIT_TOPICS[topic] }, actorId },
+    sort: ['createdAt', 'id'],
+    isDescending: true,
+  }),
 });
 
 /** Logs a manager's action. `details` holds the parameters of the text for `action`. */

@@ -19,12 +19,18 @@ export const getLatest = (first, second) => (first > second ? first : second);
 
 export const getEarliest = (first, second) => (first < second ? first : second);
 
-/** The calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
-export function toLocalDate(instant, timeZone) {
+/** The date and time (YYYY-MM-DD HH:mm) of `instant` in `timeZone`. */
+export function toLocalDateTime(instant, timeZone) {
   const timestamp = Date.parse(instant);
   const offsetMinutes = moment.tz.zone(timeZone).utcOffset(timestamp);
-  return toInstant(timestamp - offsetMinutes * MINUTE_MS).slice(0, 10);
+  return toInstant(timestamp - offsetMinutes * MINUTE_MS)
+    .slice(0, 16)
+    .replace('T', ' ');
 }
+
+/** The calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
+export const toLocalDate = (instant, timeZone) =>
+  toLocalDateTime(instant, timeZone).slice(0, 10);
 
 export const addDays = (date, dayCount) =>
   addMilliseconds(date, dayCount * DAY_MS).slice(0, 10);

@@ -16,7 +16,7 @@ const FORMATS = [
 ];
 
 /** Saves the records of `entity` that match `parameters`, which are those of its list route. */
-export default function ExportSheet({ entity, parameters, onClose }) {
+export default function ExportSheet({ entity, parameters, onClose, children }) {
   const { t } = useTranslation();
   const downloadFile = useDownload();
   const today = useToday();
@@ -46,6 +46,7 @@ export default function ExportSheet({ entity, parameters, onClose }) {
       subtitle={t('exports.subtitle')}
       onClose={onClose}
     >
+      {children}
       {FORMATS.map(({ format, ...appearance }) => (
         <ListRow
           key={format}

@@ -1,0 +1,156 @@
+// What read-excel-file does not report: a sheet's extent, which bounds the memory that
+// reading it takes, and the merged cells and number formats that change what a person sees.
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { createRowCountError } from '@estatecrew/domain/imports/rows.js';
+import {
+  MAX_HEADER_INDEX,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_MEGABYTES,
+} from '@estatecrew/domain/imports/rules.js';
+import { Parser } from 'saxen';
+
+// The reader fills every sheet's rectangle, so one far-off cell counts in full.
+const MAX_CELL_COUNT = 4_000_000;
+
+export const createWorkbookSizeError = cause =>
+  new DomainError('workbook_too_large', `workbook exceeds ${cause}`, {
+    status: 413,
+    details: { max: MAX_UNPACKED_MEGABYTES },
+  });
+
+/** Calls `handlers[localName](getAttributes)` for each element of an XML part. */
+function visitElements(bytes = Buffer.alloc(0), handlers) {
+  const handlersByName = new Map(Object.entries(handlers));
+  const parser = new Parser();
+  parser.on('openTag', (name, getAttributes) =>
+    handlersByName.get(name.slice(name.indexOf(':') + 1))?.(getAttributes),
+  );
+  parser.parse(bytes.toString());
+}
+
+/** Converts `B3` to `{ rowIndex: 2, columnIndex: 1 }`. */
+function parseAddress(address) {
+  const [, letters, digits] = /^([A-Z]+)(\d+)$/.exec(address);
+  const columnNumber = [...letters].reduce(
+    (total, letter) => total * 26 + letter.charCodeAt(0) - 64,
+    0,
+  );
+  return { rowIndex: digits - 1, columnIndex: columnNumber - 1 };
+}
+
+/** The sheets' parts, in the workbook's order. */
+function listSheetParts(parts) {
+  const paths = new Map();
+  const sheetParts = [];
+  visitElements(parts.get('xl/_rels/workbook.xml.rels'), {
+    Relationship(getAttributes) {
+      const { Id, Target } = getAttributes();
+      paths.set(Id, Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`);
+    },
+  });
+  visitElements(parts.get('xl/workbook.xml'), {
+    sheet(getAttributes) {
+      const [, id] = Object.entries(getAttributes()).find(([name]) =>
+        name.endsWith(':id'),
+      );
+      sheetParts.push(parts.get(paths.get(id)));
+    },
+  });
+  return sheetParts;
+}
+
+/** By style index, the digit count of a format such as `0000`, which shows 101 as 0101. */
+function listPaddedLengths(parts) {
+  const lengthsByFormatId = new Map();
+  let lengths = [];
+  visitElements(parts.get('xl/styles.xml'), {
+    numFmt(getAttributes) {
+      const { numFmtId, formatCode } = getAttributes();
+      lengthsByFormatId.set(
+        numFmtId,
+        /^00{1,19}$/.exec(formatCode)?.[0].length,
+      );
+    },
+    // Cells' styles follow the named styles, which have `xf` elements too.
+    cellXfs() {
+      lengths = [];
+    },
+    xf: getAttributes =>
+      lengths.push(lengthsByFormatId.get(getAttributes().numFmtId)),
+  });
+  return lengths;
+}
+
+function scanSheet(bytes, paddedLengths) {
+  const layout = { paddedCells: [], mergedRanges: [] };
+  const filledRowIndexes = new Set();
+  let [height, filledHeight, filledWidth] = [0, 0, 0];
+  let cell;
+  function countValue() {
+    const { rowIndex, columnIndex } = parseAddress(cell.r);
+    filledHeight = Math.max(filledHeight, height, rowIndex + 1);
+    filledWidth = Math.max(filledWidth, columnIndex + 1);
+    if (
+      filledRowIndexes.add(rowIndex).size >
+      MAX_ROW_COUNT + MAX_HEADER_INDEX
+    ) {
+      throw createRowCountError();
+    }
+    if (paddedLengths[cell.s]) {
+      layout.paddedCells.push({
+        rowIndex,
+        columnIndex,
+        length: paddedLengths[cell.s],
+      });
+    }
+  }
+  visitElements(bytes, {
+    row(getAttributes) {
+      height = Math.max(height + 1, Number(getAttributes().r) || 0);
+    },
+    c(getAttributes) {
+      cell = getAttributes();
+    },
+    v: countValue,
+    is: countValue,
+    mergeCell: getAttributes =>
+      layout.mergedRanges.push(
+        getAttributes().ref.split(':').map(parseAddress),
+      ),
+  });
+  // An empty row takes about the memory of two cells.
+  return { ...layout, cellCount: filledHeight * filledWidth + height * 2 };
+}
+
+/** Returns `{ paddedCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
+export function scanWorkbook(parts) {
+  const paddedLengths = listPaddedLengths(parts);
+  let cellCount = 0;
+  return listSheetParts(parts).map(bytes => {
+    const layout = scanSheet(bytes, paddedLengths);
+    cellCount += layout.cellCount;
+    if (cellCount > MAX_CELL_COUNT) {
+      throw createWorkbookSizeError(`${MAX_CELL_COUNT} cells`);
+    }
+    return layout;
+  });
+}
+
+/** Changes `data` to what the sheet shows: leading zeros, and a merged cell's value in each of its rows. */
+export function applyLayout(data, { paddedCells, mergedRanges }) {
+  for (const { rowIndex, columnIndex, length } of paddedCells) {
+    const value = data[rowIndex]?.[columnIndex];
+    if (
+      Number.isSafeInteger(value) &&
+      value >= 0 &&
+      String(value).length < length
+    ) {
+      data[rowIndex][columnIndex] = String(value).padStart(length, '0');
+    }
+  }
+  for (const [{ rowIndex, columnIndex }, end = { rowIndex }] of mergedRanges) {
+    for (const cells of data.slice(rowIndex + 1, end.rowIndex + 1)) {
+      cells[columnIndex] = data[rowIndex][columnIndex];
+    }
+  }
+}

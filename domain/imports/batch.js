@@ -1,0 +1,135 @@
+import { refuseRow } from './changes.js';
+
+const MAX_SAMPLE_COUNT = 50;
+export const MAX_ERROR_COUNT = 10_000;
+
+/** What the batches of one import have found so far. */
+export const createTally = () => ({
+  counts: { created: 0, updated: 0, unchanged: 0, refused: 0 },
+  samples: { created: [], updated: [], unchanged: [] },
+  errors: [],
+  rowNumbersByKey: new Map(),
+});
+
+function listFieldErrors(error) {
+  if (!error.fields) {
+    throw error;
+  }
+  return Object.entries(error.fields).map(([field, { code, ...details }]) => ({
+    field,
+    code,
+    details,
+  }));
+}
+
+/** A refused text takes part in the match, in case it is a stored record's own. */
+function prepareRow({ columns, completeValues = values => values }, row) {
+  const values = { ...row.values };
+  const isMatchable = row.errors.every(({ field }) => {
+    values[field] = row.spellings?.[field];
+    return (
+      values[field] &&
+      columns
+        .find(column => column.field === field)
+        .schema?.isValidSync(values[field])
+    );
+  });
+  try {
+    return { ...row, values: isMatchable ? completeValues(values) : null };
+  } catch (error) {
+    return {
+      ...row,
+      values: null,
+      errors: [...row.errors, ...listFieldErrors(error)],
+    };
+  }
+}
+
+/** Returns `{ outcome, previous? }`, or `{ errors }`. */
+function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
+  const match = matchRow(row.values);
+  const { key, record } = match;
+  // A cell that spells exactly what is stored is neither cleaned nor refused, so an export imports unchanged.
+  const storedSpellings = Object.fromEntries(
+    Object.entries(row.spellings ?? {}).filter(
+      ([field, text]) => record?.[field] === text,
+    ),
+  );
+  const values = { ...row.values, ...storedSpellings };
+  const errors = row.errors.filter(({ field }) => !storedSpellings[field]);
+  if (errors.length > 0) {
+    return { errors };
+  }
+  if (rowNumbersByKey.has(key)) {
+    refuseRow('duplicate_row', importer.keyField, {
+      firstRowNumber: rowNumbersByKey.get(key),
+    });
+  }
+  rowNumbersByKey.set(key, row.rowNumber);
+
+  if (!record) {
+    importer.columns
+      .filter(
+        ({ field, isRequired }) => isRequired && values[field] === undefined,
+      )
+      .forEach(({ field }) => refuseRow('column_missing', field));
+    importer.createRecord(context, values, match);
+    return { outcome: 'created', values };
+  }
+  const changes = importer.listChanges(context, values, match);
+  const fields = Object.keys(changes);
+  if (fields.length === 0) {
+    return { outcome: 'unchanged', values };
+  }
+  yield* importer.updateRecord(context, changes, match);
+  return {
+    outcome: 'updated',
+    values: { ...values, ...changes },
+    previous: Object.fromEntries(fields.map(field => [field, record[field]])),
+  };
+}
+
+/** Applies a batch of the rows of `parseSheets`, and adds what became of each to `tally`. */
+export function* importBatch(context, importer, parsedRows, tally) {
+  const rows = parsedRows.map(row => prepareRow(importer, row));
+  const matchRow = yield* importer.loadMatcher(
+    context,
+    rows.flatMap(({ values }) => values ?? []),
+  );
+  for (const row of rows) {
+    const { rowNumber } = row;
+    let result = { errors: row.errors };
+    try {
+      if (row.values) {
+        result = yield* applyRow(
+          context,
+          importer,
+          matchRow,
+          row,
+          tally.rowNumbersByKey,
+        );
+      }
+    } catch (error) {
+      const errors = listFieldErrors(error);
+      result = { errors: row.errors.length > 0 ? row.errors : errors };
+    }
+    const { outcome = 'refused', errors = [], ...sample } = result;
+    tally.counts[outcome]++;
+    if (tally.samples[outcome]?.length < MAX_SAMPLE_COUNT) {
+      tally.samples[outcome].push({
+        rowNumber,
+        label: importer.formatLabel(row.values),
+        ...sample,
+      });
+    }
+    for (const error of errors.slice(
+      0,
+      MAX_ERROR_COUNT - tally.errors.length,
+    )) {
+      tally.errors.push({ rowNumber, ...error });
+    }
+  }
+  if (importer.finishBatch) {
+    yield* importer.finishBatch(context);
+  }
+}
