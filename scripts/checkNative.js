@@ -104,6 +104,7 @@ function generateSpecifications(platform, packageNames) {
     .flatMap(
       name => readJson(`node_modules/${name}/package.json`).codegenConfig ?? [],
     )
+    .flatMap(config => config.libraries ?? config)
     .filter(({ includesGeneratedCode }) => !includesGeneratedCode)
     .map(({ name }) => name);
   assertEmpty(
