@@ -10,7 +10,7 @@ import { readSyncPage } from '../services/sync.js';
 const DEFAULT_LIMIT = 20;
 const MAX_LIMIT = 200;
 
-function parseLimit(text = DEFAULT_LIMIT) {
+export function parseLimit(text = DEFAULT_LIMIT) {
   const limit = Number(text);
   if (!Number.isInteger(limit) || limit < 1 || limit > MAX_LIMIT) {
     throw new DomainError(

@@ -32,13 +32,13 @@ export async function createModels(pool) {
   }
 
   function bindModels(connection) {
-    const execute = statement =>
+    const execute = ({ text, name = getStatementName(text), ...options }) =>
       connection
-        .query({ name: getStatementName(statement.text), ...statement })
+        .query({ text, name, ...options })
         .then(({ rows }) => rows, throwTranslated);
     return {
       ...createTableModel(execute, schema),
-      /** Runs `{ text, values }` and returns its rows. */
+      /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
       execute,
       readAccess: request => readAccess(execute, request),
       /** Returns whether the writes were stored. */

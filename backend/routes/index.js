@@ -2,11 +2,13 @@ import accountRoutes from './accountRoutes.js';
 import healthRoutes from './healthRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import recordRoutes from './recordRoutes.js';
+import reportRoutes from './reportRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
 
 export const routers = [
   recordRoutes,
   mediaRoutes,
+  reportRoutes,
   accountRoutes,
   spreadsheetRoutes,
   healthRoutes,

@@ -9,6 +9,7 @@ import Row from './Row.js';
 export default function CounterCard({
   label,
   value,
+  valueVariant = 'figure',
   icon,
   tone = 'blue',
   onPress,
@@ -19,7 +20,7 @@ export default function CounterCard({
         <AppText variant="overline">{label}</AppText>
         <Icon name={icon} size={18} color={TONES[tone].text} />
       </Row>
-      <AppText variant="figure" color={TONES[tone].text}>
+      <AppText variant={valueVariant} color={TONES[tone].text}>
         {value}
       </AppText>
     </Card>

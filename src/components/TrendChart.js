@@ -1,21 +1,9 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { COLORS, TEXT_STYLES, TONES } from '../constants/theme.js';
+import { TONES } from '../constants/theme.js';
+import ChartFrame from './ChartFrame.js';
 
-const HEIGHT = 190;
 const MARGIN_FRACTION = 0.15;
 const MAX_DOT_COUNT = 40;
-const THEME = {
-  background: COLORS.surface,
-  plotBackground: COLORS.surface,
-  grid: COLORS.fill,
-  axis: COLORS.border,
-  text: COLORS.body,
-  mutedText: COLORS.detail,
-  series: [COLORS.action],
-  typography: { axisLabelSize: TEXT_STYLES.caption.fontSize },
-};
 
 const formatTick = value => String(Number(value.toPrecision(12)));
 
@@ -39,51 +27,35 @@ export default function TrendChart({
   limits = [],
   formatValue = formatTick,
 }) {
-  const [width, setWidth] = useState(0);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.frame}
-    >
-      {width > 0 && (
-        <View aria-hidden>
-          <LineChart
-            width={width}
-            height={HEIGHT}
-            theme={THEME}
-            data={points.map(({ value }, index) => ({
-              index: String(index),
-              value,
-            }))}
-            xKey="index"
-            yKey="value"
-            yDomain={getDomain(
-              [...points, ...limits].map(({ value }) => value),
-            )}
-            formatXLabel={index => points[index].label}
-            formatYLabel={formatValue}
-            labelStrategy="skip"
-            labelMinGap={28}
-            showHorizontalGridLines
-            showDots={points.length <= MAX_DOT_COUNT}
-            referenceLines={limits.map(limit => ({
-              y: limit.value,
-              label: limit.label,
-              color: TONES.red.text,
-              labelColor: TONES.red.text,
-              labelPosition: 'start',
-              strokeDasharray: [5, 4],
-            }))}
-          />
-        </View>
+    <ChartFrame
+      label={label}
+      renderChart={frameProps => (
+        <LineChart
+          {...frameProps}
+          data={points.map(({ value }, index) => ({
+            index: String(index),
+            value,
+          }))}
+          xKey="index"
+          yKey="value"
+          yDomain={getDomain([...points, ...limits].map(({ value }) => value))}
+          formatXLabel={index => points[index].label}
+          formatYLabel={formatValue}
+          labelStrategy="skip"
+          labelMinGap={28}
+          showHorizontalGridLines
+          showDots={points.length <= MAX_DOT_COUNT}
+          referenceLines={limits.map(limit => ({
+            y: limit.value,
+            label: limit.label,
+            color: TONES.red.text,
+            labelColor: TONES.red.text,
+            labelPosition: 'start',
+            strokeDasharray: [5, 4],
+          }))}
+        />
       )}
-    </View>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { height: HEIGHT, overflow: 'hidden' },
-});

@@ -13,7 +13,7 @@ const deviceLanguage =
   LANGUAGES.find(code => deviceLocale.startsWith(code)) ?? 'en';
 
 /** Numbers follow the device's locale, unless the user chose another language. */
-const getNumberLocale = () =>
+export const getNumberLocale = () =>
   i18next.language === deviceLanguage ? deviceLocale : i18next.language;
 
 export const formatAmount = (cents, { currency }) =>

@@ -1,0 +1,80 @@
+import { presentRecord } from '@estatecrew/domain/core/entity.js';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import {
+  enumField,
+  objectField,
+  parseInput,
+  textField,
+} from '@estatecrew/domain/core/fields.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
+import { parsePeriod } from '@estatecrew/domain/reports/periods.js';
+import {
+  listDimensions,
+  readRecordPage,
+  readSummary,
+} from '../models/reports/index.js';
+import { decodeCursor, encodeCursor } from '../services/cursors.js';
+import { parseLimit } from './recordController.js';
+
+function parseReportRequest({ services, access, params, query }) {
+  if (!Object.hasOwn(REPORTS, params.report)) {
+    throw new DomainError(
+      'not_found',
+      `report must be one of ${Object.keys(REPORTS).join(', ')}`,
+    );
+  }
+  if (!services.models.execute) {
+    throw new DomainError(
+      'reports_need_database',
+      'reports need PostgreSQL; the in-memory models run no SQL',
+    );
+  }
+  return {
+    reportName: params.report,
+    project: access.project,
+    period: parsePeriod(query),
+    now: services.clock.getNow(),
+  };
+}
+
+const createSelectionSchema = reportName =>
+  objectField({
+    figure: enumField(Object.keys(REPORTS[reportName].figures)).required(),
+    dimension: enumField(listDimensions(reportName)).when(
+      'key',
+      ([key], schema) => (key ? schema.required() : schema),
+    ),
+    key: textField(100),
+  });
+
+export async function showReport(request, response) {
+  const reportRequest = parseReportRequest(request);
+  response.json({
+    data: {
+      ...reportRequest.period,
+      generatedAt: reportRequest.now,
+      ...(await readSummary(request.services.models, reportRequest)),
+    },
+  });
+}
+
+export async function listReportRecords(request, response) {
+  const { services, access, query } = request;
+  const reportRequest = parseReportRequest(request);
+  const { reportName } = reportRequest;
+  const entity = entities[REPORTS[reportName].entity];
+  const { records, nextAfter } = await readRecordPage(
+    services.models,
+    reportRequest,
+    {
+      ...parseInput(createSelectionSchema(reportName), query),
+      after: query.cursor ? decodeCursor(query.cursor, 2) : undefined,
+      limit: parseLimit(query.limit),
+    },
+  );
+  response.json({
+    data: records.map(record => presentRecord(entity, record, access.member)),
+    nextCursor: nextAfter && encodeCursor(nextAfter),
+  });
+}

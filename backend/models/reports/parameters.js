@@ -1,0 +1,59 @@
+import {
+  addDays,
+  fromLocalTime,
+  toLocalDate,
+} from '@estatecrew/domain/core/time.js';
+import { ARREARS_AGES } from '@estatecrew/domain/reports/catalog.js';
+import {
+  getCalendarPeriod,
+  listDates,
+  listIntervals,
+} from '@estatecrew/domain/reports/periods.js';
+import { buildStatement } from '../querySql.js';
+
+const toMonth = date => date.slice(0, 7);
+const getToday = ({ now, project }) => toLocalDate(now, project.timeZone);
+const getDayStart = (date, { timeZone }) =>
+  fromLocalTime(date, '00:00', timeZone);
+const getDayEnd = (date, project) => getDayStart(addDays(date, 1), project);
+
+// Days become instants here, since PostgreSQL's time zone names and rules can differ from the app's.
+const PARAMETERS = {
+  projectId: ({ project }) => project.id,
+  now: ({ now }) => now,
+  from: ({ period }) => period.from,
+  to: ({ period }) => period.to,
+  fromMonth: ({ period }) => toMonth(period.from),
+  toMonth: ({ period }) => toMonth(period.to),
+  currentMonth: request => toMonth(getToday(request)),
+  startAt: ({ period, project }) => getDayStart(period.from, project),
+  endAt: ({ period, project }) => getDayEnd(period.to, project),
+  dayEnds: ({ period, project }) =>
+    listDates(period).map(date => getDayEnd(date, project)),
+  intervalDates: ({ period }) => listIntervals(period).map(({ from }) => from),
+  intervalStarts: ({ period, project }) =>
+    listIntervals(period).map(({ from }) => getDayStart(from, project)),
+  // Oldest group first, each with the month that follows its latest one.
+  ageNames: () => Object.keys(ARREARS_AGES).reverse(),
+  ageMonths: request =>
+    Object.values(ARREARS_AGES)
+      .reverse()
+      .map(monthCount => ({ unit: 'month', offset: 1 - monthCount }))
+      .map(month => toMonth(getCalendarPeriod(getToday(request), month).from)),
+};
+
+/**
+ * As `buildStatement`, and binds each `$name` in the text to that parameter's value for
+ * `request`. The statement is not prepared, because its best plan depends on the period.
+ */
+export function buildReportStatement(request, build) {
+  const placeholders = {};
+  const statement = buildStatement(bind =>
+    build(bind).replace(
+      /\$([a-z]\w*)/g,
+      (_match, name) =>
+        (placeholders[name] ??= bind(PARAMETERS[name](request))),
+    ),
+  );
+  return { ...statement, name: null };
+}

@@ -1,0 +1,13 @@
+import { Router } from 'express';
+import {
+  listReportRecords,
+  showReport,
+} from '../controllers/reportController.js';
+import { requireMember } from '../middlewares/access.js';
+import { runDueJobs } from '../middlewares/dueJobs.js';
+
+const guards = [requireMember(['manager']), runDueJobs];
+
+export default Router()
+  .get('/reports/:report', guards, showReport)
+  .get('/reports/:report/records', guards, listReportRecords);

@@ -1,0 +1,29 @@
+import Card from '../../components/Card.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject, useRecordMap } from '../../store/context.js';
+import { formatDateTime } from '../../utils/dates.js';
+import MoneyRow from './MoneyRow.js';
+import PaymentBadge from './PaymentBadge.js';
+import {
+  findUnitLabel,
+  formatMethod,
+  formatReceiptNumber,
+  joinFacts,
+} from './wording.js';
+
+/** `item` is a payment or a payment exception. */
+export default function ReceiptCard({ item }) {
+  const { timeZone } = useProject();
+  const units = useRecordMap('units');
+  return (
+    <Card>
+      <MoneyRow
+        title={formatReceiptNumber(item)}
+        hint={`${joinFacts(findUnitLabel({ units }, item.unitId), formatMethod(item))}\n${formatDateTime(item.at, timeZone)}`}
+        amountCents={item.amountCents}
+        badge={<PaymentBadge payment={item} />}
+        onPress={() => openRecord('payments', item.id)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import LoadState from '../../components/LoadState.js';
+import Screen from '../../components/Screen.js';
+import { useAppStore } from '../../store/context.js';
+import FigureRecordList from './FigureRecordList.js';
+import { listPanelRows } from './panelRows.js';
+import { formatPeriod } from './reportText.js';
+import { findSectionName } from './sections.js';
+import { useReports } from './useReports.js';
+
+const NOT_FOUND = { code: 'not_found' };
+
+/** The row that holds the selected figure. A group has none once its last record has left it. */
+const findRow = (
+  { report, figure, dimension, key = null },
+  reports,
+  records,
+) =>
+  dimension
+    ? listPanelRows(
+        { report, dimension, figures: [figure] },
+        reports,
+        records,
+      ).find(row => row.key === key)
+    : reports[report].total;
+
+export default function ReportRecordsScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const records = useAppStore(state => state.records);
+  const section = findSectionName(params);
+  const { reports, error, reload } = useReports(
+    section ? [params.report] : [],
+    params,
+  );
+  const isLoaded = Boolean(section && reports);
+  const row = isLoaded ? findRow(params, reports, records) : undefined;
+  return (
+    <Screen
+      scrolls={false}
+      title={
+        section ? t(`reports.sections.${section}`) : t('screens.ReportRecords')
+      }
+      subtitle={isLoaded ? formatPeriod(reports[params.report]) : undefined}
+    >
+      {isLoaded ? (
+        <FigureRecordList
+          // The list starts again when its figure changes, so that the two agree.
+          key={JSON.stringify([params, row?.[params.figure]])}
+          selection={params}
+          row={row}
+          onRefresh={reload}
+        />
+      ) : (
+        <LoadState
+          error={section ? error : NOT_FOUND}
+          onRetry={section && reload}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  getCalendarPeriod,
+  parsePeriod,
+  PERIOD_PRESETS,
+} from '@estatecrew/domain/reports/periods.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import LoadState from '../../components/LoadState.js';
+import Note from '../../components/Note.js';
+import Row from '../../components/Row.js';
+import Screen from '../../components/Screen.js';
+import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useProject } from '../../store/context.js';
+import { formatDateTime } from '../../utils/dates.js';
+import { tryParsing } from '../../utils/money.js';
+import PeriodPicker from './PeriodPicker.js';
+import PrintSheet from './PrintSheet.js';
+import ReportSection from './ReportSection.js';
+import { formatPeriod } from './reportText.js';
+import { listReportNames, SECTION_NAMES } from './sections.js';
+import { useReports } from './useReports.js';
+
+export default function ReportsScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const today = useToday();
+  const [isPrinting, setIsPrinting] = useState(false);
+  const section = SECTION_NAMES.includes(params.section)
+    ? params.section
+    : SECTION_NAMES[0];
+  const period =
+    tryParsing(() => parsePeriod(params)) ??
+    getCalendarPeriod(today, PERIOD_PRESETS.thisMonth);
+  const reportNames = listReportNames(section);
+  const { reports, error, reload } = useReports(reportNames, period);
+  const time =
+    reports && formatDateTime(reports[reportNames[0]].generatedAt, timeZone);
+
+  return (
+    <Screen
+      width="wide"
+      title={t('screens.Reports')}
+      subtitle={formatPeriod(period)}
+      actions={[
+        {
+          icon: 'print-outline',
+          label: t('reports.print.action'),
+          onPress: () => setIsPrinting(true),
+        },
+      ]}
+    >
+      <SegmentedTabs
+        options={SECTION_NAMES.map(value => ({
+          value,
+          label: t(`reports.sections.${value}`),
+        }))}
+        value={section}
+        onChange={value => navigation.setParams({ section: value })}
+      />
+      <PeriodPicker period={period} onChange={navigation.setParams} />
+      {reports ? (
+        <>
+          {error && <Note role="status" text={t('reports.stale', { time })} />}
+          <ReportSection name={section} reports={reports} />
+          <Row isSpread>
+            <AppText variant="caption">{t('reports.asOf', { time })}</AppText>
+            <Button
+              variant="link"
+              icon="refresh"
+              label={t('reports.refresh')}
+              onPress={reload}
+            />
+          </Row>
+        </>
+      ) : (
+        <LoadState error={error} onRetry={reload} />
+      )}
+      {isPrinting && (
+        <PrintSheet period={period} onClose={() => setIsPrinting(false)} />
+      )}
+    </Screen>
+  );
+}
