@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { Suspense, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GAP, PAGE_PADDING } from '../constants/theme.js';
 import { useWorkspace } from '../store/context.js';
 import AppText from './AppText.js';
@@ -11,6 +12,10 @@ import LoadState from './LoadState.js';
 const NO_POSITION_MAINTENANCE = { disabled: true };
 const getId = ({ id }) => id;
 const Separator = () => <View style={styles.separator} />;
+
+// Unlike a hidden Activity, a suspended tree keeps its effects, whose cleanup disposes of FlashList.
+const PENDING_PROMISE = new Promise(() => {});
+const Suspend = () => use(PENDING_PROMISE);
 
 function HistoryFooter({ history }) {
   const { t } = useTranslation();
@@ -34,6 +39,8 @@ function HistoryFooter({ history }) {
 export default function RecordList({ header, empty, history, ...props }) {
   const workspace = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // A browser gives the rows of a covered screen no height, so FlashList would render all of them.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
 
   async function refreshRecords() {
     setIsRefreshing(true);
@@ -42,22 +49,25 @@ export default function RecordList({ header, empty, history, ...props }) {
   }
 
   return (
-    <FlashList
-      keyExtractor={getId}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
-      contentContainerStyle={styles.content}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={
-        header && <View style={styles.header}>{header}</View>
-      }
-      ListEmptyComponent={history?.isLoading ? <LoadState /> : empty}
-      ListFooterComponent={history && <HistoryFooter history={history} />}
-      onEndReached={history?.hasMore ? history.loadMore : undefined}
-      refreshing={isRefreshing}
-      onRefresh={refreshRecords}
-      {...props}
-    />
+    <Suspense>
+      {isCovered && <Suspend />}
+      <FlashList
+        keyExtractor={getId}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Separator}
+        ListHeaderComponent={
+          header && <View style={styles.header}>{header}</View>
+        }
+        ListEmptyComponent={history?.isLoading ? <LoadState /> : empty}
+        ListFooterComponent={history && <HistoryFooter history={history} />}
+        onEndReached={history?.hasMore ? history.loadMore : undefined}
+        refreshing={isRefreshing}
+        onRefresh={refreshRecords}
+        {...props}
+      />
+    </Suspense>
   );
 }
 
