@@ -1,6 +1,7 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // Libraries ship their browser variants under the first two extensions.
 const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
@@ -17,12 +18,24 @@ const jsxInJavaScript = {
       : null,
 };
 
+// The worker precaches the build and nothing else. web/serviceWorker.js registers and updates it.
+const serviceWorkerOptions = {
+  injectRegister: false,
+  manifest: false,
+  workbox: {
+    globPatterns: ['**/*'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('web'),
   base: '/app/',
   publicDir: resolvePath('web/public'),
   cacheDir: resolvePath('node_modules/.vite'),
-  plugins: [jsxInJavaScript, react()],
+  plugins: [jsxInJavaScript, react(), VitePWA(serviceWorkerOptions)],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

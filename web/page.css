@@ -14,3 +14,10 @@ body {
     -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
     sans-serif;
 }
+/* The ring is drawn inside its element, where no scrolling parent clips it. */
+:focus-visible {
+  outline-offset: -2px;
+}
+main:focus-visible {
+  outline: none;
+}

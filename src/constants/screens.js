@@ -20,4 +20,7 @@ export const RECORD_SCREENS = {
   paymentExceptions: 'PaymentException',
 };
 
+/** The tab screens that show a record beside their list on a wide screen, given the parameter `id`. */
+export const DETAIL_PANES = [{ list: 'Orders', detail: 'OrderDetail' }];
+
 export const TILE_SECTIONS = ['work', 'admin'];

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import ErrorBoundary from '../components/ErrorBoundary.js';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { usePlatform } from '../store/context.js';
 import { useContributions } from './areaContext.js';
 import { AREAS } from './areas.js';
+import { buildLinking } from './linking.js';
 import { isTabScreen, navigationRef } from './navigate.js';
+import { addPaneHistory } from './paneHistory.js';
+import ScreenLayout from './ScreenLayout.js';
 import Sidebar from './Sidebar.js';
 import TabBar from './TabBar.js';
 import { useTabs } from './useTabs.js';
@@ -26,19 +28,16 @@ const LAZY_COMPONENTS = AREAS.flatMap(area => Object.values(area).flat())
   .filter(({ load }) => load)
   .map(({ Component }) => Component);
 
-const renderScreenLayout = ({ children }) => (
-  <ErrorBoundary>{children}</ErrorBoundary>
-);
+const renderScreenLayout = props => <ScreenLayout {...props} />;
 const renderTabBar = props => <TabBar {...props} />;
 const renderNothing = () => null;
-const getPaths = screens =>
-  Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
 function TabNavigator() {
   const isWide = useIsWide();
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={isWide || Platform.OS === 'web' ? 'fullHistory' : 'history'}
+      UNSTABLE_router={addPaneHistory}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
       tabBar={isWide ? renderNothing : renderTabBar}
@@ -50,32 +49,23 @@ function TabNavigator() {
   );
 }
 
-function buildLinking(screens) {
-  return {
-    prefixes: ['estatecrew://'],
-    config: {
-      path: 'app',
-      initialRouteName: 'Tabs',
-      screens: {
-        Tabs: {
-          screens: getPaths(screens.filter(({ name }) => isTabScreen(name))),
-        },
-        ...getPaths(screens.filter(({ name }) => !isTabScreen(name))),
-      },
-    },
-  };
-}
-
 export default function ProjectNavigator({ initialState }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { MapView, QrScanner } = usePlatform();
   const screens = useContributions('screens');
   const effects = useContributions('effects');
-  const linking = useMemo(() => buildLinking(screens), [screens]);
-  const [activeScreen, setActiveScreen] = useState(null);
-  const updateActiveScreen = () =>
-    setActiveScreen(navigationRef.getCurrentRoute().name);
+  const linking = useMemo(
+    () => buildLinking(screens, isWide),
+    [screens, isWide],
+  );
+  const content = useRef(null);
+  const [{ activeScreen, routes }, setLocation] = useState({ routes: [] });
+  const updateLocation = () =>
+    setLocation({
+      activeScreen: navigationRef.getCurrentRoute().name,
+      routes: navigationRef.getRootState().routes,
+    });
 
   // Every screen is loaded after the first one, so that losing the network blocks none.
   useEffect(() => {
@@ -103,12 +93,14 @@ export default function ProjectNavigator({ initialState }) {
             .filter(Boolean)
             .join(' · '),
       }}
-      onReady={updateActiveScreen}
-      onStateChange={updateActiveScreen}
+      onReady={updateLocation}
+      onStateChange={updateLocation}
     >
       <View style={styles.layout}>
-        {isWide && <Sidebar activeScreen={activeScreen} />}
-        <View role="main" style={styles.content}>
+        {isWide && (
+          <Sidebar routes={routes} onLeave={() => content.current.focus()} />
+        )}
+        <View ref={content} role="main" tabIndex={-1} style={styles.content}>
           <Stack.Navigator
             screenOptions={SCREEN_OPTIONS}
             screenLayout={renderScreenLayout}

@@ -18,7 +18,7 @@ export default function TabBar({ state, navigation, insets }) {
           icon={icon}
           useBadgeCount={useBadgeCount}
           isActive={state.routes[state.index].name === name}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => navigation.navigate(name, undefined, { merge: true })}
         />
       ))}
     </View>

@@ -20,6 +20,15 @@ export function openScreen(name, params) {
   }
 }
 
+/** Like `openScreen`, but it closes no screen to reach a tab, so Back retraces the user's steps. */
+export function pushScreen(name, params) {
+  if (isTabScreen(name) && !isTabScreen(navigationRef.getCurrentRoute().name)) {
+    navigationRef.dispatch(StackActions.push('Tabs', { screen: name, params }));
+  } else {
+    openScreen(name, params);
+  }
+}
+
 export const replaceScreen = (name, params) =>
   navigationRef.dispatch(StackActions.replace(name, params));
 

@@ -1,21 +1,19 @@
+import { checkTasks } from '@estatecrew/domain/checks/entities.js';
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
-import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
-import NoMatches from '../../components/NoMatches.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import ListScreen from '../../components/ListScreen.js';
+import Note from '../../components/Note.js';
 import { useAreaOptions } from '../../hooks/useAreaOptions.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
+import { useListState } from '../../hooks/useListState.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { SCREEN_KINDS } from './appearance.js';
-import { joinParts } from './checkText.js';
 import TaskCard from './TaskCard.js';
 import { TASK_TABS, useTaskList } from './useTaskList.js';
+
+const TAB_STATUSES = { todo: 'pending', overdue: 'overdue', done: 'done' };
 
 const renderTask = ({ item }) => <TaskCard item={item} />;
 
@@ -25,10 +23,8 @@ export default function TaskListScreen({ route }) {
   const project = useProject();
   const member = useMember();
   const kind = SCREEN_KINDS[route.name];
-  const [tab, setTab] = useState('todo');
-  const [search, setSearch] = useState('');
-  const [filterValues, setFilterValues] = useState({});
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const list = useListState(checkTasks, ['assigneeId', 'areaId'], TASK_TABS);
+  const { tab, search, filterValues } = list;
   const { tasks, counts, history } = useTaskList(
     tab,
     { ...filterValues, kind },
@@ -46,68 +42,40 @@ export default function TaskListScreen({ route }) {
       options: useAreaOptions(),
     },
   ];
-  const filterText = joinParts(...listFilterLabels(filters, filterValues));
   return (
-    <Screen
-      scrolls={false}
+    <ListScreen
       title={t(`screens.${route.name}`)}
-      subtitle={filterText || project.name}
-      actions={[
-        {
-          icon: 'filter',
-          label: t('common.filters'),
-          onPress: () => setIsFilterOpen(true),
-        },
-      ]}
+      subtitle={project.name}
+      list={list}
+      filters={filters}
+      tabs={TASK_TABS.map(value => ({
+        value,
+        label: `${t(`checks.tabs.${value}`)} ${counts[value] || ''}`.trim(),
+      }))}
+      searchPlaceholder={t('checks.search')}
+      exportProps={{
+        entity: 'checkTasks',
+        parameters: { ...filterValues, kind, status: TAB_STATUSES[tab] },
+        children: list.parameters.search && (
+          <Note text={t('desk.exportIgnoresSearch')} />
+        ),
+      }}
+      data={tasks}
+      history={history}
+      renderItem={renderTask}
+      empty={
+        <EmptyState
+          icon="checkbox-outline"
+          title={t(`checks.empty.${tab}`)}
+          hint={t('checks.emptyHint')}
+        />
+      }
       addAction={
         hasAnyRole(member, ['repair', 'quality']) && {
           label: t('screens.NewCheck'),
           onPress: () => openScreen('NewCheck', kind && { kind }),
         }
       }
-    >
-      <RecordList
-        data={tasks}
-        renderItem={renderTask}
-        history={history}
-        header={
-          <>
-            <SearchBar
-              value={search}
-              onChange={setSearch}
-              placeholder={t('checks.search')}
-            />
-            <SegmentedTabs
-              value={tab}
-              onChange={setTab}
-              options={TASK_TABS.map(value => ({
-                value,
-                label:
-                  `${t(`checks.tabs.${value}`)} ${counts[value] || ''}`.trim(),
-              }))}
-            />
-          </>
-        }
-        empty={
-          search || filterText ? (
-            <NoMatches />
-          ) : (
-            <EmptyState
-              icon="checkbox-outline"
-              title={t(`checks.empty.${tab}`)}
-              hint={t('checks.emptyHint')}
-            />
-          )
-        }
-      />
-      {isFilterOpen && (
-        <FilterSheet
-          filters={filters}
-          values={filterValues}
-          onChange={setFilterValues}
-          onClose={() => setIsFilterOpen(false)}
-        />
-      )}
-    </Screen>
+    />
   );
 }

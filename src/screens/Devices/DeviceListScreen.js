@@ -1,21 +1,17 @@
 import { devices as deviceEntity } from '@estatecrew/domain/checks/entities.js';
 import { DEVICE_STATUSES } from '@estatecrew/domain/checks/rules.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
-import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
-import NoMatches from '../../components/NoMatches.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
+import ListScreen from '../../components/ListScreen.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
-import { joinParts } from '../Checks/checkText.js';
 import DeviceCard from './DeviceCard.js';
 import { useCategoryOptions } from './deviceOptions.js';
+import { isInService, useDeviceTable } from './useDeviceTable.js';
 import { usePrintLabels } from './usePrintLabels.js';
 
 const renderDevice = ({ item }) => <DeviceCard device={item} />;
@@ -48,27 +44,39 @@ export default function DeviceListScreen() {
   const { t } = useTranslation();
   const canManage = isManager(useMember());
   const printLabels = usePrintLabels();
-  const filters = useDeviceFilters();
-  const [search, setSearch] = useState('');
-  const [filterValues, setFilterValues] = useState({});
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const filterLabels = listFilterLabels(filters, filterValues);
+  const list = useListState(deviceEntity, [
+    'category',
+    'status',
+    'maintenance',
+  ]);
   const devices = useRecords(
     'devices',
-    deviceEntity.buildListQuery(
-      { ...filterValues, search: search.trim() || undefined },
-      { project: useProject(), now: useNow() },
-    ),
+    deviceEntity.buildListQuery(list.parameters, {
+      project: useProject(),
+      now: useNow(),
+    }),
   );
-  const devicesInService = devices.filter(({ status }) => status !== 'retired');
+  const devicesInService = devices.filter(isInService);
   return (
-    <Screen
-      scrolls={false}
+    <ListScreen
       title={t('screens.Devices')}
-      subtitle={joinParts(
-        t('devices.count', { count: devices.length }),
-        ...filterLabels,
-      )}
+      subtitle={t('devices.count', { count: devices.length })}
+      list={list}
+      filters={useDeviceFilters()}
+      searchPlaceholder={t('devices.search')}
+      exportProps={{ entity: 'devices' }}
+      data={devices}
+      renderItem={renderDevice}
+      table={useDeviceTable()}
+      empty={
+        <EmptyState
+          icon="hardware-chip-outline"
+          title={t('devices.empty')}
+          hint={
+            canManage ? t('devices.emptyHint') : t('devices.emptyStaffHint')
+          }
+        />
+      }
       actions={[
         canManage &&
           devicesInService.length > 0 && {
@@ -76,11 +84,6 @@ export default function DeviceListScreen() {
             label: t('devices.printLabels'),
             onPress: () => printLabels(devicesInService),
           },
-        {
-          icon: 'filter',
-          label: t('common.filters'),
-          onPress: () => setIsFilterOpen(true),
-        },
       ]}
       addAction={
         canManage && {
@@ -88,39 +91,6 @@ export default function DeviceListScreen() {
           onPress: () => openScreen('DeviceForm'),
         }
       }
-    >
-      <RecordList
-        data={devices}
-        renderItem={renderDevice}
-        header={
-          <SearchBar
-            value={search}
-            onChange={setSearch}
-            placeholder={t('devices.search')}
-          />
-        }
-        empty={
-          search || filterLabels.length > 0 ? (
-            <NoMatches />
-          ) : (
-            <EmptyState
-              icon="hardware-chip-outline"
-              title={t('devices.empty')}
-              hint={
-                canManage ? t('devices.emptyHint') : t('devices.emptyStaffHint')
-              }
-            />
-          )
-        }
-      />
-      {isFilterOpen && (
-        <FilterSheet
-          filters={filters}
-          values={filterValues}
-          onChange={setFilterValues}
-          onClose={() => setIsFilterOpen(false)}
-        />
-      )}
-    </Screen>
+    />
   );
 }

@@ -6,7 +6,7 @@ import { usePlatform, useProject } from '../../store/context.js';
 import { createLabelSheet } from '../../utils/labelSheet.js';
 import { joinParts } from '../Checks/checkText.js';
 
-const MAX_LABEL_COUNT = 600;
+export const MAX_LABEL_COUNT = 600;
 
 /** Returns `printLabels(devices)`. */
 export function usePrintLabels() {

@@ -1,69 +1,78 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { StyleSheet, View } from 'react-native';
+import ListScreen from '../../components/ListScreen.js';
+import { CONTENT_WIDTHS } from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useProject } from '../../store/context.js';
 import EmptyOrderList from './EmptyOrderList.js';
 import OrderCard from './OrderCard.js';
+import OrderDetail from './OrderDetail.js';
+import { useOrderBulkActions } from './useOrderBulkActions.js';
+import { useOrderColumns } from './useOrderColumns.js';
 import { useOrderList } from './useOrderList.js';
 
 const renderOrder = ({ item }) => <OrderCard order={item} />;
 
-export default function OrderListScreen() {
+/** The parameter `id` opens that order beside the list, or over it on a narrow screen. */
+export default function OrderListScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const project = useProject();
   const list = useOrderList();
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const filterLabels = listFilterLabels(list.filters, list.filterValues);
+  const openId = route.params?.id;
+  const closeOrder = () => navigation.setParams({ id: undefined });
+  const table = {
+    label: t('orders.listTitle'),
+    columns: useOrderColumns(),
+    bulkActions: useOrderBulkActions(),
+    openId,
+    onOpen: ({ id }) => navigation.setParams({ id }),
+    onClose: closeOrder,
+  };
+  if (openId && !isWide) {
+    return <OrderDetail id={openId} onBack={closeOrder} />;
+  }
   return (
-    <Screen
-      title={t('orders.listTitle')}
-      subtitle={filterLabels.join(' · ') || project.name}
-      scrolls={false}
-      actions={[
-        {
-          icon: filterLabels.length > 0 ? 'funnel' : 'filter',
-          label: t('common.filters'),
-          onPress: () => setIsFilterOpen(true),
-        },
-      ]}
-      addAction={{
-        label: t('screens.NewOrder'),
-        onPress: () => openScreen('NewOrder'),
-      }}
-    >
-      <RecordList
+    <View style={styles.panes}>
+      <ListScreen
+        title={t('orders.listTitle')}
+        subtitle={project.name}
+        list={list}
+        tabs={list.tabs}
+        filters={list.filters}
+        searchPlaceholder={t('orders.searchPlaceholder')}
+        exportProps={{ entity: 'orders' }}
         data={list.orders}
         history={list.history}
         renderItem={renderOrder}
+        table={table}
         empty={<EmptyOrderList list={list} />}
-        header={
-          <>
-            <SearchBar
-              value={list.search}
-              onChange={list.setSearch}
-              placeholder={t('orders.searchPlaceholder')}
-            />
-            <SegmentedTabs
-              options={list.tabs}
-              value={list.tab}
-              onChange={list.setTab}
-            />
-          </>
-        }
+        noMatches={<EmptyOrderList list={list} />}
+        addAction={{
+          label: t('screens.NewOrder'),
+          onPress: () => openScreen('NewOrder'),
+        }}
       />
-      {isFilterOpen && (
-        <FilterSheet
-          filters={list.filters}
-          values={list.filterValues}
-          onChange={list.setFilterValues}
-          onClose={() => setIsFilterOpen(false)}
-        />
+      {openId && (
+        <View
+          role="region"
+          aria-label={t('screens.OrderDetail')}
+          style={styles.detail}
+        >
+          <OrderDetail
+            key={openId}
+            id={openId}
+            hasBanner={false}
+            onBack={closeOrder}
+          />
+        </View>
       )}
-    </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: 4 },
+  detail: { width: '42%', minWidth: 340, maxWidth: CONTENT_WIDTHS.normal },
+});

@@ -9,24 +9,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAreaOptions } from '../../hooks/useAreaOptions.js';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useWorkspace } from '../../store/context.js';
+
+const TABS = ['pending', 'in-progress', 'done', 'all'];
 
 /** The Work Order List's tab, search and filters, and the orders that they select. */
 export function useOrderList() {
   const { t } = useTranslation();
   const member = useMember();
   const workspace = useWorkspace();
-  const [tab, setTab] = useState('pending');
-  const [search, setSearch] = useState('');
-  const [filterValues, setFilterValues] = useState({});
+  const list = useListState(orders, ['assigneeId', 'type', 'areaId'], TABS);
+  const { tab, filterValues } = list;
   // The cache holds every order created since then, so history pages start there.
   const [createdBefore] = useState(() =>
     addMilliseconds(workspace.getNow(), DAY_MS - WORKING_SET_MS),
   );
   const parameters = {
-    ...filterValues,
-    search: search.trim() || undefined,
+    ...list.parameters,
     statusGroup: tab === 'all' ? undefined : tab,
   };
   const buildQuery = overrides =>
@@ -36,12 +37,7 @@ export function useOrderList() {
     buildQuery({ statusGroup: 'pending' }),
   ).length;
   return {
-    tab,
-    setTab,
-    search,
-    setSearch,
-    filterValues,
-    setFilterValues,
+    ...list,
     parameters,
     orders: useRecords('orders', buildQuery()),
     history: useHistoryPages(
@@ -49,7 +45,7 @@ export function useOrderList() {
       { ...parameters, createdBefore },
       tab === 'done' || tab === 'all',
     ),
-    tabs: ['pending', 'in-progress', 'done', 'all'].map(value => ({
+    tabs: TABS.map(value => ({
       value,
       label: [t(`orders.tabs.${value}`), value === 'pending' && pendingCount]
         .filter(Boolean)

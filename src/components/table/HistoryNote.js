@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLORS, GAP, MIN_TARGET_SIZE, TONES } from '../../constants/theme.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import Row from '../Row.js';
+
+/** Says that the table lacks older records, and loads all the pages of `history` on request. */
+export default function HistoryNote({
+  history: { hasMore, isLoading, error, loadMore },
+}) {
+  const { t } = useTranslation();
+  const [isRequested, setIsRequested] = useState(false);
+  useEffect(() => {
+    if (isRequested && hasMore) {
+      loadMore();
+    }
+  }, [isRequested, hasMore, loadMore]);
+
+  if (!hasMore && !isLoading && !error) {
+    return null;
+  }
+  const isLoadingAll = isRequested && !error;
+  const state =
+    (error && 'offline') || (isLoading || isLoadingAll ? 'loading' : 'partial');
+  return (
+    <Row isSpread style={styles.note}>
+      <AppText variant="detail" color={TONES.amber.text}>
+        {t(`desk.table.history.${state}`)}
+      </AppText>
+      <Button
+        variant="link"
+        label={
+          isLoadingAll ? t('desk.table.stopLoading') : t('desk.table.loadAll')
+        }
+        onPress={() => {
+          setIsRequested(!isLoadingAll);
+          if (error) {
+            loadMore();
+          }
+        }}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: GAP,
+    backgroundColor: COLORS.note,
+  },
+  button: { flexShrink: 0 },
+});

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SHADOWS } from '../../constants/theme.js';
+import LoadState from '../LoadState.js';
+import { getSortDirection, sortByValues } from './columns.js';
+import HistoryNote from './HistoryNote.js';
+import SelectionBar from './SelectionBar.js';
+import TableGrid from './TableGrid.js';
+import { useSelection } from './useSelection.js';
+
+/**
+ * A virtualized, sortable table of `data` with multiple selection.
+ *
+ * - `columns` (memoized) are `{ name, label, width, grow, priority, isNumeric }` with these
+ *   functions of a record: `getText` or `render`, `getHint`, and `getSortValue`, which
+ *   defaults to `getText`. The first column's text names the row.
+ * - `bulkActions` are SelectionBar's, and `history` comes from useHistoryPages.
+ * - `onOpen(record)` opens a row. `openId` is the one shown beside the table until `onClose`.
+ */
+export default function RecordTable({
+  data,
+  history,
+  empty,
+  bulkActions,
+  ...gridProps
+}) {
+  const { columns, sort } = gridProps;
+  const rows = useMemo(() => {
+    const column = columns.find(
+      candidate => getSortDirection(candidate, sort) !== 'none',
+    );
+    return column
+      ? sortByValues(
+          data,
+          data.map(column.getSortValue ?? column.getText),
+          getSortDirection(column, sort),
+        )
+      : data;
+  }, [data, columns, sort]);
+  const selection = useSelection(rows);
+  return (
+    <View style={styles.table}>
+      {rows.length > 0 ? (
+        <TableGrid
+          {...gridProps}
+          rows={rows}
+          selection={selection}
+          // Only in the list's own order do older records belong at the end.
+          onEndReached={
+            rows === data && history?.hasMore ? history.loadMore : undefined
+          }
+        />
+      ) : (
+        <View style={styles.empty}>
+          {history?.isLoading ? <LoadState /> : empty}
+        </View>
+      )}
+      {history && <HistoryNote history={history} />}
+      <SelectionBar
+        rowCount={rows.length}
+        selection={selection}
+        actions={bulkActions}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.card,
+  },
+  empty: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import AppText from '../AppText.js';
+import Icon from '../Icon.js';
+import Touchable from '../Touchable.js';
+import Checkbox from './Checkbox.js';
+import { getCellStyle, getNextSort, getSortDirection } from './columns.js';
+
+const SORT_ICONS = {
+  none: 'swap-vertical',
+  ascending: 'arrow-up',
+  descending: 'arrow-down',
+};
+
+export default function TableHeader({
+  columns,
+  sort,
+  onSort,
+  checked,
+  onToggleAll,
+}) {
+  const { t } = useTranslation();
+  return (
+    <View role="row" aria-rowindex={1} style={styles.row}>
+      <View role="gridcell">
+        <Checkbox
+          label={t('desk.table.selectAll')}
+          checked={checked}
+          onPress={onToggleAll}
+        />
+      </View>
+      {columns.map(column => {
+        const direction = getSortDirection(column, sort);
+        const isSorted = direction !== 'none';
+        return (
+          <View
+            key={column.name}
+            role="columnheader"
+            aria-sort={direction}
+            style={getCellStyle(column)}
+          >
+            <Touchable
+              onPress={() => onSort(getNextSort(column, sort))}
+              style={styles.button}
+            >
+              <AppText
+                variant="overline"
+                color={isSorted && COLORS.action}
+                numberOfLines={1}
+              >
+                {column.label}
+              </AppText>
+              <Icon
+                name={SORT_ICONS[direction]}
+                size={13}
+                color={isSorted ? COLORS.action : COLORS.mutedIcon}
+              />
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    paddingRight: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+    backgroundColor: COLORS.lightFill,
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+  },
+});

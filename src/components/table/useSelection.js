@@ -1,0 +1,38 @@
+import { useMemo, useRef, useState } from 'react';
+
+/** The selection among `rows`. A record that is not among them is never part of `selectedRows`. */
+export function useSelection(rows) {
+  const [selectedIds, setSelectedIds] = useState(() => new Set());
+  const anchorId = useRef(null);
+  const selectedRows = useMemo(
+    () => rows.filter(({ id }) => selectedIds.has(id)),
+    [rows, selectedIds],
+  );
+
+  function setRangeSelected(fromIndex, toIndex, isSelected) {
+    const ids = new Set(selectedIds);
+    rows
+      .slice(Math.min(fromIndex, toIndex), Math.max(fromIndex, toIndex) + 1)
+      .forEach(({ id }) => (isSelected ? ids.add(id) : ids.delete(id)));
+    anchorId.current = rows[toIndex].id;
+    setSelectedIds(ids);
+  }
+
+  return {
+    selectedIds,
+    selectedRows,
+    setRangeSelected,
+    selectOnly: records => setSelectedIds(new Set(records.map(({ id }) => id))),
+    /** With `isRange`, the rows from the last toggled one follow the row at `index`. */
+    toggleRow(index, isRange) {
+      const anchorIndex = isRange
+        ? rows.findIndex(({ id }) => id === anchorId.current)
+        : -1;
+      setRangeSelected(
+        anchorIndex < 0 ? index : anchorIndex,
+        index,
+        !selectedIds.has(rows[index].id),
+      );
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { useNavigationState } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
+import ErrorBoundary from '../components/ErrorBoundary.js';
+
+const MAX_MOUNTED_DEPTH = 8;
+const IsTooDeepContext = createContext(false);
+
+/**
+ * Wraps each screen in an error boundary. The sidebar adds to the stack without
+ * limit, so a screen that lies deep in it is unmounted until Back approaches it.
+ */
+export default function ScreenLayout({ route, children }) {
+  const isParentTooDeep = useContext(IsTooDeepContext);
+  const isTooDeep = useNavigationState(
+    ({ type, index, routes }) =>
+      type === 'stack' &&
+      routes
+        .slice(0, Math.max(0, index - MAX_MOUNTED_DEPTH))
+        .some(({ key }) => key === route.key),
+  );
+  // The tab navigator stays mounted, because it holds its screens' parameters.
+  const isMounted = route.name === 'Tabs' || !(isTooDeep || isParentTooDeep);
+  return (
+    <IsTooDeepContext value={isTooDeep}>
+      <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+    </IsTooDeepContext>
+  );
+}
