@@ -21,3 +21,11 @@ body {
 main:focus-visible {
   outline: none;
 }
+/* The sidebar keeps its scrollbar in view, to show that it has more destinations. */
+nav ::-webkit-scrollbar {
+  width: 6px;
+}
+nav ::-webkit-scrollbar-thumb {
+  border-radius: 3px;
+  background: color-mix(in srgb, currentColor 25%, transparent);
+}

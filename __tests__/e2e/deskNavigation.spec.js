@@ -1,11 +1,21 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createTask, createTemplate, PUMP } from '../support/checks.js';
 import { createTestBill, createTestUnit } from '../support/fees.js';
-import { DESK_VIEWPORT, expect, getButton, getText, openTab, test } from './support/fixtures.js';
+import { createTestRoute } from '../support/patrols.js';
+import {
+  DESK_VIEWPORT,
+  expect,
+  getButton,
+  getText,
+  openTab,
+  test,
+} from './support/fixtures.js';
 import { getRow } from './support/tables.js';
 
 const expectActiveItem = (page, name) =>
-  expect(page.getByRole('navigation').locator('[aria-current]')).toHaveAccessibleName(name);
+  expect(
+    page.getByRole('navigation').locator('[aria-current]'),
+  ).toHaveAccessibleName(name);
 
 test('the sidebar reaches every destination, Back retraces the steps, and no other host is requested', async ({
   server,
@@ -23,7 +33,9 @@ test('the sidebar reaches every destination, Back retraces the steps, and no oth
     .getByRole('navigation')
     .locator('button[aria-label]')
     .evaluateAll(buttons => buttons.map(button => button.ariaLabel));
-  expect(names).toEqual(expect.arrayContaining(['Orders', 'Bills', 'Settings']));
+  expect(names).toEqual(
+    expect.arrayContaining(['Orders', 'Bills', 'Settings']),
+  );
 
   const visitedNames = [...names, 'Orders'];
   for (const name of visitedNames) {
@@ -45,7 +57,10 @@ test('a URL opens its record under the right sidebar item, or says that it canno
 }) => {
   const bill = await createTestBill(manager);
   const device = await manager.post('/devices', PUMP);
-  const task = await createTask(manager, { kind: 'maintenance', deviceId: device.id });
+  const task = await createTask(manager, {
+    kind: 'maintenance',
+    deviceId: device.id,
+  });
   const page = await openApp(manager, { viewport: DESK_VIEWPORT });
   for (const [name, path] of Object.entries({
     Bills: `bills/${bill.id}`,
@@ -56,7 +71,9 @@ test('a URL opens its record under the right sidebar item, or says that it canno
   })) {
     await page.goto(path);
     await expectActiveItem(page, name);
-    await expect(getButton(page.getByRole('navigation'), name)).toBeInViewport();
+    await expect(
+      getButton(page.getByRole('navigation'), name),
+    ).toBeInViewport();
   }
   await getRow(page, PUMP.code).press('Enter');
   await expect(page).toHaveURL(`devices/${device.id}`);
@@ -78,10 +95,12 @@ test('a URL opens its record under the right sidebar item, or says that it canno
 });
 
 test('managers see the set-up list until it is done or hidden', async ({
-  community: { manager, clerk, guard },
+  community,
   openApp,
 }) => {
-  const getSetupList = page => page.getByRole('region', { name: 'Set up your community' });
+  const { manager, clerk } = community;
+  const getSetupList = page =>
+    page.getByRole('region', { name: 'Set up your community' });
   const expectHomeWithoutList = async page => {
     await expect(getButton(page, 'Switch project')).toBeVisible();
     await expect(getSetupList(page)).toBeHidden();
@@ -108,6 +127,6 @@ test('managers see the set-up list until it is done or hidden', async ({
   await manager.post('/devices', PUMP);
   await createTemplate(manager);
   await expect(getText(page, '4 of 5 done')).toBeVisible();
-  await CREATE_ROUTE;
+  await createTestRoute(community);
   await expectHomeWithoutList(page);
 });

@@ -1,11 +1,25 @@
 import AxeBuilder from '@axe-core/playwright';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createOrderInStatus, postOrder } from '../support/orders.js';
-import { DESK_VIEWPORT, expect, getButton, getText, PHONE_VIEWPORT, test } from './support/fixtures.js';
-import { expectRows, getRow, getRowCheckbox, getRows, sortByColumn } from './support/tables.js';
+import {
+  DESK_VIEWPORT,
+  expect,
+  getButton,
+  getText,
+  PHONE_VIEWPORT,
+  test,
+} from './support/fixtures.js';
+import {
+  expectRows,
+  getRow,
+  getRowCheckbox,
+  getRows,
+  sortByColumn,
+} from './support/tables.js';
 
 const ORDER_LIST = { path: 'orders', viewport: DESK_VIEWPORT };
-const getDetail = page => page.getByRole('region', { name: 'Work order' });
+const getDetail = page =>
+  page.getByRole('region', { name: 'Order', exact: true });
 
 test('an order opens beside its list, and the URL, reload and Back keep both', async ({
   community: { manager },
@@ -54,29 +68,60 @@ test('an order opens beside its list, and the URL, reload and Back keep both', a
   await expect(page.getByRole('searchbox')).toHaveValue('leak');
 
   await page.goto('orders?tab=unknown&type=unknown&areaId=1&sort=unknown');
-  await expect(page.getByRole('tab', { selected: true })).toHaveText('Pending 4');
+  await expect(page.getByRole('tab', { selected: true })).toHaveText(
+    'Pending 4',
+  );
 });
 
-test('bulk actions take the orders that allow them, and name the rest', async ({ community, openApp }) => {
+test('bulk actions take the orders that allow them, and name the rest', async ({
+  community,
+  openApp,
+}) => {
   const { manager, technician } = community;
-  const statuses = { 'Job A': 'New', 'Job B': 'Accepted', 'Job C': 'Completed', 'Job D': 'Completed', 'Job E': 'New' };
+  const statuses = {
+    'Job A': 'New',
+    'Job B': 'Accepted',
+    'Job C': 'Completed',
+    'Job D': 'Completed',
+    'Job E': 'New',
+  };
   for (const [title, status] of Object.entries(statuses)) {
     await createOrderInStatus(community, status, { title });
   }
-  const page = await openApp(manager, { ...ORDER_LIST, path: 'orders?tab=all&sort=title' });
+  const page = await openApp(manager, {
+    ...ORDER_LIST,
+    path: 'orders?tab=all&sort=title',
+  });
   await getRowCheckbox(page, 'Job A').click();
   await getRowCheckbox(page, 'Job D').click({ modifiers: ['Shift'] });
   await expect(getText(page, '4 of 5 selected')).toBeVisible();
 
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: technician.user.name }).click();
-  await expect(getText(page, '2 of 4 were left out and stay selected')).toBeVisible();
+  await expect(
+    getText(page, '2 of 4 were left out and stay selected'),
+  ).toBeVisible();
   await getButton(page, 'Verify').click();
-  await getButton(page.getByRole('dialog', { name: 'Verify 2 orders?' }), 'Verify').click();
+  await getButton(
+    page.getByRole('dialog', { name: 'Verify 2 orders?' }),
+    'Verify',
+  ).click();
   await expect(getText(page, '5 rows')).toBeVisible();
   await expect
-    .poll(async () => Object.fromEntries((await manager.get('/orders')).map(({ title, status }) => [title, status])))
-    .toEqual({ ...statuses, 'Job A': 'Assigned', 'Job C': 'Verified', 'Job D': 'Verified' });
+    .poll(async () =>
+      Object.fromEntries(
+        (await manager.get('/orders')).map(({ title, status }) => [
+          title,
+          status,
+        ]),
+      ),
+    )
+    .toEqual({
+      ...statuses,
+      'Job A': 'Assigned',
+      'Job C': 'Verified',
+      'Job D': 'Verified',
+    });
 });
 
 test('a long table says when history is missing from its order, and works by keyboard', async ({
@@ -85,14 +130,19 @@ test('a long table says when history is missing from its order, and works by key
   openApp,
 }) => {
   for (let number = 1; number <= 130; number++) {
-    await createOrderInStatus(community, 'Cancelled', { title: `Job ${number}.` });
+    await createOrderInStatus(community, 'Cancelled', {
+      title: `Job ${number}.`,
+    });
   }
   // Each request renews the token before it would expire.
   for (let step = 0; step < 2; step++) {
     server.clock.setNow(addMilliseconds(server.clock.getNow(), 25 * DAY_MS));
     await community.manager.get('/members');
   }
-  const page = await openApp(community.manager, { ...ORDER_LIST, path: 'orders?tab=done&sort=title' });
+  const page = await openApp(community.manager, {
+    ...ORDER_LIST,
+    path: 'orders?tab=done&sort=title',
+  });
   await expect(getText(page, 'Older records are not loaded')).toBeVisible();
   await expect(getRows(page).first()).toContainText('Job 31.');
   await getButton(page, 'Load all').click();
@@ -109,7 +159,11 @@ test('a long table says when history is missing from its order, and works by key
   await expect(getRow(page, 'Job 1.')).toBeFocused();
   await expect(getRow(page, 'Job 1.')).not.toHaveCSS('outline-style', 'none');
   await pressKeys('Space', 'ArrowDown', 'ArrowDown', 'Shift+ArrowDown');
-  await expect(page.getByRole('row', { selected: true })).toContainText(['Job 1.', 'Job 3.', 'Job 4.']);
+  await expect(page.getByRole('row', { selected: true })).toContainText([
+    'Job 1.',
+    'Job 3.',
+    'Job 4.',
+  ]);
   await expect(getText(page, '3 of 130 selected')).toBeVisible();
   await pressKeys('ControlOrMeta+a');
   await expect(getRowCheckbox(page, 'all')).toBeChecked();

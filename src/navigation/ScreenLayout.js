@@ -1,5 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary.js';
 
 const MAX_MOUNTED_DEPTH = 8;
@@ -18,11 +19,22 @@ export default function ScreenLayout({ route, children }) {
         .slice(0, Math.max(0, index - MAX_MOUNTED_DEPTH))
         .some(({ key }) => key === route.key),
   );
+  const isActive = useNavigationState(
+    ({ index, routes }) => routes[index].key === route.key,
+  );
   // The tab navigator stays mounted, because it holds its screens' parameters.
   const isMounted = route.name === 'Tabs' || !(isTooDeep || isParentTooDeep);
   return (
     <IsTooDeepContext value={isTooDeep}>
-      <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+      <View style={[styles.screen, !isActive && styles.inactive]}>
+        <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+      </View>
     </IsTooDeepContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // In a browser an inactive tab is only covered, which would leave it in the Tab order.
+  inactive: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});

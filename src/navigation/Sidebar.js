@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   skipButton: { position: 'absolute', top: 5, left: 8, right: 8 },
   offScreen: { top: -100 },
   content: { padding: 8 },
-  heading: { padding: GAP, paddingBottom: 4 },
+  heading: { paddingHorizontal: GAP, paddingTop: 22, paddingBottom: 8 },
 });

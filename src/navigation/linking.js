@@ -44,9 +44,11 @@ export const buildLinking = (screens, isWide) => ({
   getPathFromState(state, config) {
     const { name, params } = findFocusedRoute(state);
     const pane = params?.id && DETAIL_PANES.find(({ list }) => list === name);
-    return getPathFromState(
+    const path = getPathFromState(
       pane ? createState({ name: pane.detail, params }) : state,
       config,
     );
+    // Without its trailing slash, Home would lie outside the service worker's scope.
+    return path.replace(/^\/app(?=\?|$)/, '/app/');
   },
 });
