@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import net from 'node:net';
+import { json, text } from 'node:stream/consumers';
 import { after, before, describe, it } from 'node:test';
+import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { expect } from 'expect';
 import sharp from 'sharp';
@@ -16,6 +19,13 @@ import { startProductionServer } from '../support/productionServer.js';
 
 const MEBIBYTE = Buffer.alloc(1024 * 1024, ' ');
 const HEAP_LIMIT_MIB = 256;
+const FILE_PART_HEADER =
+  '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+
+async function readRefusal(request) {
+  const [response] = await once(request, 'response');
+  return [response.statusCode, (await json(response)).error.code];
+}
 
 async function* generateBody(prefix) {
   yield Buffer.from(prefix);
@@ -85,13 +95,9 @@ describe(
       'a file one byte over the limit': () =>
         upload(Buffer.alloc(MAX_UPLOAD_BYTES + 1)),
       'a chunked file larger than the heap': () =>
-        postRawBody(
-          '/media',
-          generateBody(
-            '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n',
-          ),
-          { 'Content-Type': 'multipart/form-data; boundary=b' },
-        ),
+        postRawBody('/media', generateBody(FILE_PART_HEADER), {
+          'Content-Type': 'multipart/form-data; boundary=b',
+        }),
       'an image just over 25 megapixels': () =>
         upload(createJpegDeclaring(5001)),
       'a progressive image over 12.5 megapixels': async () =>
@@ -122,24 +128,56 @@ describe(
       });
     }
 
-    for (const [path, contentType] of [
-      ['/orders', 'application/json'],
-      ['/media', 'multipart/form-data; boundary=b'],
+    for (const [path, contentType, prefix] of [
+      ['/orders', 'application/json', '{'],
+      ['/media', 'multipart/form-data; boundary=b', FILE_PART_HEADER],
     ]) {
-      it(`refuses a declared gigabyte at ${path} before receiving it`, async () => {
-        const request = http.request(server.url + path, {
-          method: 'POST',
-          headers: getHeaders({
-            'Content-Type': contentType,
-            'Content-Length': 2 ** 30,
-          }),
+      for (const Connection of ['keep-alive', 'close']) {
+        const openRequest = headers =>
+          http.request(server.url + path, {
+            method: 'POST',
+            headers: getHeaders({
+              'Content-Type': contentType,
+              Connection,
+              ...headers,
+            }),
+          });
+        const body = Buffer.from(prefix.padEnd(2 * MAX_UPLOAD_BYTES));
+
+        it(`refuses a declared gigabyte at ${path} before receiving it (${Connection})`, async () => {
+          const request = openRequest({ 'Content-Length': 2 ** 30 });
+          request.flushHeaders();
+          expect(await readRefusal(request)).toEqual([413, 'too_large']);
+          request.destroy();
         });
-        request.flushHeaders();
-        const [response] = await once(request, 'response');
-        response.destroy();
-        expect(response.statusCode).toBe(413);
-      });
+
+        it(`refuses a chunked body at ${path} before its end (${Connection})`, async () => {
+          const request = openRequest();
+          request.write(body);
+          expect(await readRefusal(request)).toEqual([413, 'too_large']);
+          request.destroy();
+        });
+      }
     }
+
+    it('lets a client that reads only after sending its whole body read the 413', async () => {
+      const body = Buffer.alloc(2 * MAX_UPLOAD_BYTES, ' ');
+      const { hostname, port } = new URL(server.url);
+      const socket = net.connect(port, hostname);
+      socket.write(
+        `POST /orders HTTP/1.1\r\nHost: ${hostname}\r\nConnection: close\r\n` +
+          `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n`,
+      );
+      await promisify(socket.write).call(socket, body);
+      expect(await text(socket)).toMatch(/^HTTP\/1.1 413 [^]*too_large/);
+    });
+
+    it('refuses a body that is not JSON with 415', async () => {
+      const { status } = await postRawBody('/orders', JSON.stringify(ORDER), {
+        'Content-Type': 'application/x-www-form-urlencoded',
+      });
+      expect(status).toBe(415);
+    });
 
     it('answers parallel uploads of the largest size', async () => {
       const bytes = Buffer.concat([await createJpeg()], MAX_UPLOAD_BYTES);

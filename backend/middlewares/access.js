@@ -2,7 +2,7 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { assertMembership } from '../services/membership.js';
 
-const IDEMPOTENCY_KEY_PATTERN = /^[\x21-\x7e]{1,200}$/;
+const IDEMPOTENCY_KEY_PATTERN = /^[\x20-\x7e]{1,200}$/;
 
 /** Sets `request.access` (see models/access.js), `request.projectId` and `request.idempotencyKey`. */
 export async function authenticate(request, response, next) {
@@ -17,7 +17,7 @@ export async function authenticate(request, response, next) {
   ) {
     throw new DomainError(
       'malformed_request',
-      'Idempotency-Key must be 1 to 200 visible ASCII characters',
+      'Idempotency-Key must be 1 to 200 printable ASCII characters',
     );
   }
   request.projectId = isUuid(projectId) ? projectId.toLowerCase() : undefined;

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 
 const CODES_BY_STATUS = { 413: 'too_large', 415: 'unsupported_media' };
@@ -29,6 +30,16 @@ export function rejectUnknownRoute(request) {
   );
 }
 
+/**
+ * Sends `body` at once, and ends the response when the request has been drained. Ending it
+ * closes the connection, whose reset could make a client that is still sending lose the reply.
+ */
+function sendWithLingeringClose(request, response, body) {
+  const bytes = Buffer.from(JSON.stringify(body));
+  response.type('json').set('Content-Length', bytes.length).write(bytes);
+  finished(request.resume(), () => response.end());
+}
+
 export function handleError(error, request, response, _next) {
   const refusal = toDomainError(error);
   response.locals.errorCode = refusal.code;
@@ -45,5 +56,10 @@ export function handleError(error, request, response, _next) {
   if (refusal.details?.retryAfterSeconds) {
     response.set('Retry-After', String(refusal.details.retryAfterSeconds));
   }
-  response.status(refusal.status).json({ error: refusal });
+  response.status(refusal.status);
+  if (!request.complete && /close/i.test(request.headers.connection)) {
+    sendWithLingeringClose(request, response, { error: refusal });
+  } else {
+    response.json({ error: refusal });
+  }
 }

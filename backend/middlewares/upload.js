@@ -2,7 +2,7 @@ import { finished } from 'node:stream';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import AsyncLock from 'async-lock';
 import multer from 'multer';
-import { declaresLargerBody } from './bodyLimits.js';
+import { declaresLargerBody, limitChunkedBody } from './bodyLimits.js';
 
 const LARGE_UPLOAD_BYTES = 1024 * 1024;
 const MAX_FORM_OVERHEAD_BYTES = 256 * 1024;
@@ -33,13 +33,12 @@ export function receiveFile(maxBytes) {
       fieldArrayIndexLimit: 20,
     },
   }).single('file');
+  const maxBodyBytes = maxBytes + MAX_FORM_OVERHEAD_BYTES;
   const createSizeError = () =>
     new DomainError('too_large', `file exceeds ${maxBytes} bytes`);
   const checkLength = (request, _response, next) =>
     next(
-      declaresLargerBody(request, maxBytes + MAX_FORM_OVERHEAD_BYTES)
-        ? createSizeError()
-        : undefined,
+      declaresLargerBody(request, maxBodyBytes) ? createSizeError() : undefined,
     );
   const readFile = (request, response, next) =>
     parseMultipart(request, response, error => {
@@ -56,5 +55,9 @@ export function receiveFile(maxBytes) {
         next();
       }
     });
-  return [checkLength, queueLargeUpload, readFile];
+  return [
+    checkLength,
+    queueLargeUpload,
+    limitChunkedBody(readFile, maxBodyBytes, createSizeError),
+  ];
 }
