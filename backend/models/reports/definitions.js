@@ -129,7 +129,8 @@ const checks = {
 };
 
 const BALANCE = {
-  condition: "status IN ('unpaid', 'partial')",
+  // A bill is closed once it is paid or void. Unlike its status, this column has an index.
+  condition: 'closed_at IS NULL',
   value: 'amount_cents - paid_cents',
 };
 const BILL_TABLE = {

@@ -59,8 +59,9 @@ export function compileSummary(request) {
   const definition = DEFINITIONS[request.reportName];
   const { dimensions } = definition;
   const names = Object.keys(dimensions);
+  // Intervals would multiply the rollup's groups until its sort spills to disk.
   const needsOwnScan = name =>
-    dimensions[name].join || dimensions[name].ranking;
+    name === 'interval' || dimensions[name].join || dimensions[name].ranking;
   return [
     compileRollup(
       definition,
