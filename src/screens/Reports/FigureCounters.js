@@ -13,7 +13,10 @@ function chooseLayout(texts, width) {
   const layouts = [4, 3, 2, 1]
     .filter(columnCount => texts.length % columnCount === 0)
     .flatMap(columnCount =>
-      ['figure', 'heading'].map(variant => ({ columnCount, variant })),
+      ['figure', 'header', 'heading', 'strong'].map(variant => ({
+        columnCount,
+        variant,
+      })),
     );
   return (
     layouts.find(

@@ -21,19 +21,20 @@ import { isSectionEmpty, SECTION_NAMES, SECTIONS } from './sections.js';
 const MAX_HALF_WIDTH_FIGURE_COUNT = 2;
 
 const STYLE = `
+  @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px system-ui, sans-serif; } }
   body { font-size: 12px; }
   h2 { font-size: 19px; }
   h3 { margin: 14px 0 4px; font-size: 13px; color: ${COLORS.title}; break-after: avoid; }
   table { margin: 0; }
   th, td { padding: 3px 8px; }
   small, .legend, .empty { color: ${COLORS.detail}; }
-  section, article { break-inside: avoid; }
+  section + section, article { break-inside: avoid; }
   .counters { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px; break-inside: avoid; }
   .fees .counters { grid-template-columns: repeat(3, 1fr); }
   .counters div { padding: 8px 12px; border-radius: 8px; background: ${COLORS.page}; color: ${COLORS.detail}; }
-  .counters strong { display: block; font-size: 20px; color: ${COLORS.brand}; }
+  .counters strong { display: block; font-size: 20px; white-space: nowrap; color: ${COLORS.brand}; }
   .panels { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
-  .wide { grid-column: 1 / -1; }
+  .wide, .wide + :last-child { grid-column: 1 / -1; }
   .chart { display: block; width: 100%; }
   .chart path { stroke: ${COLORS.border}; }
   .chart text { font-size: 10px; fill: ${COLORS.detail}; }
