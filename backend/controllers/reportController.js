@@ -38,7 +38,7 @@ function parseReportRequest({ services, access, params, query }) {
   };
 }
 
-const createSelectionSchema = reportName =>
+export const createSelectionSchema = reportName =>
   objectField({
     figure: enumField(Object.keys(REPORTS[reportName].figures)).required(),
     dimension: enumField(listDimensions(reportName)).when(

@@ -22,7 +22,7 @@ export const PERIOD_PRESETS = {
   lastYear: { unit: 'year', offset: -1 },
 };
 
-const periodSchema = objectField({
+export const periodSchema = objectField({
   from: dateField().required(),
   to: dateField().required(),
 });
