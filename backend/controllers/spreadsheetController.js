@@ -89,6 +89,12 @@ async function sendFile(response, fileName, chunks) {
 }
 
 const handleUpload = processFile => entity => async (request, response) => {
+  if (!request.services.models.execute) {
+    throw new DomainError(
+      'imports_need_database',
+      'imports need PostgreSQL; the in-memory models cannot roll back',
+    );
+  }
   response.json({
     data: await processFile(
       request.services,

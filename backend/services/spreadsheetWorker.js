@@ -1,62 +1,57 @@
-// Runs one function of a module in a worker thread. This file is also that thread's entry.
 import { once } from 'node:events';
-import { parentPort, Worker, workerData } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import AsyncLock from 'async-lock';
 
-const TIMEOUT_MS = 60_000;
+const THREAD_URL = new URL('./spreadsheetThread.js', import.meta.url);
+const TASK_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 120_000;
+const MAX_IDLE_BYTES = 96 * 1024 * 1024;
 const RESOURCE_LIMITS = {
   maxOldGenerationSizeMb: 256,
   maxYoungGenerationSizeMb: 24,
 };
 const LIMIT_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
-const workerQueue = new AsyncLock({ maxPending: Infinity });
+const taskQueue = new AsyncLock({ maxPending: Infinity });
+let worker = null;
+let idleTimer;
+
+function stopWorker() {
+  const termination = worker.terminate();
+  worker = null;
+  return termination;
+}
 
 /**
- * Resolves to the result of the default export of `moduleUrl`, given `input`. Calls take
- * turns, and each has a new thread, so a process holds one spreadsheet in memory at most.
+ * Resolves to the result of the default export of `moduleUrl`, run on `input` in the
+ * process's one worker thread. Tasks take turns, so one spreadsheet is in memory at most.
+ * The thread stays for the next preview, unless the task has left it large.
  */
 export const runSpreadsheetTask = (moduleUrl, input) =>
-  workerQueue.acquire('worker', async () => {
-    const worker = new Worker(new URL(import.meta.url), {
-      workerData: { spreadsheetTaskUrl: String(moduleUrl), input },
-      resourceLimits: RESOURCE_LIMITS,
-    });
-    try {
-      const [{ result, refusal }] = await once(worker, 'message', {
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      if (refusal) {
-        throw new DomainError(refusal.code, refusal.message, refusal);
-      }
-      return result;
-    } catch (error) {
+  taskQueue.acquire('task', async () => {
+    clearTimeout(idleTimer);
+    worker ??= new Worker(THREAD_URL, { resourceLimits: RESOURCE_LIMITS });
+    worker.postMessage({ moduleUrl: String(moduleUrl), input });
+    const [{ result, refusal, byteCount }] = await once(worker, 'message', {
+      signal: AbortSignal.timeout(TASK_TIMEOUT_MS),
+    }).catch(async error => {
+      await stopWorker();
       throw LIMIT_ERROR_CODES.includes(error.code)
         ? new DomainError(
             'too_large',
             `the spreadsheet exceeds a limit of its worker thread (${error.code})`,
           )
         : error;
-    } finally {
-      await worker.terminate();
-    }
-  });
-
-async function answerTask({ spreadsheetTaskUrl, input }) {
-  const { default: runTask } = await import(spreadsheetTaskUrl);
-  try {
-    parentPort.postMessage({ result: await runTask(input) });
-  } catch (error) {
-    if (!(error instanceof DomainError)) {
-      throw error;
-    }
-    parentPort.postMessage({
-      refusal: { ...error.toJSON(), status: error.status },
     });
-  }
-}
-
-if (workerData?.spreadsheetTaskUrl) {
-  answerTask(workerData);
-}
+    if (byteCount > MAX_IDLE_BYTES) {
+      await stopWorker();
+    } else {
+      worker.unref();
+      idleTimer = setTimeout(stopWorker, IDLE_TIMEOUT_MS).unref();
+    }
+    if (refusal) {
+      throw new DomainError(refusal.code, refusal.message, refusal);
+    }
+    return result;
+  });

@@ -1,3 +1,4 @@
+import { formatCell } from './cells.js';
 import { refuseRow } from './changes.js';
 
 const MAX_SAMPLE_COUNT = 50;
@@ -47,13 +48,17 @@ function prepareRow({ columns, completeValues = values => values }, row) {
 
 /** Returns `{ outcome, previous? }`, or `{ errors }`. */
 function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
-  const match = matchRow(row.values);
+  const match = matchRow(row);
   const { key, record } = match;
-  // A cell that spells exactly what is stored is neither cleaned nor refused, so an export imports unchanged.
+  // A cell that spells what is stored is neither cleaned nor refused, so an export imports unchanged.
   const storedSpellings = Object.fromEntries(
-    Object.entries(row.spellings ?? {}).filter(
-      ([field, text]) => record?.[field] === text,
-    ),
+    Object.entries((record && row.spellings) ?? {})
+      .filter(
+        ([field, text]) =>
+          typeof record[field] === 'string' &&
+          formatCell(record[field]) === formatCell(text),
+      )
+      .map(([field]) => [field, record[field]]),
   );
   const values = { ...row.values, ...storedSpellings };
   const errors = row.errors.filter(({ field }) => !storedSpellings[field]);
@@ -94,7 +99,7 @@ export function* importBatch(context, importer, parsedRows, tally) {
   const rows = parsedRows.map(row => prepareRow(importer, row));
   const matchRow = yield* importer.loadMatcher(
     context,
-    rows.flatMap(({ values }) => values ?? []),
+    rows.filter(({ values }) => values),
   );
   for (const row of rows) {
     const { rowNumber } = row;

@@ -83,7 +83,8 @@ export const billImporter = {
   completeValues: completeAddress,
   formatLabel: formatUnitLabel,
 
-  *loadMatcher(context, rows) {
+  *loadMatcher(context, parsedRows) {
+    const rows = parsedRows.map(({ values }) => values);
     const unitsByRow = yield* loadCandidateUnits(context, rows);
     const bills = yield* context.records.find('bills', {
       filter: {
@@ -100,7 +101,7 @@ export const billImporter = {
       bills.map(({ id }) => id),
     );
     const billsByKey = groupByKey(bills, getBillKey);
-    return values => {
+    return ({ values }) => {
       const [unit, otherUnit] = unitsByRow.get(values);
       if (!unit || otherUnit) {
         refuseRow(unit ? 'unit_ambiguous' : 'unit_not_found', 'room', {

@@ -22,7 +22,7 @@ const EDITABLE_FIELDS = [
   'status',
 ];
 
-const getCodeKey = ({ code }) => toMatchKey(code);
+const getCodeKey = ({ values }) => toMatchKey(values.code);
 
 export const deviceImporter = {
   columns: defineColumns(deviceSchema, {
@@ -71,9 +71,9 @@ export const deviceImporter = {
       'codeKey',
       rows.map(getCodeKey),
     );
-    return values => ({
-      key: getCodeKey(values),
-      record: devices.get(getCodeKey(values)),
+    return row => ({
+      key: getCodeKey(row),
+      record: devices.get(getCodeKey(row)),
     });
   },
   createRecord: (context, values) =>

@@ -10,7 +10,7 @@ import { unitImporter } from './units.js';
  * - `columns`: see columns.js. `keyField` is the column blamed for a repeated row.
  * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview.
  * - `*loadMatcher(context, rows)`: does a batch's reads, and returns a function from
- *   `values` to their match: `{ key, record }`, where `record` is the stored one, if any.
+ *   a row to its match: `{ key, record }`, where `record` is the stored one, if any.
  * - `createRecord(context, values, match)`
  * - `listChanges(context, values, match)`: the fields that differ from the record's.
  * - `*updateRecord(context, changes, match)`; `*finishBatch(context)`, optional.

@@ -79,13 +79,13 @@ export const memberImporter = {
     const members = groupByKey(
       yield* records.find('members', {
         filter: {
-          phone: { in: rows.map(({ phone }) => phone) },
+          phone: { in: rows.map(({ values }) => values.phone) },
           joinedAt: { ne: null },
         },
       }),
       ({ phone }) => phone,
     );
-    return ({ phone }) => {
+    return ({ values: { phone } }) => {
       const record = members
         .get(phone)
         ?.find(({ status }) => status === 'active');

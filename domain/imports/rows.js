@@ -1,4 +1,3 @@
-import { DomainError } from '../core/errors.js';
 import {
   formatCell,
   hasNationalId,
@@ -6,7 +5,6 @@ import {
   isPlaceholder,
   toWordKey,
 } from './cells.js';
-import { MAX_ROW_COUNT } from './rules.js';
 import { findTable, formatColumnLetters } from './table.js';
 
 const TOTAL_PATTERN = /^(?:(?:grand|sub)?totals?|sum|合计|总计|小计)$/;
@@ -16,12 +14,6 @@ const MAX_SHOWN_LENGTH = 60;
 // Longer than any field. It bounds the work on one cell.
 const MAX_CELL_LENGTH = 1000;
 const MAX_SAMPLED_ROW_COUNT = 50;
-
-export const createRowCountError = () =>
-  new DomainError('too_many_rows', `file has more than ${MAX_ROW_COUNT} rows`, {
-    status: 413,
-    details: { max: MAX_ROW_COUNT },
-  });
 
 const isNationalIdHeader = header =>
   NATIONAL_ID_HEADER_PATTERN.test(toWordKey(header));
@@ -58,7 +50,7 @@ function listColumnErrors(
 }
 
 /** Leaves out rows that hold only help text beside the table, a repeated title or header, or a total. */
-function selectDataRows({ rows, leadingRows, indexes }, keyIndexes) {
+function selectDataRows({ rows, leadingRows, indexes }, requiredIndexes) {
   const columnIndexes = [...indexes.values()];
   const isCopy = (cells, leadingRow) =>
     columnIndexes.every(
@@ -69,9 +61,9 @@ function selectDataRows({ rows, leadingRows, indexes }, keyIndexes) {
     cell.length < 20 &&
     TOTAL_PATTERN.test(toWordKey(cell));
   const isTotal = cells =>
-    keyIndexes.some(
-      index => isBlankCell(cells[index]) || isTotalLabel(cells[index]),
-    ) && isTotalLabel(cells.find(cell => !isBlankCell(cell)));
+    (requiredIndexes.length === 1 ||
+      requiredIndexes.some(index => isBlankCell(cells[index]))) &&
+    isTotalLabel(cells.find(cell => !isBlankCell(cell)));
   return rows.filter(
     ({ cells }) =>
       columnIndexes.some(index => !isBlankCell(cells[index])) &&
@@ -130,13 +122,10 @@ function parseColumn(column, { index, header }, rows, parsedRows, options) {
 
 function parseRows(columns, table, options) {
   const { headers, headerRow, indexes } = table;
-  const keyIndexes = columns
-    .filter(({ isKey }) => isKey)
+  const requiredIndexes = columns
+    .filter(({ field, isRequired }) => isRequired && indexes.has(field))
     .map(({ field }) => indexes.get(field));
-  const rows = selectDataRows(table, keyIndexes);
-  if (rows.length > MAX_ROW_COUNT) {
-    throw createRowCountError();
-  }
+  const rows = selectDataRows(table, requiredIndexes);
   const width = headerRow.cells.length;
   const parsedRows = rows.map(({ rowNumber, cells }) => ({
     rowNumber,

@@ -1,13 +1,34 @@
+import { DomainError } from '../core/errors.js';
+
 export const MAX_FILE_MEGABYTES = 10;
 export const MAX_UNPACKED_MEGABYTES = 40;
 export const MAX_ROW_COUNT = 50_000;
+export const MAX_CELL_COUNT = 3_000_000;
 export const MEGABYTE = 1024 * 1024;
-
-/** The header is looked for among this many rows that are not empty. */
-export const MAX_HEADER_INDEX = 30;
 
 export const IMPORT_ENTITIES = ['units', 'bills', 'devices', 'members'];
 export const DATE_ORDERS = ['day-first', 'month-first'];
+
+/** `filledRowCount` counts a sheet's rows that are not empty, of which one is the header. */
+export function assertRowCount(filledRowCount) {
+  if (filledRowCount > MAX_ROW_COUNT + 1) {
+    throw new DomainError(
+      'too_many_rows',
+      `file has more than ${MAX_ROW_COUNT} rows`,
+      { status: 413, details: { max: MAX_ROW_COUNT } },
+    );
+  }
+}
+
+export const createSheetSizeError = () =>
+  new DomainError(
+    'sheet_too_large',
+    `file exceeds ${MAX_UNPACKED_MEGABYTES} MB unpacked or ${MAX_CELL_COUNT} cells`,
+    {
+      status: 413,
+      details: { max: MAX_UNPACKED_MEGABYTES, maxCellCount: MAX_CELL_COUNT },
+    },
+  );
 
 // Leading apostrophes count, so that adding one and removing one are exact inverses.
 const FORMULA_PATTERN = /^['\s]*[=+\-@＝＋－＠]/;

@@ -2,8 +2,8 @@
 // Sheets hold no blank rows.
 import { DomainError } from '../core/errors.js';
 import { formatCell, isBlankCell, toWordKey } from './cells.js';
-import { MAX_HEADER_INDEX } from './rules.js';
 
+const MAX_HEADER_INDEX = 30;
 const MAX_COLUMN_COUNT = 256;
 const MAX_HEADER_LENGTH = 100;
 const NOTE_PATTERN = /[([（【].*/;

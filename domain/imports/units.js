@@ -44,6 +44,15 @@ export function completeAddress(values) {
   return { ...values, building, entrance, room };
 }
 
+/** An entrance such as `-` is none, unless a unit is stored with it. */
+const listUnitKeys = ({ values, spellings }) =>
+  spellings?.entrance
+    ? [
+        getUnitKey({ ...values, entrance: spellings.entrance }),
+        getUnitKey(values),
+      ]
+    : [getUnitKey(values)];
+
 export const unitImporter = {
   columns: defineColumns(unitSchema, {
     ...ADDRESS_COLUMNS,
@@ -68,14 +77,16 @@ export const unitImporter = {
   formatLabel: formatUnitLabel,
 
   *loadMatcher(context, rows) {
+    const keysByRow = new Map(rows.map(row => [row, listUnitKeys(row)]));
     const units = yield* loadByField(
       context,
       'units',
       'sortKey',
-      rows.map(getUnitKey),
+      [...keysByRow.values()].flat(),
     );
-    return values => {
-      const key = getUnitKey(values);
+    return row => {
+      const keys = keysByRow.get(row);
+      const key = keys.find(each => units.has(each)) ?? keys.at(-1);
       return { key, record: units.get(key) };
     };
   },

@@ -1,9 +1,9 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isBlankCell } from '@estatecrew/domain/imports/cells.js';
-import { createRowCountError } from '@estatecrew/domain/imports/rows.js';
 import {
-  MAX_HEADER_INDEX,
-  MAX_ROW_COUNT,
+  assertRowCount,
+  createSheetSizeError,
+  MAX_CELL_COUNT,
   unescapeFormula,
 } from '@estatecrew/domain/imports/rules.js';
 import iconv from 'iconv-lite';
@@ -21,36 +21,40 @@ function decodeText(bytes) {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,
   });
-  if (!encoding) {
-    throw new DomainError('file_unreadable', 'file is neither XLSX nor text', {
-      status: 415,
-    });
+  const text = encoding && iconv.decode(bytes, encoding);
+  // U+FFFE is not a character, so text that starts with it was not decoded.
+  if (!encoding || text.startsWith('\ufffe')) {
+    throw new DomainError(
+      'file_unreadable',
+      'file is neither XLSX nor text in UTF-8, UTF-16LE, GBK or Windows-1252',
+      { status: 415 },
+    );
   }
-  return iconv.decode(bytes, encoding);
+  return text;
 }
 
 /** Returns the sheet, with the number of the first row that has an unbalanced quote. */
 function parseText(text, delimiter) {
   const sheet = { name: null, delimiter, rows: [] };
   let rowNumber = 0;
+  let cellCount = 0;
   Papa.parse(text, {
     delimiter,
     newline: '\n',
     fastMode: false,
     step({ data, errors }) {
       rowNumber++;
+      cellCount += data.length;
+      if (cellCount > MAX_CELL_COUNT || rowNumber > MAX_LINE_COUNT + 1) {
+        throw createSheetSizeError();
+      }
       if (errors.length > 0) {
         sheet.unbalancedRowNumber ??= rowNumber;
       }
       if (!data.every(isBlankCell)) {
         sheet.rows.push({ rowNumber, cells: data.map(unescapeFormula) });
       }
-      if (
-        sheet.rows.length > MAX_ROW_COUNT + MAX_HEADER_INDEX ||
-        rowNumber > MAX_LINE_COUNT + 1
-      ) {
-        throw createRowCountError();
-      }
+      assertRowCount(sheet.rows.length);
     },
   });
   return sheet;

@@ -1,16 +1,13 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isBlankCell } from '@estatecrew/domain/imports/cells.js';
 import {
+  createSheetSizeError,
   MAX_UNPACKED_MEGABYTES,
   MEGABYTE,
 } from '@estatecrew/domain/imports/rules.js';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import {
-  applyLayout,
-  createWorkbookSizeError,
-  scanWorkbook,
-} from './workbookLayout.js';
+import { applyLayout, scanWorkbook } from './workbookLayout.js';
 
 // Deflate expands about a thousand times at most, so one chunk unpacks to 4 MB.
 const CHUNK_BYTES = 4096;
@@ -43,7 +40,7 @@ function unpackParts(bytes) {
       offset + CHUNK_BYTES >= bytes.length,
     );
     if (byteCount > MAX_UNPACKED_MEGABYTES * MEGABYTE) {
-      throw createWorkbookSizeError(`${MAX_UNPACKED_MEGABYTES} MB unpacked`);
+      throw createSheetSizeError();
     }
   }
   return parts;

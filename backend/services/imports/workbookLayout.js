@@ -1,22 +1,13 @@
 // What read-excel-file does not report: a sheet's extent, which bounds the memory that
-// reading it takes, and the merged cells and number formats that change what a person sees.
-import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { createRowCountError } from '@estatecrew/domain/imports/rows.js';
+// reading it takes, and the merged cells, formula errors and number formats that change what a person sees.
 import {
+  createRowCountError,
+  createSheetSizeError,
+  MAX_CELL_COUNT,
   MAX_HEADER_INDEX,
   MAX_ROW_COUNT,
-  MAX_UNPACKED_MEGABYTES,
 } from '@estatecrew/domain/imports/rules.js';
 import { Parser } from 'saxen';
-
-// The reader fills every sheet's rectangle, so one far-off cell counts in full.
-const MAX_CELL_COUNT = 4_000_000;
-
-export const createWorkbookSizeError = cause =>
-  new DomainError('workbook_too_large', `workbook exceeds ${cause}`, {
-    status: 413,
-    details: { max: MAX_UNPACKED_MEGABYTES },
-  });
 
 /** Calls `handlers[localName](getAttributes)` for each element of an XML part. */
 function visitElements(bytes = Buffer.alloc(0), handlers) {
@@ -82,7 +73,7 @@ function listPaddedLengths(parts) {
 }
 
 function scanSheet(bytes, paddedLengths) {
-  const layout = { paddedCells: [], mergedRanges: [] };
+  const layout = { paddedCells: [], errorCells: [], mergedRanges: [] };
   const filledRowIndexes = new Set();
   let [height, filledHeight, filledWidth] = [0, 0, 0];
   let cell;
@@ -96,7 +87,9 @@ function scanSheet(bytes, paddedLengths) {
     ) {
       throw createRowCountError();
     }
-    if (paddedLengths[cell.s]) {
+    if (cell.t === 'e') {
+      layout.errorCells.push({ rowIndex, columnIndex });
+    } else if (paddedLengths[cell.s]) {
       layout.paddedCells.push({
         rowIndex,
         columnIndex,
@@ -118,11 +111,11 @@ function scanSheet(bytes, paddedLengths) {
         getAttributes().ref.split(':').map(parseAddress),
       ),
   });
-  // An empty row takes about the memory of two cells.
+  // The reader fills the whole rectangle, and an empty row takes about the memory of two cells.
   return { ...layout, cellCount: filledHeight * filledWidth + height * 2 };
 }
 
-/** Returns `{ paddedCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
+/** Returns `{ paddedCells, errorCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
 export function scanWorkbook(parts) {
   const paddedLengths = listPaddedLengths(parts);
   let cellCount = 0;
@@ -130,14 +123,14 @@ export function scanWorkbook(parts) {
     const layout = scanSheet(bytes, paddedLengths);
     cellCount += layout.cellCount;
     if (cellCount > MAX_CELL_COUNT) {
-      throw createWorkbookSizeError(`${MAX_CELL_COUNT} cells`);
+      throw createSheetSizeError();
     }
     return layout;
   });
 }
 
-/** Changes `data` to what the sheet shows: leading zeros, and a merged cell's value in each of its rows. */
-export function applyLayout(data, { paddedCells, mergedRanges }) {
+/** Changes `data` to what the sheet shows: leading zeros, errors, and a merged cell's value in each of its rows. */
+export function applyLayout(data, { paddedCells, errorCells, mergedRanges }) {
   for (const { rowIndex, columnIndex, length } of paddedCells) {
     const value = data[rowIndex]?.[columnIndex];
     if (
@@ -146,6 +139,11 @@ export function applyLayout(data, { paddedCells, mergedRanges }) {
       String(value).length < length
     ) {
       data[rowIndex][columnIndex] = String(value).padStart(length, '0');
+    }
+  }
+  for (const { rowIndex, columnIndex } of errorCells) {
+    if (columnIndex < data[rowIndex]?.length) {
+      data[rowIndex][columnIndex] = '#VALUE!';
     }
   }
   for (const [{ rowIndex, columnIndex }, end = { rowIndex }] of mergedRanges) {

@@ -1,0 +1,72 @@
+import { AUDIT_TOPICS, auditEntries } from '@estatecrew/domain/core/audit.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState.js';
+import LoadState from '../../components/LoadState.js';
+import RecordList from '../../components/RecordList.js';
+import Screen from '../../components/Screen.js';
+import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useHistoryPages } from '../../hooks/useHistoryPages.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import AuditEntryCard from './AuditEntryCard.js';
+
+const TOPICS = Object.keys(AUDIT_TOPICS);
+
+const renderEntry = ({ item }) => <AuditEntryCard entry={item} />;
+
+export default function AuditLogScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const topic = TOPICS.find(name => name === route.params?.topic);
+  // The log is not synced. A changed parameter makes its pages load again.
+  const [reloadCount, setReloadCount] = useState(0);
+  const reloadEntries = () => setReloadCount(reloadCount + 1);
+  const history = useHistoryPages(
+    'auditEntries',
+    { topic, reloadCount },
+    useIsFocused(),
+  );
+  const entries = useRecords(
+    'auditEntries',
+    auditEntries.buildListQuery({ topic }),
+  );
+  const hasFailed = history.error && entries.length === 0;
+  return (
+    <Screen
+      title={t('screens.AuditLog')}
+      subtitle={t('audit.subtitle')}
+      scrolls={false}
+    >
+      <RecordList
+        data={entries}
+        renderItem={renderEntry}
+        history={hasFailed ? undefined : history}
+        onRefresh={reloadEntries}
+        header={
+          <SegmentedTabs
+            options={[
+              { value: 'all', label: t('common.all') },
+              ...TOPICS.map(value => ({
+                value,
+                label: t(`audit.topics.${value}`),
+              })),
+            ]}
+            value={topic ?? 'all'}
+            onChange={value => navigation.setParams({ topic: value })}
+          />
+        }
+        empty={
+          hasFailed ? (
+            <LoadState error={history.error} onRetry={reloadEntries} />
+          ) : (
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title={t('audit.empty')}
+              hint={t('audit.emptyHint')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Card from '../../components/Card.js';
+import ChipGroup from '../../components/ChipGroup.js';
+import Note from '../../components/Note.js';
+import Row from '../../components/Row.js';
+import SelectField from '../../components/SelectField.js';
+import { GAP } from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { describeRowError, getFieldLabel } from './importText.js';
+
+export default function ColumnsCard({
+  flow: { preview, options, changeOptions },
+}) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { fields, headers, headerRowNumber } = preview.layout;
+  const headersByField = Object.fromEntries(
+    fields.map(({ field, header }) => [field, header]),
+  );
+  const unusedNames = headers
+    .map(({ name }) => name)
+    .filter(name => !Object.values(headersByField).includes(name));
+  const needsDateOrder =
+    options.dateOrder ||
+    preview.errors.some(({ code }) => code === 'date_order_ambiguous');
+
+  const form = {
+    getValue: field => headersByField[field],
+    getError(field) {
+      const error = preview.errors.find(
+        each =>
+          each.field === field &&
+          (each.code === 'column_missing' ||
+            each.rowNumber === headerRowNumber),
+      );
+      return error && describeRowError(error);
+    },
+    setValue(field, header) {
+      // A column feeds one field, so choosing it takes it from any other.
+      const others = Object.entries({
+        ...headersByField,
+        ...options.columnMapping,
+      }).map(([name, current]) => [name, current === header ? null : current]);
+      changeOptions({
+        columnMapping: { ...Object.fromEntries(others), [field]: header },
+      });
+    },
+  };
+
+  return (
+    <Card title={t('imports.columns')} icon="swap-horizontal">
+      <Row wraps gap={GAP} style={styles.grid}>
+        {fields.map(({ field, header, isRequired }) => (
+          <SelectField
+            key={field}
+            form={form}
+            name={field}
+            label={getFieldLabel(field)}
+            placeholder={isRequired ? undefined : t('imports.notImported')}
+            hint={headers.find(({ name }) => name === header)?.sample}
+            options={[
+              ...(header
+                ? [{ value: null, label: t('imports.notImported') }]
+                : []),
+              ...headers.map(({ name, sample }) => ({
+                value: name,
+                label: name,
+                hint: sample,
+              })),
+            ]}
+            containerStyle={[styles.field, isWide && styles.wideField]}
+          />
+        ))}
+      </Row>
+      {unusedNames.length > 0 && (
+        <AppText variant="detail" numberOfLines={3}>
+          {t('imports.unusedColumns', {
+            names: unusedNames.join(t('common.listSeparator')),
+          })}
+        </AppText>
+      )}
+      {needsDateOrder && (
+        <Note text={t('imports.dateOrderQuestion')}>
+          <ChipGroup
+            label={t('imports.dateOrder')}
+            options={DATE_ORDERS.map(value => ({
+              value,
+              label: t(`imports.dateOrders.${value}`),
+            }))}
+            value={options.dateOrder}
+            onChange={dateOrder => changeOptions({ dateOrder })}
+          />
+        </Note>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
+  wideField: { flexBasis: '30%', maxWidth: '33%' },
+});

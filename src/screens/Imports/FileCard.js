@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card.js';
+import ChipGroup from '../../components/ChipGroup.js';
+import Field from '../../components/Field.js';
+import FormError from '../../components/FormError.js';
+import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
+import { COLORS } from '../../constants/theme.js';
+
+export default function FileCard({ flow }) {
+  const { t } = useTranslation();
+  const layout = flow.preview?.layout;
+  return (
+    <Card>
+      <ListRow
+        icon="document-text"
+        tone="green"
+        title={flow.source.name}
+        hint={
+          layout &&
+          t('imports.headerRow', { rowNumber: layout.headerRowNumber })
+        }
+        accessory={
+          <IconButton
+            icon="close"
+            color={COLORS.title}
+            label={t('imports.removeFile')}
+            disabled={flow.progress?.isSaving}
+            onPress={flow.resetImport}
+          />
+        }
+      />
+      {layout?.sheetNames.length > 1 && (
+        <Field label={t('imports.sheet')}>
+          <ChipGroup
+            label={t('imports.sheet')}
+            options={layout.sheetNames.map(name => ({
+              value: name,
+              label: name,
+            }))}
+            value={layout.sheetName}
+            onChange={flow.selectSheet}
+          />
+        </Field>
+      )}
+      {!layout && <FormError form={flow} />}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.js';
+import { openScreen } from '../../navigation/navigate.js';
+import { ENTITY_APPEARANCE } from './appearance.js';
+import ImportProgress from './ImportProgress.js';
+
+const RETRYABLE_CODES = [
+  'offline',
+  'unavailable',
+  'internal_error',
+  'preview_outdated',
+];
+
+/** The footer of each step of `flow`. */
+export default function ImportActions({ entity, flow }) {
+  const { t } = useTranslation();
+  const { source, preview, progress, error, result } = flow;
+  const { created = 0, updated = 0, refused } = preview?.counts ?? {};
+  const count = created + updated;
+
+  if (progress) {
+    return <ImportProgress {...progress} rowCount={count} />;
+  }
+  if (result) {
+    return (
+      <>
+        <Button
+          grow
+          variant="secondary"
+          label={t('imports.importMore')}
+          onPress={flow.resetImport}
+        />
+        <Button
+          grow
+          label={t(`imports.openList.${entity}`)}
+          onPress={() => openScreen(ENTITY_APPEARANCE[entity].listScreen)}
+        />
+      </>
+    );
+  }
+  if (count > 0) {
+    return (
+      <Button
+        grow
+        icon="checkmark"
+        label={
+          refused > 0
+            ? t('imports.confirmSkipping', { count, refused })
+            : t('imports.confirm', { count })
+        }
+        onPress={flow.confirmImport}
+      />
+    );
+  }
+  return (
+    <>
+      {RETRYABLE_CODES.includes(error?.code) && (
+        <Button
+          grow
+          variant="secondary"
+          label={t('common.retry')}
+          onPress={() => flow.changeOptions({})}
+        />
+      )}
+      <Button
+        grow
+        icon="folder-open-outline"
+        label={source ? t('imports.chooseOtherFile') : t('imports.chooseFile')}
+        onPress={flow.pickFile}
+      />
+    </>
+  );
+}
