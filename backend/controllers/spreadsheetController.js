@@ -23,16 +23,19 @@ import { parseListParameters } from './recordController.js';
 
 const MAX_FILE_NAME_LENGTH = 120;
 
-const importSchema = objectField({
+/** A form's `true`, `false`, `1` or `0`. An empty field is absent. */
+const flagField = () =>
+  yup.boolean().transform((value, input) => (input === '' ? undefined : value));
+
+export const importSchema = objectField({
   sheetName: textField(100),
   columnMapping: stringField(),
   dateOrder: enumField(DATE_ORDERS),
-  // A form's fields are text: `true`, `false`, `1` or `0`.
-  dryRun: yup.boolean(),
-  skipRefusedRows: yup.boolean(),
+  dryRun: flagField(),
+  skipRefusedRows: flagField(),
 });
 
-const fileSchema = objectField({
+export const fileSchema = objectField({
   format: enumField(Object.keys(FILE_WRITERS)),
   language: enumField(FILE_LANGUAGES),
 });
@@ -55,8 +58,8 @@ function parseColumnMapping(entity, text) {
   }
 }
 
-function parseImportRequest(entity, { body, file, idempotencyKey }) {
-  const options = parseInput(importSchema, { ...body });
+function parseImportRequest(entity, { query, body, file, idempotencyKey }) {
+  const options = parseInput(importSchema, { ...query, ...body });
   // A form sends the name in UTF-8, which the multipart parser reads as Latin-1.
   const fileName = Buffer.from(file.originalname, 'latin1')
     .toString()
