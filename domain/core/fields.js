@@ -10,7 +10,7 @@ export const MAX_PHOTO_COUNT = 9;
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/u;
 const INSTANT_PATTERN =
-  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+  /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 yup.setLocale({
   mixed: {
@@ -38,6 +38,21 @@ yup.setLocale({
 
 const keepInput = (_value, input) => input;
 
+/** For a type that is never stored as null: an optional field that is null counts as absent. */
+const omitNull = (value, _input, schema) =>
+  value === null && schema.isType(null) ? undefined : value;
+
+const SCALAR_TYPES = new Set(['string', 'number', 'boolean']);
+
+/**
+ * Replaces an object given for a scalar with an empty one. yup converts it to text before
+ * the type check, which throws on a deeply nested array or an own `toString` property.
+ */
+const replaceNonScalar = (schema, value) =>
+  value !== null && typeof value === 'object' && SCALAR_TYPES.has(schema.type)
+    ? {}
+    : value;
+
 /** An optional string, trimmed and passed through `normalize`. A blank one becomes null. */
 export const stringField = (normalize = text => text) =>
   yup
@@ -49,15 +64,19 @@ export const stringField = (normalize = text => text) =>
 
 /** Free text of at most `max` code points. */
 export const textField = max =>
-  stringField().test('text', (text, { createError }) => {
-    if (text?.length > max && [...text].length > max) {
-      return createError({ message: { code: 'too_long', max } });
-    }
-    return (
-      !text ||
-      !UNSTORABLE_PATTERN.test(text) ||
-      createError({ message: { code: 'invalid_character' } })
-    );
+  stringField().test({
+    name: 'text',
+    params: { max },
+    test(text, { createError }) {
+      if (text?.length > max && [...text].length > max) {
+        return createError({ message: { code: 'too_long', max } });
+      }
+      return (
+        !text ||
+        !UNSTORABLE_PATTERN.test(text) ||
+        createError({ message: { code: 'invalid_character' } })
+      );
+    },
   });
 
 export const idField = () =>
@@ -65,21 +84,31 @@ export const idField = () =>
 
 export const enumField = values => stringField().oneOf(values);
 
-export const booleanField = () => yup.boolean().transform(keepInput);
+export const booleanField = () =>
+  yup.boolean().transform(keepInput).transform(omitNull).nullable();
 
 export const numberField = (min, max) =>
   yup.number().transform(keepInput).nullable().min(min).max(max);
 
 export const integerField = (min, max) => numberField(min, max).integer();
 
+// Date.parse moves a day that the month lacks into the next month.
 const isInstant = text =>
-  INSTANT_PATTERN.test(text) && !Number.isNaN(Date.parse(text));
+  INSTANT_PATTERN.test(text) &&
+  !Number.isNaN(Date.parse(text)) &&
+  new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+
+function normalizeInstant(input) {
+  const text = input.replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return isInstant(text) ? new Date(text).toISOString() : input;
+}
 
 /** An ISO 8601 time with an offset, normalized to UTC. */
 export const instantField = () =>
-  stringField(text =>
-    isInstant(text) ? new Date(text).toISOString() : text,
-  ).test('instant', text => !text || isInstant(text));
+  stringField(normalizeInstant).test(
+    'instant',
+    text => !text || isInstant(text),
+  );
 
 /** A calendar date, YYYY-MM-DD. */
 export const dateField = () =>
@@ -95,8 +124,14 @@ export const arrayField = (itemSchema, max) =>
     .array(itemSchema)
     // Truncating bounds the validation work; the surplus item still fails `max`.
     .transform((_value, input) =>
-      Array.isArray(input) ? input.slice(0, max + 1) : input,
+      Array.isArray(input)
+        ? input
+            .slice(0, max + 1)
+            .map(item => replaceNonScalar(itemSchema, item))
+        : input,
     )
+    .transform(omitNull)
+    .nullable()
     .max(max);
 
 export const photoKeysField = () =>
@@ -111,7 +146,9 @@ export const objectField = shape =>
     const keys = Object.keys(schema.fields).filter(
       key => value[key] !== undefined,
     );
-    return Object.fromEntries(keys.map(key => [key, value[key]]));
+    return Object.fromEntries(
+      keys.map(key => [key, replaceNonScalar(schema.fields[key], value[key])]),
+    );
   });
 
 /** Returns `input` normalized by `schema`, or throws a DomainError with `fields`. */
