@@ -1,9 +1,10 @@
 import { objectField } from './fields.js';
+import { getMemberTags } from './roles.js';
 
 /**
  * Defines a kind of record. Its table is `name` in snake case.
  *
- * - `getAudience(record)`: the roles and user ids that may read the record. This
+ * - `getAudience(record)`: the tags (core/roles.js) of the record's readers. This
  *   one rule serves sync, lists, detail, media and live updates. It is stored
  *   with each row, so changing it takes a migration.
  * - `redact(record, member, current)`: the record without what `member` may not
@@ -27,10 +28,10 @@ export const defineEntity = definition => ({
     [...new Set(definition.getAudience(record))].filter(Boolean),
 });
 
-export const canRead = (entity, record, member) =>
-  entity
-    .getAudience(record)
-    .some(tag => tag === member.id || member.roles.includes(tag));
+export function canRead(entity, record, member) {
+  const tags = getMemberTags(member);
+  return entity.getAudience(record).some(tag => tags.includes(tag));
+}
 
 /** The record as `member` may read it. */
 export const presentRecord = (entity, record, member) =>

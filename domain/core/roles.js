@@ -6,5 +6,12 @@ export const isManager = member => member.roles.includes('manager');
 export const hasAnyRole = (member, roles) =>
   member.roles.some(role => role === 'manager' || roles.includes(role));
 
-/** The audience tags that match `member`: their roles and their user id. */
-export const getMemberTags = member => [...member.roles, member.id];
+/** The audience tag that matches the user `userId` only while they hold `role`. */
+export const getRoleHolderTag = (role, userId) => `${role}:${userId}`;
+
+/** The audience tags that match `member`: their roles, their user id, and both combined. */
+export const getMemberTags = ({ id, roles }) => [
+  ...roles,
+  id,
+  ...roles.map(role => getRoleHolderTag(role, id)),
+];

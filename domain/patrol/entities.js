@@ -1,14 +1,19 @@
 import { defineEntity } from '../core/entity.js';
 import { dateField, enumField, idField, objectField } from '../core/fields.js';
-import { isManager } from '../core/roles.js';
+import { getRoleHolderTag, isManager } from '../core/roles.js';
 import { addDays, fromLocalTime } from '../core/time.js';
 import { removeLabelTokens } from './labels.js';
 import { RUN_STATUSES } from './rules.js';
 
+const getGuardAudience = guardIds => [
+  'manager',
+  ...guardIds.map(id => getRoleHolderTag('security', id)),
+];
+
 export const routes = defineEntity({
   name: 'routes',
   path: '/routes',
-  getAudience: ({ guardIds }) => ['manager', ...guardIds],
+  getAudience: ({ guardIds }) => getGuardAudience(guardIds),
   redact: (route, member) =>
     isManager(member)
       ? route
@@ -31,7 +36,7 @@ export const patrolRuns = defineEntity({
   getAudience: ({ status, guardId, guardIds }) =>
     status === 'cancelled'
       ? []
-      : ['manager', ...(guardId ? [guardId] : guardIds)],
+      : getGuardAudience(guardId ? [guardId] : guardIds),
   redact: ({ formerCheckpoints, ...run }) => run,
   getClosedAt: ({ status, flagged, finishedAt, scheduledAt }) =>
     status === 'scheduled' || status === 'active' || flagged
@@ -66,7 +71,7 @@ export const trackBatches = defineEntity({
   name: 'trackBatches',
   path: '/track-batches',
   isSynced: false,
-  getAudience: ({ guardId }) => ['manager', guardId],
+  getAudience: ({ guardId }) => getGuardAudience([guardId]),
   listSchema: objectField({ runId: idField() }),
   buildListQuery: ({ runId }) => ({
     filter: { runId },

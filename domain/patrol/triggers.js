@@ -11,7 +11,7 @@ export const linkOrderToRun = {
   entity: 'orders',
   *run(context, order, previous) {
     const { records, actor, receivedAt } = context;
-    if (previous || !order.sourceRunId) {
+    if (previous || !(order.sourceRunId || order.sourceCheckpointId)) {
       return;
     }
     const named = yield* records.get('patrolRuns', order.sourceRunId);
@@ -31,6 +31,8 @@ export const linkOrderToRun = {
     );
     records.update('orders', order, {
       sourceRunId: run.id,
+      // A route edit may have removed the checkpoint, which must not cost the report.
+      sourceCheckpointId: checkpoint?.id ?? null,
       source: {
         ...order.source,
         routeName: run.routeName,
