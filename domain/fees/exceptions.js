@@ -3,7 +3,6 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
 import { enumField, idField, objectField, textField } from '../core/fields.js';
-import { isManager } from '../core/roles.js';
 import { findMemberIds } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import { formatNeutralMoney } from './money.js';
@@ -27,10 +26,9 @@ export const paymentExceptions = defineEntity({
     groupId: idField(),
     search: textField(100),
   }),
-  buildListQuery: ({ search, ...fields }, { member }) => ({
+  buildListQuery: ({ search, ...fields }) => ({
     filter: {
       ...fields,
-      collectorId: isManager(member) ? undefined : member.id,
       temporaryReceiptNo: { contains: search },
     },
     sort: ['at', 'id'],
