@@ -11,7 +11,12 @@ import MoneyRow from './MoneyRow.js';
 import { formatCharge } from './wording.js';
 
 /** With a boolean `isSelected` the card is a checkbox. */
-export default function BillCard({ bill, isSelected, onPress }) {
+export default function BillCard({
+  bill,
+  amountCents = getBalanceCents(bill) || bill.amountCents,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const unit = useRecord('units', bill.unitId);
   const getMemberName = useMemberName();
@@ -30,7 +35,7 @@ export default function BillCard({ bill, isSelected, onPress }) {
         {...selectionProps}
         title={unit ? formatUnitLabel(unit) : bill.building}
         hint={`${formatCharge(bill)}\n${collectorName}`}
-        amountCents={getBalanceCents(bill) || bill.amountCents}
+        amountCents={amountCents}
         badge={<BillStatusBadge status={bill.status} />}
         onPress={onPress}
       />
