@@ -1,11 +1,9 @@
 // What read-excel-file does not report: a sheet's extent, which bounds the memory that
 // reading it takes, and the merged cells, formula errors and number formats that change what a person sees.
 import {
-  createRowCountError,
+  assertRowCount,
   createSheetSizeError,
   MAX_CELL_COUNT,
-  MAX_HEADER_INDEX,
-  MAX_ROW_COUNT,
 } from '@estatecrew/domain/imports/rules.js';
 import { Parser } from 'saxen';
 
@@ -81,12 +79,7 @@ function scanSheet(bytes, paddedLengths) {
     const { rowIndex, columnIndex } = parseAddress(cell.r);
     filledHeight = Math.max(filledHeight, height, rowIndex + 1);
     filledWidth = Math.max(filledWidth, columnIndex + 1);
-    if (
-      filledRowIndexes.add(rowIndex).size >
-      MAX_ROW_COUNT + MAX_HEADER_INDEX
-    ) {
-      throw createRowCountError();
-    }
+    assertRowCount(filledRowIndexes.add(rowIndex).size);
     if (cell.t === 'e') {
       layout.errorCells.push({ rowIndex, columnIndex });
     } else if (paddedLengths[cell.s]) {
