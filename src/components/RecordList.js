@@ -4,6 +4,7 @@ import { Suspense, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GAP, PAGE_PADDING } from '../constants/theme.js';
+import { useIsWide } from '../hooks/useIsWide.js';
 import { useWorkspace } from '../store/context.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
@@ -35,8 +36,18 @@ function HistoryFooter({ history }) {
   );
 }
 
-/** A virtualized list with pull to refresh. `history` comes from useHistoryPages. Rows are recycled. */
-export default function RecordList({ header, empty, history, ...props }) {
+/**
+ * A virtualized list with pull to refresh. `history` comes from useHistoryPages. Rows
+ * are recycled. With `isGrid` a wide screen has two columns.
+ */
+export default function RecordList({
+  header,
+  empty,
+  history,
+  isGrid,
+  ...props
+}) {
+  const hasColumns = useIsWide() && isGrid;
   const workspace = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A browser gives the rows of a covered screen no height, so FlashList would render all of them.
@@ -47,6 +58,15 @@ export default function RecordList({ header, empty, history, ...props }) {
     await workspace.synchronize();
     setIsRefreshing(false);
   }
+
+  const gridProps = hasColumns && {
+    numColumns: 2,
+    renderItem: row => (
+      <View style={row.index % 2 ? styles.rightCell : styles.leftCell}>
+        {props.renderItem(row)}
+      </View>
+    ),
+  };
 
   return (
     <Suspense>
@@ -66,6 +86,7 @@ export default function RecordList({ header, empty, history, ...props }) {
         refreshing={isRefreshing}
         onRefresh={refreshRecords}
         {...props}
+        {...gridProps}
       />
     </Suspense>
   );
@@ -78,6 +99,8 @@ const styles = StyleSheet.create({
     paddingBottom: 92,
   },
   header: { gap: GAP, marginBottom: GAP },
+  leftCell: { paddingRight: GAP / 2 },
+  rightCell: { paddingLeft: GAP / 2 },
   separator: { height: GAP },
   footer: { alignItems: 'center', paddingTop: GAP },
 });

@@ -18,6 +18,7 @@ export default function ScheduleListScreen() {
   return (
     <Screen
       scrolls={false}
+      width="wide"
       title={t('screens.Schedules')}
       subtitle={t('schedules.subtitle')}
       addAction={{
@@ -26,6 +27,7 @@ export default function ScheduleListScreen() {
       }}
     >
       <RecordList
+        isGrid
         data={schedules}
         renderItem={renderSchedule}
         empty={

@@ -21,6 +21,7 @@ export default function TemplateListScreen() {
   return (
     <Screen
       scrolls={false}
+      width="wide"
       title={t('screens.Templates')}
       subtitle={useProject().name}
       addAction={{
@@ -29,6 +30,7 @@ export default function TemplateListScreen() {
       }}
     >
       <RecordList
+        isGrid
         data={templates}
         renderItem={renderTemplate}
         header={

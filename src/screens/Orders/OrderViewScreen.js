@@ -21,8 +21,10 @@ export default function OrderViewScreen({ route: { params } }) {
       title={t(`orders.views.${view}`)}
       subtitle={t('orders.count', { count: orders.length })}
       scrolls={false}
+      width="wide"
     >
       <RecordList
+        isGrid
         data={orders}
         renderItem={({ item }) => (
           <OrderCard order={item} isSupervised={isSupervised} />

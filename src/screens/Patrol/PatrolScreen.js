@@ -12,7 +12,9 @@ import Screen from '../../components/Screen.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
 import { GAP } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useExport } from '../../hooks/useExport.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
 import {
   useMember,
@@ -46,6 +48,20 @@ export default function PatrolScreen({ navigation, route: { params = {} } }) {
   const { routeId, guardId, status } = params;
   const [from, to] = [params.from, params.to].map(parseDate);
   const isHistory = params.tab === 'history';
+  const today = useToday();
+  const parameters = {
+    routeId,
+    guardId,
+    from,
+    to,
+    ...(status === 'flagged' ? { flagged: 'true' } : { status }),
+  };
+  const { exportAction, exportSheet } = useExport({
+    entity: 'patrolRuns',
+    parameters: isHistory
+      ? { ...parameters, to: to ?? today }
+      : { from: today, to: today },
+  });
   const addExtraRun = useAction(async id => {
     const run = await workspace.dispatch(createPatrolRun, {
       payload: { routeId: id },
@@ -68,16 +84,18 @@ export default function PatrolScreen({ navigation, route: { params = {} } }) {
       )}
       scrolls={false}
       actions={[
+        exportAction,
         isHistory && {
           icon: 'filter',
           label: t('common.filters'),
           onPress: () => setOpenSheet('filters'),
         },
-        isManager(member) && {
-          icon: 'map-outline',
-          label: t('routes.edit'),
-          onPress: () => openScreen('Routes'),
-        },
+        !isHistory &&
+          isManager(member) && {
+            icon: 'map-outline',
+            label: t('routes.edit'),
+            onPress: () => openScreen('Routes'),
+          },
       ]}
       addAction={
         !isHistory &&
@@ -89,7 +107,7 @@ export default function PatrolScreen({ navigation, route: { params = {} } }) {
     >
       {isHistory ? (
         <RunHistory
-          filters={{ routeId, guardId, status, from, to }}
+          parameters={parameters}
           header={
             <>
               {tabs}
@@ -134,6 +152,7 @@ export default function PatrolScreen({ navigation, route: { params = {} } }) {
           onClose={closeSheet}
         />
       )}
+      {exportSheet}
     </Screen>
   );
 }

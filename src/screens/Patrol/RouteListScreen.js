@@ -70,12 +70,14 @@ export default function RouteListScreen() {
       title={t('screens.Routes')}
       subtitle={useProject().name}
       scrolls={false}
+      width="wide"
       addAction={{
         label: t('routes.add'),
         onPress: () => openScreen('RouteEditor'),
       }}
     >
       <RecordList
+        isGrid
         data={[
           ...routes.filter(({ archivedAt }) => !archivedAt),
           ...routes.filter(({ archivedAt }) => archivedAt),

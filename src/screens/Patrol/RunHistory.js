@@ -9,17 +9,10 @@ import { useProject } from '../../store/context.js';
 import { formatDate } from '../../utils/dates.js';
 import RunList from './RunList.js';
 
-/** Past runs by day. `filters` are the list's parameters, or `status: 'flagged'`. */
-export default function RunHistory({
-  filters: { status, ...filters },
-  header,
-}) {
+/** The past runs that match the list's `parameters`, by day. */
+export default function RunHistory({ parameters, header }) {
   const { t } = useTranslation();
   const project = useProject();
-  const parameters = {
-    ...filters,
-    ...(status === 'flagged' ? { flagged: 'true' } : { status }),
-  };
   const history = useHistoryPages('patrolRuns', parameters);
   const runs = useRecords(
     'patrolRuns',

@@ -96,9 +96,11 @@ export default function AreasScreen() {
       title={t('screens.Areas')}
       subtitle={useProject().name}
       scrolls={false}
+      width="wide"
       addAction={{ label: t('areas.add'), onPress: () => setEditedArea({}) }}
     >
       <RecordList
+        isGrid
         data={areas}
         renderItem={renderArea}
         empty={

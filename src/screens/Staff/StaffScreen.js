@@ -76,12 +76,14 @@ export default function StaffScreen() {
       title={t('screens.Staff')}
       subtitle={useProject().name}
       scrolls={false}
+      width="wide"
       addAction={{
         label: t('staff.add'),
         onPress: () => setSheet({ Component: ManagedMemberSheet }),
       }}
     >
       <RecordList
+        isGrid
         data={listTab(tab)}
         renderItem={renderMember}
         header={
