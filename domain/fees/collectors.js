@@ -4,7 +4,7 @@ import { arrayField, idField, objectField, textField } from '../core/fields.js';
 import { getActiveMember } from '../projects/members.js';
 import { canCollect } from './rules.js';
 
-export const MAX_SELECTED_BILL_COUNT = 1000;
+export const MAX_SELECTED_COUNT = 1000;
 
 export const buildingsField = () =>
   arrayField(textField(60).required(), 1000).min(1);
@@ -48,18 +48,22 @@ export const assignCollector = defineCommand({
   roles: ['manager'],
   schema: objectField({
     collectorId: idField().defined(),
-    billIds: arrayField(idField().required(), MAX_SELECTED_BILL_COUNT).min(1),
-    buildings: buildingsField().when('billIds', ([billIds], schema) =>
-      billIds ? schema : schema.required(),
+    billIds: arrayField(idField().required(), MAX_SELECTED_COUNT).min(1),
+    unitIds: arrayField(idField().required(), MAX_SELECTED_COUNT).min(1),
+    buildings: buildingsField().when(
+      ['billIds', 'unitIds'],
+      (idLists, schema) => (idLists.some(Boolean) ? schema : schema.required()),
     ),
   }),
   *run(context) {
-    const { collectorId, billIds, buildings } = context.payload;
+    const { collectorId, billIds, unitIds, buildings } = context.payload;
     yield* assertCollector(context, collectorId);
-    const filter = { id: { in: billIds }, building: { in: buildings } };
+    const building = { in: buildings ?? undefined };
+    const unitId = { in: unitIds ?? undefined };
     if (!billIds) {
-      yield* assignUnits(context, filter, collectorId);
+      yield* assignUnits(context, { id: unitId, building }, collectorId);
     }
+    const filter = { id: { in: billIds ?? undefined }, unitId, building };
     return { billCount: yield* assignBills(context, filter, collectorId) };
   },
 });

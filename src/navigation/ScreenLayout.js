@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary.js';
@@ -19,9 +19,7 @@ export default function ScreenLayout({ route, children }) {
         .slice(0, Math.max(0, index - MAX_MOUNTED_DEPTH))
         .some(({ key }) => key === route.key),
   );
-  const isActive = useNavigationState(
-    ({ index, routes }) => routes[index].key === route.key,
-  );
+  const isActive = useIsFocused();
   // The tab navigator stays mounted, because it holds its screens' parameters.
   const isMounted = route.name === 'Tabs' || !(isTooDeep || isParentTooDeep);
   return (

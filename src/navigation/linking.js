@@ -34,6 +34,10 @@ export const buildLinking = (screens, isWide) => ({
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
     const route = state && findFocusedRoute(state);
+    // The parsed route would keep its `path`, which lacks the trailing slash.
+    if (route?.name === 'Home') {
+      return createState({ name: 'Home' });
+    }
     const pane =
       isWide && DETAIL_PANES.find(({ detail }) => detail === route?.name);
     return pane

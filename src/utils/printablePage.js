@@ -64,6 +64,7 @@ const PAGE_STYLE = `
   @page { margin: 14mm; }
   body { margin: 0; font: 13px/1.45 system-ui, sans-serif; color: ${COLORS.body}; overflow-wrap: anywhere; print-color-adjust: exact; }
   header { margin-bottom: 16px; padding-bottom: 10px; border-bottom: 3px solid ${COLORS.brand}; color: ${COLORS.detail}; }
+  body > header ~ header { break-before: page; }
   h1 { margin: 0; font-size: 24px; color: ${COLORS.title}; }
   h2 { margin: 20px 0 8px; font-size: 16px; color: ${COLORS.sectionTitle}; break-after: avoid; }
   dl { display: grid; grid-template-columns: max-content 1fr; gap: 4px 20px; }
@@ -76,14 +77,23 @@ const PAGE_STYLE = `
   .numeric { text-align: right; white-space: nowrap; }
 `;
 
-/** A document for `documentPrinter`. `body` comes from `html`, and `style` is further CSS. */
+/**
+ * A document for `documentPrinter`. `body` comes from `html`, and `style` is further CSS.
+ * Each of `bodies` starts a sheet with its own header.
+ */
 export function createPrintablePage({
   title,
   subtitle,
   project,
   body,
+  bodies = [body],
   style = '',
 }) {
+  const header = html`<header>
+    ${[project.name, project.addressText].filter(Boolean).join(' · ')}
+    <h1>${title}</h1>
+    ${subtitle}
+  </header>`;
   const page = html`<!doctype html>
     <html lang="${i18next.language}">
       <head>
@@ -92,12 +102,7 @@ export function createPrintablePage({
         ${trustMarkup(`<style>${PAGE_STYLE}${style}</style>`)}
       </head>
       <body>
-        <header>
-          ${[project.name, project.addressText].filter(Boolean).join(' · ')}
-          <h1>${title}</h1>
-          ${subtitle}
-        </header>
-        ${body}
+        ${bodies.map(content => [header, content])}
       </body>
     </html>`;
   return { title, html: page.text };

@@ -23,7 +23,11 @@ export default function TaskListScreen({ route }) {
   const project = useProject();
   const member = useMember();
   const kind = SCREEN_KINDS[route.name];
-  const list = useListState(checkTasks, ['assigneeId', 'areaId'], TASK_TABS);
+  const list = useListState({
+    entity: checkTasks,
+    filterNames: ['assigneeId', 'areaId'],
+    tabs: TASK_TABS,
+  });
   const { tab, search, filterValues } = list;
   const { tasks, counts, history } = useTaskList(
     tab,

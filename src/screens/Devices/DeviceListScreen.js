@@ -44,11 +44,10 @@ export default function DeviceListScreen() {
   const { t } = useTranslation();
   const canManage = isManager(useMember());
   const printLabels = usePrintLabels();
-  const list = useListState(deviceEntity, [
-    'category',
-    'status',
-    'maintenance',
-  ]);
+  const list = useListState({
+    entity: deviceEntity,
+    filterNames: ['category', 'status', 'maintenance'],
+  });
   const devices = useRecords(
     'devices',
     deviceEntity.buildListQuery(list.parameters, {

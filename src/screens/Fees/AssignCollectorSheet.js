@@ -9,8 +9,13 @@ import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
 
-/** Assigns the bills `billIds`, or else the buildings that the user picks. */
-export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
+/** Assigns the bills `billIds` or the units `unitIds`, or else the buildings that the user picks. */
+export default function AssignCollectorSheet({
+  billIds,
+  unitIds,
+  onAssigned,
+  onClose,
+}) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const buildingOptions = useBuildingOptions();
@@ -18,13 +23,18 @@ export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
     roles: FEE_ROLES,
     preferredRole: 'service',
   });
+  const hasSelection = Boolean(billIds ?? unitIds);
   const form = useForm({
-    initialValues: billIds ? { billIds } : { buildings: [] },
+    initialValues: hasSelection ? { billIds, unitIds } : { buildings: [] },
     async onSubmit(payload) {
       const { billCount } = await workspace.dispatch(assignCollector, {
         payload,
       });
-      showToast(t('fees.bills.assigned', { count: billCount }));
+      showToast(
+        unitIds
+          ? t('desk.units.assigned', { count: unitIds.length })
+          : t('fees.bills.assigned', { count: billCount }),
+      );
       onAssigned?.();
       onClose();
     },
@@ -33,14 +43,14 @@ export default function AssignCollectorSheet({ billIds, onAssigned, onClose }) {
     <FormSheet
       title={t('fees.commands.assignCollector')}
       subtitle={
-        billIds
-          ? t('fees.bills.count', { count: billIds.length })
-          : t('fees.bills.actionHints.byBuilding')
+        (billIds && t('fees.bills.count', { count: billIds.length })) ||
+        (unitIds && t('desk.units.assignHint', { count: unitIds.length })) ||
+        t('fees.bills.actionHints.byBuilding')
       }
       form={form}
       onClose={onClose}
     >
-      {!billIds && (
+      {!hasSelection && (
         <ChipField
           form={form}
           name="buildings"

@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet.js';
 import Button from '../../components/Button.js';
-import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
+import EmptyState from '../../components/EmptyState.js';
+import ListScreen from '../../components/ListScreen.js';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
 import { useProject } from '../../store/context.js';
@@ -17,23 +17,23 @@ import { toggleItem } from '../../utils/lists.js';
 import { formatAmount } from '../../utils/money.js';
 import AssignCollectorSheet from './AssignCollectorSheet.js';
 import BillCard from './BillCard.js';
-import EmptyList from './EmptyList.js';
 import { useBillFilters } from './useBillFilters.js';
-import { joinFacts } from './wording.js';
+import { useBillTable } from './useBillTable.js';
 
 export default function BillsScreen() {
   const { t } = useTranslation();
   const project = useProject();
-  const [search, setSearch] = useState('');
-  const [filterValues, setFilterValues] = useState({});
+  const isWide = useIsWide();
+  const list = useListState({
+    entity: billEntity,
+    filterNames: ['status', 'period', 'building', 'collectorId'],
+  });
   const [selectedIds, setSelectedIds] = useState(null);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-  const filters = useBillFilters();
-  const parameters = { ...filterValues, search: search.trim() || undefined };
+  const { parameters } = list;
   const bills = useRecords('bills', billEntity.buildListQuery(parameters));
   const history = useHistoryPages('bills', parameters, !isBillOpen(parameters));
-  const filterText = joinFacts(...listFilterLabels(filters, filterValues));
 
   const createAction = (name, icon, tone, onPress) => ({
     icon,
@@ -60,25 +60,16 @@ export default function BillsScreen() {
   };
 
   return (
-    <Screen
-      scrolls={false}
+    <ListScreen
       title={t('screens.Bills')}
-      subtitle={joinFacts(
-        filterText,
-        t('fees.bills.outstanding', {
-          amount: formatAmount(sumCents(bills, getBalanceCents), project),
-        }),
-      )}
+      subtitle={t('fees.bills.outstanding', {
+        amount: formatAmount(sumCents(bills, getBalanceCents), project),
+      })}
       actions={[
         !selectedIds && {
           icon: 'person-add-outline',
           label: t('fees.bills.menus.assign'),
-          onPress: () => setSheet('assign'),
-        },
-        {
-          icon: 'filter',
-          label: t('common.filters'),
-          onPress: () => setSheet('filters'),
+          onPress: () => setSheet(isWide ? 'collector' : 'assign'),
         },
       ]}
       addAction={
@@ -105,49 +96,36 @@ export default function BillsScreen() {
           </>
         )
       }
+      list={list}
+      filters={useBillFilters()}
+      searchPlaceholder={t('fees.bills.search')}
+      exportProps={{ entity: 'bills' }}
+      table={useBillTable()}
+      data={selectedIds ? bills.filter(isBillOpen) : bills}
+      history={selectedIds ? undefined : history}
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title={t('fees.bills.empty')}
+          hint={t('fees.bills.emptyHint')}
+        />
+      }
+      renderItem={({ item }) => (
+        <BillCard
+          bill={item}
+          isSelected={selectedIds?.includes(item.id)}
+          onPress={() =>
+            selectedIds
+              ? setSelectedIds(toggleItem(selectedIds, item.id))
+              : openRecord('bills', item.id)
+          }
+        />
+      )}
     >
-      <RecordList
-        data={selectedIds ? bills.filter(isBillOpen) : bills}
-        history={selectedIds ? undefined : history}
-        header={
-          <SearchBar
-            value={search}
-            onChange={setSearch}
-            placeholder={t('fees.bills.search')}
-          />
-        }
-        empty={
-          <EmptyList
-            isFiltered={Boolean(search || filterText || selectedIds)}
-            icon="receipt-outline"
-            title={t('fees.bills.empty')}
-            hint={t('fees.bills.emptyHint')}
-          />
-        }
-        renderItem={({ item }) => (
-          <BillCard
-            bill={item}
-            isSelected={selectedIds?.includes(item.id)}
-            onPress={() =>
-              selectedIds
-                ? setSelectedIds(toggleItem(selectedIds, item.id))
-                : openRecord('bills', item.id)
-            }
-          />
-        )}
-      />
       {menus[sheet] && (
         <ActionSheet
           title={t(`fees.bills.menus.${sheet}`)}
           actions={menus[sheet]}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'filters' && (
-        <FilterSheet
-          filters={filters}
-          values={filterValues}
-          onChange={setFilterValues}
           onClose={closeSheet}
         />
       )}
@@ -158,6 +136,6 @@ export default function BillsScreen() {
           onClose={closeSheet}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

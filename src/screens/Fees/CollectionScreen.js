@@ -12,6 +12,7 @@ import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import SearchBar from '../../components/SearchBar.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject, useRecordMap } from '../../store/context.js';
@@ -38,13 +39,18 @@ export default function CollectionScreen() {
     () => listCollectionTasks(units, bills.values(), visits.values()),
     [units, bills, visits],
   );
-  const [scope, setScope] = useState(() =>
+  const [defaultTab] = useState(() =>
     isManager(member) ||
     selectTasks(allTasks, member, { scope: 'mine' }).length === 0
       ? 'all'
       : 'mine',
   );
-  const [search, setSearch] = useState('');
+  const {
+    tab: scope,
+    setTab: setScope,
+    search,
+    setSearch,
+  } = useListState({ tabs: SCOPES, defaultTab });
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const tasks = useMemo(
@@ -56,6 +62,7 @@ export default function CollectionScreen() {
   return (
     <Screen
       scrolls={false}
+      width="wide"
       title={t('screens.Collection')}
       subtitle={t('fees.collection.summary', {
         count: tasks.length,
@@ -73,6 +80,7 @@ export default function CollectionScreen() {
       ]}
     >
       <RecordList
+        isGrid
         data={tasks}
         header={
           <>

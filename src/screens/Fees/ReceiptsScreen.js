@@ -2,30 +2,17 @@ import { createComparator } from '@estatecrew/domain/core/query.js';
 import { addDays } from '@estatecrew/domain/core/time.js';
 import { payments as paymentEntity } from '@estatecrew/domain/fees/payments.js';
 import { FEE_ROLES } from '@estatecrew/domain/fees/rules.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import FilterSheet, { listFilterLabels } from '../../components/FilterSheet.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
+import EmptyState from '../../components/EmptyState.js';
+import ListScreen from '../../components/ListScreen.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { openRecord } from '../../navigation/navigate.js';
-import { useProject, useRecordMap } from '../../store/context.js';
-import { formatDateTime } from '../../utils/dates.js';
-import EmptyList from './EmptyList.js';
-import MoneyRow from './MoneyRow.js';
-import PaymentBadge from './PaymentBadge.js';
-import {
-  findUnitLabel,
-  formatMethod,
-  formatReceiptNumber,
-  joinFacts,
-  listMethodOptions,
-} from './wording.js';
+import ReceiptCard from './ReceiptCard.js';
+import { listMethodOptions } from './wording.js';
 
 const DAY_COUNTS = [1, 7, 30];
 const compareNewestFirst = createComparator({
@@ -33,14 +20,15 @@ const compareNewestFirst = createComparator({
   isDescending: true,
 });
 
+const renderReceipt = ({ item }) => <ReceiptCard item={item} />;
+
 export default function ReceiptsScreen() {
   const { t } = useTranslation();
-  const { timeZone } = useProject();
   const today = useToday();
-  const units = useRecordMap('units');
-  const [search, setSearch] = useState('');
-  const [filterValues, setFilterValues] = useState({});
-  const [isFiltering, setIsFiltering] = useState(false);
+  const list = useListState({
+    entity: paymentEntity,
+    filterNames: ['from', 'method', 'collectorId'],
+  });
   const filters = [
     {
       name: 'from',
@@ -64,8 +52,7 @@ export default function ReceiptsScreen() {
       options: useAssigneeOptions({ roles: FEE_ROLES }),
     },
   ];
-  const filterText = joinFacts(...listFilterLabels(filters, filterValues));
-  const parameters = { ...filterValues, search: search.trim() || undefined };
+  const { parameters } = list;
   const query = paymentEntity.buildListQuery(parameters);
   const history = useHistoryPages('payments', parameters);
   // A resident's temporary receipt may have become an exception, which has the same fields.
@@ -82,56 +69,22 @@ export default function ReceiptsScreen() {
   );
 
   return (
-    <Screen
-      scrolls={false}
+    <ListScreen
       title={t('screens.Receipts')}
-      subtitle={filterText}
-      actions={[
-        {
-          icon: 'filter',
-          label: t('common.filters'),
-          onPress: () => setIsFiltering(true),
-        },
-      ]}
-    >
-      <RecordList
-        data={receipts}
-        history={history}
-        header={
-          <SearchBar
-            value={search}
-            onChange={setSearch}
-            placeholder={t('fees.receipt.search')}
-          />
-        }
-        empty={
-          <EmptyList
-            isFiltered={Boolean(search || filterText)}
-            icon="receipt-outline"
-            title={t('fees.payment.empty')}
-            hint={t('fees.receipt.emptyHint')}
-          />
-        }
-        renderItem={({ item }) => (
-          <Card>
-            <MoneyRow
-              title={formatReceiptNumber(item)}
-              hint={`${joinFacts(findUnitLabel({ units }, item.unitId), formatMethod(item))}\n${formatDateTime(item.at, timeZone)}`}
-              amountCents={item.amountCents}
-              badge={<PaymentBadge payment={item} />}
-              onPress={() => openRecord('payments', item.id)}
-            />
-          </Card>
-        )}
-      />
-      {isFiltering && (
-        <FilterSheet
-          filters={filters}
-          values={filterValues}
-          onChange={setFilterValues}
-          onClose={() => setIsFiltering(false)}
+      list={list}
+      filters={filters}
+      searchPlaceholder={t('fees.receipt.search')}
+      exportProps={{ entity: 'payments' }}
+      data={receipts}
+      history={history}
+      renderItem={renderReceipt}
+      empty={
+        <EmptyState
+          icon="receipt-outline"
+          title={t('fees.payment.empty')}
+          hint={t('fees.receipt.emptyHint')}
         />
-      )}
-    </Screen>
+      }
+    />
   );
 }

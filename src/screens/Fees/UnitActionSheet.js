@@ -3,33 +3,17 @@ import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useToday } from '../../hooks/useToday.js';
 import { openScreen } from '../../navigation/navigate.js';
-import {
-  useMember,
-  usePlatform,
-  useProject,
-  useRecord,
-} from '../../store/context.js';
-import { createDemandNotice } from './printedPages.js';
+import { useMember } from '../../store/context.js';
 import { useOpenBills } from './useOpenBills.js';
+import { usePrintNotices } from './usePrintNotices.js';
 
 export default function UnitActionSheet({ unit, onClose }) {
   const { t } = useTranslation();
-  const { documentPrinter } = usePlatform();
-  const project = useProject();
   const canEdit = isManager(useMember());
-  const today = useToday();
   const bills = useOpenBills(unit.id);
-  const collector = useRecord(
-    'members',
-    bills.find(bill => bill.collectorId)?.collectorId,
-  );
-  const printNotice = useAction(() =>
-    documentPrinter.printDocument(
-      createDemandNotice({ project, unit, bills, collector, today }),
-    ),
-  );
+  const printNotices = usePrintNotices();
+  const printNotice = useAction(() => printNotices([unit]));
   return (
     <ActionSheet
       subtitle={formatUnitLabel(unit)}

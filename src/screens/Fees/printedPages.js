@@ -31,13 +31,16 @@ const createColumns = (...amountFields) => [
 const renderTotal = (label, value) =>
   html`<div class="total"><span>${label}</span><span>${value}</span></div>`;
 
-const createSignedPage = (project, title, sections) =>
+const createSignedPage = (project, title, ...sheets) =>
   createPrintablePage({
     project,
     title,
     style: PAGE_STYLE,
-    body: html`${sections}
-      <p class="signature">${t('fees.receipt.signature')}</p>`,
+    bodies: sheets.map(
+      sections =>
+        html`${sections}
+          <p class="signature">${t('fees.receipt.signature')}</p>`,
+    ),
   });
 
 /** `receipt` comes from useReceipt. */
@@ -56,33 +59,33 @@ export const createReceiptPage = (project, receipt) =>
     receipt.isTemporary && html`<p>${t('fees.receipt.temporaryNote')}</p>`,
   ]);
 
-export const createDemandNotice = ({
-  project,
-  unit,
-  bills,
-  collector,
-  today,
-}) =>
-  createSignedPage(project, t('fees.notice.title'), [
-    renderFacts([
-      [t('fees.fields.unit'), formatUnitLabel(unit)],
-      [t('fees.fields.ownerName'), unit.ownerName],
-      [t('fees.fields.date'), formatDate(today)],
-      [t('fees.fields.contact'), joinFacts(collector?.name, collector?.phone)],
+const renderNotice = (project, { unit, bills, collector, today }) => [
+  renderFacts([
+    [t('fees.fields.unit'), formatUnitLabel(unit)],
+    [t('fees.fields.ownerName'), unit.ownerName],
+    [t('fees.fields.date'), formatDate(today)],
+    [t('fees.fields.contact'), joinFacts(collector?.name, collector?.phone)],
+  ]),
+  html`<p>${t('fees.notice.opening')}</p>`,
+  renderTable(
+    createColumns('billed', 'received', 'balance'),
+    bills.map(bill => [
+      formatCharge(bill),
+      ...[bill.amountCents, bill.paidCents, getBalanceCents(bill)].map(cents =>
+        formatAmount(cents, project),
+      ),
     ]),
-    html`<p>${t('fees.notice.opening')}</p>`,
-    renderTable(
-      createColumns('billed', 'received', 'balance'),
-      bills.map(bill => [
-        formatCharge(bill),
-        ...[bill.amountCents, bill.paidCents, getBalanceCents(bill)].map(
-          cents => formatAmount(cents, project),
-        ),
-      ]),
-    ),
-    renderTotal(
-      t('fees.fields.total'),
-      formatAmount(sumCents(bills, getBalanceCents), project),
-    ),
-    html`<p>${t('fees.notice.closing')}</p>`,
-  ]);
+  ),
+  renderTotal(
+    t('fees.fields.total'),
+    formatAmount(sumCents(bills, getBalanceCents), project),
+  ),
+  html`<p>${t('fees.notice.closing')}</p>`,
+];
+
+export const createDemandNotices = (project, notices) =>
+  createSignedPage(
+    project,
+    t('fees.notice.title'),
+    ...notices.map(notice => renderNotice(project, notice)),
+  );

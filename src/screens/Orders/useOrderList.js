@@ -20,7 +20,11 @@ export function useOrderList() {
   const { t } = useTranslation();
   const member = useMember();
   const workspace = useWorkspace();
-  const list = useListState(orders, ['assigneeId', 'type', 'areaId'], TABS);
+  const list = useListState({
+    entity: orders,
+    filterNames: ['assigneeId', 'type', 'areaId'],
+    tabs: TABS,
+  });
   const { tab, filterValues } = list;
   // The cache holds every order created since then, so history pages start there.
   const [createdBefore] = useState(() =>

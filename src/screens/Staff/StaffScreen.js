@@ -7,6 +7,7 @@ import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import SearchBar from '../../components/SearchBar.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject } from '../../store/context.js';
@@ -28,8 +29,9 @@ const matchesSearch = ({ name, email, phone, roles }, search) =>
 
 export default function StaffScreen() {
   const { t } = useTranslation();
-  const [tab, setTab] = useState('current');
-  const [search, setSearch] = useState('');
+  const { tab, setTab, search, setSearch } = useListState({
+    tabs: Object.keys(TAB_STATUSES),
+  });
   const [sheet, setSheet] = useState(null);
   const members = useRecords('members', { sort: ['name', 'id'] }).filter(
     member =>

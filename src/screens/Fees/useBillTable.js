@@ -1,0 +1,102 @@
+import { MAX_SELECTED_COUNT } from '@estatecrew/domain/fees/collectors.js';
+import {
+  BILL_STATUSES,
+  getBalanceCents,
+  isBillOpen,
+} from '@estatecrew/domain/fees/rules.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatMemberName } from '../../hooks/useMemberName.js';
+import { openRecord } from '../../navigation/navigate.js';
+import { useProject, useRecordMap } from '../../store/context.js';
+import { formatAmount } from '../../utils/money.js';
+import AssignCollectorSheet from './AssignCollectorSheet.js';
+import BillStatusBadge from './BillStatusBadge.js';
+import VoidBillsSheet from './VoidBillsSheet.js';
+import { findUnitLabel } from './wording.js';
+
+function useBillColumns() {
+  const { t } = useTranslation();
+  const project = useProject();
+  const units = useRecordMap('units');
+  const members = useRecordMap('members');
+  return useMemo(() => {
+    const createAmountColumn = (name, getCents, priority) => ({
+      name,
+      width: 110,
+      priority,
+      isNumeric: true,
+      getText: bill => formatAmount(getCents(bill), project),
+      getSortValue: getCents,
+    });
+    return [
+      {
+        name: 'unit',
+        width: 160,
+        grow: 3,
+        priority: 3,
+        getText: bill => findUnitLabel({ units }, bill.unitId) ?? bill.building,
+      },
+      { name: 'period', width: 90, priority: 2, getText: bill => bill.period },
+      {
+        name: 'item',
+        width: 110,
+        grow: 3,
+        priority: 1,
+        getText: bill => bill.item,
+      },
+      {
+        name: 'collector',
+        width: 130,
+        getText: ({ collectorId }) =>
+          collectorId && formatMemberName(members.get(collectorId)),
+      },
+      {
+        name: 'status',
+        width: 110,
+        priority: 2,
+        getSortValue: bill => BILL_STATUSES.indexOf(bill.status),
+        render: bill => <BillStatusBadge status={bill.status} />,
+      },
+      createAmountColumn('amount', bill => bill.amountCents, 0),
+      createAmountColumn('balance', getBalanceCents, 2),
+    ].map(column => ({ ...column, label: t(`fees.fields.${column.name}`) }));
+  }, [t, project, units, members]);
+}
+
+/** The bill list's RecordTable props. */
+export function useBillTable() {
+  const { t } = useTranslation();
+  return {
+    label: t('screens.Bills'),
+    columns: useBillColumns(),
+    onOpen: ({ id }) => openRecord('bills', id),
+    bulkActions: [
+      {
+        label: t('fees.commands.assignCollector'),
+        icon: 'person-add-outline',
+        tone: 'violet',
+        maxCount: MAX_SELECTED_COUNT,
+        isAllowed: isBillOpen,
+        requirement: t('desk.bills.assignRequirement'),
+        renderSheet: ({ records, onDone, onClose }) => (
+          <AssignCollectorSheet
+            billIds={records.map(({ id }) => id)}
+            onAssigned={onDone}
+            onClose={onClose}
+          />
+        ),
+      },
+      {
+        label: t('desk.bills.void'),
+        icon: 'ban-outline',
+        tone: 'red',
+        isAllowed: ({ status }) => status === 'unpaid',
+        requirement: t('desk.bills.voidRequirement'),
+        renderSheet: ({ records, ...props }) => (
+          <VoidBillsSheet bills={records} {...props} />
+        ),
+      },
+    ],
+  };
+}
