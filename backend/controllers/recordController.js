@@ -1,10 +1,11 @@
 import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
-import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import { decodeCursor, encodeCursor } from '../services/cursors.js';
-import { findRecords, getRecord, resolveReads } from '../services/reads.js';
+import { encodeObject, sendEncodedJson } from '../services/encodedJson.js';
+import { parseRequestInput } from '../services/inputs.js';
+import { getRecord, resolveReads } from '../services/reads.js';
 import { readSyncPage } from '../services/sync.js';
 
 const DEFAULT_LIMIT = 20;
@@ -23,7 +24,7 @@ export function parseLimit(text = DEFAULT_LIMIT) {
 
 /** Parses an entity's list parameters. A blank one does not filter. */
 export function parseListParameters(entity, query) {
-  const entries = Object.entries(parseInput(entity.listSchema, query));
+  const entries = Object.entries(parseRequestInput(entity.listSchema, query));
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
@@ -39,22 +40,19 @@ export const listRecords = entity => async (request, response) => {
       now: services.clock.getNow(),
     },
   );
-  const records = await findRecords(services.models, project.id, entity.name, {
+  const rows = await services.recordCache.findPresented(access, entity, {
     filter: { ...filter, audience: { overlaps: getMemberTags(member) } },
     sort,
     isDescending,
     after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
     limit: limit + 1,
   });
-  response.json({
-    data: records
-      .slice(0, limit)
-      .map(record => presentRecord(entity, record, member)),
-    nextCursor:
-      records.length > limit
-        ? encodeCursor(sort.map(field => records[limit - 1][field]))
-        : null,
-  });
+  const data = `[${rows.slice(0, limit).map(({ json }) => json)}]`;
+  const nextCursor =
+    rows.length > limit
+      ? encodeCursor(sort.map(field => rows[limit - 1].record[field]))
+      : null;
+  sendEncodedJson(response, encodeObject('data', data, { nextCursor }));
 };
 
 export const showRecord = entity => async (request, response) => {
@@ -96,12 +94,5 @@ export const runCommand = command => async (request, response) => {
 };
 
 export async function syncRecords({ services, access, query }, response) {
-  response.json(
-    await readSyncPage(
-      services.models,
-      access,
-      query.cursor,
-      services.clock.getNow(),
-    ),
-  );
+  sendEncodedJson(response, await readSyncPage(services, access, query.cursor));
 }

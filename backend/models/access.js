@@ -1,3 +1,5 @@
+import { toRecord } from './schema.js';
+
 const PROJECT_JOINS = `
   LEFT JOIN members ON members.project_id = $2 AND members.id = users.id
   LEFT JOIN projects ON projects.id = $2
@@ -13,7 +15,7 @@ const PARTS = {
   processedCommand: 'processedCommands',
 };
 
-function prepareRead(schema, parts, userJoins) {
+function prepareRead(schema, parts, userJoins, userKeyType) {
   const tables = Object.entries(parts).map(([part, name]) => [
     part,
     schema[name],
@@ -22,17 +24,14 @@ function prepareRead(schema, parts, userJoins) {
     table.recordColumns.map(({ sql }) => `${table.name}.${sql}`),
   );
   const text = `SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current`;
-  return async (execute, values) => {
-    const [row] = await execute({ text, values, rowMode: 'array' });
+  const parameterTypes = [userKeyType, 'uuid', 'text'];
+  return async (lookUp, values) => {
+    const [row] = await lookUp({ text, values, parameterTypes });
     const access = {};
-    let columnIndex = 0;
+    let offset = 0;
     for (const [part, table] of tables) {
-      const isPresent = row[columnIndex] !== null;
-      const record = {};
-      for (const { field } of table.recordColumns) {
-        record[field] = row[columnIndex++];
-      }
-      access[part] = isPresent ? record : null;
+      access[part] = row[offset] === null ? null : toRecord(table, row, offset);
+      offset += table.recordColumns.length;
     }
     return access;
   };
@@ -48,14 +47,16 @@ export function createAccessReader(schema) {
     schema,
     PARTS,
     'LEFT JOIN users ON users.id = $1',
+    'uuid',
   );
   const readByToken = prepareRead(
     schema,
     { ...PARTS, token: 'tokens' },
     'LEFT JOIN tokens ON tokens.hash = $1 LEFT JOIN users ON users.id = tokens.user_id',
+    'text',
   );
-  return (execute, { tokenHash, userId, projectId, idempotencyKey }) =>
-    (tokenHash ? readByToken : readByUser)(execute, [
+  return (lookUp, { tokenHash, userId, projectId, idempotencyKey }) =>
+    (tokenHash ? readByToken : readByUser)(lookUp, [
       tokenHash ?? userId,
       projectId,
       idempotencyKey,

@@ -1,5 +1,6 @@
 import AsyncLock from 'async-lock';
 import { createAccessReader } from './access.js';
+import { createBatcher, runLookups } from './batches.js';
 import { compileCommit } from './commit.js';
 import { translateDatabaseError } from './databaseErrors.js';
 import { loadSchema } from './schema.js';
@@ -22,8 +23,6 @@ export async function createModels(pool) {
   function getStatementName(text) {
     if (
       !statementNames.has(text) &&
-      // The best plan for a search depends on its term, so it is never prepared.
-      !text.includes('list_grams(') &&
       statementNames.size < MAX_PREPARED_STATEMENT_COUNT
     ) {
       statementNames.set(text, `statement${statementNames.size}`);
@@ -36,11 +35,13 @@ export async function createModels(pool) {
       connection
         .query({ text, name, ...options })
         .then(({ rows }) => rows, throwTranslated);
+    const loadRows = createBatcher(lookups => runLookups(execute, lookups));
+    const lookUp = lookup => loadRows(lookup.text, lookup);
     return {
-      ...createTableModel(execute, schema),
+      ...createTableModel({ execute, lookUp }, schema),
       /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
       execute,
-      readAccess: request => readAccess(execute, request),
+      readAccess: request => readAccess(lookUp, request),
       /** Returns whether the writes were stored. */
       commit: async changeSet =>
         (await execute(compileCommit(schema, changeSet))).length > 0,

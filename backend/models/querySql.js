@@ -16,10 +16,15 @@ const OPERATORS = {
     `list_grams(${column}) @> list_grams(${operand})`,
 };
 
-/** Calls `build(bind)`, where `bind(value)` returns a placeholder, and returns the statement. */
+/** Calls `build(bind)`, where `bind(value, type)` returns a placeholder, and returns the statement. */
 export function buildStatement(build) {
   const values = [];
-  return { text: build(value => `$${values.push(value)}`), values };
+  const parameterTypes = [];
+  const text = build((value, type) => {
+    parameterTypes.push(type);
+    return `$${values.push(value)}`;
+  });
+  return { text, values, parameterTypes };
 }
 
 export function compileFilter(table, filter, bind) {
@@ -30,11 +35,14 @@ export function compileFilter(table, filter, bind) {
       );
       return `(${branches.join(` ${operator.toUpperCase()} `) || operator === 'and'})`;
     }
-    const column = getColumn(table, field).sql;
+    const { sql: column, type } = getColumn(table, field);
     if (operand === null) {
       return `${column} IS ${operator === 'ne' ? 'NOT ' : ''}NULL`;
     }
-    return OPERATORS[operator](column, bind(operand));
+    return OPERATORS[operator](
+      column,
+      bind(operand, operator === 'eq' && type),
+    );
   });
   return `(${clauses.join(' AND ') || true})`;
 }
@@ -43,13 +51,14 @@ export function compileFilter(table, filter, bind) {
 export const compileSelect = (
   table,
   { filter, sort = [], isDescending, after, limit },
+  selectList = table.selectList,
 ) =>
   buildStatement(bind => {
     const sortColumns = sort.map(
       field => `${table.name}.${getColumn(table, field).sql}`,
     );
     return [
-      `SELECT ${table.selectList} FROM ${table.name} WHERE ${compileFilter(table, filter, bind)}`,
+      `SELECT ${selectList} FROM ${table.name} WHERE ${compileFilter(table, filter, bind)}`,
       after &&
         `AND (${sortColumns}) ${isDescending ? '<' : '>'} (${after.map(bind)})`,
       sort.length > 0 &&

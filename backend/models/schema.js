@@ -38,6 +38,9 @@ export async function loadSchema(pool) {
       table.selectList = table.recordColumns
         .map(({ sql, field }) => `${sql} AS "${field}"`)
         .join(', ');
+      table.emptyRecord = Object.fromEntries(
+        table.recordColumns.map(({ field }) => [field, null]),
+      );
       return [toCamelCase(row.name), table];
     }),
   );
@@ -49,4 +52,13 @@ export function getColumn(table, field) {
     throw new Error(`Table ${table.name} has no column for field ${field}`);
   }
   return column;
+}
+
+/** Converts the values of `table`'s record columns, which start at `offset` in the array `row`. */
+export function toRecord({ emptyRecord, recordColumns }, row, offset = 0) {
+  const record = { ...emptyRecord };
+  for (let index = 0; index < recordColumns.length; index++) {
+    record[recordColumns[index].field] = row[offset + index];
+  }
+  return record;
 }

@@ -4,12 +4,39 @@ import {
   compileInsert,
   compileSelect,
 } from './querySql.js';
-import { getColumn } from './schema.js';
+import { getColumn, toRecord } from './schema.js';
 
 /** Row access by table name. Project records are written through `records.commit` instead. */
-export function createTableModel(execute, schema) {
+export function createTableModel({ execute, lookUp }, schema) {
+  // A query with only equalities is a lookup: it is prepared and batched. Any other is planned
+  // for its values, since a project, role or search term may match a few rows or most.
+  function selectRows(table, query, selectList) {
+    const statement = compileSelect(table, query, selectList);
+    const { text, values, parameterTypes } = statement;
+    return parameterTypes.every(Boolean)
+      ? lookUp(statement)
+      : execute({ text, values, name: null, rowMode: 'array' });
+  }
+
   return {
-    find: (name, query) => execute(compileSelect(schema[name], query)),
+    async find(name, query) {
+      const rows = await selectRows(schema[name], query);
+      return rows.map(row => toRecord(schema[name], row));
+    },
+
+    /** As `find`, for a project's records. Any write to a row changes its `rowVersion`. */
+    async findVersions(name, query) {
+      const rows = await selectRows(
+        schema[name],
+        query,
+        'id, change_seq, xmin',
+      );
+      return rows.map(([id, changeSeq, rowVersion]) => ({
+        id,
+        changeSeq,
+        rowVersion,
+      }));
+    },
 
     insert: (name, row) =>
       execute(buildStatement(bind => compileInsert(schema[name], [row], bind))),

@@ -13,11 +13,11 @@ import {
   instantField,
   integerField,
   objectField,
-  parseInput,
 } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { getEarliest, getLatest } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import { parseRequestInput } from './inputs.js';
 import { attachMedia } from './mediaAccess.js';
 import { assertMembership } from './membership.js';
 import { getRecord, resolveReads } from './reads.js';
@@ -35,8 +35,8 @@ function buildInput(
   { member, project, epoch },
   now,
 ) {
-  const payload = parseInput(command.schema, body);
-  const { id, version, occurredAt } = parseInput(envelopeSchema, body);
+  const payload = parseRequestInput(command.schema, body);
+  const { id, version, occurredAt } = parseRequestInput(envelopeSchema, body);
   const checksVersion = command.checksVersion(payload);
   if (checksVersion && !Number.isInteger(version)) {
     throw createFieldError(

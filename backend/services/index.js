@@ -6,6 +6,7 @@ import { createJobService } from './jobs.js';
 import { createMediaService } from './media.js';
 import { createPasscodeService } from './passcodes.js';
 import { createProjectService } from './projects.js';
+import { createRecordCache } from './recordCache.js';
 import { createSignInService } from './signIn.js';
 import { createTokenService } from './tokens.js';
 import { createTransactionService } from './transactions.js';
@@ -14,6 +15,7 @@ import { createUserService } from './users.js';
 /** Returns `dependencies` with the services built on them. Each may use those above it. */
 export function createServices(dependencies) {
   const services = { ...dependencies, changeEvents: new EventEmitter() };
+  services.recordCache = createRecordCache(services);
   services.transactions = createTransactionService(services);
   services.commands = createCommandService(services);
   services.jobs = createJobService(services);

@@ -1,7 +1,8 @@
 import { isUuid } from '@estatecrew/domain/core/ids.js';
-import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import { getMemberTags, ROLES } from '@estatecrew/domain/core/roles.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { Server } from 'socket.io';
+import { createSignalQueue } from './signalQueue.js';
 
 const SIGNAL_DELAY_MS = 150;
 
@@ -13,7 +14,10 @@ const changesAccess = ({ entity, record, previous }) =>
   (previous.status !== record.status ||
     `${previous.roles}` !== `${record.roles}`);
 
-/** Sends `pull`, which carries no data, to the connected members who can see a committed change. */
+/**
+ * Sends `pull`, which carries no data, to the connected members who can see a committed change:
+ * at once to those whom the record names, and through each process's queue to the holders of a role.
+ */
 export function startLiveUpdates({ httpServer, services, socketAdapter }) {
   const io = new Server(httpServer, {
     transports: ['websocket'],
@@ -24,7 +28,9 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
   if (socketAdapter) {
     io.adapter(socketAdapter);
   }
-  const signalRooms = new Set();
+  const queueSignal = createSignalQueue();
+  const memberRooms = new Set();
+  const roleRooms = new Set();
   const staleRooms = new Set();
   let timer = null;
 
@@ -38,35 +44,50 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
     }
     const tags =
       member.status === 'active' ? getMemberTags(member) : [member.id];
+    socket.data.projectId = member.projectId;
     socket.join(tags.map(tag => getRoom(member.projectId, tag)));
+  }
+
+  async function queueRooms(rooms) {
+    (await io.local.in(rooms).fetchSockets()).forEach(queueSignal);
   }
 
   function sendSignals() {
     timer = null;
-    io.to([...signalRooms]).emit('pull');
+    if (memberRooms.size > 0) {
+      io.to([...memberRooms]).emit('pull');
+    }
+    if (roleRooms.size > 0) {
+      queueRooms([...roleRooms]);
+      if (socketAdapter) {
+        io.serverSideEmit('change', [...roleRooms]);
+      }
+    }
     if (staleRooms.size > 0) {
       // These members reconnect into the rooms of their new roles, or are refused.
       io.in([...staleRooms]).disconnectSockets();
     }
-    signalRooms.clear();
-    staleRooms.clear();
+    [memberRooms, roleRooms, staleRooms].forEach(rooms => rooms.clear());
   }
 
-  function queueSignals(projectId, changes) {
+  function collectRooms(projectId, changes) {
     for (const change of changes) {
       const { isSynced, getAudience } = entities[change.entity];
       if (isSynced) {
         const tags = getAudience(change.record).concat(
           change.previous ? getAudience(change.previous) : [],
         );
-        tags.forEach(tag => signalRooms.add(getRoom(projectId, tag)));
+        for (const tag of tags) {
+          const rooms = ROLES.includes(tag) ? roleRooms : memberRooms;
+          rooms.add(getRoom(projectId, tag));
+        }
       }
       if (changesAccess(change)) {
-        signalRooms.add(getRoom(projectId, change.record.id));
+        memberRooms.add(getRoom(projectId, change.record.id));
         staleRooms.add(getRoom(projectId, change.record.id));
       }
     }
-    if (signalRooms.size > 0) {
+    if (memberRooms.size + roleRooms.size > 0) {
       timer ??= setTimeout(sendSignals, SIGNAL_DELAY_MS);
     }
   }
@@ -77,12 +98,13 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
       error => next(new Error(error.code ?? 'forbidden')),
     ),
   );
-  services.changeEvents.on('commit', queueSignals);
+  io.on('change', queueRooms);
+  services.changeEvents.on('commit', collectRooms);
 
   return {
     /** Disconnects the sockets, and closes `httpServer` once its requests have ended. */
     close() {
-      services.changeEvents.off('commit', queueSignals);
+      services.changeEvents.off('commit', collectRooms);
       if (timer) {
         clearTimeout(timer);
         sendSignals();

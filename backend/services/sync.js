@@ -6,6 +6,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
+import { encodeJson, encodeObject } from './encodedJson.js';
 import { findRecords } from './reads.js';
 
 const PAGE_SIZE = 1000;
@@ -29,7 +30,7 @@ const SNAPSHOT_STAGES = syncedEntities.flatMap(entity => [
 ]);
 
 /** Reads a page of the working set. What changes meanwhile follows from `position.changeSeq`. */
-async function readSnapshot(models, { member, sequence }, position, now) {
+async function readSnapshot({ models }, { member, sequence }, position, now) {
   const rows = [];
   const firstIndex = Math.max(
     0,
@@ -53,7 +54,10 @@ async function readSnapshot(models, { member, sequence }, position, now) {
       after: !isOpen && lastId ? [lastClosedAt, lastId] : undefined,
       limit: PAGE_SIZE - rows.length,
     });
-    rows.push(...records.map(record => ({ entity, record })));
+    for (const record of records) {
+      const json = encodeJson(presentRecord(entity, record, member));
+      rows.push({ entity, record, json });
+    }
     if (rows.length === PAGE_SIZE) {
       const { closedAt, id } = records.at(-1);
       return {
@@ -71,12 +75,13 @@ async function readSnapshot(models, { member, sequence }, position, now) {
 }
 
 /** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
-async function readChanges(models, { member, sequence }, { changeSeq }) {
+async function readChanges({ recordCache }, access, { changeSeq }) {
+  const { member, sequence } = access;
   const rows = [];
   for (const entity of syncedEntities.filter(
     ({ name }) => sequence.entitySeqs[name] > changeSeq,
   )) {
-    const records = await findRecords(models, member.projectId, entity.name, {
+    const found = await recordCache.findPresented(access, entity, {
       filter: {
         changeSeq: { gt: changeSeq, lte: sequence.changeSeq },
         pastAudience: { overlaps: getMemberTags(member) },
@@ -84,7 +89,7 @@ async function readChanges(models, { member, sequence }, { changeSeq }) {
       sort: ['changeSeq'],
       limit: PAGE_SIZE,
     });
-    rows.push(...records.map(record => ({ entity, record })));
+    rows.push(...found.map(({ record, json }) => ({ entity, record, json })));
   }
   const page = rows
     .sort((first, second) => first.record.changeSeq - second.record.changeSeq)
@@ -104,8 +109,9 @@ function parsePosition(cursor) {
   );
 }
 
-/** Answers `GET /sync`. With `resetRequired`, the page is the first of a new working set. */
-export async function readSyncPage(models, access, cursor, now) {
+/** Answers `GET /sync` in encoded JSON. With `resetRequired`, the page is the first of a new working set. */
+export async function readSyncPage(services, access, cursor) {
+  const now = services.clock.getNow();
   const { member, sequence, epoch } = access;
   const identity = {
     epochId: epoch.id,
@@ -123,7 +129,7 @@ export async function readSyncPage(models, access, cursor, now) {
       ? given
       : { changeSeq: sequence.changeSeq, stage: SNAPSHOT_STAGES[0].name };
   const { rows, next } = await (position.stage ? readSnapshot : readChanges)(
-    models,
+    services,
     access,
     position,
     now,
@@ -131,16 +137,18 @@ export async function readSyncPage(models, access, cursor, now) {
 
   const changes = {};
   const removedIds = {};
-  for (const { entity, record } of rows) {
+  for (const { entity, record, json } of rows) {
     if (canRead(entity, record, member)) {
-      (changes[entity.name] ??= []).push(presentRecord(entity, record, member));
+      (changes[entity.name] ??= []).push(json);
     } else {
       (removedIds[entity.name] ??= []).push(record.id);
     }
   }
   const nextPosition = { ...identity, ...next };
-  return {
-    changes,
+  const lists = Object.entries(changes).map(
+    ([name, items]) => `"${name}":[${items}]`,
+  );
+  return encodeObject('changes', `{${lists}}`, {
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),
@@ -148,5 +156,5 @@ export async function readSyncPage(models, access, cursor, now) {
     hasMore: Boolean(next.stage) || next.changeSeq < sequence.changeSeq,
     resetRequired,
     serverTime: now,
-  };
+  });
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import AsyncLock from 'async-lock';
@@ -29,6 +29,13 @@ export function createMemoryModels() {
 
   const models = {
     find: async (name, query) => findRows(name, query).map(toRecord),
+
+    findVersions: async (name, query) =>
+      findRows(name, query).map(row => ({
+        id: row.id,
+        changeSeq: row.changeSeq,
+        rowVersion: hash('sha1', JSON.stringify(row)),
+      })),
 
     async insert(name, row) {
       getTable(name).set(getRowKey(row), copyRow(row));

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { after, before, describe, it } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
+import { parseInput } from '@estatecrew/domain/core/fields.js';
+import { commands, entities } from '@estatecrew/domain/registry.js';
+import { expect } from 'expect';
+import fc from 'fast-check';
+import { parseRequestInput } from '../../backend/services/inputs.js';
+import { createRecordCache } from '../../backend/services/recordCache.js';
+import { createSignalQueue } from '../../backend/services/signalQueue.js';
+import { postEvent, postOrder } from '../support/orders.js';
+import { startTestServer } from '../support/server.js';
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.close());
+
+describe('the record cache', () => {
+  it('serves each write, and an edit made in SQL', async () => {
+    const { manager } = await server.createCommunity();
+    const order = await postOrder(manager, { title: '漏水 😀' });
+    expect(await manager.get('/orders')).toEqual([order]);
+    const noted = await postEvent(manager, order, 'note', { text: 'Seen' });
+    expect(await manager.get('/orders')).toEqual([noted]);
+    await server.models.update('orders', { id: order.id }, { title: 'Tap' });
+    expect(await manager.get('/orders')).toEqual([{ ...noted, title: 'Tap' }]);
+  });
+
+  it('redacts a shared record for each reader', async () => {
+    const { manager, technician } = await server.createCommunity();
+    await postOrder(manager, { residentName: 'Ana' });
+    const names = [];
+    for (const client of [manager, technician, manager, technician]) {
+      names.push((await client.get('/orders'))[0].residentName);
+    }
+    expect(names).toEqual(['Ana', null, 'Ana', null]);
+  });
+
+  it('omits a record that is hidden between its two statements', async () => {
+    const { project, manager, technician } = await server.createCommunity();
+    const { id, version } = await postOrder(manager);
+    const models = {
+      ...server.models,
+      async findVersions(name, query) {
+        const versions = await server.models.findVersions(name, query);
+        expect(versions).toHaveLength(1);
+        await manager.patch(`/orders/${id}`, { version, type: 'complaint' });
+        return versions;
+      },
+    };
+    const rows = await createRecordCache({ models }).findPresented(
+      await models.readAccess({ projectId: project.id, userId: technician.id }),
+      entities.orders,
+      { filter: { audience: { overlaps: ['repair'] } } },
+    );
+    expect(rows).toEqual([]);
+  });
+});
+
+describe('batched statements', () => {
+  it('give each lookup its own rows, and fail only the malformed one', async () => {
+    const { project, manager } = await server.createCommunity();
+    const orders = [await postOrder(manager), await postOrder(manager)];
+    const findOrders = ids =>
+      Promise.all(
+        ids.map(id =>
+          server.models
+            .find('orders', { filter: { projectId: project.id, id } })
+            .catch(({ code }) => code),
+        ),
+      );
+    const ids = [orders[1].id, randomUUID(), orders[0].id];
+    const expected = [[orders[1]], [], [orders[0]]];
+    expect(await findOrders(ids)).toEqual(expected);
+    expect(await findOrders([...ids, 'x'])).toEqual([
+      ...expected,
+      'malformed_request',
+    ]);
+  });
+});
+
+it('parseRequestInput answers as parseInput does for every schema', () => {
+  const schemas = [
+    ...Object.values(commands).map(({ schema }) => schema),
+    ...Object.values(entities).map(({ listSchema }) => listSchema),
+  ];
+  const getOutcome = (parse, schema, input) => {
+    try {
+      return parse(schema, input);
+    } catch ({ code, fields }) {
+      return { code, fields };
+    }
+  };
+  for (const schema of schemas) {
+    const arbitraries = Object.entries(schema.describe().fields).map(
+      ([key, { oneOf }]) => [
+        key,
+        fc.constantFrom(
+          ...oneOf,
+          null,
+          '',
+          ' a ',
+          5,
+          [],
+          '2027-01-01',
+          randomUUID(),
+        ),
+      ],
+    );
+    const inputs = fc.record(Object.fromEntries(arbitraries), {
+      requiredKeys: [],
+      noNullPrototype: true,
+    });
+    for (const input of fc.sample(inputs, { seed: 1, numRuns: 15 })) {
+      expect(getOutcome(parseRequestInput, schema, input)).toEqual(
+        getOutcome(parseInput, schema, input),
+      );
+    }
+  }
+});
+
+it("the signal queue signals a project's sockets once each, in turn, without delaying another's", async t => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const signalledIndexes = [];
+  const sockets = Array.from({ length: 8 }, (_value, index) => ({
+    data: { projectId: index < 7 ? 'first' : 'second' },
+    emit: () => signalledIndexes.push(index),
+  }));
+  [...sockets, ...sockets].forEach(createSignalQueue());
+  await setImmediate();
+  expect(signalledIndexes).toEqual([0, 1, 2, 3, 4, 7]);
+  t.mock.timers.runAll();
+  expect(signalledIndexes.slice(6)).toEqual([5, 6]);
+});
