@@ -186,6 +186,8 @@ describe('exports', () => {
       'a\u0007b',
       'a\r\nc',
       'Total',
+      '1.0',
+      "'12",
     ];
     for (const text of texts) {
       await createTestUnit(manager, {

@@ -160,6 +160,8 @@ describe('forms of a unit list', () => {
       ]),
     'rooms protected as text': () =>
       createCsv(replaceColumn(2, ['="0101"', "'0101", '1001'])),
+    'whole numbers with a point': () =>
+      createCsv(replaceColumn(4, ['13800138000.0', '13900139000.0', ''])),
     'units of area and placeholders': () =>
       createCsv(replaceColumn(5, ['89.5㎡', '1,200.25 m²', 'N/A'])),
     'a workbook with numeric cells': () =>

@@ -4,9 +4,9 @@
 const INVISIBLE_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const PLACEHOLDER_PATTERN =
-  /^(?:#?n\/a|n\.a\.|null|none|nil|unknown|never|tbd|无|暂无|[-–—/\\?]+)$/i;
+  /^(?:n\/a|n\.a\.|null|none|nil|unknown|never|tbd|无|暂无|[-–—/\\?]+)$/i;
 const FORMULA_ERROR_PATTERN =
-  /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|##+)$/;
+  /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|##+)$/;
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 // What Excel makes of a typed `1-2`.
 const CONVERTED_DATE_PATTERN =
@@ -62,8 +62,8 @@ export function parseText(cell) {
   if (isDamagedNumber(cell)) {
     return { code: 'number_damaged' };
   }
-  // An apostrophe before digits marks them as text.
-  const value = formatCell(cell).replace(/^'(?=\d+$)/, '');
+  // An apostrophe before digits marks them as text, and some programs write 1001 as 1001.0.
+  const value = formatCell(cell).replace(/^'?(\d+)(?:\.0)?$/, '$1');
   return FORMULA_ERROR_PATTERN.test(value)
     ? { code: 'formula_error' }
     : { value };

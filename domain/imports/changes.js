@@ -23,6 +23,27 @@ export function* loadByField({ records }, entity, field, keys) {
   return new Map(found.map(record => [record[field], record]));
 }
 
+/**
+ * Returns an importer's `loadMatcher` for records whose `field` is `getKey(values)`. A record
+ * that is stored as the cells spell it, such as under the entrance `-`, matches first.
+ */
+export const createKeyMatcher = (entity, field, getKey) =>
+  function* loadMatcher(context, rows) {
+    const listKeys = ({ values, spellings }) =>
+      (spellings ? [{ ...values, ...spellings }, values] : [values]).map(
+        getKey,
+      );
+    const keysByRow = new Map(rows.map(row => [row, listKeys(row)]));
+    const recordsByKey = yield* loadByField(context, entity, field, [
+      ...new Set([...keysByRow.values()].flat()),
+    ]);
+    return row => {
+      const keys = keysByRow.get(row);
+      const key = keys.find(each => recordsByKey.has(each)) ?? keys.at(-1);
+      return { key, record: recordsByKey.get(key) };
+    };
+  };
+
 export function groupByKey(records, getKey) {
   const groups = new Map();
   for (const record of records) {

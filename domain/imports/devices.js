@@ -7,7 +7,7 @@ import {
 } from '../checks/devices.js';
 import { toMatchKey } from '../checks/rules.js';
 import { createTermParser, parseIdentifier } from './cells.js';
-import { loadByField, pickChanges } from './changes.js';
+import { createKeyMatcher, pickChanges } from './changes.js';
 import { defineColumns } from './columns.js';
 import { createDateParser } from './dates.js';
 import { createDayCountParser } from './numbers.js';
@@ -21,8 +21,6 @@ const EDITABLE_FIELDS = [
   'lastMaintAt',
   'status',
 ];
-
-const getCodeKey = ({ values }) => toMatchKey(values.code);
 
 export const deviceImporter = {
   columns: defineColumns(deviceSchema, {
@@ -64,18 +62,9 @@ export const deviceImporter = {
   keyField: 'code',
   formatLabel: ({ code }) => code,
 
-  *loadMatcher(context, rows) {
-    const devices = yield* loadByField(
-      context,
-      'devices',
-      'codeKey',
-      rows.map(getCodeKey),
-    );
-    return row => ({
-      key: getCodeKey(row),
-      record: devices.get(getCodeKey(row)),
-    });
-  },
+  loadMatcher: createKeyMatcher('devices', 'codeKey', ({ code }) =>
+    toMatchKey(code),
+  ),
   createRecord: (context, values) =>
     insertDevice(context, context.createId(), values),
   listChanges(context, values, { record }) {

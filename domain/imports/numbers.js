@@ -86,5 +86,8 @@ export const createDayCountParser = column =>
       text.replace(/(?:days?|d|天|日)$/i, ''),
       { decimalCount: 0, locale, allowsZero: true },
     );
-    return code ? { code: 'interval_invalid' } : { value: value || null };
+    if (code) {
+      return { code: code === 'amount_ambiguous' ? code : 'interval_invalid' };
+    }
+    return { value: value || null };
   });

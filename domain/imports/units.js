@@ -2,7 +2,7 @@ import { formatUnitLabel } from '../fees/rules.js';
 import { getUnitKey } from '../fees/unitSearch.js';
 import { insertUnit, reviseUnit, unitSchema } from '../fees/units.js';
 import { parseIdentifier, parsePersonalText } from './cells.js';
-import { loadByField, pickChanges, refuseRow } from './changes.js';
+import { createKeyMatcher, pickChanges, refuseRow } from './changes.js';
 import { defineColumns } from './columns.js';
 import { createAreaParser } from './numbers.js';
 
@@ -44,15 +44,6 @@ export function completeAddress(values) {
   return { ...values, building, entrance, room };
 }
 
-/** An entrance such as `-` is none, unless a unit is stored with it. */
-const listUnitKeys = ({ values, spellings }) =>
-  spellings?.entrance
-    ? [
-        getUnitKey({ ...values, entrance: spellings.entrance }),
-        getUnitKey(values),
-      ]
-    : [getUnitKey(values)];
-
 export const unitImporter = {
   columns: defineColumns(unitSchema, {
     ...ADDRESS_COLUMNS,
@@ -76,20 +67,7 @@ export const unitImporter = {
   completeValues: completeAddress,
   formatLabel: formatUnitLabel,
 
-  *loadMatcher(context, rows) {
-    const keysByRow = new Map(rows.map(row => [row, listUnitKeys(row)]));
-    const units = yield* loadByField(
-      context,
-      'units',
-      'sortKey',
-      [...keysByRow.values()].flat(),
-    );
-    return row => {
-      const keys = keysByRow.get(row);
-      const key = keys.find(each => units.has(each)) ?? keys.at(-1);
-      return { key, record: units.get(key) };
-    };
-  },
+  loadMatcher: createKeyMatcher('units', 'sortKey', getUnitKey),
   createRecord: (context, values) =>
     insertUnit(context, context.createId(), {
       ...values,
