@@ -37,7 +37,7 @@ export default function ScreenHeader({
       colors={HEADER_GRADIENT}
       style={[styles.header, { paddingTop: top, paddingBottom: overlap }]}
     >
-      <Row gap={GAP} style={[styles.row, columnStyle]}>
+      <Row gap={isCompact ? 4 : GAP} style={[styles.row, columnStyle]}>
         {handleBack && (
           <IconButton
             variant="header"
