@@ -105,7 +105,6 @@ test('the audit log words staff changes, voids, reversals and exports', async ({
   await manager.post(`/members/${member.id}/passcode`);
   const unit = await createTestUnit(manager, {
     room: '1204',
-    ownerName: '张伟',
   });
   const bill = await createTestBill(manager, { unitId: unit.id });
   const payment = (await sendPayment(manager, bill, 20000)).body.data;
@@ -116,16 +115,17 @@ test('the audit log words staff changes, voids, reversals and exports', async ({
     version: bill.version,
     reason: 'Billed twice',
   });
+  await manager.post('/devices', { code: 'P-1', name: '水泵' });
 
-  const page = await openApp(manager, { path: 'units' });
+  const page = await openApp(manager, { path: 'devices' });
   await getButton(page, 'Export').click();
   const download = await clickDownload(getButton(page, /^CSV file/));
   expect(parseCsv(await readFile(await download.path()))).toMatchObject([
-    { Room: '1204', 'Owner name': '张伟' },
+    { Code: 'P-1', Name: '水泵' },
   ]);
 
   await page.goto('audit-log');
-  await expect(getText(page, 'Exported units as CSV')).toBeVisible();
+  await expect(getText(page, 'Exported devices as CSV')).toBeVisible();
   await expect(
     getText(page, /^Voided .*Tower 3 · 1204.*Billed twice$/),
   ).toBeVisible();
@@ -133,7 +133,7 @@ test('the audit log words staff changes, voids, reversals and exports', async ({
     getText(page, `Reversed receipt ${payment.receiptNo}`),
   ).toBeVisible();
   await page.getByRole('tab', { name: 'Staff' }).click();
-  await expect(getText(page, 'Exported units as CSV')).toBeHidden();
+  await expect(getText(page, 'Exported devices as CSV')).toBeHidden();
   for (const text of [
     'Issued a passcode for Sam Reed',
     'Removed Amina Yusuf',

@@ -18,7 +18,8 @@ let worker = null;
 let idleTimer;
 
 function stopWorker() {
-  const termination = worker.terminate();
+  // A parser that has refused its file may still fail, which must not crash the process.
+  const termination = worker.on('error', () => {}).terminate();
   worker = null;
   return termination;
 }
@@ -26,7 +27,7 @@ function stopWorker() {
 /**
  * Resolves to the result of the default export of `moduleUrl`, run on `input` in the
  * process's one worker thread. Tasks take turns, so one spreadsheet is in memory at most.
- * The thread stays for the next preview, unless the task has left it large.
+ * The thread stays for the next preview, unless the task has failed or left it large.
  */
 export const runSpreadsheetTask = (moduleUrl, input) =>
   taskQueue.acquire('task', async () => {
@@ -44,7 +45,7 @@ export const runSpreadsheetTask = (moduleUrl, input) =>
           )
         : error;
     });
-    if (byteCount > MAX_IDLE_BYTES) {
+    if (refusal || byteCount > MAX_IDLE_BYTES) {
       await stopWorker();
     } else {
       worker.unref();

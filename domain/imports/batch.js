@@ -23,9 +23,9 @@ function listFieldErrors(error) {
   }));
 }
 
-/** A refused text takes part in the match, in case it is a stored record's own. */
+/** Completes `row.values`, or sets it to null. A refused text takes part in the match, in case it is a stored record's own. */
 function prepareRow({ columns, completeValues = values => values }, row) {
-  const values = { ...row.values };
+  const { values } = row;
   const isMatchable = row.errors.every(({ field }) => {
     values[field] = row.spellings?.[field];
     return (
@@ -36,32 +36,34 @@ function prepareRow({ columns, completeValues = values => values }, row) {
     );
   });
   try {
-    return { ...row, values: isMatchable ? completeValues(values) : null };
+    row.values = isMatchable ? completeValues(values) : null;
   } catch (error) {
-    return {
-      ...row,
-      values: null,
-      errors: [...row.errors, ...listFieldErrors(error)],
-    };
+    row.values = null;
+    row.errors.push(...listFieldErrors(error));
   }
 }
 
-/** Returns `{ outcome, previous? }`, or `{ errors }`. */
+/** A cell that spells what `record` has is neither cleaned nor refused, so an export imports unchanged. */
+function keepStoredSpellings(row, record) {
+  for (const [field, text] of Object.entries(row.spellings)) {
+    if (
+      typeof record[field] === 'string' &&
+      formatCell(record[field]) === formatCell(text)
+    ) {
+      row.values[field] = record[field];
+      row.errors = row.errors.filter(error => error.field !== field);
+    }
+  }
+}
+
+/** Returns `{ outcome, values, previous? }`, or `{ errors }`. */
 function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
   const match = matchRow(row);
   const { key, record } = match;
-  // A cell that spells what is stored is neither cleaned nor refused, so an export imports unchanged.
-  const storedSpellings = Object.fromEntries(
-    Object.entries((record && row.spellings) ?? {})
-      .filter(
-        ([field, text]) =>
-          typeof record[field] === 'string' &&
-          formatCell(record[field]) === formatCell(text),
-      )
-      .map(([field]) => [field, record[field]]),
-  );
-  const values = { ...row.values, ...storedSpellings };
-  const errors = row.errors.filter(({ field }) => !storedSpellings[field]);
+  if (record && row.spellings) {
+    keepStoredSpellings(row, record);
+  }
+  const { values, errors } = row;
   if (errors.length > 0) {
     return { errors };
   }
@@ -95,8 +97,8 @@ function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
 }
 
 /** Applies a batch of the rows of `parseSheets`, and adds what became of each to `tally`. */
-export function* importBatch(context, importer, parsedRows, tally) {
-  const rows = parsedRows.map(row => prepareRow(importer, row));
+export function* importBatch(context, importer, rows, tally) {
+  rows.forEach(row => prepareRow(importer, row));
   const matchRow = yield* importer.loadMatcher(
     context,
     rows.filter(({ values }) => values),

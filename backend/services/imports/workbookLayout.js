@@ -45,6 +45,10 @@ function listSheetParts(parts) {
       sheetParts.push(parts.get(paths.get(id)));
     },
   });
+  const worksheetParts = sheetParts.filter(Boolean);
+  if (new Set(worksheetParts).size < worksheetParts.length) {
+    throw new Error('several sheets refer to one part');
+  }
   return sheetParts;
 }
 
@@ -74,6 +78,7 @@ function scanSheet(bytes, paddedLengths) {
   const layout = { paddedCells: [], errorCells: [], mergedRanges: [] };
   const filledRowIndexes = new Set();
   let [height, filledHeight, filledWidth] = [0, 0, 0];
+  let mergedCellCount = 0;
   let cell;
   function countValue() {
     const { rowIndex, columnIndex } = parseAddress(cell.r);
@@ -99,13 +104,22 @@ function scanSheet(bytes, paddedLengths) {
     },
     v: countValue,
     is: countValue,
-    mergeCell: getAttributes =>
-      layout.mergedRanges.push(
-        getAttributes().ref.split(':').map(parseAddress),
-      ),
+    mergeCell(getAttributes) {
+      const [start, end = start] = getAttributes()
+        .ref.split(':')
+        .map(parseAddress);
+      mergedCellCount += Math.max(
+        0,
+        Math.min(end.rowIndex, filledHeight) - start.rowIndex,
+      );
+      layout.mergedRanges.push([start, end]);
+    },
   });
   // The reader fills the whole rectangle, and an empty row takes about the memory of two cells.
-  return { ...layout, cellCount: filledHeight * filledWidth + height * 2 };
+  return {
+    ...layout,
+    cellCount: filledHeight * filledWidth + height * 2 + mergedCellCount,
+  };
 }
 
 /** Returns `{ paddedCells, errorCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
@@ -139,7 +153,7 @@ export function applyLayout(data, { paddedCells, errorCells, mergedRanges }) {
       data[rowIndex][columnIndex] = '#VALUE!';
     }
   }
-  for (const [{ rowIndex, columnIndex }, end = { rowIndex }] of mergedRanges) {
+  for (const [{ rowIndex, columnIndex }, end] of mergedRanges) {
     for (const cells of data.slice(rowIndex + 1, end.rowIndex + 1)) {
       cells[columnIndex] = data[rowIndex][columnIndex];
     }

@@ -8,14 +8,12 @@ import Note from '../../components/Note.js';
 import Row from '../../components/Row.js';
 import SelectField from '../../components/SelectField.js';
 import { GAP } from '../../constants/theme.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
 import { describeRowError, getFieldLabel } from './importText.js';
 
 export default function ColumnsCard({
   flow: { preview, options, changeOptions },
 }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const { fields, headers, headerRowNumber } = preview.layout;
   const headersByField = Object.fromEntries(
     fields.map(({ field, header }) => [field, header]),
@@ -52,7 +50,7 @@ export default function ColumnsCard({
 
   return (
     <Card title={t('imports.columns')} icon="swap-horizontal">
-      <Row wraps gap={GAP} style={styles.grid}>
+      <Row wraps isSpread gap={0} style={styles.grid}>
         {fields.map(({ field, header, isRequired }) => (
           <SelectField
             key={field}
@@ -71,7 +69,7 @@ export default function ColumnsCard({
                 hint: sample,
               })),
             ]}
-            containerStyle={[styles.field, isWide && styles.wideField]}
+            containerStyle={styles.field}
           />
         ))}
       </Row>
@@ -100,7 +98,6 @@ export default function ColumnsCard({
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' },
-  wideField: { flexBasis: '30%', maxWidth: '33%' },
+  grid: { alignItems: 'flex-start', marginBottom: -GAP },
+  field: { width: '48%', marginBottom: GAP },
 });

@@ -1,7 +1,10 @@
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Screen from '../../components/Screen.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
+import { GAP } from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import ColumnsCard from './ColumnsCard.js';
 import FileCard from './FileCard.js';
 import ImportActions from './ImportActions.js';
@@ -17,8 +20,10 @@ export default function ImportScreen({ route, navigation }) {
     IMPORT_ENTITIES[0];
   const flow = useImport(entity);
   const { source, preview, result } = flow;
+  const isSplit = useIsWide() && preview && !result;
   return (
     <Screen
+      width={isSplit ? 'wide' : 'normal'}
       title={t('screens.Import')}
       subtitle={
         source ? t(`imports.entities.${entity}`) : t('imports.subtitle')
@@ -39,12 +44,18 @@ export default function ImportScreen({ route, navigation }) {
           <ImportIntroduction entity={entity} />
         </>
       )}
-      {source && !result && <FileCard flow={flow} />}
-      {preview && !result && (
-        <>
-          <ColumnsCard flow={flow} />
-          <PreviewCard key={preview.idempotencyKey} preview={preview} />
-        </>
+      {source && !result && (
+        <View style={[styles.panes, isSplit && styles.split]}>
+          <View style={[styles.panes, isSplit && styles.pane]}>
+            <FileCard flow={flow} />
+            {preview && <ColumnsCard flow={flow} />}
+          </View>
+          {preview && (
+            <View style={isSplit && styles.pane}>
+              <PreviewCard key={preview.idempotencyKey} preview={preview} />
+            </View>
+          )}
+        </View>
       )}
       {result && (
         <ImportResult
@@ -56,3 +67,9 @@ export default function ImportScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { gap: GAP },
+  split: { flexDirection: 'row' },
+  pane: { flex: 1 },
+});
