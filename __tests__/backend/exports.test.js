@@ -198,7 +198,8 @@ describe('exports', () => {
         floorAreaM2: 1200.5,
       });
       await manager.post('/devices', {
-        code: text,
+        // A code is typed on one line.
+        code: text.replace('\r\n', ''),
         name: text,
         category: text,
         maintIntervalDays: 1000,
