@@ -8,6 +8,7 @@ import fc from 'fast-check';
 import { parseRequestInput } from '../../backend/services/inputs.js';
 import { createRecordCache } from '../../backend/services/recordCache.js';
 import { createSignalQueue } from '../../backend/services/signalQueue.js';
+import { buildChangeSet } from '../../backend/services/transactions.js';
 import { postEvent, postOrder } from '../support/orders.js';
 import { startTestServer } from '../support/server.js';
 
@@ -77,6 +78,74 @@ describe('batched statements', () => {
     expect(await findOrders([...ids, 'x'])).toEqual([
       ...expected,
       'malformed_request',
+    ]);
+  });
+
+  /** The change set that adds an area to a new project, or to `project`. */
+  async function buildAreaCommit(project) {
+    const { id: projectId } =
+      project ?? (await server.createCommunity()).project;
+    const access = await server.models.readAccess({ projectId });
+    const { changes } = await server.services.transactions.computeOperation(
+      server.models,
+      projectId,
+      access,
+      function* insertArea({ records }) {
+        records.insert('areas', {
+          id: randomUUID(),
+          name: 'Gate',
+          archivedAt: null,
+        });
+      },
+    );
+    return buildChangeSet(projectId, access.sequence, changes);
+  }
+
+  /** Resolves to each commit's result or error code, with the count of its stored rows. */
+  const commitTogether = changeSets =>
+    Promise.all(
+      changeSets.map(async changeSet => {
+        const outcome = await server.models
+          .commit(changeSet)
+          .catch(({ code }) => code);
+        const filter = { id: changeSet.writes[0].row.id };
+        return [
+          outcome,
+          (await server.models.find('areas', { filter })).length,
+        ];
+      }),
+    );
+
+  it('store no stale, refused or rival commit, and every other one', async () => {
+    const stale = { ...(await buildAreaCommit()), expectedChangeSeq: 1 };
+    expect(await commitTogether([stale, await buildAreaCommit()])).toEqual([
+      [false, 0],
+      [true, 1],
+    ]);
+
+    const malformed = await buildAreaCommit();
+    malformed.writes[0].row.archivedAt = 'x';
+    expect(await commitTogether([malformed, await buildAreaCommit()])).toEqual([
+      ['malformed_request', 0],
+      [true, 1],
+    ]);
+
+    const rival = await buildAreaCommit({ id: stale.sequence.projectId });
+    expect(await commitTogether([stale, rival])).toEqual([
+      [false, 0],
+      [true, 1],
+    ]);
+  });
+
+  it('commit other projects while one is locked', async () => {
+    const changeSets = [await buildAreaCommit(), await buildAreaCommit()];
+    const outcomes = await server.models.withProjectLock(
+      changeSets[0].sequence.projectId,
+      () => commitTogether(changeSets),
+    );
+    expect(outcomes).toEqual([
+      [false, 0],
+      [true, 1],
     ]);
   });
 });

@@ -1,7 +1,7 @@
 import AsyncLock from 'async-lock';
 import { createAccessReader } from './access.js';
 import { createBatcher, runLookups } from './batches.js';
-import { compileCommit } from './commit.js';
+import { createCommitter } from './commit.js';
 import { translateDatabaseError } from './databaseErrors.js';
 import { loadSchema } from './schema.js';
 import { createTableModel } from './tables.js';
@@ -31,9 +31,14 @@ export async function createModels(pool) {
   }
 
   function bindModels(connection) {
-    const execute = ({ text, name = getStatementName(text), ...options }) =>
+    const execute = ({
+      text,
+      name = getStatementName(text),
+      values,
+      rowMode,
+    }) =>
       connection
-        .query({ text, name, ...options })
+        .query({ text, name, values, rowMode })
         .then(({ rows }) => rows, throwTranslated);
     const loadRows = createBatcher(lookups => runLookups(execute, lookups));
     const lookUp = lookup => loadRows(lookup.text, lookup);
@@ -42,9 +47,7 @@ export async function createModels(pool) {
       /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
       execute,
       readAccess: request => readAccess(lookUp, request),
-      /** Returns whether the writes were stored. */
-      commit: async changeSet =>
-        (await execute(compileCommit(schema, changeSet))).length > 0,
+      commit: createCommitter(execute, schema),
     };
   }
 

@@ -74,8 +74,6 @@ export function compileInsert(table, rows, bind) {
   rows.forEach(row =>
     Object.keys(row).forEach(field => getColumn(table, field)),
   );
-  const columns = [...table.columns.values()];
-  return `INSERT INTO ${table.name} (${columns.map(({ sql }) => sql)})
-    SELECT * FROM json_to_recordset(${bind(JSON.stringify(rows))})
-    AS input (${columns.map(({ field, type }) => `"${field}" ${type}`)})`;
+  return `INSERT INTO ${table.name} (${table.insertList})
+    SELECT * FROM json_to_recordset(${bind(JSON.stringify(rows))}) AS input (${table.inputList})`;
 }

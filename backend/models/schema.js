@@ -4,6 +4,39 @@ const toCamelCase = name =>
 // Derived from the entity's audience at each write. They filter rows and are never selected.
 const ACCESS_FIELDS = ['audience', 'pastAudience'];
 
+/** A table's columns, and the fragments of SQL that list them. */
+function describeTable(row) {
+  const allColumns = row.columns.map(({ name, ...column }) => ({
+    field: toCamelCase(name),
+    sql: `"${name}"`,
+    ...column,
+  }));
+  const columns = allColumns.filter(({ isGenerated }) => !isGenerated);
+  const recordColumns = columns.filter(
+    ({ field }) => !ACCESS_FIELDS.includes(field),
+  );
+  const assignments = recordColumns
+    .filter(({ field }) => field !== 'id' && field !== 'projectId')
+    .map(({ sql }) => `${sql} = excluded.${sql}`);
+  return {
+    name: row.name,
+    columns: new Map(columns.map(column => [column.field, column])),
+    // A generated column can be filtered on, but is neither written nor selected.
+    filterColumns: new Map(allColumns.map(column => [column.field, column])),
+    recordColumns,
+    emptyRecord: Object.fromEntries(
+      recordColumns.map(({ field }) => [field, null]),
+    ),
+    selectList: recordColumns
+      .map(({ sql, field }) => `${sql} AS "${field}"`)
+      .join(),
+    insertList: columns.map(({ sql }) => sql).join(),
+    inputList: columns.map(({ field, type }) => `"${field}" ${type}`).join(),
+    upsertClause: `ON CONFLICT (project_id, id) DO UPDATE SET ${assignments}, audience = excluded.audience,
+      past_audience = ARRAY(SELECT DISTINCT unnest(${row.name}.past_audience || excluded.audience))`,
+  };
+}
+
 /**
  * Reads the migrated tables, so that migrations are the only list of columns.
  * Tables and fields are keyed by their names in camel case.
@@ -17,32 +50,7 @@ export async function loadSchema(pool) {
       AND attnum > 0 AND NOT attisdropped
     GROUP BY relname`);
   return Object.fromEntries(
-    rows.map(row => {
-      const allColumns = row.columns.map(({ name, ...column }) => ({
-        field: toCamelCase(name),
-        sql: `"${name}"`,
-        ...column,
-      }));
-      const columns = allColumns.filter(({ isGenerated }) => !isGenerated);
-      const table = {
-        name: row.name,
-        columns: new Map(columns.map(column => [column.field, column])),
-        // A generated column can be filtered on, but is neither written nor selected.
-        filterColumns: new Map(
-          allColumns.map(column => [column.field, column]),
-        ),
-        recordColumns: columns.filter(
-          ({ field }) => !ACCESS_FIELDS.includes(field),
-        ),
-      };
-      table.selectList = table.recordColumns
-        .map(({ sql, field }) => `${sql} AS "${field}"`)
-        .join(', ');
-      table.emptyRecord = Object.fromEntries(
-        table.recordColumns.map(({ field }) => [field, null]),
-      );
-      return [toCamelCase(row.name), table];
-    }),
+    rows.map(row => [toCamelCase(row.name), describeTable(row)]),
   );
 }
 
