@@ -27,7 +27,9 @@ export function createPool(databaseUrl, logger, maxConnectionCount) {
     idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: STATEMENT_TIMEOUT_MS,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // The default random_page_cost describes a rotating disk.
+    options:
+      '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
     types,
   });
   const logError = error =>

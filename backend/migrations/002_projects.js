@@ -64,6 +64,8 @@ export async function up(knex) {
   await knex.raw(`
     CREATE INDEX ON members (user_id);
     CREATE INDEX ON members (phone);
+    CREATE INDEX ON members (project_id, created_at, id);
+    CREATE INDEX ON areas (project_id, name, id);
     CREATE INDEX ON audit_entries (project_id, created_at, id);
     CREATE INDEX ON media (uploader_id, created_at);
 

@@ -37,9 +37,9 @@ export async function up(knex) {
      rejection_count integer NOT NULL,
      photo_keys text[] NOT NULL,
      events jsonb NOT NULL,
-     search_text text GENERATED ALWAYS AS (
+     search_text text GENERATED ALWAYS AS (lower(
        number || ' ' || title || ' ' || coalesce(location_text, '') || ' ' || coalesce(resident_name, '')
-       || ' ' || coalesce(resident_phone, '') || ' ' || coalesce(resident_phone_digits, '')) STORED,
+       || ' ' || coalesce(resident_phone, '') || ' ' || coalesce(resident_phone_digits, ''))) STORED,
      UNIQUE (project_id, number),
      FOREIGN KEY (project_id, area_id) REFERENCES areas,
      FOREIGN KEY (project_id, creator_id) REFERENCES members,
@@ -64,16 +64,26 @@ export async function up(knex) {
     CREATE INDEX ON orders (project_id, created_at, id);
     CREATE INDEX ON orders (project_id, due_at, id) WHERE closed_at IS NULL;
     CREATE INDEX ON orders (project_id, assignee_id, created_at, id) WHERE assignee_id IS NOT NULL;
+    CREATE INDEX ON orders (project_id, assignee_id, due_at, id) WHERE assignee_id IS NOT NULL AND closed_at IS NULL;
     CREATE INDEX ON orders (project_id, type, created_at, id);
     CREATE INDEX ON orders (project_id, area_id, created_at, id) WHERE area_id IS NOT NULL;
     CREATE INDEX ON orders USING gin (audience) WITH (gin_pending_list_limit = 256);
 
     -- Pairs of characters and single non-ASCII ones, since most Chinese words are too short for pg_trgm.
     CREATE FUNCTION list_grams(input text) RETURNS text[] IMMUTABLE STRICT PARALLEL SAFE
-    RETURN ARRAY(
-      SELECT lower(substr(input, start, 2)) FROM generate_series(1, length(input) - 1) AS start
-      UNION ALL
-      SELECT letter FROM string_to_table(lower(input), NULL) AS letter WHERE octet_length(letter) > 1);
+    LANGUAGE plpgsql AS $$
+    DECLARE
+      grams text[] := '{}';
+      letter text;
+      previous_letter text;
+    BEGIN
+      FOREACH letter IN ARRAY string_to_array(input, NULL) LOOP
+        IF previous_letter IS NOT NULL THEN grams := array_append(grams, previous_letter || letter); END IF;
+        IF octet_length(letter) > 1 THEN grams := array_append(grams, letter); END IF;
+        previous_letter := letter;
+      END LOOP;
+      RETURN grams;
+    END $$;
     CREATE INDEX ON orders USING gin (list_grams(search_text)) WITH (gin_pending_list_limit = 256);
 
     CREATE INDEX ON reminders (project_id, user_id, created_at, id);

@@ -71,6 +71,7 @@ export async function up(knex) {
     CREATE INDEX ON patrol_runs (project_id, status, scheduled_at, id);
     CREATE INDEX ON patrol_runs (project_id, flagged, scheduled_at, id);
     CREATE INDEX ON patrol_runs (project_id, is_track_expired, finished_at);
+    CREATE INDEX ON patrol_runs USING gin (audience) WITH (fastupdate = off);
     CREATE UNIQUE INDEX ON patrol_runs (project_id, route_id, scheduled_at) WHERE NOT is_extra;
     CREATE INDEX ON track_batches (project_id, run_id, created_at, id);
     CREATE UNIQUE INDEX ON site_plans (project_id) WHERE removed_at IS NULL;

@@ -97,6 +97,7 @@ export async function up(knex) {
     CREATE INDEX ON devices (project_id, has_maint_task, next_maint_date);
     CREATE INDEX ON devices (project_id, category_key, code_key) WHERE category_key IS NOT NULL;
     CREATE INDEX ON check_schedules (project_id, next_run_date);
+    CREATE INDEX ON check_schedules (project_id, created_at, id);
 
     CREATE UNIQUE INDEX check_tasks_one_open_maintenance ON check_tasks (project_id, device_id)
       WHERE kind = 'maintenance' AND closed_at IS NULL;
@@ -105,6 +106,8 @@ export async function up(knex) {
       WHERE schedule_id IS NOT NULL;
     CREATE INDEX ON check_tasks (project_id, due_date, id);
     CREATE INDEX ON check_tasks (project_id, due_date, id) WHERE closed_at IS NULL;
+    CREATE INDEX ON check_tasks (project_id, kind, due_date, id);
+    CREATE INDEX ON check_tasks USING gin (audience) WITH (gin_pending_list_limit = 256);
     CREATE INDEX ON check_tasks (project_id, status, due_date, id);
     CREATE INDEX ON check_tasks (project_id, device_id, due_date, id) WHERE device_id IS NOT NULL;
     CREATE INDEX ON check_tasks (project_id, area_id, due_date, id) WHERE area_id IS NOT NULL;

@@ -120,6 +120,7 @@ export async function up(knex) {
   );
   await knex.raw(`
     CREATE INDEX ON bills (project_id, sort_key, id);
+    CREATE INDEX ON bills (project_id, sort_key, id) WHERE status = 'void';
     CREATE INDEX ON bills (project_id, unit_id);
     CREATE INDEX ON bills (project_id, period, sort_key, id);
     CREATE INDEX ON payments (project_id, at, id);

@@ -12,8 +12,9 @@ const OPERATORS = {
   overlaps: (column, operand) => `${column} && ${operand}`,
   contains: (column, operand) =>
     `strpos(lower(${column}), lower(${operand})) > 0`,
+  // The column is in lower case. Where the plan does not use the index, `strpos` rejects a row cheaply.
   mayContain: (column, operand) =>
-    `list_grams(${column}) @> list_grams(${operand})`,
+    `strpos(${column}, lower(${operand})) <> 0 AND list_grams(${column}) @> list_grams(lower(${operand}))`,
 };
 
 /** Calls `build(bind)`, where `bind(value, type)` returns a placeholder, and returns the statement. */
