@@ -24,8 +24,10 @@ const contactSchema = objectField({
     MAX_DEVICE_KEY_COUNT,
   ),
 });
-const sendSchema = contactSchema.shape({ language: textField(35) });
-const verifySchema = contactSchema.shape({ code: passcodeField().required() });
+export const sendSchema = contactSchema.shape({ language: textField(35) });
+export const verifySchema = contactSchema.shape({
+  code: passcodeField().required(),
+});
 
 /** Parses `body`, with its `phone` in E.164. */
 function parseWithPhone(schema, body = {}) {

@@ -7,8 +7,10 @@ import {
 } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 
-const uploadSchema = objectField({ id: idField() });
-const sizeSchema = objectField({ size: enumField(['full', 'thumbnail']) });
+export const uploadSchema = objectField({ id: idField() });
+export const sizeSchema = objectField({
+  size: enumField(['full', 'thumbnail']),
+});
 
 export async function uploadImage(
   { services, access, body, file, idempotencyKey },

@@ -1,0 +1,330 @@
+// What each route takes and answers. The routes of a command or an entity need no entry here.
+import {
+  addManagedMember,
+  editManagedMember,
+} from '@estatecrew/domain/accounts/managedMembers.js';
+import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
+import {
+  enumField,
+  idField,
+  instantField,
+  integerField,
+  objectField,
+  stringField,
+} from '@estatecrew/domain/core/fields.js';
+import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
+import {
+  inviteSchema,
+  projectSchema,
+  updateProject,
+} from '@estatecrew/domain/projects/settings.js';
+import { commands, entities } from '@estatecrew/domain/registry.js';
+import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
+import { periodSchema } from '@estatecrew/domain/reports/periods.js';
+import {
+  sendSchema,
+  verifySchema,
+} from '../../backend/controllers/accountController.js';
+import {
+  sizeSchema,
+  uploadSchema,
+} from '../../backend/controllers/mediaController.js';
+import { createSelectionSchema } from '../../backend/controllers/reportController.js';
+import {
+  fileSchema,
+  importSchema,
+} from '../../backend/controllers/spreadsheetController.js';
+import { EXPORT_COLUMNS } from '../../backend/services/exports/columns.js';
+import { rotateInviteCode } from '../../backend/services/invites.js';
+import {
+  BOOLEAN,
+  describeArray,
+  describeObject,
+  INSTANT,
+  INTEGER,
+  mapValues,
+  OBJECT,
+  STRING,
+  UUID,
+} from './jsonSchema.js';
+
+export const referToSchema = name => ({ $ref: `#/components/schemas/${name}` });
+
+const describeData = data => describeObject({ data });
+const describePage = item =>
+  describeObject({
+    data: describeArray(item),
+    nextCursor: { type: ['string', 'null'] },
+  });
+
+const MANAGER = ['manager'];
+const SPREADSHEET_TYPES = [
+  'text/csv',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+const pageSchema = objectField({
+  cursor: stringField(),
+  limit: integerField(1, 200),
+});
+
+// The figures and dimensions of every report.
+const selectionSchema = Object.keys(REPORTS)
+  .map(createSelectionSchema)
+  .reduce((merged, { fields }) =>
+    merged.shape(
+      mapValues(fields, (field, name) => merged.fields[name].concat(field)),
+    ),
+  );
+
+export const PATH_SCHEMA = objectField({
+  id: idField(),
+  report: enumField(Object.keys(REPORTS)),
+});
+
+// The `data` of the commands that answer with something other than a whole record.
+const COMMAND_RESULTS = {
+  updateMember: referToSchema('members'),
+  addManagedMember: referToSchema('members'),
+  editManagedMember: referToSchema('members'),
+  markRemindersRead: describeObject({ readCount: INTEGER }),
+  addTrackPoints: describeObject({ storedCount: INTEGER }),
+  assignCollector: describeObject({ billCount: INTEGER }),
+  generateBills: describeObject({
+    billCount: INTEGER,
+    totalCents: INTEGER,
+    alreadyBilledCount: INTEGER,
+    missingAreaCount: INTEGER,
+  }),
+};
+
+const capitalize = text => text[0].toUpperCase() + text.slice(1);
+
+function describeCommand(command) {
+  const {
+    name,
+    method,
+    path,
+    schema,
+    roles,
+    hasTarget,
+    resultEntity,
+    refusal,
+  } = command;
+  const kinds = schema.fields.kind?.describe().oneOf ?? [undefined];
+  const versionChecks = kinds.map(kind => command.checksVersion({ kind }));
+  const version = integerField(0, 2 ** 31 - 1);
+  return {
+    route: `${method.toUpperCase()} ${path}`,
+    name,
+    roles,
+    body: schema.shape({
+      ...(!hasTarget && resultEntity && { id: idField() }),
+      ...(versionChecks.includes(true) && {
+        version: versionChecks.includes(false) ? version : version.required(),
+      }),
+      occurredAt: instantField(),
+    }),
+    reply: describeData(
+      resultEntity
+        ? referToSchema(resultEntity)
+        : (COMMAND_RESULTS[name] ?? OBJECT),
+    ),
+    refusalReply: refusal && describeData(referToSchema(refusal.resultEntity)),
+  };
+}
+
+const describeReads = ({ name, path, readRoles: roles, listSchema }) => [
+  {
+    route: `GET ${path}`,
+    name: `list${capitalize(name)}`,
+    roles,
+    query: listSchema.concat(pageSchema),
+    reply: describePage(referToSchema(name)),
+  },
+  {
+    route: `GET ${path}/:id`,
+    name: `get${capitalize(name)}ById`,
+    roles,
+    reply: describeData(referToSchema(name)),
+  },
+];
+
+const describeImports = name =>
+  [
+    {
+      route: `POST /imports/${name}`,
+      name: `import${capitalize(name)}`,
+      form: importSchema,
+      reply: describeData(referToSchema('importResult')),
+    },
+    {
+      route: `POST /imports/${name}/preview`,
+      name: `preview${capitalize(name)}Import`,
+      form: importSchema,
+      reply: describeData(OBJECT),
+    },
+    {
+      route: `GET /imports/${name}/template`,
+      name: `get${capitalize(name)}ImportTemplate`,
+      query: fileSchema,
+      fileTypes: SPREADSHEET_TYPES,
+    },
+  ].map(operation => ({ ...operation, roles: MANAGER }));
+
+const describeExport = ({ name, path, listSchema }) => ({
+  route: `GET /exports${path}`,
+  name: `export${capitalize(name)}`,
+  roles: MANAGER,
+  query: listSchema.concat(fileSchema),
+  fileTypes: SPREADSHEET_TYPES,
+});
+
+const syncedNames = Object.keys(entities).filter(
+  name => entities[name].isSynced,
+);
+
+const PUBLIC_OPERATIONS = [
+  {
+    route: 'GET /health',
+    name: 'getHealth',
+    reply: describeObject({
+      data: describeObject({ status: STRING }),
+      serverTime: INSTANT,
+    }),
+  },
+  {
+    route: 'POST /auth/code',
+    name: 'sendPasscode',
+    body: sendSchema,
+    reply: describeData(
+      describeObject({ delivery: { enum: ['mail', 'manager', 'console'] } }),
+    ),
+  },
+  {
+    route: 'POST /auth/verify',
+    name: 'verifyPasscode',
+    body: verifySchema,
+    reply: describeObject({
+      accessToken: STRING,
+      user: referToSchema('users'),
+    }),
+  },
+];
+
+const ACCOUNT_OPERATIONS = [
+  {
+    route: 'GET /auth/device-key',
+    name: 'listDeviceKeys',
+    reply: describePage(STRING),
+  },
+  {
+    route: 'POST /auth/sign-out',
+    name: 'signOut',
+    reply: describeData(OBJECT),
+  },
+  {
+    route: 'GET /me',
+    name: 'getProfile',
+    reply: describeData(referToSchema('users')),
+  },
+  {
+    route: 'PATCH /me',
+    name: 'updateProfile',
+    body: profileSchema,
+    reply: describeData(referToSchema('users')),
+  },
+  { route: 'DELETE /me', name: 'deleteAccount', reply: describeData(OBJECT) },
+  {
+    route: 'GET /projects',
+    name: 'listProjects',
+    reply: describePage(referToSchema('projects')),
+  },
+  {
+    route: 'POST /projects',
+    name: 'createProject',
+    body: projectSchema.shape({ id: idField() }),
+    reply: describeData(referToSchema('projects')),
+  },
+  {
+    route: 'POST /projects/join',
+    name: 'joinProject',
+    body: inviteSchema,
+    reply: describeData(referToSchema('members')),
+  },
+];
+
+const PROJECT_OPERATIONS = [
+  {
+    route: 'GET /sync',
+    name: 'syncRecords',
+    query: pageSchema.pick(['cursor']),
+    reply: describeObject({
+      changes: describeObject(
+        Object.fromEntries(
+          syncedNames.map(name => [name, describeArray(referToSchema(name))]),
+        ),
+      ),
+      removedIds: { ...OBJECT, additionalProperties: describeArray(UUID) },
+      cursor: STRING,
+      hasMore: BOOLEAN,
+      resetRequired: BOOLEAN,
+      serverTime: INSTANT,
+    }),
+  },
+  {
+    route: 'POST /members/:id/passcode',
+    name: 'issuePasscode',
+    roles: MANAGER,
+    reply: describeData(describeObject({ code: STRING, expiresAt: INSTANT })),
+  },
+  {
+    route: 'POST /media',
+    name: 'uploadImage',
+    form: uploadSchema,
+    reply: describeObject({ key: UUID }),
+  },
+  {
+    route: 'GET /media/:id',
+    name: 'getImage',
+    query: sizeSchema,
+    fileTypes: ['image/jpeg'],
+  },
+  {
+    route: 'GET /reports/:report',
+    name: 'getReport',
+    roles: MANAGER,
+    query: periodSchema,
+    reply: describeData(OBJECT),
+  },
+  {
+    route: 'GET /reports/:report/records',
+    name: 'listReportRecords',
+    roles: MANAGER,
+    query: periodSchema.concat(selectionSchema).concat(pageSchema),
+    reply: describePage(OBJECT),
+  },
+  ...[
+    ...Object.values(commands),
+    addManagedMember,
+    editManagedMember,
+    updateProject,
+    rotateInviteCode,
+  ].map(describeCommand),
+  ...Object.values(entities)
+    .filter(({ path }) => path)
+    .flatMap(describeReads),
+  ...IMPORT_ENTITIES.flatMap(describeImports),
+  ...Object.keys(EXPORT_COLUMNS).map(name => describeExport(entities[name])),
+];
+
+/**
+ * `query`, `body` and `form` are yup schemas; `reply` and `refusalReply` are JSON Schemas.
+ * `scope` says what a caller needs: nothing, an account, or a membership of the project.
+ */
+export const OPERATIONS = Object.entries({
+  public: PUBLIC_OPERATIONS,
+  account: ACCOUNT_OPERATIONS,
+  project: PROJECT_OPERATIONS,
+}).flatMap(([scope, operations]) =>
+  operations.map(operation => ({ ...operation, scope })),
+);
