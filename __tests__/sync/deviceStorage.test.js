@@ -65,6 +65,17 @@ describe('device storage', () => {
     expect(phone.getState().queueItems).toEqual([]);
   });
 
+  it('opens offline after a sign-in on full storage', async () => {
+    const phone = await suite.openPhone(suite.guard);
+    await phone.getState().signOut();
+    phone.isStorageFull = true;
+    await phone.signIn(suite.clerk);
+    phone.isStorageFull = false;
+    await phone.getState().workspace.synchronize();
+    await phone.restart();
+    expect(phone.getState().hasWorkingSet).toBe(true);
+  });
+
   it('stores all commands of an action, or none', async () => {
     const phone = await suite.openPhone(suite.clerk);
     const order = await queueOrder(phone);

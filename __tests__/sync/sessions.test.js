@@ -4,7 +4,11 @@ import { recordPayment } from '@estatecrew/domain/fees/recordPayment.js';
 import { expect } from 'expect';
 import { createTestClient } from '../support/apiClient.js';
 import { createTestBill, editTestMember } from '../support/fees.js';
-import { buildErrorReply, dropRequest } from '../support/networkFaults.js';
+import {
+  buildErrorReply,
+  dropReply,
+  dropRequest,
+} from '../support/networkFaults.js';
 import {
   LEAK,
   listGroupStatuses,
@@ -113,6 +117,16 @@ describe('sessions and membership', () => {
     expect(await suite.manager.get('/payment-exceptions')).toMatchObject([
       { amountCents: 20000 },
     ]);
+  });
+
+  it('does not list as not sent what arrived before the removal', async () => {
+    const phone = await openClerkPhone();
+    await synchronizeWith(phone, /orders/, dropReply);
+    await removeClerk();
+    await phone.restart();
+    await phone.synchronize();
+    expect(phone.getState()).toMatchObject({ isRemoved: true, queueItems: [] });
+    expect(await listRepairs()).toHaveLength(1);
   });
 
   it('tells a member who was removed while signed out what was not sent, once', async () => {

@@ -14,6 +14,8 @@ import { objectField } from './fields.js';
  * - `refusal`: `{ resultEntity, *run(context, error) }`. The server runs it when
  *   the command is refused, for removed members too, and answers 202 with the
  *   record that it returns. It rethrows `error` to let the refusal stand.
+ * - `getSubstituteId(recordId, userId)`: the record that the server may give the
+ *   user in place of the target. Once the app has it, the command runs on it.
  * - `toNote(payload)`: the payload that keeps the user's text and photos as a
  *   note when a conflict has made the action impossible.
  */

@@ -22,11 +22,15 @@ export function runLocally(
       `project ${projectId} is not in the cache`,
     );
   }
-  const generator = execute(commands[op], {
+  const command = commands[op];
+  const substituteId = command.getSubstituteId?.(recordId, userId);
+  const generator = execute(command, {
     project,
     actor,
     operationId: `${userId}:${localId}`,
-    recordId,
+    recordId: records[command.entity].has(substituteId)
+      ? substituteId
+      : recordId,
     payload,
     at: occurredAt,
     receivedAt: null,
@@ -117,7 +121,11 @@ export function replayItems(baseRecords, identity, items) {
     if (isDelivered || item.isDelivered) {
       continue;
     }
-    if (isUnsynced || item.status === 'acknowledged') {
+    const isSubstituted =
+      serverRecord &&
+      serverRecord.id ===
+        command.getSubstituteId?.(item.recordId, identity.userId);
+    if (isUnsynced || (item.status === 'acknowledged' && !isSubstituted)) {
       applyItem(item, isUnsynced);
     }
     if (serverRecord) {

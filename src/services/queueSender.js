@@ -9,6 +9,14 @@ const MAX_PARALLEL_REQUEST_COUNT = 5;
 // After one of these the other items would fail too.
 const INTERRUPTING_CODES = ['offline', 'unauthenticated', 'unavailable'];
 
+/** Returns `error` if it is the server's final answer, and rethrows it otherwise. */
+function toRefusal(error) {
+  if (isRetryable(error) || error.status === 401) {
+    throw error;
+  }
+  return error;
+}
+
 export function createQueueSender({ api, queue, clock, platform, isClosed }) {
   const runUpload = createRetryGate(platform);
   const runCommand = createRetryGate(platform);
@@ -33,13 +41,19 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
 
   async function transmitItem(item, uploadedKeys) {
     const hasEarlierUploads = uploadedKeys.size > 0;
-    await uploadPhotos(item, uploadedKeys);
+    // After a refused upload the command is still sent, since an earlier attempt may have succeeded.
+    const uploadRefusal = await uploadPhotos(item, uploadedKeys).catch(
+      toRefusal,
+    );
     if (isClosed()) {
       return null;
     }
     try {
       return await runCommand(() => sendCommand(api, commands[item.op], item));
     } catch (error) {
+      if (uploadRefusal && toRefusal(error)) {
+        throw uploadRefusal;
+      }
       if (error.code !== 'media_not_found' || !hasEarlierUploads) {
         throw error;
       }
@@ -58,10 +72,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     const plan = await transmitItem(item, uploadedKeys).then(
       reply => items => planAcknowledgement(items, item, reply, clock.getNow()),
       error => {
-        if (isRetryable(error) || error.status === 401) {
-          throw error;
-        }
-        const status = error.status === 409 ? 'conflict' : 'refused';
+        const status = toRefusal(error).status === 409 ? 'conflict' : 'refused';
         return () => ({ save: [{ ...item, status, error: error.toJSON() }] });
       },
     );

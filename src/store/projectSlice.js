@@ -23,6 +23,7 @@ export function createProjectSlice({
   onSyncError,
 }) {
   const backgroundWorkspaces = new Set();
+  let isAccountUnsaved = false;
 
   const buildWorkspace = (projectId, onChange) =>
     createWorkspace({
@@ -88,6 +89,10 @@ export function createProjectSlice({
       return;
     }
     const workspace = buildWorkspace(projectId, state => {
+      if (isAccountUnsaved) {
+        // Without it the project would not open offline. The next change tries again.
+        saveAccount().catch(() => {});
+      }
       set(state);
       if (state.syncError) {
         onSyncError(state.syncError);
@@ -109,10 +114,16 @@ export function createProjectSlice({
     }
   }
 
-  const saveAccount = () =>
-    getUserStorage().write({
-      account: { projects: get().projects, projectId: get().projectId },
-    });
+  async function saveAccount() {
+    const { projects, projectId } = get();
+    isAccountUnsaved = false;
+    try {
+      await getUserStorage().write({ account: { projects, projectId } });
+    } catch (error) {
+      isAccountUnsaved = true;
+      throw error;
+    }
+  }
 
   async function selectProject(projectId) {
     const { workspace, isRemoved } = get();
