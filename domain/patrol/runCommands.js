@@ -41,6 +41,7 @@ export const defineGuardCommand = definition =>
     entity: 'patrolRuns',
     roles: ['security'],
     checksVisibility: false,
+    getSubstituteId: getSecondRunId,
     ...definition,
   });
 
