@@ -2,6 +2,9 @@ import pino from 'pino';
 
 // Lines beyond this are dropped while the reader of standard output is stalled.
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+// A write for each line would cost a tenth of a request's time.
+const MIN_WRITE_BYTES = 8 * 1024;
+const FLUSH_INTERVAL_MS = 100;
 
 // Driver and SMTP errors quote values in their message and properties, so only the frames are kept.
 const serializeError = ({ name, code, constraint, message, stack, cause }) => ({
@@ -16,5 +19,5 @@ const serializeError = ({ name, code, constraint, message, stack, cause }) => ({
 export const createLogger = (level = 'warn') =>
   pino(
     { level, serializers: { err: serializeError } },
-    pino.destination({ sync: false, maxLength: MAX_BUFFERED_BYTES }),
+    pino.destination({ sync: false, minLength: MIN_WRITE_BYTES, maxLength: MAX_BUFFERED_BYTES, periodicFlush: FLUSH_INTERVAL_MS }),
   );
