@@ -16,6 +16,8 @@ import { startMailbox } from './mailbox.js';
 import { createTestCommunity, createTestDatabase } from './server.js';
 
 const SERVER_PATH = path.join(import.meta.dirname, '../../backend/server.js');
+// As `npm run server` sets it.
+const HEAP_OPTION = '--heap-growing-percent=25';
 const MAX_LOG_LINE_COUNT = 10_000;
 
 /**
@@ -24,7 +26,12 @@ const MAX_LOG_LINE_COUNT = 10_000;
  * standard error if it exits first. `logLines` holds the start of its output.
  */
 export async function spawnServer(environment, commandPrefix = []) {
-  const [command, ...words] = [...commandPrefix, process.execPath, SERVER_PATH];
+  const [command, ...words] = [
+    ...commandPrefix,
+    process.execPath,
+    HEAP_OPTION,
+    SERVER_PATH,
+  ];
   const child = spawn(command, words, {
     env: { PATH: process.env.PATH, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -19,5 +19,10 @@ const serializeError = ({ name, code, constraint, message, stack, cause }) => ({
 export const createLogger = (level = 'warn') =>
   pino(
     { level, serializers: { err: serializeError } },
-    pino.destination({ sync: false, minLength: MIN_WRITE_BYTES, maxLength: MAX_BUFFERED_BYTES, periodicFlush: FLUSH_INTERVAL_MS }),
+    pino.destination({
+      sync: false,
+      minLength: MIN_WRITE_BYTES,
+      maxLength: MAX_BUFFERED_BYTES,
+      periodicFlush: FLUSH_INTERVAL_MS,
+    }),
   );
