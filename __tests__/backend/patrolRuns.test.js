@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@estatecrew/domain/core/time.js';
+import { getSecondRunId } from '@estatecrew/domain/patrol/runs.js';
 import { expect } from 'expect';
 import { followPath, recordTrack } from '../../dev/sensors/tracks.js';
 import { CHECKPOINTS, createTestRun, getLocation } from '../support/patrols.js';
@@ -214,6 +215,17 @@ for (const backend of BACKENDS) {
           sourceRunId: run.id,
         }),
       ).toBe('422 reference_not_found');
+    });
+
+    test('an extra run cannot take an id that the server will derive', async () => {
+      const body = {
+        id: getSecondRunId(run.id, secondGuard.id),
+        routeId: run.routeId,
+      };
+      expect(await getRefusal(guard, '/patrol-runs', body)).toBe(
+        '422 validation_failed',
+      );
+      expect((await secondGuard.post(`${path}/start`)).id).toBe(run.id);
     });
 
     test('a second guard who started the same run gets their own', async () => {

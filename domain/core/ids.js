@@ -8,3 +8,6 @@ export const isUuid = value =>
 
 /** Derives a UUID that is the same for the same `parts` on every host. */
 export const deriveId = (...parts) => v5(parts.join(':'), NAMESPACE);
+
+/** Whether the UUID `id` has the version that `deriveId` gives. */
+export const isDerivedId = id => id[14] === '5';

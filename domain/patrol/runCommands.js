@@ -10,6 +10,7 @@ import {
   objectField,
   textField,
 } from '../core/fields.js';
+import { isDerivedId } from '../core/ids.js';
 import { addMilliseconds, getLatest, MINUTE_MS } from '../core/time.js';
 import { accuracyField, COORDINATE_FIELDS } from './fields.js';
 import {
@@ -50,7 +51,11 @@ export const createPatrolRun = defineCommand({
   path: '/patrol-runs',
   entity: 'patrolRuns',
   roles: ['security'],
-  schema: objectField({ routeId: idField().required() }),
+  schema: objectField({
+    // Scheduled and second runs have predictable ids, which an extra run must not take first.
+    id: idField().test('notDerived', id => !id || !isDerivedId(id)),
+    routeId: idField().required(),
+  }),
   *run(context) {
     const { records, payload, actor, recordId, at } = context;
     const route = yield* records.get('routes', payload.routeId);
