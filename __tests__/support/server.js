@@ -30,8 +30,9 @@ export async function createTestDatabase(templateName) {
   };
 }
 
-async function openPostgresStorage(logger) {
+async function openPostgresStorage(logger, fillDatabase) {
   const { databaseUrl, drop } = await createTestDatabase();
+  await fillDatabase?.(databaseUrl);
   await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl, logger);
   const mediaDirectory = await mkdtemp(
@@ -87,17 +88,21 @@ export async function createTestCommunity({ services, url }, settings) {
   return community;
 }
 
-/** Starts the real server on a database of its own, with an adjustable `clock`. */
+/**
+ * Starts the real server on a database of its own, with an adjustable `clock`.
+ * `fillDatabase(databaseUrl)` runs before the migrations.
+ */
 export async function startTestServer({
   backend = 'postgres',
   config,
+  fillDatabase,
   ...overrides
 } = {}) {
   const logger = pino({ level: 'error' });
   const { dispose, ...storage } =
     backend === 'memory'
       ? { models: createMemoryModels(), mediaStore: createMemoryMediaStore() }
-      : await openPostgresStorage(logger);
+      : await openPostgresStorage(logger, fillDatabase);
   const passcodeConsole = createPasscodeConsole();
   const dependencies = {
     ...storage,
