@@ -27,11 +27,12 @@ const modules = [
   fees,
 ];
 
-const collect = key => modules.flatMap(definition => definition[key] ?? []);
+const collectDefinitions = key =>
+  modules.flatMap(definition => definition[key] ?? []);
 const indexByName = items =>
   Object.fromEntries(items.map(item => [item.name, item]));
 
-export const entities = indexByName(collect('entities'));
-export const commands = indexByName(collect('commands'));
-export const triggers = collect('triggers');
-export const jobs = collect('jobs');
+export const entities = indexByName(collectDefinitions('entities'));
+export const commands = indexByName(collectDefinitions('commands'));
+export const triggers = collectDefinitions('triggers');
+export const jobs = collectDefinitions('jobs');

@@ -3,7 +3,7 @@
 import { createFieldError } from '../core/errors.js';
 import {
   addMilliseconds,
-  fromLocalTime,
+  getDayStart,
   MINUTE_MS,
   toLocalDate,
 } from '../core/time.js';
@@ -49,7 +49,7 @@ function resolveLastMaintAt(context, input, storedAt) {
   }
   return storedAt && toLocalDate(storedAt, project.timeZone) === input
     ? storedAt
-    : fromLocalTime(input, '00:00', project.timeZone);
+    : getDayStart(input, project.timeZone);
 }
 
 /** Returns the fields to store when the `deviceSchema` values `edits` are applied to `device`. */

@@ -8,6 +8,7 @@ import {
   textField,
 } from '../core/fields.js';
 import { hasAnyRole, ROLES } from '../core/roles.js';
+import { buildContainsFilters } from '../core/text.js';
 import { toLocalDate } from '../core/time.js';
 import {
   CHECK_KINDS,
@@ -40,9 +41,10 @@ export const devices = defineEntity({
       nextMaintDate: maintenance && { lte: toLocalDate(now, project.timeZone) },
       or:
         search &&
-        ['code', 'name', 'category', 'locationText'].map(field => ({
-          [field]: { contains: search },
-        })),
+        buildContainsFilters(
+          ['code', 'name', 'category', 'locationText'],
+          search,
+        ),
     },
     sort: ['codeKey'],
   }),

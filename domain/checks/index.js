@@ -8,13 +8,13 @@ import {
   templateRevisions,
   templates,
 } from './entities.js';
-import { handOverChecks } from './handover.js';
 import { linkOrderToDevice, linkOrderToTask } from './itemOrders.js';
 import {
   createMaintenanceTasks,
   createScheduledTasks,
   markOverdueTasks,
 } from './jobs.js';
+import { reassignChecks } from './memberRemoval.js';
 import { createCheckSchedule, editCheckSchedule } from './schedules.js';
 import { addStarterTemplates } from './starterTemplates.js';
 import {
@@ -43,7 +43,7 @@ export default {
     rescheduleMaintenance,
     linkOrderToDevice,
     linkOrderToTask,
-    handOverChecks,
+    reassignChecks,
   ],
   jobs: [createMaintenanceTasks, createScheduledTasks, markOverdueTasks],
 };

@@ -39,6 +39,13 @@ export const addDays = (date, dayCount) =>
 export const fromLocalTime = (date, time, timeZone) =>
   moment.tz(`${date}T${time}`, timeZone).toISOString();
 
+export const getDayStart = (date, timeZone) =>
+  fromLocalTime(date, '00:00', timeZone);
+
+/** The exclusive end of the calendar `date` in `timeZone`. */
+export const getDayEnd = (date, timeZone) =>
+  getDayStart(addDays(date, 1), timeZone);
+
 /** Whether an action reached the server late enough to show both times. */
 export const wasReceivedLate = (at, receivedAt) =>
   Boolean(receivedAt) && getElapsedMs(at, receivedAt) > 5 * MINUTE_MS;

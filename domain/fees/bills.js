@@ -3,6 +3,7 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import { enumField, idField, objectField, textField } from '../core/fields.js';
+import { foldText } from '../core/text.js';
 import { getLatest } from '../core/time.js';
 import { assertCollector } from './collectors.js';
 import { amountField, formatNeutralMoney } from './money.js';
@@ -13,7 +14,7 @@ import {
   isBillOpen,
   periodField,
 } from './rules.js';
-import { buildLabelFilter, foldText } from './unitSearch.js';
+import { buildLabelFilter } from './unitSearch.js';
 
 export const billSchema = objectField({
   unitId: idField().required(),

@@ -1,7 +1,7 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import { arrayField, idField, objectField, textField } from '../core/fields.js';
-import { getActiveMember } from '../projects/members.js';
+import { findSuccessorId, getActiveMember } from '../projects/members.js';
 import { canCollect } from './rules.js';
 
 export const MAX_SELECTED_COUNT = 1000;
@@ -68,16 +68,13 @@ export const assignCollector = defineCommand({
   },
 });
 
-export const reassignBillsOfFormerCollector = {
+export const reassignBills = {
   entity: 'members',
   *run(context, member, previous) {
     if (!previous || !canCollect(previous) || canCollect(member)) {
       return;
     }
-    const successorId = context.payload?.reassignToId;
-    const successor =
-      successorId && (yield* context.records.get('members', successorId));
-    const collectorId = successor && canCollect(successor) ? successorId : null;
+    const collectorId = yield* findSuccessorId(context, canCollect);
     yield* assignUnits(context, { collectorId: member.id }, collectorId);
     yield* assignBills(context, { collectorId: member.id }, collectorId);
   },

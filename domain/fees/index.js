@@ -5,10 +5,7 @@ import {
   lockCurrency,
   voidBill,
 } from './bills.js';
-import {
-  assignCollector,
-  reassignBillsOfFormerCollector,
-} from './collectors.js';
+import { assignCollector, reassignBills } from './collectors.js';
 import {
   applyException,
   paymentExceptions,
@@ -38,6 +35,6 @@ export default {
     recordVisit,
     recordHandover,
   ],
-  triggers: [checkOrderUnit, lockCurrency, reassignBillsOfFormerCollector],
+  triggers: [checkOrderUnit, lockCurrency, reassignBills],
   jobs: [remindOfPromises],
 };

@@ -1,3 +1,4 @@
+import { extractDigits, foldText } from '../core/text.js';
 import { canReadFees } from './rules.js';
 
 const WORD_PATTERN = /\d+|[^\d\s\-‐–—_/.,#·]+/g;
@@ -5,11 +6,6 @@ const WORD_PATTERN = /\d+|[^\d\s\-‐–—_/.,#·]+/g;
 const CLASSIFIER_PATTERN = /号楼|单元|[栋幢座室号]/g;
 const PHONE_PATTERN = /^\+?[\d\s().-]+$/;
 const MIN_PHONE_DIGIT_COUNT = 4;
-
-export const foldText = text =>
-  text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-
-export const extractDigits = text => foldText(text).replace(/\D/g, '');
 
 const stripLeadingZeros = text => text.replace(/^0+(?=\d)/, '');
 

@@ -3,16 +3,12 @@ import { defineEntity } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
 import { numberField, objectField, textField } from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
+import { extractDigits } from '../core/text.js';
 import { getUnitCopy } from './bills.js';
 import { canReadFees, formatUnitLabel } from './rules.js';
-import {
-  buildUnitFilter,
-  extractDigits,
-  getLabelWords,
-  getUnitKey,
-} from './unitSearch.js';
+import { buildUnitFilter, getLabelWords, getUnitKey } from './unitSearch.js';
 
-export const MAX_FLOOR_AREA_M2 = 100_000;
+const MAX_FLOOR_AREA_M2 = 100_000;
 
 const EMPTY_PRIVATE_FIELDS = {
   ownerName: null,

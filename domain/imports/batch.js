@@ -2,7 +2,7 @@ import { formatCell } from './cells.js';
 import { refuseRow } from './changes.js';
 
 const MAX_SAMPLE_COUNT = 50;
-export const MAX_ERROR_COUNT = 10_000;
+const MAX_ERROR_COUNT = 10_000;
 
 /** What the batches of one import have found so far. */
 export const createTally = () => ({

@@ -1,11 +1,11 @@
 import { addOrderEvent, createOrder, editOrder } from './commands.js';
 import { remindOfDeadlines } from './deadlines.js';
 import { orders } from './entity.js';
-import { releaseRemovedMemberOrders } from './memberRemoval.js';
+import { reassignOrders } from './memberRemoval.js';
 
 export default {
   entities: [orders],
   commands: [createOrder, editOrder, addOrderEvent],
-  triggers: [releaseRemovedMemberOrders],
+  triggers: [reassignOrders],
   jobs: [remindOfDeadlines],
 };

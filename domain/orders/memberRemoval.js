@@ -2,7 +2,7 @@ import { recordOrderEvent, unassignOrder } from './events.js';
 import { OPEN_STATUSES } from './rules.js';
 
 /** Assigns a removed member's open orders to `payload.reassignToId`, or else makes them New. */
-export const releaseRemovedMemberOrders = {
+export const reassignOrders = {
   entity: 'members',
   *run(context, member, previous) {
     if (member.status !== 'removed' || previous?.status !== 'active') {

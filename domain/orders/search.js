@@ -1,22 +1,21 @@
+import { buildContainsFilters, extractDigits } from '../core/text.js';
 import { canReadAllResidents } from './rules.js';
 
 const PHONE_SEARCH_PATTERN = /^[\d\s+()-]{5,}$/;
 
 /** A phone number is stored as typed, and searched by these digits. */
 export const getPhoneDigits = phoneText =>
-  phoneText?.normalize('NFKC').replace(/\D/g, '') || null;
+  extractDigits(phoneText ?? '') || null;
 
 /** Lists the filters that a match satisfies. A resident matches only for those who may read them. */
 export function buildSearchFilters(search, member) {
-  const matchFields = (...fields) =>
-    fields.map(field => ({ [field]: { contains: search } }));
   const digits =
     PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) &&
     getPhoneDigits(search);
   const residentFilter = {
     or: digits
       ? [{ residentPhoneDigits: { contains: digits } }]
-      : matchFields('residentName', 'residentPhone'),
+      : buildContainsFilters(['residentName', 'residentPhone'], search),
     and: canReadAllResidents(member)
       ? undefined
       : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
@@ -26,6 +25,11 @@ export function buildSearchFilters(search, member) {
     .map(text => ({ searchText: { mayContain: text } }));
   return [
     { or: indexFilters },
-    { or: [...matchFields('number', 'title', 'locationText'), residentFilter] },
+    {
+      or: [
+        ...buildContainsFilters(['number', 'title', 'locationText'], search),
+        residentFilter,
+      ],
+    },
   ];
 }

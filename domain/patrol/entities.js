@@ -1,7 +1,7 @@
 import { defineEntity } from '../core/entity.js';
 import { dateField, enumField, idField, objectField } from '../core/fields.js';
 import { getRoleHolderTag, isManager } from '../core/roles.js';
-import { addDays, fromLocalTime } from '../core/time.js';
+import { getDayEnd, getDayStart } from '../core/time.js';
 import { removeLabelTokens } from './labels.js';
 import { RUN_STATUSES } from './rules.js';
 
@@ -57,8 +57,8 @@ export const patrolRuns = defineEntity({
       ...fields,
       flagged: flagged && flagged === 'true',
       scheduledAt: {
-        gte: from && fromLocalTime(from, '00:00', project.timeZone),
-        lt: to && fromLocalTime(addDays(to, 1), '00:00', project.timeZone),
+        gte: from && getDayStart(from, project.timeZone),
+        lt: to && getDayEnd(to, project.timeZone),
       },
     },
     sort: ['scheduledAt', 'id'],

@@ -1,5 +1,6 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
+import { findSuccessorId } from '../projects/members.js';
 import { updateCheckIn } from './checkIns.js';
 import { patrolRuns } from './entities.js';
 import { reviseRoute } from './routeCommands.js';
@@ -14,8 +15,10 @@ export const linkOrderToRun = {
     if (previous || !(order.sourceRunId || order.sourceCheckpointId)) {
       return;
     }
-    const named = yield* records.get('patrolRuns', order.sourceRunId);
-    const run = named && ((yield* findOwnRun(context, named)) ?? named);
+    const referencedRun = yield* records.get('patrolRuns', order.sourceRunId);
+    const run =
+      referencedRun &&
+      ((yield* findOwnRun(context, referencedRun)) ?? referencedRun);
     if (!run || !canRead(patrolRuns, run, actor)) {
       if (!receivedAt) {
         return;
@@ -31,7 +34,7 @@ export const linkOrderToRun = {
     );
     records.update('orders', order, {
       sourceRunId: run.id,
-      // A route edit may have removed the checkpoint, which must not cost the report.
+      // The order is accepted even if a route edit has removed its checkpoint.
       sourceCheckpointId: checkpoint?.id ?? null,
       source: {
         ...order.source,
@@ -51,21 +54,18 @@ export const linkOrderToRun = {
 export const reassignRoutes = {
   entity: 'members',
   *run(context, member, previous) {
-    const { records, payload } = context;
     if (!previous || !canPatrol(previous) || canPatrol(member)) {
       return;
     }
-    const successor =
-      payload?.reassignToId &&
-      (yield* records.get('members', payload.reassignToId));
-    const routes = yield* records.find('routes', {
+    const successorId = yield* findSuccessorId(context, canPatrol);
+    const routes = yield* context.records.find('routes', {
       filter: { guardIds: { overlaps: [member.id] } },
     });
     for (const route of routes) {
       const guardIds = new Set(route.guardIds);
       guardIds.delete(member.id);
-      if (successor && canPatrol(successor)) {
-        guardIds.add(successor.id);
+      if (successorId) {
+        guardIds.add(successorId);
       }
       yield* reviseRoute(context, route, { guardIds: [...guardIds] });
     }

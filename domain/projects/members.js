@@ -36,6 +36,16 @@ export function* findMemberIds({ records }, roles) {
   return holders.map(({ id }) => id);
 }
 
+/** The id of the member to whom a removal reassigns open work, or null unless `isEligible(member)`. */
+export function* findSuccessorId({ records, payload }, isEligible) {
+  const successor =
+    payload?.reassignToId &&
+    (yield* records.get('members', payload.reassignToId));
+  return successor?.status === 'active' && isEligible(successor)
+    ? successor.id
+    : null;
+}
+
 /** False once the member has deleted their account, which erases both contact details. */
 export const hasAccount = ({ email, phone }) => Boolean(email ?? phone);
 

@@ -10,7 +10,7 @@ import {
   omitContactDetails,
 } from './members.js';
 
-export const MEMBER_STATUSES = ['pending', 'active', 'removed'];
+const MEMBER_STATUSES = ['pending', 'active', 'removed'];
 
 /** The roles that `member` may be given. A managed account cannot be a manager. */
 export const getAssignableRoles = ({ isManaged }) =>

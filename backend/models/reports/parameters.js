@@ -1,6 +1,6 @@
 import {
-  addDays,
-  fromLocalTime,
+  getDayEnd,
+  getDayStart,
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
 import { ARREARS_AGES } from '@estatecrew/domain/reports/catalog.js';
@@ -13,9 +13,6 @@ import { buildStatement } from '../querySql.js';
 
 const toMonth = date => date.slice(0, 7);
 const getToday = ({ now, project }) => toLocalDate(now, project.timeZone);
-const getDayStart = (date, { timeZone }) =>
-  fromLocalTime(date, '00:00', timeZone);
-const getDayEnd = (date, project) => getDayStart(addDays(date, 1), project);
 
 // Days become instants here, since PostgreSQL's time zone names and rules can differ from the app's.
 const PARAMETERS = {
@@ -26,13 +23,15 @@ const PARAMETERS = {
   fromMonth: ({ period }) => toMonth(period.from),
   toMonth: ({ period }) => toMonth(period.to),
   currentMonth: request => toMonth(getToday(request)),
-  startAt: ({ period, project }) => getDayStart(period.from, project),
-  endAt: ({ period, project }) => getDayEnd(period.to, project),
+  startAt: ({ period, project }) => getDayStart(period.from, project.timeZone),
+  endAt: ({ period, project }) => getDayEnd(period.to, project.timeZone),
   dayEnds: ({ period, project }) =>
-    listDates(period).map(date => getDayEnd(date, project)),
+    listDates(period).map(date => getDayEnd(date, project.timeZone)),
   intervalDates: ({ period }) => listIntervals(period).map(({ from }) => from),
   intervalStarts: ({ period, project }) =>
-    listIntervals(period).map(({ from }) => getDayStart(from, project)),
+    listIntervals(period).map(({ from }) =>
+      getDayStart(from, project.timeZone),
+    ),
   // Oldest group first, each with the month that follows its latest one.
   ageNames: () => Object.keys(ARREARS_AGES).reverse(),
   ageMonths: request =>

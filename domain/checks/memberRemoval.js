@@ -1,24 +1,24 @@
-import { canDoKind } from './rules.js';
+import { findSuccessorId } from '../projects/members.js';
+import { canDoKind, CHECK_KINDS } from './rules.js';
 import { findOpenTasks, remindOfTasks } from './tasks.js';
 
 /**
- * Hands a removed member's tasks, devices and schedules to `payload.reassignToId`. What
+ * Reassigns a removed member's tasks, devices and schedules to `payload.reassignToId`. What
  * that member may not hold becomes unassigned, and so goes to everyone with the role.
  */
-export const handOverChecks = {
+export const reassignChecks = {
   entity: 'members',
   *run(context, member, previous) {
     if (member.status !== 'removed' || previous?.status !== 'active') {
       return;
     }
-    const { records, payload } = context;
-    const successor =
-      payload?.reassignToId &&
-      (yield* records.get('members', payload.reassignToId));
-    const getSuccessorId = kind =>
-      successor?.status === 'active' && canDoKind(successor, kind)
-        ? successor.id
-        : null;
+    const { records } = context;
+    const successorIds = {};
+    for (const kind of CHECK_KINDS) {
+      successorIds[kind] = yield* findSuccessorId(context, successor =>
+        canDoKind(successor, kind),
+      );
+    }
 
     const tasks = yield* findOpenTasks(context, { assigneeId: member.id });
     remindOfTasks(
@@ -26,7 +26,7 @@ export const handOverChecks = {
       'check-assign',
       tasks.map(task =>
         records.revise('checkTasks', task, {
-          assigneeId: getSuccessorId(task.kind),
+          assigneeId: successorIds[task.kind],
         }),
       ),
     );
@@ -36,7 +36,7 @@ export const handOverChecks = {
     });
     for (const device of devices) {
       records.revise('devices', device, {
-        maintAssigneeId: getSuccessorId('maintenance'),
+        maintAssigneeId: successorIds.maintenance,
       });
     }
 
@@ -46,7 +46,7 @@ export const handOverChecks = {
     for (const schedule of schedules) {
       const { kind } = yield* records.get('templates', schedule.templateId);
       records.revise('checkSchedules', schedule, {
-        assigneeId: getSuccessorId(kind),
+        assigneeId: successorIds[kind],
       });
     }
   },
