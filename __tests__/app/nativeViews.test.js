@@ -25,7 +25,7 @@ const CHECKPOINTS = [
   { id: 'gate', label: '1', radiusM: 30, tone: 'green', ...WGS84 },
 ];
 
-const approximate = values =>
+const createCloseToMatcher = values =>
   Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,
@@ -71,13 +71,13 @@ describe('MapView', () => {
         'mapReady',
       );
       expect(screen.UNSAFE_getByType(Marker).props.coordinate).toEqual(
-        approximate(coordinate),
+        createCloseToMatcher(coordinate),
       );
       fireEvent(map, 'press', {
         nativeEvent: { coordinate, action: 'marker-press' },
       });
       fireEvent(map, 'press', { nativeEvent: { coordinate } });
-      expect(onPick.mock.calls).toEqual([[approximate(WGS84)]]);
+      expect(onPick.mock.calls).toEqual([[createCloseToMatcher(WGS84)]]);
     },
   );
 

@@ -5,7 +5,7 @@ import {
   readText,
 } from './support/nativeProject.js';
 
-const containing = item => expect.arrayContaining([item]);
+const createItemMatcher = item => expect.arrayContaining([item]);
 const SENTENCE = expect.stringMatching(/^.{40,}\.$/);
 // For each call in the adapters: its entries in Info.plist, and its handler in the Podfile.
 const REQUIREMENTS = {
@@ -35,12 +35,12 @@ const REQUIREMENTS = {
     },
   ],
   enableBackgroundLocationUpdates: [
-    { UIBackgroundModes: containing('location') },
+    { UIBackgroundModes: createItemMatcher('location') },
   ],
   'BackgroundFetch.configure': [
     {
-      UIBackgroundModes: containing('fetch'),
-      BGTaskSchedulerPermittedIdentifiers: containing(
+      UIBackgroundModes: createItemMatcher('fetch'),
+      BGTaskSchedulerPermittedIdentifiers: createItemMatcher(
         'com.transistorsoft.fetch',
       ),
     },

@@ -107,7 +107,7 @@ for (const backend of BACKENDS) {
       await createTestUnit(manager, { room: '1', floorAreaM2: 89.3 });
       await createTestUnit(manager, { room: '2' });
       await createTestUnit(manager, { building: 'Annex', floorAreaM2: 100 });
-      const generate = fields =>
+      const requestGeneration = fields =>
         manager.post('/bills/generate', {
           period: '2027-01',
           item: 'Property fee',
@@ -121,14 +121,16 @@ for (const backend of BACKENDS) {
         missingAreaCount: 1,
       };
 
-      expect(await generate({ buildings: ['Tower 3'], dryRun: true })).toEqual(
+      expect(
+        await requestGeneration({ buildings: ['Tower 3'], dryRun: true }),
+      ).toEqual(summary);
+      expect(await manager.get('/bills')).toEqual([]);
+      expect(await requestGeneration({ buildings: ['Tower 3'] })).toEqual(
         summary,
       );
-      expect(await manager.get('/bills')).toEqual([]);
-      expect(await generate({ buildings: ['Tower 3'] })).toEqual(summary);
       await Promise.all([
-        generate({ item: 'property  FEE' }),
-        generate({ period: '2027-1' }),
+        requestGeneration({ item: 'property  FEE' }),
+        requestGeneration({ period: '2027-1' }),
       ]);
       expect(await manager.get('/bills')).toMatchObject([
         { amountCents: 23500 },

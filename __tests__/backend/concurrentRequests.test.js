@@ -116,7 +116,7 @@ describe('batched statements', () => {
       }),
     );
 
-  it('store no stale, refused or rival commit, and every other one', async () => {
+  it('store no stale, refused or conflicting commit, and every other one', async () => {
     const stale = { ...(await buildAreaCommit()), expectedChangeSeq: 1 };
     expect(await commitTogether([stale, await buildAreaCommit()])).toEqual([
       [false, 0],
@@ -130,8 +130,10 @@ describe('batched statements', () => {
       [true, 1],
     ]);
 
-    const rival = await buildAreaCommit({ id: stale.sequence.projectId });
-    expect(await commitTogether([stale, rival])).toEqual([
+    const conflictingCommit = await buildAreaCommit({
+      id: stale.sequence.projectId,
+    });
+    expect(await commitTogether([stale, conflictingCommit])).toEqual([
       [false, 0],
       [true, 1],
     ]);

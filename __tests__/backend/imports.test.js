@@ -116,7 +116,7 @@ describe('imports', () => {
   });
 
   it('answers a repeated Idempotency-Key with the first result', async () => {
-    const send = entity =>
+    const sendRequest = entity =>
       requestImport(
         manager,
         entity,
@@ -124,11 +124,16 @@ describe('imports', () => {
         {},
         { 'Idempotency-Key': 'import-1' },
       );
-    const replies = await Promise.all([send('units'), send('units')]);
+    const replies = await Promise.all([
+      sendRequest('units'),
+      sendRequest('units'),
+    ]);
     expect(replies.map(({ body }) => body.data)).toEqual(
       Array(2).fill(createResult(2, 0, 0)),
     );
-    expect(getOutcome(await send('bills'))).toBe('422 idempotency_key_reused');
+    expect(getOutcome(await sendRequest('bills'))).toBe(
+      '422 idempotency_key_reused',
+    );
   });
 
   it('gives each change its own sequence number while others write', async () => {

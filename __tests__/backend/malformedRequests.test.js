@@ -229,11 +229,11 @@ describe('malformed requests', () => {
           route === operation.route && allowedCallers.length > 0,
       ).filter(({ method }, index) => method !== 'GET' || index === 0);
       for (const routeCase of routeCases) {
-        const isCostly =
+        const isExpensive =
           routeCase.isIsolated || operation.form || routeCases.length > 2;
         await sendEditedRequests(operation, routeCase, {
           seed: SEED + ROUTE_CASES.indexOf(routeCase),
-          numRuns: Math.ceil(RUN_COUNT / (isCostly ? 3 : 1)),
+          numRuns: Math.ceil(RUN_COUNT / (isExpensive ? 3 : 1)),
         });
       }
     });

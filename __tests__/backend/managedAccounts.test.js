@@ -51,15 +51,15 @@ for (const backend of BACKENDS) {
 
     it("ignores a client's id, which could be another user's", async () => {
       const { manager } = await server.createCommunity();
-      const outsider = await signInUser(server);
+      const nonMember = await signInUser(server);
       const member = await manager.post('/members', {
-        id: outsider.id,
+        id: nonMember.id,
         name: 'Li Qiang',
         phone: createPhone(),
         roles: ['repair'],
       });
-      expect(member.id).not.toBe(outsider.id);
-      expect(await outsider.get('/projects')).toEqual([]);
+      expect(member.id).not.toBe(nonMember.id);
+      expect(await nonMember.get('/projects')).toEqual([]);
     });
 
     it('keeps the account in its project, and out of the manager role', async () => {

@@ -151,9 +151,11 @@ describeContract('order workflow', { now: NOW }, fixture => {
   test('a stale version is a 409, except for appends, which leave the version', async () => {
     const { manager, technician, secondTechnician } = fixture;
     const stale = await postOrder(manager);
-    const claim = client =>
+    const requestClaim = client =>
       requestEvent(client, stale, 'assign', { assigneeId: client.id });
-    const claims = await Promise.all([technician, secondTechnician].map(claim));
+    const claims = await Promise.all(
+      [technician, secondTechnician].map(requestClaim),
+    );
     expect(claims.map(({ status }) => status).sort()).toEqual([200, 409]);
     const edit = await manager.request('PATCH', `/orders/${stale.id}`, {
       version: 1,
@@ -180,11 +182,11 @@ describeContract('order workflow', { now: NOW }, fixture => {
   });
 
   test('a repeated Idempotency-Key returns the first order', async () => {
-    const send = () =>
+    const sendRequest = () =>
       fixture.clerk.post('/orders', ORDER_FIELDS, {
         'Idempotency-Key': 'first-attempt',
       });
-    const [first, second] = await Promise.all([send(), send()]);
+    const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
     expect(second).toEqual(first);
     expect(await fixture.clerk.get('/orders')).toHaveLength(1);
   });

@@ -93,11 +93,11 @@ for (const backend of BACKENDS) {
       const project = await (
         await signInUser(server, { email })
       ).post('/projects', PROJECT);
-      const outsider = await signInUser(server);
+      const nonMember = await signInUser(server);
       expect(
-        getRefusal(await outsider.request('POST', '/projects', PROJECT)),
+        getRefusal(await nonMember.request('POST', '/projects', PROJECT)),
       ).toEqual([403, 'project_creation_restricted']);
-      expect((await outsider.post('/projects/join', project)).status).toBe(
+      expect((await nonMember.post('/projects/join', project)).status).toBe(
         'pending',
       );
     });

@@ -55,9 +55,9 @@ describe('reports', () => {
     await payBill('02-28 23:59:59.999', clerk, paid, 1000);
     await payBill('03-01 00:00', clerk, paid, 999);
     await payBill('03-01 10:00', clerk, february, 3000);
-    const mistake = await payBill('03-10 10:00', clerk, unpaid, 28000);
+    const wrongPayment = await payBill('03-10 10:00', clerk, unpaid, 28000);
     setTime('03-11 10:00');
-    await manager.post(`/payments/${mistake.id}/reverse`, {
+    await manager.post(`/payments/${wrongPayment.id}/reverse`, {
       reason: 'Mistake',
     });
     await payBill('03-31 23:59:59.999', secondClerk, partial, 18000);

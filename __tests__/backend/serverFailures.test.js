@@ -143,11 +143,13 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
   });
 
   it('answers 503 while SMTP fails, and keeps the earlier passcode valid', async () => {
-    const visitor = createTestClient(server);
+    const anonymousClient = createTestClient(server);
     const email = 'ana@example.com';
-    await visitor.post('/auth/code', { email });
+    await anonymousClient.post('/auth/code', { email });
     server.mailbox.isRefusing = true;
-    const reply = await visitor.request('POST', '/auth/code', { email });
+    const reply = await anonymousClient.request('POST', '/auth/code', {
+      email,
+    });
     server.mailbox.isRefusing = false;
     expect(reply).toMatchObject({
       status: 503,
@@ -155,7 +157,10 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
     });
 
     const code = server.mailbox.readPasscode(email);
-    const { user } = await visitor.post('/auth/verify', { email, code });
+    const { user } = await anonymousClient.post('/auth/verify', {
+      email,
+      code,
+    });
     expect((await server.signIn(email)).id).toBe(user.id);
   });
 

@@ -74,7 +74,7 @@ describe(
       return { status: response.status, body: await response.json() };
     }
 
-    const upload = async bytes => requestUpload(manager, await bytes);
+    const uploadBytes = async bytes => requestUpload(manager, await bytes);
 
     for (const [description, sendRequest] of Object.entries({
       'a JSON body of 1 MiB': () =>
@@ -93,20 +93,21 @@ describe(
           },
         ),
       'a file one byte over the limit': () =>
-        upload(Buffer.alloc(MAX_UPLOAD_BYTES + 1)),
+        uploadBytes(Buffer.alloc(MAX_UPLOAD_BYTES + 1)),
       'a chunked file larger than the heap': () =>
         postRawBody('/media', generateBody(FILE_PART_HEADER), {
           'Content-Type': 'multipart/form-data; boundary=b',
         }),
       'an image just over 25 megapixels': () =>
-        upload(createJpegDeclaring(5001)),
+        uploadBytes(createJpegDeclaring(5001)),
       'a progressive image over 12.5 megapixels': async () =>
-        upload(
+        uploadBytes(
           sharp(await createJpeg('teal', 3600, 3600))
             .jpeg({ progressive: true })
             .toBuffer(),
         ),
-      'an image of 3,600 megapixels': () => upload(createJpegDeclaring(60_000)),
+      'an image of 3,600 megapixels': () =>
+        uploadBytes(createJpegDeclaring(60_000)),
     })) {
       it(`refuses ${description} with 413`, async () => {
         expect(await sendRequest()).toMatchObject({
@@ -124,7 +125,7 @@ describe(
         (await createNoiseJpeg()).subarray(0, 9000),
     })) {
       it(`refuses ${description} with 415`, async () => {
-        expect((await upload(createBytes())).status).toBe(415);
+        expect((await uploadBytes(createBytes())).status).toBe(415);
       });
     }
 
@@ -181,7 +182,7 @@ describe(
 
     it('answers parallel uploads of the largest size', async () => {
       const bytes = Buffer.concat([await createJpeg()], MAX_UPLOAD_BYTES);
-      const replies = await repeatInParallel(8, () => upload(bytes));
+      const replies = await repeatInParallel(8, () => uploadBytes(bytes));
       expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(201));
     });
 

@@ -20,11 +20,11 @@ const LOCK_SEQUENCE = [401, 401, 401, 401, 401, 429];
 for (const backend of BACKENDS) {
   describe(`sign-in on ${backend}`, () => {
     let server;
-    let visitor;
+    let anonymousClient;
     before(async () => {
       server = await startTestServer({ backend });
       server.clock.setNow(server.clock.getNow(), { isFrozen: true });
-      visitor = createTestClient(server);
+      anonymousClient = createTestClient(server);
     });
     after(() => server.close());
 
@@ -115,12 +115,12 @@ for (const backend of BACKENDS) {
         [{ phone: '13800138000' }, 422, { phone: { code: 'invalid_phone' } }],
         [{ phone: 13800138000 }, 400, { phone: { code: 'wrong_type' } }],
       ]) {
-        expect(await visitor.request('POST', '/auth/code', body)).toMatchObject(
-          {
-            status,
-            body: { error: { fields } },
-          },
-        );
+        expect(
+          await anonymousClient.request('POST', '/auth/code', body),
+        ).toMatchObject({
+          status,
+          body: { error: { fields } },
+        });
       }
     });
 
@@ -170,7 +170,7 @@ for (const backend of BACKENDS) {
     it('answers the same whether or not an account exists', async () => {
       async function recordReplies(email) {
         const replies = [
-          await visitor.request('POST', '/auth/code', { email }),
+          await anonymousClient.request('POST', '/auth/code', { email }),
         ];
         while (replies.length < 7) {
           replies.push(await verifyPasscode(server, { email }, 'wrong'));
@@ -194,7 +194,7 @@ for (const backend of BACKENDS) {
         await requestPasscode(server, { email });
       }
       expect(
-        (await visitor.request('POST', '/auth/code', { email })).status,
+        (await anonymousClient.request('POST', '/auth/code', { email })).status,
       ).toBe(429);
 
       expect((await client.get('/me')).email).toBe(email);

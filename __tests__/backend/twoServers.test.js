@@ -115,11 +115,11 @@ describe('two server processes on one database', { timeout: 600_000 }, () => {
 
   it('share a lockout, which parallel guesses cannot pass and a restart does not end', async () => {
     const email = 'ana@example.com';
-    const visitor = createTestClient(first);
-    await visitor.post('/auth/code', { email });
+    const anonymousClient = createTestClient(first);
+    await anonymousClient.post('/auth/code', { email });
     const code = first.mailbox.readPasscode(email);
     const sendGuesses = (count, guess) =>
-      sendToBoth(visitor, count, client =>
+      sendToBoth(anonymousClient, count, client =>
         client.request('POST', '/auth/verify', { email, code: guess }),
       );
 

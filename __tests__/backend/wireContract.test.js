@@ -22,15 +22,21 @@ describe('the wire contract of accounts, orders and files', () => {
 
   it('signs in, and creates a project with null for each option', async () => {
     const { url, mailbox } = clients.server;
-    const visitor = createTestClient({ url });
+    const anonymousClient = createTestClient({ url });
     const contact = { email: createEmail(), phone: null };
-    await visitor.post('/auth/code', contact);
+    await anonymousClient.post('/auth/code', contact);
     const code = mailbox.readPasscode(contact.email);
-    const session = await visitor.post('/auth/verify', { ...contact, code });
+    const session = await anonymousClient.post('/auth/verify', {
+      ...contact,
+      code,
+    });
     expect(Object.keys(session)).toEqual(['accessToken', 'user']);
     expectFields(session.user, 'id name phone email createdAt');
     expect(
-      await getStatus(visitor, 'POST', '/auth/verify', { ...contact, code }),
+      await getStatus(anonymousClient, 'POST', '/auth/verify', {
+        ...contact,
+        code,
+      }),
     ).toBe(401);
 
     const user = createTestClient({ url, ...session });

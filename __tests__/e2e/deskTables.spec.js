@@ -21,7 +21,7 @@ const getDialogButton = (page, name) =>
   getButton(page.getByRole('dialog'), name);
 
 /** Rooms 901 and 1001 owe 90.00 and 1,000.00. Room 1002 has paid. */
-async function createLedger(manager) {
+async function createBilledUnits(manager) {
   const bills = [];
   for (const [room, amountCents] of [
     ['901', 9000],
@@ -48,7 +48,7 @@ test('selected units get notices and a collector, and selected bills are assigne
   community: { manager, clerk },
   openApp,
 }) => {
-  await createLedger(manager);
+  await createBilledUnits(manager);
   const page = await openApp(manager, {
     path: 'units',
     viewport: DESK_VIEWPORT,
@@ -125,7 +125,7 @@ test('a manager exports each list as its URL filters it', async ({
   openApp,
 }) => {
   const { manager, clerk, guard } = community;
-  const [bill] = await createLedger(manager);
+  const [bill] = await createBilledUnits(manager);
   await sendPayment(manager, bill, 100, { method: 'bank-transfer' });
   await postOrder(manager, { title: 'Loud music', type: 'complaint' });
   await postOrder(manager);

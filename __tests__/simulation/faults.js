@@ -49,12 +49,12 @@ export const ROUND_FAULTS = {
     probability: 0.08,
     isPossible: ({ phone }) => phone.isRunning() && phone.getState().session,
     async inject(world, user) {
-      const guest = world.random.pickItem(
+      const otherUser = world.random.pickItem(
         world.users.filter(other => other !== user),
       );
       await world.runOnPhone(user, async ({ signOut, signIn, synchronize }) => {
         await signOut();
-        await signIn(await world.issueSession(guest));
+        await signIn(await world.issueSession(otherUser));
         await synchronize();
         await signOut();
       });

@@ -25,7 +25,7 @@ async function injectFaults(world, interrupts) {
   }
 }
 
-/** Some users act at the same time, while faults strike and delayed requests arrive. */
+/** Some users act at the same time, while faults are injected and delayed requests arrive. */
 async function runRound(world) {
   const { random, users, delayedRequests, cluster, community } = world;
   const elapsedMs = random.drawInteger(
@@ -55,7 +55,7 @@ async function synchronizePhones(world, synchronize = synchronizePhone) {
   }
 }
 
-async function healFaults(world) {
+async function clearFaults(world) {
   world.isHealthy = true;
   // Outlasts every Retry-After.
   world.cluster.server.clock.advance(MINUTE_MS);
@@ -68,14 +68,14 @@ async function healFaults(world) {
   }
   await deliverRequests(world.delayedRequests);
   // The first pass, a return to the foreground, finds expired tokens. The second
-  // sends the last queues, and the third spreads their effects.
+  // sends the last queues, and the third propagates their effects.
   await synchronizePhones(world, ({ phone }) => phone.synchronize());
   await synchronizePhones(world);
   await synchronizePhones(world);
 }
 
 /** Users dismiss their escalated payments, and open the app on two later days, which deletes abandoned photos. */
-async function tidyPhone({ phone }) {
+async function cleanUpPhone({ phone }) {
   const { queueItems, workspace } = phone.getState();
   for (const { localId, status } of queueItems) {
     if (status === 'escalated') {
@@ -99,8 +99,8 @@ async function runSeed(cluster, seed) {
     for (let round = 0; round < ROUND_COUNT; round++) {
       await runRound(world);
     }
-    await healFaults(world);
-    await Promise.all(world.users.map(tidyPhone));
+    await clearFaults(world);
+    await Promise.all(world.users.map(cleanUpPhone));
     await checkOutcome(world);
   } catch (error) {
     world.verify(false, error.stack);

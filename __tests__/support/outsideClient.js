@@ -44,13 +44,15 @@ export function setUpOutsideClients() {
   const clients = {};
   before(async () => {
     const server = (clients.server = await startProductionServer());
-    const founder = createRepeatingClient(await server.signIn(createEmail()));
-    clients.project = await founder.post('/projects', {
+    const projectCreator = createRepeatingClient(
+      await server.signIn(createEmail()),
+    );
+    clients.project = await projectCreator.post('/projects', {
       name: '阳光花园',
       addressText: '1 Sun Road',
     });
     const { id: projectId, inviteCode } = clients.project;
-    clients.manager = createRepeatingClient({ ...founder, projectId });
+    clients.manager = createRepeatingClient({ ...projectCreator, projectId });
     for (const role of ['repair', 'service', 'quality', 'security']) {
       clients[role] = createRepeatingClient(
         await server.signIn(createEmail(), projectId),

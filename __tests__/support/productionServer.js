@@ -129,10 +129,13 @@ export async function startProductionServer(settings, templateName) {
     /** Signs in with the passcode mailed to `email`, and returns a test client. */
     async signIn(email, projectId) {
       const { url } = server;
-      const visitor = createTestClient({ url });
-      await visitor.post('/auth/code', { email });
+      const anonymousClient = createTestClient({ url });
+      await anonymousClient.post('/auth/code', { email });
       const code = mailbox.readPasscode(email);
-      const session = await visitor.post('/auth/verify', { email, code });
+      const session = await anonymousClient.post('/auth/verify', {
+        email,
+        code,
+      });
       return createTestClient({ url, projectId, ...session });
     },
 

@@ -115,17 +115,17 @@ for (const backend of BACKENDS) {
       await expectRepairAsNote(phone, order, photoKey);
     });
 
-    it('keeps text and photos through a rival claim', async () => {
+    it('keeps text and photos through a conflicting claim', async () => {
       const { manager, technician, secondTechnician } = suite;
       const order = await manager.post('/orders', LEAK);
       const phone = await suite.openPhone(technician);
-      const rivalPhone = await suite.openPhone(secondTechnician);
+      const secondPhone = await suite.openPhone(secondTechnician);
       await queueEvent(phone, order, 'assign', { assigneeId: technician.id });
       const photoKey = await queueRepair(phone, order);
-      await queueEvent(rivalPhone, order, 'assign', {
+      await queueEvent(secondPhone, order, 'assign', {
         assigneeId: secondTechnician.id,
       });
-      await rivalPhone.synchronize();
+      await secondPhone.synchronize();
       await expectRepairAsNote(phone, order, photoKey);
       expect((await getOrder(order)).assigneeId).toBe(secondTechnician.id);
     });

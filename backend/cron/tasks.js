@@ -1,7 +1,7 @@
 import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { TOKEN_IDLE_TIMEOUT_MS } from '../services/tokens.js';
 
-// Tasks are idempotent. Their advisory locks make server processes take turns.
+// Tasks are idempotent. Their advisory locks serialize them across server processes.
 
 async function visitProjects(models, signal, visit) {
   for (const sequence of await models.find('projectSequences', {})) {

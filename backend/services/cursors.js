@@ -13,7 +13,7 @@ export function decodeCursor(cursor, valueCount) {
       return values;
     }
   } catch {
-    // Reported below.
+    // A cursor that does not parse is rejected below.
   }
   throw new DomainError(
     'malformed_request',

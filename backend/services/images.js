@@ -63,7 +63,7 @@ export async function encodeSizes(bytes) {
       `image of ${width}x${height} exceeds ${maxPixelCount} pixels`,
     );
   }
-  // Images larger than the app's own take turns, which bounds the decoders' memory.
+  // Images larger than the app's own are decoded one at a time, which bounds the decoders' memory.
   const full = await (width * height > PHOTO_LONG_SIDE_PX ** 2
     ? largeImageQueue.acquire('decode', () => encodeJpeg(bytes, 'full'))
     : encodeJpeg(bytes, 'full'));

@@ -14,7 +14,7 @@ export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const DEFAULT_DAILY_UPLOAD_QUOTA = 1000;
 const UNATTACHED_RETENTION_MS = 60 * DAY_MS;
 
-// Each upload has its own `fileId`, so no rival upload or deletion of its key touches its files.
+// Each upload has its own `fileId`, so no concurrent upload or deletion of its key touches its files.
 export const getFileName = ({ projectId, fileId }, size) =>
   `${projectId}/${fileId.slice(0, 2)}/${fileId}.${size}.jpg`;
 

@@ -26,7 +26,7 @@ function stopWorker() {
 
 /**
  * Resolves to the result of the default export of `moduleUrl`, run on `input` in the
- * process's one worker thread. Tasks take turns, so one spreadsheet is in memory at most.
+ * process's one worker thread. Tasks are serialized, so one spreadsheet is in memory at most.
  * The thread stays for the next preview, unless the task has failed or left it large.
  */
 export const runSpreadsheetTask = (moduleUrl, input) =>

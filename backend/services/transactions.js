@@ -44,7 +44,7 @@ export function buildChangeSet(projectId, previousSequence, changes) {
  *
  * An attempt reads without locks and commits in one statement, which succeeds only
  * if the project's change sequence has not moved since `access` was read. Writes
- * to one project take turns inside a process, so that usually holds. After a
+ * to one project are serialized inside a process, so that usually holds. After a
  * lost race or a refusal, whose reads may have been inconsistent, the attempt is
  * repeated under the project's row lock.
  */

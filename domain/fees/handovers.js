@@ -11,7 +11,7 @@ import {
 import { formatNeutralMoney, sumCents } from './money.js';
 import { FEE_ROLES, PAYMENT_METHODS } from './rules.js';
 
-// A total is negative when refunds and reversals exceed the takings.
+// A total is negative when refunds and reversals exceed the payments.
 const totalField = () => integerField(-1e15, 1e15);
 
 export const handovers = defineEntity({

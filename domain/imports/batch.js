@@ -5,7 +5,7 @@ const MAX_SAMPLE_COUNT = 50;
 const MAX_ERROR_COUNT = 10_000;
 
 /** What the batches of one import have found so far. */
-export const createTally = () => ({
+export const createImportSummary = () => ({
   counts: { created: 0, updated: 0, unchanged: 0, refused: 0 },
   samples: { created: [], updated: [], unchanged: [] },
   errors: [],
@@ -96,8 +96,8 @@ function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
   };
 }
 
-/** Applies a batch of the rows of `parseSheets`, and adds what became of each to `tally`. */
-export function* importBatch(context, importer, rows, tally) {
+/** Applies a batch of the rows of `parseSheets`, and adds what became of each to `importSummary`. */
+export function* importBatch(context, importer, rows, importSummary) {
   rows.forEach(row => prepareRow(importer, row));
   const matchRow = yield* importer.loadMatcher(
     context,
@@ -113,7 +113,7 @@ export function* importBatch(context, importer, rows, tally) {
           importer,
           matchRow,
           row,
-          tally.rowNumbersByKey,
+          importSummary.rowNumbersByKey,
         );
       }
     } catch (error) {
@@ -121,9 +121,9 @@ export function* importBatch(context, importer, rows, tally) {
       result = { errors: row.errors.length > 0 ? row.errors : errors };
     }
     const { outcome = 'refused', errors = [], ...sample } = result;
-    tally.counts[outcome]++;
-    if (tally.samples[outcome]?.length < MAX_SAMPLE_COUNT) {
-      tally.samples[outcome].push({
+    importSummary.counts[outcome]++;
+    if (importSummary.samples[outcome]?.length < MAX_SAMPLE_COUNT) {
+      importSummary.samples[outcome].push({
         rowNumber,
         label: importer.formatLabel(row.values),
         ...sample,
@@ -131,9 +131,9 @@ export function* importBatch(context, importer, rows, tally) {
     }
     for (const error of errors.slice(
       0,
-      MAX_ERROR_COUNT - tally.errors.length,
+      MAX_ERROR_COUNT - importSummary.errors.length,
     )) {
-      tally.errors.push({ rowNumber, ...error });
+      importSummary.errors.push({ rowNumber, ...error });
     }
   }
   if (importer.finishBatch) {

@@ -63,7 +63,7 @@ function* findRecipientIds(context, order, kind) {
   if (kind === 'complete') {
     return [order.creatorId, ...(yield* findMemberIds(context, ['manager']))];
   }
-  // Clerks dispatch orders, so they answer for one that has no assignee.
+  // Clerks dispatch orders, so they are reminded of one that has no assignee.
   if (kind === 'supervise' && !order.assigneeId) {
     return yield* findMemberIds(context, ['service']);
   }

@@ -39,11 +39,12 @@ export function suggestCheckpoint(run, fix) {
   const unchecked = listUncheckedCheckpoints(run);
   if (!fix || !isAccurate(fix)) {
     const latestId = run.checkIns[run.checkIns.length - 1]?.checkpointId;
-    const ahead = run.checkpoints.slice(
+    const followingCheckpoints = run.checkpoints.slice(
       run.checkpoints.findIndex(({ id }) => id === latestId) + 1,
     );
     return (
-      unchecked.find(checkpoint => ahead.includes(checkpoint)) ?? unchecked[0]
+      unchecked.find(checkpoint => followingCheckpoints.includes(checkpoint)) ??
+      unchecked[0]
     );
   }
   unchecked.sort(

@@ -17,17 +17,17 @@ const MIN_ANCHOR_FRACTION = 0.05;
 export function getPlanPlacement({ aspectRatio, anchors }, plane) {
   const getAngle = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
   const toPicturePoint = ({ x, y }) => ({ x, y: y / aspectRatio });
-  const onPicture = anchors.map(toPicturePoint);
-  const onGround = anchors.map(plane.toPoint);
-  const widthM = getLength(...onGround) / getLength(...onPicture);
-  const angle = getAngle(...onGround) - getAngle(...onPicture);
+  const imagePoints = anchors.map(toPicturePoint);
+  const planePoints = anchors.map(plane.toPoint);
+  const widthM = getLength(...planePoints) / getLength(...imagePoints);
+  const angle = getAngle(...planePoints) - getAngle(...imagePoints);
   const pictureCenter = toPicturePoint({ x: 0.5, y: 0.5 });
-  const centerDistanceM = getLength(onPicture[0], pictureCenter) * widthM;
-  const centerAngle = getAngle(onPicture[0], pictureCenter) + angle;
+  const centerDistanceM = getLength(imagePoints[0], pictureCenter) * widthM;
+  const centerAngle = getAngle(imagePoints[0], pictureCenter) + angle;
   return {
     center: {
-      x: onGround[0].x + centerDistanceM * Math.cos(centerAngle),
-      y: onGround[0].y + centerDistanceM * Math.sin(centerAngle),
+      x: planePoints[0].x + centerDistanceM * Math.cos(centerAngle),
+      y: planePoints[0].y + centerDistanceM * Math.sin(centerAngle),
     },
     widthM,
     heightM: widthM / aspectRatio,

@@ -9,7 +9,7 @@ const MAX_SPEED_M_PER_S = 55;
 const SPEED_WINDOW_STEP_COUNT = 7;
 const SPEED_TOLERANCE = 1.15;
 const MIN_JUMP_M = 12;
-const MAX_EXCURSION_S = 30;
+const MAX_OUTLIER_DURATION_S = 30;
 const MIN_DRIFT_RADIUS_M = 15;
 const MIN_STOP_S = 45;
 const STOP_RADIUS_FACTOR = 1.7;
@@ -31,13 +31,13 @@ function splitSamples(samples, isBoundary) {
 }
 
 function getMedianSpeed(samples, index) {
-  const nearby = samples.slice(
+  const windowSamples = samples.slice(
     Math.max(0, index - SPEED_WINDOW_STEP_COUNT),
     index + SPEED_WINDOW_STEP_COUNT + 1,
   );
-  const speeds = nearby
+  const speeds = windowSamples
     .slice(1)
-    .map((sample, offset) => getSpeed(nearby[offset], sample))
+    .map((sample, offset) => getSpeed(windowSamples[offset], sample))
     .sort((first, second) => first - second);
   return speeds[Math.floor((speeds.length - 1) / 2)];
 }
@@ -59,7 +59,7 @@ function countOutliers(samples, index, previous) {
     return Number(isJump(previous ?? sample, next ?? sample));
   }
 
-  const maxSeconds = isJump(previous, sample) ? MAX_EXCURSION_S : 0;
+  const maxSeconds = isJump(previous, sample) ? MAX_OUTLIER_DURATION_S : 0;
   for (
     let end = index + 1;
     end < samples.length && getInterval(sample, samples[end - 1]) <= maxSeconds;
@@ -67,10 +67,10 @@ function countOutliers(samples, index, previous) {
   ) {
     const [last, following] = [samples[end - 1], samples[end]];
     const lengthM = getLength(previous, sample) + getLength(last, following);
-    const detourM =
+    const excessLengthM =
       lengthM + getLength(sample, last) - getLength(previous, following);
     if (
-      detourM > MIN_JUMP_M &&
+      excessLengthM > MIN_JUMP_M &&
       (last === sample
         ? isTooFar(lengthM, getInterval(previous, following))
         : isJump(last, following))
@@ -82,18 +82,22 @@ function countOutliers(samples, index, previous) {
 }
 
 function removeOutliers(samples) {
-  const kept = [];
+  const keptSamples = [];
   for (let index = 0; index < samples.length;) {
-    const outlierCount = countOutliers(samples, index, kept[kept.length - 1]);
+    const outlierCount = countOutliers(
+      samples,
+      index,
+      keptSamples[keptSamples.length - 1],
+    );
     if (outlierCount === 0) {
-      kept.push(samples[index]);
+      keptSamples.push(samples[index]);
     }
     index += outlierCount || 1;
   }
-  return kept;
+  return keptSamples;
 }
 
-/** Replaces each stretch that stays near its own centroid for MIN_STOP_S with that centroid. */
+/** Replaces each segment that stays near its own centroid for MIN_STOP_S with that centroid. */
 function collapseStops(samples) {
   const clusters = [];
   for (const sample of samples) {
@@ -114,17 +118,17 @@ function collapseStops(samples) {
 }
 
 /** Keeps samples a drift radius apart, so that jitter does not add up. */
-function thinSamples(samples) {
-  const kept = [samples[0]];
+function downsampleTrack(samples) {
+  const keptSamples = [samples[0]];
   samples.forEach((sample, index) => {
-    const anchor = kept[kept.length - 1];
+    const anchor = keptSamples[keptSamples.length - 1];
     const endsMovement =
-      index === samples.length - 1 && kept.length > 1 && !anchor.isStop;
+      index === samples.length - 1 && keptSamples.length > 1 && !anchor.isStop;
     if (endsMovement || getLength(anchor, sample) >= getDriftRadius(sample)) {
-      kept.push(sample);
+      keptSamples.push(sample);
     }
   });
-  return kept;
+  return keptSamples;
 }
 
 function listGaps(samples, from, to) {
@@ -133,10 +137,10 @@ function listGaps(samples, from, to) {
     ...samples.map(({ seconds }) => seconds),
     Date.parse(to) / 1000,
   ];
-  const format = seconds => toInstant(Math.round(seconds * 1000));
+  const formatInstant = seconds => toInstant(Math.round(seconds * 1000));
   return times.flatMap((seconds, index) =>
     seconds - times[index - 1] > MAX_FIX_INTERVAL_S
-      ? { from: format(times[index - 1]), to: format(seconds) }
+      ? { from: formatInstant(times[index - 1]), to: formatInstant(seconds) }
       : [],
   );
 }
@@ -170,14 +174,14 @@ export function measureTrack(points, { from, to }) {
     samples,
     (previous, sample) => getInterval(previous, sample) > MAX_FIX_INTERVAL_S,
   )
-    .flatMap(stretch =>
+    .flatMap(segment =>
       splitSamples(
-        removeOutliers(stretch),
+        removeOutliers(segment),
         (previous, sample) => getSpeed(previous, sample) > MAX_SPEED_M_PER_S,
       ),
     )
-    .map(stretch => thinSamples(collapseStops(stretch)))
-    .map(stretch => stretch.map(plane.toCoordinates));
+    .map(segment => downsampleTrack(collapseStops(segment)))
+    .map(segment => segment.map(plane.toCoordinates));
   return {
     distanceM: Math.round(
       segments.reduce(

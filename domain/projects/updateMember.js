@@ -45,7 +45,7 @@ export function reviseMembership(context, member, { status, roles }) {
   // Access changes when the server stores it, whatever `occurredAt` says.
   const now = context.receivedAt ?? context.at;
   const heldRoles = getHeldRoles({ status, roles });
-  const losses = [
+  const revocations = [
     ...Object.entries(member.formerRoles),
     ...getHeldRoles(member).map(role => [role, now]),
   ];
@@ -53,7 +53,7 @@ export function reviseMembership(context, member, { status, roles }) {
     status,
     roles,
     formerRoles: Object.fromEntries(
-      losses.filter(([role]) => !heldRoles.includes(role)),
+      revocations.filter(([role]) => !heldRoles.includes(role)),
     ),
     joinedAt: member.joinedAt ?? (status === 'active' ? now : null),
   });

@@ -19,7 +19,7 @@ export const reminders = defineEntity({
 
 /**
  * Reminds `userIds`, except the actor, of the record `recordId` of `entity`.
- * The app words the heading from `kind` and `details`; `text` is users' own text.
+ * The app formats the heading from `kind` and `details`; `text` is users' own text.
  * Only the server creates reminders.
  */
 export function addReminders(

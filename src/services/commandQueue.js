@@ -58,7 +58,7 @@ export function createCommandQueue(storage, coordinator, onChange) {
     /**
      * Applies the `{ add, save, remove }` that `plan(items)` returns, to storage
      * first, and returns it. Its `relatedValues` are stored in the same write.
-     * Calls take turns, across tabs too, so a plan sees every earlier write.
+     * Calls are serialized, across tabs too, so a plan sees every earlier write.
      */
     edit: plan =>
       coordinator.runExclusive(topic, async () => {

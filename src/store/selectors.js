@@ -7,11 +7,8 @@ import {
 
 export {
   countActions,
-  findHeldItems,
-  getChain,
   groupByAction,
   hasFailed,
-  listUnsentItems,
 } from '../services/queueOrder.js';
 
 export const selectProject = ({ records, projectId }) =>

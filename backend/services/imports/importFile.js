@@ -1,6 +1,9 @@
 import { addAuditEntry } from '@estatecrew/domain/core/audit.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { createTally, importBatch } from '@estatecrew/domain/imports/batch.js';
+import {
+  createImportSummary,
+  importBatch,
+} from '@estatecrew/domain/imports/batch.js';
 import { importers } from '@estatecrew/domain/imports/importers.js';
 import { assertMembership } from '../membership.js';
 import { runSpreadsheetTask } from '../spreadsheetWorker.js';
@@ -29,28 +32,28 @@ function parseUpload(
 
 /** Gives each batch of rows to `runBatch`, and returns `{ layout, counts, samples, errors }`. */
 async function applyRows(entity, { layout, columnErrors, rows }, runBatch) {
-  const tally = createTally();
+  const importSummary = createImportSummary();
   for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
     await runBatch(context =>
       importBatch(
         context,
         importers[entity],
         rows.slice(index, index + BATCH_ROW_COUNT),
-        tally,
+        importSummary,
       ),
     );
   }
   const headers = new Map(
     layout.fields.map(({ field, header }) => [field, header]),
   );
-  const rowErrors = tally.errors.map(error => ({
+  const rowErrors = importSummary.errors.map(error => ({
     columnName: headers.get(error.field) ?? error.field,
     ...error,
   }));
   return {
     layout,
-    counts: tally.counts,
-    samples: tally.samples,
+    counts: importSummary.counts,
+    samples: importSummary.samples,
     errors: [...columnErrors, ...rowErrors],
   };
 }

@@ -42,13 +42,13 @@ export function sortByValues(records, values, direction) {
 /** The columns that fit in `tableWidth`. The lowest `priority` is dropped first, and among equals the last. */
 export function fitColumns(columns, tableWidth) {
   let remainingWidth = tableWidth - MIN_TARGET_SIZE - SCROLLBAR_WIDTH;
-  const fitting = [...columns]
+  const visibleColumns = [...columns]
     .sort((first, second) => (second.priority ?? 0) - (first.priority ?? 0))
     .filter(({ width }, index) => {
       remainingWidth -= width;
       return index === 0 || remainingWidth >= 0;
     });
-  return columns.filter(column => fitting.includes(column));
+  return columns.filter(column => visibleColumns.includes(column));
 }
 
 export const getCellStyle = ({ width, grow = 1, isNumeric }) => ({

@@ -11,7 +11,7 @@ import { GAP } from '../../constants/theme.js';
 import { describeRowError, getFieldLabel } from './importText.js';
 
 export default function ColumnsCard({
-  flow: { preview, options, changeOptions },
+  importState: { preview, options, changeOptions },
 }) {
   const { t } = useTranslation();
   const { fields, headers, headerRowNumber } = preview.layout;

@@ -7,15 +7,15 @@ import IconButton from '../../components/IconButton.js';
 import ListRow from '../../components/ListRow.js';
 import { COLORS } from '../../constants/theme.js';
 
-export default function FileCard({ flow }) {
+export default function FileCard({ importState }) {
   const { t } = useTranslation();
-  const layout = flow.preview?.layout;
+  const layout = importState.preview?.layout;
   return (
     <Card>
       <ListRow
         icon="document-text"
         tone="green"
-        title={flow.source.name}
+        title={importState.source.name}
         hint={
           layout &&
           t('imports.headerRow', { rowNumber: layout.headerRowNumber })
@@ -25,8 +25,8 @@ export default function FileCard({ flow }) {
             icon="close"
             color={COLORS.title}
             label={t('imports.removeFile')}
-            disabled={flow.progress?.isSaving}
-            onPress={flow.resetImport}
+            disabled={importState.progress?.isSaving}
+            onPress={importState.resetImport}
           />
         }
       />
@@ -39,11 +39,11 @@ export default function FileCard({ flow }) {
               label: name,
             }))}
             value={layout.sheetName}
-            onChange={flow.selectSheet}
+            onChange={importState.selectSheet}
           />
         </Field>
       )}
-      {!layout && <FormError form={flow} />}
+      {!layout && <FormError form={importState} />}
     </Card>
   );
 }

@@ -11,10 +11,10 @@ const RETRYABLE_CODES = [
   'preview_outdated',
 ];
 
-/** The footer of each step of `flow`. */
-export default function ImportActions({ entity, flow }) {
+/** The footer of each step of `importState`. */
+export default function ImportActions({ entity, importState }) {
   const { t } = useTranslation();
-  const { source, preview, progress, error, result } = flow;
+  const { source, preview, progress, error, result } = importState;
   const { created = 0, updated = 0, refused } = preview?.counts ?? {};
   const count = created + updated;
 
@@ -28,7 +28,7 @@ export default function ImportActions({ entity, flow }) {
           grow
           variant="secondary"
           label={t('imports.importMore')}
-          onPress={flow.resetImport}
+          onPress={importState.resetImport}
         />
         <Button
           grow
@@ -48,7 +48,7 @@ export default function ImportActions({ entity, flow }) {
             ? t('imports.confirmSkipping', { count, refused })
             : t('imports.confirm', { count })
         }
-        onPress={flow.confirmImport}
+        onPress={importState.confirmImport}
       />
     );
   }
@@ -59,14 +59,14 @@ export default function ImportActions({ entity, flow }) {
           grow
           variant="secondary"
           label={t('common.retry')}
-          onPress={() => flow.changeOptions({})}
+          onPress={() => importState.changeOptions({})}
         />
       )}
       <Button
         grow
         icon="folder-open-outline"
         label={source ? t('imports.chooseOtherFile') : t('imports.chooseFile')}
-        onPress={flow.pickFile}
+        onPress={importState.pickFile}
       />
     </>
   );

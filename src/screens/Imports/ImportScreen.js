@@ -18,8 +18,8 @@ export default function ImportScreen({ route, navigation }) {
   const entity =
     IMPORT_ENTITIES.find(name => name === route.params?.entity) ??
     IMPORT_ENTITIES[0];
-  const flow = useImport(entity);
-  const { source, preview, result } = flow;
+  const importState = useImport(entity);
+  const { source, preview, result } = importState;
   const isSplit = useIsWide() && preview && !result;
   return (
     <Screen
@@ -28,8 +28,8 @@ export default function ImportScreen({ route, navigation }) {
       subtitle={
         source ? t(`imports.entities.${entity}`) : t('imports.subtitle')
       }
-      form={preview ? flow : undefined}
-      footer={<ImportActions entity={entity} flow={flow} />}
+      form={preview ? importState : undefined}
+      footer={<ImportActions entity={entity} importState={importState} />}
     >
       {!source && (
         <>
@@ -47,8 +47,8 @@ export default function ImportScreen({ route, navigation }) {
       {source && !result && (
         <View style={[styles.panes, isSplit && styles.split]}>
           <View style={[styles.panes, isSplit && styles.pane]}>
-            <FileCard flow={flow} />
-            {preview && <ColumnsCard flow={flow} />}
+            <FileCard importState={importState} />
+            {preview && <ColumnsCard importState={importState} />}
           </View>
           {preview && (
             <View style={isSplit && styles.pane}>

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
 
-/** Words the fields that `order`, a record or a payload, has a value for. Returns the texts by label. */
+/** Formats the fields that `order`, a record or a payload, has a value for. Returns the texts by label. */
 function describeRecord(order, { records }) {
   const { type, priority, status, areaId, assigneeId } = order;
   const texts = {

@@ -17,7 +17,7 @@ function CheckInRow({ run, checkpoint, index }) {
   );
   const photoKeys = checkIns.flatMap(({ photoKey }) => photoKey ?? []);
 
-  function describeProof(checkIn) {
+  function describeVerification(checkIn) {
     if (!checkIn.isPositionVerified) {
       return t('patrol.proof.unverified');
     }
@@ -30,7 +30,7 @@ function CheckInRow({ run, checkpoint, index }) {
   const lines = checkIns.map(checkIn =>
     joinDetails(
       checkIns.length > 1 && formatTime(checkIn.at, timeZone),
-      describeProof(checkIn),
+      describeVerification(checkIn),
       checkIn.isMocked && t('patrol.mocked'),
       checkIn.issueOrderId && t('patrol.issueReported'),
       describeReceipt(checkIn.at, checkIn.receivedAt, timeZone),

@@ -28,7 +28,7 @@ export default function TrackingNotes({ run }) {
     devicePermissions.check('location').then(setPermission),
   );
 
-  const trackHere = useAction(async () => {
+  const startTracking = useAction(async () => {
     const status = await ensurePermission();
     if (status) {
       setPermission(status);
@@ -43,7 +43,7 @@ export default function TrackingNotes({ run }) {
           <Button
             variant="link"
             label={t('patrol.tracking.trackHere')}
-            onPress={trackHere}
+            onPress={startTracking}
           />
         </Note>
       );
@@ -56,7 +56,7 @@ export default function TrackingNotes({ run }) {
           <Button
             variant="link"
             label={t('common.retry')}
-            onPress={trackHere}
+            onPress={startTracking}
           />
         </Note>
       );

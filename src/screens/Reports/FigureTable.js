@@ -14,7 +14,7 @@ import { estimateTextWidth } from './textWidth.js';
 const COLLAPSED_ROW_COUNT = 8;
 const MIN_LABEL_WIDTH = 120;
 const MIN_CELL_WIDTH = 62;
-const SPARE_CELL_WIDTH = 20;
+const EXTRA_CELL_WIDTH = 20;
 const CELL_PADDING = 4;
 
 /** A row for each group and a button for each figure. Where `width` is short, labels go above. */
@@ -39,7 +39,7 @@ export default function FigureTable({ panel, rows, width, onSelect }) {
   const cellsWidth = columns.reduce((sum, { flex }) => sum + flex, 0);
   const isStacked = width - cellsWidth < MIN_LABEL_WIDTH;
   const inlineCellsWidth = Math.min(
-    cellsWidth + columns.length * SPARE_CELL_WIDTH,
+    cellsWidth + columns.length * EXTRA_CELL_WIDTH,
     width - MIN_LABEL_WIDTH,
   );
   const cellsStyle = [

@@ -6,7 +6,7 @@ import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useWorkspace } from '../../store/context.js';
-import { TEXT_FIELDS } from './useQueueWording.js';
+import { TEXT_FIELDS } from './useQueueText.js';
 
 const MULTILINE_FIELDS = ['description', 'text', 'note', 'reason'];
 

@@ -8,7 +8,7 @@ import EditItemSheet, {
   getDraftKey,
   listEditableFields,
 } from './EditItemSheet.js';
-import { useQueueWording } from './useQueueWording.js';
+import { useQueueText } from './useQueueText.js';
 
 const REMEDY_ICONS = {
   reapply: 'refresh',
@@ -22,7 +22,7 @@ export default function FailureActions({ causes, remedy }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [item] = causes;
-  const editItem = useQueueWording().getEditor(item);
+  const editItem = useQueueText().getEditor(item);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const applyToCauses = method =>

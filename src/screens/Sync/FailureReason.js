@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Note from '../../components/Note.js';
 import { describeError, describeFieldError } from '../../utils/errorText.js';
-import { useQueueWording } from './useQueueWording.js';
+import { useQueueText } from './useQueueText.js';
 
 export default function FailureReason({ item, remedy }) {
   const { t } = useTranslation();
-  const { listChanges } = useQueueWording();
+  const { listChanges } = useQueueText();
   if (item.status === 'refused') {
     const [fieldError] = Object.values(item.error.fields ?? {});
     return (

@@ -15,7 +15,7 @@ import { formatRecentTime } from '../../utils/dates.js';
 import FailureActions from './FailureActions.js';
 import FailureReason from './FailureReason.js';
 import QueueItemContent from './QueueItemContent.js';
-import { useQueueWording } from './useQueueWording.js';
+import { useQueueText } from './useQueueText.js';
 import { useRemedy } from './useRemedy.js';
 
 const STATUS_BADGES = {
@@ -29,7 +29,7 @@ const STATUS_BADGES = {
 export default function QueueGroupCard({ group }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { timeZone } = useQueueWording();
+  const { timeZone } = useQueueText();
   const { status, causes, items } = group;
   const [{ entity, recordId, occurredAt }] = causes;
   const record = useRecord(entity, recordId);

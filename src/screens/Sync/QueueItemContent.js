@@ -2,11 +2,11 @@ import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import PhotoGrid from '../../components/PhotoGrid.js';
-import { useQueueWording } from './useQueueWording.js';
+import { useQueueText } from './useQueueText.js';
 
 /** What the user entered in `items`. Items that read the same are shown once. */
 export default function QueueItemContent({ items }) {
-  const { describeItem } = useQueueWording();
+  const { describeItem } = useQueueText();
   const contents = new Map(
     items.map(item => {
       const content = {

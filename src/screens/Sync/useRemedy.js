@@ -2,7 +2,7 @@ import { commands } from '@estatecrew/domain/registry.js';
 import { useMember, useRecord, useWorkspace } from '../../store/context.js';
 import { hasFailed } from '../../store/selectors.js';
 import { listEditableFields } from './EditItemSheet.js';
-import { useQueueWording } from './useQueueWording.js';
+import { useQueueText } from './useQueueText.js';
 
 const hasNote = ({ op, payload }) => commands[op].toNote?.(payload);
 
@@ -11,7 +11,7 @@ export function useRemedy({ status, causes: [item], items }) {
   const workspace = useWorkspace();
   const member = useMember();
   const record = useRecord(item.entity, item.recordId);
-  const editItem = useQueueWording().getEditor(item);
+  const editItem = useQueueText().getEditor(item);
   if (!member || !hasFailed(item)) {
     return null;
   }

@@ -21,8 +21,8 @@ const selectKnownProject = state =>
   selectProject(state) ??
   state.projects?.find(({ id }) => id === state.projectId);
 
-/** Words queue items through the areas' `queueDescriptions`. */
-export function useQueueWording() {
+/** Describes queue items through the areas' `queueDescriptions`. */
+export function useQueueText() {
   const { t } = useTranslation();
   const descriptions = useContributions('queueDescriptions');
   const records = useAppStore(state => state.records);
