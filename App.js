@@ -5,6 +5,7 @@ import {
 import ErrorBoundary from './src/components/ErrorBoundary.js';
 import Toast from './src/components/Toast.js';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle.js';
+import { useIsLanguageReady } from './src/hooks/useIsLanguageReady.js';
 import { AreaContext } from './src/navigation/areaContext.js';
 import { AREAS } from './src/navigation/areas.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
@@ -12,11 +13,8 @@ import { PlatformContext } from './src/store/context.js';
 
 function AppContent() {
   useAppLifecycle();
-  return (
-    <ErrorBoundary>
-      <RootNavigator />
-    </ErrorBoundary>
-  );
+  const isLanguageReady = useIsLanguageReady();
+  return <ErrorBoundary>{isLanguageReady && <RootNavigator />}</ErrorBoundary>;
 }
 
 /** `platform` holds the device's adapters. `children` are drawn above the screens. */

@@ -1,17 +1,11 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { applyLanguage } from '../locales/index.js';
-import { useAppStore, usePlatform, useStoreApi } from '../store/context.js';
+import { usePlatform, useStoreApi } from '../store/context.js';
 
 /** Starts the store, and syncs when the app returns to the foreground or the network returns. */
 export function useAppLifecycle() {
   const { network } = usePlatform();
   const store = useStoreApi();
-  const language = useAppStore(state => state.settings.language);
-
-  useEffect(() => {
-    applyLanguage(language);
-  }, [language]);
 
   useEffect(() => {
     const { start, synchronize } = store.getState();

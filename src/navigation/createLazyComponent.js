@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import LoadState from '../components/LoadState.js';
+import PendingScreen from './PendingScreen.js';
 
 /**
  * Wraps the default export of `load()`. Unlike React.lazy it renders at once when
@@ -26,7 +26,11 @@ export function createLazyComponent(load) {
       return <Loaded {...props} />;
     }
     return props.route ? (
-      <LoadState error={outcome?.error} onRetry={() => setOutcome(null)} />
+      <PendingScreen
+        name={props.route.name}
+        error={outcome?.error}
+        onRetry={() => setOutcome(null)}
+      />
     ) : null;
   }
 

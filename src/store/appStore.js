@@ -135,6 +135,7 @@ export function createAppStore(platform) {
     return {
       ...NO_SESSION,
       ...actions,
+      hasSettings: false,
       isStarted: false,
       startError: null,
       isSessionExpired: false,
@@ -153,7 +154,10 @@ export function createAppStore(platform) {
               rootStorage.read('settings'),
               tokenStore.read(),
             ]);
-            set({ settings: { ...get().settings, ...settings } });
+            set({
+              settings: { ...get().settings, ...settings },
+              hasSettings: true,
+            });
             if (session) {
               await openSession(session);
             }

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import LoadState from '../components/LoadState.js';
+import Screen from '../components/Screen.js';
+
+/** The frame of the screen `name` while its code is loading, or has failed to load with `error`. */
+export default function PendingScreen({ name, error, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t([`screens.${name}`, 'app.name'])}>
+      <LoadState error={error} onRetry={onRetry} />
+    </Screen>
+  );
+}
