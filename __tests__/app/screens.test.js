@@ -5,6 +5,7 @@ import { DEMO_STAFF } from '../../dev/demo/staff.js';
 import { RECORD_SCREENS } from '../../src/constants/screens.js';
 import { AREAS } from '../../src/navigation/areas.js';
 import { navigationRef, openScreen } from '../../src/navigation/navigate.js';
+import { SCREEN_VISITS } from '../support/screenVisits.js';
 import { pressButton, setUpApp, signOut, typeText } from './support/app.js';
 
 const SCREENS = AREAS.flatMap(area => area.screens ?? []);
@@ -36,6 +37,12 @@ beforeAll(async () => {
   await app.server.call('seedDemoCommunity');
   app.launch();
   await app.signIn(DEMO_STAFF.manager.email);
+});
+
+test('the browser tour visits every registered screen', () => {
+  expect(Object.keys(SCREEN_VISITS).sort()).toEqual(
+    SCREENS.map(({ name }) => name).sort(),
+  );
 });
 
 test.each(SCREENS)('$name renders', async entry => {

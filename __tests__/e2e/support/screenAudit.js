@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const RAW_TEXT_PATTERNS = {
+  id: /[\da-f]{8}-[\da-f]{4}-/,
+  'locale key':
+    /(?<![\w@/.-])[a-z][a-zA-Z]+(\.[a-zA-Z][\w-]+)+(?![\w@.-])(?<!\.csv|\.xlsx)/,
+  'enum value':
+    /\b(InProgress|[a-z]+[A-Z][a-z]+|[a-z]+_[a-z]+)\b|^[a-z]+(-[a-z]+)+$/,
+  'ISO string': /\d{4}-\d\d-\d\d/,
+  'missing value': /\{\{|\[object |\b(undefined|null|NaN|Invalid date)\b/,
+};
+
+/** Runs in the page. Returns each visible text, and whether it leaves the viewport with no way to scroll to it. */
+function readVisibleTexts() {
+  const canScrollSideways = element =>
+    element !== null &&
+    (['auto', 'scroll'].includes(window.getComputedStyle(element).overflowX) ||
+      canScrollSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(element => element.checkVisibility({ visibilityProperty: true }))
+    .map(element => ({
+      text: element.textContent,
+      overflows:
+        element.getBoundingClientRect().right > window.innerWidth + 1 &&
+        !canScrollSideways(element),
+    }));
+}
+
+/** Waits until `page` has loaded, then checks accessibility, overflow and raw values. `name` labels a failure. */
+export async function expectFinishedScreen(page, name) {
+  await expect(
+    page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
+  ).toHaveCount(0);
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  const texts = await page.evaluate(readVisibleTexts);
+  const problems = [
+    ...violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `axe ${id}: ${html}`),
+    ),
+    ...texts
+      .filter(({ overflows }) => overflows)
+      .map(({ text }) => `horizontal overflow: ${text}`),
+    ...Object.entries(RAW_TEXT_PATTERNS).flatMap(([kind, pattern]) =>
+      texts
+        .filter(({ text }) => pattern.test(text))
+        .map(({ text }) => `${kind}: ${text}`),
+    ),
+  ];
+  expect(texts.length, name).toBeGreaterThan(0);
+  expect.soft(problems, name).toEqual([]);
+}

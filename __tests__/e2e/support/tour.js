@@ -1,0 +1,53 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { createInstance } from 'i18next';
+import { findRecords } from '../../../backend/services/reads.js';
+import { seedDemoCommunity } from '../../../dev/demo/index.js';
+import { DEMO_STAFF } from '../../../dev/demo/staff.js';
+import { signInUser } from '../../support/accounts.js';
+
+/** Returns the app's `t` function for `language`. */
+export function createTranslator(language) {
+  const directory = new URL(
+    `../../../src/locales/${language}/`,
+    import.meta.url,
+  );
+  const i18n = createInstance();
+  i18n.init({ lng: language, resources: {} });
+  for (const fileName of readdirSync(directory)) {
+    if (fileName.endsWith('.json')) {
+      const bundle = JSON.parse(readFileSync(new URL(fileName, directory)));
+      i18n.addResourceBundle(language, 'translation', bundle, true);
+    }
+  }
+  return i18n.t;
+}
+
+/** Seeds the demo community. Returns its signed-in `manager`, and `resolvePath` for an entry of SCREEN_VISITS. */
+export async function openDemoCommunity(server) {
+  await seedDemoCommunity(server);
+  const manager = await signInUser(server, { email: DEMO_STAFF.manager.email });
+  const [project] = await server.models.find('projects', {
+    filter: { createdBy: manager.id },
+  });
+  return {
+    manager,
+    async resolvePath({ path, entity, filter }) {
+      if (!entity) {
+        return path;
+      }
+      const [record] = await findRecords(server.models, project.id, entity, {
+        filter,
+      });
+      expect(record, `demo record for ${path}`).toBeDefined();
+      return path.replace(':id', record.id);
+    },
+  };
+}
+
+/** Follows `path` as the browser's Back button does, which is quicker than loading the page. */
+export const navigateInPage = (page, path) =>
+  page.evaluate(url => {
+    window.history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app/${path}`);

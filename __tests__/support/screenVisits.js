@@ -1,0 +1,121 @@
+const createRecordVisit = (entity, filter, path, ...sheetKeys) => ({
+  entity,
+  filter,
+  path,
+  sheetKeys,
+});
+const createVisit = (path, ...sheetKeys) => ({ path, sheetKeys });
+const OPEN = { closedAt: null };
+
+/**
+ * The browser tour's visits to each registered screen. `:id` in `path` is a demo record of
+ * `entity` that matches `filter`. `sheetKeys` are the locale keys of buttons that open a sheet.
+ */
+export const SCREEN_VISITS = {
+  Home: [createVisit('')],
+  NotFound: [createVisit('unknown')],
+  Orders: [createVisit('orders', 'common.filters')],
+  NewOrder: [createVisit('orders/new')],
+  OrderView: [createVisit('orders/views/overdue')],
+  OrderDetail: [
+    createRecordVisit(
+      'orders',
+      { status: 'New' },
+      'orders/:id',
+      'orders.actions.assign',
+    ),
+    createRecordVisit(
+      'orders',
+      { status: 'Completed' },
+      'orders/:id',
+      'orders.actions.reject',
+    ),
+  ],
+  EditOrder: [
+    createRecordVisit('orders', { status: 'New' }, 'orders/:id/edit'),
+  ],
+  Supervision: [createVisit('supervision', 'common.moreActions')],
+  Patrol: [createVisit('patrols', 'patrol.addExtra')],
+  PatrolRun: [
+    createRecordVisit('patrolRuns', { flagged: true }, 'patrols/:id'),
+  ],
+  Routes: [createVisit('routes')],
+  RouteEditor: [
+    createRecordVisit('routes', {}, 'route-editor/:id', 'routes.addCheckpoint'),
+  ],
+  SitePlan: [createVisit('site-plan')],
+  Scan: [createVisit('scan')],
+  Devices: [createVisit('devices')],
+  DeviceForm: [createVisit('devices/edit')],
+  DeviceDetail: [
+    createRecordVisit(
+      'devices',
+      { code: 'PUMP-002' },
+      'devices/:id',
+      'devices.inspect',
+    ),
+  ],
+  Checks: [createVisit('checks')],
+  Inspections: [createVisit('inspections')],
+  Maintenance: [createVisit('maintenance')],
+  Quality: [createVisit('quality')],
+  NewCheck: [createVisit('checks/new')],
+  CheckTask: [
+    createRecordVisit(
+      'checkTasks',
+      { ...OPEN, assigneeId: null },
+      'checks/:id',
+    ),
+    createRecordVisit('checkTasks', { status: 'done' }, 'checks/:id'),
+  ],
+  Templates: [createVisit('checklists')],
+  TemplateForm: [createVisit('checklists/edit')],
+  Schedules: [createVisit('schedules')],
+  ScheduleForm: [createVisit('schedules/edit')],
+  Collection: [
+    createVisit(
+      'collection',
+      'fees.collection.collect',
+      'fees.collection.visit',
+    ),
+  ],
+  Units: [createVisit('units')],
+  UnitForm: [createVisit('units/edit')],
+  UnitDetail: [createRecordVisit('units', {}, 'units/:id')],
+  Bills: [createVisit('bills')],
+  BillForm: [createVisit('bills/edit')],
+  GenerateBills: [createVisit('bills/generate')],
+  BillDetail: [createRecordVisit('bills', { status: 'partial' }, 'bills/:id')],
+  Receipts: [createVisit('receipts')],
+  Receipt: [createRecordVisit('payments', {}, 'receipts/:id')],
+  Handover: [createVisit('handover', 'fees.handover.count')],
+  PaymentException: [
+    createRecordVisit(
+      'paymentExceptions',
+      { status: 'open' },
+      'payment-exceptions/:id',
+      'fees.commands.applyException',
+    ),
+  ],
+  Reminders: [createVisit('reminders')],
+  Staff: [createVisit('staff', 'staff.add')],
+  MemberDetail: [
+    createRecordVisit(
+      'members',
+      { name: 'Marco Silva' },
+      'staff/:id',
+      'staff.removalActions.active',
+    ),
+  ],
+  Areas: [createVisit('areas')],
+  ProjectSettings: [createVisit('settings')],
+  Import: [createVisit('import')],
+  AuditLog: [createVisit('audit-log')],
+  Reports: [createVisit('reports', 'reports.print.action')],
+  ReportRecords: [createVisit('reports/orders/created')],
+  Profile: [createVisit('profile', 'profile.language')],
+  Projects: [createVisit('projects')],
+  AddProject: [createVisit('projects/new')],
+  Privacy: [createVisit('privacy')],
+  Unsynced: [createVisit('unsynced')],
+};
