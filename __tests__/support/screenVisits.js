@@ -52,7 +52,7 @@ export const SCREEN_VISITS = {
       'devices',
       { code: 'PUMP-002' },
       'devices/:id',
-      'devices.inspect',
+      'common.moreActions',
     ),
   ],
   Checks: [createVisit('checks')],
