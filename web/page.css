@@ -14,6 +14,14 @@ body {
     -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial,
     sans-serif;
 }
+input {
+  text-overflow: ellipsis;
+}
+/* PickerField draws the chevron that the other fields have. */
+select {
+  appearance: none;
+  font-family: inherit;
+}
 /* The ring is drawn inside its element, where no scrolling parent clips it. */
 :focus-visible {
   outline-offset: -2px;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, MIN_TARGET_SIZE, RADII, TONES } from '../constants/theme.js';
+import { COLORS, MIN_TARGET_SIZE, TONES } from '../constants/theme.js';
 import { toggleItem } from '../utils/lists.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 14,
-    borderRadius: RADII.pill,
+    paddingVertical: 6,
+    borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: COLORS.inputBorder,
     backgroundColor: COLORS.surface,

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.inputBorder,
     backgroundColor: COLORS.surface,
+    outlineColor: COLORS.action,
     fontSize: 16,
     color: COLORS.title,
   },

@@ -34,7 +34,6 @@ export default function ListScreen({
   noMatches = <NoMatches />,
   subtitle,
   actions = [],
-  addAction,
   children,
   ...screenProps
 }) {
@@ -80,7 +79,6 @@ export default function ListScreen({
       subtitle={[...listFilterLabels(filters, list.filterValues), subtitle]
         .filter(Boolean)
         .join(' · ')}
-      addAction={!hasTable && addAction}
       actions={[
         ...actions,
         exportAction,
@@ -89,8 +87,6 @@ export default function ListScreen({
           label: t('common.filters'),
           onPress: () => setIsFilterOpen(true),
         },
-        // The floating button would cover a table's cells.
-        hasTable && addAction && { icon: 'add', ...addAction },
       ]}
     >
       {hasTable ? (

@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import Field, { getInputStyle } from './Field.js';
+import Icon from './Icon.js';
 
 /** The platform's own picker, for one of a few fixed `options`. */
 export default function PickerField({ form, name, options, ...fieldProps }) {
@@ -20,6 +21,9 @@ export default function PickerField({ form, name, options, ...fieldProps }) {
             <Picker.Item key={value} value={value} label={label} />
           ))}
         </Picker>
+        {Platform.OS === 'web' && (
+          <Icon name="chevron-down" style={styles.chevron} />
+        )}
       </View>
     </Field>
   );
@@ -33,5 +37,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
     color: COLORS.title,
   },
+  chevron: { position: 'absolute', top: 13, right: 14, pointerEvents: 'none' },
   wheel: { height: 110, fontSize: 16, color: COLORS.title },
 });

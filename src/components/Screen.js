@@ -15,6 +15,7 @@ import {
   PAGE_PADDING,
 } from '../constants/theme.js';
 import { useHardwareBack } from '../hooks/useHardwareBack.js';
+import { useIsWide } from '../hooks/useIsWide.js';
 import { isTabScreen } from '../navigation/navigate.js';
 import FormError from './FormError.js';
 import IconButton from './IconButton.js';
@@ -30,12 +31,13 @@ const HEADER_OVERLAP = 40;
  *
  * - `actions`: header buttons, each `{ icon, label, onPress }`; `onBack: null` hides Back.
  * - `footer`: buttons in the bar under the thumb, with the error of `form` above them.
- * - `addAction`: `{ label, onPress }` of the floating button.
+ * - `addAction`: `{ label, onPress }` of the floating button, which a wide screen has in its header.
  * - `scrolls: false` is for content that scrolls by itself, such as RecordList.
  */
 export default function Screen({
   footer,
   form,
+  actions = [],
   addAction,
   width = 'normal',
   scrolls = true,
@@ -46,6 +48,8 @@ export default function Screen({
 }) {
   const route = useContext(NavigationRouteContext);
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const hasFloatingButton = !isWide && addAction;
   useHardwareBack(headerProps.onBack);
   const bottomInset = {
     paddingBottom: route && isTabScreen(route.name) ? 0 : insets.bottom,
@@ -57,6 +61,10 @@ export default function Screen({
       <StatusBar barStyle="light-content" />
       <ScreenHeader
         {...headerProps}
+        actions={[
+          ...actions,
+          isWide && addAction && { icon: 'add', ...addAction },
+        ]}
         overlap={overlap}
         columnStyle={columnStyle}
       />
@@ -68,7 +76,7 @@ export default function Screen({
             contentContainerStyle={[
               columnStyle,
               styles.content,
-              addAction && styles.contentAboveAddButton,
+              hasFloatingButton && styles.contentAboveAddButton,
             ]}
           >
             {children}
@@ -76,7 +84,7 @@ export default function Screen({
         ) : (
           <View style={[columnStyle, styles.body]}>{children}</View>
         )}
-        {addAction && (
+        {hasFloatingButton && (
           <IconButton
             variant="add"
             icon="add"

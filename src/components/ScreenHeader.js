@@ -37,7 +37,10 @@ export default function ScreenHeader({
       colors={HEADER_GRADIENT}
       style={[styles.header, { paddingTop: top, paddingBottom: overlap }]}
     >
-      <Row gap={isCompact ? 4 : GAP} style={[styles.row, columnStyle]}>
+      <Row
+        gap={isCompact ? 6 : GAP}
+        style={[styles.row, isCompact && styles.compactRow, columnStyle]}
+      >
         {handleBack && (
           <IconButton
             variant="header"
@@ -52,6 +55,7 @@ export default function ScreenHeader({
             color={COLORS.onBrand}
             headingLevel={1}
             numberOfLines={2}
+            style={isCompact && styles.compactTitle}
           >
             {title}
           </AppText>
@@ -80,5 +84,7 @@ const styles = StyleSheet.create({
     paddingTop: 22,
     paddingBottom: PAGE_PADDING,
   },
+  compactRow: { paddingHorizontal: GAP },
+  compactTitle: { fontSize: 17 },
   texts: { flex: 1, gap: 2 },
 });

@@ -19,7 +19,7 @@ export default function SearchBar({ value, onChange, placeholder, ...props }) {
         maxLength={100}
         value={value}
         onChangeText={onChange}
-        style={styles.input}
+        style={[styles.input, !value && styles.emptyInput]}
         {...props}
       />
       <Icon name="search" color={COLORS.caption} style={styles.icon} />
@@ -39,14 +39,17 @@ const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   input: {
     minHeight: 48,
-    paddingHorizontal: MIN_TARGET_SIZE,
+    paddingLeft: MIN_TARGET_SIZE,
+    paddingRight: MIN_TARGET_SIZE,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
+    outlineColor: COLORS.action,
     fontSize: 15,
     color: COLORS.title,
   },
+  emptyInput: { paddingRight: 8 },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

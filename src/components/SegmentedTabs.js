@@ -15,7 +15,11 @@ export default function SegmentedTabs({ options, value, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              option.label.includes(' ') && styles.wrappable,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -42,13 +46,14 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     borderRadius: RADII.input,
   },
+  // A tab of one word keeps its width, since shrinking would split the word.
+  wrappable: { flexShrink: 1 },
   selected: { backgroundColor: COLORS.action },
   label: { textAlign: 'center' },
 });

@@ -62,7 +62,9 @@ export default function NavigationItem({
 
 const styles = StyleSheet.create({
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -19,6 +19,12 @@ export const getNumberLocale = () =>
 export const formatAmount = (cents, { currency }) =>
   formatMoney(cents, { currency, locale: getNumberLocale() });
 
+// In a locale string, `{{amount, money}}` localizes the stored text of `formatNeutralMoney`.
+i18next.services.formatter.add('money', text => {
+  const [currency, decimal] = text.split(' ');
+  return formatAmount(Number(decimal.replace('.', '')), { currency });
+});
+
 /** Formats a number as the initial text of an input. */
 export const formatNumberInput = value =>
   String(value ?? '').replace('.', getDecimalSeparator(getNumberLocale()));

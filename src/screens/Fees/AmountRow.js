@@ -12,7 +12,7 @@ export default function AmountRow({
   children,
 }) {
   return (
-    <Row>
+    <Row wraps style={styles.row}>
       <AppText variant={isHeading ? 'title' : 'body'} style={styles.label}>
         {label}
       </AppText>
@@ -29,6 +29,7 @@ export default function AmountRow({
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  row: { justifyContent: 'flex-end', rowGap: 2 },
+  label: { flexGrow: 1, flexBasis: 110 },
   value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

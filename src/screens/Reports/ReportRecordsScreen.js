@@ -6,6 +6,7 @@ import FigureRecordList from './FigureRecordList.js';
 import { listPanelRows } from './panelRows.js';
 import { formatPeriod } from './reportText.js';
 import { findSectionName } from './sections.js';
+import { usePeriod } from './usePeriod.js';
 import { useReports } from './useReports.js';
 
 const NOT_FOUND = { code: 'not_found' };
@@ -30,7 +31,7 @@ export default function ReportRecordsScreen({ route: { params } }) {
   const section = findSectionName(params);
   const { reports, error, reload } = useReports(
     section ? [params.report] : [],
-    params,
+    usePeriod(params),
   );
   const isLoaded = Boolean(section && reports);
   const row = isLoaded ? findRow(params, reports, records) : undefined;

@@ -1,8 +1,3 @@
-import {
-  getCalendarPeriod,
-  parsePeriod,
-  PERIOD_PRESETS,
-} from '@estatecrew/domain/reports/periods.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
@@ -12,28 +7,24 @@ import Note from '../../components/Note.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
-import { useToday } from '../../hooks/useToday.js';
 import { useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
-import { tryParsing } from '../../utils/money.js';
 import PeriodPicker from './PeriodPicker.js';
 import PrintSheet from './PrintSheet.js';
 import ReportSection from './ReportSection.js';
 import { formatPeriod } from './reportText.js';
 import { listReportNames, SECTION_NAMES } from './sections.js';
+import { usePeriod } from './usePeriod.js';
 import { useReports } from './useReports.js';
 
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
-  const today = useToday();
   const [isPrinting, setIsPrinting] = useState(false);
   const section = SECTION_NAMES.includes(params.section)
     ? params.section
     : SECTION_NAMES[0];
-  const period =
-    tryParsing(() => parsePeriod(params)) ??
-    getCalendarPeriod(today, PERIOD_PRESETS.thisMonth);
+  const period = usePeriod(params);
   const reportNames = listReportNames(section);
   const { reports, error, reload } = useReports(reportNames, period);
   const time =

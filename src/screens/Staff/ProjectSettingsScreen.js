@@ -49,6 +49,7 @@ export default function ProjectSettingsScreen() {
       footer={
         <Button
           grow
+          icon="checkmark"
           label={t('common.save')}
           isBusy={form.isSubmitting}
           onPress={form.submit}
