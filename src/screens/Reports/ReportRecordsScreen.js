@@ -29,9 +29,10 @@ export default function ReportRecordsScreen({ route: { params } }) {
   const { t } = useTranslation();
   const records = useAppStore(state => state.records);
   const section = findSectionName(params);
+  const period = usePeriod(params);
   const { reports, error, reload } = useReports(
     section ? [params.report] : [],
-    usePeriod(params),
+    period,
   );
   const isLoaded = Boolean(section && reports);
   const row = isLoaded ? findRow(params, reports, records) : undefined;
@@ -47,7 +48,7 @@ export default function ReportRecordsScreen({ route: { params } }) {
         <FigureRecordList
           // The list starts again when its figure changes, so that the two agree.
           key={JSON.stringify([params, row?.[params.figure]])}
-          selection={params}
+          selection={{ ...params, ...period }}
           row={row}
           onRefresh={reload}
         />
