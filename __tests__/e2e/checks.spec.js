@@ -118,6 +118,10 @@ test('acceptance check 9: a failed quality item raises a rectify order that link
   await getButton(page, 'Submit quality check').click();
   await expect(getText(page, '80%')).toBeVisible();
   await getButton(failedItem, /Rectify order RG\d+/).click();
+  await expect(getText(page, 'Overflowing at the rear door')).toHaveRole(
+    'heading',
+  );
+  await expect(getText(page, 'Bins are emptied and closed')).toHaveCount(1);
   await getButton(page, 'From: Cleaning quality check').click();
   await expect(getText(page, '4 passed, 1 failed')).toBeVisible();
 

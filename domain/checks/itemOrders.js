@@ -14,24 +14,45 @@ function truncateText(text, maxLength) {
 export const findItemOrder = (task, itemId) =>
   task.itemOrders.find(link => link.itemId === itemId);
 
-/** The `createOrder` payload for the failed `answer` to `item`. `device` is the task's, if any. */
-export function buildItemOrder(task, item, { value, note, photoKeys }, device) {
-  const finding =
-    item.answer === 'number'
-      ? `${item.label}: ${formatReading(value, item.unit)}`
-      : `✗ ${item.label}`;
+const formatFinding = (item, { value }) =>
+  `${item.label}: ${item.answer === 'number' ? formatReading(value, item.unit) : '✗'}`;
+
+function buildDescription(item, answer) {
+  const finding = formatFinding(item, answer);
   const limits = formatLimits(item);
+  return [limits ? `${finding} (${limits})` : finding, answer.note?.trim()]
+    .filter(Boolean)
+    .join('\n');
+}
+
+// A pass/fail label states the expected condition, so the note names the fault better.
+function buildTitle(task, item, answer, device) {
+  const fault =
+    item.answer === 'number'
+      ? formatFinding(item, answer)
+      : answer.note?.trim().split('\n')[0];
+  const parts = fault
+    ? [device?.name, fault]
+    : [device?.name ?? task.name, formatFinding(item, answer)];
+  return truncateText(parts.filter(Boolean).join(' · '), 60);
+}
+
+/** Whether the order's `description` says only what its `source` does. */
+export const repeatsSource = ({ description, source }) =>
+  Boolean(source?.answer) &&
+  description === buildDescription(source.item, source.answer);
+
+/** The `createOrder` payload for the failed `answer` to `item`. `device` is the task's, if any. */
+export function buildItemOrder(task, item, answer, device) {
   return {
     type: task.kind === 'quality' ? 'quality-rectify' : 'equipment-repair',
-    title: truncateText(device ? `${device.name} · ${finding}` : finding, 60),
-    description: [limits ? `${finding} (${limits})` : finding, note]
-      .filter(Boolean)
-      .join('\n'),
+    title: buildTitle(task, item, answer, device),
+    description: buildDescription(item, answer),
     priority: 'normal',
     deviceId: task.deviceId,
     areaId: task.areaId,
     locationText: device?.locationText ?? null,
-    photoKeys,
+    photoKeys: answer.photoKeys,
     sourceTaskId: task.id,
     sourceItemId: item.id,
   };

@@ -17,9 +17,12 @@ export default function OrderCheckLink({ order }) {
   }
   const { kind, name, item, answer } = order.source;
   const canOpenTask = Boolean(task) || canDoKind(member, kind);
-  const laterPhotoKeys = answer?.photoKeys.filter(
-    key => !order.photoKeys.includes(key),
-  );
+  // What the order's own title and photos show is left out.
+  const remainingAnswer = answer && {
+    ...answer,
+    note: answer.note && order.title.endsWith(answer.note) ? null : answer.note,
+    photoKeys: answer.photoKeys.filter(key => !order.photoKeys.includes(key)),
+  };
   return (
     <>
       <InfoRow
@@ -34,7 +37,7 @@ export default function OrderCheckLink({ order }) {
           <AnswerDetails
             label={item.label}
             item={item}
-            answer={answer && { ...answer, photoKeys: laterPhotoKeys }}
+            answer={remainingAnswer}
           />
         </View>
       )}

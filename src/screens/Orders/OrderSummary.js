@@ -1,3 +1,4 @@
+import { repeatsSource } from '@estatecrew/domain/checks/itemOrders.js';
 import { getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,9 @@ export default function OrderSummary({ order }) {
         {order.title}
       </AppText>
       {isOrderOpen(order) && <DeadlineBar order={order} />}
-      {order.description && <AppText selectable>{order.description}</AppText>}
+      {order.description && !repeatsSource(order) && (
+        <AppText selectable>{order.description}</AppText>
+      )}
       <View>
         <View style={styles.facts}>
           <InfoRow icon="location-outline" text={formatLocation(order, area)} />
