@@ -6,6 +6,8 @@ import {
   expect,
   getButton,
   getText,
+  openTab,
+  setServerReachable,
   test,
 } from './support/fixtures.js';
 import { startTapCounter } from './support/tapCounter.js';
@@ -161,4 +163,35 @@ test('a round walked offline, with a reload and an issue, arrives complete two h
     getText(desk, 'From patrol: Night round · Pump room'),
   ).toBeVisible();
   await expect(getButton(desk, 'Photo 1 of 1').first()).toBeVisible();
+});
+
+test('the Scan tab checks in at a label, and the site plan shows without the server', async ({
+  community,
+  openApp,
+}) => {
+  const { manager, guard } = community;
+  const { path } = await createTestRun(community, {
+    checkpoints: [{ ...CHECKPOINTS[0], isIndoor: true }, CHECKPOINTS[1]],
+  });
+  await manager.post('/site-plans', {
+    photoKey: await manager.uploadPhoto(),
+    aspectRatio: 1.5,
+    anchors: [0, 1].map(x => ({ x, y: x, ...getLocation(300 * x, 200 * x) })),
+  });
+  const page = await openApp(guard);
+  const sitePlan = page.locator('img[src^="data:image/jpeg"]');
+  await jumpTo(page, 'Main gate', 0);
+  await startPatrol(page);
+  await expect(sitePlan).toBeAttached();
+  await page.goto('');
+  await openTab(page, 'Scan');
+  await getButton(page, 'Simulate scanning Main gate').click();
+  await expect(getStatistic(page, 'Coverage')).toContainText('50%');
+  await expect
+    .poll(() => manager.get(path))
+    .toMatchObject({ checkIns: [{ isByLabel: true }] });
+
+  await setServerReachable(page, false);
+  await page.reload();
+  await expect(sitePlan).toBeAttached();
 });

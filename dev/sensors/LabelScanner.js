@@ -3,6 +3,8 @@ import Button from '../../src/components/Button.js';
 import { useAppStore } from '../../src/store/context.js';
 import { selectActiveRun } from '../../src/store/patrolSelectors.js';
 
+const ignoreError = () => {};
+
 /** Adds a button to `QrScanner` for each label of the active run, which stands in for scanning it. */
 export const createLabelScanner = QrScanner =>
   function LabelScanner(props) {
@@ -21,7 +23,8 @@ export const createLabelScanner = QrScanner =>
     }, [getApi, routeId]);
     return (
       <>
-        <QrScanner {...props} />
+        {/* A missing camera must not close the scanner that holds the buttons. */}
+        <QrScanner {...props} {...(routeId && { onError: ignoreError })} />
         {labels.map(({ name, text }) => (
           <Button
             key={text}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../constants/theme.js';
 import { usePanZoom } from '../hooks/usePanZoom.js';
-import { usePhotoSource } from '../hooks/usePhotoSource.js';
+import { useSitePlanSource } from '../hooks/useSitePlanSource.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import PlanDrawing from './PlanDrawing.js';
@@ -66,7 +66,7 @@ const moveViewport = (
 });
 
 function SitePlanImage({ sitePlan, plane, size, pixelsPerMeter }) {
-  const source = usePhotoSource(sitePlan.photoKey);
+  const source = useSitePlanSource(sitePlan.photoKey);
   const { center, widthM, heightM, angle } = getPlanPlacement(sitePlan, plane);
   const [width, height] = [widthM * pixelsPerMeter, heightM * pixelsPerMeter];
   const frame = {

@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useAppStore, usePlatform, useWorkspace } from '../store/context.js';
 
+export const getRemoteSource = (api, photoKey, size = 'full') => ({
+  uri: `${api.serverUrl}/media/${photoKey}?size=${size}`,
+  headers: api.headers,
+});
+
 /** The Image source of a photo, from the device or else the server. Null while it is unavailable. */
 export function usePhotoSource(photoKey, size = 'full') {
   const { photoStore } = usePlatform();
@@ -11,10 +16,7 @@ export function usePhotoSource(photoKey, size = 'full') {
   useEffect(() => {
     if (photoKey && !isLoaded) {
       photoStore
-        .getSource(photoKey, {
-          uri: `${api.serverUrl}/media/${photoKey}?size=${size}`,
-          headers: api.headers,
-        })
+        .getSource(photoKey, getRemoteSource(api, photoKey, size))
         .then(source => source && setLoaded({ photoKey, source }));
     }
   }, [photoStore, api, photoKey, size, isLoaded, isOnline]);

@@ -1,3 +1,4 @@
+import { getRemoteSource } from '../hooks/usePhotoSource.js';
 import { html } from './printablePage.js';
 
 export const PHOTO_STYLE = `
@@ -8,10 +9,7 @@ export const PHOTO_STYLE = `
 export async function loadPrintablePhotos(photoKeys, { photoStore, api }) {
   const loadPhoto = async key => [
     key,
-    await photoStore.getDataUrl(key, {
-      uri: `${api.serverUrl}/media/${key}?size=full`,
-      headers: api.headers,
-    }),
+    await photoStore.getDataUrl(key, getRemoteSource(api, key)),
   ];
   const urls = new Map(await Promise.all(photoKeys.map(loadPhoto)));
   return keys =>

@@ -2,19 +2,50 @@ import { buildLabelFilter } from '@estatecrew/domain/checks/labels.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
 import { objectField, stringField } from '@estatecrew/domain/core/fields.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
+import { parseLabelText } from '@estatecrew/domain/patrol/labels.js';
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
+import Note from '../../components/Note.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import TextField from '../../components/TextField.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
-import { useRecordMap } from '../../store/context.js';
+import { useAppStore, useRecordMap } from '../../store/context.js';
+import { selectActiveRun } from '../../store/patrolSelectors.js';
+import { describeError } from '../../utils/errorText.js';
+import { useRecordCheckIn } from '../Patrol/useRecordCheckIn.js';
 import Viewfinder from './Viewfinder.js';
 
 const codeSchema = objectField({ code: stringField().required() });
+
+/** Checks in at a checkpoint's label, and gives any other text to `openDevice`. */
+function LabelReader({ openDevice }) {
+  const { t } = useTranslation();
+  const run = useAppStore(selectActiveRun);
+  const { recordScan } = useRecordCheckIn(run);
+  const [errorText, setErrorText] = useState(null);
+  const handleScan = useAction(async text => {
+    if (parseLabelText(text)) {
+      await recordScan(text).then(
+        () => openRecord('patrolRuns', run.id),
+        error => setErrorText(describeError(error)),
+      );
+    } else if (!openDevice(text)) {
+      setErrorText(t('scan.unknownLabel'));
+    }
+  });
+  return (
+    <>
+      <Viewfinder onScan={handleScan} />
+      {errorText && <Note role="alert" text={errorText} />}
+    </>
+  );
+}
 
 export default function ScanScreen() {
   const { t } = useTranslation();
@@ -49,7 +80,7 @@ export default function ScanScreen() {
 
   return (
     <Screen title={t('screens.Scan')} subtitle={t('scan.subtitle')}>
-      {isFocused && <Viewfinder onScan={openDevice} />}
+      {isFocused && <LabelReader openDevice={openDevice} />}
       <Card>
         <TextField
           form={form}

@@ -5,7 +5,6 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
 import Icon from '../../components/Icon.js';
-import Note from '../../components/Note.js';
 import { isPermissionUsable } from '../../constants/permissions.js';
 import { COLORS, RADII } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -13,13 +12,12 @@ import { usePermissionGate } from '../../hooks/usePermissionGate.js';
 import { usePlatform } from '../../store/context.js';
 import { describeError } from '../../utils/errorText.js';
 
-/** The camera, which starts by itself once it is allowed. `onScan(text)` returns whether it knew the label. */
+/** The camera, which starts by itself once it is allowed. */
 export default function Viewfinder({ onScan }) {
   const { t } = useTranslation();
   const { QrScanner, devicePermissions } = usePlatform();
   const { ensurePermission, permissionSheet } = usePermissionGate('camera');
   const [camera, setCamera] = useState(null);
-  const [isLabelUnknown, setIsLabelUnknown] = useState(false);
   const startCamera = useAction(async () =>
     setCamera({ isOn: Boolean(await ensurePermission()) }),
   );
@@ -55,24 +53,21 @@ export default function Viewfinder({ onScan }) {
     );
   }
   return (
-    <>
-      <View style={styles.frame}>
-        {camera && (
-          <QrScanner
-            onScan={text => setIsLabelUnknown(!onScan(text))}
-            onError={stopCamera}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        <Icon
-          name="scan-outline"
-          size={240}
-          color={COLORS.onBrand}
-          style={styles.guide}
+    <View style={styles.frame}>
+      {camera && (
+        <QrScanner
+          onScan={onScan}
+          onError={stopCamera}
+          style={StyleSheet.absoluteFill}
         />
-      </View>
-      {isLabelUnknown && <Note role="alert" text={t('scan.unknownLabel')} />}
-    </>
+      )}
+      <Icon
+        name="scan-outline"
+        size={240}
+        color={COLORS.onBrand}
+        style={styles.guide}
+      />
+    </View>
   );
 }
 
@@ -85,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.viewerBackdrop,
   },
-  guide: { opacity: 0.7 },
+  guide: { opacity: 0.7, pointerEvents: 'none' },
 });
