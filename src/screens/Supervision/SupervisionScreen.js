@@ -7,8 +7,8 @@ import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useContributions } from '../../navigation/areaContext.js';
 import OrderCard from '../Orders/OrderCard.js';
+import { useSupervisionSections } from './useSupervisionSections.js';
 
 const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
 
@@ -23,7 +23,8 @@ const renderRow = ({ item: { Component, item, heading } }) =>
     </AppText>
   );
 
-export default function SupervisionScreen() {
+/** The section that the parameter `section` names is listed first. */
+export default function SupervisionScreen({ route: { params } }) {
   const { t } = useTranslation();
   const now = useNow();
   const dueOrders = useRecords(
@@ -36,11 +37,9 @@ export default function SupervisionScreen() {
     Component: SupervisedOrder,
     items: dueOrders.filter(order => getDeadlineState(order, now) === state),
   }));
-  // A manager qualifies for every section, so these hooks run in a constant order.
-  const otherSections = useContributions('supervisionSections').map(
-    section => ({ ...section, items: section.useItems(now) }),
-  );
-  const rows = [overdue, nearDue, ...otherSections]
+  const isFirst = ({ name }) => name === params?.section;
+  const rows = [overdue, nearDue, ...useSupervisionSections(now)]
+    .sort((first, second) => isFirst(second) - isFirst(first))
     .filter(({ items }) => items.length > 0)
     .flatMap(({ name, titleKey, Component, items }) => [
       {

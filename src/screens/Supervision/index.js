@@ -7,6 +7,14 @@ export default {
       load: () => import('./SupervisionScreen.js'),
     },
   ],
+  homeCards: [
+    {
+      name: 'supervision',
+      position: 95,
+      roles: ['manager'],
+      load: () => import('./SupervisionCard.js'),
+    },
+  ],
   tiles: [
     {
       screen: 'Supervision',
