@@ -148,7 +148,7 @@ test("a clerk collects a unit's balance in at most 4 taps, and a double tap pays
     'Riverside Gardens',
     'Tower 3 · 1204',
     UNIT.ownerName,
-    '2026-12 Property fee',
+    'Dec 2026 Property fee',
     '$1,000.00',
     'Cash',
     'Amina Yusuf',

@@ -148,6 +148,29 @@ test('New Order shows open orders at its location, and keeps its draft until it 
   await expect(location).toHaveValue('');
 });
 
+test("Call resident dials the first number in the resident's phone field", async ({
+  community: { clerk, technician },
+  openApp,
+}) => {
+  await postOrder(clerk, {
+    assigneeId: technician.id,
+    residentPhone: '(202) 555-0137, evenings 555-0199',
+  });
+  const page = await openApp(technician, { path: 'orders' });
+  const dialledUrls = await page.evaluateHandle(() => {
+    const urls = [];
+    window.navigation.addEventListener('navigate', event => {
+      if (event.destination.url.startsWith('tel:')) {
+        urls.push(event.destination.url);
+        event.preventDefault();
+      }
+    });
+    return urls;
+  });
+  await getButton(page, 'Call resident').click();
+  await expect.poll(() => dialledUrls.jsonValue()).toEqual(['tel:2025550137']);
+});
+
 test("a colleague's change while a form is open loses neither side's work", async ({
   community,
   openApp,

@@ -36,6 +36,7 @@ const addComponents = area =>
  * - `effects`: `{ name, load }`, mounted while a project is open.
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
+ *   A field with `precedesLocation` stands above the location, and the others under Details.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project }), editItem?(item) }`,
  *   which words a queue item as `{ title, subtitle, lines }`, and opens it for editing

@@ -24,6 +24,10 @@ export const formatDayAndMonth = date =>
 /** Formats a month (YYYY-MM). */
 export const formatMonth = month => formatMoment(moment.utc(month), 'month');
 
+/** Formats a month (YYYY-MM) with its name abbreviated. */
+export const formatShortMonth = month =>
+  formatMoment(moment.utc(month), 'shortMonth');
+
 export const formatTime = (instant, timeZone) =>
   moment.tz(Date.parse(instant), timeZone).format('HH:mm');
 

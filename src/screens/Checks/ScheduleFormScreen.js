@@ -71,6 +71,7 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
     },
     area: { ...bindField('areaId'), options: useAreaOptions(areaId) },
   };
+  const scopeField = scopeFields[scope];
   return (
     <RecordFormScreen
       form={form}
@@ -90,7 +91,15 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
             label: t(`schedules.scopes.${value}`),
           }))}
         />
-        <SelectField key={scope} {...scopeFields[scope]} />
+        <SelectField
+          key={scope}
+          {...scopeField}
+          hint={
+            scopeField.options.length > 0
+              ? scopeField.hint
+              : t(`schedules.noOptions.${scope}`)
+          }
+        />
         <CheckAssigneeField form={form} kind={template?.kind} />
       </Card>
       <Card>

@@ -12,7 +12,7 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
-import { useProject } from '../../store/context.js';
+import { useProject, useRecordMap } from '../../store/context.js';
 import { toggleItem } from '../../utils/lists.js';
 import { formatAmount } from '../../utils/money.js';
 import AssignCollectorSheet from './AssignCollectorSheet.js';
@@ -23,6 +23,7 @@ import { useBillTable } from './useBillTable.js';
 export default function BillsScreen() {
   const { t } = useTranslation();
   const project = useProject();
+  const hasUnits = useRecordMap('units').size > 0;
   const isWide = useIsWide();
   const list = useListState({
     entity: billEntity,
@@ -73,6 +74,7 @@ export default function BillsScreen() {
         },
       ]}
       addAction={
+        hasUnits &&
         !selectedIds && {
           label: t('fees.bills.menus.add'),
           onPress: () => setSheet('add'),
@@ -107,8 +109,18 @@ export default function BillsScreen() {
         <EmptyState
           icon="receipt-outline"
           title={t('fees.bills.empty')}
-          hint={t('fees.bills.emptyHint')}
-        />
+          hint={
+            hasUnits ? t('fees.bills.emptyHint') : t('fees.bills.noUnitsHint')
+          }
+        >
+          {!hasUnits && (
+            <Button
+              icon="add"
+              label={t('fees.commands.createUnit')}
+              onPress={() => openScreen('UnitForm')}
+            />
+          )}
+        </EmptyState>
       }
       renderItem={({ item }) => (
         <BillCard

@@ -111,7 +111,13 @@ export default {
       position: 50,
     },
   ],
-  orderFields: [{ name: 'unit', load: () => import('./OrderUnitField.js') }],
+  orderFields: [
+    {
+      name: 'unit',
+      precedesLocation: true,
+      load: () => import('./OrderUnitField.js'),
+    },
+  ],
   orderLinks: [{ name: 'unit', load: () => import('./OrderUnitLink.js') }],
   supervisionSections: [
     {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useRecordMap } from '../../store/context.js';
+import { formatShortMonth } from '../../utils/dates.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
 
 const RECENT_MONTH_COUNT = 6;
@@ -34,7 +35,10 @@ export function useBillFilters() {
     {
       name: 'period',
       label: t('fees.fields.period'),
-      options: periods.map(value => ({ value, label: value })),
+      options: periods.map(value => ({
+        value,
+        label: formatShortMonth(value),
+      })),
     },
     {
       name: 'building',

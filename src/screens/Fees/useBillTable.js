@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useRecordMap } from '../../store/context.js';
+import { formatShortMonth } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import AssignCollectorSheet from './AssignCollectorSheet.js';
 import BillStatusBadge from './BillStatusBadge.js';
@@ -37,7 +38,13 @@ function useBillColumns() {
         priority: 3,
         getText: bill => findUnitLabel({ units }, bill.unitId) ?? bill.building,
       },
-      { name: 'period', width: 90, priority: 2, getText: bill => bill.period },
+      {
+        name: 'period',
+        width: 100,
+        priority: 2,
+        getText: bill => formatShortMonth(bill.period),
+        getSortValue: bill => bill.period,
+      },
       {
         name: 'item',
         width: 110,

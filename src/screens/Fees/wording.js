@@ -3,12 +3,13 @@ import {
   PAYMENT_METHODS,
 } from '@estatecrew/domain/fees/rules.js';
 import { t } from 'i18next';
-import { formatDate } from '../../utils/dates.js';
+import { formatDate, formatShortMonth } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 
 export const joinFacts = (...texts) => texts.filter(Boolean).join(' · ');
 
-export const formatCharge = ({ period, item }) => `${period} ${item}`;
+export const formatCharge = ({ period, item }) =>
+  `${formatShortMonth(period)} ${item}`;
 
 export const formatMethod = ({ method }) => t(`fees.methods.${method}`);
 

@@ -23,6 +23,10 @@ export default function OrderFields({
   const { t } = useTranslation();
   const areaOptions = useAreaOptions(form.values.areaId);
   const bindField = name => ({ form, name, label: t(`orders.fields.${name}`) });
+  const addedFields = useContributions('orderFields');
+  const renderField = ({ name, Component }) => (
+    <Component key={name} form={form} />
+  );
   return (
     <>
       <DraftNote form={form} />
@@ -38,6 +42,7 @@ export default function OrderFields({
           {...bindField('title')}
           placeholder={t('orders.titlePlaceholder')}
         />
+        {addedFields.filter(field => field.precedesLocation).map(renderField)}
         <TextField
           {...bindField('locationText')}
           isOptional
@@ -67,9 +72,7 @@ export default function OrderFields({
             options={areaOptions}
           />
         )}
-        {useContributions('orderFields').map(({ name, Component }) => (
-          <Component key={name} form={form} />
-        ))}
+        {addedFields.filter(field => !field.precedesLocation).map(renderField)}
         <TextField
           {...bindField('residentName')}
           isOptional

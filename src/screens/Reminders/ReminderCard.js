@@ -11,7 +11,8 @@ import { GAP } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../navigation/navigate.js';
-import { useWorkspace } from '../../store/context.js';
+import { useAppStore, useWorkspace } from '../../store/context.js';
+import { formatSubject } from '../Checks/checkText.js';
 
 const KIND_ICONS = {
   assign: { name: 'person-add', tone: 'violet' },
@@ -35,6 +36,12 @@ export default function ReminderCard({ reminder }) {
   const workspace = useWorkspace();
   const getMemberName = useMemberName();
   const { kind, details, text, actorId, readAt } = reminder;
+  // A schedule's tasks share one name, and differ only in their device or area.
+  const subject = useAppStore(({ records }) => {
+    const task =
+      !details.taskCount && records.checkTasks.get(reminder.recordId);
+    return task ? formatSubject(task, records) : details.title;
+  });
   const openReminder = useAction(async () => {
     openRecord(reminder.entity, reminder.recordId);
     if (!readAt) {
@@ -57,8 +64,8 @@ export default function ReminderCard({ reminder }) {
             </AppText>
             {!readAt && <Badge tone="blue" label={t('reminders.unread')} />}
           </Row>
-          {details.title && <AppText>{details.title}</AppText>}
-          {text && text !== details.title ? (
+          {subject ? <AppText>{subject}</AppText> : null}
+          {text && text !== subject ? (
             <AppText variant="detail" numberOfLines={3}>
               {text}
             </AppText>
