@@ -3,8 +3,8 @@ import { getLabelText } from '@estatecrew/domain/patrol/labels.js';
 import { Router } from 'express';
 import { DEMO_STAFF } from './demo/staff.js';
 
-/** The routes behind the dev panel. */
-export const createDevRouter = passcodeConsole =>
+/** The routes behind the dev panel. A test login first awaits `refreshDemo()`, if given. */
+export const createDevRouter = (passcodeConsole, refreshDemo) =>
   Router()
     .get('/dev/passcodes', (_request, response) =>
       response.json({ data: passcodeConsole.listEntries() }),
@@ -19,6 +19,7 @@ export const createDevRouter = passcodeConsole =>
           `staffKey ${params.staffKey} has no demo account`,
         );
       }
+      await refreshDemo?.();
       response.json({
         accessToken: await services.tokens.issueToken(user.id),
         user,

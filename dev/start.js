@@ -50,7 +50,7 @@ const dependencies = {
 await seedDemoCommunity(dependencies);
 
 const webHandler = Router()
-  .use(createDevRouter(passcodeConsole))
+  .use(createDevRouter(passcodeConsole, () => seedDemoCommunity(dependencies)))
   .get('/', (_request, response) => response.redirect('/app/'));
 const server = await startServer({ ...dependencies, webHandler });
 const vite = await createViteServer({

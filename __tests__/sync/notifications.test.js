@@ -1,10 +1,18 @@
 import { after, before, test } from 'node:test';
-import { addMilliseconds, MINUTE_MS } from '@estatecrew/domain/core/time.js';
+import {
+  addMilliseconds,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@estatecrew/domain/core/time.js';
 import { expect } from 'expect';
-import { listDeadlines } from '../../src/screens/Orders/deadlines.js';
+import * as checkDeadlines from '../../src/screens/Checks/deadlines.js';
+import * as orderDeadlines from '../../src/screens/Orders/deadlines.js';
+import * as patrolDeadlines from '../../src/screens/Patrol/deadlines.js';
 import { createProcessCoordinator } from '../../src/services/processCoordinator.js';
 import { updateNotifications } from '../../src/store/notifications.js';
+import { createTask, getDaysAgo } from '../support/checks.js';
 import { postEvent, postOrder } from '../support/orders.js';
+import { createTestRoute } from '../support/patrols.js';
 import { createTestPhone } from '../support/phone.js';
 import { startTestServer } from '../support/server.js';
 
@@ -14,9 +22,10 @@ before(async () => {
 });
 after(() => server.close());
 
-async function signInTechnician() {
-  const { manager, technician } = await server.createCommunity();
-  const phone = await createTestPhone(server).signIn(technician);
+async function signInMember(staffKey = 'technician') {
+  const community = await server.createCommunity();
+  const { manager, technician } = community;
+  const phone = await createTestPhone(server).signIn(community[staffKey]);
   const device = { status: 'granted', shownIds: [], scheduledIds: [] };
   const platform = {
     coordinator: createProcessCoordinator(),
@@ -31,11 +40,12 @@ async function signInTechnician() {
   async function synchronize() {
     await phone.synchronize();
     await updateNotifications(platform, phone.store, [
-      { deadlines: [{ listDeadlines }] },
+      { deadlines: [orderDeadlines, checkDeadlines, patrolDeadlines] },
     ]);
   }
   await synchronize();
   return {
+    community,
     manager,
     phone,
     device,
@@ -45,7 +55,7 @@ async function signInTechnician() {
 }
 
 test('each reminder is shown once, across a restart and with the same creation time', async () => {
-  const { phone, device, synchronize, assignOrder } = await signInTechnician();
+  const { phone, device, synchronize, assignOrder } = await signInMember();
   const at = server.clock.getNow();
   const orders = [];
   for (let index = 0; index < 2; index++) {
@@ -59,7 +69,7 @@ test('each reminder is shown once, across a restart and with the same creation t
 });
 
 test("the server's reminder of a deadline that the phone announced is not shown again", async () => {
-  const { phone, device, synchronize, assignOrder } = await signInTechnician();
+  const { phone, device, synchronize, assignOrder } = await signInMember();
   const { id, nearDueAt } = await assignOrder();
   await synchronize();
   expect(device.scheduledIds).toEqual([`near-due:${id}`, `overdue:${id}`]);
@@ -76,7 +86,7 @@ test("the server's reminder of a deadline that the phone announced is not shown 
 });
 
 test("the server's reminder is shown for a deadline that was never scheduled", async () => {
-  const { device, synchronize, assignOrder } = await signInTechnician();
+  const { device, synchronize, assignOrder } = await signInMember();
   device.status = 'blocked';
   const { id, nearDueAt } = await assignOrder();
   await synchronize();
@@ -89,11 +99,30 @@ test("the server's reminder is shown for a deadline that was never scheduled", a
 });
 
 test('the deadlines of a cancelled order are withdrawn', async () => {
-  const { manager, device, synchronize, assignOrder } =
-    await signInTechnician();
+  const { manager, device, synchronize, assignOrder } = await signInMember();
   const order = await assignOrder();
   await synchronize();
   await postEvent(manager, order, 'cancel', { text: 'Duplicate' });
   await synchronize();
   expect(device.scheduledIds).toEqual([]);
+});
+
+test("a member's coming patrols and checks are scheduled", async () => {
+  const { community, manager, device, synchronize } =
+    await signInMember('guard');
+  const firstRunAt = addMilliseconds(server.clock.getNow(), 2 * HOUR_MS);
+  await createTestRoute(community, { times: [firstRunAt.slice(11, 16)] });
+  const task = await createTask(manager, {
+    assigneeId: community.guard.id,
+    dueDate: getDaysAgo(server, -1).slice(0, 10),
+  });
+  await synchronize();
+  const runs = await manager.get('/patrol-runs');
+  expect(runs).toHaveLength(2);
+  expect(new Set(device.scheduledIds)).toEqual(
+    new Set([
+      `check-due:${task.id}`,
+      ...runs.map(({ id }) => `patrol-due:${id}`),
+    ]),
+  );
 });

@@ -266,7 +266,7 @@ async function seedSchedules(
       category: 'Fire equipment',
     },
     Cleaning: {
-      ...repeatWeekly(0),
+      frequency: 'daily',
       scope: 'area',
       areaId: areaIds['Tower 1'],
       assigneeId: users.inspector.id,

@@ -11,7 +11,6 @@ import { sumCents } from '@estatecrew/domain/fees/money.js';
 import { planPayments } from '@estatecrew/domain/fees/recordPayment.js';
 import { getBalanceCents } from '@estatecrew/domain/fees/rules.js';
 import { commands } from '@estatecrew/domain/registry.js';
-import { findRecords } from '../../backend/services/reads.js';
 
 const COLLECTORS = {
   'Tower 1': 'secondClerk',
@@ -31,6 +30,7 @@ const FAMILY_NAMES =
     ' ',
   );
 const MONTH_COUNT = 4;
+const PROPERTY_FEE = { item: 'Property fee', rateCentsPerM2: 240 };
 
 function getPeriod(date, monthOffset) {
   const month = new Date(`${date.slice(0, 7)}-01`);
@@ -62,7 +62,7 @@ async function createUnits({ runCommand, users }, at) {
 }
 
 export async function seedFees(demo) {
-  const { runCommand, services, project, users, now } = demo;
+  const { runCommand, listRecords, project, users, now } = demo;
   const today = toLocalDate(now, project.timeZone);
   const getPastInstant = hourCount =>
     addMilliseconds(now, -hourCount * HOUR_MS);
@@ -72,7 +72,7 @@ export async function seedFees(demo) {
       getPastInstant(6),
     );
   const findOpenBills = unit =>
-    findRecords(services.models, project.id, 'bills', {
+    listRecords('bills', {
       filter: { unitId: unit.id, closedAt: null },
       sort: ['period', 'item'],
     });
@@ -113,7 +113,7 @@ export async function seedFees(demo) {
       'manager',
       getInstant(period, 1, '08:30'),
       commands.generateBills,
-      { period, item: 'Property fee', rateCentsPerM2: 240 },
+      { period, ...PROPERTY_FEE },
     );
     // The more recent the month, the more owners have yet to pay it.
     const payers = units.filter(
@@ -216,5 +216,17 @@ export async function seedFees(demo) {
       commands.recordVisit,
       { unitId: unit.id, ...visit },
     );
+  }
+}
+
+/** Bills the current month unless it has bills. */
+export async function refreshFees({ runCommand, listRecords, project, now }) {
+  const period = toLocalDate(now, project.timeZone).slice(0, 7);
+  const [bill] = await listRecords('bills', { filter: { period }, limit: 1 });
+  if (!bill) {
+    await runCommand('manager', now, commands.generateBills, {
+      period,
+      ...PROPERTY_FEE,
+    });
   }
 }

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createServices } from '../../backend/services/index.js';
+import { findRecords } from '../../backend/services/reads.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
+import { createMemoryModels } from '../memory/models.js';
 import { seedAccounts } from './accounts.js';
 import { seedChecks } from './checks.js';
-import { seedOrders } from './orders.js';
-import { seedPatrols } from './patrol.js';
-import { seedFees } from './fees.js';
+import { refreshOrders, seedOrders } from './orders.js';
+import { refreshPatrols, seedPatrols } from './patrol.js';
+import { refreshFees, seedFees } from './fees.js';
 import { DEMO_STAFF } from './staff.js';
 
 const AREA_NAMES = [
@@ -22,34 +24,25 @@ const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
 const SEEDERS = [seedFees, seedChecks, seedPatrols, seedOrders, seedAccounts];
+const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];
 
-async function createDemo(dependencies) {
+async function createDemo(dependencies, getCommunity) {
   const clock = createAdjustableClock();
   const services = createServices({ ...dependencies, clock });
   const now = dependencies.clock.getNow();
-  clock.setNow(addMilliseconds(now, -COMMUNITY_AGE_MS));
-  const { project, users } = await insertCommunity(services, DEMO_STAFF, {
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-  });
+  const { project, users } = await getCommunity({ services, clock, now });
   const projectId = project.id;
-  const areaIds = Object.fromEntries(
-    AREA_NAMES.map(name => [name, randomUUID()]),
-  );
-  await services.transactions.runOperation(
-    { projectId },
-    function* insertAreas({ records }) {
-      AREA_NAMES.forEach(name =>
-        records.insert('areas', { id: areaIds[name], name, archivedAt: null }),
-      );
-    },
-  );
+  const listRecords = (entity, query = {}) =>
+    findRecords(services.models, projectId, entity, query);
+  const areas = await listRecords('areas');
   return {
     services,
     clock,
     now,
     project,
     users,
-    areaIds,
+    areaIds: Object.fromEntries(areas.map(({ name, id }) => [name, id])),
+    listRecords,
     /** Runs `command` as the DEMO_STAFF member `staffKey` at the instant `at`, on `record` if given. */
     async runCommand(staffKey, at, command, body, record) {
       clock.setNow(at);
@@ -75,15 +68,67 @@ async function createDemo(dependencies) {
   };
 }
 
-/** Creates the demo community through the real commands, unless it exists. */
-export async function seedDemoCommunity(dependencies) {
-  const [manager] = await dependencies.models.find('users', {
-    filter: { email: DEMO_STAFF.manager.email },
+async function insertDemoCommunity({ services, clock, now }) {
+  clock.setNow(addMilliseconds(now, -COMMUNITY_AGE_MS));
+  const community = await insertCommunity(services, DEMO_STAFF, {
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  if (!manager) {
-    const demo = await createDemo(dependencies);
-    for (const seed of SEEDERS) {
-      await seed(demo);
-    }
+  await services.transactions.runOperation(
+    { projectId: community.project.id },
+    function* insertAreas({ records }) {
+      AREA_NAMES.forEach(name =>
+        records.insert('areas', { id: randomUUID(), name, archivedAt: null }),
+      );
+    },
+  );
+  return community;
+}
+
+async function findStaffUser({ models }, staffKey) {
+  const [user] = await models.find('users', {
+    filter: { email: DEMO_STAFF[staffKey].email },
+  });
+  return user;
+}
+
+async function findDemoCommunity({ services }) {
+  const users = {};
+  for (const staffKey of Object.keys(DEMO_STAFF)) {
+    users[staffKey] = await findStaffUser(services, staffKey);
+  }
+  const [project] = await services.models.find('projects', {
+    filter: { createdBy: users.manager.id },
+    sort: ['createdAt'],
+  });
+  return { project, users };
+}
+
+/**
+ * Runs the seeders' commands in memory, which spares some 3,000 queries, and stores
+ * the result in one transaction, so that an interrupted start leaves no partial demo.
+ */
+async function storeDemoCommunity(dependencies) {
+  const models = createMemoryModels();
+  const demo = await createDemo(
+    { ...dependencies, models },
+    insertDemoCommunity,
+  );
+  for (const seed of SEEDERS) {
+    await seed(demo);
+  }
+  await dependencies.models.withLock('demo', models.copyTo);
+}
+
+/** Creates the demo community unless it exists, and gives each role work for the present. */
+export async function seedDemoCommunity(dependencies) {
+  if (!(await findStaffUser(dependencies, 'manager'))) {
+    await storeDemoCommunity(dependencies);
+  }
+  const demo = await createDemo(dependencies, findDemoCommunity);
+  for (const refresh of REFRESHERS) {
+    // A user of the demo may have removed the staff that a step acts as.
+    await refresh(demo).catch(error =>
+      console.warn(`${refresh.name} was skipped: ${error.message}`),
+    );
   }
 }

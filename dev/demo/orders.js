@@ -11,7 +11,6 @@ import {
 } from '@estatecrew/domain/orders/commands.js';
 import { DUE_HOURS } from '@estatecrew/domain/orders/rules.js';
 import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
-import { findRecords } from '../../backend/services/reads.js';
 import { AREA_LOCATIONS, ORDER_CASES } from './orderCases.js';
 import { drawPicture } from './pictures.js';
 
@@ -148,51 +147,69 @@ async function seedOrder(demo, plan, index) {
   }
 }
 
-async function readOldReminders({ services, project, users, now, runCommand }) {
+async function readOldReminders({ users, now, listRecords, runCommand }) {
   for (const [staffKey, user] of Object.entries(users)) {
-    const reminders = await findRecords(
-      services.models,
-      project.id,
-      'reminders',
-      {
-        filter: {
-          userId: user.id,
-          entity: 'orders',
-          createdAt: { lt: addMilliseconds(now, -DAY_MS) },
-        },
+    const reminders = await listRecords('reminders', {
+      filter: {
+        userId: user.id,
+        entity: 'orders',
+        createdAt: { lt: addMilliseconds(now, -DAY_MS) },
       },
-    );
+    });
     await runCommand(staffKey, now, markRemindersRead, {
       ids: reminders.map(({ id }) => id),
     });
   }
 }
 
-/** Three months of closed orders, and recent ones in every status. It needs the demo's units and devices. */
-export async function seedOrders(demo) {
-  const listRecords = (entity, sort) =>
-    findRecords(demo.services.models, demo.project.id, entity, { sort });
-  const scope = {
-    ...demo,
-    units: await listRecords('units', ['building', 'room']),
-    devices: await listRecords('devices'),
-    getPhotoKeys: createPhotoCache(demo),
-  };
-  const plans = [
-    ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) =>
-      planPastOrder(demo, index),
-    ),
-    ...RECENT_ORDERS.map(([caseName, priority, ageHours, assignee, kinds]) => ({
+/** Plans the RECENT_ORDERS that are younger than `maxAgeHours`. */
+const planRecentOrders = ({ now }, maxAgeHours = Infinity) =>
+  RECENT_ORDERS.filter(([, , ageHours]) => ageHours < maxAgeHours).map(
+    ([caseName, priority, ageHours, assignee, kinds]) => ({
       orderCase: ORDER_CASES[caseName],
-      createdAt: addMilliseconds(demo.now, -ageHours * HOUR_MS),
+      createdAt: addMilliseconds(now, -ageHours * HOUR_MS),
       durationMs: ageHours * HOUR_MS,
       priority,
       assignee,
       kinds,
-    })),
-  ];
+    }),
+  );
+
+/** `firstIndex` varies the units at which the orders of `plans` arise. */
+async function seedPlans(demo, plans, firstIndex = 0) {
+  const scope = {
+    ...demo,
+    units: await demo.listRecords('units', { sort: ['building', 'room'] }),
+    devices: await demo.listRecords('devices'),
+    getPhotoKeys: createPhotoCache(demo),
+  };
   for (const [index, plan] of plans.entries()) {
-    await seedOrder(scope, plan, index);
+    await seedOrder(scope, plan, firstIndex + index);
   }
+}
+
+/** Three months of closed orders, and recent ones in every status. It needs the demo's units and devices. */
+export async function seedOrders(demo) {
+  await seedPlans(demo, [
+    ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) =>
+      planPastOrder(demo, index),
+    ),
+    ...planRecentOrders(demo),
+  ]);
   await readOldReminders(demo);
+}
+
+/** Adds the orders of the last few hours if there has been none for a day. */
+export async function refreshOrders(demo) {
+  const [recentOrder] = await demo.listRecords('orders', {
+    filter: { createdAt: { gte: addMilliseconds(demo.now, -DAY_MS) } },
+    limit: 1,
+  });
+  if (!recentOrder) {
+    await seedPlans(
+      demo,
+      planRecentOrders(demo, 7),
+      new Date(demo.now).getUTCDate(),
+    );
+  }
 }

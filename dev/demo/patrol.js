@@ -10,6 +10,7 @@ import { createRoute } from '@estatecrew/domain/patrol/routeCommands.js';
 import {
   getDistanceM,
   getExpectedSteps,
+  getStartState,
   START_WINDOW_MS,
 } from '@estatecrew/domain/patrol/rules.js';
 import {
@@ -25,11 +26,12 @@ import {
   recordTrack,
   WALKING_SPEED,
 } from '../sensors/tracks.js';
+import { fillPatrolHistory } from './patrolHistory.js';
 import { drawPicture } from './pictures.js';
 import { getSiteLocation } from './site.js';
 import { drawSitePlan, SITE_PLAN_FIELDS } from './sitePlan.js';
 
-const HISTORY_DAY_COUNT = 4;
+const TRACKED_DAY_COUNT = 2;
 const GUARD_KEYS = ['guard', 'secondGuard'];
 const NO_SIGNAL_RADIUS_M = 60;
 
@@ -134,7 +136,7 @@ async function walkRun(demo, run, { checkpoints }, seed, variant) {
 
 export async function seedPatrols(demo) {
   const { services, clock, now, project, users, runCommand } = demo;
-  const createdAt = addMilliseconds(now, -HISTORY_DAY_COUNT * DAY_MS);
+  const createdAt = addMilliseconds(now, -TRACKED_DAY_COUNT * DAY_MS);
   const guardIds = GUARD_KEYS.map(key => users[key].id);
   const routes = [];
   for (const route of ROUTES) {
@@ -149,6 +151,11 @@ export async function seedPatrols(demo) {
     ...SITE_PLAN_FIELDS,
     photoKey: await demo.uploadPhoto('manager', await drawSitePlan()),
   });
+  await fillPatrolHistory(
+    demo,
+    routes,
+    addMilliseconds(createdAt, -START_WINDOW_MS),
+  );
   for (let at = createdAt; at <= now; at = addMilliseconds(at, DAY_MS)) {
     clock.setNow(at);
     await services.transactions.runOperation(
@@ -157,9 +164,9 @@ export async function seedPatrols(demo) {
     );
   }
 
-  const pastRuns = await services.models.find('patrolRuns', {
+  const pastRuns = await demo.listRecords('patrolRuns', {
     filter: {
-      projectId: project.id,
+      status: 'scheduled',
       scheduledAt: { lt: addMilliseconds(now, -START_WINDOW_MS) },
     },
     sort: ['scheduledAt'],
@@ -176,5 +183,26 @@ export async function seedPatrols(demo) {
       );
     }
   }
-  await runCommand('manager', now, createPatrolRun, { routeId: routes[0].id });
+}
+
+/** Ends the runs that passed while the server was stopped, and leaves one that can be started now. */
+export async function refreshPatrols(demo) {
+  const { now, clock, listRecords, runCommand } = demo;
+  const routes = await listRecords('routes', {
+    filter: { archivedAt: null },
+    sort: ['name'],
+  });
+  clock.setNow(now);
+  await fillPatrolHistory(demo, routes, addMilliseconds(now, -START_WINDOW_MS));
+  const runs = await listRecords('patrolRuns', {
+    filter: { status: 'scheduled' },
+  });
+  if (
+    routes.length > 0 &&
+    !runs.some(run => getStartState(run, now) === 'open')
+  ) {
+    await runCommand('manager', now, createPatrolRun, {
+      routeId: routes[0].id,
+    });
+  }
 }

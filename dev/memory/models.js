@@ -110,6 +110,22 @@ export function createMemoryModels() {
       return true;
     },
 
+    /** Inserts the users and the only project's records into the models `target`. */
+    async copyTo(target) {
+      const { users, projectSequences, processedCommands, ...projectTables } =
+        tables;
+      for (const user of users.values()) {
+        await target.insert('users', user);
+      }
+      await target.commit({
+        expectedChangeSeq: 0,
+        sequence: [...projectSequences.values()][0],
+        writes: Object.entries(projectTables).flatMap(([table, rows]) =>
+          Array.from(rows.values(), row => ({ table, isInsert: true, row })),
+        ),
+      });
+    },
+
     withLock: (key, work) => lock.acquire(key, () => work(models)),
     withProjectLock: (projectId, work) => models.withLock(projectId, work),
   };
