@@ -4,6 +4,7 @@ import pg from 'pg';
 import { SettingError } from './settings.js';
 
 const { builtins } = pg.types;
+const TEXT_ARRAY_OID = 1009;
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 
@@ -11,12 +12,21 @@ const STATEMENT_TIMEOUT_MS = 60_000;
 const parseInstant = text =>
   `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
 
+const parseAnyTextArray = pg.types.getTypeParser(TEXT_ARRAY_OID);
+
+// pg's parser reads a character at a time, which lists of ids and roles do not need.
+const parseTextArray = text =>
+  /^\{[a-z\d,-]*\}$/.test(text)
+    ? (text.match(/[^{,}]+/g) ?? [])
+    : parseAnyTextArray(text);
+
 export function createPool(databaseUrl, logger, maxConnectionCount) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(builtins.INT8, Number);
   types.setTypeParser(builtins.NUMERIC, Number);
   types.setTypeParser(builtins.DATE, String);
   types.setTypeParser(builtins.TIMESTAMPTZ, parseInstant);
+  types.setTypeParser(TEXT_ARRAY_OID, parseTextArray);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
