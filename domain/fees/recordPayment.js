@@ -84,16 +84,22 @@ function describeMoney({ payload, project, actor, at, createId }) {
 }
 
 /** Returns the `entity` record that already holds `money`. Throws if other money has its id or number. */
-function* findRepeat({ records, recordId, payload }, entity, money) {
+function* findRepeat(
+  { records, recordId, payload, receivedAt },
+  entity,
+  money,
+) {
   const { id, temporaryReceiptNo } = money;
   if (!payload.id && !temporaryReceiptNo) {
     return null;
   }
-  const [existing] = yield* records.find(entity, {
-    filter: temporaryReceiptNo
-      ? { or: [{ id }, { temporaryReceiptNo }] }
-      : { id },
-  });
+  // The app's ids follow from its numbers, so it need not scan its cache for the number.
+  const [existing] =
+    temporaryReceiptNo && receivedAt
+      ? yield* records.find(entity, {
+          filter: { or: [{ id }, { temporaryReceiptNo }] },
+        })
+      : [yield* records.get(entity, id)];
   if (
     existing &&
     ((existing.billId ?? recordId) !== recordId ||

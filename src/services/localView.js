@@ -5,17 +5,39 @@ import {
 } from '@estatecrew/domain/core/execute.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { commands } from '@estatecrew/domain/registry.js';
+import { shallow } from 'zustand/vanilla/shallow';
 import { listUnsentItems } from './queueOrder.js';
 
-/** Runs a queue item's command on `records`, and returns `{ result, changes }` or throws its refusal. */
+// By queue item: the `reads` of its last replay, and the `writes` that followed from them.
+const lastReplays = new WeakMap();
+
+const answerRead = (records, { entity, id, query }) =>
+  query ? runQuery(records[entity].values(), query) : records[entity].get(id);
+
+const isReadCurrent = (records, { request, answer, queriedMap }) =>
+  request.query
+    ? records[request.entity] === queriedMap ||
+      shallow(answerRead(records, request), answer)
+    : answerRead(records, request) === answer;
+
+/**
+ * Runs a queue item's command on `records`, and returns `{ result, changes }` or throws
+ * its refusal. It appends what the command reads to `reads`.
+ */
 export function runLocally(
   records,
   { userId, projectId },
   { op, localId, recordId, payload, occurredAt },
-  execute = executeCommand,
+  { execute = executeCommand, reads = [] } = {},
 ) {
-  const project = records.projects.get(projectId);
-  const actor = records.members.get(userId);
+  function readRecords(request) {
+    const answer = answerRead(records, request);
+    const queriedMap = request.query && records[request.entity];
+    reads.push({ request, answer, queriedMap });
+    return answer;
+  }
+  const project = readRecords({ entity: 'projects', id: projectId });
+  const actor = readRecords({ entity: 'members', id: userId });
   if (!project || !actor) {
     throw new DomainError(
       'not_found',
@@ -38,20 +60,15 @@ export function runLocally(
   });
   let step = generator.next();
   while (!step.done) {
-    const { entity, id, query } = step.value;
-    step = generator.next(
-      query
-        ? runQuery(records[entity].values(), query)
-        : records[entity].get(id),
-    );
+    step = generator.next(readRecords(step.value));
   }
   return step.value;
 }
 
 /** Returns the changes that `item` makes to `records`, or null if they refuse it. */
-export function tryLocally(records, identity, item, execute) {
+export function tryLocally(records, identity, item, options) {
   try {
-    return runLocally(records, identity, item, execute).changes;
+    return runLocally(records, identity, item, options).changes;
   } catch (error) {
     // A defect in one command must not keep the app from starting and sending its queue.
     if (!(error instanceof DomainError)) {
@@ -75,6 +92,31 @@ function* executeQueued(command, input) {
   }
 }
 
+/** Lists the `{ entity, record }` that `item` writes. Its command runs again only if what it read has changed. */
+function listWrites(records, identity, item, isUnsynced) {
+  const last = lastReplays.get(item);
+  if (last?.reads.every(read => isReadCurrent(records, read))) {
+    return last.writes;
+  }
+  const reads = [];
+  const changes =
+    tryLocally(records, identity, item, { execute: executeQueued, reads }) ??
+    [];
+  const writes = changes.map(({ entity, record, previous }) => {
+    const draftNumber = item.created.find(
+      ({ id }) => id === record.id,
+    )?.draftNumber;
+    // The cached version may already count this command, if its reply was lost.
+    const version =
+      item.version && !item.predecessorId && record.id === item.recordId
+        ? Math.max(previous.version, item.version + 1)
+        : record.version;
+    return { entity, record: { draftNumber, ...record, version, isUnsynced } };
+  });
+  lastReplays.set(item, { reads, writes });
+  return writes;
+}
+
 /**
  * Returns `baseRecords` with the queue's `items` replayed over them. A record that
  * an unsent command changed has `isUnsynced`, and one that it created `draftNumber`.
@@ -86,21 +128,6 @@ export function replayItems(baseRecords, identity, items) {
       records[entity] = new Map(baseRecords[entity]);
     }
     records[entity].set(record.id, record);
-  }
-
-  function applyItem(item, isUnsynced) {
-    const changes = tryLocally(records, identity, item, executeQueued) ?? [];
-    for (const { entity, record, previous } of changes) {
-      const draftNumber = item.created.find(
-        ({ id }) => id === record.id,
-      )?.draftNumber;
-      // The cached version may already count this command, if its reply was lost.
-      const version =
-        item.version && !item.predecessorId && record.id === item.recordId
-          ? Math.max(previous.version, item.version + 1)
-          : record.version;
-      setRecord(entity, { draftNumber, ...record, version, isUnsynced });
-    }
   }
 
   const unsentItems = new Set(listUnsentItems(items));
@@ -126,7 +153,9 @@ export function replayItems(baseRecords, identity, items) {
       serverRecord.id ===
         command.getSubstituteId?.(item.recordId, identity.userId);
     if (isUnsynced || (item.status === 'acknowledged' && !isSubstituted)) {
-      applyItem(item, isUnsynced);
+      listWrites(records, identity, item, isUnsynced).forEach(
+        ({ entity, record }) => setRecord(entity, record),
+      );
     }
     if (serverRecord) {
       setRecord(resultEntity, serverRecord);

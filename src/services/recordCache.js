@@ -1,5 +1,6 @@
 import {
   addMilliseconds,
+  HOUR_MS,
   WORKING_SET_MS,
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
@@ -13,6 +14,8 @@ const EMPTY_STATE = {
   epochId: null,
   chunkCount: 0,
 };
+
+const getHour = instant => Math.floor(Date.parse(instant) / HOUR_MS);
 
 export const createEmptyRecords = () =>
   Object.fromEntries(Object.keys(entities).map(name => [name, new Map()]));
@@ -33,7 +36,7 @@ export function createRecordCache(storage) {
     state = EMPTY_STATE;
     records = createEmptyRecords();
     chunks = [];
-    chunksByRecord = new Map();
+    chunksByRecord = createEmptyRecords();
     unsavedChunks.clear();
   }
 
@@ -53,24 +56,27 @@ export function createRecordCache(storage) {
       const { entity, items } = stored.get(String(index));
       const chunk = { index, entity, ids: new Set() };
       chunks.push(chunk);
+      records[entity] ??= new Map();
+      chunksByRecord[entity] ??= new Map();
       for (const record of items) {
-        (records[entity] ??= new Map()).set(record.id, record);
+        records[entity].set(record.id, record);
         chunk.ids.add(record.id);
-        chunksByRecord.set(entity + record.id, chunk);
+        chunksByRecord[entity].set(record.id, chunk);
       }
     }
   }
 
-  function findChunkWithSpace(entity) {
-    const chunk = chunks.find(
-      ({ ids, entity: chunkEntity }) =>
-        ids.size === 0 || (chunkEntity === entity && ids.size < CHUNK_SIZE),
-    ) ?? {
-      index: chunks.length,
-      ids: new Set(),
-    };
-    chunks[chunk.index] = Object.assign(chunk, { entity });
-    return chunk;
+  /** Yields the chunk for each further record of `entity`, in one pass over the chunks. */
+  function* findChunksWithSpace(entity) {
+    for (let index = 0; ; index++) {
+      const chunk = (chunks[index] ??= { index, ids: new Set() });
+      if (chunk.ids.size === 0) {
+        chunk.entity = entity;
+      }
+      while (chunk.entity === entity && chunk.ids.size < CHUNK_SIZE) {
+        yield chunk;
+      }
+    }
   }
 
   /** Applies `edits`, a list of `[id, record]` in which a null record is a removal. */
@@ -80,17 +86,18 @@ export function createRecordCache(storage) {
     }
     const entityRecords = new Map(records[entity]);
     records = { ...records, [entity]: entityRecords };
+    const entityChunks = (chunksByRecord[entity] ??= new Map());
+    const chunksWithSpace = findChunksWithSpace(entity);
     for (const [id, record] of edits) {
       const chunk =
-        chunksByRecord.get(entity + id) ??
-        (record && findChunkWithSpace(entity));
+        entityChunks.get(id) ?? (record && chunksWithSpace.next().value);
       if (record) {
         entityRecords.set(id, record);
-        chunksByRecord.set(entity + id, chunk);
+        entityChunks.set(id, chunk);
         chunk.ids.add(id);
       } else {
         entityRecords.delete(id);
-        chunksByRecord.delete(entity + id);
+        entityChunks.delete(id);
         chunk?.ids.delete(id);
       }
       if (chunk) {
@@ -121,10 +128,12 @@ export function createRecordCache(storage) {
     if (resetRequired) {
       removeRecords(() => true);
     }
+    const oldestClosedAt = addMilliseconds(serverTime, -WORKING_SET_MS);
+    const isExpired = ({ closedAt }) => closedAt && closedAt < oldestClosedAt;
     Object.entries(changes).forEach(([entity, items]) =>
       applyEdits(
         entity,
-        items.map(record => [record.id, record]),
+        items.map(record => [record.id, isExpired(record) ? null : record]),
       ),
     );
     Object.entries(removedIds).forEach(([entity, ids]) =>
@@ -133,8 +142,10 @@ export function createRecordCache(storage) {
         ids.map(id => [id, null]),
       ),
     );
-    const oldestClosedAt = addMilliseconds(serverTime, -WORKING_SET_MS);
-    removeRecords(({ closedAt }) => closedAt && closedAt < oldestClosedAt);
+    // This reads the whole cache, so it is done once an hour rather than for each page.
+    if (getHour(serverTime) !== getHour(state.serverTime)) {
+      removeRecords(isExpired);
+    }
     state = {
       cursor,
       isComplete: !hasMore || (state.isComplete && !resetRequired),
