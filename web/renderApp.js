@@ -8,6 +8,10 @@ export function renderApp(Root) {
     display: 'block',
   });
   document.fonts.add(iconFont);
+  // Otherwise the download starts at the first icon, and competes with the screens' code.
+  iconFont
+    .load()
+    .catch(error => console.warn('icon font is unavailable', error));
   i18next.on('languageChanged', language => {
     document.documentElement.lang = language;
   });

@@ -1,20 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
-import { usePlatform } from '../store/context.js';
 import { useContributions } from './areaContext.js';
-import { AREAS } from './areas.js';
 import { buildLinking } from './linking.js';
 import { isTabScreen, navigationRef } from './navigate.js';
 import { addPaneHistory } from './paneHistory.js';
 import ScreenLayout from './ScreenLayout.js';
 import Sidebar from './Sidebar.js';
 import TabBar from './TabBar.js';
+import { usePreloading } from './usePreloading.js';
 import { useTabs } from './useTabs.js';
 
 const Stack = createNativeStackNavigator();
@@ -24,9 +23,6 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: COLORS.page },
 };
 const SCREEN_OPTIONS = { headerShown: false };
-const LAZY_COMPONENTS = AREAS.flatMap(area => Object.values(area).flat())
-  .filter(({ load }) => load)
-  .map(({ Component }) => Component);
 
 const renderScreenLayout = props => <ScreenLayout {...props} />;
 const renderTabBar = props => <TabBar {...props} />;
@@ -49,10 +45,26 @@ function TabNavigator() {
   );
 }
 
+const StackNavigator = memo(function StackNavigator() {
+  const screens = useContributions('screens');
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {screens
+        .filter(({ name }) => !isTabScreen(name))
+        .map(({ name, Component }) => (
+          <Stack.Screen key={name} name={name} component={Component} />
+        ))}
+    </Stack.Navigator>
+  );
+});
+
 export default function ProjectNavigator({ initialState }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { MapView, QrScanner } = usePlatform();
   const screens = useContributions('screens');
   const effects = useContributions('effects');
   const linking = useMemo(
@@ -60,26 +72,10 @@ export default function ProjectNavigator({ initialState }) {
     [screens, isWide],
   );
   const content = useRef(null);
-  const [{ activeScreen, routes }, setLocation] = useState({ routes: [] });
-  const updateLocation = () =>
-    setLocation({
-      activeScreen: navigationRef.getCurrentRoute().name,
-      routes: navigationRef.getRootState().routes,
-    });
-
-  // Every screen is loaded after the first one, so that losing the network blocks none.
-  useEffect(() => {
-    const loadAll = () =>
-      Promise.allSettled(
-        [...LAZY_COMPONENTS, MapView, QrScanner].map(Component =>
-          Component?.preload?.(),
-        ),
-      );
-    screens
-      .find(({ name }) => name === activeScreen)
-      ?.Component.preload()
-      .then(loadAll, loadAll);
-  }, [screens, activeScreen, MapView, QrScanner]);
+  const [routes, setRoutes] = useState([]);
+  const updateRoutes = () => setRoutes(navigationRef.getRootState().routes);
+  const [firstScreen, setFirstScreen] = useState(null);
+  usePreloading(screens.find(({ name }) => name === firstScreen)?.Component);
 
   return (
     <NavigationContainer
@@ -93,28 +89,21 @@ export default function ProjectNavigator({ initialState }) {
             .filter(Boolean)
             .join(' · '),
       }}
-      onReady={updateLocation}
-      onStateChange={updateLocation}
+      onReady={() => {
+        setFirstScreen(navigationRef.getCurrentRoute().name);
+        updateRoutes();
+      }}
+      onStateChange={updateRoutes}
     >
       <View style={styles.layout}>
         {isWide && (
           <Sidebar routes={routes} onLeave={() => content.current.focus()} />
         )}
         <View ref={content} role="main" tabIndex={-1} style={styles.content}>
-          <Stack.Navigator
-            screenOptions={SCREEN_OPTIONS}
-            screenLayout={renderScreenLayout}
-          >
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {screens
-              .filter(({ name }) => !isTabScreen(name))
-              .map(({ name, Component }) => (
-                <Stack.Screen key={name} name={name} component={Component} />
-              ))}
-          </Stack.Navigator>
+          <StackNavigator />
         </View>
       </View>
-      {activeScreen &&
+      {firstScreen &&
         effects.map(({ name, Component }) => <Component key={name} />)}
     </NavigationContainer>
   );

@@ -32,6 +32,7 @@ export const createBrowserPlatform = () => ({
   filePicker,
   documentPrinter,
   copyText: text => navigator.clipboard.writeText(text),
+  onScreensLoaded: () => document.body.setAttribute('data-screens-loaded', ''),
   MapView: createLazyComponent(
     () => import('../../src/components/PlanView.js'),
   ),

@@ -77,10 +77,14 @@ export const test = baseTest.extend({
   },
 });
 
+/** Waits until the app has loaded the code of every screen. */
+export const waitForScreens = page =>
+  page.locator('body[data-screens-loaded]').waitFor();
+
 /** Airplane mode. It first lets the app finish loading its screens. */
 export async function setOffline(page, isOffline) {
   if (isOffline) {
-    await page.waitForLoadState('networkidle');
+    await waitForScreens(page);
   }
   await page.context().setOffline(isOffline);
 }
