@@ -1,14 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { TEXT_STYLES } from '../constants/theme.js';
 
 /** `variant` is a key of TEXT_STYLES. */
-export default function AppText({
-  variant = 'body',
-  color,
-  headingLevel,
-  style,
-  ...props
-}) {
+function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
   const headingProps = headingLevel && {
     role: 'heading',
     'aria-level': headingLevel,
@@ -21,5 +16,7 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, text: { flexShrink: 1 } });

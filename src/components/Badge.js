@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII, TONES } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
-export default function Badge({ label, icon, tone = 'grey', isUpperCase }) {
+function Badge({ label, icon, tone = 'grey', isUpperCase }) {
   const { fill, text } = TONES[tone];
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: fill }]}>
@@ -19,6 +20,8 @@ export default function Badge({ label, icon, tone = 'grey', isUpperCase }) {
     </Row>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII, TONES } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
 import Touchable from './Touchable.js';
 
 const LABEL_COLORS = {
@@ -13,7 +14,7 @@ const LABEL_COLORS = {
 };
 
 /** `grow` is its share of a row's width. `tone` colours the icon. */
-export default function Button({
+function Button({
   label,
   icon,
   variant = 'primary',
@@ -50,6 +51,8 @@ export default function Button({
     </Touchable>
   );
 }
+
+export default memoWithHandlers(Button, ['onPress']);
 
 const styles = StyleSheet.create({
   button: {

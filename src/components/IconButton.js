@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII, SHADOWS } from '../constants/theme.js';
 import Icon from './Icon.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
 import Touchable from './Touchable.js';
 
 /** `variant`: plain, outlined, header (on the gradient) or add (the floating button). */
-export default function IconButton({
+function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -27,6 +28,8 @@ export default function IconButton({
     </Touchable>
   );
 }
+
+export default memoWithHandlers(IconButton, ['onPress']);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE } from '../constants/theme.js';
 import AppText from './AppText.js';
@@ -5,7 +6,7 @@ import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 /** An icon and a line of detail, as a link with `onPress`. Renders nothing without `text`. */
-export default function InfoRow({ icon, text, onPress, numberOfLines }) {
+function InfoRow({ icon, text, onPress, numberOfLines }) {
   const Container = onPress ? Touchable : View;
   return text ? (
     <Container
@@ -23,6 +24,8 @@ export default function InfoRow({ icon, text, onPress, numberOfLines }) {
     </Container>
   ) : null;
 }
+
+export default memo(InfoRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -23,13 +23,16 @@ export function useAssigneeOptions({
   ].map(member => ({
     value: member.id,
     label: formatMemberName(member),
-    hint: [
-      member.roles
-        .map(role => t(`roles.${role}`))
-        .join(t('common.listSeparator')),
-      describeWorkload?.(member.id),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    // Only an open sheet shows the hints, so a form's render does not compute them.
+    get hint() {
+      return [
+        member.roles
+          .map(role => t(`roles.${role}`))
+          .join(t('common.listSeparator')),
+        describeWorkload?.(member.id),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    },
   }));
 }

@@ -5,6 +5,8 @@ import { useWorkspace } from '../store/context.js';
 import { showToast } from '../store/toasts.js';
 import { describeError, describeFieldError } from '../utils/errorText.js';
 
+const BUSY_DELAY_MS = 150;
+
 const reportDraftFailure = error => showToast(describeError(error), 'red');
 
 /**
@@ -36,27 +38,39 @@ export function useForm({
   const formik = useFormik({
     initialValues: startValues,
     validateOnChange: false,
-    async onSubmit(values) {
-      try {
-        const payload = toPayload(values);
-        await onSubmit(schema ? parseInput(schema, payload) : payload, values);
-        setError(null);
-        setSavedValues(values);
-        await removeDraft();
-      } catch (submitError) {
-        setError(submitError);
-      } finally {
-        isSubmitting.current = false;
-      }
-    },
+    onSubmit: submitValues,
   });
 
+  async function submitValues(submittedValues) {
+    try {
+      const payload = toPayload(submittedValues);
+      await onSubmit(
+        schema ? parseInput(schema, payload) : payload,
+        submittedValues,
+      );
+      setError(null);
+      await (draftKey ? removeDraft() : setSavedValues(submittedValues));
+    } catch (submitError) {
+      setError(submitError);
+    }
+  }
+
+  // Such a form is usually stored and closed within a frame, so it is not redrawn before that.
+  async function submitDraft() {
+    const busyTimer = setTimeout(formik.setSubmitting, BUSY_DELAY_MS, true);
+    await submitValues(formik.values);
+    await new Promise(requestAnimationFrame);
+    clearTimeout(busyTimer);
+  }
+
   const { values, dirty } = formik;
+  // Formik starts from a clone of its `initialValues`.
+  const [firstValues] = useState(values);
   useEffect(() => {
-    if (draftKey && values !== formik.initialValues) {
+    if (draftKey && values !== firstValues) {
       drafts.save(draftKey, values).catch(reportDraftFailure);
     }
-  }, [drafts, draftKey, values, formik.initialValues]);
+  }, [drafts, draftKey, values, firstValues]);
 
   function clearFieldError(current, path) {
     if (!current?.fields?.[path]) {
@@ -75,7 +89,7 @@ export function useForm({
     isDirty: dirty || hasRestoredDraft,
     hasUnsavedInput:
       dirty && !draftKey && !formik.isSubmitting && values !== savedValues,
-    isSubmitting: formik.isSubmitting,
+    isSubmitting: isSubmitting.current,
     getValue: path => getIn(values, path),
     getError: path =>
       error?.fields?.[path] && describeFieldError(error.fields[path]),
@@ -83,10 +97,12 @@ export function useForm({
       formik.setFieldValue(path, value);
       setError(current => clearFieldError(current, path));
     },
-    submit() {
+    async submit() {
       if (!isSubmitting.current) {
         isSubmitting.current = true;
-        formik.submitForm();
+        await (draftKey ? submitDraft() : formik.submitForm());
+        isSubmitting.current = false;
+        formik.setSubmitting(false);
       }
     },
     reset() {

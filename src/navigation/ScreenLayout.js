@@ -2,6 +2,8 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary.js';
+import { ScreenStoreContext } from '../store/context.js';
+import { useScreenStore } from './useScreenStore.js';
 
 const MAX_MOUNTED_DEPTH = 8;
 const IsTooDeepContext = createContext(false);
@@ -11,6 +13,7 @@ const IsTooDeepContext = createContext(false);
  * limit, so a screen that lies deep in it is unmounted until Back approaches it.
  */
 export default function ScreenLayout({ route, children }) {
+  const screenStore = useScreenStore();
   const isParentTooDeep = useContext(IsTooDeepContext);
   const isTooDeep = useNavigationState(
     ({ type, index, routes }) =>
@@ -25,7 +28,9 @@ export default function ScreenLayout({ route, children }) {
   return (
     <IsTooDeepContext value={isTooDeep}>
       <View style={[styles.screen, !isActive && styles.inactive]}>
-        <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+        <ScreenStoreContext value={screenStore}>
+          <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+        </ScreenStoreContext>
       </View>
     </IsTooDeepContext>
   );

@@ -5,12 +5,18 @@ import { selectMember, selectProject } from './selectors.js';
 
 export const PlatformContext = createContext(null);
 
+/** The copy of the store that a screen reads. It stands still while the screen is covered. */
+export const ScreenStoreContext = createContext(null);
+
 export const usePlatform = () => useContext(PlatformContext);
 
 /** The store itself, for reading state inside an event handler without subscribing. */
 export const useStoreApi = () => getAppStore(usePlatform());
 
-export const useAppStore = selector => useStore(useStoreApi(), selector);
+export function useAppStore(selector) {
+  const store = useStoreApi();
+  return useStore(useContext(ScreenStoreContext) ?? store, selector);
+}
 
 export const useWorkspace = () => useAppStore(state => state.workspace);
 

@@ -2,7 +2,13 @@
 export function createTabCoordinator() {
   const channel = new BroadcastChannel('estatecrew');
   return {
-    runExclusive: (name, work) => navigator.locks.request(name, () => work()),
+    // The caller continues in the task in which `work` ends. The lock's own promise settles a task later.
+    runExclusive: (name, work) =>
+      new Promise((resolve, reject) =>
+        navigator.locks
+          .request(name, async () => resolve(await work()))
+          .catch(reject),
+      ),
     notifyOthers: topic => channel.postMessage(topic),
     subscribe(topic, listener) {
       const handleMessage = event => event.data === topic && listener();

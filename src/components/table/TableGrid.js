@@ -1,18 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { COLORS, MIN_TARGET_SIZE, TONES } from '../../constants/theme.js';
-import Checkbox from './Checkbox.js';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MIN_TARGET_SIZE } from '../../constants/theme.js';
 import { fitColumns } from './columns.js';
-import TableCells from './TableCells.js';
 import TableHeader from './TableHeader.js';
+import TableRow from './TableRow.js';
 
 const ROW_HEIGHT = 52;
 const OVERSCAN_ROW_COUNT = 8;
@@ -33,7 +25,6 @@ export default function TableGrid({
   onEndReached,
   ...headerProps
 }) {
-  const { t } = useTranslation();
   const { fontScale, ...windowSize } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
   const scrollView = useRef(null);
@@ -125,16 +116,16 @@ export default function TableGrid({
 
   function renderRow(index) {
     const record = rows[index];
-    const isSelected = selection.selectedIds.has(record.id);
-    const isOpen = record.id === openId;
     return (
-      <Pressable
+      <TableRow
         key={record.id}
         ref={index === cursorIndex ? cursorRow : undefined}
-        role="row"
-        aria-rowindex={index + 2}
-        aria-selected={isSelected}
-        aria-current={isOpen || undefined}
+        columns={visibleColumns}
+        record={record}
+        index={index}
+        height={rowHeight}
+        isSelected={selection.selectedIds.has(record.id)}
+        isOpen={record.id === openId}
         tabIndex={index === cursorIndex ? 0 : -1}
         onKeyDown={event => handleKeyDown(event, index)}
         onPress={({ shiftKey, ctrlKey, metaKey }) => {
@@ -145,27 +136,11 @@ export default function TableGrid({
             onOpen(record);
           }
         }}
-        style={({ hovered, pressed }) => [
-          styles.row,
-          { top: index * rowHeight, height: rowHeight },
-          (hovered || pressed) && styles.hoveredRow,
-          isSelected && styles.selectedRow,
-          isOpen && styles.openRow,
-        ]}
-      >
-        <View role="gridcell" style={styles.checkboxCell}>
-          <Checkbox
-            label={t('desk.table.select', { name: columns[0].getText(record) })}
-            checked={isSelected}
-            tabIndex={-1}
-            onPress={({ shiftKey }) => {
-              setCursor({ id: record.id });
-              selection.toggleRow(index, shiftKey);
-            }}
-          />
-        </View>
-        <TableCells columns={visibleColumns} record={record} />
-      </Pressable>
+        onToggle={({ shiftKey }) => {
+          setCursor({ id: record.id });
+          selection.toggleRow(index, shiftKey);
+        }}
+      />
     );
   }
 
@@ -205,20 +180,3 @@ export default function TableGrid({
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    paddingRight: 8,
-    borderBottomWidth: 1,
-    borderBottomColor: COLORS.fill,
-    userSelect: 'none',
-  },
-  hoveredRow: { backgroundColor: COLORS.lightFill },
-  selectedRow: { backgroundColor: COLORS.page },
-  openRow: { backgroundColor: TONES.blue.fill },
-  checkboxCell: { justifyContent: 'center' },
-});

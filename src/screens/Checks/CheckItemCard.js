@@ -3,7 +3,7 @@ import {
   gradeValue,
 } from '@estatecrew/domain/checks/answers.js';
 import { MAX_ANSWER_LENGTH } from '@estatecrew/domain/checks/completion.js';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -30,7 +30,7 @@ function useDebouncedValue(value, delayMs) {
   return debouncedValue;
 }
 
-export default function CheckItemCard({ form, task, item, number }) {
+function CheckItemCard({ form, task, item, number }) {
   const { t } = useTranslation();
   const { value, note, photoKeys = [] } = form.values.answers[item.id] ?? {};
   const [isExpanded, setIsExpanded] = useState(false);
@@ -127,6 +127,14 @@ export default function CheckItemCard({ form, task, item, number }) {
     </Card>
   );
 }
+
+// Of `form`, the card reads only its own answer and the errors.
+const hasSameContent = (previous, { form, task, item }) =>
+  task === previous.task &&
+  form.error === previous.form.error &&
+  form.values.answers[item.id] === previous.form.values.answers[item.id];
+
+export default memo(CheckItemCard, hasSameContent);
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: COLORS.surface },

@@ -4,6 +4,7 @@ import {
 } from '@estatecrew/domain/fees/rules.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -98,4 +99,10 @@ function CollectionTaskCard({
   );
 }
 
-export default memo(CollectionTaskCard);
+// Any change to a bill or visit builds all tasks anew.
+const hasSameTask = ({ task: previous }, { task }) =>
+  task.unit === previous.unit &&
+  task.lastVisit === previous.lastVisit &&
+  shallow(task.bills, previous.bills);
+
+export default memo(CollectionTaskCard, hasSameTask);

@@ -1,4 +1,5 @@
 import { wasReceivedLate } from '@estatecrew/domain/core/time.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -30,7 +31,7 @@ const DOT_COLORS = {
 };
 const NOTE_TONES = { supervise: 'amber', reject: 'red' };
 
-export default function TimelineEvent({ event, isOldest }) {
+function TimelineEvent({ event, isOldest }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const getMemberName = useMemberName();
@@ -79,6 +80,8 @@ export default function TimelineEvent({ event, isOldest }) {
     </View>
   );
 }
+
+export default memo(TimelineEvent);
 
 const styles = StyleSheet.create({
   event: { flexDirection: 'row', gap: GAP },

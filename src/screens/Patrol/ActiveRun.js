@@ -6,6 +6,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ConfirmSheet from '../../components/ConfirmSheet.js';
@@ -39,7 +40,9 @@ function describeAccuracy(t, fix) {
 export default function ActiveRun({ run }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
-  const { tracker, isLoaded, fix, steps } = usePatrolStore(state => state);
+  const { tracker, isLoaded, fix, steps } = usePatrolStore(
+    useShallow(state => state),
+  );
   const now = useNow(MEASURE_INTERVAL_MS);
   const track = useMemo(
     () => (isLoaded ? tracker.measureRun(run, now) : null),
