@@ -171,6 +171,13 @@ export function planAcknowledgement(items, item, reply, now) {
   };
 }
 
+/** Combines the edits that store answers. Items that are sent side by side share no successor. */
+export const mergeEdits = edits => ({
+  save: edits.flatMap(({ save }) => save),
+  relatedValues: Object.assign({}, ...edits.map(edit => edit.relatedValues)),
+  isConfirmation: edits.every(edit => edit.isConfirmation),
+});
+
 /** Shifts every `at` property in `value`, such as those of track points. */
 function shiftTimes(value, shiftMs) {
   return JSON.parse(JSON.stringify(value), (key, child) =>

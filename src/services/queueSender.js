@@ -1,7 +1,12 @@
 import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { isRetryable, sendCommand } from './apiClient.js';
-import { planAcknowledgement, planTimeCorrection } from './queueItems.js';
+import { coalesceCalls } from './coalesceCalls.js';
+import {
+  mergeEdits,
+  planAcknowledgement,
+  planTimeCorrection,
+} from './queueItems.js';
 import { listSendableItems, listUnsentItems } from './queueOrder.js';
 import { createRetryGate } from './retryGate.js';
 
@@ -63,6 +68,15 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     }
   }
 
+  // Answers that arrive during a write share the next, so a tap waits behind at most one.
+  const answerPlans = [];
+  const storeAnswers = coalesceCalls(() => {
+    const plans = answerPlans.splice(0);
+    return queue.edit(items =>
+      isClosed() ? {} : mergeEdits(plans.map(plan => plan(items))),
+    );
+  });
+
   /** Stores the server's answer to the item, or throws the error that calls for a retry. */
   async function sendItem(queuedItem) {
     const { localId } = queuedItem;
@@ -76,7 +90,8 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
         return () => ({ save: [{ ...item, status, error: error.toJSON() }] });
       },
     );
-    await queue.edit(items => (isClosed() ? {} : plan(items)));
+    answerPlans.push(plan);
+    await storeAnswers();
     attempts.delete(localId);
   }
 

@@ -1,28 +1,13 @@
+import { coalesceCalls } from './coalesceCalls.js';
 import { listUnsentItems } from './queueOrder.js';
 import { createQueueSender } from './queueSender.js';
 import { createRestoreJournal } from './restoreJournal.js';
 import { createRetryGate } from './retryGate.js';
 
 const POLL_INTERVAL_MS = 60_000;
+const SIGNAL_DELAY_MS = 2000;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Wraps `task` so that calls during a run share one further run. */
-function coalesceCalls(task) {
-  let lastRun = Promise.resolve();
-  let waitingRun = null;
-  const startRun = () => {
-    waitingRun = null;
-    return task();
-  };
-  return () => {
-    if (!waitingRun) {
-      waitingRun = lastRun.then(startRun, startRun);
-      lastRun = waitingRun;
-    }
-    return waitingRun;
-  };
-}
 
 /** Exponential backoff with jitter, or the first moment that Retry-After allows one of `errors` again. */
 export function getRetryDelayMs(failureCount, errors) {
@@ -66,6 +51,8 @@ export function createSyncEngine({
   const pushes = { ...pulls };
   let isStarted = false;
   let isClosed = false;
+  let isPushing = false;
+  let signalTimer = null;
   let isServerUnreachable = false;
   const sender = createQueueSender({
     api,
@@ -174,6 +161,8 @@ export function createSyncEngine({
     coordinator.runExclusive(storage.prefix + name, work);
 
   const pull = coalesceCalls(async () => {
+    clearTimeout(signalTimer);
+    signalTimer = null;
     try {
       await runExclusive('pull', () =>
         pullPages().catch(async error => {
@@ -195,14 +184,16 @@ export function createSyncEngine({
   });
 
   const push = coalesceCalls(async () => {
+    isPushing = true;
     const { errors, answerCount } = await runExclusive('push', () =>
       queue.load().then(sender.sendItems),
     ).catch(error => ({ errors: [error], answerCount: 0 }));
+    isPushing = false;
     isServerUnreachable =
       answerCount === 0 && errors.some(({ code }) => code === 'offline');
     onPushed();
     reportOutcome(pushes, push, errors, answerCount > 0);
-    if (answerCount > 0 && isStarted) {
+    if ((answerCount > 0 || signalTimer) && isStarted) {
       pull();
     }
   });
@@ -217,6 +208,14 @@ export function createSyncEngine({
   return {
     pull,
     requestPush,
+    /** Pulls, but less often while the queue is sent: the server also signals this device's own commands. */
+    handleSignal() {
+      if (isPushing) {
+        signalTimer ??= setTimeout(pull, SIGNAL_DELAY_MS);
+      } else {
+        pull();
+      }
+    },
     /** Takes over what another browser tab has stored. */
     async reload() {
       try {
@@ -245,7 +244,9 @@ export function createSyncEngine({
     close() {
       isClosed = true;
       isStarted = false;
-      [pulls, pushes].forEach(({ timer }) => clearTimeout(timer));
+      [pulls.timer, pushes.timer, signalTimer].forEach(timer =>
+        clearTimeout(timer),
+      );
     },
   };
 }

@@ -160,7 +160,7 @@ export function createWorkspace({
       unsubscribers.push(
         listenForSignals(
           { connectSocket, serverUrl, accessToken, projectId },
-          () => engine.pull(),
+          engine.handleSignal,
         ),
         queue.subscribe(engine.reload),
       );
