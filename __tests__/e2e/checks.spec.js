@@ -113,11 +113,11 @@ test('acceptance check 9: a failed quality item raises a rectify order that link
   await expect(getText(page, '4 of 5 answered')).toBeVisible();
   await passItems(page, [5]);
   await getTextbox(failedItem, 'Note').fill('Overflowing at the rear door');
-  await getButton(failedItem, 'Create rectify order').click();
+  await getButton(failedItem, 'Create rectification order').click();
   await getButton(page, 'Save').click();
   await getButton(page, 'Submit quality check').click();
   await expect(getText(page, '80%')).toBeVisible();
-  await getButton(failedItem, /Rectify order RG\d+/).click();
+  await getButton(failedItem, /Rectification order RG\d+/).click();
   await expect(getText(page, 'Overflowing at the rear door')).toHaveRole(
     'heading',
   );

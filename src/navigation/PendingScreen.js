@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import LoadState from '../components/LoadState.js';
 import Screen from '../components/Screen.js';
+import { useAppStore } from '../store/context.js';
 
 /** The frame of the screen `name` while its code is loading, or has failed to load with `error`. */
 export default function PendingScreen({ name, error, onRetry }) {
   const { t } = useTranslation();
+  const isOnline = useAppStore(state => state.isOnline);
   return (
     <Screen title={t([`screens.${name}`, 'app.name'])}>
-      <LoadState error={error} onRetry={onRetry} />
+      <LoadState
+        error={error && (isOnline ? error : { code: 'offline' })}
+        onRetry={onRetry}
+      />
     </Screen>
   );
 }

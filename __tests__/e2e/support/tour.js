@@ -26,10 +26,14 @@ export function createTranslator(language) {
 /** Seeds the demo community. Returns its signed-in `manager`, and `resolvePath` for an entry of SCREEN_VISITS. */
 export async function openDemoCommunity(server) {
   await seedDemoCommunity(server);
-  const manager = await signInUser(server, { email: DEMO_STAFF.manager.email });
+  const { email } = DEMO_STAFF.manager;
+  const [user] = await server.models.find('users', { filter: { email } });
   const [project] = await server.models.find('projects', {
-    filter: { createdBy: manager.id },
+    filter: { createdBy: user.id },
   });
+  const manager = await signInUser(server, { email }, project.id);
+  // The first request runs the project's jobs, which create today's checks.
+  await manager.get('/orders');
   return {
     manager,
     async resolvePath({ path, entity, filter }) {

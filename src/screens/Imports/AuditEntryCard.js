@@ -6,7 +6,7 @@ import Card from '../../components/Card.js';
 import TintedIcon from '../../components/TintedIcon.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useProject } from '../../store/context.js';
-import { formatDateTime } from '../../utils/dates.js';
+import { formatDateTime, formatShortMonth } from '../../utils/dates.js';
 import { describeAuditDetails } from './auditText.js';
 
 const ACTION_ICONS = {
@@ -43,6 +43,7 @@ export default function AuditEntryCard({ entry }) {
           {t(`auditActions.${action}`, {
             replace: {
               ...details,
+              period: details.period && formatShortMonth(details.period),
               entityName:
                 details.entity && t(`audit.entities.${details.entity}`),
             },
