@@ -60,11 +60,7 @@ export const SCREEN_VISITS = {
   Quality: [createVisit('quality')],
   NewCheck: [createVisit('checks/new')],
   CheckTask: [
-    createRecordVisit(
-      'checkTasks',
-      { closedAt: null },
-      'checks/:id',
-    ),
+    createRecordVisit('checkTasks', { closedAt: null }, 'checks/:id'),
     createRecordVisit('checkTasks', { status: 'done' }, 'checks/:id'),
   ],
   Templates: [createVisit('checklists')],

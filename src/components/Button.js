@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII, TONES } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import { memoWithHandlers } from './memoWithHandlers.js';
@@ -26,6 +27,8 @@ function Button({
   ...props
 }) {
   const color = LABEL_COLORS[variant];
+  // Buttons that share a narrow row give their icon's space to the label.
+  const isCompact = useIsCompact() && Boolean(grow);
   return (
     <Touchable
       {...props}
@@ -34,11 +37,12 @@ function Button({
         styles.button,
         styles[variant],
         grow && { flexGrow: Number(grow) },
+        isCompact && styles.compact,
         style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} size="small" />}
-      {icon && !isBusy && (
+      {icon && !isBusy && !isCompact && (
         <Icon name={icon} size={18} color={TONES[tone]?.text ?? color} />
       )}
       <AppText
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADII.control,
   },
+  compact: { paddingHorizontal: 6 },
   label: { textAlign: 'center' },
   primary: { backgroundColor: COLORS.action },
   danger: { backgroundColor: COLORS.danger },

@@ -28,6 +28,6 @@ function InfoRow({ icon, text, onPress, numberOfLines }) {
 export default memo(InfoRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  link: { minHeight: MIN_TARGET_SIZE, marginVertical: -6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%' },
+  link: { minHeight: MIN_TARGET_SIZE, marginVertical: -6, paddingVertical: 6 },
 });

@@ -1,11 +1,9 @@
 import { STEP_ACTIONS } from '@estatecrew/domain/orders/actions.js';
 import Button from '../../components/Button.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useOrderActions } from './useOrderActions.js';
 
 /** The order's next step for the member, beside Reject or Add note. With no step, a manager supervises. */
 export default function OrderActionBar({ order }) {
-  const isCompact = useIsCompact();
   const actions = useOrderActions(order);
   const findAction = names => actions.find(({ name }) => names.includes(name));
   const step = findAction(STEP_ACTIONS);
@@ -23,7 +21,7 @@ export default function OrderActionBar({ order }) {
         grow={name === step?.name ? 3 : 1}
         variant={name === step?.name ? 'primary' : 'secondary'}
         label={label}
-        icon={isCompact ? null : icon}
+        icon={icon}
         onPress={onPress}
       />
     ));

@@ -9,7 +9,6 @@ import Card from '../../components/Card.js';
 import IconButton from '../../components/IconButton.js';
 import InfoRow from '../../components/InfoRow.js';
 import Row from '../../components/Row.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useRecord } from '../../store/context.js';
 import { formatOrderNumber } from '../../utils/orderNumber.js';
@@ -27,7 +26,6 @@ const SUPERVISION_ACTIONS = ['supervise', 'assign', 'reassign'];
 /** With `isSupervised`, its two buttons are the manager's instead of the order's next steps. */
 function OrderCard({ order, isSupervised }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const area = useRecord('areas', order.areaId);
   const buttons = useOrderActions(order)
     .filter(({ name }) =>
@@ -51,7 +49,6 @@ function OrderCard({ order, isSupervised }) {
                   name === 'supervise' ? t('orders.superviseShort') : label
                 }
                 {...button}
-                {...(isCompact && { icon: null, style: styles.compactButton })}
               />
             ))}
             <IconButton
@@ -102,6 +99,5 @@ export default memo(OrderCard);
 
 const styles = StyleSheet.create({
   badges: { flexShrink: 1 },
-  compactButton: { paddingHorizontal: 6 },
   details: { gap: 6 },
 });
