@@ -2,7 +2,7 @@ import pino from 'pino';
 
 // Lines beyond this are dropped while the reader of standard output is stalled.
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
-// A write for each line would cost a tenth of a request's time.
+// Lines are written in blocks, since each write wakes a thread of Node's pool.
 const MIN_WRITE_BYTES = 8 * 1024;
 const FLUSH_INTERVAL_MS = 100;
 
