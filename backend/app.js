@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -22,7 +23,14 @@ export function createApp({ webHandler, ...dependencies }) {
   if (dependencies.logger.isLevelEnabled('info')) {
     app.use(logRequests(dependencies.logger));
   }
-  app.use(['/sync', '/app'], compression());
+  app.use('/sync', compression());
+  // A browser downloads the build once. Quality 6 makes it a tenth smaller than the default 4.
+  app.use(
+    '/app',
+    compression({
+      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 6 } },
+    }),
+  );
   if (webHandler) {
     app.use(webHandler);
   }
