@@ -3,6 +3,7 @@ import { useForm } from '../hooks/useForm.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Sheet from './Sheet.js';
+import SubmitButton from './SubmitButton.js';
 
 /** Closes once `onConfirm` has succeeded, and shows its error otherwise. */
 export default function ConfirmSheet({
@@ -35,12 +36,10 @@ export default function ConfirmSheet({
             label={cancelLabel ?? t('common.cancel')}
             onPress={() => onClose()}
           />
-          <Button
-            grow
-            variant={isDestructive ? 'danger' : 'primary'}
+          <SubmitButton
+            form={form}
+            isDestructive={isDestructive}
             label={confirmLabel}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
           />
         </>
       }

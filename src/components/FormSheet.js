@@ -1,20 +1,22 @@
-import { useTranslation } from 'react-i18next';
-import Button from './Button.js';
 import Sheet from './Sheet.js';
+import SubmitButton from './SubmitButton.js';
 
 /** A Sheet whose one button submits `form`. */
-export default function FormSheet({ submitLabel, isDestructive, ...props }) {
-  const { t } = useTranslation();
+export default function FormSheet({
+  submitLabel,
+  isDestructive,
+  canSubmit = true,
+  ...props
+}) {
   return (
     <Sheet
       {...props}
       footer={
-        <Button
-          grow
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={submitLabel ?? t('common.save')}
-          isBusy={props.form.isSubmitting}
-          onPress={props.form.submit}
+        <SubmitButton
+          form={props.form}
+          label={submitLabel}
+          isDestructive={isDestructive}
+          disabled={!canSubmit}
         />
       }
     />

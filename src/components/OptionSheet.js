@@ -1,11 +1,12 @@
+import { includesFolded } from '@estatecrew/domain/core/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLORS } from '../constants/theme.js';
 import { toggleItem } from '../utils/lists.js';
 import Button from './Button.js';
-import EmptyState from './EmptyState.js';
 import Icon from './Icon.js';
 import ListRow from './ListRow.js';
+import NoMatches from './NoMatches.js';
 import SearchBar from './SearchBar.js';
 import Sheet from './Sheet.js';
 
@@ -13,7 +14,7 @@ const SEARCH_THRESHOLD = 8;
 const PAGE_SIZE = 40;
 
 const matchesLabel = ({ label, hint }, search) =>
-  `${label} ${hint ?? ''}`.toLowerCase().includes(search.toLowerCase());
+  includesFolded(`${label} ${hint ?? ''}`, search);
 
 /** Picks among `options` (`{ value, label, hint }`), with search when there are many. An array `value` allows several. */
 export default function OptionSheet({
@@ -86,9 +87,7 @@ export default function OptionSheet({
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
-      {matches.length === 0 && (
-        <EmptyState icon="search-outline" title={t('common.noMatches')} />
-      )}
+      {matches.length === 0 && <NoMatches hint={null} />}
     </Sheet>
   );
 }

@@ -1,23 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import Button from './Button.js';
 import DraftNote from './DraftNote.js';
 import Screen from './Screen.js';
+import SubmitButton from './SubmitButton.js';
 
 /** A Screen for a `form` with a draft, and Save in its bar. */
-export default function RecordFormScreen({ form, children, ...screenProps }) {
-  const { t } = useTranslation();
+export default function RecordFormScreen({
+  form,
+  canSubmit = true,
+  children,
+  ...screenProps
+}) {
   return (
     <Screen
       {...screenProps}
       form={form}
       footer={
-        <Button
-          grow
-          icon="checkmark"
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <SubmitButton form={form} icon="checkmark" disabled={!canSubmit} />
       }
     >
       <DraftNote form={form} />

@@ -4,7 +4,7 @@ import { goBack } from '../navigation/navigate.js';
 import { useRecord, useWorkspace } from '../store/context.js';
 import { showToast } from '../store/toasts.js';
 import { useForm } from './useForm.js';
-import { useRefusedItem } from '../screens/Orders/useRefusedItem.js';
+import { useRefusedItem } from './useRefusedItem.js';
 
 /**
  * A useForm form that queues `createCommand`, or `editCommand` on the record `id`, or
@@ -19,6 +19,7 @@ export function useRecordForm({
   draftId = id ?? 'new',
   toValues,
   toPayload,
+  savedMessage = t('recordForm.saved'),
 }) {
   const workspace = useWorkspace();
   const refusedItem = useRefusedItem(localId);
@@ -40,7 +41,7 @@ export function useRecordForm({
             payload,
             version,
           }));
-      showToast(t('recordForm.saved'));
+      showToast(savedMessage);
       goBack();
     },
   });

@@ -6,11 +6,11 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useStoreApi } from '../../store/context.js';
@@ -67,12 +67,7 @@ export default function AddProjectScreen({ onBack, children }) {
       onBack={onBack}
       form={form}
       footer={
-        <Button
-          grow
-          label={t(`projects.actions.${mode}`)}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <SubmitButton form={form} label={t(`projects.actions.${mode}`)} />
       }
     >
       <SegmentedTabs

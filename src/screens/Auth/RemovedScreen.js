@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useAppStore, useStoreApi } from '../../store/context.js';
 import QueueItemList from '../Sync/QueueItemList.js';
@@ -25,14 +25,7 @@ export default function RemovedScreen() {
     <Screen
       title={projectName ?? t('app.name')}
       form={form}
-      footer={
-        <Button
-          grow
-          label={t('signIn.continue')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      footer={<SubmitButton form={form} label={t('signIn.continue')} />}
     >
       <EmptyState
         icon="lock-closed-outline"

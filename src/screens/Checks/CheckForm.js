@@ -4,11 +4,11 @@ import {
 } from '@estatecrew/domain/checks/answers.js';
 import { completeCheckTask } from '@estatecrew/domain/checks/completion.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import PhotoField from '../../components/PhotoField.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecord, useWorkspace } from '../../store/context.js';
@@ -59,12 +59,10 @@ export default function CheckForm({ task }) {
       )}
       form={{ error: summarizeError(task, form) }}
       footer={
-        <Button
-          grow
+        <SubmitButton
+          form={form}
           icon="checkmark"
           label={t(`checks.submit.${task.kind}`)}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
         />
       }
     >

@@ -3,9 +3,7 @@ import {
   isTaskOpen,
 } from '@estatecrew/domain/checks/rules.js';
 import { useTranslation } from 'react-i18next';
-import LoadState from '../../components/LoadState.js';
-import Screen from '../../components/Screen.js';
-import { useRecordDetail } from '../../hooks/useRecordDetail.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import { useMember } from '../../store/context.js';
 import CheckForm from './CheckForm.js';
 import CheckRecord from './CheckRecord.js';
@@ -13,18 +11,19 @@ import CheckRecord from './CheckRecord.js';
 export default function CheckTaskScreen({ route }) {
   const { t } = useTranslation();
   const member = useMember();
-  const { record: task, error } = useRecordDetail(
-    'checkTasks',
-    route.params.id,
+  return (
+    <RecordLoader
+      entity="checkTasks"
+      id={route.params.id}
+      title={t('screens.CheckTask')}
+    >
+      {task =>
+        isTaskOpen(task) && canCompleteTask(task, member) ? (
+          <CheckForm key={task.id} task={task} />
+        ) : (
+          <CheckRecord key={task.id} task={task} />
+        )
+      }
+    </RecordLoader>
   );
-  if (!task) {
-    return (
-      <Screen title={t('screens.CheckTask')}>
-        <LoadState error={error} />
-      </Screen>
-    );
-  }
-  const Content =
-    isTaskOpen(task) && canCompleteTask(task, member) ? CheckForm : CheckRecord;
-  return <Content key={task.id} task={task} />;
 }

@@ -2,11 +2,11 @@ import { CHECK_KINDS } from '@estatecrew/domain/checks/rules.js';
 import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import DateField from '../../components/DateField.js';
 import Screen from '../../components/Screen.js';
 import SelectField from '../../components/SelectField.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useAreaOptions } from '../../hooks/useAreaOptions.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -54,12 +54,10 @@ export default function NewCheckScreen({ route: { params = {} } }) {
       title={t('screens.NewCheck')}
       form={form}
       footer={
-        <Button
-          grow
+        <SubmitButton
+          form={form}
           icon={canAssign ? 'checkmark' : 'play'}
           label={canAssign ? t('common.save') : t('checks.start')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
         />
       }
     >

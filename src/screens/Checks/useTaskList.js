@@ -1,3 +1,4 @@
+import { includesFolded } from '@estatecrew/domain/core/text.js';
 import { useMemo } from 'react';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -32,16 +33,17 @@ export function useTaskList(tab, filter, search) {
   });
 
   const tabTasks = openTasks ?? recentTasks;
-  const searchText = search.trim().toLowerCase();
+  const searchText = search.trim();
   const tasks = useMemo(() => {
     const matchesSearch = task =>
-      joinParts(
-        task.name,
-        formatSubject(task, { devices, areas }),
-        devices.get(task.deviceId)?.locationText,
-      )
-        .toLowerCase()
-        .includes(searchText);
+      includesFolded(
+        joinParts(
+          task.name,
+          formatSubject(task, { devices, areas }),
+          devices.get(task.deviceId)?.locationText,
+        ),
+        searchText,
+      );
     return searchText ? tabTasks.filter(matchesSearch) : tabTasks;
   }, [tabTasks, searchText, devices, areas]);
 

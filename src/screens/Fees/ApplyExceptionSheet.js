@@ -4,10 +4,9 @@ import {
   getUnresolvedCents,
 } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import ChipField from '../../components/ChipField.js';
+import FormSheet from '../../components/FormSheet.js';
 import Note from '../../components/Note.js';
-import Sheet from '../../components/Sheet.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
@@ -32,19 +31,13 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
   });
   const bills = useOpenBills(form.values.unitId);
   return (
-    <Sheet
+    <FormSheet
       title={t('fees.commands.applyException')}
       subtitle={formatAmount(getUnresolvedCents(exception), project)}
       form={form}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('fees.exceptions.apply')}
-          disabled={bills.length === 0}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('fees.exceptions.apply')}
+      canSubmit={bills.length > 0}
     >
       <UnitField form={form} onSelect={() => form.setValue('billId', null)} />
       {bills.length > 0 ? (
@@ -64,6 +57,6 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
       ) : (
         <Note text={t('fees.exceptions.noOpenBill')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,6 +14,7 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Note from '../../components/Note.js';
 import ProgressBar from '../../components/ProgressBar.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { TONES } from '../../constants/theme.js';
@@ -27,7 +28,6 @@ import FactList from './FactList.js';
 import PaymentsCard from './PaymentsCard.js';
 import PaymentSheet from './PaymentSheet.js';
 import ReasonSheet from './ReasonSheet.js';
-import RecordLoader from './RecordLoader.js';
 import UnitLink from './UnitLink.js';
 import { formatCharge, joinFacts } from './wording.js';
 

@@ -8,51 +8,44 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import Note from '../../components/Note.js';
 import RecordFormScreen from '../../components/RecordFormScreen.js';
-import { useForm } from '../../hooks/useForm.js';
+import RecordLoader from '../../components/RecordLoader.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { goBack } from '../../navigation/navigate.js';
-import { useProject, useRecordMap, useWorkspace } from '../../store/context.js';
-import { showToast } from '../../store/toasts.js';
+import { useProject, useRecordMap } from '../../store/context.js';
 import { formatAmountInput, parseAmountField } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import ChargeFields from './ChargeFields.js';
 import CollectorField from './CollectorField.js';
-import RecordLoader from './RecordLoader.js';
 import UnitField from './UnitField.js';
 import { useInitialCharge } from './useInitialCharge.js';
 import { findUnitLabel } from './wording.js';
 
 function BillForm({ bill, unitId }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const project = useProject();
   const units = useRecordMap('units');
   const initialCharge = useInitialCharge();
   const command = bill ? editBill : createBill;
-  const form = useForm({
-    draftKey: `bill:${bill?.id ?? unitId ?? 'new'}`,
-    initialValues: bill
-      ? { ...bill, amountCents: formatAmountInput(bill.amountCents, project) }
-      : {
-          unitId,
-          ...initialCharge,
-          collectorId: units.get(unitId)?.collectorId,
-        },
+  const form = useRecordForm({
+    createCommand: createBill,
+    editCommand: editBill,
+    id: bill?.id,
+    draftId: bill?.id ?? unitId,
+    toValues: () =>
+      bill
+        ? { ...bill, amountCents: formatAmountInput(bill.amountCents, project) }
+        : {
+            unitId,
+            ...initialCharge,
+            collectorId: units.get(unitId)?.collectorId,
+          },
     toPayload: values => ({
       ...values,
       amountCents: parseAmountField(values, 'amountCents', {
         currency: project.currency,
       }),
     }),
-    async onSubmit(payload, { version }) {
-      await workspace.dispatch(command, {
-        recordId: bill?.id,
-        payload,
-        version,
-      });
-      showToast(t('fees.bills.saved'));
-      goBack();
-    },
+    savedMessage: t('fees.bills.saved'),
   });
   const { values } = form;
   const billKey = getBillKey({

@@ -5,12 +5,12 @@ import {
 import { getDecimalCount } from '@estatecrew/domain/fees/money.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
 import DraftNote from '../../components/DraftNote.js';
 import Screen from '../../components/Screen.js';
 import SelectField from '../../components/SelectField.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { parseAmountField } from '../../utils/money.js';
@@ -70,12 +70,10 @@ export default function GenerateBillsScreen() {
       title={t('screens.GenerateBills')}
       form={form}
       footer={
-        <Button
-          grow
+        <SubmitButton
+          form={form}
           icon="eye-outline"
           label={t('fees.generation.preview')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
         />
       }
     >

@@ -1,9 +1,9 @@
 import { generateBills } from '@estatecrew/domain/fees/generation.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import Note from '../../components/Note.js';
 import Sheet from '../../components/Sheet.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useForm } from '../../hooks/useForm.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useProject, useWorkspace } from '../../store/context.js';
@@ -38,11 +38,9 @@ export default function GenerationPreviewSheet({ payload, summary, onClose }) {
       onClose={onClose}
       footer={
         summary.billCount > 0 && (
-          <Button
-            grow
+          <SubmitButton
+            form={form}
             label={t('fees.generation.create', { count: summary.billCount })}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
           />
         )
       }

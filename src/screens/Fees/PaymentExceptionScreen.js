@@ -10,6 +10,7 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import InfoRow from '../../components/InfoRow.js';
 import Note from '../../components/Note.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
@@ -21,7 +22,6 @@ import ApplyExceptionSheet from './ApplyExceptionSheet.js';
 import FactList from './FactList.js';
 import PaymentsCard from './PaymentsCard.js';
 import ReasonSheet from './ReasonSheet.js';
-import RecordLoader from './RecordLoader.js';
 import UnitLink from './UnitLink.js';
 import { formatMethod } from './wording.js';
 

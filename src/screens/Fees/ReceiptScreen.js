@@ -11,6 +11,7 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Note from '../../components/Note.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import Screen from '../../components/Screen.js';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -28,7 +29,6 @@ import MoneyRow from './MoneyRow.js';
 import PaymentBadge, { getPaymentState } from './PaymentBadge.js';
 import { createReceiptPage } from './printedPages.js';
 import ReasonSheet from './ReasonSheet.js';
-import RecordLoader from './RecordLoader.js';
 import { useReceipt } from './useReceipt.js';
 import { joinFacts } from './wording.js';
 

@@ -2,13 +2,10 @@ import { createUnit, editUnit } from '@estatecrew/domain/fees/units.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import RecordFormScreen from '../../components/RecordFormScreen.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
-import { goBack } from '../../navigation/navigate.js';
-import { useWorkspace } from '../../store/context.js';
-import { showToast } from '../../store/toasts.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { formatNumberInput, parseAmountField } from '../../utils/money.js';
-import RecordLoader from './RecordLoader.js';
 
 const parseFloorArea = values =>
   values.floorAreaM2.trim()
@@ -17,24 +14,17 @@ const parseFloorArea = values =>
 
 function UnitForm({ unit }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const command = unit ? editUnit : createUnit;
-  const form = useForm({
-    draftKey: `unit:${unit?.id ?? 'new'}`,
-    initialValues: {
-      ...unit,
-      floorAreaM2: formatNumberInput(unit?.floorAreaM2),
-    },
+  const form = useRecordForm({
+    createCommand: createUnit,
+    editCommand: editUnit,
+    id: unit?.id,
+    toValues: fields => ({
+      ...fields,
+      floorAreaM2: formatNumberInput(fields.floorAreaM2),
+    }),
     toPayload: values => ({ ...values, floorAreaM2: parseFloorArea(values) }),
-    async onSubmit(payload, { version }) {
-      await workspace.dispatch(command, {
-        recordId: unit?.id,
-        payload,
-        version,
-      });
-      showToast(t('fees.units.saved'));
-      goBack();
-    },
+    savedMessage: t('fees.units.saved'),
   });
   const getFieldProps = name => ({
     form,

@@ -8,12 +8,12 @@ import Button from '../../components/Button.js';
 import Note from '../../components/Note.js';
 import Screen from '../../components/Screen.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useMember, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatOrderNumber } from '../../utils/orderNumber.js';
 import OrderFields from './OrderFields.js';
-import { useRefusedItem } from './useRefusedItem.js';
 
 const FIELD_NAMES = Object.keys(editOrder.schema.fields);
 

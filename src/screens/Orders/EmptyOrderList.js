@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
+import NoMatches from '../../components/NoMatches.js';
 import { useRecordMap } from '../../store/context.js';
 
 export default function EmptyOrderList({ list: { tab, setTab, parameters } }) {
@@ -9,11 +10,7 @@ export default function EmptyOrderList({ list: { tab, setTab, parameters } }) {
   const { statusGroup, ...criteria } = parameters;
   if (Object.values(criteria).some(Boolean)) {
     return (
-      <EmptyState
-        icon="search-outline"
-        title={t('common.noMatches')}
-        hint={t('common.noMatchesHint')}
-      >
+      <NoMatches>
         {statusGroup && (
           <Button
             variant="link"
@@ -21,7 +18,7 @@ export default function EmptyOrderList({ list: { tab, setTab, parameters } }) {
             onPress={() => setTab('all')}
           />
         )}
-      </EmptyState>
+      </NoMatches>
     );
   }
   return hasOrders ? (

@@ -12,13 +12,13 @@ import Button from '../../components/Button.js';
 import PhotoField from '../../components/PhotoField.js';
 import Screen from '../../components/Screen.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useMember, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import OrderFields from './OrderFields.js';
 import SameLocationOrders from './SameLocationOrders.js';
 import { useOrderAssignees } from './useOrderAssignees.js';
-import { useRefusedItem } from './useRefusedItem.js';
 
 const LINK_PARAMETERS = [
   'deviceId',

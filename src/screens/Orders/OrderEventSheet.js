@@ -2,11 +2,10 @@ import { addOrderEvent } from '@estatecrew/domain/orders/commands.js';
 import { canAddEvent, EVENT_RULES } from '@estatecrew/domain/orders/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import DraftNote from '../../components/DraftNote.js';
+import FormSheet from '../../components/FormSheet.js';
 import Note from '../../components/Note.js';
 import PhotoField from '../../components/PhotoField.js';
-import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useMember, useWorkspace } from '../../store/context.js';
@@ -46,21 +45,12 @@ export default function OrderEventSheet({
   // While it is submitted, the event itself has already changed the order's status.
   const submittedKind = isAllowed || form.isSubmitting ? kind : 'note';
   return (
-    <Sheet
+    <FormSheet
       {...sheetProps}
       onClose={onClose}
       form={form}
-      footer={
-        <Button
-          grow
-          variant={
-            DESTRUCTIVE_KINDS.includes(submittedKind) ? 'danger' : 'primary'
-          }
-          label={t(`orders.submitLabels.${submittedKind}`)}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t(`orders.submitLabels.${submittedKind}`)}
+      isDestructive={DESTRUCTIVE_KINDS.includes(submittedKind)}
     >
       {submittedKind !== kind && (
         <Note role="alert" text={t('orders.noLongerAllowed')} />
@@ -77,6 +67,6 @@ export default function OrderEventSheet({
       {kind !== 'supervise' && kind !== 'cancel' && (
         <PhotoField form={form} isOptional={kind !== 'complete'} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,6 @@
 import { reviewPatrolRun } from '@estatecrew/domain/patrol/runCommands.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import Sheet from '../../components/Sheet.js';
+import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useWorkspace } from '../../store/context.js';
@@ -18,19 +17,11 @@ export default function ReviewSheet({ run, title, onClose }) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle={run.routeName}
       form={form}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <TextField
         form={form}
@@ -41,6 +32,6 @@ export default function ReviewSheet({ run, title, onClose }) {
         multiline
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -11,20 +11,18 @@ import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ConfirmSheet from '../../components/ConfirmSheet.js';
-import DraftNote from '../../components/DraftNote.js';
-import LoadState from '../../components/LoadState.js';
 import Note from '../../components/Note.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRecordDetail } from '../../hooks/useRecordDetail.js';
+import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import { useRefusedItem } from '../Orders/useRefusedItem.js';
 import CheckpointsField from './CheckpointsField.js';
 import RouteLabels from './RouteLabels.js';
 
@@ -91,7 +89,7 @@ function RouteForm({ route, refusedItem }) {
     });
   const restoreRoute = useAction(() => setArchived(false));
   return (
-    <Screen
+    <RecordFormScreen
       title={route ? t('screens.RouteEditor') : t('routes.add')}
       subtitle={route?.name}
       form={form}
@@ -103,17 +101,7 @@ function RouteForm({ route, refusedItem }) {
             onPress: () => setIsArchiving(true),
           },
       ]}
-      footer={
-        <Button
-          grow
-          icon="checkmark"
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
-      <DraftNote form={form} />
       {route?.archivedAt && (
         <Note text={t('errors.route_archived')}>
           <Button
@@ -152,20 +140,21 @@ function RouteForm({ route, refusedItem }) {
           onClose={() => setIsArchiving(false)}
         />
       )}
-    </Screen>
+    </RecordFormScreen>
   );
 }
 
 /** Edits the route `id`, or a new one. `localId` names a refused save to edit and resend. */
 export default function RouteEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const { record, error } = useRecordDetail('routes', params.id);
   const refusedItem = useRefusedItem(params.localId);
-  return params.id && !record ? (
-    <Screen title={t('screens.RouteEditor')}>
-      <LoadState error={error} />
-    </Screen>
-  ) : (
-    <RouteForm route={record} refusedItem={refusedItem} />
+  return (
+    <RecordLoader
+      entity="routes"
+      id={params.id}
+      title={t('screens.RouteEditor')}
+    >
+      {route => <RouteForm route={route} refusedItem={refusedItem} />}
+    </RecordLoader>
   );
 }

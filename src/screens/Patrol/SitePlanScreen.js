@@ -14,6 +14,7 @@ import DraftNote from '../../components/DraftNote.js';
 import EmptyState from '../../components/EmptyState.js';
 import Field from '../../components/Field.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useForm } from '../../hooks/useForm.js';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
@@ -140,17 +141,7 @@ export default function SitePlanScreen() {
           onPress: () => setIsRemoving(true),
         },
       ]}
-      footer={
-        picture && (
-          <Button
-            grow
-            icon="checkmark"
-            label={t('common.save')}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        )
-      }
+      footer={picture && <SubmitButton form={form} icon="checkmark" />}
     >
       <DraftNote form={form} />
       {picture ? (

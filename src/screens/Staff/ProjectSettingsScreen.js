@@ -1,10 +1,9 @@
 import { updateProject } from '@estatecrew/domain/projects/settings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { goBack } from '../../navigation/navigate.js';
@@ -42,19 +41,10 @@ export default function ProjectSettingsScreen() {
     },
   });
   return (
-    <Screen
+    <RecordFormScreen
       title={t('screens.ProjectSettings')}
       subtitle={project.name}
       form={form}
-      footer={
-        <Button
-          grow
-          icon="checkmark"
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <Card title={t('projects.community')} icon="business">
         <CommunityFields form={form} />
@@ -89,6 +79,6 @@ export default function ProjectSettingsScreen() {
           ]}
         />
       </Card>
-    </Screen>
+    </RecordFormScreen>
   );
 }

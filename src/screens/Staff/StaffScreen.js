@@ -1,8 +1,10 @@
+import { foldText } from '@estatecrew/domain/core/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
+import NoMatches from '../../components/NoMatches.js';
 import RecordList from '../../components/RecordList.js';
 import Screen from '../../components/Screen.js';
 import SearchBar from '../../components/SearchBar.js';
@@ -20,7 +22,7 @@ import RolesSheet from './RolesSheet.js';
 
 const TAB_STATUSES = { current: ['pending', 'active'], removed: ['removed'] };
 
-const normalizeSearch = text => text.toLowerCase().replace(/[\s()-]/g, '');
+const normalizeSearch = text => foldText(text).replace(/[\s()-]/g, '');
 
 const matchesSearch = ({ name, email, phone, roles }, search) =>
   normalizeSearch([name, email, phone, formatRoles(roles)].join()).includes(
@@ -107,11 +109,15 @@ export default function StaffScreen() {
           </>
         }
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={t(search ? 'common.noMatches' : 'staff.noneRemoved')}
-            hint={t(search ? 'common.noMatchesHint' : 'staff.noneRemovedHint')}
-          />
+          search ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title={t('staff.noneRemoved')}
+              hint={t('staff.noneRemovedHint')}
+            />
+          )
         }
       />
       {sheet && (

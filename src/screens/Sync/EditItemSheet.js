@@ -1,8 +1,7 @@
 import { commands } from '@estatecrew/domain/registry.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
+import FormSheet from '../../components/FormSheet.js';
 import PhotoField from '../../components/PhotoField.js';
-import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useWorkspace } from '../../store/context.js';
@@ -27,18 +26,11 @@ export default function EditItemSheet({ item, onClose }) {
     onSubmit: payload => workspace.resend(item.localId, payload).then(onClose),
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('sync.remedies.editAndResend')}
       form={form}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('sync.remedies.resend')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t('sync.remedies.resend')}
     >
       {listEditableFields(item).map(field =>
         field === 'photoKeys' ? (
@@ -53,6 +45,6 @@ export default function EditItemSheet({ item, onClose }) {
           />
         ),
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

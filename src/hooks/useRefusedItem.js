@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useStoreApi } from '../../store/context.js';
-import { hasFailed } from '../../store/selectors.js';
+import { useStoreApi } from '../store/context.js';
+import { hasFailed } from '../store/selectors.js';
 
 /** The failed queue item `localId` as it was when the form opened, if there is one. */
 export function useRefusedItem(localId) {
