@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import ChipField from '../../components/ChipField.js';
 import FormSheet from '../../components/FormSheet.js';
 import Note from '../../components/Note.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useProject, useWorkspace } from '../../store/context.js';
+import { useCommandForm } from '../../hooks/useCommandForm.js';
+import { useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import UnitField from './UnitField.js';
 import { useOpenBills } from './useOpenBills.js';
@@ -16,18 +16,12 @@ import { formatCharge, joinFacts } from './wording.js';
 
 export default function ApplyExceptionSheet({ exception, onClose }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const project = useProject();
   const [oldestBill] = useOpenBills(exception.unitId);
-  const form = useForm({
+  const form = useCommandForm(applyException, {
+    recordId: exception.id,
     initialValues: { unitId: exception.unitId, billId: oldestBill?.id },
-    async onSubmit(payload) {
-      await workspace.dispatch(applyException, {
-        recordId: exception.id,
-        payload,
-      });
-      onClose();
-    },
+    onDone: () => onClose(),
   });
   const bills = useOpenBills(form.values.unitId);
   return (

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ChipField from '../../components/ChipField.js';
 import FormSheet from '../../components/FormSheet.js';
 import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useWorkspace } from '../../store/context.js';
+import { useCommandForm } from '../../hooks/useCommandForm.js';
 import { showToast } from '../../store/toasts.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
 
@@ -17,19 +16,15 @@ export default function AssignCollectorSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const buildingOptions = useBuildingOptions();
   const collectorOptions = useAssigneeOptions({
     roles: FEE_ROLES,
     preferredRole: 'service',
   });
   const hasSelection = Boolean(billIds ?? unitIds);
-  const form = useForm({
+  const form = useCommandForm(assignCollector, {
     initialValues: hasSelection ? { billIds, unitIds } : { buildings: [] },
-    async onSubmit(payload) {
-      const { billCount } = await workspace.dispatch(assignCollector, {
-        payload,
-      });
+    onDone({ billCount }) {
       showToast(
         unitIds
           ? t('desk.units.assigned', { count: unitIds.length })

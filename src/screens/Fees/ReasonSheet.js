@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useWorkspace } from '../../store/context.js';
+import { useCommandForm } from '../../hooks/useCommandForm.js';
 
 /** Confirms an irreversible `command` on `record`. The command's payload is one text. */
 export default function ReasonSheet({
@@ -14,15 +13,12 @@ export default function ReasonSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const [[name, field]] = Object.entries(command.schema.describe().fields);
   const title = t(`fees.commands.${command.name}`);
-  const form = useForm({
+  const form = useCommandForm(command, {
+    recordId: record.id,
     draftKey: `${command.name}:${record.id}`,
-    async onSubmit(payload) {
-      await workspace.dispatch(command, { recordId: record.id, payload });
-      onClose();
-    },
+    onDone: () => onClose(),
   });
   return (
     <FormSheet

@@ -9,25 +9,22 @@ import ChipField from '../../components/ChipField.js';
 import DateField from '../../components/DateField.js';
 import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
+import { useCommandForm } from '../../hooks/useCommandForm.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatVisit, joinFacts } from './wording.js';
 
 export default function VisitSheet({ unit, onClose }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const today = useToday();
-  const form = useForm({
+  const form = useCommandForm(recordVisit, {
     draftKey: `visit:${unit.id}`,
     initialValues: {
       unitId: unit.id,
       outcome: 'not-home',
       promisedOn: addDays(today, 1),
     },
-    async onSubmit(payload) {
-      await workspace.dispatch(recordVisit, { payload });
+    onDone() {
       showToast(t('fees.visit.saved'));
       onClose();
     },

@@ -2,19 +2,15 @@ import { reviewPatrolRun } from '@estatecrew/domain/patrol/runCommands.js';
 import { useTranslation } from 'react-i18next';
 import FormSheet from '../../components/FormSheet.js';
 import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useWorkspace } from '../../store/context.js';
+import { useCommandForm } from '../../hooks/useCommandForm.js';
 
 export default function ReviewSheet({ run, title, onClose }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const form = useForm({
+  const form = useCommandForm(reviewPatrolRun, {
+    recordId: run.id,
     draftKey: `patrolReview:${run.id}`,
     initialValues: { note: '' },
-    async onSubmit(payload) {
-      await workspace.dispatch(reviewPatrolRun, { recordId: run.id, payload });
-      onClose();
-    },
+    onDone: () => onClose(),
   });
   return (
     <FormSheet
