@@ -60,6 +60,10 @@ export function renderTable(columns, rows) {
   </table>`;
 }
 
+/** A row of lines to sign on, one for each of `labels`. */
+export const renderSignatures = labels =>
+  html`<footer>${labels.map(label => html`<div>${label}</div>`)}</footer>`;
+
 const PAGE_STYLE = `
   @page { margin: 14mm; }
   body { margin: 0; font: 13px/1.45 system-ui, sans-serif; color: ${COLORS.body}; overflow-wrap: anywhere; print-color-adjust: exact; }
@@ -75,6 +79,8 @@ const PAGE_STYLE = `
   th, td { padding: 6px 8px; border-bottom: 1px solid ${COLORS.border}; text-align: left; vertical-align: top; }
   th { background: ${COLORS.fill}; overflow-wrap: normal; }
   .numeric { text-align: right; white-space: nowrap; }
+  footer { display: flex; gap: 8mm; padding-top: 13mm; break-before: avoid; break-inside: avoid; }
+  footer div { flex: 1; padding-top: 4px; border-top: 1px solid ${COLORS.detail}; }
 `;
 
 /**

@@ -10,6 +10,7 @@ import {
   createPrintablePage,
   html,
   renderFacts,
+  renderSignatures,
   renderTable,
 } from '../../utils/printablePage.js';
 import {
@@ -23,8 +24,6 @@ const COLUMN_NAMES = ['item', 'reading', 'result', 'notes'];
 const STYLE = `${PHOTO_STYLE}
   .pass, .fail { white-space: nowrap; }
   .fail { color: ${COLORS.danger}; font-weight: 700; }
-  .signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
-  .signatures span { flex: 1; padding-top: 4px; border-top: 1px solid ${COLORS.detail}; }
 `;
 
 function renderItemRow(task, item, number, renderPhotos) {
@@ -75,10 +74,7 @@ export function usePrintCheckRecord(task) {
         ),
       ),
       renderPhotos(task.photoKeys),
-      html`<div class="signatures">
-        <span>${t('checks.fields.doneById')}</span
-        ><span>${t('checks.reviewedBy')}</span>
-      </div>`,
+      renderSignatures([t('checks.fields.doneById'), t('checks.reviewedBy')]),
     ];
     await documentPrinter.printDocument(
       createPrintablePage({

@@ -8,6 +8,7 @@ import {
   createPrintablePage,
   html,
   renderFacts,
+  renderSignatures,
   renderTable,
 } from '../../utils/printablePage.js';
 import {
@@ -25,8 +26,6 @@ const SHEET_STYLE = `
   .photos img { max-width: 58mm; max-height: 44mm; }
   figure { display: inline-block; margin: 0 2mm 3mm 0; vertical-align: top; break-inside: avoid; }
   figcaption { font-size: 11px; color: ${COLORS.detail}; }
-  footer { display: flex; gap: 8mm; padding-top: 16mm; break-inside: avoid; }
-  footer div { flex: 1; padding-top: 4px; border-top: 1px solid ${COLORS.detail}; }
 `;
 
 function createWorkSheet(order, { project, records, renderPhotos }) {
@@ -81,9 +80,7 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
         ]),
       )}
       ${photos.length > 0 && html`<h2>${t('photos.label')}</h2>`} ${photos}
-      <footer>
-        ${SIGNERS.map(name => html`<div>${t(`orders.workSheet.signatures.${name}`)}</div>`)}
-      </footer>`,
+      ${renderSignatures(SIGNERS.map(name => t(`orders.workSheet.signatures.${name}`)))}`,
   });
 }
 

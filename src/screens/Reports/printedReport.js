@@ -5,6 +5,7 @@ import { formatDateTime } from '../../utils/dates.js';
 import {
   createPrintablePage,
   html,
+  renderSignatures,
   renderTable,
 } from '../../utils/printablePage.js';
 import { isPanelEmpty, listPanelRows } from './panelRows.js';
@@ -41,8 +42,6 @@ const STYLE = `
   .legend { display: flex; justify-content: center; gap: 16px; margin: 0; font-size: 11px; }
   .empty { margin: 0; }
   .definitions { margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
-  .signatures { display: flex; gap: 32px; margin-top: 48px; break-before: avoid; break-inside: avoid; }
-  .signatures div { flex: 1; padding-top: 4px; border-top: 1px solid ${COLORS.detail}; }
 `;
 
 const renderEmptyText = text => html`<p class="empty">${text}</p>`;
@@ -123,10 +122,6 @@ export function createReportPage(context) {
     }),
     style: STYLE,
     body: html`${SECTION_NAMES.map(name => renderSection(name, context))}
-      <div class="signatures">
-        <div>${t('reports.print.manager')}</div>
-        <div>${t('reports.print.committee')}</div>
-        <div>${t('reports.print.date')}</div>
-      </div>`,
+    ${renderSignatures([t('reports.print.manager'), t('reports.print.committee'), t('reports.print.date')])}`,
   });
 }
