@@ -92,7 +92,7 @@ export const editDevice = defineCommand({
     yield* settleDeviceEdits(context);
     if (device.status === 'retired' && target.status !== 'retired') {
       const { code, name } = device;
-      addAuditEntry(context, 'device-retired', { code, name });
+      addAuditEntry(context, 'deviceRetired', { code, name });
     }
     return device;
   },

@@ -171,7 +171,7 @@ export const withdrawCheckTask = defineCommand({
       records.update('devices', device, { hasMaintTask: false });
     }
     if (target.creatorId !== actor.id) {
-      addAuditEntry(context, 'check-withdrawn', { name: target.name });
+      addAuditEntry(context, 'checkWithdrawn', { name: target.name });
     }
     return withdrawTask(context, records.revise('checkTasks', target, {}));
   },

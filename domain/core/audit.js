@@ -25,6 +25,17 @@ export const AUDIT_TOPICS = {
   files: ['recordsImported', 'recordsExported'],
 };
 
+/** Every action. One without a topic appears only in the unfiltered log. */
+export const AUDIT_ACTIONS = [
+  ...Object.values(AUDIT_TOPICS).flat(),
+  'projectSettingsChanged',
+  'routeArchived',
+  'checkpointLabelReplaced',
+  'patrolFlagDismissed',
+  'deviceRetired',
+  'checkWithdrawn',
+];
+
 export const auditEntries = defineEntity({
   name: 'auditEntries',
   path: '/audit-log',
@@ -43,15 +54,19 @@ export const auditEntries = defineEntity({
 });
 
 /** Logs a manager's action. `details` holds the parameters of the text for `action`. */
-export const addAuditEntry = (
+export function addAuditEntry(
   { records, actor, createId, receivedAt, at },
   action,
   details,
-) =>
-  records.insert('auditEntries', {
+) {
+  if (!AUDIT_ACTIONS.includes(action)) {
+    throw new RangeError(`action ${action} is not in AUDIT_ACTIONS`);
+  }
+  return records.insert('auditEntries', {
     id: createId(),
     createdAt: receivedAt ?? at,
     actorId: actor.id,
     action,
     details,
   });
+}

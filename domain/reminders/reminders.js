@@ -5,6 +5,24 @@ import { deriveId } from '../core/ids.js';
 
 export const MAX_READ_COUNT = 500;
 
+export const REMINDER_KINDS = [
+  'assign',
+  'reassign',
+  'cancel',
+  'supervise',
+  'reject',
+  'complete',
+  'near-due',
+  'overdue',
+  'patrol-due',
+  'check-assign',
+  'check-assign-batch',
+  'check-overdue',
+  'check-overdue-batch',
+  'payment-exception',
+  'payment-promise',
+];
+
 export const reminders = defineEntity({
   name: 'reminders',
   path: '/reminders',
@@ -30,6 +48,9 @@ export function addReminders(
   const { records, actor, operationId, receivedAt } = context;
   for (const userId of new Set(userIds)) {
     if (receivedAt && userId && userId !== actor?.id) {
+      if (!REMINDER_KINDS.includes(kind)) {
+        throw new RangeError(`kind ${kind} is not in REMINDER_KINDS`);
+      }
       records.insert('reminders', {
         id: deriveId(operationId, kind, recordId, userId),
         createdAt: receivedAt,

@@ -6,25 +6,6 @@ import CollectionCard from './CollectionCard.js';
 import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
 import { findUnitLabel } from './wording.js';
 
-const MANAGER = ['manager'];
-
-const createScreen = (name, path, load, roles = FEE_ROLES) => ({
-  name,
-  path,
-  load,
-  roles,
-});
-
-const createTile = (screen, icon, tone, position, roles) => ({
-  screen,
-  labelKey: `fees.tiles.${screen}`,
-  icon,
-  tone,
-  section: position < 100 ? 'work' : 'admin',
-  position,
-  roles,
-});
-
 const listDeadlines = ({ records, member }) =>
   runQuery(records.visits.values(), {
     filter: { collectorId: member.id, remindAt: { ne: null } },
@@ -53,55 +34,116 @@ const useOpenExceptions = () =>
 
 export default {
   screens: [
-    createScreen(
-      'Collection',
-      'collection',
-      () => import('./CollectionScreen.js'),
-    ),
-    createScreen('Units', 'units', () => import('./UnitsScreen.js')),
-    createScreen(
-      'UnitForm',
-      'units/edit',
-      () => import('./UnitFormScreen.js'),
-      MANAGER,
-    ),
-    createScreen(
-      'UnitDetail',
-      'units/:id',
-      () => import('./UnitDetailScreen.js'),
-    ),
-    createScreen('Bills', 'bills', () => import('./BillsScreen.js'), MANAGER),
-    createScreen(
-      'BillForm',
-      'bills/edit',
-      () => import('./BillFormScreen.js'),
-      MANAGER,
-    ),
-    createScreen(
-      'GenerateBills',
-      'bills/generate',
-      () => import('./GenerateBillsScreen.js'),
-      MANAGER,
-    ),
-    createScreen(
-      'BillDetail',
-      'bills/:id',
-      () => import('./BillDetailScreen.js'),
-    ),
-    createScreen('Receipts', 'receipts', () => import('./ReceiptsScreen.js')),
-    createScreen('Receipt', 'receipts/:id', () => import('./ReceiptScreen.js')),
-    createScreen('Handover', 'handover', () => import('./HandoverScreen.js')),
-    createScreen(
-      'PaymentException',
-      'payment-exceptions/:id',
-      () => import('./PaymentExceptionScreen.js'),
-    ),
+    {
+      name: 'Collection',
+      path: 'collection',
+      roles: FEE_ROLES,
+      load: () => import('./CollectionScreen.js'),
+    },
+    {
+      name: 'Units',
+      path: 'units',
+      roles: FEE_ROLES,
+      load: () => import('./UnitsScreen.js'),
+    },
+    {
+      name: 'UnitForm',
+      path: 'units/edit',
+      roles: ['manager'],
+      load: () => import('./UnitFormScreen.js'),
+    },
+    {
+      name: 'UnitDetail',
+      path: 'units/:id',
+      roles: FEE_ROLES,
+      load: () => import('./UnitDetailScreen.js'),
+    },
+    {
+      name: 'Bills',
+      path: 'bills',
+      roles: ['manager'],
+      load: () => import('./BillsScreen.js'),
+    },
+    {
+      name: 'BillForm',
+      path: 'bills/edit',
+      roles: ['manager'],
+      load: () => import('./BillFormScreen.js'),
+    },
+    {
+      name: 'GenerateBills',
+      path: 'bills/generate',
+      roles: ['manager'],
+      load: () => import('./GenerateBillsScreen.js'),
+    },
+    {
+      name: 'BillDetail',
+      path: 'bills/:id',
+      roles: FEE_ROLES,
+      load: () => import('./BillDetailScreen.js'),
+    },
+    {
+      name: 'Receipts',
+      path: 'receipts',
+      roles: FEE_ROLES,
+      load: () => import('./ReceiptsScreen.js'),
+    },
+    {
+      name: 'Receipt',
+      path: 'receipts/:id',
+      roles: FEE_ROLES,
+      load: () => import('./ReceiptScreen.js'),
+    },
+    {
+      name: 'Handover',
+      path: 'handover',
+      roles: FEE_ROLES,
+      load: () => import('./HandoverScreen.js'),
+    },
+    {
+      name: 'PaymentException',
+      path: 'payment-exceptions/:id',
+      roles: FEE_ROLES,
+      load: () => import('./PaymentExceptionScreen.js'),
+    },
   ],
   tiles: [
-    createTile('Collection', 'wallet', 'green', 80, FEE_ROLES),
-    createTile('Units', 'business', 'cyan', 140, MANAGER),
-    createTile('Bills', 'receipt', 'blue', 150, MANAGER),
-    createTile('Handover', 'cash', 'green', 160, MANAGER),
+    {
+      screen: 'Collection',
+      labelKey: 'fees.tiles.Collection',
+      icon: 'wallet',
+      tone: 'green',
+      section: 'work',
+      position: 80,
+      roles: FEE_ROLES,
+    },
+    {
+      screen: 'Units',
+      labelKey: 'fees.tiles.Units',
+      icon: 'business',
+      tone: 'cyan',
+      section: 'admin',
+      position: 140,
+      roles: ['manager'],
+    },
+    {
+      screen: 'Bills',
+      labelKey: 'fees.tiles.Bills',
+      icon: 'receipt',
+      tone: 'blue',
+      section: 'admin',
+      position: 150,
+      roles: ['manager'],
+    },
+    {
+      screen: 'Handover',
+      labelKey: 'fees.tiles.Handover',
+      icon: 'cash',
+      tone: 'green',
+      section: 'admin',
+      position: 160,
+      roles: ['manager'],
+    },
   ],
   homeCards: [
     {
