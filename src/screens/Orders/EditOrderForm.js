@@ -4,9 +4,8 @@ import {
   canEditOrder,
 } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Note from '../../components/Note.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
@@ -57,23 +56,14 @@ export default function EditOrderForm({ order, localId }) {
     },
   });
   return (
-    <Screen
+    <RecordFormScreen
       title={t('screens.EditOrder')}
       subtitle={formatOrderNumber(order)}
       form={form}
-      footer={
-        <Button
-          grow
-          label={t('common.save')}
-          icon="checkmark"
-          disabled={!isEditable}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      canSubmit={isEditable}
     >
       {!isEditable && <Note role="alert" text={t('orders.notEditable')} />}
       <OrderFields form={form} hasPriority={canChangePriority(member)} />
-    </Screen>
+    </RecordFormScreen>
   );
 }

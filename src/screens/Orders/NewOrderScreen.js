@@ -8,9 +8,8 @@ import {
 } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
 import AssigneeField from '../../components/AssigneeField.js';
-import Button from '../../components/Button.js';
 import PhotoField from '../../components/PhotoField.js';
-import Screen from '../../components/Screen.js';
+import RecordFormScreen from '../../components/RecordFormScreen.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
@@ -75,19 +74,7 @@ export default function NewOrderScreen({ route: { params = {} } }) {
   });
   const assignees = useOrderAssignees(form.values.type);
   return (
-    <Screen
-      title={t('screens.NewOrder')}
-      form={form}
-      footer={
-        <Button
-          grow
-          icon="checkmark"
-          label={t('common.save')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <RecordFormScreen title={t('screens.NewOrder')} form={form}>
       <OrderFields
         form={form}
         locationNote={
@@ -104,6 +91,6 @@ export default function NewOrderScreen({ route: { params = {} } }) {
         )}
         <PhotoField form={form} isOptional />
       </OrderFields>
-    </Screen>
+    </RecordFormScreen>
   );
 }

@@ -6,7 +6,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
-import DraftNote from '../../components/DraftNote.js';
 import PickerField from '../../components/PickerField.js';
 import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
@@ -29,7 +28,6 @@ export default function OrderFields({
   );
   return (
     <>
-      <DraftNote form={form} />
       <Card>
         <PickerField
           {...bindField('type')}
