@@ -2,13 +2,13 @@ import { after, before, describe, it } from 'node:test';
 import { addDays } from '@estatecrew/domain/core/time.js';
 import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { expect } from 'expect';
+import { editTestMember } from '../support/accounts.js';
 import {
   createTestBill,
   createTestUnit,
-  editTestMember,
-  getOutcome,
   sendPayment,
 } from '../support/fees.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const OWNER = { ownerName: 'Elena Chen', ownerPhone: '+86 138-0013-8000' };

@@ -7,9 +7,9 @@ import {
   editRecord,
   PUMP,
   requestCompletion,
-  summarizeRefusal,
 } from '../support/checks.js';
 import { describeContract } from '../support/contractSuite.js';
+import { summarizeFieldErrors } from '../support/replies.js';
 
 const REPAIR = {
   type: 'equipment-repair',
@@ -41,7 +41,7 @@ describeContract('check tasks', { now: '2027-03-10T08:00:00Z' }, fixture => {
       name: 'Pool',
       items,
     });
-    expect(summarizeRefusal(reply)).toEqual([
+    expect(summarizeFieldErrors(reply)).toEqual([
       422,
       { 'items[1].min': 'min_above_max' },
     ]);
@@ -115,7 +115,9 @@ describeContract('check tasks', { now: '2027-03-10T08:00:00Z' }, fixture => {
     ];
     for (const [overrides, fields] of cases) {
       expect(
-        summarizeRefusal(await requestCompletion(technician, task, overrides)),
+        summarizeFieldErrors(
+          await requestCompletion(technician, task, overrides),
+        ),
       ).toEqual([422, fields]);
     }
     expect((await requestCompletion(technician, task)).status).toBe(200);
@@ -144,7 +146,7 @@ describeContract('check tasks', { now: '2027-03-10T08:00:00Z' }, fixture => {
         ...linkedOrder,
         sourceItemId,
       });
-      expect(summarizeRefusal(reply)).toEqual([
+      expect(summarizeFieldErrors(reply)).toEqual([
         422,
         { sourceItemId: 'item_has_order' },
       ]);
@@ -201,7 +203,7 @@ describeContract('check tasks', { now: '2027-03-10T08:00:00Z' }, fixture => {
         ...REPAIR,
         ...fields,
       });
-      expect(summarizeRefusal(reply)).toEqual([
+      expect(summarizeFieldErrors(reply)).toEqual([
         422,
         { [path]: 'reference_not_found' },
       ]);

@@ -10,9 +10,9 @@ import {
   getDaysAgo,
   PUMP,
   requestCompletion,
-  summarizeRefusal,
 } from '../support/checks.js';
 import { describeContract } from '../support/contractSuite.js';
+import { summarizeFieldErrors } from '../support/replies.js';
 
 describeContract(
   'devices and maintenance',
@@ -117,7 +117,7 @@ describeContract(
         templateId: task.templateId,
         deviceId: device.id,
       });
-      expect(summarizeRefusal(second)).toEqual([
+      expect(summarizeFieldErrors(second)).toEqual([
         422,
         { deviceId: 'maintenance_task_exists' },
       ]);
@@ -197,7 +197,7 @@ describeContract(
           name: 'B',
           [field]: value,
         });
-        expect(summarizeRefusal(reply)).toEqual([422, { [field]: code }]);
+        expect(summarizeFieldErrors(reply)).toEqual([422, { [field]: code }]);
       }
     });
 

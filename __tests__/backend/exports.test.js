@@ -6,11 +6,11 @@ import { createTask, PUMP, requestCompletion } from '../support/checks.js';
 import {
   createTestBill,
   createTestUnit,
-  getOutcome,
   sendPayment,
 } from '../support/fees.js';
 import { postEvent, postOrder } from '../support/orders.js';
 import { createTestRun } from '../support/patrols.js';
+import { getOutcome } from '../support/replies.js';
 import { startTestServer } from '../support/server.js';
 import {
   createCsv,

@@ -7,8 +7,8 @@ import {
 } from '@estatecrew/domain/imports/rules.js';
 import { expect } from 'expect';
 import { unzipSync, zipSync } from 'fflate';
-import { getOutcome } from '../support/fees.js';
 import { startProductionServer } from '../support/productionServer.js';
+import { getOutcome } from '../support/replies.js';
 import {
   createCsv,
   createUnitRows,

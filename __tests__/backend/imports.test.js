@@ -1,7 +1,9 @@
 import { after, before, beforeEach, describe, it } from 'node:test';
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { expect } from 'expect';
-import { editTestMember, getOutcome, sendPayment } from '../support/fees.js';
+import { editTestMember } from '../support/accounts.js';
+import { sendPayment } from '../support/fees.js';
+import { getOutcome } from '../support/replies.js';
 import { startTestServer } from '../support/server.js';
 import {
   createCsv,

@@ -4,13 +4,13 @@ import {
   addManagedGuard,
   createPhone,
   failSignIn,
-  getRefusal,
   requestPasscode,
   sendMemberChange,
   signInUser,
   verifyPasscode,
 } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 for (const backend of BACKENDS) {
@@ -79,7 +79,7 @@ for (const backend of BACKENDS) {
           inviteCode: project.inviteCode,
         }),
       ]) {
-        expect(getRefusal(reply)).toEqual([403, 'forbidden']);
+        expect(getOutcome(reply)).toEqual('403 forbidden');
       }
       const roles = ['manager'];
       for (const reply of [
@@ -90,7 +90,7 @@ for (const backend of BACKENDS) {
           roles,
         }),
       ]) {
-        expect(getRefusal(reply)).toEqual([422, 'managed_manager']);
+        expect(getOutcome(reply)).toEqual('422 managed_manager');
       }
     });
 

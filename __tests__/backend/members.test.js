@@ -2,10 +2,10 @@ import { after, before, describe, it } from 'node:test';
 import { expect } from 'expect';
 import {
   createApplicant,
-  getRefusal,
   sendMemberChange,
   signInUser,
 } from '../support/accounts.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const sendJoin = (client, inviteCode) =>
@@ -25,18 +25,17 @@ for (const backend of BACKENDS) {
       expect(await applicant.get('/projects')).toEqual([
         { id: project.id, name: project.name, status: 'pending', roles: [] },
       ]);
-      expect(getRefusal(await applicant.request('GET', '/sync'))).toEqual([
-        403,
-        'member_pending',
-      ]);
+      expect(getOutcome(await applicant.request('GET', '/sync'))).toEqual(
+        '403 member_pending',
+      );
       expect(
         (await guard.request('GET', `/members/${applicant.id}`)).status,
       ).toBe(404);
       expect(
-        getRefusal(
+        getOutcome(
           await sendMemberChange(manager, applicant, { status: 'active' }),
         ),
-      ).toEqual([422, 'role_required']);
+      ).toEqual('422 role_required');
 
       await sendMemberChange(manager, applicant, {
         status: 'active',
@@ -71,10 +70,9 @@ for (const backend of BACKENDS) {
       const path = `/projects/${project.id}/invite-code`;
       expect((await clerk.request('POST', path)).status).toBe(403);
       const { inviteCode } = await manager.post(path);
-      expect(getRefusal(await sendJoin(client, typedCode))).toEqual([
-        404,
-        'invite_code_invalid',
-      ]);
+      expect(getOutcome(await sendJoin(client, typedCode))).toEqual(
+        '404 invite_code_invalid',
+      );
       expect((await sendJoin(client, inviteCode)).status).toBe(201);
     });
 
@@ -102,10 +100,9 @@ for (const backend of BACKENDS) {
         service: expect.any(String),
         security: expect.any(String),
       });
-      expect(getRefusal(await clerk.request('GET', '/sync'))).toEqual([
-        403,
-        'member_removed',
-      ]);
+      expect(getOutcome(await clerk.request('GET', '/sync'))).toEqual(
+        '403 member_removed',
+      );
       expect(await clerk.get('/projects')).toEqual([]);
       expect(
         (await manager.get('/audit-log')).map(({ action }) => action).sort(),
@@ -122,16 +119,16 @@ for (const backend of BACKENDS) {
       const { manager, clerk } = await server.createCommunity();
       const path = `/members/${clerk.id}`;
       for (const [client, body, refusal] of [
-        [clerk, { version: 1, roles: ['manager'] }, [403, 'forbidden']],
-        [manager, { version: 9, roles: ['repair'] }, [409, 'version_conflict']],
-        [manager, { version: 1, status: 'pending' }, [422, 'invalid']],
+        [clerk, { version: 1, roles: ['manager'] }, '403 forbidden'],
+        [manager, { version: 9, roles: ['repair'] }, '409 version_conflict'],
+        [manager, { version: 1, status: 'pending' }, '422 invalid'],
         [
           manager,
           { version: 1, status: 'removed', reassignToId: clerk.id },
-          [422, 'member_not_active'],
+          '422 member_not_active',
         ],
       ]) {
-        expect(getRefusal(await client.request('PATCH', path, body))).toEqual(
+        expect(getOutcome(await client.request('PATCH', path, body))).toEqual(
           refusal,
         );
       }
@@ -145,8 +142,8 @@ for (const backend of BACKENDS) {
       const { manager, clerk } = await server.createCommunity();
       for (const changes of [{ status: 'removed' }, { roles: ['repair'] }]) {
         expect(
-          getRefusal(await sendMemberChange(manager, manager, changes)),
-        ).toEqual([422, 'last_manager']);
+          getOutcome(await sendMemberChange(manager, manager, changes)),
+        ).toEqual('422 last_manager');
       }
       await sendMemberChange(manager, clerk, { roles: ['manager'] });
       const replies = await Promise.all(
@@ -206,13 +203,13 @@ for (const backend of BACKENDS) {
         ]).toEqual([table, false, false]);
       }
       expect(
-        getRefusal(
+        getOutcome(
           await sendMemberChange(manager, clerk, {
             status: 'active',
             roles: ['repair'],
           }),
         ),
-      ).toEqual([422, 'account_deleted']);
+      ).toEqual('422 account_deleted');
       expect(
         await (await signInUser(server, { email })).get('/projects'),
       ).toEqual([]);
@@ -224,10 +221,9 @@ for (const backend of BACKENDS) {
         name: 'Maple Court',
         addressText: '2 Maple Road',
       });
-      expect(getRefusal(await manager.request('DELETE', '/me'))).toEqual([
-        422,
-        'last_manager',
-      ]);
+      expect(getOutcome(await manager.request('DELETE', '/me'))).toEqual(
+        '422 last_manager',
+      );
       expect(await manager.get('/projects')).toHaveLength(2);
     });
 
@@ -240,8 +236,8 @@ for (const backend of BACKENDS) {
       const applicant = await createApplicant(server, project);
       expect((await owner.request('DELETE', '/me')).status).toBe(200);
       expect(await applicant.get('/projects')).toEqual([]);
-      expect(getRefusal(await sendJoin(applicant, project.inviteCode))).toEqual(
-        [422, 'project_closed'],
+      expect(getOutcome(await sendJoin(applicant, project.inviteCode))).toEqual(
+        '422 project_closed',
       );
     });
   });

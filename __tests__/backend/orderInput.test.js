@@ -5,12 +5,8 @@ import sharp from 'sharp';
 import { MAX_UPLOAD_BYTES } from '../../backend/services/media.js';
 import { createJpeg } from '../support/apiClient.js';
 import { describeContract } from '../support/contractSuite.js';
-import {
-  ORDER_FIELDS,
-  postOrder,
-  requestEvent,
-  summarizeRefusal,
-} from '../support/orders.js';
+import { ORDER_FIELDS, postOrder, requestEvent } from '../support/orders.js';
+import { summarizeRefusal } from '../support/replies.js';
 
 describeContract(
   'order input',

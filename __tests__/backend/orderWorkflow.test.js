@@ -7,8 +7,8 @@ import {
   postEvent,
   postOrder,
   requestEvent,
-  summarizeRefusal,
 } from '../support/orders.js';
+import { summarizeRefusal } from '../support/replies.js';
 
 const getInstant = time => `2030-03-10T${time}:00.000Z`;
 const NOW = getInstant('17:00');

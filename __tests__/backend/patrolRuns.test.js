@@ -9,6 +9,7 @@ import { getSecondRunId } from '@estatecrew/domain/patrol/runs.js';
 import { expect } from 'expect';
 import { followPath, recordTrack } from '../../dev/sensors/tracks.js';
 import { CHECKPOINTS, createTestRun, getLocation } from '../support/patrols.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const NOW = '2027-01-07T22:00:00.000Z';
@@ -20,10 +21,8 @@ const POINTS = recordTrack(
 );
 const ORDER = { type: 'public-area', title: 'Broken lamp', priority: 'normal' };
 
-async function getRefusal(client, path, body = {}) {
-  const reply = await client.request('POST', path, body);
-  return `${reply.status} ${reply.body.error?.code}`;
-}
+const requestOutcome = async (client, path, body = {}) =>
+  getOutcome(await client.request('POST', path, body));
 
 const buildCheckIn = (run, index, fields) => {
   const { id, lat, lng } = run.checkpoints[index];
@@ -53,13 +52,17 @@ for (const backend of BACKENDS) {
 
     test('the server repeats the check-in test and counts distinct checkpoints', async () => {
       const checkInPath = `${path}/check-ins`;
-      expect(await getRefusal(guard, checkInPath, buildCheckIn(run, 0))).toBe(
-        '422 run_not_started',
-      );
+      expect(
+        await requestOutcome(guard, checkInPath, buildCheckIn(run, 0)),
+      ).toBe('422 run_not_started');
       await guard.post(`${path}/start`);
       for (const fields of [getLocation(200), { accuracyM: 51 }]) {
         expect(
-          await getRefusal(guard, checkInPath, buildCheckIn(run, 0, fields)),
+          await requestOutcome(
+            guard,
+            checkInPath,
+            buildCheckIn(run, 0, fields),
+          ),
         ).toBe('422 checkpoint_out_of_range');
       }
       await guard.post(checkInPath, buildCheckIn(run, 0, getLocation(10)));
@@ -84,7 +87,7 @@ for (const backend of BACKENDS) {
       });
       expect(await manager.get('/patrol-runs?flagged=true')).toHaveLength(1);
       expect(await manager.get('/patrol-runs?flagged=false')).toEqual([]);
-      expect(await getRefusal(guard, `${path}/finish`)).toBe(
+      expect(await requestOutcome(guard, `${path}/finish`)).toBe(
         '422 run_finished',
       );
     });
@@ -99,10 +102,10 @@ for (const backend of BACKENDS) {
       });
       expect(flagged).toBe(true);
       const review = { version, note: 'Pushed a trolley' };
-      expect(await getRefusal(guard, `${path}/review`, review)).toBe(
+      expect(await requestOutcome(guard, `${path}/review`, review)).toBe(
         '403 forbidden',
       );
-      expect(await getRefusal(manager, `${path}/review`, { version })).toBe(
+      expect(await requestOutcome(manager, `${path}/review`, { version })).toBe(
         '422 required',
       );
       await manager.post(`${path}/review`, review);
@@ -138,7 +141,7 @@ for (const backend of BACKENDS) {
 
     test('a start within 30 minutes overturns missed when it arrives late', async () => {
       expect(
-        await getRefusal(guard, `${path}/start`, {
+        await requestOutcome(guard, `${path}/start`, {
           occurredAt: getInstant(-31),
         }),
       ).toBe('422 run_too_early');
@@ -149,7 +152,9 @@ for (const backend of BACKENDS) {
         status: 'missed',
         version: 1,
       });
-      expect(await getRefusal(guard, `${path}/start`)).toBe('422 run_missed');
+      expect(await requestOutcome(guard, `${path}/start`)).toBe(
+        '422 run_missed',
+      );
       expect(
         await guard.post(`${path}/start`, { occurredAt: getInstant(30) }),
       ).toMatchObject({
@@ -194,10 +199,10 @@ for (const backend of BACKENDS) {
       await guard.post(`${path}/track-points`, { points: POINTS });
       const body = { ...buildCheckIn(run, 0), points: POINTS, steps: 0 };
       for (const action of ['check-ins', 'track-points', 'finish', 'steps']) {
-        expect(await getRefusal(secondGuard, `${path}/${action}`, body)).toBe(
-          '404 not_found',
-        );
-        expect(await getRefusal(manager, `${path}/${action}`, body)).toBe(
+        expect(
+          await requestOutcome(secondGuard, `${path}/${action}`, body),
+        ).toBe('404 not_found');
+        expect(await requestOutcome(manager, `${path}/${action}`, body)).toBe(
           '403 forbidden',
         );
       }
@@ -210,7 +215,7 @@ for (const backend of BACKENDS) {
         expect(await community.clerk.get(listPath)).toEqual([]);
       }
       expect(
-        await getRefusal(secondGuard, '/orders', {
+        await requestOutcome(secondGuard, '/orders', {
           ...ORDER,
           sourceRunId: run.id,
         }),
@@ -222,7 +227,7 @@ for (const backend of BACKENDS) {
         id: getSecondRunId(run.id, secondGuard.id),
         routeId: run.routeId,
       };
-      expect(await getRefusal(guard, '/patrol-runs', body)).toBe(
+      expect(await requestOutcome(guard, '/patrol-runs', body)).toBe(
         '422 validation_failed',
       );
       expect((await secondGuard.post(`${path}/start`)).id).toBe(run.id);
@@ -266,7 +271,8 @@ for (const backend of BACKENDS) {
       ).not.toContain(qrToken);
 
       const checkInPath = `${indoor.path}/check-ins`;
-      const getCheckInRefusal = body => getRefusal(guard, checkInPath, body);
+      const getCheckInRefusal = body =>
+        requestOutcome(guard, checkInPath, body);
       const farScan = buildCheckIn(indoor.run, 0, {
         qrToken,
         ...getLocation(200),
@@ -309,7 +315,7 @@ for (const backend of BACKENDS) {
       const next = await guard.post('/patrol-runs', { routeId: replaced.id });
       await guard.post(`/patrol-runs/${next.id}/start`);
       expect(
-        await getRefusal(guard, `/patrol-runs/${next.id}/check-ins`, {
+        await requestOutcome(guard, `/patrol-runs/${next.id}/check-ins`, {
           checkpointId,
           qrToken,
         }),

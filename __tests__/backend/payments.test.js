@@ -4,12 +4,9 @@ import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { sumCents } from '@estatecrew/domain/fees/money.js';
 import { expect } from 'expect';
 import fc from 'fast-check';
-import {
-  createTestBill,
-  editTestMember,
-  getOutcome,
-  sendPayment,
-} from '../support/fees.js';
+import { editTestMember } from '../support/accounts.js';
+import { createTestBill, sendPayment } from '../support/fees.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const QUEUED = { temporaryReceiptNo: 'T-1' };

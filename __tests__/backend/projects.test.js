@@ -1,7 +1,8 @@
 import { after, before, describe, it } from 'node:test';
 import { expect } from 'expect';
-import { createEmail, getRefusal, signInUser } from '../support/accounts.js';
+import { createEmail, signInUser } from '../support/accounts.js';
 import { createTestBill } from '../support/fees.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const PROJECT = { name: 'Maple Court', addressText: '2 Maple Road' };
@@ -76,13 +77,13 @@ for (const backend of BACKENDS) {
         ]);
       }
       expect(
-        getRefusal(
+        getOutcome(
           await client.request('POST', '/projects', {
             ...PROJECT,
             id: project.id,
           }),
         ),
-      ).toEqual([422, 'duplicate']);
+      ).toEqual('422 duplicate');
       expect(await client.get('/projects')).toEqual([]);
     });
 
@@ -95,8 +96,8 @@ for (const backend of BACKENDS) {
       ).post('/projects', PROJECT);
       const nonMember = await signInUser(server);
       expect(
-        getRefusal(await nonMember.request('POST', '/projects', PROJECT)),
-      ).toEqual([403, 'project_creation_restricted']);
+        getOutcome(await nonMember.request('POST', '/projects', PROJECT)),
+      ).toEqual('403 project_creation_restricted');
       expect((await nonMember.post('/projects/join', project)).status).toBe(
         'pending',
       );
@@ -121,20 +122,20 @@ for (const backend of BACKENDS) {
       expect((await manager.request('PATCH', path, changes)).status).toBe(409);
       await createTestBill(manager);
       expect(
-        getRefusal(
+        getOutcome(
           await manager.request('PATCH', path, { version: 2, currency: 'JPY' }),
         ),
-      ).toEqual([422, 'currency_in_use']);
+      ).toEqual('422 currency_in_use');
     });
 
     it('lets managers add, rename and archive areas', async () => {
       const { manager, guard } = await server.createCommunity();
       const { id } = await manager.post('/areas', { name: 'Tower 1' });
       expect(
-        getRefusal(
+        getOutcome(
           await manager.request('POST', '/areas', { name: ' tower 1' }),
         ),
-      ).toEqual([422, 'area_name_in_use']);
+      ).toEqual('422 area_name_in_use');
       expect(
         (await guard.request('POST', '/areas', { name: 'Gate' })).status,
       ).toBe(403);

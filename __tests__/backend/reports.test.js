@@ -5,10 +5,10 @@ import { encodeCursor } from '../../backend/services/cursors.js';
 import {
   createTestBill,
   createTestUnit,
-  getOutcome,
   sendPayment,
 } from '../support/fees.js';
 import { postOrder } from '../support/orders.js';
+import { getOutcome } from '../support/replies.js';
 import {
   createReportFixture,
   MARCH,

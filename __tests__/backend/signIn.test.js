@@ -7,12 +7,12 @@ import {
   createEmail,
   createPhone,
   failSignIn,
-  getRefusal,
   requestPasscode,
   signInUser,
   verifyPasscode,
 } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
+import { getOutcome } from '../support/replies.js';
 import { BACKENDS, startTestServer } from '../support/server.js';
 
 const LOCK_SEQUENCE = [401, 401, 401, 401, 401, 429];
@@ -137,7 +137,7 @@ for (const backend of BACKENDS) {
         expect(await failSignIn(server, contact, 6)).toEqual(LOCK_SEQUENCE);
         const code = await requestPasscode(server, contact);
         const reply = await verifyPasscode(server, contact, code);
-        expect(getRefusal(reply)).toEqual([429, 'rate_limited']);
+        expect(getOutcome(reply)).toEqual('429 rate_limited');
         expect(reply.headers.get('retry-after')).toBe(String(minutes * 60));
         server.clock.advance(minutes * MINUTE_MS);
       }
@@ -252,7 +252,7 @@ describe('limits per network address', () => {
       { email: createEmail() },
       'wrong',
     );
-    expect(getRefusal(reply)).toEqual([429, 'rate_limited']);
+    expect(getOutcome(reply)).toEqual('429 rate_limited');
     expect(Number(reply.headers.get('retry-after'))).toBeGreaterThan(0);
   });
 });

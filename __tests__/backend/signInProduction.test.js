@@ -5,11 +5,11 @@ import {
   createEmail,
   createPhone,
   failSignIn,
-  getRefusal,
   verifyPasscode,
 } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
 import { startProductionServer } from '../support/productionServer.js';
+import { getOutcome } from '../support/replies.js';
 
 describe('sign-in on the production server', () => {
   let server;
@@ -46,7 +46,7 @@ describe('sign-in on the production server', () => {
     server.mailbox.isRefusing = true;
     const reply = await sendRequest({ email });
     server.mailbox.isRefusing = false;
-    expect(getRefusal(reply)).toEqual([503, 'mail_failed']);
+    expect(getOutcome(reply)).toEqual('503 mail_failed');
     const code = server.mailbox.readPasscode(email);
     expect((await verifyPasscode(server, { email }, code)).status).toBe(200);
   });

@@ -4,12 +4,9 @@ import { after, before, describe, it } from 'node:test';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { expect } from 'expect';
 import { runProjectJobs } from '../../backend/cron/tasks.js';
+import { editTestMember } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
-import {
-  createTestBill,
-  editTestMember,
-  sendPayment,
-} from '../support/fees.js';
+import { createTestBill, sendPayment } from '../support/fees.js';
 import {
   connectSocket,
   ORDER,

@@ -1,9 +1,9 @@
 import {
   createTestBill,
   createTestUnit,
-  getOutcome,
   sendPayment,
 } from '../support/fees.js';
+import { getOutcome } from '../support/replies.js';
 import {
   expect,
   getButton,

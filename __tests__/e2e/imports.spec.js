@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { editTestMember } from '../support/accounts.js';
 import {
   createTestBill,
   createTestUnit,
-  editTestMember,
   sendPayment,
 } from '../support/fees.js';
 import { createWorkbook, parseCsv } from '../support/spreadsheets.js';

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { editTestMember } from '../support/fees.js';
+import { editTestMember } from '../support/accounts.js';
 import { createOrderInStatus, postEvent } from '../support/orders.js';
 import {
   expect,

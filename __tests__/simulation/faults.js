@@ -1,6 +1,6 @@
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
+import { editTestMember } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
-import { editTestMember } from '../support/fees.js';
 
 const STAFF_ROLES = ['repair', 'service', 'quality', 'security'];
 

@@ -70,4 +70,7 @@ export async function sendMemberChange(manager, { id }, changes) {
   return manager.request('PATCH', `/members/${id}`, { version, ...changes });
 }
 
-export const getRefusal = ({ status, body }) => [status, body.error?.code];
+export async function editTestMember(manager, member, fields) {
+  const { version } = await manager.get(`/members/${member.id}`);
+  return manager.patch(`/members/${member.id}`, { version, ...fields });
+}

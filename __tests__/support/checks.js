@@ -42,16 +42,5 @@ export const requestCompletion = (client, task, overrides, fields) =>
     ...fields,
   });
 
-/** The HTTP status of a refusal, with the error code of each of its fields. */
-export const summarizeRefusal = ({ status, body }) => [
-  status,
-  Object.fromEntries(
-    Object.entries(body.error?.fields ?? {}).map(([path, { code }]) => [
-      path,
-      code,
-    ]),
-  ),
-];
-
 export const editRecord = (client, path, { id, version }, fields) =>
   client.patch(`${path}/${id}`, { version, ...fields });

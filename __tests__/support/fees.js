@@ -25,12 +25,3 @@ export const sendPayment = (client, bill, amountCents, fields, headers) =>
     { amountCents, method: 'cash', ...fields },
     headers,
   );
-
-export async function editTestMember(manager, member, fields) {
-  const { version } = await manager.get(`/members/${member.id}`);
-  return manager.patch(`/members/${member.id}`, { version, ...fields });
-}
-
-/** A reply's status and error code, as in `422 bill_paid`. */
-export const getOutcome = ({ status, body }) =>
-  [status, body.error?.code].filter(Boolean).join(' ');

@@ -52,10 +52,3 @@ export async function createOrderInStatus(
   }
   return order;
 }
-
-/** A reply as `[status, error code, ...paths of the refused fields]`. */
-export const summarizeRefusal = ({ status, body: { error } }) => [
-  status,
-  error?.code,
-  ...Object.keys(error?.fields ?? {}),
-];

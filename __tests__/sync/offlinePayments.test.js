@@ -12,11 +12,8 @@ import {
 } from '@estatecrew/domain/fees/recordPayment.js';
 import { expect } from 'expect';
 import { selectUnsyncedCount } from '../../src/store/selectors.js';
-import {
-  createTestBill,
-  editTestMember,
-  sendPayment,
-} from '../support/fees.js';
+import { editTestMember } from '../support/accounts.js';
+import { createTestBill, sendPayment } from '../support/fees.js';
 import { createTestPhone } from '../support/phone.js';
 import { startTestServer } from '../support/server.js';
 

@@ -2,8 +2,9 @@ import { describe, it } from 'node:test';
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { recordPayment } from '@estatecrew/domain/fees/recordPayment.js';
 import { expect } from 'expect';
+import { editTestMember } from '../support/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
-import { createTestBill, editTestMember } from '../support/fees.js';
+import { createTestBill } from '../support/fees.js';
 import {
   buildErrorReply,
   dropReply,

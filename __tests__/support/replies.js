@@ -1,0 +1,21 @@
+/** A reply's status and error code, as in `422 bill_paid`. */
+export const getOutcome = ({ status, body }) =>
+  [status, body.error?.code].filter(Boolean).join(' ');
+
+/** A reply as `[status, error code, ...paths of the refused fields]`. */
+export const summarizeRefusal = ({ status, body: { error } }) => [
+  status,
+  error?.code,
+  ...Object.keys(error?.fields ?? {}),
+];
+
+/** The HTTP status of a refusal, with the error code of each of its fields. */
+export const summarizeFieldErrors = ({ status, body }) => [
+  status,
+  Object.fromEntries(
+    Object.entries(body.error?.fields ?? {}).map(([path, { code }]) => [
+      path,
+      code,
+    ]),
+  ),
+];
