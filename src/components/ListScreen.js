@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, PAGE_PADDING } from '../constants/theme.js';
 import { useExport } from '../hooks/useExport.js';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { joinParts } from '../utils/text.js';
 import FilterSheet, { listFilterLabels } from './FilterSheet.js';
 import NoMatches from './NoMatches.js';
 import RecordList from './RecordList.js';
@@ -76,9 +77,10 @@ export default function ListScreen({
       {...screenProps}
       scrolls={false}
       width={hasTable ? 'table' : 'wide'}
-      subtitle={[...listFilterLabels(filters, list.filterValues), subtitle]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinParts(
+        ...listFilterLabels(filters, list.filterValues),
+        subtitle,
+      )}
       actions={[
         ...actions,
         exportAction,

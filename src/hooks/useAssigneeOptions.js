@@ -1,4 +1,5 @@
-import { useTranslation } from 'react-i18next';
+import { formatRoles } from '../utils/roleNames.js';
+import { joinParts } from '../utils/text.js';
 import { formatMemberName } from './useMemberName.js';
 import { useRecords } from './useRecords.js';
 
@@ -11,7 +12,6 @@ export function useAssigneeOptions({
   preferredRole,
   describeWorkload,
 } = {}) {
-  const { t } = useTranslation();
   const members = useRecords('members', {
     filter: { status: 'active', roles: { overlaps: roles } },
     sort: ['name', 'id'],
@@ -25,14 +25,10 @@ export function useAssigneeOptions({
     label: formatMemberName(member),
     // Only an open sheet shows the hints, so a form's render does not compute them.
     get hint() {
-      return [
-        member.roles
-          .map(role => t(`roles.${role}`))
-          .join(t('common.listSeparator')),
+      return joinParts(
+        formatRoles(member.roles),
         describeWorkload?.(member.id),
-      ]
-        .filter(Boolean)
-        .join(' · ');
+      );
     },
   }));
 }

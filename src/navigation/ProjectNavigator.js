@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { joinParts } from '../utils/text.js';
 import { useContributions } from './areaContext.js';
 import { buildLinking } from './linking.js';
 import { isTabScreen, navigationRef } from './navigate.js';
@@ -85,9 +86,7 @@ export default function ProjectNavigator({ initialState }) {
       initialState={initialState}
       documentTitle={{
         formatter: (_options, route) =>
-          [route && t(`screens.${route.name}`), t('app.name')]
-            .filter(Boolean)
-            .join(' · '),
+          joinParts(route && t(`screens.${route.name}`), t('app.name')),
       }}
       onReady={() => {
         setFirstScreen(navigationRef.getCurrentRoute().name);

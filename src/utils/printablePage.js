@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import i18next from 'i18next';
 import { COLORS } from '../constants/theme.js';
+import { joinParts } from './text.js';
 
 class Markup {
   constructor(text) {
@@ -96,7 +97,7 @@ export function createPrintablePage({
   style = '',
 }) {
   const header = html`<header>
-    ${[project.name, project.addressText].filter(Boolean).join(' · ')}
+    ${joinParts(project.name, project.addressText)}
     <h1>${title}</h1>
     ${subtitle}
   </header>`;

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { formatList } from './text.js';
 
 export const formatRoles = roles =>
-  roles.map(role => t(`roles.${role}`)).join(t('common.listSeparator'));
+  formatList(roles.map(role => t(`roles.${role}`)));

@@ -13,9 +13,9 @@ import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecord, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
+import { joinParts } from '../../utils/text.js';
 import { getDraftKey, listDraftAnswers } from './answerDraft.js';
 import CheckItemCard from './CheckItemCard.js';
-import { joinParts } from './checkText.js';
 import TaskSummary from './TaskSummary.js';
 
 /** The form's error, naming the refused items, which may be out of view in a long checklist. */

@@ -11,7 +11,8 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { useProject, useRecord } from '../../store/context.js';
 import { formatDate } from '../../utils/dates.js';
 import { describeError } from '../../utils/errorText.js';
-import { describeLimits, joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
+import { describeLimits } from './checkText.js';
 import DecimalField from './DecimalField.js';
 
 /** A device carries its latest readings, since the task that took one may have left the cache. */

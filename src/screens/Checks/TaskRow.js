@@ -1,6 +1,6 @@
 import ListRow from '../../components/ListRow.js';
 import { openRecord } from '../../navigation/navigate.js';
-import { joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
 import TaskStatusBadge from './TaskStatusBadge.js';
 import { useTaskText } from './useTaskText.js';
 

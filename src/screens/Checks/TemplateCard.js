@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import { joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
 import KindBadge from './KindBadge.js';
 
 export default function TemplateCard({

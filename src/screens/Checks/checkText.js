@@ -3,8 +3,7 @@ import { getPassRate } from '@estatecrew/domain/checks/rules.js';
 import { DAY_MS, getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
 import { formatDate } from '../../utils/dates.js';
-
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+import { joinParts } from '../../utils/text.js';
 
 export const formatDevice = device =>
   device && joinParts(device.code, device.name);

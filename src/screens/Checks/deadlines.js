@@ -1,7 +1,8 @@
 import { isTaskOpen } from '@estatecrew/domain/checks/rules.js';
 import { fromLocalTime } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
-import { formatSubject, joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
+import { formatSubject } from './checkText.js';
 
 const NOTIFICATION_TIME = '15:00';
 

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
+import { joinParts } from '../../utils/text.js';
 import {
   describeLimits,
   formatRecurrence,
   formatSubject,
-  joinParts,
   listAnswerLines,
 } from './checkText.js';
 

@@ -4,7 +4,8 @@ import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useRecordMap } from '../../store/context.js';
-import { formatSubject, joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
+import { formatSubject } from './checkText.js';
 import { useTasksToDo } from './useTasksToDo.js';
 
 export const TASK_TABS = ['todo', 'overdue', 'done', 'all'];

@@ -4,7 +4,8 @@ import { useMemberName } from '../../hooks/useMemberName.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useMember, useProject, useRecord } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
-import { formatDevice, formatDueDate, joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
+import { formatDevice, formatDueDate } from './checkText.js';
 
 /** What, where, who and when of a task, as lines of text. */
 export function useTaskText(task) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { joinParts } from './checkText.js';
+import { joinParts } from '../../utils/text.js';
 
 /** Options for the unarchived templates of `kinds` (default: all). */
 export function useTemplateOptions(kinds) {

@@ -6,7 +6,7 @@ import { useMemberName } from '../../hooks/useMemberName.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject } from '../../store/context.js';
 import { formatDate } from '../../utils/dates.js';
-import { joinParts } from '../Checks/checkText.js';
+import { joinParts } from '../../utils/text.js';
 import TaskRow from '../Checks/TaskRow.js';
 import DeviceBadges from './DeviceBadges.js';
 import NextMaintenance from './NextMaintenance.js';

@@ -11,8 +11,9 @@ import Row from '../../components/Row.js';
 import TrendChart from '../../components/TrendChart.js';
 import { useProject } from '../../store/context.js';
 import { formatDayAndMonth } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
 import { RESULT_APPEARANCE } from '../Checks/appearance.js';
-import { describeLimits, joinParts } from '../Checks/checkText.js';
+import { describeLimits } from '../Checks/checkText.js';
 
 /** One quantity's `readings`, oldest first, against the limits of the latest. */
 export default function ReadingChart({ readings }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction.js';
 import { usePlatform, useProject } from '../../store/context.js';
 import { createLabelSheet } from '../../utils/labelSheet.js';
-import { joinParts } from '../Checks/checkText.js';
+import { joinParts } from '../../utils/text.js';
 
 export const MAX_LABEL_COUNT = 600;
 

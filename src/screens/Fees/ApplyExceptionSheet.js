@@ -10,9 +10,10 @@ import Note from '../../components/Note.js';
 import { useCommandForm } from '../../hooks/useCommandForm.js';
 import { useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
+import { formatCharge } from './feeText.js';
 import UnitField from './UnitField.js';
 import { useOpenBills } from './useOpenBills.js';
-import { formatCharge, joinFacts } from './wording.js';
 
 export default function ApplyExceptionSheet({ exception, onClose }) {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
           hint={t('fees.exceptions.applyHint')}
           options={bills.map(bill => ({
             value: bill.id,
-            label: joinFacts(
+            label: joinParts(
               formatCharge(bill),
               formatAmount(getBalanceCents(bill), project),
             ),

@@ -7,8 +7,8 @@ import Card from '../../components/Card.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useRecord } from '../../store/context.js';
 import BillStatusBadge from './BillStatusBadge.js';
+import { formatCharge } from './feeText.js';
 import MoneyRow from './MoneyRow.js';
-import { formatCharge } from './wording.js';
 
 /** With a boolean `isSelected` the card is a checkbox. */
 export default function BillCard({

@@ -22,14 +22,15 @@ import { useMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject, useRecord } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AssignCollectorSheet from './AssignCollectorSheet.js';
 import BillStatusBadge from './BillStatusBadge.js';
 import FactList from './FactList.js';
+import { formatCharge } from './feeText.js';
 import PaymentsCard from './PaymentsCard.js';
 import PaymentSheet from './PaymentSheet.js';
 import ReasonSheet from './ReasonSheet.js';
 import UnitLink from './UnitLink.js';
-import { formatCharge, joinFacts } from './wording.js';
 
 function BillDetail({ bill }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ function BillDetail({ bill }) {
   return (
     <Screen
       title={formatCharge(bill)}
-      subtitle={unit && joinFacts(formatUnitLabel(unit), unit.ownerName)}
+      subtitle={unit && joinParts(formatUnitLabel(unit), unit.ownerName)}
       actions={[
         canManage && {
           icon: 'ellipsis-vertical',

@@ -16,9 +16,9 @@ import { formatAmountInput, parseAmountField } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import ChargeFields from './ChargeFields.js';
 import CollectorField from './CollectorField.js';
+import { findUnitLabel } from './feeText.js';
 import UnitField from './UnitField.js';
 import { useInitialCharge } from './useInitialCharge.js';
-import { findUnitLabel } from './wording.js';
 
 function BillForm({ bill, unitId }) {
   const { t } = useTranslation();

@@ -16,9 +16,10 @@ import { useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import { callPhone } from '../../utils/phoneCalls.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
 import BillStatusBadge from './BillStatusBadge.js';
-import { formatCharge, formatVisit, joinFacts } from './wording.js';
+import { formatCharge, formatVisit } from './feeText.js';
 
 const MAX_BILL_LINE_COUNT = 3;
 
@@ -88,7 +89,7 @@ function CollectionTaskCard({
       {lastVisit && (
         <InfoRow
           icon="walk-outline"
-          text={joinFacts(
+          text={joinParts(
             formatVisit(lastVisit),
             !lastVisit.promisedOn &&
               formatDateTime(lastVisit.createdAt, project.timeZone),

@@ -11,17 +11,17 @@ import { openRecord } from '../../navigation/navigate.js';
 import { useMember, useProject, useRecordMap } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
-import HandoverSheet from './HandoverSheet.js';
-import MoneyRow from './MoneyRow.js';
-import PaymentBadge from './PaymentBadge.js';
 import {
   findUnitLabel,
   formatMethod,
   formatReceiptNumber,
-  joinFacts,
   listMethodOptions,
-} from './wording.js';
+} from './feeText.js';
+import HandoverSheet from './HandoverSheet.js';
+import MoneyRow from './MoneyRow.js';
+import PaymentBadge from './PaymentBadge.js';
 
 const PAGE_SIZE = 30;
 
@@ -86,7 +86,7 @@ export default function CollectorTotalsCard({ collectorId, entries }) {
               findUnitLabel({ units }, record.unitId) ??
               formatReceiptNumber(record)
             }
-            hint={joinFacts(
+            hint={joinParts(
               formatMethod(record),
               formatDateTime(record.at, project.timeZone),
             )}

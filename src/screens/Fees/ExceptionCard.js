@@ -13,8 +13,9 @@ import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useRecord } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
-import { formatMethod, joinFacts } from './wording.js';
+import { formatMethod } from './feeText.js';
 
 export default function ExceptionCard({ item }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export default function ExceptionCard({ item }) {
       />
       <InfoRow
         icon="person-outline"
-        text={joinFacts(
+        text={joinParts(
           getMemberName(item.collectorId),
           formatDateTime(item.at, project.timeZone),
         )}

@@ -9,8 +9,9 @@ import { goBack } from '../../navigation/navigate.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
-import { formatCharge, joinFacts } from './wording.js';
+import { formatCharge } from './feeText.js';
 
 /** Shows the `summary` of a dry run of `generateBills`, and runs its `payload` on confirmation. */
 export default function GenerationPreviewSheet({ payload, summary, onClose }) {
@@ -30,7 +31,7 @@ export default function GenerationPreviewSheet({ payload, summary, onClose }) {
   return (
     <Sheet
       title={t('fees.generation.preview')}
-      subtitle={joinFacts(
+      subtitle={joinParts(
         formatCharge(payload),
         ...(payload.buildings ?? [t('fees.generation.allBuildings')]),
       )}

@@ -11,9 +11,9 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import CollectorTotalsCard from './CollectorTotalsCard.js';
+import { describeDifference } from './feeText.js';
 import HistoryCard from './HistoryCard.js';
 import MoneyRow from './MoneyRow.js';
-import { describeDifference } from './wording.js';
 
 function groupByCollector(entries) {
   const groups = {};

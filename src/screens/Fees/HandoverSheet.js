@@ -13,7 +13,7 @@ import {
 } from '../../utils/money.js';
 import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
-import { describeDifference } from './wording.js';
+import { describeDifference } from './feeText.js';
 
 export default function HandoverSheet({
   collectorId,

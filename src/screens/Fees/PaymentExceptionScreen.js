@@ -20,10 +20,10 @@ import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import ApplyExceptionSheet from './ApplyExceptionSheet.js';
 import FactList from './FactList.js';
+import { formatMethod } from './feeText.js';
 import PaymentsCard from './PaymentsCard.js';
 import ReasonSheet from './ReasonSheet.js';
 import UnitLink from './UnitLink.js';
-import { formatMethod } from './wording.js';
 
 function PaymentException({ exception }) {
   const { t } = useTranslation();

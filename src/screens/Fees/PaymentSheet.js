@@ -27,10 +27,11 @@ import {
   parseAmountField,
   tryParsing,
 } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
+import { formatCharge, listMethodOptions } from './feeText.js';
 import { useOpenBills } from './useOpenBills.js';
-import { formatCharge, joinFacts, listMethodOptions } from './wording.js';
 
 function parseAmount(values, bills, project) {
   const amountCents = parseAmountField(values, 'amountCents', {
@@ -84,7 +85,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
   return (
     <FormSheet
       title={t('fees.commands.recordPayment')}
-      subtitle={joinFacts(
+      subtitle={joinParts(
         formatUnitLabel(unit),
         bills.length === 1 ? formatCharge(bills[0]) : unit.ownerName,
       )}
@@ -109,7 +110,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
           bills.length > 1
             ? allocatePayment(bills, amountCents)
                 .map(share =>
-                  joinFacts(
+                  joinParts(
                     formatCharge(share.bill),
                     formatAmount(share.amountCents, project),
                   ),

@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { openRecord } from '../../navigation/navigate.js';
 import { formatDate } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
+import { formatCharge, formatMethod, formatReceiptNumber } from './feeText.js';
 import HistoryCard from './HistoryCard.js';
 import MoneyRow from './MoneyRow.js';
 import PaymentBadge from './PaymentBadge.js';
-import {
-  formatCharge,
-  formatMethod,
-  formatReceiptNumber,
-  joinFacts,
-} from './wording.js';
 
 export default function PaymentsCard({ filter }) {
   const { t } = useTranslation();
@@ -25,7 +21,7 @@ export default function PaymentsCard({ filter }) {
         <MoneyRow
           key={payment.id}
           title={filter.billId ? formatMethod(payment) : formatCharge(payment)}
-          hint={joinFacts(
+          hint={joinParts(
             formatReceiptNumber(payment),
             formatDate(payment.paidOn),
           )}

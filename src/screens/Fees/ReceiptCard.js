@@ -2,14 +2,10 @@ import Card from '../../components/Card.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useRecordMap } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
+import { findUnitLabel, formatMethod, formatReceiptNumber } from './feeText.js';
 import MoneyRow from './MoneyRow.js';
 import PaymentBadge from './PaymentBadge.js';
-import {
-  findUnitLabel,
-  formatMethod,
-  formatReceiptNumber,
-  joinFacts,
-} from './wording.js';
 
 /** `item` is a payment or a payment exception. */
 export default function ReceiptCard({ item }) {
@@ -19,7 +15,7 @@ export default function ReceiptCard({ item }) {
     <Card>
       <MoneyRow
         title={formatReceiptNumber(item)}
-        hint={`${joinFacts(findUnitLabel({ units }, item.unitId), formatMethod(item))}\n${formatDateTime(item.at, timeZone)}`}
+        hint={`${joinParts(findUnitLabel({ units }, item.unitId), formatMethod(item))}\n${formatDateTime(item.at, timeZone)}`}
         amountCents={item.amountCents}
         badge={<PaymentBadge payment={item} />}
         onPress={() => openRecord('payments', item.id)}

@@ -23,6 +23,7 @@ import {
   useRecord,
 } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
 import FactList from './FactList.js';
 import MoneyRow from './MoneyRow.js';
@@ -30,7 +31,6 @@ import PaymentBadge, { getPaymentState } from './PaymentBadge.js';
 import { createReceiptPage } from './printedPages.js';
 import ReasonSheet from './ReasonSheet.js';
 import { useReceipt } from './useReceipt.js';
-import { joinFacts } from './wording.js';
 
 function openShare(share) {
   if (getPaymentState(share) === 'exception') {
@@ -54,7 +54,7 @@ function Receipt({ record }) {
     documentPrinter.printDocument(createReceiptPage(project, receipt)),
   );
   const describeShare = ({ receiptNo, amountCents }) =>
-    joinFacts(receiptNo, formatAmount(amountCents, project));
+    joinParts(receiptNo, formatAmount(amountCents, project));
 
   return (
     <Screen

@@ -11,8 +11,8 @@ import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { listMethodOptions } from './feeText.js';
 import ReceiptCard from './ReceiptCard.js';
-import { listMethodOptions } from './wording.js';
 
 const DAY_COUNTS = [1, 7, 30];
 const compareNewestFirst = createComparator({

@@ -21,8 +21,10 @@ import { useProject } from '../../store/context.js';
 import { formatDateTime, formatMonth } from '../../utils/dates.js';
 import { formatAmount, formatNumberInput } from '../../utils/money.js';
 import { callPhone } from '../../utils/phoneCalls.js';
+import { joinParts } from '../../utils/text.js';
 import OrderRow from '../Orders/OrderRow.js';
 import BillStatusBadge from './BillStatusBadge.js';
+import { formatVisit } from './feeText.js';
 import HistoryCard from './HistoryCard.js';
 import MoneyRow from './MoneyRow.js';
 import PaymentsCard from './PaymentsCard.js';
@@ -30,7 +32,6 @@ import PaymentSheet from './PaymentSheet.js';
 import UnitActionSheet from './UnitActionSheet.js';
 import { useOpenBills } from './useOpenBills.js';
 import VisitSheet from './VisitSheet.js';
-import { formatVisit, joinFacts } from './wording.js';
 
 const renderBill = bill => (
   <MoneyRow
@@ -127,7 +128,7 @@ function UnitDetail({ unit }) {
           <View key={visit.id}>
             <ListRow
               title={formatVisit(visit)}
-              hint={joinFacts(
+              hint={joinParts(
                 getMemberName(visit.collectorId),
                 formatDateTime(visit.createdAt, project.timeZone),
               )}

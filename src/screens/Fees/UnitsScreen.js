@@ -14,10 +14,10 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject, useRecordMap } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import AmountRow from './AmountRow.js';
 import { useBuildingOptions } from './useBuildingOptions.js';
 import { useUnitTable } from './useUnitTable.js';
-import { joinFacts } from './wording.js';
 
 export default function UnitsScreen() {
   const { t } = useTranslation();
@@ -88,7 +88,7 @@ export default function UnitsScreen() {
           </AmountRow>
           <InfoRow
             icon="person-outline"
-            text={joinFacts(item.ownerName, item.ownerPhone)}
+            text={joinParts(item.ownerName, item.ownerPhone)}
           />
         </Card>
       )}

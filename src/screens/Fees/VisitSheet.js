@@ -12,7 +12,8 @@ import TextField from '../../components/TextField.js';
 import { useCommandForm } from '../../hooks/useCommandForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { showToast } from '../../store/toasts.js';
-import { formatVisit, joinFacts } from './wording.js';
+import { joinParts } from '../../utils/text.js';
+import { formatVisit } from './feeText.js';
 
 export default function VisitSheet({ unit, onClose }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export default function VisitSheet({ unit, onClose }) {
   return (
     <FormSheet
       title={t('fees.commands.recordVisit')}
-      subtitle={joinFacts(formatUnitLabel(unit), unit.ownerName)}
+      subtitle={joinParts(formatUnitLabel(unit), unit.ownerName)}
       form={form}
       onClose={onClose}
     >

@@ -3,8 +3,8 @@ import { FEE_ROLES, isBillOpen } from '@estatecrew/domain/fees/rules.js';
 import { t } from 'i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import CollectionCard from './CollectionCard.js';
+import { findUnitLabel } from './feeText.js';
 import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
-import { findUnitLabel } from './wording.js';
 
 const listDeadlines = ({ records, member }) =>
   runQuery(records.visits.values(), {

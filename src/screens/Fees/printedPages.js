@@ -12,7 +12,8 @@ import {
   renderFacts,
   renderTable,
 } from '../../utils/printablePage.js';
-import { formatCharge, joinFacts } from './wording.js';
+import { joinParts } from '../../utils/text.js';
+import { formatCharge } from './feeText.js';
 
 const PAGE_STYLE = `
   .total { display: flex; justify-content: space-between; padding: 4px 8px; }
@@ -50,7 +51,7 @@ export const createReceiptPage = (project, receipt) =>
     renderTable(
       createColumns('amount'),
       receipt.lines.map(({ share, label }) => [
-        joinFacts(label, share.reversalId && t('fees.receipt.states.reversed')),
+        joinParts(label, share.reversalId && t('fees.receipt.states.reversed')),
         formatAmount(share.amountCents, project),
       ]),
     ),
@@ -64,7 +65,7 @@ const renderNotice = (project, { unit, bills, collector, today }) => [
     [t('fees.fields.unit'), formatUnitLabel(unit)],
     [t('fees.fields.ownerName'), unit.ownerName],
     [t('fees.fields.date'), formatDate(today)],
-    [t('fees.fields.contact'), joinFacts(collector?.name, collector?.phone)],
+    [t('fees.fields.contact'), joinParts(collector?.name, collector?.phone)],
   ]),
   html`<p>${t('fees.notice.opening')}</p>`,
   renderTable(

@@ -1,13 +1,13 @@
 import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { t } from 'i18next';
 import { formatAmount, formatNumberInput } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import {
   findUnitLabel,
   formatCharge,
   formatMethod,
   formatVisit,
-  joinFacts,
-} from './wording.js';
+} from './feeText.js';
 
 function describeItem({ op, payload, seenRecord }, { records, project }) {
   const fields = { ...seenRecord, ...payload };
@@ -17,14 +17,14 @@ function describeItem({ op, payload, seenRecord }, { records, project }) {
     subtitle: room ? formatUnitLabel(fields) : findUnitLabel(records, unitId),
     lines: [
       period && formatCharge(fields),
-      joinFacts(
+      joinParts(
         amountCents && project && formatAmount(amountCents, project),
         method && formatMethod(fields),
         fields.receiptNo ?? fields.temporaryReceiptNo,
       ),
       payload.outcome && formatVisit(payload),
-      joinFacts(payload.ownerName, payload.ownerPhone),
-      joinFacts(
+      joinParts(payload.ownerName, payload.ownerPhone),
+      joinParts(
         records.members.get(payload.collectorId)?.name,
         ...(payload.buildings ?? []),
       ),

@@ -13,8 +13,8 @@ import { formatShortMonth } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import AssignCollectorSheet from './AssignCollectorSheet.js';
 import BillStatusBadge from './BillStatusBadge.js';
+import { findUnitLabel } from './feeText.js';
 import VoidBillsSheet from './VoidBillsSheet.js';
-import { findUnitLabel } from './wording.js';
 
 function useBillColumns() {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { useToday } from '../../hooks/useToday.js';
 import { useProject, useRecord } from '../../store/context.js';
 import { formatDate, formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
+import { formatCharge, formatMethod } from './feeText.js';
 import { useOpenBills } from './useOpenBills.js';
-import { formatCharge, formatMethod } from './wording.js';
 
 /**
  * The texts of the receipt that holds `record`, for the screen and for print. Its

@@ -8,6 +8,7 @@ import { useContributions } from '../../navigation/areaContext.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatWeekdayDate } from '../../utils/dates.js';
+import { formatRoles } from '../../utils/roleNames.js';
 import TileSection from './TileSection.js';
 
 const renderContribution = ({ name, Component }) => <Component key={name} />;
@@ -15,13 +16,13 @@ const renderContribution = ({ name, Component }) => <Component key={name} />;
 export default function HomeScreen() {
   const { t } = useTranslation();
   const project = useProject();
-  const roleNames = useMember().roles.map(role => t(`roles.${role}`));
+  const roleNames = formatRoles(useMember().roles);
   return (
     <Screen
       overlapsHeader
       width="wide"
       title={project.name}
-      subtitle={`${roleNames.join(t('common.listSeparator'))} · ${formatWeekdayDate(useNow(), project.timeZone)}`}
+      subtitle={`${roleNames} · ${formatWeekdayDate(useNow(), project.timeZone)}`}
       actions={[
         {
           icon: 'add',

@@ -8,6 +8,7 @@ import Note from '../../components/Note.js';
 import Row from '../../components/Row.js';
 import SelectField from '../../components/SelectField.js';
 import { GAP } from '../../constants/theme.js';
+import { formatList } from '../../utils/text.js';
 import { describeRowError, getFieldLabel } from './importText.js';
 
 export default function ColumnsCard({
@@ -76,7 +77,7 @@ export default function ColumnsCard({
       {unusedNames.length > 0 && (
         <AppText variant="detail" numberOfLines={3}>
           {t('imports.unusedColumns', {
-            names: unusedNames.join(t('common.listSeparator')),
+            names: formatList(unusedNames),
           })}
         </AppText>
       )}

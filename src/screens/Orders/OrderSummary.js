@@ -13,6 +13,7 @@ import { useContributions } from '../../navigation/areaContext.js';
 import { useProject, useRecord } from '../../store/context.js';
 import { formatDateTime, formatDuration } from '../../utils/dates.js';
 import { callPhone } from '../../utils/phoneCalls.js';
+import { joinParts } from '../../utils/text.js';
 import DeadlineBar from './DeadlineBar.js';
 import OrderCountdown from './OrderCountdown.js';
 import OrderPriorityBadge from './OrderPriorityBadge.js';
@@ -69,7 +70,7 @@ export default function OrderSummary({ order }) {
         {residentPhone && (
           <InfoRow
             icon="call-outline"
-            text={[residentName, residentPhone].filter(Boolean).join(' · ')}
+            text={joinParts(residentName, residentPhone)}
             onPress={() => callPhone(residentPhone)}
           />
         )}

@@ -1,10 +1,11 @@
 import { t } from 'i18next';
+import { joinParts } from '../../utils/text.js';
 
 /** The location text, after the area's name unless it already holds that name. */
 export function formatLocation({ locationText }, area) {
   const repeatsArea =
     area && locationText?.toLowerCase().includes(area.name.toLowerCase());
-  return [!repeatsArea && area?.name, locationText].filter(Boolean).join(' · ');
+  return joinParts(!repeatsArea && area?.name, locationText);
 }
 
 /** What a timeline event did, such as "Assigned to Wei Zhang". */

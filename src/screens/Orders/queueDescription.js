@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
+import { joinParts } from '../../utils/text.js';
 
 /** Formats the fields that `order`, a record or a payload, has a value for. Returns the texts by label. */
 function describeRecord(order, { records }) {
@@ -37,7 +38,7 @@ export const orderQueueDescription = {
       title: payload.kind
         ? t(`orders.actions.${payload.kind}`)
         : t(`screens.${FORM_SCREENS[op]}`),
-      subtitle: [order?.number, title].filter(Boolean).join(' · '),
+      subtitle: joinParts(order?.number, title),
       lines: [
         text,
         ...Object.entries(describeRecord(details, scope)).map(

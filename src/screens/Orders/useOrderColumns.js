@@ -9,6 +9,7 @@ import { formatMemberName } from '../../hooks/useMemberName.js';
 import { useProject, useRecordMap } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatOrderNumber } from '../../utils/orderNumber.js';
+import { joinParts } from '../../utils/text.js';
 import OrderCountdown from './OrderCountdown.js';
 import OrderPriorityBadge from './OrderPriorityBadge.js';
 import OrderStatusBadge from './OrderStatusBadge.js';
@@ -31,12 +32,10 @@ export function useOrderColumns() {
         priority: 4,
         getText: order => order.title,
         getHint: order =>
-          [
+          joinParts(
             t(`orders.types.${order.type}`),
             formatLocation(order, areas.get(order.areaId)),
-          ]
-            .filter(Boolean)
-            .join(' · '),
+          ),
       },
       {
         name: 'number',

@@ -21,7 +21,7 @@ import { openScreen } from '../../navigation/navigate.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 import { formatTime } from '../../utils/dates.js';
 import CheckpointRow from './CheckpointRow.js';
-import { formatMeters } from './runTexts.js';
+import { formatMeters } from './runText.js';
 
 export const openIssueForm = (run, checkpoint) =>
   openScreen('NewOrder', {

@@ -21,7 +21,7 @@ import ActiveCheckpoints, { openIssueForm } from './ActiveCheckpoints.js';
 import RouteMap from './RouteMap.js';
 import RunOrders from './RunOrders.js';
 import RunStatistics from './RunStatistics.js';
-import { formatMeters } from './runTexts.js';
+import { formatMeters } from './runText.js';
 import TrackingNotes from './TrackingNotes.js';
 import { useCheckIn } from './useCheckIn.js';
 

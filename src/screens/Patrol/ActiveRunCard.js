@@ -10,7 +10,7 @@ import { useIsTracked } from '../../hooks/usePatrolStore.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useAppStore } from '../../store/context.js';
 import { selectActiveRun } from '../../store/patrolSelectors.js';
-import { describeProgress } from './runTexts.js';
+import { describeProgress } from './runText.js';
 import { useCheckIn } from './useCheckIn.js';
 
 function RunProgress({ run }) {

@@ -6,8 +6,9 @@ import Card from '../../components/Card.js';
 import PhotoGrid from '../../components/PhotoGrid.js';
 import { useProject } from '../../store/context.js';
 import { formatTime } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
 import CheckpointRow from './CheckpointRow.js';
-import { describeReceipt, formatMeters, joinDetails } from './runTexts.js';
+import { describeReceipt, formatMeters } from './runText.js';
 
 function CheckInRow({ run, checkpoint, index }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ function CheckInRow({ run, checkpoint, index }) {
   }
 
   const lines = checkIns.map(checkIn =>
-    joinDetails(
+    joinParts(
       checkIns.length > 1 && formatTime(checkIn.at, timeZone),
       describeVerification(checkIn),
       checkIn.isMocked && t('patrol.mocked'),

@@ -11,9 +11,10 @@ import Row from '../../components/Row.js';
 import { COLORS } from '../../constants/theme.js';
 import { moveItem } from '../../utils/lists.js';
 import { createLocalId } from '../../utils/localIds.js';
+import { joinParts } from '../../utils/text.js';
 import CheckpointSheet from './CheckpointSheet.js';
 import RouteMap from './RouteMap.js';
-import { formatMeters, joinDetails } from './runTexts.js';
+import { formatMeters } from './runText.js';
 
 /** Edits the form's ordered `checkpoints`, on the map and in a list. */
 export default function CheckpointsField({ form }) {
@@ -44,7 +45,7 @@ export default function CheckpointsField({ form }) {
           <View style={styles.summary}>
             <ListRow
               title={`${index + 1}. ${checkpoint.name}`}
-              hint={joinDetails(
+              hint={joinParts(
                 formatMeters(checkpoint.radiusM),
                 checkpoint.isIndoor && t('routes.indoor'),
               )}

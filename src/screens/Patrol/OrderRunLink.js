@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import InfoRow from '../../components/InfoRow.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useMember, useRecord } from '../../store/context.js';
+import { joinParts } from '../../utils/text.js';
 
 export default function OrderRunLink({ order: { sourceRunId, source } }) {
   const { t } = useTranslation();
@@ -13,9 +14,7 @@ export default function OrderRunLink({ order: { sourceRunId, source } }) {
     <InfoRow
       icon="walk-outline"
       text={t('patrol.orderSource', {
-        name: [source.routeName, source.checkpointName]
-          .filter(Boolean)
-          .join(' · '),
+        name: joinParts(source.routeName, source.checkpointName),
       })}
       onPress={
         isReadable ? () => openRecord('patrolRuns', sourceRunId) : undefined

@@ -22,8 +22,8 @@ import {
   useProject,
   useWorkspace,
 } from '../../store/context.js';
+import { joinParts } from '../../utils/text.js';
 import RunHistory from './RunHistory.js';
-import { joinDetails } from './runTexts.js';
 import TodaysRuns from './TodaysRuns.js';
 import { useRunFilters } from './useRunFilters.js';
 
@@ -78,7 +78,7 @@ export default function PatrolScreen({ navigation, route: { params = {} } }) {
   return (
     <Screen
       title={t('screens.Patrol')}
-      subtitle={joinDetails(
+      subtitle={joinParts(
         useProject().name,
         ...(isHistory ? listFilterLabels(filters, params) : []),
       )}

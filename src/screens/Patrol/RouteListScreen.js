@@ -12,6 +12,7 @@ import Screen from '../../components/Screen.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
 import { useProject } from '../../store/context.js';
+import { formatList } from '../../utils/text.js';
 import GuardNames from './GuardNames.js';
 import { usePrintLabels } from './usePrintLabels.js';
 
@@ -51,9 +52,7 @@ function RouteCard({ route }) {
       />
       <InfoRow
         icon="time-outline"
-        text={
-          route.times.join(t('common.listSeparator')) || t('routes.noTimes')
-        }
+        text={formatList(route.times) || t('routes.noTimes')}
       />
       <GuardNames guardIds={route.guardIds} />
     </Card>

@@ -10,7 +10,7 @@ import { useMember, useProject } from '../../store/context.js';
 import { formatRecentTime } from '../../utils/dates.js';
 import GuardNames from './GuardNames.js';
 import RunBadges from './RunBadges.js';
-import { describeFlag, describeProgress } from './runTexts.js';
+import { describeFlag, describeProgress } from './runText.js';
 import { useCanStartRun } from './useStartRun.js';
 
 /** `onStart(run)` is given where a run can be started. */

@@ -11,9 +11,10 @@ import Note from '../../components/Note.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useProject } from '../../store/context.js';
 import { formatTime } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
 import GuardNames from './GuardNames.js';
 import RunBadges from './RunBadges.js';
-import { describeFlag, describeReceipt, joinDetails } from './runTexts.js';
+import { describeFlag, describeReceipt } from './runText.js';
 
 /** Who walked the run and when, with what a manager should know about it. */
 export default function RunFacts({ run, now }) {
@@ -23,7 +24,7 @@ export default function RunFacts({ run, now }) {
   const { review } = run;
   const describeTime = (key, at, receivedAt) =>
     at &&
-    joinDetails(
+    joinParts(
       t(key, { time: formatTime(at, timeZone) }),
       describeReceipt(at, receivedAt, timeZone),
     );
@@ -65,7 +66,7 @@ export default function RunFacts({ run, now }) {
       {review && (
         <Note
           tone="grey"
-          text={joinDetails(
+          text={joinParts(
             t(
               review.dismissesFlag
                 ? 'patrol.review.dismissedBy'

@@ -16,13 +16,13 @@ import {
   formatDuration,
   formatTime,
 } from '../../utils/dates.js';
+import { joinParts } from '../../utils/text.js';
 import CheckInList from './CheckInList.js';
 import ReviewSheet from './ReviewSheet.js';
 import RouteMap from './RouteMap.js';
 import RunFacts from './RunFacts.js';
 import RunOrders from './RunOrders.js';
 import RunStatistics from './RunStatistics.js';
-import { joinDetails } from './runTexts.js';
 import { useRunTrack } from './useRunTrack.js';
 import { useCanStartRun, useStartRun } from './useStartRun.js';
 
@@ -90,7 +90,7 @@ export default function RunReport({ run }) {
             <InfoRow
               key={from}
               icon="time-outline"
-              text={joinDetails(
+              text={joinParts(
                 `${formatTime(from, timeZone)}–${formatTime(to, timeZone)}`,
                 formatDuration(getElapsedMs(from, to)),
               )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
-import { formatMeters } from './runTexts.js';
+import { formatMeters } from './runText.js';
 
 const UNKNOWN_VALUE = '—';
 

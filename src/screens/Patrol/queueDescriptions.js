@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
-
-const joinTexts = texts => texts.join(t('common.listSeparator'));
+import { formatList } from '../../utils/text.js';
 
 function describeItem(
   { op, entity, payload, recordId, seenRecord },
@@ -35,11 +34,11 @@ export const patrolQueueDescriptions = [
     describeItem,
     describeRecord: ({ name, checkpoints, times, guardIds }, { records }) => ({
       [t('routes.name')]: name,
-      [t('routes.checkpoints')]: joinTexts(
+      [t('routes.checkpoints')]: formatList(
         checkpoints.map(checkpoint => checkpoint.name),
       ),
-      [t('routes.times')]: joinTexts(times),
-      [t('routes.guards')]: joinTexts(
+      [t('routes.times')]: formatList(times),
+      [t('routes.guards')]: formatList(
         guardIds.map(id => formatMemberName(records.members.get(id))),
       ),
     }),

@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState.js';
 import LoadState from '../../components/LoadState.js';
 import RecordList from '../../components/RecordList.js';
 import { useProject } from '../../store/context.js';
-import { joinFacts } from '../Fees/wording.js';
+import { joinParts } from '../../utils/text.js';
 import FigureRecordCard from './FigureRecordCard.js';
 import {
   formatFigure,
@@ -27,7 +27,7 @@ export default function FigureRecordList({ selection, row, onRefresh }) {
       header={
         <Card>
           <AppText variant="title" headingLevel={2}>
-            {joinFacts(getFigureLabel(selection), row?.label, row?.hint)}
+            {joinParts(getFigureLabel(selection), row?.label, row?.hint)}
           </AppText>
           {row && (
             <AppText variant="figure">

@@ -6,8 +6,6 @@ import { t } from 'i18next';
 import { formatDate, formatShortMonth } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 
-export const joinFacts = (...texts) => texts.filter(Boolean).join(' · ');
-
 export const formatCharge = ({ period, item }) =>
   `${formatShortMonth(period)} ${item}`;
 

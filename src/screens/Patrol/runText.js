@@ -26,5 +26,3 @@ export const describeProgress = run =>
 export const describeReceipt = (at, receivedAt, timeZone) =>
   wasReceivedLate(at, receivedAt) &&
   t('patrol.received', { time: formatRecentTime(receivedAt, timeZone, at) });
-
-export const joinDetails = (...texts) => texts.filter(Boolean).join(' · ');
