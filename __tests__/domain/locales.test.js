@@ -19,6 +19,7 @@ import {
   STATUS_GROUPS,
 } from '@estatecrew/domain/orders/rules.js';
 import { RUN_STATUSES } from '@estatecrew/domain/patrol/rules.js';
+import { commands } from '@estatecrew/domain/registry.js';
 import { REMINDER_KINDS } from '@estatecrew/domain/reminders/reminders.js';
 import { expect } from 'expect';
 
@@ -182,7 +183,21 @@ test('each error code has a text', () => {
   expect(listMissingKeys(errorKeys)).toEqual([]);
 });
 
+// These are never queued, or their area's `describeItem` gives the title.
+const UNTITLED_COMMANDS = [
+  'updateMember',
+  'generateBills',
+  'recordHandover',
+  'createArea',
+  'updateArea',
+  'markRemindersRead',
+  'addOrderEvent',
+];
+
 const VALUES_BY_PREFIX = {
+  commands: Object.keys(commands).filter(
+    name => !UNTITLED_COMMANDS.includes(name),
+  ),
   screens: listCaptures(
     readFiles('src/screens', /index\.js$/).join('\n'),
     /name: '(\w+)',\s+path:/g,

@@ -39,9 +39,10 @@ const addComponents = area =>
  *   A field with `precedesLocation` stands above the location, and the others under Details.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project }), editItem?(item) }`,
- *   which words a queue item as `{ title, subtitle, lines }`, and opens it for editing
- *   (false asks for the general editor). Its `describeRecord(record, { records, project })`
- *   returns texts by label, which a conflict compares to show what changed.
+ *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
+ *   `commands.<name>`), and opens it for editing (false asks for the general editor).
+ *   Its `describeRecord(record, { records, project })` returns texts by label,
+ *   which a conflict compares to show what changed.
  * - `deadlines`: `{ listDeadlines({ records, member, project, now }) }`, the local
  *   notifications to schedule, each `{ kind, at, title, body, entity, recordId }`.
  * - `openWork`: `{ labelKey, countOpenWork(records, userId) }`, shown before a removal.

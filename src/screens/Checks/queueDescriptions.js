@@ -20,8 +20,7 @@ const listItemLines = items =>
 export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'checkTasks',
-    describeItem: ({ op, payload, seenRecord }, { records }) => ({
-      title: t(`checks.commands.${op}`),
+    describeItem: ({ payload, seenRecord }, { records }) => ({
       subtitle: joinParts(
         (seenRecord ?? records.templates.get(payload.templateId))?.name,
         formatSubject(seenRecord ?? payload, records),
@@ -38,8 +37,7 @@ export const QUEUE_DESCRIPTIONS = [
   },
   {
     entity: 'templates',
-    describeItem: ({ op, payload, seenRecord }) => ({
-      title: t(`checks.commands.${op}`),
+    describeItem: ({ payload, seenRecord }) => ({
       subtitle: payload.name ?? seenRecord.name,
       lines: listItemLines(payload.items ?? []),
     }),
@@ -54,10 +52,9 @@ export const QUEUE_DESCRIPTIONS = [
   },
   {
     entity: 'checkSchedules',
-    describeItem({ op, payload, seenRecord }, { records }) {
+    describeItem({ payload, seenRecord }, { records }) {
       const schedule = { ...seenRecord, ...payload };
       return {
-        title: t(`checks.commands.${op}`),
         subtitle: records.templates.get(schedule.templateId)?.name,
         lines: [
           formatRecurrence(schedule),

@@ -1,4 +1,4 @@
-import { QUEUE_DESCRIPTION } from './queueDescription.js';
+import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
 
 export default {
   screens: [
@@ -39,5 +39,5 @@ export default {
       load: () => import('./OrderDeviceLink.js'),
     },
   ],
-  queueDescriptions: [QUEUE_DESCRIPTION],
+  queueDescriptions: QUEUE_DESCRIPTIONS,
 };

@@ -27,7 +27,7 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
   const bills = useOpenBills(form.values.unitId);
   return (
     <FormSheet
-      title={t('fees.commands.applyException')}
+      title={t('commands.applyException')}
       subtitle={formatAmount(getUnresolvedCents(exception), project)}
       form={form}
       onClose={onClose}

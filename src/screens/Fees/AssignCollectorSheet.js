@@ -36,7 +36,7 @@ export default function AssignCollectorSheet({
   });
   return (
     <FormSheet
-      title={t('fees.commands.assignCollector')}
+      title={t('commands.assignCollector')}
       subtitle={
         (billIds && t('fees.bills.count', { count: billIds.length })) ||
         (unitIds && t('desk.units.assignHint', { count: unitIds.length })) ||

@@ -59,7 +59,7 @@ function BillDetail({ bill }) {
           <Button
             grow
             icon="cash-outline"
-            label={t('fees.commands.recordPayment')}
+            label={t('commands.recordPayment')}
             onPress={() => setSheet('payment')}
           />
         )
@@ -126,19 +126,19 @@ function BillDetail({ bill }) {
           actions={[
             isUnpaid && {
               icon: 'create',
-              title: t('fees.commands.editBill'),
+              title: t('commands.editBill'),
               onPress: () => openScreen('BillForm', { id: bill.id }),
             },
             {
               icon: 'person-add',
               tone: 'violet',
-              title: t('fees.commands.assignCollector'),
+              title: t('commands.assignCollector'),
               onPress: () => setSheet('collector'),
             },
             isUnpaid && {
               icon: 'ban',
               tone: 'red',
-              title: t('fees.commands.voidBill'),
+              title: t('commands.voidBill'),
               onPress: () => setSheet('void'),
             },
           ]}

@@ -62,7 +62,7 @@ function BillForm({ bill, unitId }) {
 
   return (
     <RecordFormScreen
-      title={t(`fees.commands.${command.name}`)}
+      title={t(`commands.${command.name}`)}
       subtitle={findUnitLabel({ units }, bill?.unitId)}
       form={form}
     >

@@ -116,7 +116,7 @@ export default function BillsScreen() {
           {!hasUnits && (
             <Button
               icon="add"
-              label={t('fees.commands.createUnit')}
+              label={t('commands.createUnit')}
               onPress={() => openScreen('UnitForm')}
             />
           )}

@@ -46,12 +46,12 @@ function PaymentException({ exception }) {
             <Button
               grow
               variant="secondary"
-              label={t('fees.commands.refundException')}
+              label={t('commands.refundException')}
               onPress={() => setSheet('refund')}
             />
             <Button
               grow
-              label={t('fees.commands.applyException')}
+              label={t('commands.applyException')}
               onPress={() => setSheet('apply')}
             />
           </>

@@ -84,7 +84,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
 
   return (
     <FormSheet
-      title={t('fees.commands.recordPayment')}
+      title={t('commands.recordPayment')}
       subtitle={joinParts(
         formatUnitLabel(unit),
         bills.length === 1 ? formatCharge(bills[0]) : unit.ownerName,
@@ -96,7 +96,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
           ? t('fees.payment.submit', {
               amount: formatAmount(amountCents, project),
             })
-          : t('fees.commands.recordPayment')
+          : t('commands.recordPayment')
       }
     >
       <DraftNote form={form} />

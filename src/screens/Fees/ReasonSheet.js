@@ -14,7 +14,7 @@ export default function ReasonSheet({
 }) {
   const { t } = useTranslation();
   const [[name, field]] = Object.entries(command.schema.describe().fields);
-  const title = t(`fees.commands.${command.name}`);
+  const title = t(`commands.${command.name}`);
   const form = useCommandForm(command, {
     recordId: record.id,
     draftKey: `${command.name}:${record.id}`,

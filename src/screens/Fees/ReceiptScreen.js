@@ -63,7 +63,7 @@ function Receipt({ record }) {
       actions={[
         reversibleLines.length > 0 && {
           icon: 'arrow-undo-outline',
-          label: t('fees.commands.reversePayment'),
+          label: t('commands.reversePayment'),
           onPress: () =>
             reversibleLines.length > 1
               ? setIsChoosingLine(true)
@@ -122,7 +122,7 @@ function Receipt({ record }) {
       </Card>
       {isChoosingLine && (
         <ActionSheet
-          title={t('fees.commands.reversePayment')}
+          title={t('commands.reversePayment')}
           actions={reversibleLines.map(line => ({
             icon: 'arrow-undo',
             tone: 'red',

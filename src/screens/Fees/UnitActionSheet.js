@@ -34,13 +34,13 @@ export default function UnitActionSheet({ unit, onClose }) {
         canEdit && {
           icon: 'receipt',
           tone: 'green',
-          title: t('fees.commands.createBill'),
+          title: t('commands.createBill'),
           onPress: () => openScreen('BillForm', { unitId: unit.id }),
         },
         canEdit && {
           icon: 'create',
           tone: 'violet',
-          title: t('fees.commands.editUnit'),
+          title: t('commands.editUnit'),
           onPress: () => openScreen('UnitForm', { id: unit.id }),
         },
       ]}

@@ -79,7 +79,7 @@ function UnitDetail({ unit }) {
             <Button
               grow={2}
               icon="cash-outline"
-              label={t('fees.commands.recordPayment')}
+              label={t('commands.recordPayment')}
               onPress={() => setSheet('payment')}
             />
           </>

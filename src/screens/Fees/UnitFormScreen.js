@@ -32,7 +32,7 @@ function UnitForm({ unit }) {
     label: t(`fees.fields.${name}`),
   });
   return (
-    <RecordFormScreen title={t(`fees.commands.${command.name}`)} form={form}>
+    <RecordFormScreen title={t(`commands.${command.name}`)} form={form}>
       <Card>
         <TextField {...getFieldProps('building')} />
         <TextField {...getFieldProps('entrance')} isOptional />

@@ -45,7 +45,7 @@ export default function UnitsScreen() {
       subtitle={t('fees.units.count', { count: units.length })}
       addAction={
         isManager(member) && {
-          label: t('fees.commands.createUnit'),
+          label: t('commands.createUnit'),
           onPress: () => openScreen('UnitForm'),
         }
       }

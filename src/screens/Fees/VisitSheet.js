@@ -32,7 +32,7 @@ export default function VisitSheet({ unit, onClose }) {
   });
   return (
     <FormSheet
-      title={t('fees.commands.recordVisit')}
+      title={t('commands.recordVisit')}
       subtitle={joinParts(formatUnitLabel(unit), unit.ownerName)}
       form={form}
       onClose={onClose}

@@ -9,11 +9,10 @@ import {
   formatVisit,
 } from './feeText.js';
 
-function describeItem({ op, payload, seenRecord }, { records, project }) {
+function describeItem({ payload, seenRecord }, { records, project }) {
   const fields = { ...seenRecord, ...payload };
   const { amountCents, method, period, room, unitId } = fields;
   return {
-    title: t(`fees.commands.${op}`),
     subtitle: room ? formatUnitLabel(fields) : findUnitLabel(records, unitId),
     lines: [
       period && formatCharge(fields),

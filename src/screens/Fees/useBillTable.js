@@ -80,7 +80,7 @@ export function useBillTable() {
     onOpen: ({ id }) => openRecord('bills', id),
     bulkActions: [
       {
-        label: t('fees.commands.assignCollector'),
+        label: t('commands.assignCollector'),
         icon: 'person-add-outline',
         tone: 'violet',
         maxCount: MAX_SELECTED_COUNT,

@@ -83,7 +83,7 @@ export function useUnitTable(balances) {
         run: usePrintNotices(),
       },
       isManager(useMember()) && {
-        label: t('fees.commands.assignCollector'),
+        label: t('commands.assignCollector'),
         icon: 'person-add-outline',
         tone: 'violet',
         maxCount: MAX_SELECTED_COUNT,

@@ -2,7 +2,7 @@ import { runQuery } from '@estatecrew/domain/core/query.js';
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
 import { listDeadlines } from './deadlines.js';
 import OrderCounter from './OrderCounter.js';
-import { orderQueueDescription } from './queueDescription.js';
+import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
 import WaitingOrdersCard from './WaitingOrdersCard.js';
 
 const countOpenWork = (records, userId) =>
@@ -67,7 +67,7 @@ export default {
     { name: 'waitingOrders', position: 90, Component: WaitingOrdersCard },
   ],
   effects: [{ name: 'orderSheets', load: () => import('./OrderSheetHost.js') }],
-  queueDescriptions: [orderQueueDescription],
+  queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
   openWork: [{ labelKey: 'orders.openWork', countOpenWork }],
 };

@@ -2,7 +2,7 @@ import { needsSupervision } from '@estatecrew/domain/patrol/rules.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listDeadlines } from './deadlines.js';
 import PatrolCounter from './PatrolCounter.js';
-import { patrolQueueDescriptions } from './queueDescriptions.js';
+import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
 
 const GUARDS = ['security'];
 const MANAGERS = ['manager'];
@@ -98,7 +98,7 @@ export default {
     },
   ],
   orderLinks: [{ name: 'patrolRun', load: () => import('./OrderRunLink.js') }],
-  queueDescriptions: patrolQueueDescriptions,
+  queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
   openWork: [{ labelKey: 'routes.openWork', countOpenWork }],
 };

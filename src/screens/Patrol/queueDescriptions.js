@@ -3,22 +3,18 @@ import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { formatList } from '../../utils/text.js';
 
-function describeItem(
-  { op, entity, payload, recordId, seenRecord },
-  { records },
-) {
+function describeItem({ entity, payload, recordId, seenRecord }, { records }) {
   const record = records[entity].get(recordId) ?? seenRecord;
   const checkpoint = record?.checkpoints?.find(
     ({ id }) => id === payload.checkpointId,
   );
   return {
-    title: t(`patrol.queue.${op}`),
     subtitle: payload.name ?? record?.routeName ?? record?.name,
     lines: [checkpoint?.name, payload.note].filter(Boolean),
   };
 }
 
-export const patrolQueueDescriptions = [
+export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'patrolRuns',
     describeItem,

@@ -35,11 +35,15 @@ export function useQueueText() {
     timeZone: project?.timeZone ?? 'UTC',
     getEditor: item => findEntry(item)?.editItem,
 
-    describeItem: item =>
-      findEntry(item)?.describeItem(item, scope) ?? {
-        title: t('sync.change'),
+    describeItem(item) {
+      const description = findEntry(item)?.describeItem(item, scope) ?? {
         lines: TEXT_FIELDS.map(field => item.payload[field]),
-      },
+      };
+      return {
+        ...description,
+        title: description.title ?? t([`commands.${item.op}`, 'sync.change']),
+      };
+    },
 
     /** Lists `{ label, before, after }` for what others changed since the user saw the item's record. */
     listChanges(item) {

@@ -27,32 +27,32 @@ function describeRecord(order, { records }) {
 
 const FORM_SCREENS = { createOrder: 'NewOrder', editOrder: 'EditOrder' };
 
-export const orderQueueDescription = {
-  entity: 'orders',
-  describeRecord,
+export const QUEUE_DESCRIPTIONS = [
+  {
+    entity: 'orders',
+    describeRecord,
 
-  describeItem({ op, payload, recordId, seenRecord }, scope) {
-    const order = scope.records.orders.get(recordId) ?? seenRecord;
-    const { title = order?.title, text, ...details } = payload;
-    return {
-      title: payload.kind
-        ? t(`orders.actions.${payload.kind}`)
-        : t(`screens.${FORM_SCREENS[op]}`),
-      subtitle: joinParts(order?.number, title),
-      lines: [
-        text,
-        ...Object.entries(describeRecord(details, scope)).map(
-          ([label, value]) => t('orders.labelledValue', { label, value }),
-        ),
-      ].filter(Boolean),
-    };
-  },
+    describeItem({ payload, recordId, seenRecord }, scope) {
+      const order = scope.records.orders.get(recordId) ?? seenRecord;
+      const { title = order?.title, text, ...details } = payload;
+      return {
+        title: payload.kind && t(`orders.actions.${payload.kind}`),
+        subtitle: joinParts(order?.number, title),
+        lines: [
+          text,
+          ...Object.entries(describeRecord(details, scope)).map(
+            ([label, value]) => t('orders.labelledValue', { label, value }),
+          ),
+        ].filter(Boolean),
+      };
+    },
 
-  editItem({ op, localId, recordId }) {
-    const screen = FORM_SCREENS[op];
-    if (screen) {
-      openScreen(screen, { id: recordId, localId });
-    }
-    return Boolean(screen);
+    editItem({ op, localId, recordId }) {
+      const screen = FORM_SCREENS[op];
+      if (screen) {
+        openScreen(screen, { id: recordId, localId });
+      }
+      return Boolean(screen);
+    },
   },
-};
+];
