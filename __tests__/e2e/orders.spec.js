@@ -148,6 +148,19 @@ test('New Order shows open orders at its location, and keeps its draft until it 
   await expect(location).toHaveValue('');
 });
 
+test('a form that was only opened leaves no draft', async ({
+  community: { clerk },
+  openApp,
+}) => {
+  const page = await openApp(clerk);
+  await getButton(page, 'New order').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New order').click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await expect(getButton(page, 'Discard draft')).toBeHidden();
+});
+
 test("Call resident dials the first number in the resident's phone field", async ({
   community: { clerk, technician },
   openApp,
