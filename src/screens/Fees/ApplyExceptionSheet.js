@@ -50,7 +50,7 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
           }))}
         />
       ) : (
-        <Note text={t('fees.exceptions.noOpenBill')} />
+        form.values.unitId && <Note text={t('fees.exceptions.noOpenBill')} />
       )}
     </FormSheet>
   );
