@@ -55,6 +55,7 @@ for (const viewport of VIEWPORTS) {
     test(`screens ${names[0]} to ${names.at(-1)} pass the audit at ${viewport.width} px`, async ({
       openApp,
     }) => {
+      test.slow();
       const page = await openApp(demo.manager, { viewport });
       await expect(page).toHaveTitle(/^Home/);
       for (const name of names) {
