@@ -1,7 +1,29 @@
 import { jobs } from '@estatecrew/domain/registry.js';
 
-export function createJobService({ transactions, clock, logger }) {
+export function createJobService({ models, transactions, clock, logger }) {
   const latestRuns = new Map();
+
+  /** A job with nothing to do never enters the project's write queue, so reads do not wait for writes. */
+  async function runJob({ run }, projectId) {
+    const computeChanges = async (readModels, access) =>
+      (await transactions.computeOperation(readModels, projectId, access, run))
+        .changes;
+    const firstAccess = await models.readAccess({ projectId });
+    const firstChanges = await computeChanges(models, firstAccess);
+    if (firstChanges.length === 0) {
+      return;
+    }
+    await transactions.transact(
+      { projectId },
+      async ({ models: attemptModels, access, commit }) =>
+        commit(
+          access.sequence.changeSeq === firstAccess.sequence.changeSeq
+            ? firstChanges
+            : await computeChanges(attemptModels, access),
+        ),
+      firstAccess,
+    );
+  }
 
   /** Returns the promise of the job's run on these inputs, or null if that run has ended. */
   function startJob(job, { projectId, entitySeqs }, minute) {
@@ -9,8 +31,7 @@ export function createJobService({ transactions, clock, logger }) {
     const inputs = `${minute}:${job.watches?.map(entity => entitySeqs[entity])}`;
     if (latestRuns.get(key)?.inputs !== inputs) {
       const run = { inputs };
-      run.completion = transactions
-        .runOperation({ projectId }, job.run)
+      run.completion = runJob(job, projectId)
         .catch(error => {
           run.inputs = null;
           logger.error({ err: error, job: job.name, projectId }, 'job failed');
