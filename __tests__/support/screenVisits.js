@@ -89,7 +89,7 @@ export const SCREEN_VISITS = {
       'paymentExceptions',
       { status: 'open' },
       'payment-exceptions/:id',
-      'fees.commands.applyException',
+      'commands.applyException',
     ),
   ],
   Reminders: [createVisit('reminders')],
