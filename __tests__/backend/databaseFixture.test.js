@@ -1,0 +1,112 @@
+import { execFile } from 'node:child_process';
+import { cp, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, before, describe, it } from 'node:test';
+import { promisify } from 'node:util';
+import { expect } from 'expect';
+import { createAdjustableClock } from '../../dev/adjustableClock.js';
+import { createTestClient } from '../support/apiClient.js';
+import { startTestServer } from '../support/server.js';
+
+// A dump and a photo as release 1.0.0 stored them, with that release's replies.
+// Every later migration runs on it, so it is never regenerated.
+const getFixturePath = name =>
+  path.join(import.meta.dirname, '../fixtures/database1', name);
+const expected = JSON.parse(await readFile(getFixturePath('replies.json')));
+
+async function fetchAllRecords(client, listPath) {
+  const records = [];
+  let cursor = '';
+  do {
+    const { body } = await client.request(
+      'GET',
+      `${listPath}?limit=200&cursor=${cursor}`,
+    );
+    records.push(...body.data);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return records;
+}
+
+describe('a database of format 1', () => {
+  let server;
+  const createClient = staffKey =>
+    createTestClient({
+      url: server.url,
+      projectId: expected.projectId,
+      accessToken: expected.accessTokens[staffKey],
+    });
+
+  before(async () => {
+    const clock = createAdjustableClock();
+    clock.setNow(expected.savedAt, { isFrozen: true });
+    server = await startTestServer({
+      clock,
+      fillDatabase: databaseUrl =>
+        promisify(execFile)('pg_restore', [
+          '--single-transaction',
+          '--no-owner',
+          '--no-privileges',
+          `--dbname=${databaseUrl}`,
+          getFixturePath('database.dump'),
+        ]),
+    });
+    await cp(getFixturePath('media'), server.mediaDirectory, {
+      recursive: true,
+    });
+  });
+  after(() => server.close());
+
+  it('gives each stored token the same number of records', async () => {
+    for (const [staffKey, expectedCounts] of Object.entries(
+      expected.recordCounts,
+    )) {
+      const recordCounts = {};
+      for (const listPath of Object.keys(expectedCounts)) {
+        recordCounts[listPath] = (
+          await fetchAllRecords(createClient(staffKey), listPath)
+        ).length;
+      }
+      expect({ staffKey, ...recordCounts }).toEqual({
+        staffKey,
+        ...expectedCounts,
+      });
+    }
+  });
+
+  it('keeps every field of a record of each entity', async () => {
+    for (const [listPath, record] of Object.entries(expected.records)) {
+      expect(
+        await createClient('manager').get(`${listPath}/${record.id}`),
+      ).toMatchObject(record);
+    }
+  });
+
+  it('keeps the money that was paid', async () => {
+    const sumField = async (listPath, field) =>
+      (await fetchAllRecords(createClient('manager'), listPath)).reduce(
+        (sum, record) => sum + record[field],
+        0,
+      );
+    expect(await sumField('/bills', 'paidCents')).toBe(expected.paidCents);
+    expect(await sumField('/payments', 'amountCents')).toBe(expected.paidCents);
+  });
+
+  it('serves a stored photo', async () => {
+    const { key, byteCount } = expected.photo;
+    expect(await createClient('manager').get(`/media/${key}`)).toHaveLength(
+      byteCount,
+    );
+  });
+
+  it('answers a repeated command with its first result, and continues its sequence', async () => {
+    const { idempotencyKey, body, number } = expected.lastOrder;
+    const clerk = createClient('clerk');
+    const repeated = await clerk.post('/orders', body, {
+      'Idempotency-Key': idempotencyKey,
+    });
+    const next = await clerk.post('/orders', body);
+    expect(repeated.number).toBe(number);
+    expect(Number(next.number.slice(-4))).toBe(Number(number.slice(-4)) + 1);
+  });
+});
