@@ -32,6 +32,7 @@ const createProject = platform => ({
     '<rootDir>/__tests__/app/support/mockNativeModules.js',
     '<rootDir>/node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
     '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
   ],
 });
 

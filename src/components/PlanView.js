@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { COLORS, RADII } from '../constants/theme.js';
-import { usePanZoom } from '../hooks/usePanZoom.js';
 import { useSitePlanSource } from '../hooks/useSitePlanSource.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
+import PanZoomView from './PanZoomView.js';
 import PlanDrawing from './PlanDrawing.js';
 
 const MIN_EXTENT_M = 150;
@@ -134,20 +134,18 @@ export default function PlanView({
   const pixelsPerMeter = viewport?.pixelsPerMeter;
   const applyMovement = movement =>
     setChosenViewport(current => moveViewport(current ?? viewport, movement));
-  const responderProps = usePanZoom({
-    onMove: applyMovement,
-    onTap({ x, y }) {
-      if (onPick) {
-        setChosenViewport(viewport);
-        onPick(
-          plane.toCoordinates({
-            x: (x - size.width / 2) / pixelsPerMeter,
-            y: (y - size.height / 2) / pixelsPerMeter,
-          }),
-        );
-      }
-    },
-  });
+
+  function pickPoint({ x, y }) {
+    if (onPick) {
+      setChosenViewport(viewport);
+      onPick(
+        plane.toCoordinates({
+          x: (x - size.width / 2) / pixelsPerMeter,
+          y: (y - size.height / 2) / pixelsPerMeter,
+        }),
+      );
+    }
+  }
 
   function toPixels(coordinates) {
     const { x, y } = plane.toPoint(coordinates);
@@ -177,23 +175,22 @@ export default function PlanView({
     >
       {viewport && (
         <>
-          <View
+          <PanZoomView
             role="img"
             aria-label={label}
-            style={styles.surface}
-            {...responderProps}
+            style={StyleSheet.absoluteFill}
+            onMove={applyMovement}
+            onTap={pickPoint}
           >
-            <View style={styles.layers}>
-              {sitePlan && (
-                <SitePlanImage {...{ sitePlan, plane, size, pixelsPerMeter }} />
-              )}
-              <PlanDrawing
-                {...{ size, toPixels, pixelsPerMeter }}
-                {...{ checkpoints, trackSegments, position }}
-              />
-              <ScaleBar pixelsPerMeter={pixelsPerMeter} />
-            </View>
-          </View>
+            {sitePlan && (
+              <SitePlanImage {...{ sitePlan, plane, size, pixelsPerMeter }} />
+            )}
+            <PlanDrawing
+              {...{ size, toPixels, pixelsPerMeter }}
+              {...{ checkpoints, trackSegments, position }}
+            />
+            <ScaleBar pixelsPerMeter={pixelsPerMeter} />
+          </PanZoomView>
           <View style={styles.controls}>
             {renderControl('add', t('plan.zoomIn'), () =>
               applyMovement({ zoomFactor: ZOOM_STEP }),
@@ -225,12 +222,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.border,
   },
-  surface: {
-    ...StyleSheet.absoluteFill,
-    touchAction: 'none',
-    userSelect: 'none',
-  },
-  layers: { flex: 1, pointerEvents: 'none' },
   sitePlan: { position: 'absolute' },
   scale: { position: 'absolute', left: 12, bottom: 10 },
   scaleBar: {

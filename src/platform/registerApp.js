@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import App from '../../App.js';
 import appConfig from '../../app.json';
 import { applyLanguage } from '../locales/index.js';
@@ -41,7 +42,9 @@ export function registerApp(platform, overlay) {
 
   const Root = ({ hasMapsKey }) => (
     <MapsKeyContext value={hasMapsKey}>
-      <App platform={platform}>{overlay}</App>
+      <GestureHandlerRootView>
+        <App platform={platform}>{overlay}</App>
+      </GestureHandlerRootView>
     </MapsKeyContext>
   );
   AppRegistry.registerComponent(appConfig.name, () => Root);

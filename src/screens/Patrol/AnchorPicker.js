@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import PanZoomView from '../../components/PanZoomView.js';
 import PlanMarker from '../../components/PlanMarker.js';
 import { TONES } from '../../constants/theme.js';
-import { usePanZoom } from '../../hooks/usePanZoom.js';
 
 const clampFraction = value => Math.min(1, Math.max(0, value));
 
@@ -11,44 +11,36 @@ const clampFraction = value => Math.min(1, Math.max(0, value));
 export default function AnchorPicker({ source, aspectRatio, anchors, onPick }) {
   const { t } = useTranslation();
   const [size, setSize] = useState(null);
-  const responderProps = usePanZoom({
-    onTap: ({ x, y }) =>
-      onPick({
-        x: clampFraction(x / size.width),
-        y: clampFraction(y / size.height),
-      }),
-  });
+  const pickPoint = ({ x, y }) =>
+    onPick({
+      x: clampFraction(x / size.width),
+      y: clampFraction(y / size.height),
+    });
   return (
-    <View
+    <PanZoomView
       role="img"
       aria-label={t('sitePlan.picture')}
       style={{ aspectRatio }}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      {...responderProps}
+      onTap={pickPoint}
     >
-      <View style={styles.layers}>
-        <Image
-          source={source}
-          resizeMode="stretch"
-          style={StyleSheet.absoluteFill}
-        />
-        {anchors.map(
-          ({ x, y }, index) =>
-            x !== undefined && (
-              <PlanMarker
-                key={index}
-                x={`${x * 100}%`}
-                y={`${y * 100}%`}
-                label={index + 1}
-                color={TONES.red.text}
-              />
-            ),
-        )}
-      </View>
-    </View>
+      <Image
+        source={source}
+        resizeMode="stretch"
+        style={StyleSheet.absoluteFill}
+      />
+      {anchors.map(
+        ({ x, y }, index) =>
+          x !== undefined && (
+            <PlanMarker
+              key={index}
+              x={`${x * 100}%`}
+              y={`${y * 100}%`}
+              label={index + 1}
+              color={TONES.red.text}
+            />
+          ),
+      )}
+    </PanZoomView>
   );
 }
-
-const styles = StyleSheet.create({
-  layers: { flex: 1, pointerEvents: 'none' },
-});
