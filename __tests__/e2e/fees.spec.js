@@ -100,7 +100,7 @@ test('two clerks take the same bill offline, and the manager settles the excepti
     amountCents: 30000,
   });
   await getButton(page, 'Apply to a bill').click();
-  await page.getByRole('radio', { name: /2027-02/ }).click();
+  await page.getByRole('radio', { name: /Feb 2027/ }).click();
   await getButton(page, 'Apply').click();
   await getButton(page, 'Record refund').click();
   await getSheetButton(page, 'Record refund').click();
