@@ -198,10 +198,16 @@ test("a colleague's change while a form is open loses neither side's work", asyn
   await getButton(page, 'More actions').click();
   await getButton(page, /^Edit/).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Burst pipe');
+  const liveUpdate = page.waitForResponse(
+    async response =>
+      response.url().includes('/sync') &&
+      (await response.text()).includes('"priority":"urgent"'),
+  );
   await manager.patch(`/orders/${id}`, {
     version: (await getOrder()).version,
     priority: 'urgent',
   });
+  await liveUpdate;
   await getButton(page, 'Save').click();
   await getButton(page, /1 not sent/).click();
   await expect(getText(page, 'Priority: Normal → Urgent')).toBeVisible();

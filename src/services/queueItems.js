@@ -79,6 +79,7 @@ function buildItem(items, scope, { command, ...options }) {
     recordId = createLocalId(),
     actionId = localId,
   } = options;
+  const target = scope.records[command.entity].get(recordId);
   const item = {
     localId,
     actionId,
@@ -92,7 +93,7 @@ function buildItem(items, scope, { command, ...options }) {
     payload: parseInput(command.schema, options.payload ?? {}),
     occurredAt: options.occurredAt ?? scope.clock.getNow(),
     clockReading: scope.clock.getReading(),
-    seenRecord: scope.records[command.entity].get(recordId) ?? null,
+    seenRecord: target ? { ...target, ...options.seenFields } : null,
     status: 'pending',
     attempts: 0,
   };

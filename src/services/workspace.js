@@ -176,7 +176,8 @@ export function createWorkspace({
     /**
      * Validates `command`, stores it in the queue and shows its effect; it never
      * waits for the network. Resolves to its result, or rejects with its refusal.
-     * `options`: `{ recordId, payload, version, actionId, localId, occurredAt }`.
+     * `options`: `{ recordId, payload, version, seenFields, actionId, localId, occurredAt }`.
+     * `seenFields` holds the target's values at `version`, which a conflict is compared with.
      */
     dispatch: async (command, options = {}) =>
       (await dispatchAll([{ command, ...options }]))[0],

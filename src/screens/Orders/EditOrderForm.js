@@ -41,13 +41,14 @@ export default function EditOrderForm({ order, localId }) {
         values,
         FIELD_NAMES.filter(name => values[name] !== values.seen[name]),
       ),
-    async onSubmit(payload, { version }) {
+    async onSubmit(payload, { version, seen }) {
       if (refusedItem) {
         await workspace.resend(localId, payload);
       } else if (Object.keys(payload).length > 0) {
         await workspace.dispatch(editOrder, {
           recordId: order.id,
           version,
+          seenFields: seen,
           payload,
         });
       }
