@@ -13,6 +13,9 @@ const TAP_TOLERANCE_PX = 8;
 // A slow press picks a point too.
 const MAX_TAP_DURATION_MS = 30_000;
 
+// A browser follows a touch with a click, which would reach a sheet that the tap has opened.
+const preventClick = event => event.cancelable && event.preventDefault();
+
 /**
  * A View whose children take no touches. A drag or pinch calls
  * `onMove({ dx, dy, zoomFactor })`, if given, and a tap `onTap({ x, y })`.
@@ -45,7 +48,11 @@ export default function PanZoomView({ onMove, onTap, children, ...viewProps }) {
         gesture={useCompetingGestures(movement, tap)}
         touchAction={isMovable ? 'none' : 'auto'}
       >
-        <View collapsable={false} style={styles.surface}>
+        <View
+          collapsable={false}
+          style={styles.surface}
+          onTouchEnd={preventClick}
+        >
           <View style={styles.content}>{children}</View>
         </View>
       </GestureDetector>
