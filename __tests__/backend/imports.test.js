@@ -2,6 +2,7 @@ import { after, before, beforeEach, describe, it } from 'node:test';
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { expect } from 'expect';
 import { editTestMember } from '../support/accounts.js';
+import { requestCompletion } from '../support/checks.js';
 import { sendPayment } from '../support/fees.js';
 import { getOutcome } from '../support/replies.js';
 import { startTestServer } from '../support/server.js';
@@ -361,6 +362,24 @@ describe('imports', () => {
       }),
     ).toEqual(createResult(0, 1, 0, [3, 'name', 'column_missing']));
     expect(await manager.get('/check-tasks')).toEqual([]);
+  });
+
+  it("only moves a device's lastMaintAt forward", async () => {
+    const importPump = date =>
+      importText(
+        'devices',
+        `Code,Name,Interval,Last service\nP-1,Pump,30,${date}`,
+      );
+    await importPump('2026-10-01');
+    expect(await importPump('2026-11-01')).toEqual(createResult(0, 1, 0));
+    const [task] = await manager.get('/check-tasks');
+    await requestCompletion(manager, task);
+
+    expect(await importPump('2026-11-01')).toEqual(createResult(0, 0, 1));
+    expect(await manager.get('/devices')).toMatchObject([
+      { nextMaintDate: '2027-02-14' },
+    ]);
+    expect(await manager.get('/check-tasks?status=pending')).toEqual([]);
   });
 
   it('adds phone-only staff, and changes their roles', async () => {

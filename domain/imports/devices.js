@@ -6,6 +6,7 @@ import {
   settleDeviceEdits,
 } from '../checks/devices.js';
 import { toMatchKey } from '../checks/rules.js';
+import { toLocalDate } from '../core/time.js';
 import { createTermParser, parseIdentifier } from './cells.js';
 import { createKeyMatcher, pickChanges } from './changes.js';
 import { defineColumns } from './columns.js';
@@ -21,6 +22,11 @@ const EDITABLE_FIELDS = [
   'lastMaintAt',
   'status',
 ];
+
+const toProjectDate = ({ project }, dateOrInstant) =>
+  dateOrInstant.includes('T')
+    ? toLocalDate(dateOrInstant, project.timeZone)
+    : dateOrInstant;
 
 export const deviceImporter = {
   columns: defineColumns(deviceSchema, {
@@ -68,8 +74,16 @@ export const deviceImporter = {
   createRecord: (context, values) =>
     insertDevice(context, context.createId(), values),
   listChanges(context, values, { record }) {
-    // Completed tasks set the date, so a list that lacks it does not erase it.
-    const edits = { ...values, lastMaintAt: values.lastMaintAt ?? undefined };
+    const { lastMaintAt, ...edits } = values;
+    const storedDate =
+      record.lastMaintAt && toProjectDate(context, record.lastMaintAt);
+    // Completed tasks set `lastMaintAt` too, so an import only moves it forward.
+    if (
+      lastMaintAt &&
+      (!storedDate || toProjectDate(context, lastMaintAt) > storedDate)
+    ) {
+      edits.lastMaintAt = lastMaintAt;
+    }
     return pickChanges(
       record,
       resolveDeviceFields(context, record, edits),
