@@ -81,13 +81,13 @@ export const listReadings = task =>
       at: task.doneAt,
     }));
 
-/** The latest of `readings` for each quantity, newest first. */
+/** The latest of `readings` for each quantity, newest first. An absent `min` or `max` becomes null. */
 export function keepLatestReadings(readings) {
   const latest = new Map();
-  for (const { label, unit, value, at } of readings) {
+  for (const { label, unit, min = null, max = null, value, at } of readings) {
     const key = getReadingKey({ label, unit });
     if (!latest.has(key) || latest.get(key).at <= at) {
-      latest.set(key, { label, unit, value, at });
+      latest.set(key, { label, unit, min, max, value, at });
     }
   }
   return [...latest.values()]
