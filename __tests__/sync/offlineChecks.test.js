@@ -4,7 +4,7 @@ import { buildItemOrder } from '@estatecrew/domain/checks/itemOrders.js';
 import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import { editDevice } from '@estatecrew/domain/checks/deviceCommands.js';
 import { editTemplate } from '@estatecrew/domain/checks/templates.js';
-import { HOUR_MS } from '@estatecrew/domain/core/time.js';
+import { DAY_MS, HOUR_MS } from '@estatecrew/domain/core/time.js';
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { expect } from 'expect';
 import {
@@ -48,7 +48,12 @@ describeContract('offline checks', { now: '2027-03-10T08:00:00Z' }, fixture => {
     await completeTask(phone, task, { 1: answer });
     await phone.restart();
     expect(phone.listRecords('devices')).toMatchObject([
-      { status: 'faulty', lastReadings: [{ value: '0.21' }] },
+      {
+        status: 'faulty',
+        lastReadings: [
+          { value: '0.21', min: task.items[1].min, max: task.items[1].max },
+        ],
+      },
     ]);
     const expectedTask = {
       status: 'done',
@@ -63,6 +68,47 @@ describeContract('offline checks', { now: '2027-03-10T08:00:00Z' }, fixture => {
     expect(await manager.get('/check-tasks')).toMatchObject([expectedTask]);
     expect(await manager.get('/orders')).toMatchObject([
       { id: order.id, photoKeys: answer.photoKeys, source: { answer } },
+    ]);
+  });
+
+  it("replaces the interval task with maintenance started offline, and accepts the interval task's queued completion", async () => {
+    const { server, manager, technician, secondTechnician } = fixture;
+    const device = await manager.post('/devices', {
+      ...PUMP,
+      maintIntervalDays: 1,
+    });
+    const template = await createTemplate(manager, 'maintenance');
+    const phone = await createTestPhone(server).signIn(technician);
+    phone.isOnline = false;
+    const task = await startCheck(phone, template, { deviceId: device.id });
+
+    server.clock.advance(DAY_MS);
+    const secondPhone = await createTestPhone(server).signIn(secondTechnician);
+    secondPhone.isOnline = false;
+    const [intervalTask] = secondPhone.listRecords('checkTasks');
+    await completeTask(secondPhone, intervalTask);
+    server.clock.advance(HOUR_MS);
+    phone.isOnline = true;
+    await phone.synchronize();
+    secondPhone.isOnline = true;
+    await secondPhone.synchronize();
+    expect(await manager.get('/check-tasks?status=pending')).toMatchObject([
+      { id: task.id },
+    ]);
+    await expect(
+      secondTechnician.post('/check-tasks', {
+        templateId: template.id,
+        templateVersion: template.version,
+        deviceId: device.id,
+      }),
+    ).rejects.toThrow('maintenance_task_exists');
+
+    await completeTask(phone, task);
+    await phone.synchronize();
+    expect(phone.getState().queueItems).toEqual([]);
+    expect(await manager.get('/check-tasks')).toMatchObject([
+      { status: 'done' },
+      { status: 'done' },
     ]);
   });
 

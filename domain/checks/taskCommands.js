@@ -18,7 +18,12 @@ import {
   getToday,
   isTaskOpen,
 } from './rules.js';
-import { insertTask, remindOfTasks, withdrawTask } from './tasks.js';
+import {
+  findOpenTasks,
+  insertTask,
+  remindOfTasks,
+  withdrawTask,
+} from './tasks.js';
 import { getUsableTemplate } from './templates.js';
 
 export function assertTaskIsOpen(task) {
@@ -33,7 +38,28 @@ export function assertTaskIsOpen(task) {
 export const getChangeTime = ({ at, target }) =>
   getLatest(at, target.userChangedAt ?? at);
 
-function* reserveDevice({ records }, deviceId, kind) {
+/**
+ * Withdraws the device's interval task in favour of one that its own assignee started on
+ * a phone, which may not have received the interval task. Returns whether it did.
+ */
+function* supersedeIntervalTask(context, deviceId, assigneeId) {
+  const { payload, actor, receivedAt } = context;
+  if (!receivedAt || !payload.templateVersion || assigneeId !== actor.id) {
+    return false;
+  }
+  const [task] = yield* findOpenTasks(context, {
+    deviceId,
+    origin: 'interval',
+  });
+  if (task) {
+    // With `receivedAt` as `withdrawnAt`, a completion made while the task was open still counts.
+    withdrawTask({ ...context, at: receivedAt }, task);
+  }
+  return Boolean(task);
+}
+
+function* reserveDevice(context, deviceId, kind, assigneeId) {
+  const { records } = context;
   const device = yield* records.getReferenced('devices', deviceId, 'deviceId');
   if (device.status === 'retired') {
     throw createFieldError(
@@ -45,7 +71,10 @@ function* reserveDevice({ records }, deviceId, kind) {
   if (kind !== 'maintenance') {
     return;
   }
-  if (device.hasMaintTask) {
+  if (
+    device.hasMaintTask &&
+    !(yield* supersedeIntervalTask(context, deviceId, assigneeId))
+  ) {
     throw createFieldError(
       'maintenance_task_exists',
       'deviceId',
@@ -102,7 +131,7 @@ export const createCheckTask = defineCommand({
       yield* records.getReferenced('areas', areaId, 'areaId');
     }
     if (deviceId) {
-      yield* reserveDevice(context, deviceId, template.kind);
+      yield* reserveDevice(context, deviceId, template.kind, assigneeId);
     }
     const task = insertTask(context, template, {
       id: recordId,
