@@ -20,20 +20,23 @@ import { findUnitLabel } from './feeText.js';
 import UnitField from './UnitField.js';
 import { useInitialCharge } from './useInitialCharge.js';
 
-function BillForm({ bill, unitId }) {
+function BillForm({ billId, unitId, localId }) {
   const { t } = useTranslation();
   const project = useProject();
   const units = useRecordMap('units');
   const initialCharge = useInitialCharge();
-  const command = bill ? editBill : createBill;
   const form = useRecordForm({
     createCommand: createBill,
     editCommand: editBill,
-    id: bill?.id,
-    draftId: bill?.id ?? unitId,
-    toValues: () =>
-      bill
-        ? { ...bill, amountCents: formatAmountInput(bill.amountCents, project) }
+    id: billId,
+    localId,
+    draftId: billId ?? unitId,
+    toValues: fields =>
+      fields.amountCents
+        ? {
+            ...fields,
+            amountCents: formatAmountInput(fields.amountCents, project),
+          }
         : {
             unitId,
             ...initialCharge,
@@ -47,7 +50,8 @@ function BillForm({ bill, unitId }) {
     }),
     savedMessage: t('fees.bills.saved'),
   });
-  const { values } = form;
+  const { values, record: bill } = form;
+  const command = bill ? editBill : createBill;
   const billKey = getBillKey({
     ...values,
     period: periodField().cast(values.period),
@@ -90,7 +94,13 @@ export default function BillFormScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
     <RecordLoader entity="bills" id={params?.id} title={t('screens.BillForm')}>
-      {bill => <BillForm bill={bill} unitId={params?.unitId} />}
+      {bill => (
+        <BillForm
+          billId={bill?.id}
+          unitId={params?.unitId}
+          localId={params?.localId}
+        />
+      )}
     </RecordLoader>
   );
 }

@@ -12,13 +12,13 @@ const parseFloorArea = values =>
     ? parseAmountField(values, 'floorAreaM2', { decimalCount: 2 }) / 100
     : null;
 
-function UnitForm({ unit }) {
+function UnitForm({ unit, localId }) {
   const { t } = useTranslation();
-  const command = unit ? editUnit : createUnit;
   const form = useRecordForm({
     createCommand: createUnit,
     editCommand: editUnit,
     id: unit?.id,
+    localId,
     toValues: fields => ({
       ...fields,
       floorAreaM2: formatNumberInput(fields.floorAreaM2),
@@ -26,6 +26,7 @@ function UnitForm({ unit }) {
     toPayload: values => ({ ...values, floorAreaM2: parseFloorArea(values) }),
     savedMessage: t('fees.units.saved'),
   });
+  const command = form.record ? editUnit : createUnit;
   const getFieldProps = name => ({
     form,
     name,
@@ -64,7 +65,7 @@ export default function UnitFormScreen({ route: { params } }) {
   const { t } = useTranslation();
   return (
     <RecordLoader entity="units" id={params?.id} title={t('screens.UnitForm')}>
-      {unit => <UnitForm unit={unit} />}
+      {unit => <UnitForm unit={unit} localId={params?.localId} />}
     </RecordLoader>
   );
 }

@@ -1,5 +1,6 @@
 import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { t } from 'i18next';
+import { openScreen } from '../../navigation/navigate.js';
 import { formatAmount, formatNumberInput } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
 import {
@@ -8,6 +9,21 @@ import {
   formatMethod,
   formatVisit,
 } from './feeText.js';
+
+const FORM_SCREENS = {
+  createUnit: 'UnitForm',
+  editUnit: 'UnitForm',
+  createBill: 'BillForm',
+  editBill: 'BillForm',
+};
+
+function editItem({ op, localId }) {
+  const screen = FORM_SCREENS[op];
+  if (screen) {
+    openScreen(screen, { localId });
+  }
+  return Boolean(screen);
+}
 
 function describeItem({ payload, seenRecord }, { records, project }) {
   const fields = { ...seenRecord, ...payload };
@@ -46,6 +62,7 @@ export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'units',
     describeItem,
+    editItem,
     describeRecord: unit =>
       labelFields({
         unit: formatUnitLabel(unit),
@@ -57,6 +74,7 @@ export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'bills',
     describeItem,
+    editItem,
     describeRecord: (bill, { records, project }) =>
       labelFields({
         item: formatCharge(bill),
