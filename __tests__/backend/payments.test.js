@@ -189,8 +189,15 @@ for (const backend of BACKENDS) {
       await expect(recordHandover({ expectedCents: 20000 })).rejects.toThrow(
         'handover_changed',
       );
+      await expect(
+        recordHandover({ expectedCents: 27000, expectedEntryCount: 2 }),
+      ).rejects.toThrow('handover_changed');
       expect(
-        await recordHandover({ expectedCents: 27000, countedCents: 26500 }),
+        await recordHandover({
+          expectedCents: 27000,
+          expectedEntryCount: 3,
+          countedCents: 26500,
+        }),
       ).toMatchObject({
         totals: { cash: 27000, 'bank-transfer': 30000, other: 0 },
         differenceCents: -500,

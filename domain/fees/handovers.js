@@ -71,7 +71,10 @@ export const sumByMethod = entries =>
     ]),
   );
 
-/** Closes all that the collector holds. `expectedCents`, if given, is the cash total that the manager saw. */
+/**
+ * Closes all that the collector holds. `expectedCents` and `expectedEntryCount`, if given,
+ * are the cash total and the length of `listHandoverEntries` that the manager saw.
+ */
 export const recordHandover = defineCommand({
   name: 'recordHandover',
   path: '/handovers',
@@ -81,11 +84,18 @@ export const recordHandover = defineCommand({
     collectorId: idField().required(),
     countedCents: totalField().required(),
     expectedCents: totalField(),
+    expectedEntryCount: integerField(0, 2 ** 31 - 1),
     note: textField(500),
   }),
   *run(context) {
     const { records, recordId, payload, project, actor } = context;
-    const { collectorId, countedCents, expectedCents, note = null } = payload;
+    const {
+      collectorId,
+      countedCents,
+      expectedCents,
+      expectedEntryCount,
+      note = null,
+    } = payload;
     const collector = yield* records.getReferenced(
       'members',
       collectorId,
@@ -107,6 +117,12 @@ export const recordHandover = defineCommand({
       throw new DomainError(
         'handover_changed',
         `expectedCents ${expectedCents} differs from the cash total ${totals.cash}`,
+      );
+    }
+    if ((expectedEntryCount ?? entries.length) !== entries.length) {
+      throw new DomainError(
+        'handover_changed',
+        `expectedEntryCount ${expectedEntryCount} differs from the entry count ${entries.length}`,
       );
     }
     for (const { entity, record, field } of entries) {

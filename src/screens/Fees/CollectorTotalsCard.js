@@ -117,6 +117,7 @@ export default function CollectorTotalsCard({ collectorId, entries }) {
           collectorId={collectorId}
           name={name}
           expectedCents={totals.cash}
+          expectedEntryCount={entries.length}
           onClose={() => setIsCounting(false)}
         />
       )}

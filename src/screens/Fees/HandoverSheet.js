@@ -19,6 +19,7 @@ export default function HandoverSheet({
   collectorId,
   name,
   expectedCents,
+  expectedEntryCount,
   onClose,
 }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ export default function HandoverSheet({
     toPayload: values => ({
       collectorId,
       expectedCents,
+      expectedEntryCount,
       countedCents: parseCounted(values),
       note: values.note,
     }),
