@@ -24,22 +24,23 @@ export function useRecordForm({
   const workspace = useWorkspace();
   const refusedItem = useRefusedItem(localId);
   const record = useRecord(createCommand.entity, id ?? refusedItem?.recordId);
-  // The draft keeps the version that the user saw, so that a colleague's edit meanwhile is a conflict.
+  // The draft keeps the record that the user saw, so that a colleague's edit meanwhile is a conflict.
   const [initialValues] = useState(() => ({
     ...toValues({ ...record, ...refusedItem?.payload }),
-    version: record?.version,
+    seenRecord: record,
   }));
   const form = useForm({
     draftKey: !refusedItem && `${createCommand.entity}:${draftId}`,
     initialValues,
     toPayload,
-    async onSubmit(payload, { version }) {
+    async onSubmit(payload, { seenRecord }) {
       await (refusedItem
         ? workspace.resend(localId, payload)
         : workspace.dispatch(id ? editCommand : createCommand, {
             recordId: id,
             payload,
-            version,
+            version: seenRecord?.version,
+            seenFields: seenRecord,
           }));
       showToast(savedMessage);
       goBack();

@@ -60,7 +60,7 @@ function RouteForm({ route, refusedItem }) {
     draftKey: !refusedItem && `route:${route?.id ?? 'new'}`,
     initialValues: {
       ...toValues(refusedItem?.payload ?? route ?? EMPTY_ROUTE),
-      base: { version: route?.version, savedText },
+      base: { route, savedText },
     },
     toPayload: values => ({
       ...values,
@@ -75,7 +75,8 @@ function RouteForm({ route, refusedItem }) {
         : workspace.dispatch(route ? editRoute : createRoute, {
             recordId: route?.id,
             // Replacing a label raises the version without changing a field of this form.
-            version: base.savedText === savedText ? undefined : base.version,
+            version: base.savedText === savedText ? undefined : base.route.version,
+            seenFields: base.route,
             payload,
           }));
       showToast(t('routes.saved'));
