@@ -9,6 +9,8 @@ import TableRow from './TableRow.js';
 const ROW_HEIGHT = 52;
 const OVERSCAN_ROW_COUNT = 8;
 const STICKY_INDICES = [0];
+// Keeps a row that is scrolled into view below the sticky heading.
+const GRID_STYLE = { scrollPaddingTop: MIN_TARGET_SIZE };
 
 /**
  * RecordTable's heading and rows. Only the rows in view are rendered, in their order,
@@ -61,6 +63,8 @@ export default function TableGrid({
   useEffect(() => {
     if (cursor && isScreenFocused) {
       cursorRow.current.focus({ preventScroll: true });
+      // Only a browser moves the cursor by keyboard, and only its views have this method.
+      cursorRow.current.scrollIntoView?.({ block: 'nearest' });
     }
   }, [cursor, isScreenFocused, openId]);
 
@@ -76,15 +80,6 @@ export default function TableGrid({
     setCursor({ id: rows[toIndex].id });
     if (extendsSelection) {
       selection.setRangeSelected(fromIndex, toIndex, true);
-    }
-    const rowTop = toIndex * rowHeight;
-    if (toIndex <= topIndex) {
-      scrollView.current.scrollTo({ y: rowTop, animated: false });
-    } else if (toIndex >= topIndex + pageSize - 1) {
-      scrollView.current.scrollTo({
-        y: rowTop + rowHeight + MIN_TARGET_SIZE - height,
-        animated: false,
-      });
     }
   }
 
@@ -148,6 +143,7 @@ export default function TableGrid({
     <ScrollView
       ref={scrollView}
       role="grid"
+      style={GRID_STYLE}
       aria-label={label}
       aria-multiselectable
       aria-rowcount={rows.length + 1}
