@@ -10,11 +10,18 @@ import {
 const reportWorkerFailure = error =>
   console.warn('service worker is unavailable', error);
 
+const reloadPage = () => window.location.reload();
+
+// A page cannot import a module again after its download has failed.
+window.addEventListener('vite:preloadError', () =>
+  window.addEventListener('online', reloadPage),
+);
+
 activateWaitingRelease()
   .catch(reportWorkerFailure)
   .then(needsReload => {
     if (needsReload) {
-      window.location.reload();
+      reloadPage();
       return;
     }
     const platform = createBrowserPlatform();

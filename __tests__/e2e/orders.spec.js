@@ -4,6 +4,7 @@ import {
   getElapsedMs,
   HOUR_MS,
 } from '@estatecrew/domain/core/time.js';
+import { createJpeg } from '../support/apiClient.js';
 import {
   createOrderInStatus,
   postEvent,
@@ -146,6 +147,32 @@ test('New Order shows open orders at its location, and keeps its draft until it 
   await expect(location).toHaveValue('3-1204');
   await getButton(page, 'Discard draft').click();
   await expect(location).toHaveValue('');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New order').click();
+  await expect(location).toHaveValue('');
+  await expect(getButton(page, 'Discard draft')).toBeHidden();
+});
+
+test('Save waits for photos that are still being added', async ({
+  community: { clerk },
+  openApp,
+}) => {
+  const page = await openApp(clerk, { path: 'orders/new' });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Leak');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Add photos').click(),
+  ]);
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await chooser.setFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createJpeg(),
+  });
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(() => clerk.get('/orders'))
+    .toMatchObject([{ photoKeys: [expect.any(String)] }]);
 });
 
 test('a form that was only opened leaves no draft', async ({

@@ -1,9 +1,7 @@
 import { MAX_PHOTO_COUNT } from '@estatecrew/domain/core/fields.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePermissionGate } from '../hooks/usePermissionGate.js';
 import { usePhotoPicker } from '../hooks/usePhotoPicker.js';
-import { usePlatform } from '../store/context.js';
 import { describeError } from '../utils/errorText.js';
 import Button from './Button.js';
 import Field from './Field.js';
@@ -18,29 +16,24 @@ export default function PhotoField({
   ...fieldProps
 }) {
   const { t } = useTranslation();
-  const pickPhotos = usePhotoPicker();
-  const { needsCameraPermission } = usePlatform().photoPicker;
-  const { ensurePermission, permissionSheet } = usePermissionGate('camera');
+  const { pickPhotos, permissionSheet } = usePhotoPicker();
+  const [isPicking, setIsPicking] = useState(false);
   const [pickError, setPickError] = useState(null);
   const photoKeys = form.getValue(name) ?? [];
 
   async function addPhotos(source) {
     setPickError(null);
+    setIsPicking(true);
     try {
-      if (
-        source === 'camera' &&
-        needsCameraPermission &&
-        !(await ensurePermission())
-      ) {
-        return;
-      }
-      form.setValue(name, [
-        ...photoKeys,
-        ...(await pickPhotos(source, maxCount - photoKeys.length)),
-      ]);
+      await form.waitForInput(
+        pickPhotos(source, maxCount - photoKeys.length).then(addedKeys =>
+          form.setValue(name, [...photoKeys, ...addedKeys]),
+        ),
+      );
     } catch (error) {
       setPickError(error);
     }
+    setIsPicking(false);
   }
 
   return (
@@ -66,6 +59,7 @@ export default function PhotoField({
             tone="blue"
             icon="camera-outline"
             label={t('photos.take')}
+            disabled={isPicking}
             onPress={() => addPhotos('camera')}
           />
           <Button
@@ -74,6 +68,7 @@ export default function PhotoField({
             tone="blue"
             icon="images-outline"
             label={t('photos.choose')}
+            disabled={isPicking}
             onPress={() => addPhotos('library')}
           />
         </Row>

@@ -31,6 +31,7 @@ export function useForm({
   );
   const [error, setError] = useState(null);
   const [savedValues, setSavedValues] = useState(null);
+  const [pendingInputCount, setPendingInputCount] = useState(0);
   const isSubmitting = useRef(false);
   const removeDraft = () =>
     draftKey && drafts.remove(draftKey).catch(reportDraftFailure);
@@ -64,13 +65,14 @@ export function useForm({
   }
 
   const { values, dirty } = formik;
-  // Formik starts from a clone of its `initialValues`.
+  // Formik starts from a clone of its `initialValues`, and a reset returns to that very object.
   const [firstValues] = useState(values);
+  const isEdited = values !== firstValues && values !== formik.initialValues;
   useEffect(() => {
-    if (draftKey && values !== firstValues) {
+    if (draftKey && isEdited) {
       drafts.save(draftKey, values).catch(reportDraftFailure);
     }
-  }, [drafts, draftKey, values, firstValues]);
+  }, [drafts, draftKey, values, isEdited]);
 
   function clearFieldError(current, path) {
     if (!current?.fields?.[path]) {
@@ -82,6 +84,9 @@ export function useForm({
     return Object.keys(fields).length > 0 ? { ...current, fields } : null;
   }
 
+  const clearError = path =>
+    setError(current => clearFieldError(current, path));
+
   return {
     values,
     error,
@@ -89,16 +94,22 @@ export function useForm({
     isDirty: dirty || hasRestoredDraft,
     hasUnsavedInput:
       dirty && !draftKey && !formik.isSubmitting && values !== savedValues,
-    isSubmitting: isSubmitting.current,
+    isSubmitting: isSubmitting.current || pendingInputCount > 0,
     getValue: path => getIn(values, path),
     getError: path =>
       error?.fields?.[path] && describeFieldError(error.fields[path]),
     setValue(path, value) {
       formik.setFieldValue(path, value);
-      setError(current => clearFieldError(current, path));
+      clearError(path);
+    },
+    clearError,
+    /** Blocks `submit` until `promise`, which will set a value, has settled. */
+    async waitForInput(promise) {
+      setPendingInputCount(count => count + 1);
+      await promise.finally(() => setPendingInputCount(count => count - 1));
     },
     async submit() {
-      if (!isSubmitting.current) {
+      if (!isSubmitting.current && pendingInputCount === 0) {
         isSubmitting.current = true;
         await (draftKey ? submitDraft() : formik.submitForm());
         isSubmitting.current = false;

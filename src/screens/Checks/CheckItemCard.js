@@ -49,7 +49,7 @@ function CheckItemCard({ form, task, item, number }) {
     ...form,
     // A photo or a passing value also resolves the error that is shown at the note.
     setValue(path, fieldValue) {
-      form.setValue(getAnswerPath(item.id, 'note'), note);
+      form.clearError(getAnswerPath(item.id, 'note'));
       form.setValue(path, fieldValue);
     },
   };

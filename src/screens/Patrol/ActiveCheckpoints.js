@@ -62,7 +62,7 @@ function CheckpointState({ checkpoint, checkIn, fix }) {
 export default function ActiveCheckpoints({ run, fix, onCheckIn }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const pickPhotos = usePhotoPicker();
+  const { pickPhotos, permissionSheet } = usePhotoPicker();
   const [selection, setSelection] = useState(null);
   const checkInCount = run.checkIns.length;
   const expandedId =
@@ -150,6 +150,7 @@ export default function ActiveCheckpoints({ run, fix, onCheckIn }) {
           </CheckpointRow>
         );
       })}
+      {permissionSheet}
     </Card>
   );
 }

@@ -75,7 +75,8 @@ function RouteForm({ route, refusedItem }) {
         : workspace.dispatch(route ? editRoute : createRoute, {
             recordId: route?.id,
             // Replacing a label raises the version without changing a field of this form.
-            version: base.savedText === savedText ? undefined : base.route.version,
+            version:
+              base.savedText === savedText ? undefined : base.route.version,
             seenFields: base.route,
             payload,
           }));

@@ -63,7 +63,7 @@ function parseAnchors(anchors) {
 export default function SitePlanScreen() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const pickPhotos = usePhotoPicker();
+  const { pickPhotos } = usePhotoPicker();
   const sitePlan = useSitePlan();
   const [anchorIndex, setAnchorIndex] = useState(0);
   const [isRemoving, setIsRemoving] = useState(false);
