@@ -189,6 +189,29 @@ for (const backend of BACKENDS) {
       expect(await listRuns(secondGuard)).toHaveLength(3);
     });
 
+    test('a missed run stays with the guards who were rostered for it', async () => {
+      const { manager, guard, secondGuard, route, editRoute } =
+        await createSchedule(['22:00']);
+      const listMissed = ({ id }) =>
+        listTimes(manager, `status=missed&guardId=${id}`);
+      await guard.post('/patrol-runs', { routeId: route.id });
+      server.clock.setNow('2027-01-07T22:15:00Z', { isFrozen: true });
+      expect(await listMissed(guard)).toEqual(['01-07T21:40']);
+      await editRoute({ guardIds: [guard.id] });
+      server.clock.advance(HOUR_MS);
+      expect(await listMissed(guard)).toHaveLength(2);
+
+      await editRoute({ guardIds: [secondGuard.id] });
+      expect(await listMissed(guard)).toEqual(['01-07T21:40', '01-07T22:00']);
+      expect(await listMissed(secondGuard)).toEqual([]);
+    });
+
+    test('an edit adds no run in the past', async () => {
+      const { manager, editRoute } = await createSchedule(['22:00']);
+      await editRoute({ times: ['21:15'] });
+      expect(await listTimes(manager)).toEqual(['01-08T21:15', '01-09T21:15']);
+    });
+
     test('a new site plan replaces the old one', async () => {
       const { manager, guard } = await createSchedule([]);
       const anchors = [

@@ -28,7 +28,8 @@ export const routes = defineEntity({
 /**
  * A run whose time was taken off its route has the status `cancelled` and no
  * readers. `formerCheckpoints` keeps the copies that route edits replaced, for a
- * phone that starts the run before it has heard of them.
+ * phone that starts the run before it has heard of them. `guardIds` follows the
+ * route and decides who sees an unstarted run; a miss counts for `rosteredGuardIds`.
  */
 export const patrolRuns = defineEntity({
   name: 'patrolRuns',
@@ -52,9 +53,13 @@ export const patrolRuns = defineEntity({
     from: dateField(),
     to: dateField(),
   }),
-  buildListQuery: ({ flagged, from, to, ...fields }, { project }) => ({
+  buildListQuery: ({ guardId, flagged, from, to, ...fields }, { project }) => ({
     filter: {
       ...fields,
+      or: guardId && [
+        { guardId },
+        { status: 'missed', rosteredGuardIds: { overlaps: [guardId] } },
+      ],
       flagged: flagged && flagged === 'true',
       scheduledAt: {
         gte: from && getDayStart(from, project.timeZone),

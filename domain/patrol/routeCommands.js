@@ -98,7 +98,12 @@ export function* reviseRoute(context, route, fields) {
       filter: { routeId: route.id, guardId: null },
     });
     unstarted.forEach(run =>
-      records.update('patrolRuns', run, { guardIds: revised.guardIds }),
+      records.update('patrolRuns', run, {
+        guardIds: revised.guardIds,
+        ...(run.status === 'scheduled' && {
+          rosteredGuardIds: revised.guardIds,
+        }),
+      }),
     );
   }
   return revised;

@@ -68,14 +68,16 @@ export const createPatrolRun = defineCommand({
     if (route.archivedAt && route.archivedAt <= at) {
       throw new DomainError('route_archived', `route ${route.id} is archived`);
     }
+    const isForActor = route.guardIds.includes(actor.id);
     const run = insertRun(context, {
       ...copyRoute(route),
+      ...(isForActor && { rosteredGuardIds: [actor.id] }),
       id: recordId,
       scheduledAt: at,
       isExtra: true,
       isReminded: true,
     });
-    if (!route.guardIds.includes(actor.id)) {
+    if (!isForActor) {
       remindOfRun(context, run);
     }
     return run;
@@ -94,6 +96,7 @@ function insertSecondRun(context) {
     routeName,
     routeVersion,
     guardIds,
+    rosteredGuardIds: [actor.id],
     checkpoints,
   });
 }

@@ -21,6 +21,7 @@ export const copyRoute = route => ({
   routeName: route.name,
   routeVersion: route.version,
   guardIds: route.guardIds,
+  rosteredGuardIds: route.guardIds,
   checkpoints: removeLabelTokens(route.checkpoints),
 });
 
@@ -108,9 +109,10 @@ export function* scheduleRuns(context, route) {
       refreshCopy(context, run, route);
     }
   }
-  if (!route.archivedAt) {
-    timesById.forEach((scheduledAt, id) =>
-      insertRun(context, { ...copyRoute(route), id, scheduledAt }),
-    );
+  for (const [id, scheduledAt] of timesById) {
+    // An edit adds no run in the past, which would soon count as missed.
+    if (!route.archivedAt && (scheduledAt >= now || route.version === 1)) {
+      insertRun(context, { ...copyRoute(route), id, scheduledAt });
+    }
   }
 }

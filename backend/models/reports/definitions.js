@@ -80,7 +80,7 @@ const patrols = {
     interval: defineInstantInterval('scheduled_at'),
     route: { key: 'route_id' },
     guard: {
-      join: `LEFT JOIN unnest(CASE WHEN guard_id IS NULL THEN guard_ids ELSE ARRAY[guard_id::text] END)
+      join: `LEFT JOIN unnest(CASE WHEN guard_id IS NULL THEN rostered_guard_ids ELSE ARRAY[guard_id::text] END)
         AS responsible_id ON true`,
       key: 'responsible_id',
     },

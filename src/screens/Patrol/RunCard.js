@@ -50,7 +50,9 @@ export default function RunCard({ item: run, onStart }) {
         icon="time-outline"
         text={formatRecentTime(run.scheduledAt, timeZone, now)}
       />
-      <GuardNames guardIds={run.guardId ? [run.guardId] : run.guardIds} />
+      <GuardNames
+        guardIds={run.guardId ? [run.guardId] : run.rosteredGuardIds}
+      />
       <InfoRow
         icon="location-outline"
         text={

@@ -33,7 +33,9 @@ export default function RunFacts({ run, now }) {
   return (
     <Card>
       <RunBadges run={run} now={now} />
-      <GuardNames guardIds={run.guardId ? [run.guardId] : run.guardIds} />
+      <GuardNames
+        guardIds={run.guardId ? [run.guardId] : run.rosteredGuardIds}
+      />
       <InfoRow
         icon="time-outline"
         text={
