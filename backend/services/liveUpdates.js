@@ -71,21 +71,22 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
   }
 
   function collectRooms(projectId, changes) {
+    const tags = new Set();
     for (const change of changes) {
       const { isSynced, getAudience } = entities[change.entity];
       if (isSynced) {
-        const tags = getAudience(change.record).concat(
-          change.previous ? getAudience(change.previous) : [],
-        );
-        for (const tag of tags) {
-          const rooms = ROLES.includes(tag) ? roleRooms : memberRooms;
-          rooms.add(getRoom(projectId, tag));
+        for (const record of [change.record, change.previous]) {
+          (record ? getAudience(record) : []).forEach(tag => tags.add(tag));
         }
       }
       if (changesAccess(change)) {
         memberRooms.add(getRoom(projectId, change.record.id));
         staleRooms.add(getRoom(projectId, change.record.id));
       }
+    }
+    for (const tag of tags) {
+      const rooms = ROLES.includes(tag) ? roleRooms : memberRooms;
+      rooms.add(getRoom(projectId, tag));
     }
     if (memberRooms.size + roleRooms.size > 0) {
       timer ??= setTimeout(sendSignals, SIGNAL_DELAY_MS);

@@ -22,7 +22,7 @@ export function buildChangeSet(projectId, previousSequence, changes) {
     return {
       table: entity,
       isInsert: !previous,
-      row: { ...record, audience, pastAudience: audience },
+      row: { audience, pastAudience: audience, ...record },
     };
   });
   // An update overwrites what was read, so it is guarded even if its record is not synced.

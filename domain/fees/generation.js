@@ -36,6 +36,8 @@ export const generateBills = defineCommand({
     yield* assertCollector(context, collectorId);
     const units = yield* records.find('units', {
       filter: { building: { in: payload.buildings } },
+      // Bills are then inserted in the order of their indexes.
+      sort: ['sortKey'],
     });
     const periodBills = yield* records.find('bills', {
       filter: {
