@@ -1,4 +1,5 @@
 // Each job starts with one indexed query, which is empty when nothing is due.
+import { createIdSequence } from '../core/ids.js';
 import { addDays } from '../core/time.js';
 import { findMemberIds } from '../projects/members.js';
 import { getLatestOccurrence, getNextOccurrence } from './recurrence.js';
@@ -29,6 +30,7 @@ export const createMaintenanceTasks = {
       sort: ['createdAt', 'id'],
     });
     const activeTemplates = templates.filter(({ archivedAt }) => !archivedAt);
+    const createTaskId = createIdSequence(createId());
     const tasks = dueDevices.map(device => {
       // Archiving every maintenance template must not stop maintenance.
       const template =
@@ -37,7 +39,7 @@ export const createMaintenanceTasks = {
         templates[0];
       records.update('devices', device, { hasMaintTask: true });
       return insertTask(context, template, {
-        id: createId(),
+        id: createTaskId(),
         origin: 'interval',
         deviceId: device.id,
         assigneeId: device.maintAssigneeId,

@@ -11,3 +11,12 @@ export const deriveId = (...parts) => v5(parts.join(':'), NAMESPACE);
 
 /** Whether the UUID `id` has the version that `deriveId` gives. */
 export const isDerivedId = id => id[14] === '5';
+
+/**
+ * Returns a function that gives ascending ids with the first 96 bits of `baseId`.
+ * In a bulk insert they need no hash each, and fill adjacent index pages.
+ */
+export function createIdSequence(baseId) {
+  let index = 0;
+  return () => baseId.slice(0, 28) + (index++).toString(16).padStart(8, '0');
+}

@@ -1,6 +1,7 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { booleanField } from '../core/fields.js';
+import { createIdSequence } from '../core/ids.js';
 import { billSchema, getBillKey, insertBill } from './bills.js';
 import { assertCollector, buildingsField } from './collectors.js';
 import { amountField, formatNeutralMoney, sumCents } from './money.js';
@@ -61,9 +62,10 @@ export const generateBills = defineCommand({
     const totalCents = sumCents(charges);
 
     if (!payload.dryRun && charges.length > 0) {
+      const createBillId = createIdSequence(createId());
       for (const { unit, amountCents } of charges) {
         const fields = { period, item, amountCents, collectorId };
-        insertBill(context, createId(), unit, fields);
+        insertBill(context, createBillId(), unit, fields);
       }
       addAuditEntry(context, 'billsGenerated', {
         period,
