@@ -1,4 +1,6 @@
 import { readdirSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { expect } from 'expect';
@@ -16,12 +18,19 @@ async function listLoadedRoots(config) {
       roots.add(path.relative(ROOT_DIRECTORY, id).split(path.sep)[0]);
     },
   };
-  await build({
-    ...config,
-    logLevel: 'error',
-    plugins: [recorder],
-    build: { ...config.build, write: false, minify: false },
-  });
+  const outputDirectory = await mkdtemp(
+    path.join(tmpdir(), 'estatecrew-build-'),
+  );
+  try {
+    await build({
+      ...config,
+      logLevel: 'error',
+      plugins: [recorder],
+      build: { ...config.build, outDir: outputDirectory, minify: false },
+    });
+  } finally {
+    await rm(outputDirectory, { recursive: true });
+  }
   return [...roots];
 }
 
