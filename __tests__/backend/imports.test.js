@@ -1,11 +1,12 @@
-import { after, before, beforeEach, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { expect } from 'expect';
-import { editTestMember } from '../support/accounts.js';
-import { requestCompletion } from '../support/checks.js';
-import { sendPayment } from '../support/fees.js';
+import {
+  createResult,
+  setUpImportSuite,
+  UNITS,
+} from '../support/importSuite.js';
 import { getOutcome } from '../support/replies.js';
-import { startTestServer } from '../support/server.js';
 import {
   createCsv,
   createUnitRows,
@@ -14,43 +15,15 @@ import {
   requestImport,
 } from '../support/spreadsheets.js';
 
-const UNITS =
-  'Building,Room,Owner,Phone\n1,0101,Li Na,555-0101\n1,0102,Wu Lei,555-0102';
 const NATIONAL_ID = '11010519491231002X';
 
-const createResult = (
-  createdCount,
-  updatedCount,
-  unchangedCount,
-  ...errors
-) => ({
-  createdCount,
-  updatedCount,
-  unchangedCount,
-  errors: errors.map(([rowNumber, columnName, code]) => ({
-    rowNumber,
-    columnName,
-    code,
-  })),
-});
-
 describe('imports', () => {
-  let server;
-  let manager;
-  let community;
-  before(async () => {
-    server = await startTestServer();
-    server.clock.setNow('2027-01-15T12:00:00.000Z');
+  let server, manager, clerk;
+  setUpImportSuite(fixture => {
+    ({ server, manager, clerk } = fixture);
   });
-  beforeEach(async () => {
-    community = await server.createCommunity();
-    ({ manager } = community);
-  });
-  after(() => server.close());
 
   const importText = (...rest) => postImport(manager, ...rest);
-  const importBills = (lines, fields) =>
-    importText('bills', `Building,Room,Period,Item,Amount\n${lines}`, fields);
 
   it('creates units once, and logs the import', async () => {
     expect(
@@ -66,7 +39,7 @@ describe('imports', () => {
       },
       { room: '0102' },
     ]);
-    expect((await community.clerk.get('/sync')).changes.units).toHaveLength(2);
+    expect((await clerk.get('/sync')).changes.units).toHaveLength(2);
 
     expect(await importText('units', UNITS)).toEqual(createResult(0, 0, 2));
     expect(await manager.get('/units')).toEqual(units);
@@ -278,153 +251,6 @@ describe('imports', () => {
     );
   });
 
-  it('creates and corrects bills, and finds a unit however it is spelled', async () => {
-    await importText('units', UNITS);
-    expect(
-      await importBills(
-        '1,0101,2027-01,Fee,500\n1栋,102室,2027-01,Fee,"$1,200.50"',
-      ),
-    ).toEqual(createResult(2, 0, 0));
-    expect(
-      await importBills('1,0101,2027/1,FEE,450\n1,0102,2027-01,Fee,1200.5'),
-    ).toEqual(createResult(0, 1, 1));
-    expect(await manager.get('/bills')).toMatchObject([
-      { item: 'Fee', amountCents: 45000, status: 'unpaid' },
-      { amountCents: 120050 },
-    ]);
-    expect(
-      await importBills(
-        '1,0101,2027-02,Fee,1\n1,101,2027-02,Fee,1\n7,1,2027-02,Fee,1',
-      ),
-    ).toEqual(
-      createResult(
-        0,
-        0,
-        0,
-        [3, 'Item', 'duplicate_row'],
-        [4, 'Room', 'unit_not_found'],
-      ),
-    );
-  });
-
-  it('alters no bill that has payments, and bills no void or paid one again', async () => {
-    await importText('units', UNITS);
-    const lines = '1,0101,2027-01,Fee,500\n1,0102,2027-01,Fee,500';
-    await importBills(lines);
-    const [paidBill, voidBill] = await manager.get('/bills');
-    await sendPayment(manager, paidBill, 100);
-    await manager.post(`/bills/${voidBill.id}/void`, {
-      version: 1,
-      reason: 'Wrong amount',
-    });
-
-    expect(await importBills(lines)).toEqual(createResult(0, 0, 2));
-    expect(
-      await importBills(lines.replaceAll('500', '600'), {
-        skipRefusedRows: true,
-      }),
-    ).toEqual(createResult(1, 0, 0, [2, 'Amount', 'bill_has_payments']));
-    expect(await manager.get(`/bills/${paidBill.id}`)).toMatchObject({
-      amountCents: 50000,
-      paidCents: 100,
-    });
-    expect(
-      await importText('bills', await manager.get('/exports/bills?format=csv')),
-    ).toEqual(createResult(0, 0, 3));
-    expect(
-      await importText(
-        'bills',
-        '房屋,账期,收费项目,金额,状态\n1-0101,2026年12月,物业费,500,已缴',
-      ),
-    ).toEqual(createResult(0, 0, 0, [2, '状态', 'bill_not_unpaid']));
-  });
-
-  it("keeps devices' maintenance tasks in line with the list", async () => {
-    const header = 'Asset Tag,Name,Interval,Last service\n';
-    const text = `${header}P-1,Pump,30,1/2/2026`;
-    expect(await importText('devices', text)).toEqual(
-      createResult(0, 0, 0, [2, 'Last service', 'date_order_ambiguous']),
-    );
-    await importText('devices', text, { dateOrder: 'day-first' });
-    expect(await manager.get('/check-tasks')).toMatchObject([
-      { kind: 'maintenance', dueDate: '2026-03-03' },
-    ]);
-
-    expect(await importText('devices', `${header}p-1,Pump,30,N/A`)).toEqual(
-      createResult(0, 0, 1),
-    );
-    expect(
-      await importText('devices', `${header}P-1,Pump,30,2027-02-01`),
-    ).toEqual(createResult(0, 0, 0, [2, 'Last service', 'date_in_future']));
-    expect(
-      await importText('devices', 'Code,Status\nP-1,报废\nP-2,', {
-        skipRefusedRows: true,
-      }),
-    ).toEqual(createResult(0, 1, 0, [3, 'name', 'column_missing']));
-    expect(await manager.get('/check-tasks')).toEqual([]);
-  });
-
-  it("only moves a device's lastMaintAt forward", async () => {
-    const importPump = date =>
-      importText(
-        'devices',
-        `Code,Name,Interval,Last service\nP-1,Pump,30,${date}`,
-      );
-    await importPump('2026-10-01');
-    expect(await importPump('2026-11-01')).toEqual(createResult(0, 1, 0));
-    const [task] = await manager.get('/check-tasks');
-    await requestCompletion(manager, task);
-
-    expect(await importPump('2026-11-01')).toEqual(createResult(0, 0, 1));
-    expect(await manager.get('/devices')).toMatchObject([
-      { nextMaintDate: '2027-02-14' },
-    ]);
-    expect(await manager.get('/check-tasks?status=pending')).toEqual([]);
-  });
-
-  it('adds phone-only staff, and changes their roles', async () => {
-    const header = 'Name,Mobile,Role\n';
-    expect(
-      await importText('members', `${header}Sam Reed,(202) 555-0150,Guard`),
-    ).toEqual(createResult(1, 0, 0));
-    expect(
-      await importText('members', `${header}Sam Reed,+1 202 555 0150,保安`),
-    ).toEqual(createResult(0, 0, 1));
-    expect(
-      await importText(
-        'members',
-        `${header}Samuel Reed,2025550150,Guard/Technician`,
-      ),
-    ).toEqual(createResult(0, 1, 0));
-    expect((await manager.get('/members')).at(-1)).toMatchObject({
-      name: 'Samuel Reed',
-      phone: '+12025550150',
-      roles: ['repair', 'security'],
-      status: 'active',
-      isManaged: true,
-    });
-    expect(
-      (await manager.get('/audit-log?topic=staff')).map(({ action }) => action),
-    ).toEqual(['rolesChanged', 'memberAdded']);
-  });
-
-  it('grants no access that the Staff screen would have to', async () => {
-    const { guard, clerk } = community;
-    await editTestMember(manager, guard, { status: 'removed' });
-    const text = `Name,Phone,Roles\nA,2025550150,Manager\nB,${guard.user.phone},Guard\nC,${clerk.user.phone},Manager\nD,12,Guard`;
-    expect(await importText('members', text)).toEqual(
-      createResult(
-        0,
-        0,
-        0,
-        [2, 'Roles', 'managed_manager'],
-        [3, 'Phone', 'member_was_removed'],
-        [4, 'Roles', 'member_has_account'],
-        [5, 'Phone', 'invalid_phone'],
-      ),
-    );
-  });
-
   it('matches every column of its own templates', async () => {
     for (const [index, entity] of IMPORT_ENTITIES.entries()) {
       for (const language of ['en', 'zh']) {
@@ -446,9 +272,9 @@ describe('imports', () => {
 
   it('is for managers only', async () => {
     for (const path of ['units', 'units/preview']) {
-      expect(
-        getOutcome(await requestImport(community.clerk, path, UNITS)),
-      ).toBe('403 forbidden');
+      expect(getOutcome(await requestImport(clerk, path, UNITS))).toBe(
+        '403 forbidden',
+      );
     }
     expect(getOutcome(await requestImport(manager, 'orders', UNITS))).toBe(
       '404 not_found',
