@@ -38,6 +38,20 @@ export function createTableModel({ execute, lookUp }, schema) {
       }));
     },
 
+    /** As `find`, for a project's records, each with the tags that may or once might read it. */
+    async findWithPastAudience(name, query) {
+      const table = schema[name];
+      const rows = await selectRows(
+        table,
+        query,
+        `past_audience, ${table.selectList}`,
+      );
+      return rows.map(row => ({
+        pastAudience: row[0],
+        record: toRecord(table, row, 1),
+      }));
+    },
+
     insert: (name, row) =>
       execute(buildStatement(bind => compileInsert(schema[name], [row], bind))),
 

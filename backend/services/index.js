@@ -6,6 +6,7 @@ import { createJobService } from './jobs.js';
 import { createMediaService } from './media.js';
 import { createPasscodeService } from './passcodes.js';
 import { createProjectService } from './projects.js';
+import { createRecentChanges } from './recentChanges.js';
 import { createRecordCache } from './recordCache.js';
 import { createSignInService } from './signIn.js';
 import { createTokenService } from './tokens.js';
@@ -16,6 +17,7 @@ import { createUserService } from './users.js';
 export function createServices(dependencies) {
   const services = { ...dependencies, changeEvents: new EventEmitter() };
   services.recordCache = createRecordCache(services);
+  services.recentChanges = createRecentChanges(services);
   services.transactions = createTransactionService(services);
   services.commands = createCommandService(services);
   services.jobs = createJobService(services);

@@ -1,32 +1,13 @@
-import { presentRecord } from '@estatecrew/domain/core/entity.js';
 import { LRUCache } from 'lru-cache';
-import { encodeJson } from './encodedJson.js';
 import { findRecords } from './reads.js';
+import { encodeView } from './recordViews.js';
 
 const MAX_JSON_BYTES = 4 * 1024 * 1024;
-// A record is usually read whole or with one set of fields redacted.
-const MAX_VIEW_COUNT = 2;
 
-function hasSameFields(first, second) {
-  const fields = Object.keys(first);
-  return (
-    fields.length === Object.keys(second).length &&
-    fields.every(field => field in second && first[field] === second[field])
-  );
-}
-
-/** Redacts the record for `member`, and encodes the result unless an equal one was encoded before. */
-function presentEntry({ record, views }, entity, member) {
-  const fields = presentRecord(entity, record, member);
-  let view = views.find(
-    known => known.fields === fields || hasSameFields(known.fields, fields),
-  );
-  if (!view) {
-    view = { fields, json: encodeJson(fields) };
-    views[Math.min(views.length, MAX_VIEW_COUNT - 1)] = view;
-  }
-  return { record, json: view.json };
-}
+const presentEntry = (entry, entity, member) => ({
+  record: entry.record,
+  json: encodeView(entry, entity, member),
+});
 
 /**
  * Spares decoding and encoding a record again for each member who reads it. PostgreSQL still runs

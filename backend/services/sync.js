@@ -1,4 +1,4 @@
-import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
+import { canRead } from '@estatecrew/domain/core/entity.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import {
   addMilliseconds,
@@ -6,8 +6,10 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
-import { encodeJson, encodeObject } from './encodedJson.js';
+import { encodeObject } from './encodedJson.js';
 import { findRecords } from './reads.js';
+import { compareChanges, listChangedEntities } from './recentChanges.js';
+import { encodeView } from './recordViews.js';
 
 const PAGE_SIZE = 1000;
 const CURSOR_FIELDS = [
@@ -54,10 +56,7 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
       after: !isOpen && lastId ? [lastClosedAt, lastId] : undefined,
       limit: PAGE_SIZE - rows.length,
     });
-    for (const record of records) {
-      const json = encodeJson(presentRecord(entity, record, member));
-      rows.push({ entity, record, json });
-    }
+    rows.push(...records.map(record => ({ entity, record })));
     if (rows.length === PAGE_SIZE) {
       const { closedAt, id } = records.at(-1);
       return {
@@ -74,26 +73,32 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
   return { rows, next: { changeSeq: position.changeSeq } };
 }
 
-/** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
-async function readChanges({ recordCache }, access, { changeSeq }) {
-  const { member, sequence } = access;
+/** Reads the first changes after `changeSeq` that concern one of `tags`, for a cursor that is not recent. */
+async function findOlderChanges(models, sequence, changeSeq, tags) {
   const rows = [];
-  for (const entity of syncedEntities.filter(
-    ({ name }) => sequence.entitySeqs[name] > changeSeq,
-  )) {
-    const found = await recordCache.findPresented(access, entity, {
+  for (const entity of listChangedEntities(sequence, changeSeq)) {
+    const records = await findRecords(models, sequence.projectId, entity.name, {
       filter: {
         changeSeq: { gt: changeSeq, lte: sequence.changeSeq },
-        pastAudience: { overlaps: getMemberTags(member) },
+        pastAudience: { overlaps: tags },
       },
       sort: ['changeSeq'],
       limit: PAGE_SIZE,
     });
-    rows.push(...found.map(({ record, json }) => ({ entity, record, json })));
+    rows.push(...records.map(record => ({ entity, record })));
   }
-  const page = rows
-    .sort((first, second) => first.record.changeSeq - second.record.changeSeq)
-    .slice(0, PAGE_SIZE);
+  return rows.sort(compareChanges);
+}
+
+/** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
+async function readChanges({ models, recentChanges }, access, { changeSeq }) {
+  const { member, sequence } = access;
+  const tags = getMemberTags(member);
+  const rows =
+    (await recentChanges.findChanges(access, changeSeq))?.filter(
+      ({ pastAudience }) => tags.some(tag => pastAudience.includes(tag)),
+    ) ?? (await findOlderChanges(models, sequence, changeSeq, tags));
+  const page = rows.slice(0, PAGE_SIZE);
   return {
     rows: page,
     next: {
@@ -137,9 +142,10 @@ export async function readSyncPage(services, access, cursor) {
 
   const changes = {};
   const removedIds = {};
-  for (const { entity, record, json } of rows) {
+  for (const row of rows) {
+    const { entity, record } = row;
     if (canRead(entity, record, member)) {
-      (changes[entity.name] ??= []).push(json);
+      (changes[entity.name] ??= []).push(encodeView(row, entity, member));
     } else {
       (removedIds[entity.name] ??= []).push(record.id);
     }

@@ -37,6 +37,12 @@ export function createMemoryModels() {
         rowVersion: hash('sha1', JSON.stringify(row)),
       })),
 
+    findWithPastAudience: async (name, query) =>
+      findRows(name, query).map(row => ({
+        pastAudience: row.pastAudience,
+        record: toRecord(row),
+      })),
+
     async insert(name, row) {
       getTable(name).set(getRowKey(row), copyRow(row));
     },
