@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: '__tests__/e2e',
   globalSetup: './__tests__/e2e/support/buildApp.js',
   reporter: 'list',
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

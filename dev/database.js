@@ -13,7 +13,7 @@ function getLocalServerUrl() {
 }
 
 /** The address of the database `name` on the server of DATABASE_URL, or else the local one. */
-export function getDatabaseUrl(name) {
+function getDatabaseUrl(name) {
   const url = new URL(process.env.DATABASE_URL || getLocalServerUrl());
   url.pathname = name;
   return url.href;
