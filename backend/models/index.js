@@ -54,7 +54,12 @@ export async function createModels(pool) {
   /** Runs `work(models)` in a transaction that starts with `lockStatement`. */
   async function runTransaction(lockStatement, work) {
     const client = await pool.connect().catch(throwTranslated);
-    const models = bindModels(client);
+    // A client takes one statement at a time, and `work` may read concurrently.
+    const statementQueue = new AsyncLock({ maxPending: Infinity });
+    const models = bindModels({
+      query: statement =>
+        statementQueue.acquire('client', () => client.query(statement)),
+    });
     let connectionError;
     try {
       await models.execute({ text: 'BEGIN' });

@@ -30,11 +30,7 @@ const envelopeSchema = objectField({
 
 const createSecret = () => randomBytes(16).toString('base64url');
 
-function buildInput(
-  { command, recordId, body, idempotencyKey },
-  { member, project, epoch },
-  now,
-) {
+function parseBody(command, body) {
   const payload = parseRequestInput(command.schema, body);
   const { id, version, occurredAt } = parseRequestInput(envelopeSchema, body);
   const checksVersion = command.checksVersion(payload);
@@ -45,6 +41,20 @@ function buildInput(
       `version is required by ${command.name}`,
     );
   }
+  return {
+    payload,
+    id,
+    version: checksVersion ? version : undefined,
+    occurredAt,
+  };
+}
+
+function buildInput(
+  { recordId, idempotencyKey },
+  { payload, id, version, occurredAt },
+  { member, project, epoch },
+  now,
+) {
   const operationId = `${member.id}:${idempotencyKey}`;
   return {
     project,
@@ -53,7 +63,7 @@ function buildInput(
     operationId,
     recordId: recordId ?? id ?? deriveId(operationId),
     payload,
-    version: checksVersion ? version : undefined,
+    version,
     at: getEarliest(now, getLatest(occurredAt ?? now, member.joinedAt ?? now)),
     receivedAt: now,
     createSecret,
@@ -109,62 +119,70 @@ async function computeOutcome(models, command, input) {
 
 export function createCommandService({ transactions, clock }) {
   /** Runs `command` once for each `idempotencyKey` of a user, and returns `{ status, data }`. */
-  function runCommand({
+  async function runCommand({
+    command,
     userId,
     projectId,
     idempotencyKey = randomUUID(),
+    recordId,
+    body,
     knownAccess,
-    ...request
   }) {
-    const { command } = request;
-    return transactions.transact(
+    let parsedBody;
+
+    async function computeCommand({ models, access }) {
+      const { member, processedCommand } = access;
+      if (processedCommand) {
+        const { reply } = processedCommand;
+        if (
+          processedCommand.projectId !== projectId ||
+          reply.command !== command.name
+        ) {
+          throw new DomainError(
+            'idempotency_key_reused',
+            'Idempotency-Key was used for another route or project',
+          );
+        }
+        const current =
+          reply.entity &&
+          (await getRecord(models, projectId, reply.entity, reply.data.id));
+        return { result: { reply, member, current }, changes: [] };
+      }
+      if (!command.refusal || !member?.joinedAt) {
+        assertMembership(member, command.roles);
+      }
+      parsedBody ??= parseBody(command, body);
+      const input = buildInput(
+        { recordId, idempotencyKey },
+        parsedBody,
+        access,
+        clock.getNow(),
+      );
+      const { status, entity, result, changes } = await computeOutcome(
+        models,
+        command,
+        input,
+      );
+      const reply = { command: command.name, status, entity, data: result };
+      return {
+        result: { reply, member, current: result },
+        changes: changes.concat(await attachMedia(models, member, changes)),
+        extraWrites: [
+          {
+            table: 'processedCommands',
+            isInsert: true,
+            row: { userId, key: idempotencyKey, projectId, reply },
+          },
+        ],
+      };
+    }
+
+    const { reply, member, current } = await transactions.transact(
       { userId, projectId, idempotencyKey },
-      async ({ models, access, commit }) => {
-        const { member, processedCommand } = access;
-        if (processedCommand) {
-          const { reply } = processedCommand;
-          if (
-            processedCommand.projectId !== projectId ||
-            reply.command !== command.name
-          ) {
-            throw new DomainError(
-              'idempotency_key_reused',
-              'Idempotency-Key was used for another route or project',
-            );
-          }
-          const current =
-            reply.entity &&
-            (await getRecord(models, projectId, reply.entity, reply.data.id));
-          return presentReply(reply, member, current);
-        }
-        if (!command.refusal || !member?.joinedAt) {
-          assertMembership(member, command.roles);
-        }
-        const input = buildInput(
-          { ...request, idempotencyKey },
-          access,
-          clock.getNow(),
-        );
-        const { status, entity, result, changes } = await computeOutcome(
-          models,
-          command,
-          input,
-        );
-        const reply = { command: command.name, status, entity, data: result };
-        await commit(
-          changes.concat(await attachMedia(models, member, changes)),
-          [
-            {
-              table: 'processedCommands',
-              isInsert: true,
-              row: { userId, key: idempotencyKey, projectId, reply },
-            },
-          ],
-        );
-        return presentReply(reply, member, result);
-      },
+      computeCommand,
       knownAccess,
     );
+    return presentReply(reply, member, current);
   }
 
   return { runCommand };

@@ -15,12 +15,13 @@ export function createJobService({ models, transactions, clock, logger }) {
     }
     await transactions.transact(
       { projectId },
-      async ({ models: attemptModels, access, commit }) =>
-        commit(
+      async ({ models: readModels, access, isAlone }) => ({
+        changes:
+          isAlone &&
           access.sequence.changeSeq === firstAccess.sequence.changeSeq
             ? firstChanges
-            : await computeChanges(attemptModels, access),
-        ),
+            : await computeChanges(readModels, access),
+      }),
       firstAccess,
     );
   }

@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { entities } from '@estatecrew/domain/registry.js';
-import AsyncLock from 'async-lock';
 import { resolveReads } from './reads.js';
+import { computeGroup } from './writeGroup.js';
 
-/** Numbers the synced records in `changes`, and returns the argument of `models.commit`. */
+const MAX_GROUP_SIZE = 32;
+
+/**
+ * Numbers the synced records in `changes`, and returns the argument of `models.commit`.
+ * Successive changes to one record become one write.
+ */
 export function buildChangeSet(projectId, previousSequence, changes) {
   const expectedChangeSeq = previousSequence?.changeSeq ?? 0;
   const sequence = {
@@ -12,19 +17,22 @@ export function buildChangeSet(projectId, previousSequence, changes) {
     changeSeq: expectedChangeSeq,
     entitySeqs: { ...previousSequence?.entitySeqs },
   };
-  const writes = changes.map(({ entity, record, previous }) => {
+  const writesByKey = new Map();
+  for (const { entity, record, previous } of changes) {
     const { isSynced, getAudience } = entities[entity];
     record.changeSeq = isSynced ? ++sequence.changeSeq : null;
     if (isSynced) {
       sequence.entitySeqs[entity] = record.changeSeq;
     }
+    const key = entity + record.id;
     const audience = getAudience(record);
-    return {
+    writesByKey.set(key, {
       table: entity,
-      isInsert: !previous,
+      isInsert: writesByKey.get(key)?.isInsert ?? !previous,
       row: { audience, pastAudience: audience, ...record },
-    };
-  });
+    });
+  }
+  const writes = [...writesByKey.values()];
   // An update overwrites what was read, so it is guarded even if its record is not synced.
   if (
     sequence.changeSeq === expectedChangeSeq &&
@@ -39,64 +47,131 @@ export function buildChangeSet(projectId, previousSequence, changes) {
   };
 }
 
+const getChangeSeq = access => access.sequence?.changeSeq ?? 0;
+
+/**
+ * Computes `writes`, and commits those without an error in one statement. Returns their
+ * `outcomes` and the project's `changeSeq`. It throws if the commit stores nothing.
+ */
+async function commitGroup(models, projectId, writes, knownAccesses = []) {
+  const accesses = await Promise.all(
+    writes.map(
+      ({ accessRequest }, index) =>
+        knownAccesses[index] ?? models.readAccess(accessRequest),
+    ),
+  );
+  const outcomes = await computeGroup(models, writes, accesses);
+  const oldestAccess = accesses.reduce((oldest, access) =>
+    getChangeSeq(access) < getChangeSeq(oldest) ? access : oldest,
+  );
+  const changeSet = buildChangeSet(
+    projectId,
+    oldestAccess.sequence,
+    outcomes.flatMap(({ changes = [] }) => changes),
+  );
+  changeSet.writes.push(
+    ...outcomes.flatMap(({ extraWrites = [] }) => extraWrites),
+  );
+  const { sequence, expectedChangeSeq } = changeSet;
+  if (changeSet.writes.length > 0 && !(await models.commit(changeSet))) {
+    throw new Error(
+      `Project ${projectId} is past changeSeq ${expectedChangeSeq}`,
+    );
+  }
+  return { outcomes, changeSeq: sequence?.changeSeq ?? expectedChangeSeq };
+}
+
 /**
  * Owns every write to a project's records, and makes them serializable.
  *
- * An attempt reads without locks and commits in one statement, which succeeds only
- * if the project's change sequence has not moved since `access` was read. Writes
- * to one project are serialized inside a process, so that usually holds. After a
- * lost race or a refusal, whose reads may have been inconsistent, the attempt is
- * repeated under the project's row lock.
+ * A process queues each project's writes, and commits those that are waiting as one group.
+ * The group reads without locks, and its commit succeeds only if the project's change sequence
+ * has not moved since its first read. After a lost race or a refusal, whose reads may have been
+ * inconsistent, the failed writes run again under the project's row lock: together, then alone.
  */
 export function createTransactionService({ models, clock, changeEvents }) {
-  const projectQueues = new AsyncLock({ maxPending: Infinity });
+  const queues = new Map();
+  const latestChangeSeqs = new Map();
+
+  /** Awaits `attempt`, settles the writes whose outcome is final, and returns the others. */
+  async function settleWrites(projectId, writes, attempt, isFinal) {
+    const { outcomes, changeSeq } = await attempt.catch(error => ({
+      outcomes: writes.map(() => ({ error })),
+      changeSeq: latestChangeSeqs.get(projectId),
+    }));
+    latestChangeSeqs.set(projectId, changeSeq);
+    const failedWrites = [];
+    outcomes.forEach((outcome, index) => {
+      if (!outcome.error) {
+        writes[index].resolve(outcome);
+      } else if (isFinal || outcome.error.code === 'unavailable') {
+        // After a lost connection the commit may have succeeded, so it is not repeated here.
+        writes[index].reject(outcome.error);
+      } else {
+        failedWrites.push(writes[index]);
+      }
+    });
+    return failedWrites;
+  }
+
+  function runUnlocked(projectId, writes) {
+    const latestChangeSeq = latestChangeSeqs.get(projectId) ?? 0;
+    const knownAccesses = writes.map(({ knownAccess }) =>
+      knownAccess && getChangeSeq(knownAccess) >= latestChangeSeq
+        ? knownAccess
+        : null,
+    );
+    const attempt = commitGroup(models, projectId, writes, knownAccesses);
+    return settleWrites(projectId, writes, attempt, false);
+  }
+
+  function runLocked(projectId, writes) {
+    const attempt = models.withProjectLock(projectId, lockedModels =>
+      commitGroup(lockedModels, projectId, writes),
+    );
+    return settleWrites(projectId, writes, attempt, writes.length === 1);
+  }
+
+  async function drainQueue(projectId) {
+    const queue = queues.get(projectId);
+    while (queue.length > 0) {
+      let writes = await runUnlocked(
+        projectId,
+        queue.splice(0, MAX_GROUP_SIZE),
+      );
+      if (writes.length > 1) {
+        writes = await runLocked(projectId, writes);
+      }
+      for (const write of writes) {
+        await runLocked(projectId, [write]);
+      }
+    }
+    queues.delete(projectId);
+  }
 
   /**
-   * Runs `work({ models, access, commit })` and returns its result. `work` may run
-   * twice, and calls `commit(changes, extraWrites)` at most once a run.
-   * `knownAccess` spares the first read of `accessRequest`.
+   * Commits the `changes` and `extraWrites` that `compute({ models, access, isAlone })` resolves
+   * to, and returns its `result`. `compute` may run several times. Unless `isAlone`, it must read
+   * every record through that `models.find`. `knownAccess` spares a read of `accessRequest`.
    */
-  function transact(accessRequest, work, knownAccess) {
+  async function transact(accessRequest, compute, knownAccess) {
     const { projectId } = accessRequest;
-    const initialAccess = projectQueues.isBusy(projectId) ? null : knownAccess;
-    let committedChanges = [];
-
-    async function runAttempt(attemptModels, givenAccess) {
-      const access =
-        givenAccess ?? (await attemptModels.readAccess(accessRequest));
-      async function commit(changes, extraWrites = []) {
-        const changeSet = buildChangeSet(projectId, access.sequence, changes);
-        changeSet.writes = changeSet.writes.concat(extraWrites);
-        if (
-          changeSet.writes.length > 0 &&
-          !(await attemptModels.commit(changeSet))
-        ) {
-          throw new Error(
-            `Project ${projectId} is past changeSeq ${changeSet.expectedChangeSeq}`,
-          );
-        }
-        committedChanges = changes;
-      }
-      return work({ models: attemptModels, access, commit });
+    if (!queues.has(projectId)) {
+      queues.set(projectId, []);
+      // Requests that were authenticated by one statement join one group.
+      process.nextTick(drainQueue, projectId);
     }
-
-    return projectQueues.acquire(projectId, async () => {
-      const result = await runAttempt(models, initialAccess).catch(error => {
-        // After a lost connection the commit may have succeeded, so it is not repeated here.
-        if (error.code === 'unavailable') {
-          throw error;
-        }
-        return models.withProjectLock(projectId, lockedModels =>
-          runAttempt(lockedModels),
-        );
-      });
-      changeEvents.emit('commit', projectId, committedChanges);
-      return result;
+    const { result, changes } = await new Promise((resolve, reject) => {
+      queues
+        .get(projectId)
+        .push({ accessRequest, compute, knownAccess, resolve, reject });
     });
+    changeEvents.emit('commit', projectId, changes);
+    return result;
   }
 
   /** Runs the domain generator `run(context)`, stores nothing, and returns `{ result, changes }`. */
-  function computeOperation(readModels, projectId, access, run) {
+  async function computeOperation(readModels, projectId, access, run) {
     const now = clock.getNow();
     const input = {
       project: access.project ?? { id: projectId },
@@ -114,18 +189,8 @@ export function createTransactionService({ models, clock, changeEvents }) {
    * `userId` as its actor if given, and returns its result. It checks no permission.
    */
   const runOperation = ({ projectId, userId }, run) =>
-    transact(
-      { projectId, userId },
-      async ({ models: attemptModels, access, commit }) => {
-        const { result, changes } = await computeOperation(
-          attemptModels,
-          projectId,
-          access,
-          run,
-        );
-        await commit(changes);
-        return result;
-      },
+    transact({ projectId, userId }, ({ models: readModels, access }) =>
+      computeOperation(readModels, projectId, access, run),
     );
 
   /**

@@ -1,0 +1,122 @@
+import { runQuery } from '@estatecrew/domain/core/query.js';
+import { entities } from '@estatecrew/domain/registry.js';
+
+/** Resolves to the write's `{ result, changes, extraWrites }`, or to `{ error }`. */
+const computeWrite = (write, context) =>
+  write.compute(context).catch(error => ({ error }));
+
+/** The stored records of `models`, under the changes that a group has staged so far. */
+function createOverlay(models) {
+  const recordsByEntity = {};
+  const getStaged = entity => (recordsByEntity[entity] ??= new Map());
+  const storedReads = new Map();
+
+  function findStored(entity, query) {
+    const key = entity + JSON.stringify(query);
+    if (!storedReads.has(key)) {
+      storedReads.set(key, models.find(entity, query));
+    }
+    return storedReads.get(key);
+  }
+
+  return {
+    isStaged: (entity, id) => getStaged(entity).has(id),
+
+    /**
+     * Whether one row write can store this change and any staged one of its record. Each version
+     * must meet the table's constraints, and each audience must reach `pastAudience`.
+     */
+    canMerge({ entity, record, previous }) {
+      const staged = getStaged(entity).get(record.id);
+      const { getAudience } = entities[entity];
+      return (
+        !staged ||
+        (previous === staged &&
+          record.version === staged.version &&
+          String(getAudience(record)) === String(getAudience(staged)))
+      );
+    },
+
+    stageChanges: changes =>
+      changes.forEach(({ entity, record }) =>
+        getStaged(entity).set(record.id, record),
+      ),
+
+    /**
+     * Returns `find` for one run of a write, which sees a staged record by its id only, and
+     * `isStale()`: whether a staged record changes the answer to any of its other reads.
+     */
+    createReader() {
+      const reads = [];
+      return {
+        async find(entity, query) {
+          const staged = getStaged(entity).get(query.filter.id);
+          if (staged) {
+            return runQuery([staged], query);
+          }
+          const stored = await findStored(entity, query);
+          reads.push({ staged: getStaged(entity), query, stored });
+          return [...stored];
+        },
+        isStale: () =>
+          reads.some(
+            ({ staged, query, stored }) =>
+              staged.size > 0 &&
+              (stored.some(({ id }) => staged.has(id)) ||
+                runQuery(staged.values(), query).length > 0),
+          ),
+      };
+    },
+  };
+}
+
+/**
+ * Computes one project's `writes` as if each ran after the commit of those before it, and
+ * returns their outcomes. `accesses` holds the result of `readAccess` for each.
+ *
+ * All run at once, so that their reads share statements. One that read a record which an earlier
+ * one changes, such as a counter, runs again on the changed record. One that depends on an
+ * earlier one in any other way gets an `error`.
+ */
+export async function computeGroup(models, writes, accesses) {
+  if (writes.length === 1) {
+    const context = { models, access: accesses[0], isAlone: true };
+    return [await computeWrite(writes[0], context)];
+  }
+  const overlay = createOverlay(models);
+  const operationIds = new Set();
+
+  async function runWrite(write, index) {
+    const reader = overlay.createReader();
+    const context = { models: reader, access: accesses[index] };
+    return { reader, outcome: await computeWrite(write, context) };
+  }
+
+  const firstRuns = await Promise.all(writes.map(runWrite));
+  const outcomes = [];
+  for (const [index, write] of writes.entries()) {
+    const { projectId, userId, idempotencyKey } = write.accessRequest;
+    const operationId = `${userId}:${idempotencyKey}`;
+    const needsRerun = firstRuns[index].reader.isStale();
+    const { reader, outcome } = needsRerun
+      ? await runWrite(write, index)
+      : firstRuns[index];
+    const { changes = [] } = outcome;
+    const isDependent =
+      (needsRerun && reader.isStale()) ||
+      overlay.isStaged('projects', projectId) ||
+      overlay.isStaged('members', userId) ||
+      (idempotencyKey && operationIds.has(operationId)) ||
+      !changes.every(overlay.canMerge);
+    if (isDependent) {
+      outcomes.push({
+        error: new Error(`Write ${index} depends on an uncommitted write`),
+      });
+    } else {
+      overlay.stageChanges(changes);
+      operationIds.add(operationId);
+      outcomes.push(outcome);
+    }
+  }
+  return outcomes;
+}
