@@ -257,13 +257,20 @@ const PROJECT_OPERATIONS = [
   {
     route: 'GET /sync',
     name: 'syncRecords',
-    query: pageSchema.pick(['cursor']),
+    query: pageSchema
+      .pick(['cursor'])
+      .shape({ encoding: enumField(['columns']) }),
     reply: describeObject({
       changes: describeObject(
         Object.fromEntries(
           syncedNames.map(name => [name, describeArray(referToSchema(name))]),
         ),
       ),
+      columns: describeObject({
+        uuids: STRING,
+        literals: describeArray(describeArray({})),
+        tokens: describeArray(describeArray(INTEGER)),
+      }),
       removedIds: { ...OBJECT, additionalProperties: describeArray(UUID) },
       cursor: STRING,
       hasMore: BOOLEAN,

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { decodeColumns } from '@estatecrew/domain/core/columns.js';
 import { groupByAction, hasFailed } from '../../src/store/selectors.js';
 import { isRemoved } from './faults.js';
 import { mayReceive } from './visibility.js';
@@ -24,7 +25,11 @@ export async function checkReply(world, config, { status, data: text }) {
     config.headers.Authorization?.split(' ')[1],
   );
   const entry = world.ledger.get(config.headers['Idempotency-Key']);
-  const { changes = {}, data } = JSON.parse(text);
+  const {
+    columns,
+    changes = columns ? decodeColumns(columns) : {},
+    data,
+  } = JSON.parse(text);
   const isAllowed = (entity, record) =>
     user.possibleRoles.some(roles =>
       mayReceive({ id: user.id, roles }, entity, record),

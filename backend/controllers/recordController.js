@@ -94,5 +94,5 @@ export const runCommand = command => async (request, response) => {
 };
 
 export async function syncRecords({ services, access, query }, response) {
-  sendEncodedJson(response, await readSyncPage(services, access, query.cursor));
+  sendEncodedJson(response, await readSyncPage(services, access, query));
 }

@@ -1,4 +1,5 @@
-import { canRead } from '@estatecrew/domain/core/entity.js';
+import { encodeColumns } from '@estatecrew/domain/core/columns.js';
+import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import {
   addMilliseconds,
@@ -6,7 +7,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
-import { encodeObject } from './encodedJson.js';
+import { encodeJson, encodeObject } from './encodedJson.js';
 import { findRecords } from './reads.js';
 import { compareChanges, listChangedEntities } from './recentChanges.js';
 import { encodeView } from './recordViews.js';
@@ -114,8 +115,24 @@ function parsePosition(cursor) {
   );
 }
 
+function encodeRowsAsLists(rowsByEntity, member) {
+  const lists = Object.entries(rowsByEntity).map(
+    ([name, rows]) =>
+      `"${name}":[${rows.map(row => encodeView(row, row.entity, member))}]`,
+  );
+  return `{${lists}}`;
+}
+
+function encodeRowsAsColumns(rowsByEntity, member) {
+  const lists = Object.entries(rowsByEntity).map(([name, rows]) => [
+    name,
+    rows.map(({ entity, record }) => presentRecord(entity, record, member)),
+  ]);
+  return encodeJson(encodeColumns(Object.fromEntries(lists)));
+}
+
 /** Answers `GET /sync` in encoded JSON. With `resetRequired`, the page is the first of a new working set. */
-export async function readSyncPage(services, access, cursor) {
+export async function readSyncPage(services, access, { cursor, encoding }) {
   const now = services.clock.getNow();
   const { member, sequence, epoch } = access;
   const identity = {
@@ -140,21 +157,23 @@ export async function readSyncPage(services, access, cursor) {
     now,
   );
 
-  const changes = {};
+  const readableRows = {};
   const removedIds = {};
   for (const row of rows) {
     const { entity, record } = row;
     if (canRead(entity, record, member)) {
-      (changes[entity.name] ??= []).push(encodeView(row, entity, member));
+      (readableRows[entity.name] ??= []).push(row);
     } else {
       (removedIds[entity.name] ??= []).push(record.id);
     }
   }
   const nextPosition = { ...identity, ...next };
-  const lists = Object.entries(changes).map(
-    ([name, items]) => `"${name}":[${items}]`,
-  );
-  return encodeObject('changes', `{${lists}}`, {
+  // Later pulls are small, and share the JSON of each change.
+  const [key, encodeRows] =
+    encoding === 'columns' && position.stage
+      ? ['columns', encodeRowsAsColumns]
+      : ['changes', encodeRowsAsLists];
+  return encodeObject(key, encodeRows(readableRows, member), {
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),

@@ -4,7 +4,7 @@ import axios from 'axios';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const MAX_FOREIGN_RETRY_AFTER_MS = 60_000;
-const REPLY_KEYS = ['data', 'key', 'changes', 'accessToken'];
+const REPLY_KEYS = ['data', 'key', 'changes', 'columns', 'accessToken'];
 
 /** Whether repeating the request that failed with `error` may succeed. */
 export const isRetryable = error =>

@@ -1,3 +1,4 @@
+import { decodeColumns } from '@estatecrew/domain/core/columns.js';
 import { coalesceCalls } from './coalesceCalls.js';
 import { listUnsentItems } from './queueOrder.js';
 import { createQueueSender } from './queueSender.js';
@@ -85,11 +86,14 @@ export function createSyncEngine({
     });
   }
 
-  async function pullPage() {
-    const { cursor, epochId, serverTime } = cache.getState();
-    const page = await clock.measure(() =>
-      runPull(() => api.get('/sync', { cursor })),
+  const fetchPage = cursor =>
+    clock.measure(() =>
+      runPull(() => api.get('/sync', { cursor, encoding: 'columns' })),
     );
+
+  async function storePage({ columns, ...page }) {
+    const { epochId, serverTime } = cache.getState();
+    page.changes ??= decodeColumns(columns);
     if (page.epochId !== epochId) {
       await journal.requeueItems(page.epochId);
       requestPush();
@@ -104,7 +108,6 @@ export function createSyncEngine({
       onPage(page);
       await saving;
     }
-    return page.hasMore;
   }
 
   /** Deletes `settledItems`, except escalated ones, which the user has yet to see. */
@@ -130,9 +133,14 @@ export function createSyncEngine({
   async function pullPages() {
     await refreshCache();
     const settledItems = queue.getItems().filter(isSettled);
-    let hasMore = true;
-    while (hasMore && !isClosed) {
-      hasMore = await pullPage();
+    let page = !isClosed && (await fetchPage(cache.getState().cursor));
+    while (page) {
+      // The server prepares the next page while this one is stored.
+      const fetching = page.hasMore && !isClosed && fetchPage(page.cursor);
+      const storing = storePage(page);
+      await Promise.allSettled([fetching, storing]);
+      await storing;
+      page = await fetching;
     }
     await retireItems(settledItems);
   }
