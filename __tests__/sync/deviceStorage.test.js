@@ -132,6 +132,23 @@ describe('device storage', () => {
     expect(writtenKeys.filter(key => /cache\|\d/.test(key))).toHaveLength(1);
   });
 
+  it('stores the answers to a long queue in few writes', async () => {
+    const phone = await suite.openPhone(suite.clerk);
+    const orderCount = 20;
+    for (let index = 0; index < orderCount; index++) {
+      await queueOrder(phone);
+    }
+    let writeCount = 0;
+    phone.onWrite = entries => {
+      writeCount += Object.keys(entries).some(key => key.includes('|queue|'));
+    };
+    await phone.synchronize();
+    expect(phone.getState().queueItems).toEqual([]);
+    expect(await suite.manager.get('/orders')).toHaveLength(orderCount);
+    // On a frozen clock: one for the first answer, and one for each of the last five.
+    expect(writeCount).toBeLessThanOrEqual(6);
+  });
+
   it('syncs from the start when a chunk is missing', async () => {
     const order = await suite.manager.post('/orders', LEAK);
     const phone = await suite.openPhone(suite.clerk);

@@ -1,7 +1,6 @@
 import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { isRetryable, sendCommand } from './apiClient.js';
-import { coalesceCalls } from './coalesceCalls.js';
 import {
   mergeEdits,
   planAcknowledgement,
@@ -11,6 +10,7 @@ import { listSendableItems, listUnsentItems } from './queueOrder.js';
 import { createRetryGate } from './retryGate.js';
 
 const MAX_PARALLEL_REQUEST_COUNT = 5;
+const ANSWER_WRITE_INTERVAL_MS = 400;
 // After one of these the other items would fail too.
 const INTERRUPTING_CODES = ['offline', 'unauthenticated', 'unavailable'];
 
@@ -23,6 +23,7 @@ function toRefusal(error) {
 }
 
 export function createQueueSender({ api, queue, clock, platform, isClosed }) {
+  const { getDeviceTime = () => Date.now() } = platform;
   const runUpload = createRetryGate(platform);
   const runCommand = createRetryGate(platform);
   // `{ count, uploadedKeys }` by the `localId` of each item that is being retried.
@@ -68,31 +69,19 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     }
   }
 
-  // Answers that arrive during a write share the next, so a tap waits behind at most one.
-  const answerPlans = [];
-  const storeAnswers = coalesceCalls(() => {
-    const plans = answerPlans.splice(0);
-    return queue.edit(items =>
-      isClosed() ? {} : mergeEdits(plans.map(plan => plan(items))),
-    );
-  });
-
-  /** Stores the server's answer to the item, or throws the error that calls for a retry. */
-  async function sendItem(queuedItem) {
+  /** Resolves to the plan that stores the server's answer to the item, or throws the error that calls for a retry. */
+  function sendItem(queuedItem) {
     const { localId } = queuedItem;
     const { count = 0, uploadedKeys = new Set() } = attempts.get(localId) ?? {};
     attempts.set(localId, { count: count + 1, uploadedKeys });
     const item = { ...queuedItem, attempts: queuedItem.attempts + count + 1 };
-    const plan = await transmitItem(item, uploadedKeys).then(
+    return transmitItem(item, uploadedKeys).then(
       reply => items => planAcknowledgement(items, item, reply, clock.getNow()),
       error => {
         const status = toRefusal(error).status === 409 ? 'conflict' : 'refused';
         return () => ({ save: [{ ...item, status, error: error.toJSON() }] });
       },
     );
-    answerPlans.push(plan);
-    await storeAnswers();
-    attempts.delete(localId);
   }
 
   async function correctTimes() {
@@ -113,14 +102,16 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     const triedIds = new Set();
     const requests = new Set();
     const outcome = { errors: [], answerCount: 0 };
+    const unsavedAnswers = [];
     let isInterrupted = false;
+    let answerWrite = null;
+    let lastWriteTime = -Infinity;
 
     async function tryItem(item) {
       triedIds.add(item.localId);
       try {
-        await sendItem(item);
-        triedIds.delete(item.localId);
-        outcome.answerCount++;
+        const plan = await sendItem(item);
+        unsavedAnswers.push({ localId: item.localId, plan });
         isInterrupted = false;
       } catch (error) {
         outcome.errors.push(error);
@@ -144,9 +135,42 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       }
     }
 
+    async function saveAnswers(answers) {
+      try {
+        await queue.edit(items =>
+          isClosed() ? {} : mergeEdits(answers.map(({ plan }) => plan(items))),
+        );
+      } catch (error) {
+        outcome.errors.push(error);
+        return;
+      }
+      outcome.answerCount += answers.length;
+      for (const { localId } of answers) {
+        triedIds.delete(localId);
+        attempts.delete(localId);
+      }
+    }
+
+    // An answer releases its item's successors once it is stored. While enough other
+    // items are sendable, answers share a write. One that is lost is requested again.
+    function startAnswerWrite() {
+      const isDue =
+        requests.size < MAX_PARALLEL_REQUEST_COUNT ||
+        Math.abs(getDeviceTime() - lastWriteTime) >= ANSWER_WRITE_INTERVAL_MS;
+      if (isDue && !answerWrite && unsavedAnswers.length > 0) {
+        lastWriteTime = getDeviceTime();
+        answerWrite = saveAnswers(unsavedAnswers.splice(0)).then(() => {
+          answerWrite = null;
+        });
+      }
+    }
+
     await correctTimes();
-    for (startRequests(); requests.size > 0; startRequests()) {
-      await Promise.race(requests);
+    startRequests();
+    while (requests.size > 0 || answerWrite) {
+      await Promise.race([...requests, answerWrite].filter(Boolean));
+      startRequests();
+      startAnswerWrite();
     }
     return outcome;
   }
