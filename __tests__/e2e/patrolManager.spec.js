@@ -51,6 +51,29 @@ test('acceptance check 6: 1,000 m with 200 steps is flagged', async ({
   await expect.poll(() => manager.get(path)).toMatchObject({ flagged: false });
 });
 
+test('the history is filtered by date and by flag', async ({
+  community,
+  openApp,
+}) => {
+  const { path, route } = await createTestRun(community);
+  await community.guard.post(`${path}/start`);
+  const page = await openApp(community.manager, {
+    path: 'patrols?tab=history',
+  });
+  const runCard = getButton(page, new RegExp(route.name));
+  await expect(runCard).toBeVisible();
+
+  await page.getByLabel('To', { exact: true }).fill('2020-03-01');
+  await expect(getText(page, 'Nothing matches')).toBeVisible();
+  await page.getByLabel('To', { exact: true }).clear();
+  await expect(runCard).toBeVisible();
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await getButton(page, 'Done').click();
+  await expect(getText(page, 'Nothing matches')).toBeVisible();
+});
+
 test("a manager lays a site plan, draws a route and walks it with the browser's position", async ({
   community,
   openApp,

@@ -19,6 +19,9 @@ import RecordTable from './table/RecordTable.js';
  *
  * - `list` comes from useListState. `filters` are FilterSheet's, and `tabs` SegmentedTabs'.
  * - `exportProps` are ExportSheet's; its `parameters` default to the list's.
+ * - Without `searchPlaceholder`, `tabs`, `filters` or `exportProps`, that control is left out.
+ * - `header` stands above the controls, and `extraControls` after them.
+ * - `cardListProps` go to RecordList.
  * - `noMatches` replaces `empty` while a search or filter is set.
  */
 export default function ListScreen({
@@ -27,9 +30,12 @@ export default function ListScreen({
   tabs,
   searchPlaceholder,
   exportProps,
+  header,
+  extraControls,
   data,
   history,
   renderItem,
+  cardListProps,
   table,
   empty,
   noMatches = <NoMatches />,
@@ -46,45 +52,53 @@ export default function ListScreen({
     ...exportProps,
   });
   const hasTable = isWide && table;
-  const hasFilters = Object.values(list.filterValues).some(Boolean);
+  const hasFilters = filters && Object.values(list.filterValues).some(Boolean);
   const listProps = {
     data,
     history,
     empty: hasFilters || list.parameters.search ? noMatches : empty,
   };
   const controls = (
-    <View style={[styles.controls, isWide && styles.wideControls]}>
-      <View style={isWide && styles.search}>
-        <SearchBar
-          value={list.search}
-          onChange={list.setSearch}
-          placeholder={searchPlaceholder}
-        />
+    <>
+      {header}
+      <View style={[styles.controls, isWide && styles.wideControls]}>
+        {searchPlaceholder && (
+          <View style={isWide && styles.search}>
+            <SearchBar
+              value={list.search}
+              onChange={list.setSearch}
+              placeholder={searchPlaceholder}
+            />
+          </View>
+        )}
+        {tabs && (
+          <View style={isWide && styles.tabs}>
+            <SegmentedTabs
+              options={tabs}
+              value={list.tab}
+              onChange={list.setTab}
+            />
+          </View>
+        )}
+        {extraControls && (
+          <View style={styles.extraControls}>{extraControls}</View>
+        )}
       </View>
-      {tabs && (
-        <View style={isWide && styles.tabs}>
-          <SegmentedTabs
-            options={tabs}
-            value={list.tab}
-            onChange={list.setTab}
-          />
-        </View>
-      )}
-    </View>
+    </>
   );
   return (
     <Screen
+      width={hasTable ? 'table' : 'wide'}
       {...screenProps}
       scrolls={false}
-      width={hasTable ? 'table' : 'wide'}
       subtitle={joinParts(
-        ...listFilterLabels(filters, list.filterValues),
+        ...listFilterLabels(filters ?? [], list.filterValues),
         subtitle,
       )}
       actions={[
         ...actions,
-        exportAction,
-        {
+        exportProps && exportAction,
+        filters && {
           icon: hasFilters ? 'funnel' : 'filter',
           label: t('common.filters'),
           onPress: () => setIsFilterOpen(true),
@@ -109,6 +123,7 @@ export default function ListScreen({
           header={controls}
           renderItem={renderItem}
           {...listProps}
+          {...cardListProps}
         />
       )}
       {isFilterOpen && (
@@ -135,4 +150,5 @@ const styles = StyleSheet.create({
   },
   search: { flexGrow: 3, flexBasis: 220 },
   tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  extraControls: { width: '100%' },
 });

@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Suspense, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GAP, PAGE_PADDING } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useWorkspace } from '../store/context.js';
-import AppText from './AppText.js';
-import Button from './Button.js';
+import HistoryFooter from './HistoryFooter.js';
 import LoadState from './LoadState.js';
 
 const NO_POSITION_MAINTENANCE = { disabled: true };
@@ -17,24 +15,6 @@ const Separator = () => <View style={styles.separator} />;
 // Unlike a hidden Activity, a suspended tree keeps its effects, whose cleanup disposes of FlashList.
 const PENDING_PROMISE = new Promise(() => {});
 const Suspend = () => use(PENDING_PROMISE);
-
-function HistoryFooter({ history }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.footer}>
-      {history.error && (
-        <AppText variant="detail">{t('common.olderNeedsConnection')}</AppText>
-      )}
-      {(history.hasMore || history.error) && (
-        <Button
-          variant="link"
-          label={t('common.loadOlder')}
-          onPress={history.loadMore}
-        />
-      )}
-    </View>
-  );
-}
 
 /**
  * A virtualized list with pull to refresh. `history` comes from useHistoryPages. Rows
@@ -52,6 +32,7 @@ export default function RecordList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A browser gives the rows of a covered screen no height, so FlashList would render all of them.
   const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isLoadingFirstRows = history?.isLoading && props.data.length === 0;
 
   async function refreshRecords() {
     setIsRefreshing(true);
@@ -80,8 +61,13 @@ export default function RecordList({
         ListHeaderComponent={
           header && <View style={styles.header}>{header}</View>
         }
-        ListEmptyComponent={history?.isLoading ? <LoadState /> : empty}
-        ListFooterComponent={history && <HistoryFooter history={history} />}
+        ListEmptyComponent={isLoadingFirstRows ? <LoadState /> : empty}
+        ListFooterComponent={
+          history &&
+          !isLoadingFirstRows && (
+            <HistoryFooter history={history} style={styles.footer} />
+          )
+        }
         onEndReached={history?.hasMore ? history.loadMore : undefined}
         refreshing={isRefreshing}
         onRefresh={refreshRecords}
@@ -102,5 +88,5 @@ const styles = StyleSheet.create({
   leftCell: { paddingRight: GAP / 2 },
   rightCell: { paddingLeft: GAP / 2 },
   separator: { height: GAP },
-  footer: { alignItems: 'center', paddingTop: GAP },
+  footer: { marginTop: GAP },
 });

@@ -40,6 +40,7 @@ export default function SyncBanner() {
   const { t } = useTranslation();
   const isOnline = useAppStore(state => state.isOnline);
   const errorCode = useAppStore(state => state.syncError?.code);
+  const isServerFailing = useAppStore(state => state.syncError?.status >= 500);
   const unsyncedCount = useShownUnsyncedCount(!isOnline || Boolean(errorCode));
   const notSentCount = useAppStore(selectNotSentCount);
   const escalatedCount = useAppStore(selectEscalatedCount);
@@ -51,7 +52,7 @@ export default function SyncBanner() {
     notSentCount > 0 && t('banner.notSent', { count: notSentCount }),
     escalatedCount > 0 && t('banner.escalated', { count: escalatedCount }),
   ].filter(Boolean);
-  if (parts.length === 0) {
+  if (parts.length === 0 && !isServerFailing) {
     return null;
   }
   const { fill, text } =
@@ -66,7 +67,7 @@ export default function SyncBanner() {
         color={text}
       />
       <AppText variant="label" color={text} style={styles.text}>
-        {parts.join(' · ')}
+        {parts.join(' · ') || t('banner.stale')}
       </AppText>
       <Icon name="chevron-forward" size={18} color={text} />
     </Touchable>
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     marginTop: GAP,
     marginHorizontal: PAGE_PADDING,
     paddingHorizontal: GAP,
+    paddingVertical: 4,
     borderRadius: RADII.control,
   },
   text: { flex: 1 },

@@ -22,8 +22,10 @@ export default function HistoryNote({
     return null;
   }
   const isLoadingAll = isRequested && !error;
+  const errorState = error?.code === 'offline' ? 'offline' : 'failed';
   const state =
-    (error && 'offline') || (isLoading || isLoadingAll ? 'loading' : 'partial');
+    (error && errorState) ||
+    (isLoading || isLoadingAll ? 'loading' : 'partial');
   return (
     <Row isSpread style={styles.note}>
       <AppText variant="detail" color={TONES.amber.text}>

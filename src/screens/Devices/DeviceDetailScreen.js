@@ -2,9 +2,8 @@ import { hasAnyRole, isManager } from '@estatecrew/domain/core/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
-import LoadState from '../../components/LoadState.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import Screen from '../../components/Screen.js';
-import { useRecordDetail } from '../../hooks/useRecordDetail.js';
 import { openRecord, openScreen } from '../../navigation/navigate.js';
 import { useMember } from '../../store/context.js';
 import { useTasksToDo } from '../Checks/useTasksToDo.js';
@@ -22,20 +21,11 @@ const openFaultReport = ({ id, locationText }) =>
     ...(locationText && { locationText }),
   });
 
-export default function DeviceDetailScreen({ route: { params } }) {
+function DeviceDetail({ device }) {
   const { t } = useTranslation();
   const member = useMember();
-  const { record: device, error } = useRecordDetail('devices', params.id);
-  const tasksToDo = useTasksToDo({ deviceId: params.id });
+  const tasksToDo = useTasksToDo({ deviceId: device.id });
   const [openSheet, setOpenSheet] = useState(null);
-  if (!device) {
-    return (
-      <Screen title={t('screens.DeviceDetail')}>
-        <LoadState error={error} />
-      </Screen>
-    );
-  }
-
   const canInspect =
     tasksToDo.length > 0 || hasAnyRole(member, ['repair', 'quality']);
   const sheetProps = { device, onClose: () => setOpenSheet(null) };
@@ -91,5 +81,18 @@ export default function DeviceDetailScreen({ route: { params } }) {
       )}
       {openSheet === 'retire' && <RetireSheet {...sheetProps} />}
     </Screen>
+  );
+}
+
+export default function DeviceDetailScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader
+      entity="devices"
+      id={params.id}
+      title={t('screens.DeviceDetail')}
+    >
+      {device => <DeviceDetail device={device} />}
+    </RecordLoader>
   );
 }

@@ -8,10 +8,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet.js';
 import EmptyState from '../../components/EmptyState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import ListScreen from '../../components/ListScreen.js';
+import NoMatches from '../../components/NoMatches.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../navigation/navigate.js';
@@ -45,24 +43,17 @@ export default function CollectionScreen() {
       ? 'all'
       : 'mine',
   );
-  const {
-    tab: scope,
-    setTab: setScope,
-    search,
-    setSearch,
-  } = useListState({ tabs: SCOPES, defaultTab });
+  const list = useListState({ tabs: SCOPES, defaultTab });
+  const { tab: scope, search } = list;
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const tasks = useMemo(
     () => selectTasks(allTasks, member, { scope, search }),
     [allTasks, member, scope, search],
   );
-  const isSearching = Boolean(search.trim());
 
   return (
-    <Screen
-      scrolls={false}
-      width="wide"
+    <ListScreen
       title={t('screens.Collection')}
       subtitle={t('fees.collection.summary', {
         count: tasks.length,
@@ -78,48 +69,29 @@ export default function CollectionScreen() {
           onPress: () => setSheet({ name: 'menu' }),
         },
       ]}
+      list={list}
+      searchPlaceholder={t('fees.units.search')}
+      // A search covers every scope.
+      tabs={
+        !list.parameters.search &&
+        SCOPES.map(value => ({
+          value,
+          label: t(`fees.collection.scopes.${value}`),
+        }))
+      }
+      data={tasks}
+      noMatches={<NoMatches hint={t('fees.collection.noMatchesHint')} />}
+      empty={
+        <EmptyState
+          icon="wallet-outline"
+          title={t('fees.collection.empty')}
+          hint={t('fees.collection.emptyHint')}
+        />
+      }
+      renderItem={({ item }) => (
+        <CollectionTaskCard task={item} onOpenSheet={setSheet} />
+      )}
     >
-      <RecordList
-        isGrid
-        data={tasks}
-        header={
-          <>
-            <SearchBar
-              value={search}
-              onChange={setSearch}
-              placeholder={t('fees.units.search')}
-            />
-            {!isSearching && (
-              <SegmentedTabs
-                options={SCOPES.map(value => ({
-                  value,
-                  label: t(`fees.collection.scopes.${value}`),
-                }))}
-                value={scope}
-                onChange={setScope}
-              />
-            )}
-          </>
-        }
-        empty={
-          isSearching ? (
-            <EmptyState
-              icon="search-outline"
-              title={t('common.noMatches')}
-              hint={t('fees.collection.noMatchesHint')}
-            />
-          ) : (
-            <EmptyState
-              icon="wallet-outline"
-              title={t('fees.collection.empty')}
-              hint={t('fees.collection.emptyHint')}
-            />
-          )
-        }
-        renderItem={({ item }) => (
-          <CollectionTaskCard task={item} onOpenSheet={setSheet} />
-        )}
-      />
       {sheet?.name === 'payment' && (
         <PaymentSheet unit={sheet.unit} onClose={closeSheet} />
       )}
@@ -137,6 +109,6 @@ export default function CollectionScreen() {
           }))}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import LoadState from '../../components/LoadState.js';
+import RecordLoader from '../../components/RecordLoader.js';
 import Screen from '../../components/Screen.js';
-import { useRecordDetail } from '../../hooks/useRecordDetail.js';
 import { formatOrderNumber } from '../../utils/orderNumber.js';
 import OrderActionBar from './OrderActionBar.js';
 import { openOrderSheet } from './orderSheetStore.js';
@@ -11,30 +10,31 @@ import OrderTimeline from './OrderTimeline.js';
 /** The order `id` with its header and action bar. It fills its parent; other props go to Screen. */
 export default function OrderDetail({ id, ...screenProps }) {
   const { t } = useTranslation();
-  const { record: order, error } = useRecordDetail('orders', id);
-  if (!order) {
-    return (
-      <Screen title={t('screens.OrderDetail')} {...screenProps}>
-        <LoadState error={error} />
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      title={formatOrderNumber(order)}
-      subtitle={t(`orders.types.${order.type}`)}
-      actions={[
-        {
-          icon: 'ellipsis-vertical',
-          label: t('common.moreActions'),
-          onPress: () => openOrderSheet('menu', order),
-        },
-      ]}
-      footer={<OrderActionBar order={order} />}
+    <RecordLoader
+      entity="orders"
+      id={id}
+      title={t('screens.OrderDetail')}
       {...screenProps}
     >
-      <OrderSummary order={order} />
-      <OrderTimeline events={order.events} />
-    </Screen>
+      {order => (
+        <Screen
+          title={formatOrderNumber(order)}
+          subtitle={t(`orders.types.${order.type}`)}
+          actions={[
+            {
+              icon: 'ellipsis-vertical',
+              label: t('common.moreActions'),
+              onPress: () => openOrderSheet('menu', order),
+            },
+          ]}
+          footer={<OrderActionBar order={order} />}
+          {...screenProps}
+        >
+          <OrderSummary order={order} />
+          <OrderTimeline events={order.events} />
+        </Screen>
+      )}
+    </RecordLoader>
   );
 }

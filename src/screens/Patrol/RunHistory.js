@@ -5,14 +5,19 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
 import { useHistoryPages } from '../../hooks/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useProject } from '../../store/context.js';
 import { formatDate } from '../../utils/dates.js';
+import RunDateFilters from './RunDateFilters.js';
 import RunList from './RunList.js';
+import { useRunFilters } from './useRunFilters.js';
 
-/** The past runs that match the list's `parameters`, by day. */
-export default function RunHistory({ parameters, header }) {
+/** The past runs that match the filters of `list`, by day. Other props go to ListScreen. */
+export default function RunHistory({ list, ...screenProps }) {
   const { t } = useTranslation();
   const project = useProject();
+  const today = useToday();
+  const parameters = list.filterValues;
   const history = useHistoryPages('patrolRuns', parameters);
   const runs = useRecords(
     'patrolRuns',
@@ -32,8 +37,17 @@ export default function RunHistory({ parameters, header }) {
   }, [runs, project.timeZone]);
   return (
     <RunList
+      {...screenProps}
+      list={list}
+      filters={useRunFilters()}
+      extraControls={
+        <RunDateFilters values={parameters} onChange={list.setFilterValues} />
+      }
+      exportProps={{
+        entity: 'patrolRuns',
+        parameters: { ...parameters, to: parameters.to ?? today },
+      }}
       rows={rows}
-      header={header}
       history={history}
       empty={
         <EmptyState

@@ -1,11 +1,14 @@
 import AppText from '../../components/AppText.js';
-import RecordList from '../../components/RecordList.js';
+import ListScreen from '../../components/ListScreen.js';
 import RunCard from './RunCard.js';
 
-const getRowType = ({ heading }) => (heading ? 'heading' : 'run');
+const CARD_LIST_PROPS = {
+  isGrid: false,
+  getItemType: ({ heading }) => (heading ? 'heading' : 'run'),
+};
 
-/** `rows` are runs and `{ id, heading }`. Other props go to RecordList. */
-export default function RunList({ rows, onStart, ...listProps }) {
+/** `rows` are runs and `{ id, heading }`. Other props go to ListScreen. */
+export default function RunList({ rows, onStart, ...screenProps }) {
   const renderRow = ({ item }) =>
     item.heading ? (
       <AppText variant="section" headingLevel={2}>
@@ -15,11 +18,12 @@ export default function RunList({ rows, onStart, ...listProps }) {
       <RunCard item={item} onStart={onStart} />
     );
   return (
-    <RecordList
+    <ListScreen
+      width="normal"
       data={rows}
-      getItemType={getRowType}
+      cardListProps={CARD_LIST_PROPS}
       renderItem={renderRow}
-      {...listProps}
+      {...screenProps}
     />
   );
 }

@@ -29,13 +29,15 @@ export function useRunFilters() {
     {
       name: 'status',
       label: t('patrol.filters.status'),
-      options: [
-        ...['done', 'missed'].map(value => ({
-          value,
-          label: t(`patrol.statuses.${value}`),
-        })),
-        { value: 'flagged', label: t('patrol.flagged') },
-      ],
+      options: ['done', 'missed'].map(value => ({
+        value,
+        label: t(`patrol.statuses.${value}`),
+      })),
+    },
+    {
+      name: 'flagged',
+      label: t('patrol.filters.flag'),
+      options: [{ value: 'true', label: t('patrol.flagged') }],
     },
   ];
 }

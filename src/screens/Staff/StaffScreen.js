@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
-import NoMatches from '../../components/NoMatches.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SearchBar from '../../components/SearchBar.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import ListScreen from '../../components/ListScreen.js';
 import { useListState } from '../../hooks/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord } from '../../navigation/navigate.js';
@@ -21,6 +17,7 @@ import RemovalSheet from './RemovalSheet.js';
 import RolesSheet from './RolesSheet.js';
 
 const TAB_STATUSES = { current: ['pending', 'active'], removed: ['removed'] };
+const TABS = Object.keys(TAB_STATUSES);
 
 const normalizeSearch = text => foldText(text).replace(/[\s()-]/g, '');
 
@@ -31,14 +28,12 @@ const matchesSearch = ({ name, email, phone, roles }, search) =>
 
 export default function StaffScreen() {
   const { t } = useTranslation();
-  const { tab, setTab, search, setSearch } = useListState({
-    tabs: Object.keys(TAB_STATUSES),
-  });
+  const list = useListState({ tabs: TABS });
   const [sheet, setSheet] = useState(null);
   const members = useRecords('members', { sort: ['name', 'id'] }).filter(
     member =>
       (member.joinedAt || member.status === 'pending') &&
-      matchesSearch(member, search),
+      matchesSearch(member, list.search),
   );
   const listTab = name =>
     TAB_STATUSES[name].flatMap(status =>
@@ -76,53 +71,34 @@ export default function StaffScreen() {
   );
 
   return (
-    <Screen
+    <ListScreen
       title={t('screens.Staff')}
       subtitle={useProject().name}
-      scrolls={false}
-      width="wide"
       addAction={{
         label: t('staff.add'),
         onPress: () => setSheet({ Component: ManagedMemberSheet }),
       }}
+      list={list}
+      header={<InviteCard />}
+      searchPlaceholder={t('staff.search')}
+      tabs={TABS.map(value => ({
+        value,
+        label:
+          `${t(`staff.tabs.${value}`)} ${listTab(value).length || ''}`.trim(),
+      }))}
+      data={listTab(list.tab)}
+      renderItem={renderMember}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('staff.noneRemoved')}
+          hint={t('staff.noneRemovedHint')}
+        />
+      }
     >
-      <RecordList
-        isGrid
-        data={listTab(tab)}
-        renderItem={renderMember}
-        header={
-          <>
-            <InviteCard />
-            <SearchBar
-              value={search}
-              onChange={setSearch}
-              placeholder={t('staff.search')}
-            />
-            <SegmentedTabs
-              value={tab}
-              onChange={setTab}
-              options={Object.keys(TAB_STATUSES).map(value => ({
-                value,
-                label: `${t(`staff.tabs.${value}`)} ${listTab(value).length}`,
-              }))}
-            />
-          </>
-        }
-        empty={
-          search ? (
-            <NoMatches />
-          ) : (
-            <EmptyState
-              icon="people-outline"
-              title={t('staff.noneRemoved')}
-              hint={t('staff.noneRemovedHint')}
-            />
-          )
-        }
-      />
       {sheet && (
         <sheet.Component member={sheet.member} onClose={() => setSheet(null)} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }
