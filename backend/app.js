@@ -23,7 +23,6 @@ export function createApp({ webHandler, ...dependencies }) {
   if (dependencies.logger.isLevelEnabled('info')) {
     app.use(logRequests(dependencies.logger));
   }
-  app.use('/sync', compression());
   // A browser downloads the build once. Quality 6 makes it a tenth smaller than the default 4.
   app.use(
     '/app',

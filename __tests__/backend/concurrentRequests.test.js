@@ -39,6 +39,28 @@ describe('the record cache', () => {
     expect(names).toEqual(['Ana', null, 'Ana', null]);
   });
 
+  it('gives each reader the same later page before and after it admits that page', async t => {
+    const { manager, technician } = await server.createCommunity();
+    const fields = { title: '漏水 "é\\" 😀', residentName: '王芳' };
+    await Promise.all([1, 2, 3, 4, 5].map(() => postOrder(manager, fields)));
+    const { mock } = t.mock.method(server.models, 'findJson');
+    for (const [client, limit] of [
+      [manager, 1],
+      [technician, 2],
+    ]) {
+      const getPage = async (cursor = '') =>
+        (await client.request('GET', `/orders?limit=${limit}&cursor=${cursor}`))
+          .body;
+      const { nextCursor } = await getPage();
+      const page = await getPage(nextCursor);
+      expect(page.data).toEqual(
+        (await client.get('/orders')).slice(limit, 2 * limit),
+      );
+      expect(await getPage(nextCursor)).toEqual(page);
+    }
+    expect(mock.callCount()).toBe(2);
+  });
+
   it('omits a record that is hidden between its two statements', async () => {
     const { project, manager, technician } = await server.createCommunity();
     const { id, version } = await postOrder(manager);

@@ -3,7 +3,9 @@ import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
+import { entities } from '@estatecrew/domain/registry.js';
 import { expect } from 'expect';
+import { decodeJson } from '../../backend/services/encodedJson.js';
 import { createAdjustableClock } from '../../dev/adjustableClock.js';
 import { createTestClient } from '../support/apiClient.js';
 import { startTestServer } from '../support/server.js';
@@ -79,6 +81,16 @@ describe('a database of format 1', () => {
       expect(
         await createClient('manager').get(`${listPath}/${record.id}`),
       ).toMatchObject(record);
+    }
+  });
+
+  it("gives the same records in PostgreSQL's JSON as in columns", async () => {
+    const query = { sort: ['id'] };
+    for (const name of Object.keys(entities)) {
+      const rows = await server.models.findJson(name, query);
+      expect(rows.map(decodeJson)).toEqual(
+        await server.models.find(name, query),
+      );
     }
   });
 

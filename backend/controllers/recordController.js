@@ -6,7 +6,6 @@ import { decodeCursor, encodeCursor } from '../services/cursors.js';
 import { encodeObject, sendEncodedJson } from '../services/encodedJson.js';
 import { parseRequestInput } from '../services/inputs.js';
 import { getRecord, resolveReads } from '../services/reads.js';
-import { readSyncPage } from '../services/sync.js';
 
 const DEFAULT_LIMIT = 20;
 const MAX_LIMIT = 200;
@@ -48,10 +47,9 @@ export const listRecords = entity => async (request, response) => {
     limit: limit + 1,
   });
   const data = `[${rows.slice(0, limit).map(({ json }) => json)}]`;
+  const lastRecord = rows.length > limit ? rows[limit - 1].getRecord() : null;
   const nextCursor =
-    rows.length > limit
-      ? encodeCursor(sort.map(field => rows[limit - 1].record[field]))
-      : null;
+    lastRecord && encodeCursor(sort.map(field => lastRecord[field]));
   sendEncodedJson(response, encodeObject('data', data, { nextCursor }));
 };
 
@@ -92,7 +90,3 @@ export const runCommand = command => async (request, response) => {
   });
   response.status(status).json({ data });
 };
-
-export async function syncRecords({ services, access, query }, response) {
-  sendEncodedJson(response, await readSyncPage(services, access, query));
-}

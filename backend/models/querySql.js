@@ -70,6 +70,17 @@ export const compileSelect = (
       .join(' ');
   });
 
+/** Compiles a select list of one value: the record in encoded JSON (services/encodedJson.js). */
+export function compileJsonSelection({ recordColumns }) {
+  const columns = recordColumns.map(({ sql, field, type }) =>
+    type === 'timestamp with time zone'
+      ? `to_char(${sql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${field}"`
+      : `${sql} AS "${field}"`,
+  );
+  return `(SELECT convert_from(convert_to(row_to_json(fields)::text, 'UTF8'), 'LATIN1')
+    FROM (SELECT ${columns}) AS fields)`;
+}
+
 /** Compiles an INSERT of `rows` from one JSON parameter. A field without a column throws. */
 export function compileInsert(table, rows, bind) {
   rows.forEach(row =>

@@ -2,12 +2,15 @@ import {
   buildStatement,
   compileFilter,
   compileInsert,
+  compileJsonSelection,
   compileSelect,
 } from './querySql.js';
 import { getColumn, toRecord } from './schema.js';
 
 /** Row access by table name. Project records are written through `records.commit` instead. */
 export function createTableModel({ execute, lookUp }, schema) {
+  const jsonSelections = {};
+
   // A query with only equalities is a lookup: it is prepared and batched. Any other is planned
   // for its values, since a project, role or search term may match a few rows or most.
   function selectRows(table, query, selectList) {
@@ -22,6 +25,13 @@ export function createTableModel({ execute, lookUp }, schema) {
     async find(name, query) {
       const rows = await selectRows(schema[name], query);
       return rows.map(row => toRecord(schema[name], row));
+    },
+
+    /** As `find`, with each record in encoded JSON. */
+    async findJson(name, query) {
+      jsonSelections[name] ??= compileJsonSelection(schema[name]);
+      const rows = await selectRows(schema[name], query, jsonSelections[name]);
+      return rows.map(([json]) => json);
     },
 
     /** As `find`, for a project's records. Any write to a row changes its `rowVersion`. */

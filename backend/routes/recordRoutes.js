@@ -4,8 +4,8 @@ import {
   listRecords,
   runCommand,
   showRecord,
-  syncRecords,
 } from '../controllers/recordController.js';
+import { syncRecords } from '../controllers/syncController.js';
 import {
   authenticate,
   requireMember,

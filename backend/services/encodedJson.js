@@ -4,6 +4,8 @@
 export const encodeJson = value =>
   Buffer.from(JSON.stringify(value)).toString('latin1');
 
+export const decodeJson = json => JSON.parse(Buffer.from(json, 'latin1'));
+
 /** Encodes the object `fields`, which is not empty, with the encoded `json` under `key`. */
 export const encodeObject = (key, json, fields) =>
   `{"${key}":${json},${encodeJson(fields).slice(1)}`;

@@ -1,12 +1,15 @@
 import { LRUCache } from 'lru-cache';
+import { decodeJson } from './encodedJson.js';
 import { findRecords } from './reads.js';
-import { encodeView } from './recordViews.js';
+import { encodeView, redactEncodedJson } from './recordViews.js';
 
 const MAX_JSON_BYTES = 4 * 1024 * 1024;
+// About as many pages as the cache holds.
+const MAX_PAGE_KEY_COUNT = 128;
 
 const presentEntry = (entry, entity, member) => ({
-  record: entry.record,
   json: encodeView(entry, entity, member),
+  getRecord: () => entry.record,
 });
 
 /**
@@ -16,15 +19,36 @@ const presentEntry = (entry, entity, member) => ({
  */
 export function createRecordCache({ models }) {
   const entries = new LRUCache({ maxSize: MAX_JSON_BYTES });
+  const pageKeys = new LRUCache({ max: MAX_PAGE_KEY_COUNT });
 
-  /** Resolves to `{ record, json }` for each match. `json` is what the member may read; `record` is shared. */
-  async function findPresented({ epoch, member }, entity, query) {
+  /** Most pages of history are read once, and would only evict the records that members share. */
+  function admitPage(prefix, { after }) {
+    if (!after) {
+      return true;
+    }
+    const key = `${prefix}${after}`;
+    const isRepeated = pageKeys.has(key);
+    pageKeys.set(key, true);
+    return isRepeated;
+  }
+
+  async function findUncached(member, entity, query) {
+    const rows = await models.findJson(entity.name, query);
+    return rows.map(json => ({
+      json: redactEncodedJson(json, entity, member),
+      getRecord: () => decodeJson(json),
+    }));
+  }
+
+  /** Resolves to `{ json, getRecord() }` for each match. `json` is what the member may read; the record is whole and shared. */
+  async function findPresented({ epoch, member }, entity, listQuery) {
     const { projectId } = member;
-    const versions = await models.findVersions(entity.name, {
-      ...query,
-      filter: { ...query.filter, projectId },
-    });
+    const query = { ...listQuery, filter: { ...listQuery.filter, projectId } };
     const prefix = `${epoch.id}${projectId}${entity.name}`;
+    if (!admitPage(prefix, query)) {
+      return findUncached(member, entity, query);
+    }
+    const versions = await models.findVersions(entity.name, query);
     const misses = new Map();
     const results = versions.map(({ id, changeSeq, rowVersion }, index) => {
       const key = [prefix, id, changeSeq, rowVersion].join();
@@ -49,14 +73,10 @@ export function createRecordCache({ models }) {
         entries.set(key, entry, { size: results[index].json.length });
       }
     }
-    if (results.every(Boolean)) {
-      return results;
-    }
-    // A row changed between the two statements, and may no longer match.
-    const matches = await findRecords(models, projectId, entity.name, query);
-    return matches.map(record =>
-      presentEntry({ record, views: [] }, entity, member),
-    );
+    // A row that changed between the two statements may no longer match.
+    return results.every(Boolean)
+      ? results
+      : findUncached(member, entity, query);
   }
 
   return { findPresented };

@@ -131,7 +131,7 @@ function encodeRowsAsColumns(rowsByEntity, member) {
   return encodeJson(encodeColumns(Object.fromEntries(lists)));
 }
 
-/** Answers `GET /sync` in encoded JSON. With `resetRequired`, the page is the first of a new working set. */
+/** Answers `GET /sync` in encoded `json`. With `resetRequired`, the page is the first of a new working set. */
 export async function readSyncPage(services, access, { cursor, encoding }) {
   const now = services.clock.getNow();
   const { member, sequence, epoch } = access;
@@ -150,7 +150,8 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     given && !resetRequired
       ? given
       : { changeSeq: sequence.changeSeq, stage: SNAPSHOT_STAGES[0].name };
-  const { rows, next } = await (position.stage ? readSnapshot : readChanges)(
+  const isSnapshot = Boolean(position.stage);
+  const { rows, next } = await (isSnapshot ? readSnapshot : readChanges)(
     services,
     access,
     position,
@@ -170,10 +171,10 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
   const nextPosition = { ...identity, ...next };
   // Later pulls are small, and share the JSON of each change.
   const [key, encodeRows] =
-    encoding === 'columns' && position.stage
+    encoding === 'columns' && isSnapshot
       ? ['columns', encodeRowsAsColumns]
       : ['changes', encodeRowsAsLists];
-  return encodeObject(key, encodeRows(readableRows, member), {
+  const json = encodeObject(key, encodeRows(readableRows, member), {
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),
@@ -182,4 +183,5 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     resetRequired,
     serverTime: now,
   });
+  return { json, isSnapshot };
 }

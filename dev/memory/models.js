@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import AsyncLock from 'async-lock';
+import { encodeJson } from '../../backend/services/encodedJson.js';
 
 const copyRow = row => JSON.parse(JSON.stringify(row));
 const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
@@ -29,6 +30,9 @@ export function createMemoryModels() {
 
   const models = {
     find: async (name, query) => findRows(name, query).map(toRecord),
+
+    findJson: async (name, query) =>
+      findRows(name, query).map(row => encodeJson(toRecord(row))),
 
     findVersions: async (name, query) =>
       findRows(name, query).map(row => ({

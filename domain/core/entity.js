@@ -9,6 +9,7 @@ import { getMemberTags } from './roles.js';
  *   with each row, so changing it takes a migration.
  * - `redact(record, member, current)`: the record without what `member` may not
  *   read. `current` is the record's latest state, which decides access.
+ * - `canReadAllFields(member)`: whether `member` is exempt from `redact`.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
  * - `getMediaKeys(record)`: the media that its readers may read.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
@@ -18,12 +19,16 @@ import { getMemberTags } from './roles.js';
  */
 export const defineEntity = definition => ({
   isSynced: true,
-  redact: record => record,
+  canReadAllFields: () => !definition.redact,
   getClosedAt: () => null,
   getMediaKeys: () => [],
   listSchema: objectField({}),
   buildListQuery: () => ({ sort: ['createdAt', 'id'], isDescending: true }),
   ...definition,
+  redact: (record, member, current) =>
+    !definition.redact || definition.canReadAllFields?.(member)
+      ? record
+      : definition.redact(record, member, current),
   getAudience: record =>
     [...new Set(definition.getAudience(record))].filter(Boolean),
 });

@@ -33,10 +33,9 @@ export const orders = defineEntity({
     order.creatorId,
     ...order.holderIds,
   ],
+  canReadAllFields: canReadAllResidents,
   redact: (order, member, { creatorId, assigneeId }) =>
-    canReadAllResidents(member) ||
-    creatorId === member.id ||
-    assigneeId === member.id
+    creatorId === member.id || assigneeId === member.id
       ? order
       : {
           ...order,

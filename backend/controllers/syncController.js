@@ -1,0 +1,19 @@
+import { constants as zlibConstants } from 'node:zlib';
+import compression from 'compression';
+import { sendEncodedJson } from '../services/encodedJson.js';
+import { readSyncPage } from '../services/sync.js';
+
+const compressSnapshot = compression();
+// Each change is sent to all of its readers. These levels take a third of the time for a sixth more bytes.
+const compressChanges = compression({
+  threshold: '8kb',
+  level: zlibConstants.Z_BEST_SPEED,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+});
+
+export async function syncRecords(request, response) {
+  const { services, access, query } = request;
+  const { json, isSnapshot } = await readSyncPage(services, access, query);
+  const compressReply = isSnapshot ? compressSnapshot : compressChanges;
+  compressReply(request, response, () => sendEncodedJson(response, json));
+}
