@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { TEXT_STYLES } from '../constants/theme.js';
+import { COLORS, TEXT_STYLES, TONES } from '../constants/theme.js';
 
 /** `variant` is a key of TEXT_STYLES. */
 function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
@@ -12,7 +12,12 @@ function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
     <Text
       {...headingProps}
       {...props}
-      style={[styles.text, styles[variant], color && { color }, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        color && (colorStyles[color] ?? { color }),
+        style,
+      ]}
     />
   );
 }
@@ -20,3 +25,13 @@ function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
 export default memo(AppText);
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, text: { flexShrink: 1 } });
+
+// A browser applies a registered style as a class, but compiles an inline one on each render.
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    [
+      ...Object.values(COLORS),
+      ...Object.values(TONES).map(({ text }) => text),
+    ].map(color => [color, { color }]),
+  ),
+);

@@ -1,14 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII, TONES } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
-import Row from './Row.js';
 
 function Badge({ label, icon, tone = 'grey', isUpperCase }) {
-  const { fill, text } = TONES[tone];
+  const { text } = TONES[tone];
   return (
-    <Row gap={4} style={[styles.badge, { backgroundColor: fill }]}>
+    <View style={[styles.badge, toneStyles[tone]]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <AppText
         variant="badge"
@@ -17,7 +16,7 @@ function Badge({ label, icon, tone = 'grey', isUpperCase }) {
       >
         {label}
       </AppText>
-    </Row>
+    </View>
   );
 }
 
@@ -25,6 +24,9 @@ export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
     minHeight: 26,
     maxWidth: '100%',
     paddingHorizontal: 9,
@@ -33,3 +35,12 @@ const styles = StyleSheet.create({
   },
   upperCase: { textTransform: 'uppercase' },
 });
+
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(TONES).map(([tone, { fill }]) => [
+      tone,
+      { backgroundColor: fill },
+    ]),
+  ),
+);

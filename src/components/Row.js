@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { GAP } from '../constants/theme.js';
 
 export default function Row({ gap = 8, isSpread, wraps, style, ...props }) {
   return (
@@ -6,7 +7,7 @@ export default function Row({ gap = 8, isSpread, wraps, style, ...props }) {
       {...props}
       style={[
         styles.row,
-        { gap },
+        gapStyles[gap] ?? { gap },
         isSpread && styles.spread,
         wraps && styles.wrapping,
         style,
@@ -20,3 +21,7 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   wrapping: { flexWrap: 'wrap', flexShrink: 1 },
 });
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries([4, 6, 8, GAP].map(gap => [gap, { gap }])),
+);

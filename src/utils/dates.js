@@ -1,51 +1,65 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
-import { t } from 'i18next';
-import moment from 'moment-timezone';
+import {
+  DAY_MS,
+  getElapsedMs,
+  HOUR_MS,
+  MINUTE_MS,
+  toLocalDate,
+  toLocalDateTime,
+} from '@estatecrew/domain/core/time.js';
+import i18next, { t } from 'i18next';
 
-function formatMoment(value, patternKey) {
+const nameLists = {};
+
+/** The entry at `index` of the comma-separated text `dates.<listKey>`. */
+const getName = (listKey, index) =>
+  (nameLists[`${i18next.language}.${listKey}`] ??= t(`dates.${listKey}`).split(
+    ',',
+  ))[index];
+
+/** `localText` is YYYY-MM, YYYY-MM-DD or YYYY-MM-DD HH:mm. */
+function formatLocalText(localText, patternKey) {
+  const [date, time] = localText.split(' ');
+  const value = new Date(date);
   return t(`dates.${patternKey}`, {
-    year: value.year(),
-    month: t('dates.months').split(',')[value.month()],
-    monthName: t('dates.monthNames').split(',')[value.month()],
-    day: value.date(),
-    weekday: t('dates.weekdays').split(',')[value.day()],
-    weekdayName: t('dates.weekdayNames').split(',')[value.day()],
-    time: value.format('HH:mm'),
+    year: value.getUTCFullYear(),
+    month: getName('months', value.getUTCMonth()),
+    monthName: getName('monthNames', value.getUTCMonth()),
+    day: value.getUTCDate(),
+    weekday: getName('weekdays', value.getUTCDay()),
+    weekdayName: getName('weekdayNames', value.getUTCDay()),
+    time,
   });
 }
 
 /** Formats a calendar date (YYYY-MM-DD). */
-export const formatDate = date => formatMoment(moment.utc(date), 'date');
+export const formatDate = date => formatLocalText(date, 'date');
 
 /** Formats a calendar date without its year. */
-export const formatDayAndMonth = date =>
-  formatMoment(moment.utc(date), 'dayAndMonth');
+export const formatDayAndMonth = date => formatLocalText(date, 'dayAndMonth');
 
 /** Formats a month (YYYY-MM). */
-export const formatMonth = month => formatMoment(moment.utc(month), 'month');
+export const formatMonth = month => formatLocalText(month, 'month');
 
 /** Formats a month (YYYY-MM) with its name abbreviated. */
-export const formatShortMonth = month =>
-  formatMoment(moment.utc(month), 'shortMonth');
+export const formatShortMonth = month => formatLocalText(month, 'shortMonth');
 
 export const formatTime = (instant, timeZone) =>
-  moment.tz(Date.parse(instant), timeZone).format('HH:mm');
+  toLocalDateTime(instant, timeZone).split(' ')[1];
 
 export const formatDateTime = (instant, timeZone) =>
-  formatMoment(moment.tz(Date.parse(instant), timeZone), 'dateTime');
+  formatLocalText(toLocalDateTime(instant, timeZone), 'dateTime');
 
 export const formatWeekdayDate = (instant, timeZone) =>
-  formatMoment(moment.tz(Date.parse(instant), timeZone), 'weekdayDate');
+  formatLocalText(toLocalDateTime(instant, timeZone), 'weekdayDate');
 
 /** The shortest unambiguous form at `now`: a time, a weekday and time, or a full date. */
 export function formatRecentTime(instant, timeZone, now) {
-  const value = moment.tz(Date.parse(instant), timeZone);
-  if (value.isSame(Date.parse(now), 'day')) {
-    return value.format('HH:mm');
+  if (toLocalDate(instant, timeZone) === toLocalDate(now, timeZone)) {
+    return formatTime(instant, timeZone);
   }
-  return formatMoment(
-    value,
-    Math.abs(value.diff(Date.parse(now))) < 6 * DAY_MS
+  return formatLocalText(
+    toLocalDateTime(instant, timeZone),
+    Math.abs(getElapsedMs(now, instant)) < 6 * DAY_MS
       ? 'weekdayTime'
       : 'dateTime',
   );

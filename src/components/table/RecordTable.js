@@ -66,9 +66,9 @@ export default function RecordTable({
 }
 
 const styles = StyleSheet.create({
+  // Its children round their own corners: a rounded clip would mask every scrolled frame.
   table: {
     flex: 1,
-    overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.card,

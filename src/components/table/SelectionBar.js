@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, GAP, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import { COLORS, GAP, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
@@ -109,6 +109,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderTopWidth: 1,
     borderTopColor: COLORS.border,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
   },
   activeBar: { backgroundColor: COLORS.lightFill },
   row: { minHeight: MIN_TARGET_SIZE },

@@ -1,19 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { MIN_TARGET_SIZE } from '../../constants/theme.js';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { COLORS } from '../../constants/theme.js';
 import { fitColumns } from './columns.js';
 import TableHeader from './TableHeader.js';
 import TableRow from './TableRow.js';
+import { useRecycledRows } from './useRecycledRows.js';
 
 const ROW_HEIGHT = 52;
 const OVERSCAN_ROW_COUNT = 8;
-const STICKY_INDICES = [0];
-// Keeps a row that is scrolled into view below the sticky heading.
-const GRID_STYLE = { scrollPaddingTop: MIN_TARGET_SIZE };
 
 /**
- * RecordTable's heading and rows. Only the rows in view are rendered, in their order,
+ * RecordTable's heading and rows. Only the rows in view are rendered,
  * and the cursor's row, which is the grid's Tab stop and keeps the keyboard focus.
  */
 export default function TableGrid({
@@ -32,11 +35,12 @@ export default function TableGrid({
   const scrollView = useRef(null);
   const cursorRow = useRef(null);
   const [{ width, height }, setSize] = useState(windowSize);
+  const [contentWidth, setContentWidth] = useState(width);
   const [topIndex, setTopIndex] = useState(0);
   const [cursor, setCursor] = useState(null);
 
   const rowHeight = Math.round(ROW_HEIGHT * fontScale);
-  const pageSize = Math.ceil((height - MIN_TARGET_SIZE) / rowHeight);
+  const pageSize = Math.ceil(height / rowHeight);
   const visibleColumns = useMemo(
     () => fitColumns(columns, width),
     [columns, width],
@@ -50,14 +54,14 @@ export default function TableGrid({
     [rows, cursor],
   );
   const clampIndex = index => Math.max(0, Math.min(index, rows.length - 1));
-  const indices = new Set(
-    Array.from(
+  const firstIndex = Math.max(0, topIndex - OVERSCAN_ROW_COUNT);
+  const { slots, reportScroll } = useRecycledRows(rows, [
+    ...Array.from(
       { length: pageSize + 2 * OVERSCAN_ROW_COUNT },
-      (_value, offset) => clampIndex(topIndex - OVERSCAN_ROW_COUNT + offset),
-    )
-      .concat(cursorIndex)
-      .sort((first, second) => first - second),
-  );
+      (_value, offset) => clampIndex(firstIndex + offset),
+    ),
+    cursorIndex,
+  ]);
   const selectedCount = selection.selectedRows.length;
 
   useEffect(() => {
@@ -71,6 +75,7 @@ export default function TableGrid({
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const index = Math.floor(contentOffset.y / rowHeight);
     setTopIndex(index);
+    reportScroll();
     if (index + pageSize + OVERSCAN_ROW_COUNT >= rows.length) {
       onEndReached?.();
     }
@@ -109,11 +114,11 @@ export default function TableGrid({
     event.preventDefault();
   }
 
-  function renderRow(index) {
+  function renderRow({ key, index }) {
     const record = rows[index];
     return (
       <TableRow
-        key={record.id}
+        key={key}
         ref={index === cursorIndex ? cursorRow : undefined}
         columns={visibleColumns}
         record={record}
@@ -140,24 +145,17 @@ export default function TableGrid({
   }
 
   return (
-    <ScrollView
-      ref={scrollView}
+    <View
       role="grid"
-      style={GRID_STYLE}
       aria-label={label}
       aria-multiselectable
       aria-rowcount={rows.length + 1}
-      stickyHeaderIndices={STICKY_INDICES}
-      scrollEventThrottle={16}
-      onScroll={handleScroll}
-      // A screen under another one measures zero.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize(layout)
-      }
+      style={styles.grid}
     >
       <TableHeader
         {...headerProps}
         columns={visibleColumns}
+        scrollbarWidth={Math.max(0, width - contentWidth)}
         checked={
           selectedCount === rows.length || (selectedCount > 0 && 'mixed')
         }
@@ -170,9 +168,31 @@ export default function TableGrid({
           scrollView.current.scrollTo({ y: 0, animated: false });
         }}
       />
-      <View style={{ height: rows.length * rowHeight }}>
-        {[...indices].map(renderRow)}
-      </View>
-    </ScrollView>
+      <ScrollView
+        ref={scrollView}
+        role="rowgroup"
+        contentContainerStyle={[
+          styles.rows,
+          { height: rows.length * rowHeight },
+        ]}
+        scrollEventThrottle={1}
+        onScroll={handleScroll}
+        // A screen under another one measures zero.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setSize(layout)
+        }
+        onContentSizeChange={newWidth =>
+          newWidth > 0 && setContentWidth(newWidth)
+        }
+      >
+        {slots.map(renderRow)}
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  // On an opaque background, a browser draws all rows into one layer.
+  rows: { backgroundColor: COLORS.surface },
+});

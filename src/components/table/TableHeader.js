@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import { COLORS, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
 import AppText from '../AppText.js';
 import Icon from '../Icon.js';
+import { memoWithHandlers } from '../memoWithHandlers.js';
 import Touchable from '../Touchable.js';
 import Checkbox from './Checkbox.js';
 import { getCellStyle, getNextSort, getSortDirection } from './columns.js';
@@ -13,12 +14,13 @@ const SORT_ICONS = {
   descending: 'arrow-down',
 };
 
-export default function TableHeader({
+function TableHeader({
   columns,
   sort,
   onSort,
   checked,
   onToggleAll,
+  scrollbarWidth,
 }) {
   const { t } = useTranslation();
   return (
@@ -60,9 +62,12 @@ export default function TableHeader({
           </View>
         );
       })}
+      <View style={{ width: scrollbarWidth }} />
     </View>
   );
 }
+
+export default memoWithHandlers(TableHeader, ['onSort', 'onToggleAll']);
 
 const styles = StyleSheet.create({
   row: {
@@ -70,6 +75,8 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
     backgroundColor: COLORS.lightFill,
   },
   button: {

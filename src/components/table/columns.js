@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../constants/theme.js';
 
 const SCROLLBAR_WIDTH = 16;
@@ -51,12 +52,18 @@ export function fitColumns(columns, tableWidth) {
   return columns.filter(column => visibleColumns.includes(column));
 }
 
-export const getCellStyle = ({ width, grow = 1, isNumeric }) => ({
-  flexBasis: width,
-  flexGrow: grow,
-  flexShrink: 1,
-  justifyContent: 'center',
-  alignItems: isNumeric ? 'flex-end' : 'flex-start',
-  paddingHorizontal: 8,
-  overflow: 'hidden',
+export const getCellStyle = ({ width, grow = 1, isNumeric }) => [
+  styles.cell,
+  isNumeric && styles.numericCell,
+  { flexBasis: width, flexGrow: grow },
+];
+
+const styles = StyleSheet.create({
+  cell: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    paddingHorizontal: 8,
+  },
+  numericCell: { alignItems: 'flex-end' },
 });
