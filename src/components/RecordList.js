@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Suspense, use, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GAP, PAGE_PADDING } from '../constants/theme.js';
+import { COLORS, GAP, PAGE_PADDING } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useWorkspace } from '../store/context.js';
 import HistoryFooter from './HistoryFooter.js';
 import LoadState from './LoadState.js';
 
+// FlashList's default on a phone. A browser's would render twice as many hidden cards.
+const DRAW_DISTANCE = 250;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 const getId = ({ id }) => id;
 const Separator = () => <View style={styles.separator} />;
@@ -54,6 +56,7 @@ export default function RecordList({
       {isCovered && <Suspend />}
       <FlashList
         keyExtractor={getId}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
         contentContainerStyle={styles.content}
@@ -83,6 +86,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_PADDING,
     paddingTop: GAP,
     paddingBottom: 92,
+    // On an opaque background, a browser draws all cards into one layer.
+    backgroundColor: COLORS.page,
   },
   header: { gap: GAP, marginBottom: GAP },
   leftCell: { paddingRight: GAP / 2 },

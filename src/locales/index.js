@@ -22,6 +22,8 @@ i18next.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
   resources: {},
+  // There is one namespace, so no key needs to be scanned for another.
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });
 addBundles('en', english);

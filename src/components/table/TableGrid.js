@@ -13,7 +13,7 @@ import TableRow from './TableRow.js';
 import { useRecycledRows } from './useRecycledRows.js';
 
 const ROW_HEIGHT = 52;
-const OVERSCAN_ROW_COUNT = 8;
+const OVERSCAN_ROW_COUNT = 4;
 
 /**
  * RecordTable's heading and rows. Only the rows in view are rendered,
@@ -74,8 +74,10 @@ export default function TableGrid({
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const index = Math.floor(contentOffset.y / rowHeight);
-    setTopIndex(index);
-    reportScroll();
+    if (index !== topIndex) {
+      setTopIndex(index);
+      reportScroll();
+    }
     if (index + pageSize + OVERSCAN_ROW_COUNT >= rows.length) {
       onEndReached?.();
     }

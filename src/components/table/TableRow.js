@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { memoWithHandlers } from '../memoWithHandlers.js';
 import Checkbox from './Checkbox.js';
@@ -25,7 +25,7 @@ function TableRow({
       aria-current={isOpen || undefined}
       style={({ hovered, pressed }) => [
         styles.row,
-        { top: index * height, height },
+        { transform: [{ translateY: index * height }], height },
         (hovered || pressed) && styles.hoveredRow,
         isSelected && styles.selectedRow,
         isOpen && styles.openRow,
@@ -49,6 +49,7 @@ export default memoWithHandlers(TableRow, ['onKeyDown', 'onPress', 'onToggle']);
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     flexDirection: 'row',
@@ -56,6 +57,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: COLORS.fill,
     userSelect: 'none',
+    // A browser then lays out a recycled row without the rest of the page.
+    ...Platform.select({ web: { contain: 'strict' } }),
   },
   hoveredRow: { backgroundColor: COLORS.lightFill },
   selectedRow: { backgroundColor: COLORS.page },

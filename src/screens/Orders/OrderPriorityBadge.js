@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge.js';
 import { PRIORITY_TONES } from './appearance.js';
 
-export default function OrderPriorityBadge({ priority }) {
+function OrderPriorityBadge({ priority }) {
   const { t } = useTranslation();
   return (
     <Badge
@@ -12,3 +13,5 @@ export default function OrderPriorityBadge({ priority }) {
     />
   );
 }
+
+export default memo(OrderPriorityBadge);

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge.js';
 import { STATUS_APPEARANCE } from './appearance.js';
 
-export default function OrderStatusBadge({ status }) {
+function OrderStatusBadge({ status }) {
   const { t } = useTranslation();
   return (
     <Badge
@@ -12,3 +13,5 @@ export default function OrderStatusBadge({ status }) {
     />
   );
 }
+
+export default memo(OrderStatusBadge);
