@@ -173,4 +173,20 @@ test('a long table says when history is missing from its order, and works by key
   await expect(getDetail(page)).toBeHidden();
   await expect(getRow(page, 'Job 129.')).toBeFocused();
   await expect(getRow(page, 'Job 129.')).toBeInViewport({ ratio: 1 });
+
+  // Scrolling reuses the other rows' elements, and leaves them in reading order.
+  const reusedRow = await getRow(page, 'Job 128.').elementHandle();
+  await page.getByRole('rowgroup').evaluate(element => {
+    element.scrollTop = element.scrollHeight / 2;
+  });
+  await expect(getRows(page)).toContainText(
+    [66, 67, 68, 69, 70, 71, 72, 73, 129].map(number => `Job ${number}.`),
+  );
+  await expect(getRow(page, 'Job 66.')).toBeInViewport({ ratio: 1 });
+  expect(await reusedRow.evaluate(({ isConnected }) => isConnected)).toBe(true);
+  await expect(getRow(page, 'Job 129.')).toBeFocused();
+  await getRowCheckbox(page, 'Job 70.').click();
+  await expect(page.getByRole('row', { selected: true })).toContainText(
+    'Job 70.',
+  );
 });

@@ -1,4 +1,28 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+/** The `search` parameter as state. Typed text is drawn first, because a new parameter renders every navigator. */
+function useSearchParameter(params, setParams) {
+  const [typedText, setTypedText] = useState(null);
+  useEffect(() => {
+    if (typedText === null) {
+      return undefined;
+    }
+    let timer = null;
+    const frameId = requestAnimationFrame(() => {
+      timer = setTimeout(() => {
+        setParams({ search: typedText || undefined });
+        setTypedText(text => (text === typedText ? null : text));
+      });
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      clearTimeout(timer);
+    };
+  }, [typedText, setParams]);
+  const storedText = typeof params.search === 'string' ? params.search : '';
+  return [typedText ?? storedText, setTypedText];
+}
 
 /**
  * A list's tab, search, filters and sort, which are the screen's parameters and so part
@@ -13,7 +37,7 @@ export function useListState({
 }) {
   const { setParams } = useNavigation();
   const { params = {} } = useRoute();
-  const search = typeof params.search === 'string' ? params.search : '';
+  const [search, setSearch] = useSearchParameter(params, setParams);
   const filterValues = Object.fromEntries(
     filterNames.map(name => {
       const field = entity.listSchema.fields[name];
@@ -25,7 +49,7 @@ export function useListState({
     tab: tabs.includes(params.tab) ? params.tab : defaultTab,
     setTab: tab => setParams({ tab: tab === defaultTab ? undefined : tab }),
     search,
-    setSearch: text => setParams({ search: text || undefined }),
+    setSearch,
     filterValues,
     setFilterValues: setParams,
     sort: params.sort,
