@@ -30,6 +30,15 @@ describe('retries', () => {
   const listTitles = async () =>
     (await suite.manager.get('/orders')).map(({ title }) => title).sort();
 
+  async function openStartedPhone(context) {
+    const phone = await suite.openPhone(suite.clerk);
+    phone.platform.connectSocket = () =>
+      Object.assign(new EventEmitter(), { disconnect() {} });
+    await phone.restart();
+    context.after(phone.kill);
+    return phone;
+  }
+
   for (const [name, intercept] of Object.entries(TRANSIENT_FAILURES)) {
     it(`keeps an item queued after ${name}`, async () => {
       const phone = await suite.openPhone(suite.clerk);
@@ -60,11 +69,7 @@ describe('retries', () => {
   });
 
   it('retries without being asked once the workspace is started', async context => {
-    const phone = await suite.openPhone(suite.clerk);
-    phone.platform.connectSocket = () =>
-      Object.assign(new EventEmitter(), { disconnect() {} });
-    await phone.restart();
-    context.after(phone.kill);
+    const phone = await openStartedPhone(context);
     let attemptCount = 0;
     phone.intercept = ({ url }, send) =>
       url === '/orders' && ++attemptCount === 1
@@ -77,6 +82,20 @@ describe('retries', () => {
       ),
     );
     expect([attemptCount, await listTitles()]).toEqual([2, ['Leak']]);
+  });
+
+  it('retries within a second of a requested sync, however many failed before', async context => {
+    const phone = await openStartedPhone(context);
+    await phone.synchronize();
+    phone.isOnline = false;
+    await queueOrder(phone);
+    await phone.synchronize();
+    await phone.synchronize();
+    const { mock } = context.mock.method(globalThis, 'setTimeout');
+    await phone.synchronize();
+    const delays = mock.calls.map(call => call.arguments[1]);
+    expect(delays).not.toEqual([]);
+    expect(Math.max(...delays)).toBeLessThanOrEqual(1000);
   });
 
   for (const headers of [
@@ -122,6 +141,19 @@ describe('retries', () => {
     await synchronizeWith(phone, /media/, dropRequest);
     await synchronizeWith(phone, /media/, dropRequest);
     expect(await listTitles()).toEqual(['Lamp']);
+  });
+
+  it('retries the oldest item before those that were never tried', async () => {
+    const phone = await suite.openPhone(suite.clerk);
+    await queueOrder(phone);
+    await synchronizeWith(phone, /orders/, dropRequest);
+    await queueOrder(phone, { title: 'Lamp' });
+    const titles = [];
+    await synchronizeWith(phone, /orders/, (send, { data }) => {
+      titles.push(JSON.parse(data).title);
+      return send();
+    });
+    expect(titles).toEqual(['Leak', 'Lamp']);
   });
 
   it('uploads a photo once, before its command, with a longer timeout', async () => {

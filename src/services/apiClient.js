@@ -44,6 +44,8 @@ export function createApiClient({
     timeout: REQUEST_TIMEOUT_MS,
     adapter: httpAdapter,
     validateStatus: null,
+    // The API uses no cookies, and reading them delays each request in a browser.
+    withXSRFToken: false,
     headers,
   });
 

@@ -122,10 +122,11 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     function startRequests() {
       const sendable =
         isInterrupted || isClosed() ? [] : listSendableItems(queue.getItems());
-      // The least tried go first, so that items that keep timing out cannot starve the rest.
+      // After the oldest, the least tried go first, so that items that keep timing out cannot starve the rest.
+      const getRank = item => (item === sendable[0] ? 0 : countAttempts(item));
       const untried = sendable
         .filter(item => !triedIds.has(item.localId) && isTimeChecked(item))
-        .sort((first, second) => countAttempts(first) - countAttempts(second));
+        .sort((first, second) => getRank(first) - getRank(second));
       for (const item of untried.slice(
         0,
         MAX_PARALLEL_REQUEST_COUNT - requests.size,

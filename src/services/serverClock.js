@@ -65,7 +65,8 @@ export function createServerClock(
       const isFresh =
         isNear(roundTripMs, 0) && isNear(getOrigin(), startOrigin);
       measuredOrigin = isFresh ? startOrigin : null;
-      await saveState({
+      // Awaiting this write would hold the reply behind that of the previous sync page.
+      saveState({
         measuredTime: serverTime,
         contactTime: serverTime,
         offsetMs: isFresh

@@ -235,6 +235,9 @@ export function createSyncEngine({
     },
     /** Sends the queue and pulls, now. */
     async synchronize() {
+      // A network that has just returned often fails the first request, so the backoff starts again.
+      pushes.failureCount = 0;
+      pulls.failureCount = 0;
       const { epochId } = cache.getState();
       await push();
       await pull();
