@@ -189,6 +189,13 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     expect([listSerials(replies), lockCount]).toEqual([[2, 3], 1]);
   });
 
+  it("continues another process's numbers instead of its own latest", async () => {
+    const { clerk } = fixture;
+    await postOrder(clerk);
+    await runTogether([buildOrder(clerk)]);
+    expect((await postOrder(clerk)).number).toMatch(/0003$/);
+  });
+
   it('acknowledges and repeats nothing after losing the connection in the commit', async () => {
     const { clerk, server } = fixture;
     const { replies } = await runTogether(

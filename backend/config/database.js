@@ -32,8 +32,7 @@ export function createPool(databaseUrl, logger, maxConnectionCount) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // These two end the wait, and free the locks, when the other side vanishes without closing.
-    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    // Frees the locks when this process vanishes without closing its connections.
     idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: STATEMENT_TIMEOUT_MS,
@@ -47,6 +46,35 @@ export function createPool(databaseUrl, logger, maxConnectionCount) {
   pool.on('error', logError);
   pool.on('connect', client => client.on('error', logError));
   return pool;
+}
+
+/**
+ * Runs `statement` on `client`, which is closed if the server vanishes without answering.
+ * pg's `query_timeout` would keep each statement and its rows until a full garbage collection.
+ */
+export const queryClient = (client, statement) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => client.end(),
+      STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    );
+    client.query(statement, (error, result) => {
+      clearTimeout(timer);
+      return error ? reject(error) : resolve(result);
+    });
+  });
+
+/** As `pool.query`, with the timeout of `queryClient`. */
+export async function queryPool(pool, statement) {
+  const client = await pool.connect();
+  try {
+    const result = await queryClient(client, statement);
+    client.release();
+    return result;
+  } catch (error) {
+    client.release(error);
+    throw error;
+  }
 }
 
 /** Applies pending migrations. The advisory lock makes concurrent starts take turns. */

@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { queryPool } from './database.js';
 
 /** Carries socket.io's signals between server processes, on one connection of `pool`. */
 export function createSocketAdapter(pool, logger) {
@@ -8,7 +9,7 @@ export function createSocketAdapter(pool, logger) {
     return client.once('end', () => client.release(true));
   }
   return createAdapter(
-    { connect, query: (text, values) => pool.query(text, values) },
+    { connect, query: (text, values) => queryPool(pool, { text, values }) },
     {
       errorHandler: error => logger.warn({ err: error }, 'live update failed'),
     },

@@ -8,6 +8,8 @@ const MAX_BATCH_SIZE = 32;
  * item runs alone, so that only its own request fails.
  */
 export function createBatcher(runBatch) {
+  // Keys are forms of statements, so they are few. Deleting entries at this rate would keep each
+  // finished request reachable from the Map's discarded tables until a full garbage collection.
   const loaders = new Map();
 
   const runIsolated = items =>
@@ -18,20 +20,16 @@ export function createBatcher(runBatch) {
       return items.map(async item => (await runBatch([item]))[0]);
     });
 
-  const createLoader = key =>
+  const createLoader = () =>
     new DataLoader(runIsolated, {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: dispatch =>
-        setImmediate(() => {
-          loaders.delete(key);
-          dispatch();
-        }),
+      batchScheduleFn: setImmediate,
     });
 
   return (key, item) => {
     if (!loaders.has(key)) {
-      loaders.set(key, createLoader(key));
+      loaders.set(key, createLoader());
     }
     return loaders.get(key).load(item);
   };

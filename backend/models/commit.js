@@ -11,13 +11,11 @@ const listGroupKeys = writes => [...new Set(writes.map(getGroupKey))].sort();
 
 /** Advances each project's sequence that is still at `expectedChangeSeq`, and returns those projects. */
 function compileGuard(changeSets, bind) {
-  const expectedSeqs = Object.fromEntries(
-    changeSets.map(({ sequence, expectedChangeSeq }) => [
-      sequence.projectId,
-      expectedChangeSeq,
-    ]),
+  const projectIds = changeSets.map(({ sequence }) => sequence.projectId);
+  const expectedSeqs = changeSets.map(
+    ({ expectedChangeSeq }) => expectedChangeSeq,
   );
-  if (Object.keys(expectedSeqs).length < changeSets.length) {
+  if (new Set(projectIds).size < changeSets.length) {
     throw new Error('changeSets must belong to different projects');
   }
   // A batch leaves out a project that another transaction has locked, instead of waiting for it.
@@ -29,7 +27,8 @@ function compileGuard(changeSets, bind) {
       AS input ("projectId" uuid, "changeSeq" bigint, "entitySeqs" jsonb) WHERE ${condition}
     ON CONFLICT (project_id) DO UPDATE
       SET change_seq = excluded.change_seq, entity_seqs = excluded.entity_seqs
-      WHERE project_sequences.change_seq = (${bind(expectedSeqs)}::jsonb -> excluded.project_id::text)::bigint
+      WHERE project_sequences.change_seq =
+        (${bind(expectedSeqs)}::bigint[])[array_position(${bind(projectIds)}::uuid[], excluded.project_id)]
     RETURNING project_id`;
 }
 

@@ -1,4 +1,5 @@
 import AsyncLock from 'async-lock';
+import { queryClient, queryPool } from '../config/database.js';
 import { createAccessReader } from './access.js';
 import { createBatcher, runLookups } from './batches.js';
 import { createCommitter } from './commit.js';
@@ -30,16 +31,17 @@ export async function createModels(pool) {
     return statementNames.get(text);
   }
 
-  function bindModels(connection) {
+  function bindModels(runStatement) {
     const execute = ({
       text,
       name = getStatementName(text),
       values,
       rowMode,
     }) =>
-      connection
-        .query({ text, name, values, rowMode })
-        .then(({ rows }) => rows, throwTranslated);
+      runStatement({ text, name, values, rowMode }).then(
+        ({ rows }) => rows,
+        throwTranslated,
+      );
     const loadRows = createBatcher(lookups => runLookups(execute, lookups));
     const lookUp = lookup => loadRows(lookup.text, lookup);
     return {
@@ -56,10 +58,9 @@ export async function createModels(pool) {
     const client = await pool.connect().catch(throwTranslated);
     // A client takes one statement at a time, and `work` may read concurrently.
     const statementQueue = new AsyncLock({ maxPending: Infinity });
-    const models = bindModels({
-      query: statement =>
-        statementQueue.acquire('client', () => client.query(statement)),
-    });
+    const models = bindModels(statement =>
+      statementQueue.acquire('client', () => queryClient(client, statement)),
+    );
     let connectionError;
     try {
       await models.execute({ text: 'BEGIN' });
@@ -79,7 +80,7 @@ export async function createModels(pool) {
   }
 
   return {
-    ...bindModels(pool),
+    ...bindModels(statement => queryPool(pool, statement)),
     /** A transaction that excludes every other write to the project's synced records. */
     withProjectLock: (projectId, work) =>
       runTransaction(

@@ -97,9 +97,9 @@ async function computeOutcome(models, command, input) {
       ({ record, previous }) => record === outcome.result && !previous,
     );
     return {
-      ...outcome,
       entity: command.resultEntity,
       status: isCreated ? 201 : 200,
+      ...outcome,
     };
   } catch (error) {
     if (
@@ -113,7 +113,7 @@ async function computeOutcome(models, command, input) {
     const outcome = await resolve(
       executeOperation(input, context => run(context, error), resultEntity),
     );
-    return { ...outcome, entity: resultEntity, status: 202 };
+    return { entity: resultEntity, status: 202, ...outcome };
   }
 }
 

@@ -1,5 +1,8 @@
 export const findRecords = (models, projectId, entity, query = {}) =>
-  models.find(entity, { ...query, filter: { ...query.filter, projectId } });
+  models.find(entity, {
+    ...query,
+    filter: Object.assign({}, query.filter, { projectId }),
+  });
 
 export async function getRecord(models, projectId, entity, id) {
   const [record] = await models.find(entity, {

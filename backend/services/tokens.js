@@ -29,8 +29,8 @@ export function createTokenService({ models, clock }) {
     const access =
       typeof accessToken === 'string' &&
       (await models.readAccess({
-        ...request,
         tokenHash: hashToken(accessToken),
+        ...request,
       }));
     const idleMs = access.token
       ? getElapsedMs(access.token.lastUsedAt, now)

@@ -51,24 +51,35 @@ const getChangeSeq = access => access.sequence?.changeSeq ?? 0;
 
 /**
  * Computes `writes`, and commits those without an error in one statement. Returns their
- * `outcomes` and the project's `changeSeq`. It throws if the commit stores nothing.
+ * `outcomes`, and the `commit` to pass as the next group's `latestCommit`. Without that, it reads
+ * everything anew. It throws if the statement stores nothing.
  */
-async function commitGroup(models, projectId, writes, knownAccesses = []) {
+async function commitGroup(models, writes, latestCommit) {
+  const { projectId } = writes[0].accessRequest;
   const accesses = await Promise.all(
-    writes.map(
-      ({ accessRequest }, index) =>
-        knownAccesses[index] ?? models.readAccess(accessRequest),
+    writes.map(({ accessRequest, knownAccess }) =>
+      knownAccess && getChangeSeq(knownAccess) >= latestCommit?.changeSeq
+        ? knownAccess
+        : models.readAccess(accessRequest),
     ),
   );
-  const outcomes = await computeGroup(models, writes, accesses);
-  const oldestAccess = accesses.reduce((oldest, access) =>
-    getChangeSeq(access) < getChangeSeq(oldest) ? access : oldest,
+  const access = accesses.reduce((oldest, other) =>
+    getChangeSeq(other) < getChangeSeq(oldest) ? other : oldest,
   );
-  const changeSet = buildChangeSet(
-    projectId,
-    oldestAccess.sequence,
-    outcomes.flatMap(({ changes = [] }) => changes),
+  // Any update of a counter moves the sequence, and a restore changes the epoch.
+  const counters = new Map(
+    getChangeSeq(access) === latestCommit?.changeSeq &&
+      access.epoch.id === latestCommit.epochId
+      ? latestCommit.counters
+      : [],
   );
+  const find = async (entity, query) =>
+    entity === 'counters' && counters.has(query.filter.id)
+      ? [counters.get(query.filter.id)]
+      : models.find(entity, query);
+  const outcomes = await computeGroup({ find }, writes, accesses);
+  const changes = outcomes.flatMap(outcome => outcome.changes ?? []);
+  const changeSet = buildChangeSet(projectId, access.sequence, changes);
   changeSet.writes.push(
     ...outcomes.flatMap(({ extraWrites = [] }) => extraWrites),
   );
@@ -78,7 +89,16 @@ async function commitGroup(models, projectId, writes, knownAccesses = []) {
       `Project ${projectId} is past changeSeq ${expectedChangeSeq}`,
     );
   }
-  return { outcomes, changeSeq: sequence?.changeSeq ?? expectedChangeSeq };
+  for (const { entity, record } of changes) {
+    if (entity === 'counters') {
+      counters.set(record.id, record);
+    }
+  }
+  const changeSeq = sequence?.changeSeq ?? expectedChangeSeq;
+  return {
+    outcomes,
+    commit: { epochId: access.epoch.id, changeSeq, counters },
+  };
 }
 
 /**
@@ -91,15 +111,31 @@ async function commitGroup(models, projectId, writes, knownAccesses = []) {
  */
 export function createTransactionService({ models, clock, changeEvents }) {
   const queues = new Map();
-  const latestChangeSeqs = new Map();
 
-  /** Awaits `attempt`, settles the writes whose outcome is final, and returns the others. */
-  async function settleWrites(projectId, writes, attempt, isFinal) {
-    const { outcomes, changeSeq } = await attempt.catch(error => ({
+  function getQueue(projectId) {
+    if (!queues.has(projectId)) {
+      queues.set(projectId, {
+        projectId,
+        pendingWrites: [],
+        isDraining: false,
+        latestCommit: { changeSeq: 0 },
+      });
+    }
+    return queues.get(projectId);
+  }
+
+  /** Attempts `writes` as one group, settles those whose outcome is final, and returns the others. */
+  async function runGroup(queue, writes, { isLocked }) {
+    const attempt = isLocked
+      ? models.withProjectLock(queue.projectId, lockedModels =>
+          commitGroup(lockedModels, writes),
+        )
+      : commitGroup(models, writes, queue.latestCommit);
+    const { outcomes, commit } = await attempt.catch(error => ({
       outcomes: writes.map(() => ({ error })),
-      changeSeq: latestChangeSeqs.get(projectId),
     }));
-    latestChangeSeqs.set(projectId, changeSeq);
+    queue.latestCommit = commit ?? queue.latestCommit;
+    const isFinal = isLocked && writes.length === 1;
     const failedWrites = [];
     outcomes.forEach((outcome, index) => {
       if (!outcome.error) {
@@ -114,39 +150,22 @@ export function createTransactionService({ models, clock, changeEvents }) {
     return failedWrites;
   }
 
-  function runUnlocked(projectId, writes) {
-    const latestChangeSeq = latestChangeSeqs.get(projectId) ?? 0;
-    const knownAccesses = writes.map(({ knownAccess }) =>
-      knownAccess && getChangeSeq(knownAccess) >= latestChangeSeq
-        ? knownAccess
-        : null,
-    );
-    const attempt = commitGroup(models, projectId, writes, knownAccesses);
-    return settleWrites(projectId, writes, attempt, false);
-  }
-
-  function runLocked(projectId, writes) {
-    const attempt = models.withProjectLock(projectId, lockedModels =>
-      commitGroup(lockedModels, projectId, writes),
-    );
-    return settleWrites(projectId, writes, attempt, writes.length === 1);
-  }
-
-  async function drainQueue(projectId) {
-    const queue = queues.get(projectId);
-    while (queue.length > 0) {
-      let writes = await runUnlocked(
-        projectId,
-        queue.splice(0, MAX_GROUP_SIZE),
-      );
+  async function drainQueue(queue) {
+    while (queue.pendingWrites.length > 0) {
+      let writes = queue.pendingWrites.splice(0, MAX_GROUP_SIZE);
+      writes = await runGroup(queue, writes, { isLocked: false });
       if (writes.length > 1) {
-        writes = await runLocked(projectId, writes);
+        writes = await runGroup(queue, writes, { isLocked: true });
       }
       for (const write of writes) {
-        await runLocked(projectId, [write]);
+        await runGroup(queue, [write], { isLocked: true });
       }
     }
-    queues.delete(projectId);
+    queue.isDraining = false;
+    // A request may name a project that does not exist.
+    if (queue.latestCommit.changeSeq === 0) {
+      queues.delete(queue.projectId);
+    }
   }
 
   /**
@@ -156,15 +175,20 @@ export function createTransactionService({ models, clock, changeEvents }) {
    */
   async function transact(accessRequest, compute, knownAccess) {
     const { projectId } = accessRequest;
-    if (!queues.has(projectId)) {
-      queues.set(projectId, []);
+    const queue = getQueue(projectId);
+    if (!queue.isDraining) {
+      queue.isDraining = true;
       // Requests that were authenticated by one statement join one group.
-      process.nextTick(drainQueue, projectId);
+      process.nextTick(drainQueue, queue);
     }
     const { result, changes } = await new Promise((resolve, reject) => {
-      queues
-        .get(projectId)
-        .push({ accessRequest, compute, knownAccess, resolve, reject });
+      queue.pendingWrites.push({
+        accessRequest,
+        compute,
+        knownAccess,
+        resolve,
+        reject,
+      });
     });
     changeEvents.emit('commit', projectId, changes);
     return result;

@@ -31,12 +31,17 @@ export const defineCommand = definition => ({
 
 /** Collects the values of every `photoKey` and `photoKeys` property in `value`. */
 export function collectPhotoKeys(value) {
-  if (value === null || typeof value !== 'object') {
-    return [];
+  const photoKeys = [];
+  function visitValue(parent) {
+    for (const key of Object.keys(parent)) {
+      const child = parent[key];
+      if (key === 'photoKey' || key === 'photoKeys') {
+        photoKeys.push(...[].concat(child ?? []));
+      } else if (child !== null && typeof child === 'object') {
+        visitValue(child);
+      }
+    }
   }
-  return Object.entries(value).flatMap(([key, child]) =>
-    key === 'photoKey' || key === 'photoKeys'
-      ? (child ?? [])
-      : collectPhotoKeys(child),
-  );
+  visitValue({ value });
+  return photoKeys;
 }

@@ -26,9 +26,9 @@ export function* executeOperation(input, run, resultEntity) {
   });
   let idCount = 0;
   const context = {
-    ...input,
     records,
     createId: () => deriveId(input.operationId, idCount++),
+    ...input,
   };
   const result = yield* run(context);
   for (const { entity, record, previous } of records.listChanges()) {
@@ -83,7 +83,7 @@ export const executeCommand = (command, input) =>
       const target = command.hasTarget
         ? yield* loadTarget(command, context)
         : null;
-      return yield* command.run({ ...context, target });
+      return yield* command.run({ target, ...context });
     },
     command.resultEntity,
   );

@@ -147,6 +147,14 @@ function* escalatePayment(context, error) {
   return yield* insertException(context, bill, { ...money, reason });
 }
 
+function omitUnusedDate(payload) {
+  if (payload?.paidOn === undefined || payload.method === 'bank-transfer') {
+    return payload;
+  }
+  const { paidOn, ...otherFields } = payload;
+  return otherFields;
+}
+
 export const recordPayment = defineCommand({
   name: 'recordPayment',
   path: '/bills/:id/payments',
@@ -162,10 +170,8 @@ export const recordPayment = defineCommand({
     reference: textField(100),
     temporaryReceiptNo: textField(100),
     // The date on which a bank transfer arrived.
-    paidOn: dateField().when('method', ([method], schema) =>
-      method === 'bank-transfer' ? schema : schema.strip(),
-    ),
-  }),
+    paidOn: dateField(),
+  }).transform(omitUnusedDate),
   *run(context) {
     const { target, payload, receivedAt } = context;
     const money = describeMoney(context);
