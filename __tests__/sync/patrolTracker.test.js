@@ -100,6 +100,17 @@ test('an offline run survives a kill on a phone whose clock is a day behind', as
   expect(listTrackKeys()).toEqual([]);
 });
 
+test('the first write of a finish queues it with the last points', async () => {
+  await phone.walk(20);
+  const writes = [];
+  phone.onWrite = entries => writes.push(Object.values(entries));
+  await phone.finishRun();
+  expect(writes[0].flatMap(text => JSON.parse(text).op ?? [])).toEqual([
+    'addTrackPoints',
+    'finishPatrolRun',
+  ]);
+});
+
 test('the bytes written for a point do not grow with the track', async () => {
   const { storage } = phone.platform;
   const { setMany } = storage;

@@ -51,10 +51,8 @@ export default function Screen({
   const isWide = useIsWide();
   const hasFloatingButton = !isWide && addAction;
   useHardwareBack(headerProps.onBack);
-  const bottomInset = {
-    paddingBottom: route && isTabScreen(route.name) ? 0 : insets.bottom,
-  };
-  const columnStyle = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
+  const paddingBottom = route && isTabScreen(route.name) ? 0 : insets.bottom;
+  const columnStyle = columnStyles[width];
   const overlap = overlapsHeader ? HEADER_OVERLAP : 0;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -68,7 +66,7 @@ export default function Screen({
         overlap={overlap}
         columnStyle={columnStyle}
       />
-      <View style={[styles.body, { marginTop: -overlap }]}>
+      <View style={[styles.body, overlapsHeader && styles.overlappingBody]}>
         <View style={columnStyle}>{route && hasBanner && <SyncBanner />}</View>
         {scrolls ? (
           <ScrollView
@@ -93,7 +91,12 @@ export default function Screen({
           />
         )}
       </View>
-      <View style={[footer && styles.footer, bottomInset]}>
+      <View
+        style={[
+          footer && styles.footer,
+          paddingBottom > 0 && { paddingBottom },
+        ]}
+      >
         {footer && (
           <View style={[columnStyle, styles.footerContent]}>
             {form && <FormError form={form} />}
@@ -106,10 +109,19 @@ export default function Screen({
   );
 }
 
+const columnStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(CONTENT_WIDTHS).map(([name, maxWidth]) => [
+      name,
+      { width: '100%', maxWidth, alignSelf: 'center' },
+    ]),
+  ),
+);
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.page },
   body: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center' },
+  overlappingBody: { marginTop: -HEADER_OVERLAP },
   content: { gap: GAP, padding: PAGE_PADDING, paddingTop: GAP },
   contentAboveAddButton: { paddingBottom: 92 },
   addButton: {

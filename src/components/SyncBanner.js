@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -36,7 +36,7 @@ function useShownUnsyncedCount(hasSyncProblem) {
   return isDelayed || hasSyncProblem ? count : 0;
 }
 
-export default function SyncBanner() {
+function SyncBanner() {
   const { t } = useTranslation();
   const isOnline = useAppStore(state => state.isOnline);
   const errorCode = useAppStore(state => state.syncError?.code);
@@ -73,6 +73,8 @@ export default function SyncBanner() {
     </Touchable>
   );
 }
+
+export default memo(SyncBanner);
 
 const styles = StyleSheet.create({
   banner: {

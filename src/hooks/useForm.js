@@ -56,8 +56,8 @@ export function useForm({
     }
   }
 
-  // Such a form is usually stored and closed within a frame, so it is not redrawn before that.
-  async function submitDraft() {
+  // A form is usually stored and closed within a frame, so it is not redrawn before that.
+  async function submitWithoutRender() {
     const busyTimer = setTimeout(formik.setSubmitting, BUSY_DELAY_MS, true);
     await submitValues(formik.values);
     await new Promise(requestAnimationFrame);
@@ -111,7 +111,10 @@ export function useForm({
     async submit() {
       if (!isSubmitting.current && pendingInputCount === 0) {
         isSubmitting.current = true;
-        await (draftKey ? submitDraft() : formik.submitForm());
+        // Input without a draft needs the render, which lifts the guard against leaving.
+        await (draftKey || !initialValues
+          ? submitWithoutRender()
+          : formik.submitForm());
         isSubmitting.current = false;
         formik.setSubmitting(false);
       }

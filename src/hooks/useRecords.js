@@ -1,13 +1,14 @@
-import { runQuery } from '@estatecrew/domain/core/query.js';
 import { useMemo } from 'react';
-import { useRecordMap } from '../store/context.js';
+import { useAppStore } from '../store/context.js';
+import { createQuerySelector } from '../store/selectors.js';
 
 /** Runs a query of domain/core/query.js on the entity's local records. */
 export function useRecords(entity, query = {}) {
-  const recordMap = useRecordMap(entity);
   const queryText = JSON.stringify(query);
-  return useMemo(
-    () => runQuery(recordMap.values(), JSON.parse(queryText)),
-    [recordMap, queryText],
+  return useAppStore(
+    useMemo(
+      () => createQuerySelector(entity, JSON.parse(queryText)),
+      [entity, queryText],
+    ),
   );
 }

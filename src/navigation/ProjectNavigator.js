@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
+import { ScreenStoreContext } from '../store/context.js';
 import { joinParts } from '../utils/text.js';
 import { useContributions } from './areaContext.js';
 import { buildLinking } from './linking.js';
@@ -15,6 +16,7 @@ import ScreenLayout from './ScreenLayout.js';
 import Sidebar from './Sidebar.js';
 import TabBar from './TabBar.js';
 import { usePreloading } from './usePreloading.js';
+import { useScreenStore } from './useScreenStore.js';
 import { useTabs } from './useTabs.js';
 
 const Stack = createNativeStackNavigator();
@@ -63,11 +65,20 @@ const StackNavigator = memo(function StackNavigator() {
   );
 });
 
+const Effects = memo(function Effects() {
+  return (
+    <ScreenStoreContext value={useScreenStore(true)}>
+      {useContributions('effects').map(({ name, Component }) => (
+        <Component key={name} />
+      ))}
+    </ScreenStoreContext>
+  );
+});
+
 export default function ProjectNavigator({ initialState }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const screens = useContributions('screens');
-  const effects = useContributions('effects');
   const linking = useMemo(
     () => buildLinking(screens, isWide),
     [screens, isWide],
@@ -102,8 +113,7 @@ export default function ProjectNavigator({ initialState }) {
           <StackNavigator />
         </View>
       </View>
-      {firstScreen &&
-        effects.map(({ name, Component }) => <Component key={name} />)}
+      {firstScreen && <Effects />}
     </NavigationContainer>
   );
 }

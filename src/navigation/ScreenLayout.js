@@ -13,7 +13,8 @@ const IsTooDeepContext = createContext(false);
  * limit, so a screen that lies deep in it is unmounted until Back approaches it.
  */
 export default function ScreenLayout({ route, children }) {
-  const screenStore = useScreenStore();
+  const isActive = useIsFocused();
+  const screenStore = useScreenStore(isActive);
   const isParentTooDeep = useContext(IsTooDeepContext);
   const isTooDeep = useNavigationState(
     ({ type, index, routes }) =>
@@ -22,7 +23,6 @@ export default function ScreenLayout({ route, children }) {
         .slice(0, Math.max(0, index - MAX_MOUNTED_DEPTH))
         .some(({ key }) => key === route.key),
   );
-  const isActive = useIsFocused();
   // The tab navigator stays mounted, because it holds its screens' parameters.
   const isMounted = route.name === 'Tabs' || !(isTooDeep || isParentTooDeep);
   return (

@@ -1,33 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { useStoreApi } from '../store/context.js';
+import { subscribePerFrame } from '../store/frameSubscription.js';
 
 /**
- * A copy of the store that follows it once a frame, and only while the screen is focused.
- * A covered screen does no work, nor does one that its own action is about to cover.
+ * A copy of the store that follows it once a frame, and only while `isActive`. A covered
+ * screen does no work, nor does a screen or sheet that its own action is about to close.
  */
-export function useScreenStore() {
+export function useScreenStore(isActive) {
   const store = useStoreApi();
-  const isFocused = useIsFocused();
   const [screenStore] = useState(() => createStore(() => store.getState()));
   useLayoutEffect(() => {
-    if (!isFocused) {
+    if (!isActive) {
       return undefined;
     }
-    let frameId = null;
-    function copyState() {
-      frameId = null;
-      screenStore.setState(store.getState(), true);
-    }
+    const copyState = () => screenStore.setState(store.getState(), true);
     copyState();
-    const unsubscribe = store.subscribe(() => {
-      frameId ??= requestAnimationFrame(copyState);
-    });
-    return () => {
-      unsubscribe();
-      cancelAnimationFrame(frameId);
-    };
-  }, [store, screenStore, isFocused]);
+    return subscribePerFrame(store, copyState);
+  }, [store, screenStore, isActive]);
   return screenStore;
 }

@@ -12,6 +12,7 @@ import {
 } from '@estatecrew/domain/patrol/runCommands.js';
 import { isFinishedByGuard } from '@estatecrew/domain/patrol/runs.js';
 import { measureTrack } from '@estatecrew/domain/patrol/track.js';
+import { createLocalId } from '../utils/localIds.js';
 import { createPositionWatch } from './positionWatch.js';
 import { createRecording, loadRecordings } from './trackRecording.js';
 
@@ -196,7 +197,7 @@ export function createPatrolTracker({
 
     startRun: ({ id, routeVersion }) =>
       runExclusive(async () => {
-        await addRecording(id, { stepsFrom: getDeviceTime() });
+        await addRecording(id, { stepsFrom: getDeviceTime(), stepsTo: null });
         await workspace.dispatch(startPatrolRun, {
           recordId: id,
           payload: { routeVersion },
@@ -219,13 +220,19 @@ export function createPatrolTracker({
           stepsTo,
         );
         await recording?.saveDetails({ stepsTo: isComplete ? null : stepsTo });
-        await recording?.queuePoints(run);
         const isPremature =
           !isComplete && hasTooFewSteps({ ...measureRun(run), steps });
-        await workspace.dispatch(finishPatrolRun, {
-          recordId: run.id,
-          payload: { steps: isPremature ? null : steps },
-        });
+        const finishRequests = [
+          {
+            command: finishPatrolRun,
+            recordId: run.id,
+            actionId: createLocalId(),
+            payload: { steps: isPremature ? null : steps },
+          },
+        ];
+        await (recording
+          ? recording.queuePoints(run, finishRequests)
+          : workspace.dispatchAll(finishRequests));
         updateTracking();
       }),
 

@@ -1,6 +1,7 @@
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { MAX_BATCH_POINT_COUNT } from '@estatecrew/domain/patrol/rules.js';
 import { addTrackPoints } from '@estatecrew/domain/patrol/runCommands.js';
+import { shallow } from 'zustand/vanilla/shallow';
 
 const getRootStorage = workspace => workspace.storage.getScope('tracks');
 const getPointKey = ({ at }) => `point:${at}`;
@@ -26,8 +27,10 @@ export function createRecording(workspace, runId, storedValues = new Map()) {
 
     async saveDetails(changes) {
       const details = { ...recording.details, ...changes };
-      await storage.write({ details });
-      recording.details = details;
+      if (!shallow(details, recording.details)) {
+        await storage.write({ details });
+        recording.details = details;
+      }
     },
 
     addPoint(point) {
@@ -36,15 +39,32 @@ export function createRecording(workspace, runId, storedValues = new Map()) {
       return storage.write({ [getPointKey(point)]: point });
     },
 
-    /** A kill between these writes queues points twice, which does not change the distance. */
-    async queuePoints(run) {
-      while (unqueuedPoints.length > 0) {
-        const points = unqueuedPoints.slice(0, MAX_BATCH_POINT_COUNT);
-        await workspace.dispatch(addTrackPoints, {
+    /**
+     * Queues the new points, and `laterRequests` in the same write. A kill between
+     * that and the next writes queues points twice, which does not change the distance.
+     */
+    async queuePoints(run, laterRequests = []) {
+      const batches = Array.from(
+        { length: Math.ceil(unqueuedPoints.length / MAX_BATCH_POINT_COUNT) },
+        (_value, index) =>
+          unqueuedPoints.slice(
+            index * MAX_BATCH_POINT_COUNT,
+            (index + 1) * MAX_BATCH_POINT_COUNT,
+          ),
+      );
+      const requests = [
+        ...batches.map(points => ({
+          command: addTrackPoints,
           recordId: run.id,
           actionId: deriveId('track', runId),
           payload: { points },
-        });
+        })),
+        ...laterRequests,
+      ];
+      if (requests.length > 0) {
+        await workspace.dispatchAll(requests);
+      }
+      for (const points of batches) {
         unqueuedPoints.splice(0, points.length);
         await storage.write({ [`batch:${points[0].at}`]: points });
         await storage.remove(points.map(getPointKey));

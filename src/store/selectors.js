@@ -1,3 +1,4 @@
+import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import {
   countActions,
   findHeldItems,
@@ -16,6 +17,33 @@ export const selectProject = ({ records, projectId }) =>
 
 export const selectMember = ({ records, session }) =>
   records.members.get(session?.user.id);
+
+/**
+ * Creates a selector of the result of `query` on `entity`. It tests only the records
+ * that changed since its last call, and returns the same array while none of them matters.
+ */
+export function createQuerySelector(entity, { filter, ...order }) {
+  const isMatch = createPredicate(filter);
+  let last = { records: [], matchFlags: [], matches: [], result: [] };
+  return ({ records: { [entity]: recordMap } }) => {
+    if (recordMap !== last.recordMap) {
+      const records = Array.from(recordMap.values());
+      // A changed record keeps its index in a copied Map.
+      const matchFlags = records.map((record, index) =>
+        record === last.records[index]
+          ? last.matchFlags[index]
+          : isMatch(record),
+      );
+      const matches = records.filter((_record, index) => matchFlags[index]);
+      const isUnchanged =
+        matches.length === last.matches.length &&
+        matches.every((record, index) => record === last.matches[index]);
+      const result = isUnchanged ? last.result : runQuery(matches, order);
+      last = { recordMap, records, matchFlags, matches, result };
+    }
+    return last.result;
+  };
+}
 
 export const selectUnsyncedCount = ({ queueItems }) =>
   countActions(listUnsentItems(queueItems));

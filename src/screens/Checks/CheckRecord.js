@@ -3,6 +3,7 @@ import { wasReceivedLate } from '@estatecrew/domain/core/time.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
+import DeferredContent from '../../components/DeferredContent.js';
 import InfoRow from '../../components/InfoRow.js';
 import Note from '../../components/Note.js';
 import PhotoGrid from '../../components/PhotoGrid.js';
@@ -69,9 +70,16 @@ export default function CheckRecord({ task }) {
         {task.note && <Note text={task.note} />}
         <PhotoGrid photoKeys={task.photoKeys} />
       </TaskSummary>
-      {task.items.map((item, index) => (
-        <AnswerCard key={item.id} task={task} item={item} number={index + 1} />
-      ))}
+      <DeferredContent>
+        {task.items.map((item, index) => (
+          <AnswerCard
+            key={item.id}
+            task={task}
+            item={item}
+            number={index + 1}
+          />
+        ))}
+      </DeferredContent>
     </Screen>
   );
 }

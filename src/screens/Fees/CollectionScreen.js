@@ -4,7 +4,7 @@ import {
   selectTasks,
 } from '@estatecrew/domain/fees/collectionTasks.js';
 import { sumCents } from '@estatecrew/domain/fees/money.js';
-import { useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../components/ActionSheet.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -26,7 +26,8 @@ const SHORTCUTS = [
   { screen: 'Units', icon: 'business', tone: 'cyan' },
 ];
 
-export default function CollectionScreen() {
+// It is not rendered again when a sheet opens or closes.
+const TaskList = memo(function TaskList({ onOpenSheet }) {
   const { t } = useTranslation();
   const member = useMember();
   const project = useProject();
@@ -45,11 +46,13 @@ export default function CollectionScreen() {
   );
   const list = useListState({ tabs: SCOPES, defaultTab });
   const { tab: scope, search } = list;
-  const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
   const tasks = useMemo(
     () => selectTasks(allTasks, member, { scope, search }),
     [allTasks, member, scope, search],
+  );
+  const renderTask = useCallback(
+    ({ item }) => <CollectionTaskCard task={item} onOpenSheet={onOpenSheet} />,
+    [onOpenSheet],
   );
 
   return (
@@ -66,7 +69,7 @@ export default function CollectionScreen() {
         {
           icon: 'ellipsis-vertical',
           label: t('common.moreActions'),
-          onPress: () => setSheet({ name: 'menu' }),
+          onPress: () => onOpenSheet({ name: 'menu' }),
         },
       ]}
       list={list}
@@ -88,10 +91,18 @@ export default function CollectionScreen() {
           hint={t('fees.collection.emptyHint')}
         />
       }
-      renderItem={({ item }) => (
-        <CollectionTaskCard task={item} onOpenSheet={setSheet} />
-      )}
-    >
+      renderItem={renderTask}
+    />
+  );
+});
+
+export default function CollectionScreen() {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+  return (
+    <>
+      <TaskList onOpenSheet={setSheet} />
       {sheet?.name === 'payment' && (
         <PaymentSheet unit={sheet.unit} onClose={closeSheet} />
       )}
@@ -109,6 +120,6 @@ export default function CollectionScreen() {
           }))}
         />
       )}
-    </ListScreen>
+    </>
   );
 }

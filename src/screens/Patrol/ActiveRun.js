@@ -10,6 +10,7 @@ import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ConfirmSheet from '../../components/ConfirmSheet.js';
+import DeferredContent from '../../components/DeferredContent.js';
 import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -117,8 +118,10 @@ export default function ActiveRun({ run }) {
           {describeAccuracy(t, fix)}
         </AppText>
       </RunStatistics>
-      <ActiveCheckpoints run={run} fix={fix} onCheckIn={checkIn} />
-      <RunOrders run={run} />
+      <DeferredContent>
+        <ActiveCheckpoints run={run} fix={fix} onCheckIn={checkIn} />
+        <RunOrders run={run} />
+      </DeferredContent>
       {checkInSheet}
       {isConfirmingFinish && (
         <ConfirmSheet

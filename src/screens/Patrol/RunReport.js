@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
+import DeferredContent from '../../components/DeferredContent.js';
 import InfoRow from '../../components/InfoRow.js';
 import Note from '../../components/Note.js';
 import Screen from '../../components/Screen.js';
@@ -83,23 +84,25 @@ export default function RunReport({ run }) {
       {run.isTrackExpired && (
         <Note tone="grey" text={t('patrol.trackExpired')} />
       )}
-      <CheckInList run={run} />
-      {run.status === 'done' && gaps.length > 0 && (
-        <Card title={t('patrol.gaps')} icon="cellular">
-          {gaps.map(({ from, to }) => (
-            <InfoRow
-              key={from}
-              icon="time-outline"
-              text={joinParts(
-                `${formatTime(from, timeZone)}–${formatTime(to, timeZone)}`,
-                formatDuration(getElapsedMs(from, to)),
-              )}
-            />
-          ))}
-          <AppText variant="caption">{t('patrol.gapsHint')}</AppText>
-        </Card>
-      )}
-      <RunOrders run={run} />
+      <DeferredContent>
+        <CheckInList run={run} />
+        {run.status === 'done' && gaps.length > 0 && (
+          <Card title={t('patrol.gaps')} icon="cellular">
+            {gaps.map(({ from, to }) => (
+              <InfoRow
+                key={from}
+                icon="time-outline"
+                text={joinParts(
+                  `${formatTime(from, timeZone)}–${formatTime(to, timeZone)}`,
+                  formatDuration(getElapsedMs(from, to)),
+                )}
+              />
+            ))}
+            <AppText variant="caption">{t('patrol.gapsHint')}</AppText>
+          </Card>
+        )}
+        <RunOrders run={run} />
+      </DeferredContent>
       {permissionSheet}
       {isReviewing && (
         <ReviewSheet
