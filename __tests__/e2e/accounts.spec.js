@@ -258,7 +258,7 @@ test('unsynced work is named at sign-out, and holds back account deletion', asyn
 }) => {
   const { manager, clerk } = community;
   const page = await openApp(manager, { path: 'areas' });
-  await getButton(page, 'Add area').click();
+  await getButton(page, 'New area').click();
   await setOffline(page, true);
   await getInput(page, 'Area name').fill('Tower 9');
   await getButton(page, 'Save').click();

@@ -176,7 +176,7 @@ test('a manager adds a unit, bills it by area, reverses its payment and voids th
   openApp,
 }) => {
   const page = await openApp(manager, { path: 'units' });
-  await getButton(page, 'Add unit').click();
+  await getButton(page, 'New unit').click();
   await getField(page, 'Building').fill('Tower 3');
   await getField(page, 'Room').fill('1204');
   await getField(page, 'Floor area in m²').fill('89,3');

@@ -64,3 +64,19 @@ test('a Chinese device gets Chinese from the first frame, until the user chooses
   await expect(getButton(page, /^Language/)).toBeVisible();
   expect(await getProfileText()).not.toMatch(/\p{Script=Han}/u);
 });
+
+test("a date field shows its date in the app's language", async ({
+  community,
+  openApp,
+}) => {
+  const page = await openApp(community.manager, {
+    locale: 'zh-CN',
+    path: 'checks/new',
+  });
+  const input = page.getByLabel('截止日期');
+  await input.fill('2099-03-01');
+  await expect(page.getByText('2099年3月1日')).toBeVisible();
+  await expect(input).toHaveCSS('opacity', '0');
+  await input.press('ArrowRight');
+  await expect(input).toHaveCSS('opacity', '1');
+});

@@ -63,7 +63,7 @@ test('the history is filtered by date and by flag', async ({
   const runCard = getButton(page, new RegExp(route.name));
   await expect(runCard).toBeVisible();
 
-  await page.getByLabel('To', { exact: true }).fill('2020-03-01');
+  await page.getByLabel('To', { exact: true }).pressSequentially('03012020');
   await expect(getText(page, 'Nothing matches')).toBeVisible();
   await page.getByLabel('To', { exact: true }).clear();
   await expect(runCard).toBeVisible();

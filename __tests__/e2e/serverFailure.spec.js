@@ -1,7 +1,20 @@
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createOrderInStatus } from '../support/orders.js';
-import { expect, getButton, getText, test } from './support/fixtures.js';
+import {
+  expect,
+  getButton,
+  getText,
+  setOffline,
+  test,
+} from './support/fixtures.js';
 import { navigateInPage } from './support/tour.js';
+
+/** Creates an order that was closed too long ago to be synced. */
+const createOldOrder = (server, community, title) =>
+  createOrderInStatus(community, 'Verified', {
+    title,
+    occurredAt: addMilliseconds(server.clock.getNow(), -60 * DAY_MS),
+  });
 
 /** Answers the requests for `pathname` with status 500. Resolves to a function that ends this. */
 async function failRequests(page, pathname) {
@@ -20,11 +33,8 @@ test('a record and a list that the server fails to deliver load on a retry', asy
   openApp,
   server,
 }) => {
-  const occurredAt = addMilliseconds(server.clock.getNow(), -60 * DAY_MS);
-  const createOldOrder = title =>
-    createOrderInStatus(community, 'Verified', { title, occurredAt });
-  const { id } = await createOldOrder('Broken valve');
-  await createOldOrder('Loose tile');
+  const { id } = await createOldOrder(server, community, 'Broken valve');
+  await createOldOrder(server, community, 'Loose tile');
   const page = await openApp(community.manager);
   await expect(page).toHaveTitle(/^Home/);
 
@@ -42,6 +52,22 @@ test('a record and a list that the server fails to deliver load on a retry', asy
   ).toBeVisible();
   await restoreList();
   await getButton(page, 'Try again').click();
+  await expect(getText(page, 'Loose tile')).toBeVisible();
+});
+
+test('screens say what needs a connection, and older records load when it returns', async ({
+  community,
+  openApp,
+  server,
+}) => {
+  await createOldOrder(server, community, 'Loose tile');
+  const page = await openApp(community.manager);
+  await setOffline(page, true);
+  await navigateInPage(page, 'settings');
+  await expect(getText(page, /^This needs a connection/)).toBeVisible();
+  await navigateInPage(page, 'orders?tab=all');
+  await expect(getText(page, 'Older records need a connection.')).toBeVisible();
+  await setOffline(page, false);
   await expect(getText(page, 'Loose tile')).toBeVisible();
 });
 

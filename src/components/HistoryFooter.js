@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE } from '../constants/theme.js';
+import { useAppStore } from '../store/context.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 
@@ -10,6 +11,7 @@ export default function HistoryFooter({
   style,
 }) {
   const { t } = useTranslation();
+  const isOnline = useAppStore(state => state.isOnline);
   if (!hasMore && !isLoading && !error) {
     return null;
   }
@@ -28,7 +30,7 @@ export default function HistoryFooter({
             : t('common.olderFailed')}
         </AppText>
       )}
-      {(hasMore || error) && (
+      {(hasMore || (error && isOnline)) && (
         <Button
           variant="link"
           label={hasMore ? t('common.showMore') : t('common.retry')}

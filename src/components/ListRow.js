@@ -5,7 +5,7 @@ import Icon from './Icon.js';
 import TintedIcon from './TintedIcon.js';
 import Touchable from './Touchable.js';
 
-/** A row of a card, menu or sheet. `accessory` replaces the chevron. */
+/** A row of a card, menu or sheet. `accessory` replaces the chevron, and with `wraps` moves below texts that it would squeeze. */
 export default function ListRow({
   icon,
   tone,
@@ -13,13 +13,17 @@ export default function ListRow({
   hint,
   accessory,
   isFilled,
+  wraps,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
   return (
-    <Container {...props} style={[styles.row, isFilled && styles.filled]}>
+    <Container
+      {...props}
+      style={[styles.row, wraps && styles.wrapping, isFilled && styles.filled]}
+    >
       {icon && <TintedIcon name={icon} tone={tone} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, wraps && styles.wrappingTexts]}>
         <AppText variant="strong">{title}</AppText>
         {hint ? <AppText variant="detail">{hint}</AppText> : null}
       </View>
@@ -38,6 +42,12 @@ const styles = StyleSheet.create({
     gap: GAP,
     minHeight: MIN_TARGET_SIZE,
   },
+  wrapping: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    rowGap: 4,
+  },
   filled: {
     padding: GAP,
     borderRadius: RADII.control,
@@ -45,5 +55,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.fill,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  wrappingTexts: { flexBasis: 150 },
 });

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { COLORS } from '../constants/theme.js';
-import AppText from './AppText.js';
+import ChoiceText from './ChoiceText.js';
 import Field, { getInputStyle } from './Field.js';
-import Icon from './Icon.js';
 import OptionSheet from './OptionSheet.js';
 import Touchable from './Touchable.js';
 
@@ -34,16 +31,13 @@ export default function SelectField({
       <Touchable
         aria-label={`${label}: ${text}`}
         onPress={() => setIsOpen(true)}
-        style={[getInputStyle(error), styles.control]}
+        style={getInputStyle(error)}
       >
-        <AppText
-          color={selection ? COLORS.title : COLORS.caption}
-          numberOfLines={2}
-          style={styles.text}
-        >
-          {text}
-        </AppText>
-        <Icon name="chevron-down" />
+        <ChoiceText
+          text={text}
+          isPlaceholder={!selection}
+          icon="chevron-down"
+        />
       </Touchable>
       {isOpen && (
         <OptionSheet
@@ -65,8 +59,3 @@ export default function SelectField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  control: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { flex: 1, fontSize: 16 },
-});

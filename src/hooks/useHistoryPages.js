@@ -1,15 +1,17 @@
-import { useEffect, useState } from 'react';
-import { useWorkspace } from '../store/context.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppStore, useWorkspace } from '../store/context.js';
 
 const PAGE_SIZE = 100;
 const DEBOUNCE_MS = 250;
 
 /**
  * Pages the entity's list from the server into the local records, for history
- * beyond the working set. Pass the result to RecordList as `history`.
+ * beyond the working set. Pass the result to RecordList as `history`. A failed
+ * page is requested again when the connection returns.
  */
 export function useHistoryPages(entity, parameters, isEnabled = true) {
   const workspace = useWorkspace();
+  const isOnline = useAppStore(state => state.isOnline);
   const parameterText = JSON.stringify(parameters);
   const [request, setRequest] = useState(null);
   const [outcome, setOutcome] = useState(null);
@@ -51,11 +53,19 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
     outcome.request === currentRequest
       ? outcome
       : null;
+  const loadMore = () =>
+    current && setRequest({ parameterText, cursor: current.nextCursor });
+  const retryFailedPage = useEffectEvent(() => current?.error && loadMore());
+  useEffect(() => {
+    if (isOnline) {
+      retryFailedPage();
+    }
+  }, [isOnline]);
+
   return {
     isLoading: isEnabled && !current,
     hasMore: Boolean(current?.nextCursor && !current.error),
     error: current?.error,
-    loadMore: () =>
-      current && setRequest({ parameterText, cursor: current.nextCursor }),
+    loadMore,
   };
 }

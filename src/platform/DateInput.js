@@ -6,9 +6,8 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
-import Icon from '../components/Icon.js';
+import ChoiceText from '../components/ChoiceText.js';
 import Sheet from '../components/Sheet.js';
 import Touchable from '../components/Touchable.js';
 import { COLORS } from '../constants/theme.js';
@@ -71,10 +70,13 @@ export default function DateInput({
         aria-label={label}
         aria-valuetext={text}
         onPress={openPicker}
-        style={[style, styles.input]}
+        style={style}
       >
-        <AppText color={value ? COLORS.title : COLORS.caption}>{text}</AppText>
-        <Icon name="calendar-outline" />
+        <ChoiceText
+          text={text}
+          isPlaceholder={!value}
+          icon="calendar-outline"
+        />
       </Touchable>
       {sheetDate && (
         <Sheet
@@ -112,10 +114,5 @@ export default function DateInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   calendar: { alignSelf: 'center' },
 });

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
+import ConnectionNote from '../../components/ConnectionNote.js';
 import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
 import SegmentedTabs from '../../components/SegmentedTabs.js';
@@ -78,6 +79,7 @@ export default function AddProjectScreen({ onBack, children }) {
         value={mode}
         onChange={setMode}
       />
+      <ConnectionNote />
       <Card>
         <AppText variant="detail">{t(`projects.hints.${mode}`)}</AppText>
         {mode === 'join' ? (

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
-import Note from '../../components/Note.js';
+import ConnectionNote from '../../components/ConnectionNote.js';
 import Screen from '../../components/Screen.js';
-import { useAppStore, useStoreApi } from '../../store/context.js';
+import { useStoreApi } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import AccountCard from '../Profile/AccountCard.js';
 import ProjectList from '../Profile/ProjectList.js';
@@ -16,7 +16,6 @@ const POLL_INTERVAL_MS = 2000;
 export default function WaitingScreen() {
   const { t } = useTranslation();
   const store = useStoreApi();
-  const isOnline = useAppStore(state => state.isOnline);
   const [isAddingProject, setIsAddingProject] = useState(false);
   const [project] = useState(() => {
     const { projects, projectId } = store.getState();
@@ -42,7 +41,7 @@ export default function WaitingScreen() {
     <AddProjectScreen onBack={() => setIsAddingProject(false)} />
   ) : (
     <Screen title={project.name}>
-      {!isOnline && <Note text={t('errors.offline')} />}
+      <ConnectionNote />
       <EmptyState
         icon="hourglass-outline"
         title={t('projects.waiting')}

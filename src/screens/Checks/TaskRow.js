@@ -8,6 +8,7 @@ export default function TaskRow({ task, ...rowProps }) {
   const { time, person } = useTaskText(task);
   return (
     <ListRow
+      wraps
       title={task.name}
       hint={joinParts(time, person)}
       accessory={<TaskStatusBadge task={task} />}

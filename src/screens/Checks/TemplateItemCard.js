@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
+import FieldRow from '../../components/FieldRow.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
 import TextField from '../../components/TextField.js';
-import { COLORS, GAP } from '../../constants/theme.js';
+import { COLORS } from '../../constants/theme.js';
 import { moveItem } from '../../utils/lists.js';
 import DecimalField from './DecimalField.js';
 
@@ -64,24 +65,11 @@ export default function TemplateItemCard({ form, index }) {
         }))}
       />
       {items[index].answer === 'number' && (
-        <Row wraps gap={GAP} style={styles.measure}>
-          <DecimalField
-            {...bindField('min')}
-            isOptional
-            containerStyle={styles.measureField}
-          />
-          <DecimalField
-            {...bindField('max')}
-            isOptional
-            containerStyle={styles.measureField}
-          />
-          <TextField
-            {...bindField('unit')}
-            isOptional
-            autoCapitalize="none"
-            containerStyle={styles.measureField}
-          />
-        </Row>
+        <FieldRow>
+          <DecimalField {...bindField('min')} isOptional />
+          <DecimalField {...bindField('max')} isOptional />
+          <TextField {...bindField('unit')} isOptional autoCapitalize="none" />
+        </FieldRow>
       )}
     </Card>
   );
@@ -89,6 +77,4 @@ export default function TemplateItemCard({ form, index }) {
 
 const styles = StyleSheet.create({
   buttons: { margin: -9 },
-  measure: { alignItems: 'flex-start' },
-  measureField: { flexGrow: 1, flexBasis: 140 },
 });

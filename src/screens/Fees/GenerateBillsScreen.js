@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
+import ConnectionNote from '../../components/ConnectionNote.js';
 import DraftNote from '../../components/DraftNote.js';
 import Screen from '../../components/Screen.js';
 import SelectField from '../../components/SelectField.js';
@@ -77,6 +78,7 @@ export default function GenerateBillsScreen() {
         />
       }
     >
+      <ConnectionNote />
       <DraftNote form={form} />
       <Card>
         <ChargeFields form={form} />

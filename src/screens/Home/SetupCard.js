@@ -48,7 +48,7 @@ export default function SetupCard() {
       {steps.map(({ name, icon, tone, screen, importEntity, isDone }) => {
         const offersImport = importEntity && !isDone;
         return (
-          <Row key={name}>
+          <Row key={name} wraps style={styles.row}>
             <View style={styles.step}>
               <ListRow
                 icon={isDone ? 'checkmark' : icon}
@@ -75,6 +75,7 @@ export default function SetupCard() {
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
+  row: { justifyContent: 'flex-end' },
+  step: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   hideButton: { margin: -10 },
 });

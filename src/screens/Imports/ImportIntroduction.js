@@ -7,15 +7,13 @@ import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import InfoRow from '../../components/InfoRow.js';
 import ListRow from '../../components/ListRow.js';
-import Note from '../../components/Note.js';
+import ConnectionNote from '../../components/ConnectionNote.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDownload } from '../../hooks/useDownload.js';
-import { useAppStore } from '../../store/context.js';
 import { ENTITY_APPEARANCE } from './appearance.js';
 
 export default function ImportIntroduction({ entity }) {
   const { t } = useTranslation();
-  const isOnline = useAppStore(state => state.isOnline);
   const downloadFile = useDownload();
   const name = t(`imports.entities.${entity}`);
   const downloadTemplate = useAction(() =>
@@ -27,7 +25,7 @@ export default function ImportIntroduction({ entity }) {
   );
   return (
     <>
-      {!isOnline && <Note text={t('errors.offline')} />}
+      <ConnectionNote />
       <Card title={t('imports.ownList')} icon={ENTITY_APPEARANCE[entity].icon}>
         <AppText>{t(`imports.descriptions.${entity}`)}</AppText>
         <InfoRow

@@ -10,6 +10,7 @@ export default function OrderRow({ order, hint, ...rowProps }) {
   const { timeZone } = useProject();
   return (
     <ListRow
+      wraps
       title={order.title}
       hint={`${formatOrderNumber(order)} · ${hint ?? formatDateTime(order.createdAt, timeZone)}`}
       accessory={<OrderStatusBadge status={order.status} />}

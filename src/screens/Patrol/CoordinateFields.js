@@ -1,12 +1,11 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isAccurate } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import Button from '../../components/Button.js';
+import FieldRow from '../../components/FieldRow.js';
 import FormError from '../../components/FormError.js';
-import Row from '../../components/Row.js';
 import TextField from '../../components/TextField.js';
-import { GAP } from '../../constants/theme.js';
 import { useForm } from '../../hooks/useForm.js';
 import { usePermissionGate } from '../../hooks/usePermissionGate.js';
 import { usePlatform } from '../../store/context.js';
@@ -66,7 +65,7 @@ export default function CoordinateFields({ form, prefix = '' }) {
 
   return (
     <>
-      <Row gap={GAP} style={styles.row}>
+      <FieldRow>
         {['lat', 'lng'].map(name => (
           <TextField
             key={name}
@@ -78,10 +77,9 @@ export default function CoordinateFields({ form, prefix = '' }) {
               Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'
             }
             onChangeText={text => changeText(name, text)}
-            containerStyle={styles.field}
           />
         ))}
-      </Row>
+      </FieldRow>
       <Button
         variant="pill"
         tone="blue"
@@ -95,8 +93,3 @@ export default function CoordinateFields({ form, prefix = '' }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  field: { flex: 1 },
-});

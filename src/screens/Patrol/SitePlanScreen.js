@@ -101,15 +101,11 @@ export default function SitePlanScreen() {
       form.setValue('photoKey', photoKey);
     }
   });
-  const chooseButton = (
-    <Button
-      variant="pill"
-      tone="blue"
-      icon="images-outline"
-      label={t('sitePlan.choose')}
-      onPress={choosePicture}
-    />
-  );
+  const chooseButtonProps = {
+    icon: 'images-outline',
+    label: t('sitePlan.choose'),
+    onPress: choosePicture,
+  };
 
   function markAnchor(point) {
     form.setValue(
@@ -164,7 +160,7 @@ export default function SitePlanScreen() {
                 onPick={markAnchor}
               />
             </Field>
-            {chooseButton}
+            <Button variant="pill" tone="blue" {...chooseButtonProps} />
           </Card>
           {pointOptions.map(({ value, label }) => (
             <Card key={value} title={label} icon="pin">
@@ -178,9 +174,16 @@ export default function SitePlanScreen() {
           title={
             form.values.photoKey ? t('sitePlan.notLoaded') : t('sitePlan.empty')
           }
-          hint={t('sitePlan.emptyHint')}
+          hint={
+            form.values.photoKey
+              ? t('sitePlan.notLoadedHint')
+              : t('sitePlan.emptyHint')
+          }
         >
-          {chooseButton}
+          <Button
+            variant={form.values.photoKey ? 'secondary' : 'primary'}
+            {...chooseButtonProps}
+          />
         </EmptyState>
       )}
       {isRemoving && (

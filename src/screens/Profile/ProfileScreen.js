@@ -34,6 +34,7 @@ function LastSyncRow() {
   });
   return (
     <ListRow
+      wraps
       icon="sync"
       tone="green"
       title={t('profile.lastSync')}

@@ -21,6 +21,7 @@ export default function ProjectList({ omitsCurrent }) {
         {projects.map(({ id, name, status, roles }) => (
           <ListRow
             key={id}
+            wraps
             icon={status === 'active' ? 'business' : 'hourglass'}
             tone={status === 'active' ? 'blue' : 'amber'}
             title={name}

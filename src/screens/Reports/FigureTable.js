@@ -17,7 +17,10 @@ const MIN_CELL_WIDTH = 62;
 const EXTRA_CELL_WIDTH = 20;
 const CELL_PADDING = 4;
 
-/** A row for each group and a button for each figure. Where `width` is short, labels go above. */
+/**
+ * A row for each group and a button for each figure. Where `width` is short, labels go
+ * above. Where even the columns exceed it, each figure takes a line with its own label.
+ */
 export default function FigureTable({ panel, rows, width, onSelect }) {
   const { t } = useTranslation();
   const project = useProject();
@@ -38,6 +41,7 @@ export default function FigureTable({ panel, rows, width, onSelect }) {
   });
   const cellsWidth = columns.reduce((sum, { flex }) => sum + flex, 0);
   const isStacked = width - cellsWidth < MIN_LABEL_WIDTH;
+  const hasColumns = cellsWidth <= width;
   const inlineCellsWidth = Math.min(
     cellsWidth + columns.length * EXTRA_CELL_WIDTH,
     width - MIN_LABEL_WIDTH,
@@ -50,17 +54,19 @@ export default function FigureTable({ panel, rows, width, onSelect }) {
 
   return (
     <View>
-      <View aria-hidden style={[cellsStyle, styles.header]}>
-        {columns.map(({ figure, label, flex }) => (
-          <AppText
-            key={figure}
-            variant="caption"
-            style={[styles.cellText, { flex }]}
-          >
-            {label}
-          </AppText>
-        ))}
-      </View>
+      {hasColumns && (
+        <View aria-hidden style={[cellsStyle, styles.header]}>
+          {columns.map(({ figure, label, flex }) => (
+            <AppText
+              key={figure}
+              variant="caption"
+              style={[styles.cellText, styles.headerText, { flex }]}
+            >
+              {label}
+            </AppText>
+          ))}
+        </View>
+      )}
       {visibleRows.map((row, index) => (
         <View
           key={row.key}
@@ -75,14 +81,18 @@ export default function FigureTable({ panel, rows, width, onSelect }) {
               trackColor={COLORS.fill}
             />
           </View>
-          <View style={cellsStyle}>
+          <View style={hasColumns && cellsStyle}>
             {columns.map(({ figure, label, texts, flex }) => (
               <Touchable
                 key={figure}
                 aria-label={`${row.label}, ${label}: ${texts[index]}`}
                 onPress={() => onSelect(figure, row)}
-                style={[styles.cell, { flex }]}
+                style={[
+                  styles.cell,
+                  hasColumns ? { flex } : styles.labeledCell,
+                ]}
               >
+                {!hasColumns && <AppText variant="detail">{label}</AppText>}
                 <AppText
                   variant="label"
                   color={row[figure] ? COLORS.action : COLORS.caption}
@@ -108,11 +118,21 @@ export default function FigureTable({ panel, rows, width, onSelect }) {
 
 const styles = StyleSheet.create({
   header: { alignSelf: 'flex-end', alignItems: 'flex-end', paddingBottom: 6 },
+  headerText: { paddingLeft: CELL_PADDING },
   row: { borderTopWidth: 1, borderTopColor: COLORS.fill },
   inlineRow: { flexDirection: 'row', alignItems: 'center' },
   inlineLabel: { flex: 1, gap: 4, paddingVertical: 10 },
   stackedLabel: { gap: 4, paddingTop: 10 },
   cells: { flexDirection: 'row', width: '100%' },
-  cell: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
+  cell: {
+    paddingLeft: CELL_PADDING,
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+  },
+  labeledCell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   cellText: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -56,7 +56,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
         <>
           {error && <Note role="status" text={t('reports.stale', { time })} />}
           <ReportSection name={section} reports={reports} />
-          <Row isSpread>
+          <Row isSpread wraps>
             <AppText variant="caption">{t('reports.asOf', { time })}</AppText>
             <Button
               variant="link"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import ChipField from '../../components/ChipField.js';
+import ConnectionNote from '../../components/ConnectionNote.js';
 import RecordFormScreen from '../../components/RecordFormScreen.js';
 import TextField from '../../components/TextField.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -46,6 +47,7 @@ export default function ProjectSettingsScreen() {
       subtitle={project.name}
       form={form}
     >
+      <ConnectionNote />
       <Card title={t('projects.community')} icon="business">
         <CommunityFields form={form} />
         <TextField
