@@ -2,6 +2,7 @@ import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import { findBillIndexFilter } from '../services/billSearch.js';
 import { decodeCursor, encodeCursor } from '../services/cursors.js';
 import { encodeObject, sendEncodedJson } from '../services/encodedJson.js';
 import { parseRequestInput } from '../services/inputs.js';
@@ -31,18 +32,27 @@ export const listRecords = entity => async (request, response) => {
   const { services, access, query } = request;
   const { member, project } = access;
   const limit = parseLimit(query.limit);
-  const { filter, sort, isDescending } = entity.buildListQuery(
-    parseListParameters(entity, query),
-    {
-      member,
-      project,
-      now: services.clock.getNow(),
-    },
-  );
+  const parameters = parseListParameters(entity, query);
+  const { filter, sort, ...listQuery } = entity.buildListQuery(parameters, {
+    member,
+    project,
+    now: services.clock.getNow(),
+  });
+  const indexFilter =
+    entity.name === 'bills' && parameters.search
+      ? await findBillIndexFilter(
+          services.models,
+          project.id,
+          parameters.search,
+        )
+      : null;
   const rows = await services.recordCache.findPresented(access, entity, {
-    filter: { ...filter, audience: { overlaps: getMemberTags(member) } },
+    ...listQuery,
+    filter: {
+      ...(indexFilter ? { and: [indexFilter, filter] } : filter),
+      audience: { overlaps: getMemberTags(member) },
+    },
     sort,
-    isDescending,
     after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
     limit: limit + 1,
   });

@@ -10,11 +10,11 @@ const OPERATORS = {
   gt: (column, operand) => `${column} > ${operand}`,
   gte: (column, operand) => `${column} >= ${operand}`,
   overlaps: (column, operand) => `${column} && ${operand}`,
-  contains: (column, operand) =>
-    `strpos(lower(${column}), lower(${operand})) > 0`,
-  // The column is in lower case. Where the plan does not use the index, `strpos` rejects a row cheaply.
-  mayContain: (column, operand) =>
-    `strpos(${column}, lower(${operand})) <> 0 AND list_grams(${column}) @> list_grams(lower(${operand}))`,
+  // `lower` takes most of a scan's time, and digits and Chinese have no case.
+  contains: (column, operand, term) =>
+    term.toLowerCase() === term.toUpperCase()
+      ? `strpos(${column}, ${operand}) > 0`
+      : `strpos(lower(${column}), lower(${operand})) > 0`,
 };
 
 /** Calls `build(bind)`, where `bind(value, type)` returns a placeholder, and returns the statement. */
@@ -43,32 +43,37 @@ export function compileFilter(table, filter, bind) {
     return OPERATORS[operator](
       column,
       bind(operand, operator === 'eq' && type),
+      operand,
     );
   });
   return `(${clauses.join(' AND ') || true})`;
 }
 
-/** Compiles a query of domain/core/query.js. */
-export const compileSelect = (
+const listSortColumns = (table, sort = []) =>
+  sort.map(field => `${table.name}.${getColumn(table, field).sql}`);
+
+export const compileOrder = (table, { sort, isDescending }) =>
+  `ORDER BY ${listSortColumns(table, sort).map(column => (isDescending ? `${column} DESC` : column))}`;
+
+/** Compiles a query of domain/core/query.js on the rows of `source`. */
+export function compileQuery(
   table,
-  { filter, sort = [], isDescending, after, limit },
-  selectList = table.selectList,
-) =>
-  buildStatement(bind => {
-    const sortColumns = sort.map(
-      field => `${table.name}.${getColumn(table, field).sql}`,
-    );
-    return [
-      `SELECT ${selectList} FROM ${table.name} WHERE ${compileFilter(table, filter, bind)}`,
-      after &&
-        `AND (${sortColumns}) ${isDescending ? '<' : '>'} (${after.map(bind)})`,
-      sort.length > 0 &&
-        `ORDER BY ${sortColumns.map(column => (isDescending ? `${column} DESC` : column))}`,
-      limit && `LIMIT ${bind(limit)}`,
-    ]
-      .filter(Boolean)
-      .join(' ');
-  });
+  query,
+  selectList,
+  bind,
+  source = table.name,
+) {
+  const { filter, sort, isDescending, after, limit } = query;
+  return [
+    `SELECT ${selectList} FROM ${source} WHERE ${compileFilter(table, filter, bind)}`,
+    after &&
+      `AND (${listSortColumns(table, sort)}) ${isDescending ? '<' : '>'} (${after.map(value => bind(value))})`,
+    sort?.length > 0 && compileOrder(table, query),
+    limit && `LIMIT ${bind(limit)}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** Compiles a select list of one value: the record in encoded JSON (services/encodedJson.js). */
 export function compileJsonSelection({ recordColumns }) {

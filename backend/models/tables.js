@@ -3,22 +3,30 @@ import {
   compileFilter,
   compileInsert,
   compileJsonSelection,
-  compileSelect,
+  compileQuery,
 } from './querySql.js';
 import { getColumn, toRecord } from './schema.js';
+import { searchRows } from './searches.js';
 
 /** Row access by table name. Project records are written through `records.commit` instead. */
 export function createTableModel({ execute, lookUp }, schema) {
   const jsonSelections = {};
 
+  const selectUnprepared = ({ text, values }) =>
+    execute({ text, values, name: null, rowMode: 'array' });
+
   // A query with only equalities is a lookup: it is prepared and batched. Any other is planned
   // for its values, since a project, role or search term may match a few rows or most.
-  function selectRows(table, query, selectList) {
-    const statement = compileSelect(table, query, selectList);
-    const { text, values, parameterTypes } = statement;
-    return parameterTypes.every(Boolean)
+  function selectRows(table, query, selectList = table.selectList) {
+    if (query.searchTerms && query.limit) {
+      return searchRows(selectUnprepared, table, query, selectList);
+    }
+    const statement = buildStatement(bind =>
+      compileQuery(table, query, selectList, bind),
+    );
+    return statement.parameterTypes.every(Boolean)
       ? lookUp(statement)
-      : execute({ text, values, name: null, rowMode: 'array' });
+      : selectUnprepared(statement);
   }
 
   return {
@@ -60,6 +68,20 @@ export function createTableModel({ execute, lookUp }, schema) {
         pastAudience: row[0],
         record: toRecord(table, row, 1),
       }));
+    },
+
+    /** Lists the project's values of `field`, with one probe of its index for each. */
+    async findDistinct(name, projectId, field) {
+      const column = getColumn(schema[name], field).sql;
+      const selection = `SELECT min(${column}) FROM ${schema[name].name} WHERE project_id = $1`;
+      const rows = await execute({
+        text: `WITH RECURSIVE found (value) AS (${selection}
+            UNION ALL SELECT (${selection} AND ${column} > found.value) FROM found WHERE value IS NOT NULL)
+          SELECT value FROM found WHERE value IS NOT NULL`,
+        values: [projectId],
+        name: null,
+      });
+      return rows.map(({ value }) => value);
     },
 
     insert: (name, row) =>

@@ -7,9 +7,9 @@ const MAX_JSON_BYTES = 4 * 1024 * 1024;
 // About as many pages as the cache holds.
 const MAX_PAGE_KEY_COUNT = 128;
 
-const presentEntry = (entry, entity, member) => ({
-  json: encodeView(entry, entity, member),
-  getRecord: () => entry.record,
+const scopeQuery = (query, projectId) => ({
+  ...query,
+  filter: { ...query.filter, projectId },
 });
 
 /**
@@ -21,34 +21,14 @@ export function createRecordCache({ models }) {
   const entries = new LRUCache({ maxSize: MAX_JSON_BYTES });
   const pageKeys = new LRUCache({ max: MAX_PAGE_KEY_COUNT });
 
-  /** Most pages of history are read once, and would only evict the records that members share. */
-  function admitPage(prefix, { after }) {
-    if (!after) {
-      return true;
-    }
-    const key = `${prefix}${after}`;
-    const isRepeated = pageKeys.has(key);
-    pageKeys.set(key, true);
-    return isRepeated;
-  }
-
-  async function findUncached(member, entity, query) {
-    const rows = await models.findJson(entity.name, query);
-    return rows.map(json => ({
-      json: redactEncodedJson(json, entity, member),
-      getRecord: () => decodeJson(json),
-    }));
-  }
-
-  /** Resolves to `{ json, getRecord() }` for each match. `json` is what the member may read; the record is whole and shared. */
-  async function findPresented({ epoch, member }, entity, listQuery) {
+  /** Resolves to the shared `{ record, views }` of each match in the member's project. */
+  async function findEntries({ epoch, member }, entity, query) {
     const { projectId } = member;
-    const query = { ...listQuery, filter: { ...listQuery.filter, projectId } };
+    const versions = await models.findVersions(
+      entity.name,
+      scopeQuery(query, projectId),
+    );
     const prefix = `${epoch.id}${projectId}${entity.name}`;
-    if (!admitPage(prefix, query)) {
-      return findUncached(member, entity, query);
-    }
-    const versions = await models.findVersions(entity.name, query);
     const misses = new Map();
     const results = versions.map(({ id, changeSeq, rowVersion }, index) => {
       const key = [prefix, id, changeSeq, rowVersion].join();
@@ -56,7 +36,7 @@ export function createRecordCache({ models }) {
       if (!entry) {
         misses.set(id, { index, key, changeSeq });
       }
-      return entry && presentEntry(entry, entity, member);
+      return entry;
     });
     if (misses.size === 0) {
       return results;
@@ -69,15 +49,46 @@ export function createRecordCache({ models }) {
       const { index, key, changeSeq } = misses.get(record.id);
       if (record.changeSeq === changeSeq) {
         const entry = { record, views: [] };
-        results[index] = presentEntry(entry, entity, member);
-        entries.set(key, entry, { size: results[index].json.length });
+        results[index] = entry;
+        entries.set(key, entry, {
+          size: encodeView(entry, entity, member).length,
+        });
       }
     }
-    // A row that changed between the two statements may no longer match.
-    return results.every(Boolean)
-      ? results
-      : findUncached(member, entity, query);
+    if (results.every(Boolean)) {
+      return results;
+    }
+    // A row changed between the two statements, and may no longer match.
+    const matches = await findRecords(models, projectId, entity.name, query);
+    return matches.map(record => ({ record }));
   }
 
-  return { findPresented };
+  /** Most pages of history are read once, and would only evict the records that members share. */
+  function admitPage(projectId, entity, after) {
+    const key = `${projectId}${entity.name}${after}`;
+    const isRepeated = pageKeys.has(key);
+    pageKeys.set(key, true);
+    return isRepeated;
+  }
+
+  /** Resolves to `{ json, getRecord() }` for each match. `json` is what the member may read; the record is whole. */
+  async function findPresented(access, entity, query) {
+    const { member } = access;
+    if (query.after && !admitPage(member.projectId, entity, query.after)) {
+      const rows = await models.findJson(
+        entity.name,
+        scopeQuery(query, member.projectId),
+      );
+      return rows.map(json => ({
+        json: redactEncodedJson(json, entity, member),
+        getRecord: () => decodeJson(json),
+      }));
+    }
+    return (await findEntries(access, entity, query)).map(entry => ({
+      json: encodeView(entry, entity, member),
+      getRecord: () => entry.record,
+    }));
+  }
+
+  return { findEntries, findPresented };
 }

@@ -1,31 +1,53 @@
-const INTERVAL_MS = 50;
-const MAX_SIGNALS_PER_INTERVAL = 5;
+const INTERVAL_MS = 25;
+const MAX_SIGNAL_COUNT = 8;
+const MAX_PROJECT_SIGNAL_COUNT = 3;
+// Above this share of the event loop's time, pulls would delay the members' own actions.
+const BUSY_UTILIZATION = 0.6;
+const BUSY_SIGNAL_COUNT = 2;
 
 /**
- * Signals each project's sockets in turn, at a bounded rate, so that a busy project's phones
- * do not all pull at once. A socket waits in the queue once, however many changes it has missed.
+ * Signals sockets in turn, at a rate that is bounded for each project and for the process, so that
+ * phones do not all pull at once. A socket waits in the queue once, however many changes it has missed.
  */
 export function createSignalQueue() {
-  const socketsByProject = new Map();
+  const sockets = new Set();
+  let isRunning = false;
 
-  function sendSignals(projectId, sockets) {
-    if (sockets.size === 0) {
-      socketsByProject.delete(projectId);
-      return;
+  function sendSignals(maxCount) {
+    const projectIds = [];
+    for (const socket of sockets) {
+      const { projectId } = socket.data;
+      if (
+        projectIds.filter(id => id === projectId).length <
+        MAX_PROJECT_SIGNAL_COUNT
+      ) {
+        sockets.delete(socket);
+        socket.emit('pull');
+        if (projectIds.push(projectId) === maxCount) {
+          return;
+        }
+      }
     }
-    for (const socket of [...sockets].slice(0, MAX_SIGNALS_PER_INTERVAL)) {
-      sockets.delete(socket);
-      socket.emit('pull');
+  }
+
+  function runInterval(previousUsage) {
+    isRunning = sockets.size > 0;
+    if (isRunning) {
+      const isBusy =
+        previousUsage &&
+        performance.eventLoopUtilization(previousUsage).utilization >
+          BUSY_UTILIZATION;
+      sendSignals(isBusy ? BUSY_SIGNAL_COUNT : MAX_SIGNAL_COUNT);
+      const usage = performance.eventLoopUtilization();
+      setTimeout(runInterval, INTERVAL_MS, usage).unref();
     }
-    setTimeout(sendSignals, INTERVAL_MS, projectId, sockets).unref();
   }
 
   return function queueSignal(socket) {
-    const { projectId } = socket.data;
-    if (!socketsByProject.has(projectId)) {
-      socketsByProject.set(projectId, new Set());
-      setImmediate(sendSignals, projectId, socketsByProject.get(projectId));
+    sockets.add(socket);
+    if (!isRunning) {
+      isRunning = true;
+      setImmediate(runInterval);
     }
-    socketsByProject.get(projectId).add(socket);
   };
 }

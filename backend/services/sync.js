@@ -75,10 +75,11 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
 }
 
 /** Reads the first changes after `changeSeq` that concern one of `tags`, for a cursor that is not recent. */
-async function findOlderChanges(models, sequence, changeSeq, tags) {
+async function findOlderChanges(recordCache, access, changeSeq, tags) {
+  const { sequence } = access;
   const rows = [];
   for (const entity of listChangedEntities(sequence, changeSeq)) {
-    const records = await findRecords(models, sequence.projectId, entity.name, {
+    const entries = await recordCache.findEntries(access, entity, {
       filter: {
         changeSeq: { gt: changeSeq, lte: sequence.changeSeq },
         pastAudience: { overlaps: tags },
@@ -86,19 +87,23 @@ async function findOlderChanges(models, sequence, changeSeq, tags) {
       sort: ['changeSeq'],
       limit: PAGE_SIZE,
     });
-    rows.push(...records.map(record => ({ entity, record })));
+    rows.push(...entries.map(entry => ({ entity, ...entry })));
   }
   return rows.sort(compareChanges);
 }
 
 /** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
-async function readChanges({ models, recentChanges }, access, { changeSeq }) {
+async function readChanges(
+  { recordCache, recentChanges },
+  access,
+  { changeSeq },
+) {
   const { member, sequence } = access;
   const tags = getMemberTags(member);
   const rows =
     (await recentChanges.findChanges(access, changeSeq))?.filter(
       ({ pastAudience }) => tags.some(tag => pastAudience.includes(tag)),
-    ) ?? (await findOlderChanges(models, sequence, changeSeq, tags));
+    ) ?? (await findOlderChanges(recordCache, access, changeSeq, tags));
   const page = rows.slice(0, PAGE_SIZE);
   return {
     rows: page,

@@ -47,6 +47,12 @@ export function createMemoryModels() {
         record: toRecord(row),
       })),
 
+    findDistinct: async (name, projectId, field) => [
+      ...new Set(
+        findRows(name, { filter: { projectId } }).map(row => row[field]),
+      ),
+    ],
+
     async insert(name, row) {
       getTable(name).set(getRowKey(row), copyRow(row));
     },

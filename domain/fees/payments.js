@@ -47,6 +47,7 @@ export const payments = defineEntity({
           }))
         : undefined,
     },
+    searchTerms: search ? [search] : undefined,
     sort: ['at', 'id'],
     isDescending: true,
   }),

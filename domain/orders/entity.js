@@ -13,7 +13,7 @@ import {
   ORDER_TYPES,
   STATUS_GROUPS,
 } from './rules.js';
-import { buildSearchFilters } from './search.js';
+import { buildSearchFilters, listSearchTerms } from './search.js';
 
 const READER_ROLES = {
   repair: ['repair'],
@@ -70,11 +70,13 @@ export const orders = defineEntity({
     const filter = {
       ...fields,
       createdAt: { lt: createdBefore },
-      and: search ? buildSearchFilters(search, member) : undefined,
+      or: search ? buildSearchFilters(search, member) : undefined,
     };
+    const searchTerms = search ? listSearchTerms(search) : undefined;
     if (!statusGroup || statusGroup === 'done') {
       return {
         filter: { ...filter, status: { in: STATUS_GROUPS[statusGroup] } },
+        searchTerms,
         sort: ['createdAt', 'id'],
         isDescending: true,
       };
@@ -87,6 +89,7 @@ export const orders = defineEntity({
         nearDueAt: statusGroup === 'supervision' ? { lt: now } : undefined,
         dueAt: statusGroup === 'overdue' ? { lt: now } : undefined,
       },
+      searchTerms,
       sort: ['dueAt', 'id'],
     };
   },

@@ -7,11 +7,16 @@ const PHONE_SEARCH_PATTERN = /^[\d\s+()-]{5,}$/;
 export const getPhoneDigits = phoneText =>
   extractDigits(phoneText ?? '') || null;
 
-/** Lists the filters that a match satisfies. A resident matches only for those who may read them. */
+const getSearchedDigits = search =>
+  PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) && getPhoneDigits(search);
+
+export const listSearchTerms = search => [
+  ...new Set([search, getSearchedDigits(search) || search]),
+];
+
+/** Lists the filters of which a match satisfies one. A resident matches only for those who may read them. */
 export function buildSearchFilters(search, member) {
-  const digits =
-    PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) &&
-    getPhoneDigits(search);
+  const digits = getSearchedDigits(search);
   const residentFilter = {
     or: digits
       ? [{ residentPhoneDigits: { contains: digits } }]
@@ -20,16 +25,8 @@ export function buildSearchFilters(search, member) {
       ? undefined
       : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
   };
-  const indexFilters = [search, digits]
-    .filter(Boolean)
-    .map(text => ({ searchText: { mayContain: text } }));
   return [
-    { or: indexFilters },
-    {
-      or: [
-        ...buildContainsFilters(['number', 'title', 'locationText'], search),
-        residentFilter,
-      ],
-    },
+    ...buildContainsFilters(['number', 'title', 'locationText'], search),
+    residentFilter,
   ];
 }

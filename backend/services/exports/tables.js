@@ -57,7 +57,8 @@ export function createRecordTable(
       ...column,
     }),
   );
-  const query = entity.buildListQuery(parameters, {
+  // An index search would find every match again for each page.
+  const { searchTerms, ...query } = entity.buildListQuery(parameters, {
     member,
     project,
     now: clock.getNow(),
