@@ -56,11 +56,13 @@ export function encodeColumns(root) {
   }));
   const uuids = [];
   const arrayLiterals = [];
-  // `{ number, column }` by literal, where `column` is the last one that held it.
+  // `{ literal, number, column }` by literal, where `column` is the one to copy it from.
   const uses = new Map();
 
   function addLiteral(column, literal) {
-    const use = uses.get(literal);
+    const { latest } = column;
+    const use =
+      latest && latest.literal === literal ? latest : uses.get(literal);
     if (use) {
       const isCopy =
         typeof literal === 'string' &&
@@ -76,22 +78,45 @@ export function encodeColumns(root) {
         typeof literal === 'string' && LOWERCASE_UUID.test(literal);
       (isUuid ? uuids : column.literals).push(literal);
       column.tokens.push(isUuid ? NEW_UUID : NEW_LITERAL);
-      column.latest = { number: FIRST_LITERAL_NUMBER + uses.size, column };
+      column.latest = {
+        literal,
+        number: FIRST_LITERAL_NUMBER + uses.size,
+        column,
+      };
       uses.set(literal, column.latest);
     }
   }
 
-  function getObjectLiteral({ shapes }, keys) {
+  function getShape({ shapes }, keys) {
     let shape = shapes.find(
       known =>
         known.keys.length === keys.length &&
         known.keys.every((key, index) => key === keys[index]),
     );
     if (!shape) {
-      shape = { keys, literal: Object.fromEntries(keys.map(key => [key, 0])) };
+      const literal = Object.fromEntries(keys.map(key => [key, 0]));
+      shape = { keys, literal, fieldColumns: [] };
       shapes.push(shape);
     }
-    return shape.literal;
+    return shape;
+  }
+
+  function addObject(column, object) {
+    const keys = [];
+    const values = [];
+    for (const key in object) {
+      const value = object[key];
+      if (value !== undefined) {
+        keys.push(key);
+        values.push(value);
+      }
+    }
+    const { literal, fieldColumns } = getShape(column, keys);
+    addLiteral(column, literal);
+    for (let index = 0; index < keys.length; index++) {
+      fieldColumns[index] ??= getColumn(column, keys[index]);
+      addValue(fieldColumns[index], values[index]);
+    }
   }
 
   function addValue(column, value) {
@@ -99,9 +124,7 @@ export function encodeColumns(root) {
       addLiteral(column, (arrayLiterals[value.length] ??= [value.length]));
       value.forEach(item => addValue(getColumn(column, ARRAY_ITEMS), item));
     } else if (typeof value === 'object' && value !== null) {
-      const keys = Object.keys(value).filter(key => value[key] !== undefined);
-      addLiteral(column, getObjectLiteral(column, keys));
-      keys.forEach(key => addValue(getColumn(column, key), value[key]));
+      addObject(column, value);
     } else {
       addLiteral(column, value);
     }
