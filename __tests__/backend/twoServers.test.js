@@ -91,7 +91,7 @@ describe('two server processes on one database', { timeout: 600_000 }, () => {
   it('store one set of job results when both run the jobs beside cron', async () => {
     const { manager, project } = await first.createCommunity();
     const occurredAt = addMilliseconds(first.clock.getNow(), -40 * DAY_MS);
-    await manager.post('/orders', { ...ORDER, occurredAt });
+    await manager.post('/orders', { ...ORDER, priority: 'normal', occurredAt });
     await manager.post('/devices', {
       code: 'P-1',
       name: 'Pump',

@@ -8,7 +8,8 @@ import {
   textField,
 } from '../core/fields.js';
 import { takeDailySerial } from '../core/sequences.js';
-import { getDeadlineFields } from './deadlines.js';
+import { findMemberIds } from '../projects/members.js';
+import { getDeadlineFields, remindOfOrder } from './deadlines.js';
 import { applyOrderEvent, createEvent, insertEvent } from './events.js';
 import {
   canChangePriority,
@@ -71,20 +72,28 @@ export function* insertOrder(
   const serial = yield* takeDailySerial(context, 'order');
   const event = createEvent(context, id, { kind: 'create', photoKeys });
   const order = records.insert('orders', {
+    creatorId: actor.id,
     ...INITIAL_FIELDS,
     ...details,
     ...getDeadlineFields(at, details.priority),
     id,
     number: serial && project.orderPrefix + serial,
     residentPhoneDigits: getPhoneDigits(details.residentPhone),
-    creatorId: actor.id,
     statusChangedAt: at,
     photoKeys: event.photoKeys,
     events: [event],
   });
-  return assigneeId
-    ? yield* applyOrderEvent(context, order, { kind: 'assign', assigneeId })
-    : order;
+  if (assigneeId) {
+    return yield* applyOrderEvent(context, order, {
+      kind: 'assign',
+      assigneeId,
+    });
+  }
+  if (order.priority === 'urgent') {
+    const dispatcherIds = yield* findMemberIds(context, ['manager', 'service']);
+    remindOfOrder(context, dispatcherIds, 'urgent', order);
+  }
+  return order;
 }
 
 export const createOrder = defineCommand({

@@ -6,6 +6,7 @@ import { deriveId } from '../core/ids.js';
 export const MAX_READ_COUNT = 500;
 
 export const REMINDER_KINDS = [
+  'urgent',
   'assign',
   'reassign',
   'cancel',

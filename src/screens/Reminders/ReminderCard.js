@@ -13,8 +13,10 @@ import { useMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useAppStore, useWorkspace } from '../../store/context.js';
 import { formatSubject } from '../Checks/checkText.js';
+import { selectIsUnread } from './useUnreadReminders.js';
 
 const KIND_ICONS = {
+  urgent: { name: 'warning', tone: 'red' },
   assign: { name: 'person-add', tone: 'violet' },
   reassign: { name: 'swap-horizontal', tone: 'grey' },
   cancel: { name: 'close-circle', tone: 'grey' },
@@ -35,7 +37,9 @@ export default function ReminderCard({ reminder }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const getMemberName = useMemberName();
-  const { kind, details, text, actorId, readAt } = reminder;
+  const { kind, details, text, actorId } = reminder;
+  const actorName = actorId && getMemberName(actorId);
+  const isUnread = useAppStore(state => selectIsUnread(state, reminder));
   // A schedule's tasks share one name, and differ only in their device or area.
   const subject = useAppStore(({ records }) => {
     const task =
@@ -44,7 +48,7 @@ export default function ReminderCard({ reminder }) {
   });
   const openReminder = useAction(async () => {
     openRecord(reminder.entity, reminder.recordId);
-    if (!readAt) {
+    if (isUnread) {
       await workspace.dispatch(markRemindersRead, {
         payload: { ids: [reminder.id] },
       });
@@ -62,18 +66,16 @@ export default function ReminderCard({ reminder }) {
             <AppText variant="strong">
               {t(`reminderKinds.${kind}`, { replace: details })}
             </AppText>
-            {!readAt && <Badge tone="blue" label={t('reminders.unread')} />}
+            {isUnread && <Badge tone="blue" label={t('reminders.unread')} />}
           </Row>
           {subject ? <AppText>{subject}</AppText> : null}
-          {text && text !== subject ? (
+          {text && text !== subject && text !== actorName ? (
             <AppText variant="detail" numberOfLines={3}>
               {text}
             </AppText>
           ) : null}
           <Row gap={4} wraps>
-            {actorId && (
-              <AppText variant="caption">{getMemberName(actorId)} ·</AppText>
-            )}
+            {actorName && <AppText variant="caption">{actorName} ·</AppText>}
             <RecentTime instant={reminder.createdAt} />
           </Row>
         </View>

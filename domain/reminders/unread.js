@@ -1,0 +1,32 @@
+import { isTaskOpen } from '../checks/rules.js';
+import { isOrderOpen } from '../orders/rules.js';
+
+/** An order that returns to `status` causes a new reminder, so the earlier one stays read. */
+const requireStatus = status => (order, reminder) =>
+  order.status === status && order.statusChangedAt <= reminder.createdAt;
+
+// By reminder kind: whether the record still needs the action that the reminder asks for.
+const PENDING_PREDICATES = {
+  urgent: requireStatus('New'),
+  assign: requireStatus('Assigned'),
+  reject: requireStatus('InProgress'),
+  complete: requireStatus('Completed'),
+  'near-due': isOrderOpen,
+  overdue: isOrderOpen,
+  'patrol-due': ({ startedAt }) => !startedAt,
+  'check-assign': isTaskOpen,
+  'check-overdue': isTaskOpen,
+  'payment-exception': ({ status }) => status === 'open',
+};
+
+/**
+ * A reminder that asks for an action counts as read once anyone has taken it.
+ * `record` is the reminder's record, or undefined if the member no longer sees it.
+ */
+export function isReminderUnread(reminder, record) {
+  const isPending = PENDING_PREDICATES[reminder.kind];
+  return (
+    !reminder.readAt &&
+    (!isPending || (record !== undefined && isPending(record, reminder)))
+  );
+}
