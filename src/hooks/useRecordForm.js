@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { goBack } from '../navigation/navigate.js';
 import { useRecord, useWorkspace } from '../store/context.js';
 import { showToast } from '../store/toasts.js';
+import { pickChangedFields } from '../utils/changedFields.js';
 import { useForm } from './useForm.js';
 import { useRefusedItem } from './useRefusedItem.js';
 
@@ -33,7 +34,10 @@ export function useRecordForm({
     draftKey: !refusedItem && `${createCommand.entity}:${draftId}`,
     initialValues,
     toPayload,
-    async onSubmit(payload, { seenRecord }) {
+    async onSubmit(fields, { seenRecord }) {
+      const payload = seenRecord
+        ? pickChangedFields(fields, toPayload(toValues(seenRecord)))
+        : fields;
       await (refusedItem
         ? workspace.resend(localId, payload)
         : workspace.dispatch(id ? editCommand : createCommand, {

@@ -30,27 +30,20 @@ const PLAIN_FIELDS = [
 
 function toValues(device, timeZone) {
   const { lastMaintAt = null } = device;
-  const date = lastMaintAt?.includes('T')
-    ? toLocalDate(lastMaintAt, timeZone)
-    : lastMaintAt;
   return {
     ...Object.fromEntries(
       PLAIN_FIELDS.map(field => [field, device[field] ?? null]),
     ),
     maintIntervalDays: toNumberText(device.maintIntervalDays),
-    lastMaintAt: date,
     // A refused payload holds a typed date; only the record holds an instant.
-    storedMaintDate: date === lastMaintAt ? null : date,
+    lastMaintAt: lastMaintAt?.includes('T')
+      ? toLocalDate(lastMaintAt, timeZone)
+      : lastMaintAt,
   };
 }
 
-// Completing maintenance sets `lastMaintAt` without a new version, so an untouched date is not sent over it.
 const toPayload = values => ({
   ...values,
-  lastMaintAt:
-    values.lastMaintAt === values.storedMaintDate
-      ? undefined
-      : values.lastMaintAt,
   maintIntervalDays: parseNumberText(
     values.maintIntervalDays,
     'maintIntervalDays',

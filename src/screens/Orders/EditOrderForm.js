@@ -11,13 +11,14 @@ import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useMember, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
+import { pickChangedFields } from '../../utils/changedFields.js';
 import { formatOrderNumber } from '../../utils/orderNumber.js';
 import OrderFields from './OrderFields.js';
 
 const FIELD_NAMES = Object.keys(editOrder.schema.fields);
 
-const pickFields = (source, names) =>
-  Object.fromEntries(names.map(name => [name, source[name]]));
+const pickDetails = source =>
+  Object.fromEntries(FIELD_NAMES.map(name => [name, source[name]]));
 
 /** Sends only the changed fields. `localId` names a refused edit to correct and resend. */
 export default function EditOrderForm({ order, localId }) {
@@ -26,7 +27,7 @@ export default function EditOrderForm({ order, localId }) {
   const member = useMember();
   const refusedItem = useRefusedItem(localId);
   const isEditable = canEditOrder(order, member);
-  const details = pickFields(order, FIELD_NAMES);
+  const details = pickDetails(order);
   const form = useForm({
     draftKey: !refusedItem && `editOrder:${order.id}`,
     // `seen` and `version` are part of the draft, so a restored one still detects a colleague's edit.
@@ -36,11 +37,7 @@ export default function EditOrderForm({ order, localId }) {
       seen: details,
       version: order.version,
     },
-    toPayload: values =>
-      pickFields(
-        values,
-        FIELD_NAMES.filter(name => values[name] !== values.seen[name]),
-      ),
+    toPayload: values => pickChangedFields(pickDetails(values), values.seen),
     async onSubmit(payload, { version, seen }) {
       if (refusedItem) {
         await workspace.resend(localId, payload);

@@ -23,6 +23,7 @@ import { useRefusedItem } from '../../hooks/useRefusedItem.js';
 import { goBack } from '../../navigation/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
+import { pickChangedFields } from '../../utils/changedFields.js';
 import CheckpointsField from './CheckpointsField.js';
 import RouteLabels from './RouteLabels.js';
 
@@ -59,7 +60,7 @@ function RouteForm({ route, refusedItem }) {
   const form = useForm({
     draftKey: !refusedItem && `route:${route?.id ?? 'new'}`,
     initialValues: {
-      ...toValues(refusedItem?.payload ?? route ?? EMPTY_ROUTE),
+      ...toValues({ ...EMPTY_ROUTE, ...route, ...refusedItem?.payload }),
       base: { route, savedText },
     },
     toPayload: values => ({
@@ -69,14 +70,20 @@ function RouteForm({ route, refusedItem }) {
         guardOptions.some(({ value }) => value === id),
       ),
     }),
-    async onSubmit({ base, ...payload }) {
+    async onSubmit({ base, ...fields }) {
+      const payload = base.route
+        ? pickChangedFields(fields, {
+            ...toValues(base.route),
+            times: base.route.times,
+          })
+        : fields;
       await (refusedItem
         ? workspace.resend(refusedItem.localId, payload)
         : workspace.dispatch(route ? editRoute : createRoute, {
             recordId: route?.id,
             // Replacing a label raises the version without changing a field of this form.
-            version:
-              base.savedText === savedText ? undefined : base.route.version,
+            version: (base.savedText === savedText ? route : base.route)
+              ?.version,
             seenFields: base.route,
             payload,
           }));

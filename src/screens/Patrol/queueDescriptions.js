@@ -38,8 +38,9 @@ export const QUEUE_DESCRIPTIONS = [
         guardIds.map(id => formatMemberName(records.members.get(id))),
       ),
     }),
-    editItem({ localId, payload, seenRecord }) {
-      const isFromEditor = Boolean(payload.checkpoints);
+    editItem({ op, localId, payload, seenRecord }) {
+      const isFromEditor =
+        op !== 'replaceCheckpointLabel' && payload.isArchived === undefined;
       if (isFromEditor) {
         openScreen('RouteEditor', {
           localId,
