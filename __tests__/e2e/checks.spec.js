@@ -250,6 +250,9 @@ test('a manager copies a checklist, schedules it and assigns its task', async ({
   await page.goto('schedules');
   await getButton(page, 'New schedule').click();
   await getButton(page, /^Checklist:/).click();
+  await chooseOption(page, /Grounds quality check/);
+  await expect(getButton(page, /^Area:/)).toBeVisible();
+  await getButton(page, /^Checklist:/).click();
   await chooseOption(page, /Night round/);
   await chooseOption(page, 'Category');
   await getButton(page, /^Category:/).click();
@@ -269,4 +272,30 @@ test('a manager copies a checklist, schedules it and assigns its task', async ({
       ),
     )
     .toMatchObject([{ items: [{}, { min: 0.25, max: 1 }, {}, {}, {}] }]);
+});
+
+test('a device shows its last reading offline after the check has left the cache', async ({
+  server,
+  community: { manager, technician },
+  openApp,
+}) => {
+  const occurredAt = getDaysAgo(server, 40);
+  const device = await manager.post('/devices', { ...PUMP, occurredAt });
+  const task = await createTask(manager, { deviceId: device.id, occurredAt });
+  await requestCompletion(
+    technician,
+    task,
+    { 1: { value: '0.45' } },
+    { occurredAt },
+  );
+  const page = await openApp(technician, { path: 'devices' });
+  await expect(getText(page, PUMP.name)).toBeVisible();
+  await setOffline(page, true);
+  await getText(page, PUMP.name).click();
+  await expect(
+    page.getByRole('img', {
+      name: 'Pressure · Latest 0.45 MPa · Allowed: 0.3 to 0.6',
+    }),
+  ).toBeVisible();
+  await expect(getText(page, task.name)).toBeHidden();
 });

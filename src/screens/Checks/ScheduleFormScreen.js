@@ -13,7 +13,7 @@ import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
 import { useAreaOptions } from '../../hooks/useAreaOptions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useRecord } from '../../store/context.js';
+import { useRecordMap } from '../../store/context.js';
 import {
   useCategoryOptions,
   useDeviceOptions,
@@ -52,8 +52,9 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
     toValues,
     toPayload,
   });
-  const { templateId, frequency, scope, deviceIds, areaId } = form.values;
-  const template = useRecord('templates', templateId);
+  const { templateId, frequency, scope, deviceIds, category, areaId } =
+    form.values;
+  const templates = useRecordMap('templates');
   const bindField = name => ({
     form,
     name,
@@ -72,6 +73,14 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
     area: { ...bindField('areaId'), options: useAreaOptions(areaId) },
   };
   const scopeField = scopeFields[scope];
+
+  function setDefaultScope(selectedId) {
+    if (deviceIds.length === 0 && !category && !areaId) {
+      const { kind } = templates.get(selectedId);
+      form.setValue('scope', kind === 'quality' ? 'area' : 'devices');
+    }
+  }
+
   return (
     <RecordFormScreen
       form={form}
@@ -83,6 +92,7 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
           name="templateId"
           label={t('checks.fields.templateId')}
           options={useTemplateOptions(SCHEDULED_KINDS)}
+          onSelect={setDefaultScope}
         />
         <ChipField
           {...bindField('scope')}
@@ -100,7 +110,10 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
               : t(`schedules.noOptions.${scope}`)
           }
         />
-        <CheckAssigneeField form={form} kind={template?.kind} />
+        <CheckAssigneeField
+          form={form}
+          kind={templates.get(templateId)?.kind}
+        />
       </Card>
       <Card>
         <ChipField
