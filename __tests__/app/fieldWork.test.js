@@ -93,7 +93,7 @@ test('a clerk signs in, and an order photographed offline reaches the server', a
   await waitFor(async () => expect(await photoStore.listKeys()).toEqual([]));
 });
 
-test('a guard allows location and walks a patrol', async () => {
+test('a guard allows location and the camera, and walks a patrol', async () => {
   const { path } = await createTestRun(community, {
     checkpoints: CHECKPOINTS.slice(0, 1),
   });
@@ -114,6 +114,15 @@ test('a guard allows location and walks a patrol', async () => {
   emitPosition(CHECKPOINTS[0]);
   await pressButton(/^Check in/);
   await screen.findByText('100%');
+
+  setPermissionResults({ CAMERA: 'denied' });
+  setPickerResponse({ assets: [createPickedAsset()] });
+  await pressButton('Add photo');
+  await screen.findByText('Allow the camera');
+  setPermissionResults();
+  await pressButton('Continue');
+  await screen.findByLabelText('Photo 1 of 1');
+
   setStepSamples(
     [{ from: Date.now() - 60_000, to: Date.now() + 600_000, count: 420 }],
     420,
@@ -124,6 +133,7 @@ test('a guard allows location and walks a patrol', async () => {
       status: 'done',
       coveragePct: 100,
       steps: 420,
+      checkIns: [{ photoKey: expect.any(String) }],
     }),
   );
   expect(RNCGeolocation.stopObserving).toHaveBeenCalledTimes(1);

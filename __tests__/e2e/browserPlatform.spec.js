@@ -5,6 +5,7 @@ import {
   getButton,
   getText,
   openTab,
+  setOffline,
   test,
 } from './support/fixtures.js';
 
@@ -91,4 +92,21 @@ test('leaving a changed form asks first, and a saved one does not', async ({
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Work areas')).toBeVisible();
   await expect(getText(page, 'Riverside Court')).toBeVisible();
+});
+
+test('a page that failed to download code reloads once the network returns', async ({
+  community,
+  openApp,
+}) => {
+  const { path } = await createTestRun(community);
+  await community.guard.post(`${path}/start`);
+  const page = await openApp(community.guard);
+  const chunkPattern = '**/assets/ActiveRunCard-*';
+  await page.route(chunkPattern, route => route.abort());
+  await page.reload();
+  await setOffline(page, true);
+  await expect(getButton(page, /^On patrol/)).toBeHidden();
+  await page.unroute(chunkPattern);
+  await setOffline(page, false);
+  await expect(getButton(page, /^On patrol/)).toBeVisible();
 });
