@@ -14,22 +14,25 @@ import { openScreen } from '../../navigation/navigate.js';
 import { useMember, useRecordMap } from '../../store/context.js';
 import { formatMonth } from '../../utils/dates.js';
 
+/** A clerk without units of their own counts those that have no collector. */
 function summarizeBills(bills, member, period) {
-  const unitIds = new Set();
+  const ownUnitIds = new Set();
+  const unassignedUnitIds = new Set();
   const totals = { billedCents: 0, paidCents: 0 };
   for (const bill of bills.values()) {
-    if (
-      isBillOpen(bill) &&
-      (isManager(member) || bill.collectorId === member.id)
-    ) {
-      unitIds.add(bill.unitId);
+    if (isBillOpen(bill)) {
+      if (isManager(member) || bill.collectorId === member.id) {
+        ownUnitIds.add(bill.unitId);
+      } else if (!bill.collectorId) {
+        unassignedUnitIds.add(bill.unitId);
+      }
     }
     if (bill.period === period && bill.status !== 'void') {
       totals.billedCents += bill.amountCents;
       totals.paidCents += bill.paidCents;
     }
   }
-  return { ...totals, unitCount: unitIds.size };
+  return { ...totals, unitCount: ownUnitIds.size || unassignedUnitIds.size };
 }
 
 export default function CollectionCard() {

@@ -35,6 +35,7 @@ export default function HandoverSheet({
     });
   const form = useForm({
     draftKey: `handover:${collectorId}`,
+    initialValues: { countedCents: expectedCents === 0 ? '0' : '' },
     toPayload: values => ({
       collectorId,
       expectedCents,
