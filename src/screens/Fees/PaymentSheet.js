@@ -31,6 +31,7 @@ import { joinParts } from '../../utils/text.js';
 import AmountField from './AmountField.js';
 import AmountRow from './AmountRow.js';
 import { formatCharge, listMethodOptions } from './feeText.js';
+import OpenExceptionNote from './OpenExceptionNote.js';
 import { useOpenBills } from './useOpenBills.js';
 
 function parseAmount(values, bills, project) {
@@ -104,6 +105,7 @@ export default function PaymentSheet({ unit, bill, onClose }) {
         label={t('fees.fields.balance')}
         value={formatAmount(balanceCents, project)}
       />
+      <OpenExceptionNote unitId={unit.id} />
       <AmountField
         form={form}
         hint={

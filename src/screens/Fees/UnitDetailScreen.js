@@ -27,6 +27,7 @@ import BillStatusBadge from './BillStatusBadge.js';
 import { formatVisit } from './feeText.js';
 import HistoryCard from './HistoryCard.js';
 import MoneyRow from './MoneyRow.js';
+import OpenExceptionNote from './OpenExceptionNote.js';
 import PaymentsCard from './PaymentsCard.js';
 import PaymentSheet from './PaymentSheet.js';
 import UnitActionSheet from './UnitActionSheet.js';
@@ -93,6 +94,7 @@ function UnitDetail({ unit }) {
             {formatAmount(balanceCents, project)}
           </AppText>
         </View>
+        <OpenExceptionNote unitId={unit.id} />
         <InfoRow icon="person-outline" text={unit.ownerName} />
         <InfoRow
           icon="resize-outline"
