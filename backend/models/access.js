@@ -20,8 +20,9 @@ function prepareRead(schema, parts, userJoins, userKeyType) {
     part,
     schema[name],
   ]);
+  // pg builds an object of the column names for each statement, so they share one.
   const columns = tables.flatMap(([, table]) =>
-    table.recordColumns.map(({ sql }) => `${table.name}.${sql}`),
+    table.recordColumns.map(({ sql }) => `${table.name}.${sql} AS _`),
   );
   const text = `SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current`;
   const parameterTypes = [userKeyType, 'uuid', 'text'];

@@ -7,7 +7,7 @@ const MAX_BATCH_SIZE = 32;
  * `runBatch(items)`, which resolves to their results. No result is kept. After a refusal each
  * item runs alone, so that only its own request fails.
  */
-export function createBatcher(runBatch) {
+export function createBatcher(runBatch, maxBatchSize = MAX_BATCH_SIZE) {
   // Keys are forms of statements, so they are few. Deleting entries at this rate would keep each
   // finished request reachable from the Map's discarded tables until a full garbage collection.
   const loaders = new Map();
@@ -23,7 +23,7 @@ export function createBatcher(runBatch) {
   const createLoader = () =>
     new DataLoader(runIsolated, {
       cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
+      maxBatchSize,
       batchScheduleFn: setImmediate,
     });
 

@@ -3,6 +3,8 @@ import { buildStatement, compileInsert } from './querySql.js';
 
 // A larger change set would delay the others in its batch.
 const MAX_BATCHED_WRITE_COUNT = 20;
+// A statement uses one core of PostgreSQL, and its requests leave this process idle meanwhile.
+const MAX_BATCHED_PROJECT_COUNT = 5;
 
 // Updates sort before inserts, so that a new row can take a unique value that an updated row releases.
 const getGroupKey = ({ table, isInsert }) => `${Number(isInsert)}:${table}`;
@@ -64,7 +66,7 @@ export function createCommitter(execute, schema) {
       rows.some(([projectId]) => projectId === writes[0].row.projectId),
     );
   }
-  const commitInBatch = createBatcher(runCommits);
+  const commitInBatch = createBatcher(runCommits, MAX_BATCHED_PROJECT_COUNT);
 
   return async changeSet =>
     changeSet.sequence && changeSet.writes.length <= MAX_BATCHED_WRITE_COUNT

@@ -33,8 +33,8 @@ function describeTable(row) {
     insertList: columns.map(({ sql }) => sql).join(),
     inputList: columns.map(({ field, type }) => `"${field}" ${type}`).join(),
     upsertClause: `ON CONFLICT (project_id, id) DO UPDATE SET ${assignments}, audience = excluded.audience,
-      past_audience = CASE WHEN ${row.name}.past_audience @> excluded.audience THEN ${row.name}.past_audience
-        ELSE ARRAY(SELECT DISTINCT unnest(${row.name}.past_audience || excluded.audience)) END`,
+      past_audience = ${row.name}.past_audience
+        || ARRAY(SELECT tag FROM (SELECT unnest(excluded.audience) AS tag) AS tags WHERE tag <> ALL (${row.name}.past_audience))`,
   };
 }
 
