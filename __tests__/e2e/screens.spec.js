@@ -4,6 +4,7 @@ import {
   readLastPasscode,
   sendMemberChange,
 } from '../support/accounts.js';
+import { createOrderInStatus } from '../support/orders.js';
 import { SCREEN_VISITS } from '../support/screenVisits.js';
 import {
   DESK_VIEWPORT,
@@ -48,6 +49,28 @@ async function auditVisit(page, name, visit) {
     await expect(sheet).toBeHidden();
   }
 }
+
+/** The number of lines that the text of `locator` takes. */
+const countLines = locator =>
+  locator.evaluate(element => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size;
+  });
+
+test('Reports keeps its words whole at 320 px with a zoom of 130%', async ({
+  community,
+  openApp,
+}) => {
+  await createOrderInStatus(community, 'Assigned');
+  const page = await openApp(community.manager, {
+    path: 'reports',
+    viewport: { width: Math.round(320 / 1.3), height: 540 },
+  });
+  const table = page.getByRole('group', { name: 'Workload by assignee' });
+  expect(await countLines(table.getByText('Rejections').first())).toBe(1);
+  expect(await countLines(getText(page, 'Refresh'))).toBe(1);
+});
 
 for (const viewport of VIEWPORTS) {
   for (let index = 0; index < SCREEN_NAMES.length; index += SCREENS_PER_TEST) {

@@ -4,17 +4,10 @@ import { COLORS, RADII } from '../constants/theme.js';
 import AppText from './AppText.js';
 
 /** A control with its label above, and its error or hint below. */
-export default function Field({
-  label,
-  isOptional,
-  hint,
-  error,
-  containerStyle,
-  children,
-}) {
+export default function Field({ label, isOptional, hint, error, children }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       {label && (
         <AppText variant="label">
           {isOptional ? t('common.optional', { label }) : label}

@@ -7,17 +7,17 @@ import Button from './Button.js';
 
 /** Ends a list with the state of its older records. `history` comes from useHistoryPages. */
 export default function HistoryFooter({
-  history: { hasMore, isLoading, error, loadMore },
+  history: { hasMore, isLoadingMore, error, loadMore },
   style,
 }) {
   const { t } = useTranslation();
   const isOnline = useAppStore(state => state.isOnline);
-  if (!hasMore && !isLoading && !error) {
+  if (!hasMore && !isLoadingMore && !error) {
     return null;
   }
   return (
     <View style={[styles.footer, style]}>
-      {isLoading && (
+      {isLoadingMore && (
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={COLORS.action}

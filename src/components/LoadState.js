@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { COLORS } from '../constants/theme.js';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { COLORS, GAP } from '../constants/theme.js';
 import { describeError } from '../utils/errorText.js';
+import AppText from './AppText.js';
 import Button from './Button.js';
 import EmptyState from './EmptyState.js';
 
@@ -15,12 +16,16 @@ export default function LoadState({ error, onRetry }) {
   const { t } = useTranslation();
   if (!error) {
     return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={COLORS.action}
-        style={styles.spinner}
-      />
+      <View style={styles.loading}>
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={COLORS.action}
+        />
+        <AppText aria-hidden color={COLORS.detail}>
+          {t('common.loading')}
+        </AppText>
+      </View>
     );
   }
   const { icon = 'alert-circle-outline', titleKey = 'states.failed' } =
@@ -39,4 +44,6 @@ export default function LoadState({ error, onRetry }) {
   );
 }
 
-const styles = StyleSheet.create({ spinner: { paddingVertical: 48 } });
+const styles = StyleSheet.create({
+  loading: { alignItems: 'center', gap: GAP, paddingVertical: 48 },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from './AppText.js';
 import Card from './Card.js';
 import HistoryFooter from './HistoryFooter.js';
@@ -17,13 +18,14 @@ export default function PagedCard({
   renderRow,
   ...cardProps
 }) {
+  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(initialRowCount);
   const isEmpty = rows.length === 0;
   if (isEmpty && !emptyText) {
     return null;
   }
   const combinedHistory = {
-    isLoading: isEmpty && histories.some(({ isLoading }) => isLoading),
+    isLoadingMore: histories.some(({ isLoadingMore }) => isLoadingMore),
     hasMore: rows.length > rowCount || histories.some(({ hasMore }) => hasMore),
     error: histories.find(({ error }) => error)?.error,
     loadMore() {
@@ -36,8 +38,12 @@ export default function PagedCard({
   return (
     <Card {...cardProps}>
       {rows.slice(0, rowCount).map(renderRow)}
-      {isEmpty && !combinedHistory.isLoading && (
-        <AppText variant="detail">{emptyText}</AppText>
+      {isEmpty && (
+        <AppText variant="detail">
+          {histories.some(({ isLoading }) => isLoading)
+            ? t('common.loading')
+            : emptyText}
+        </AppText>
       )}
       <HistoryFooter history={combinedHistory} />
     </Card>

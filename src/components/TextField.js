@@ -9,13 +9,12 @@ export default function TextField({
   label,
   isOptional,
   hint,
-  containerStyle,
   style,
   ...props
 }) {
   const error = form.getError(name);
   return (
-    <Field {...{ label, isOptional, hint, error, containerStyle }}>
+    <Field {...{ label, isOptional, hint, error }}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

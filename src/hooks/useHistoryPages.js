@@ -64,6 +64,7 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
 
   return {
     isLoading: isEnabled && !current,
+    isLoadingMore: isEnabled && !current && Boolean(currentRequest),
     hasMore: Boolean(current?.nextCursor && !current.error),
     error: current?.error,
     loadMore,

@@ -1,4 +1,3 @@
-import { MAX_SELECTED_COUNT } from '@estatecrew/domain/fees/collectors.js';
 import {
   BILL_STATUSES,
   getBalanceCents,
@@ -6,12 +5,14 @@ import {
 } from '@estatecrew/domain/fees/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useProject, useRecordMap } from '../../store/context.js';
 import { formatShortMonth } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
-import AssignCollectorSheet from './AssignCollectorSheet.js';
+import {
+  createAssignAction,
+  createCollectorColumn,
+} from './collectorTableParts.js';
 import BillStatusBadge from './BillStatusBadge.js';
 import { findUnitLabel } from './feeText.js';
 import VoidBillsSheet from './VoidBillsSheet.js';
@@ -52,12 +53,7 @@ function useBillColumns() {
         priority: 1,
         getText: bill => bill.item,
       },
-      {
-        name: 'collector',
-        width: 130,
-        getText: ({ collectorId }) =>
-          collectorId && formatMemberName(members.get(collectorId)),
-      },
+      createCollectorColumn(members),
       {
         name: 'status',
         width: 110,
@@ -80,19 +76,9 @@ export function useBillTable() {
     onOpen: ({ id }) => openRecord('bills', id),
     bulkActions: [
       {
-        label: t('commands.assignCollector'),
-        icon: 'person-add-outline',
-        tone: 'violet',
-        maxCount: MAX_SELECTED_COUNT,
+        ...createAssignAction('billIds'),
         isAllowed: isBillOpen,
         requirement: t('desk.bills.assignRequirement'),
-        renderSheet: ({ records, onDone, onClose }) => (
-          <AssignCollectorSheet
-            billIds={records.map(({ id }) => id)}
-            onAssigned={onDone}
-            onClose={onClose}
-          />
-        ),
       },
       {
         label: t('desk.bills.void'),

@@ -1,13 +1,14 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
-import { MAX_SELECTED_COUNT } from '@estatecrew/domain/fees/collectors.js';
 import { formatUnitLabel } from '@estatecrew/domain/fees/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../navigation/navigate.js';
 import { useMember, useProject, useRecordMap } from '../../store/context.js';
 import { formatAmount, formatNumberInput } from '../../utils/money.js';
-import AssignCollectorSheet from './AssignCollectorSheet.js';
+import {
+  createAssignAction,
+  createCollectorColumn,
+} from './collectorTableParts.js';
 import { usePrintNotices } from './usePrintNotices.js';
 
 const MAX_NOTICE_COUNT = 500;
@@ -39,12 +40,7 @@ function useUnitColumns(balances) {
           priority: 1,
           getText: unit => unit.ownerPhone,
         },
-        {
-          name: 'collector',
-          width: 140,
-          getText: ({ collectorId }) =>
-            collectorId && formatMemberName(members.get(collectorId)),
-        },
+        createCollectorColumn(members),
         {
           name: 'floorAreaM2',
           width: 160,
@@ -82,19 +78,7 @@ export function useUnitTable(balances) {
         requirement: t('desk.units.noticeRequirement'),
         run: usePrintNotices(),
       },
-      isManager(useMember()) && {
-        label: t('commands.assignCollector'),
-        icon: 'person-add-outline',
-        tone: 'violet',
-        maxCount: MAX_SELECTED_COUNT,
-        renderSheet: ({ records, onDone, onClose }) => (
-          <AssignCollectorSheet
-            unitIds={records.map(({ id }) => id)}
-            onAssigned={onDone}
-            onClose={onClose}
-          />
-        ),
-      },
+      isManager(useMember()) && createAssignAction('unitIds'),
     ],
   };
 }

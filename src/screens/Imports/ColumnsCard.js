@@ -1,13 +1,11 @@
 import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import ChipGroup from '../../components/ChipGroup.js';
+import FieldRow from '../../components/FieldRow.js';
 import Note from '../../components/Note.js';
-import Row from '../../components/Row.js';
 import SelectField from '../../components/SelectField.js';
-import { GAP } from '../../constants/theme.js';
 import { formatList } from '../../utils/text.js';
 import { describeRowError, getFieldLabel } from './importText.js';
 
@@ -51,7 +49,7 @@ export default function ColumnsCard({
 
   return (
     <Card title={t('imports.columns')} icon="swap-horizontal">
-      <Row wraps isSpread gap={0} style={styles.grid}>
+      <FieldRow>
         {fields.map(({ field, header, isRequired }) => (
           <SelectField
             key={field}
@@ -70,10 +68,9 @@ export default function ColumnsCard({
                 hint: sample,
               })),
             ]}
-            containerStyle={styles.field}
           />
         ))}
-      </Row>
+      </FieldRow>
       {unusedNames.length > 0 && (
         <AppText variant="detail" numberOfLines={3}>
           {t('imports.unusedColumns', {
@@ -97,8 +94,3 @@ export default function ColumnsCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', marginBottom: -GAP },
-  field: { width: '48%', marginBottom: GAP },
-});

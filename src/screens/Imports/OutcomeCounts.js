@@ -47,7 +47,7 @@ export default function OutcomeCounts({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '47%',
     paddingHorizontal: GAP,
     paddingVertical: 8,
     borderRadius: RADII.control,

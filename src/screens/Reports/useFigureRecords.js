@@ -52,6 +52,7 @@ export function useFigureRecords({ report, figure, dimension, key, from, to }) {
   return {
     records,
     isLoading,
+    isLoadingMore: isLoading && records.length > 0,
     error,
     hasMore: Boolean(cursor) && !error,
     loadMore: () =>
