@@ -7,6 +7,7 @@ const compressSnapshot = compression();
 // Each change is sent to all of its readers. These levels take a third of the time for a sixth more bytes.
 const compressChanges = compression({
   threshold: '8kb',
+  chunkSize: 64 * 1024,
   level: zlibConstants.Z_BEST_SPEED,
   brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
 });

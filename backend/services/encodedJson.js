@@ -10,6 +10,19 @@ export const decodeJson = json => JSON.parse(Buffer.from(json, 'latin1'));
 export const encodeObject = (key, json, fields) =>
   `{"${key}":${json},${encodeJson(fields).slice(1)}`;
 
+/** As `encodeObject`, from the `parts` of the JSON to a Buffer. V8 maps new memory for each long string. */
+export function encodeLargeObject(key, parts, fields) {
+  const allParts = [`{"${key}":`, ...parts, `,${encodeJson(fields).slice(1)}`];
+  const bytes = Buffer.allocUnsafe(
+    allParts.reduce((sum, part) => sum + part.length, 0),
+  );
+  allParts.reduce(
+    (offset, part) => offset + bytes.write(part, offset, 'latin1'),
+    0,
+  );
+  return bytes;
+}
+
 export function sendEncodedJson(response, json) {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', json.length);

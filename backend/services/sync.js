@@ -7,7 +7,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
-import { encodeJson, encodeObject } from './encodedJson.js';
+import { encodeJson, encodeLargeObject } from './encodedJson.js';
 import { findRecords } from './reads.js';
 import { compareChanges, listChangedEntities } from './recentChanges.js';
 import { encodeView } from './recordViews.js';
@@ -120,12 +120,18 @@ function parsePosition(cursor) {
   );
 }
 
+// Each of these two lists the parts of an object's encoded JSON.
+
 function encodeRowsAsLists(rowsByEntity, member) {
-  const lists = Object.entries(rowsByEntity).map(
-    ([name, rows]) =>
-      `"${name}":[${rows.map(row => encodeView(row, row.entity, member))}]`,
-  );
-  return `{${lists}}`;
+  const parts = [];
+  for (const [name, rows] of Object.entries(rowsByEntity)) {
+    parts.push(',', `"${name}":`);
+    rows.forEach((row, index) =>
+      parts.push(index === 0 ? '[' : ',', encodeView(row, row.entity, member)),
+    );
+    parts.push(']');
+  }
+  return ['{', ...parts.slice(1), '}'];
 }
 
 function encodeRowsAsColumns(rowsByEntity, member) {
@@ -133,7 +139,7 @@ function encodeRowsAsColumns(rowsByEntity, member) {
     name,
     rows.map(({ entity, record }) => presentRecord(entity, record, member)),
   ]);
-  return encodeJson(encodeColumns(Object.fromEntries(lists)));
+  return [encodeJson(encodeColumns(Object.fromEntries(lists)))];
 }
 
 /** Answers `GET /sync` in encoded `json`. With `resetRequired`, the page is the first of a new working set. */
@@ -179,7 +185,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     encoding === 'columns' && isSnapshot
       ? ['columns', encodeRowsAsColumns]
       : ['changes', encodeRowsAsLists];
-  const json = encodeObject(key, encodeRows(readableRows, member), {
+  const json = encodeLargeObject(key, encodeRows(readableRows, member), {
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),

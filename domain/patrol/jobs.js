@@ -13,8 +13,8 @@ export const schedulePatrolRuns = {
     const routes = yield* context.records.find('routes', {
       filter: { archivedAt: null },
     });
-    for (const route of routes) {
-      yield* scheduleRuns(context, route);
+    if (routes.length > 0) {
+      yield* scheduleRuns(context, ...routes);
     }
   },
 };

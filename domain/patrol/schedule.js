@@ -81,20 +81,14 @@ function refreshCopy({ records }, run, route) {
   });
 }
 
-/** On the server, makes the unstarted runs of the next two days match `route`. */
-export function* scheduleRuns(context, route) {
+function reconcileRuns(context, route, runs, { from, to }) {
   const { records, project, receivedAt: now } = context;
-  const from = addMilliseconds(now, -START_WINDOW_MS);
-  const to = addMilliseconds(now, HORIZON_MS);
   const timesById = new Map(
     listScheduledTimes(route, project.timeZone, from, to).map(scheduledAt => [
       deriveId('patrolRun', route.id, scheduledAt),
       scheduledAt,
     ]),
   );
-  const runs = yield* records.find('patrolRuns', {
-    filter: { routeId: route.id, scheduledAt: { gte: from, lte: to } },
-  });
   for (const run of runs) {
     const isExpected =
       (timesById.delete(run.id) || run.isExtra) && !route.archivedAt;
@@ -114,5 +108,21 @@ export function* scheduleRuns(context, route) {
     if (!route.archivedAt && (scheduledAt >= now || route.version === 1)) {
       insertRun(context, { ...copyRoute(route), id, scheduledAt });
     }
+  }
+}
+
+/** On the server, makes the unstarted runs of the next two days match `routes`. */
+export function* scheduleRuns(context, ...routes) {
+  const from = addMilliseconds(context.receivedAt, -START_WINDOW_MS);
+  const to = addMilliseconds(context.receivedAt, HORIZON_MS);
+  const runs = yield* context.records.find('patrolRuns', {
+    filter: {
+      routeId: { in: routes.map(({ id }) => id) },
+      scheduledAt: { gte: from, lte: to },
+    },
+  });
+  for (const route of routes) {
+    const routeRuns = runs.filter(({ routeId }) => routeId === route.id);
+    reconcileRuns(context, route, routeRuns, { from, to });
   }
 }

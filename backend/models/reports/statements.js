@@ -59,9 +59,11 @@ export function compileSummary(request) {
   const definition = DEFINITIONS[request.reportName];
   const { dimensions } = definition;
   const names = Object.keys(dimensions);
-  // Intervals would multiply the rollup's groups until its sort spills to disk.
+  // Intervals or assignees would multiply the rollup's groups until they spill to disk.
   const needsOwnScan = name =>
-    name === 'interval' || dimensions[name].join || dimensions[name].ranking;
+    ['interval', 'assignee'].includes(name) ||
+    dimensions[name].join ||
+    dimensions[name].ranking;
   return [
     compileRollup(
       definition,
