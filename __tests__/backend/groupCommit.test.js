@@ -196,6 +196,22 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     expect((await postOrder(clerk)).number).toMatch(/0003$/);
   });
 
+  it('sees a key or a removal that was committed after the request was authenticated', async () => {
+    const { manager, clerk, server } = fixture;
+    const { runCommand } = server.services.commands;
+    const request = { ...buildOrder(clerk), idempotencyKey: 'key' };
+    const knownAccess = await server.models.readAccess(request);
+    const reply = await runCommand(request);
+    const body = { ...ORDER_FIELDS, id: randomUUID() };
+    expect(await runCommand({ ...request, body, knownAccess })).toEqual(reply);
+
+    const { version } = await manager.get(`/members/${clerk.id}`);
+    await manager.patch(`/members/${clerk.id}`, { status: 'removed', version });
+    await expect(
+      runCommand({ ...buildOrder(clerk), knownAccess }),
+    ).rejects.toMatchObject({ code: 'member_removed' });
+  });
+
   it('acknowledges and repeats nothing after losing the connection in the commit', async () => {
     const { clerk, server } = fixture;
     const { replies } = await runTogether(

@@ -4,7 +4,11 @@ import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import { findBillIndexFilter } from '../services/billSearch.js';
 import { decodeCursor, encodeCursor } from '../services/cursors.js';
-import { encodeObject, sendEncodedJson } from '../services/encodedJson.js';
+import {
+  encodeJson,
+  encodeObject,
+  sendEncodedJson,
+} from '../services/encodedJson.js';
 import { parseRequestInput } from '../services/inputs.js';
 import { getRecord, resolveReads } from '../services/reads.js';
 
@@ -98,5 +102,5 @@ export const runCommand = command => async (request, response) => {
     body: request.body ?? {},
     knownAccess: request.access,
   });
-  response.status(status).json({ data });
+  sendEncodedJson(response.status(status), encodeJson({ data }));
 };

@@ -20,10 +20,7 @@ function prepareRead(schema, parts, userJoins, userKeyType) {
     part,
     schema[name],
   ]);
-  // pg builds an object of the column names for each statement, so they share one.
-  const columns = tables.flatMap(([, table]) =>
-    table.recordColumns.map(({ sql }) => `${table.name}.${sql} AS _`),
-  );
+  const columns = tables.map(([, table]) => table.selectList);
   const text = `SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current`;
   const parameterTypes = [userKeyType, 'uuid', 'text'];
   return async (lookUp, values) => {

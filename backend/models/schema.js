@@ -27,8 +27,9 @@ function describeTable(row) {
     emptyRecord: Object.fromEntries(
       recordColumns.map(({ field }) => [field, null]),
     ),
+    // For `toRecord`. pg builds an object of the column names for each statement, so they share one.
     selectList: recordColumns
-      .map(({ sql, field }) => `${sql} AS "${field}"`)
+      .map(({ sql }) => `${row.name}.${sql} AS _`)
       .join(),
     insertList: columns.map(({ sql }) => sql).join(),
     inputList: columns.map(({ field, type }) => `"${field}" ${type}`).join(),

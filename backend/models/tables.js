@@ -29,6 +29,16 @@ export function createTableModel({ execute, lookUp }, schema) {
       : selectUnprepared(statement);
   }
 
+  async function changeRows(table, compile) {
+    const { text, values } = buildStatement(compile);
+    const rows = await execute({
+      text: `${text} RETURNING ${table.selectList}`,
+      values,
+      rowMode: 'array',
+    });
+    return rows.map(row => toRecord(table, row));
+  }
+
   return {
     async find(name, query) {
       const rows = await selectRows(schema[name], query);
@@ -90,26 +100,21 @@ export function createTableModel({ execute, lookUp }, schema) {
     /** Returns the updated rows. */
     update(name, filter, fields) {
       const table = schema[name];
-      return execute(
-        buildStatement(bind => {
-          const assignments = Object.entries(fields).map(
-            ([field, value]) =>
-              `${getColumn(table, field).sql} = ${bind(value)}`,
-          );
-          return `UPDATE ${table.name} SET ${assignments}
-            WHERE ${compileFilter(table, filter, bind)} RETURNING ${table.selectList}`;
-        }),
-      );
+      return changeRows(table, bind => {
+        const assignments = Object.entries(fields).map(
+          ([field, value]) => `${getColumn(table, field).sql} = ${bind(value)}`,
+        );
+        return `UPDATE ${table.name} SET ${assignments} WHERE ${compileFilter(table, filter, bind)}`;
+      });
     },
 
     /** Returns the deleted rows. */
     delete(name, filter) {
       const table = schema[name];
-      return execute(
-        buildStatement(
-          bind => `DELETE FROM ${table.name}
-            WHERE ${compileFilter(table, filter, bind)} RETURNING ${table.selectList}`,
-        ),
+      return changeRows(
+        table,
+        bind =>
+          `DELETE FROM ${table.name} WHERE ${compileFilter(table, filter, bind)}`,
       );
     },
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import { advanceAccess, copyCounters, getChangeSeq } from './latestCommit.js';
 import { resolveReads } from './reads.js';
 import { computeGroup } from './writeGroup.js';
 
@@ -47,32 +48,26 @@ export function buildChangeSet(projectId, previousSequence, changes) {
   };
 }
 
-const getChangeSeq = access => access.sequence?.changeSeq ?? 0;
-
 /**
  * Computes `writes`, and commits those without an error in one statement. Returns their
- * `outcomes`, and the `commit` to pass as the next group's `latestCommit`. Without that, it reads
+ * `outcomes`, and the `commit` that is the next group's `latestCommit`. Under the lock it reads
  * everything anew. It throws if the statement stores nothing.
  */
-async function commitGroup(models, writes, latestCommit) {
+async function commitGroup(models, writes, { isLocked, latestCommit }) {
   const { projectId } = writes[0].accessRequest;
   const accesses = await Promise.all(
-    writes.map(({ accessRequest, knownAccess }) =>
-      knownAccess && getChangeSeq(knownAccess) >= latestCommit?.changeSeq
-        ? knownAccess
-        : models.readAccess(accessRequest),
+    writes.map(
+      ({ accessRequest, knownAccess }) =>
+        (knownAccess &&
+          !isLocked &&
+          advanceAccess(knownAccess, latestCommit)) ||
+        models.readAccess(accessRequest),
     ),
   );
   const access = accesses.reduce((oldest, other) =>
     getChangeSeq(other) < getChangeSeq(oldest) ? other : oldest,
   );
-  // Any update of a counter moves the sequence, and a restore changes the epoch.
-  const counters = new Map(
-    getChangeSeq(access) === latestCommit?.changeSeq &&
-      access.epoch.id === latestCommit.epochId
-      ? latestCommit.counters
-      : [],
-  );
+  const counters = copyCounters(access, latestCommit);
   const find = async (entity, query) =>
     entity === 'counters' && counters.has(query.filter.id)
       ? [counters.get(query.filter.id)]
@@ -94,10 +89,13 @@ async function commitGroup(models, writes, latestCommit) {
       counters.set(record.id, record);
     }
   }
-  const changeSeq = sequence?.changeSeq ?? expectedChangeSeq;
   return {
     outcomes,
-    commit: { epochId: access.epoch.id, changeSeq, counters },
+    commit: {
+      epochId: access.epoch.id,
+      sequence: sequence ?? access.sequence,
+      counters,
+    },
   };
 }
 
@@ -118,7 +116,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
         projectId,
         pendingWrites: [],
         isDraining: false,
-        latestCommit: { changeSeq: 0 },
+        latestCommit: null,
       });
     }
     return queues.get(projectId);
@@ -128,9 +126,9 @@ export function createTransactionService({ models, clock, changeEvents }) {
   async function runGroup(queue, writes, { isLocked }) {
     const attempt = isLocked
       ? models.withProjectLock(queue.projectId, lockedModels =>
-          commitGroup(lockedModels, writes),
+          commitGroup(lockedModels, writes, { isLocked }),
         )
-      : commitGroup(models, writes, queue.latestCommit);
+      : commitGroup(models, writes, { latestCommit: queue.latestCommit });
     const { outcomes, commit } = await attempt.catch(error => ({
       outcomes: writes.map(() => ({ error })),
     }));
@@ -163,7 +161,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
     }
     queue.isDraining = false;
     // A request may name a project that does not exist.
-    if (queue.latestCommit.changeSeq === 0) {
+    if (!queue.latestCommit?.sequence) {
       queues.delete(queue.projectId);
     }
   }

@@ -6,8 +6,13 @@ import { encodeJson } from '../../backend/services/encodedJson.js';
 
 const copyRow = row => JSON.parse(JSON.stringify(row));
 const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
-const getRowKey = ({ projectId, id }) =>
-  id ? `${projectId}:${id}` : randomUUID();
+
+function getRowKey({ projectId, id, userId, key }) {
+  if (userId && key) {
+    return `${userId}:${key}`;
+  }
+  return id ? `${projectId}:${id}` : randomUUID();
+}
 
 /** The models of backend/models/index.js, in memory. */
 export function createMemoryModels() {
