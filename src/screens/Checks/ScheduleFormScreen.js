@@ -36,6 +36,7 @@ const toValues = schedule => ({
 
 const toPayload = values => ({
   ...values,
+  weekday: values.frequency === 'weekly' ? values.weekday : null,
   dayOfMonth:
     values.frequency === 'monthly'
       ? parseNumberText(values.dayOfMonth, 'dayOfMonth')
