@@ -3,6 +3,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
+import InputPriorityView from './src/components/InputPriorityView.js';
 import Toast from './src/components/Toast.js';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle.js';
 import { useIsLanguageReady } from './src/hooks/useIsLanguageReady.js';
@@ -23,7 +24,9 @@ export default function App({ platform, children }) {
     <PlatformContext value={platform}>
       <AreaContext value={AREAS}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <AppContent />
+          <InputPriorityView>
+            <AppContent />
+          </InputPriorityView>
           <Toast />
           {children}
         </SafeAreaProvider>

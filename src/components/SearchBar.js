@@ -3,8 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII } from '../constants/theme.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
 
-export default function SearchBar({ value, onChange, placeholder, ...props }) {
+function SearchBar({ value, onChange, placeholder, ...props }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
@@ -34,6 +35,8 @@ export default function SearchBar({ value, onChange, placeholder, ...props }) {
     </View>
   );
 }
+
+export default memoWithHandlers(SearchBar, ['onChange']);
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },

@@ -1,36 +1,45 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII } from '../constants/theme.js';
 import AppText from './AppText.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
 import Touchable from './Touchable.js';
+
+const Tab = memoWithHandlers(
+  ({ label, isSelected, onPress }) => (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.tab,
+        label.includes(' ') && styles.wrappable,
+        isSelected && styles.selected,
+      ]}
+    >
+      <AppText
+        variant="label"
+        color={isSelected ? COLORS.onBrand : COLORS.detail}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  ),
+  ['onPress'],
+);
 
 /** `options` are `{ value, label }`. */
 export default function SegmentedTabs({ options, value, onChange }) {
   return (
     <View role="tablist" style={styles.tabs}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.tab,
-              option.label.includes(' ') && styles.wrappable,
-              isSelected && styles.selected,
-            ]}
-          >
-            <AppText
-              variant="label"
-              color={isSelected ? COLORS.onBrand : COLORS.detail}
-              style={styles.label}
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Tab
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

@@ -28,12 +28,14 @@ function getRetryAfterMs({ 'retry-after': value, date } = {}) {
  * Requests resolve to the reply's body, with its `status` and the database's `epochId`.
  * They reject with a DomainError, which may have `retryAfterMs`. Its code is `offline`
  * when the server did not answer, or something else answered in its place.
+ * `waitBeforeReply()` may return a promise that delays each outcome.
  */
 export function createApiClient({
   serverUrl,
   httpAdapter,
   accessToken,
   projectId,
+  waitBeforeReply,
 }) {
   const headers = {
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
@@ -59,6 +61,7 @@ export function createApiClient({
         ...options,
         headers: { ...options.headers, 'Idempotency-Key': idempotencyKey },
       })
+      .finally(waitBeforeReply)
       .catch(error => {
         throw createOfflineError(error.message);
       });

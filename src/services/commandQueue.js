@@ -24,6 +24,10 @@ export function createCommandQueue(storage, coordinator, onChange) {
   const topic = itemStorage.prefix;
   let items = [];
   let revision;
+  let waitingCount = 0;
+  // Set while `reserve` holds the lock.
+  let releaseLock = null;
+  let latestExpiry = null;
 
   function setItems(unsortedItems, edit) {
     items = unsortedItems.sort(
@@ -38,13 +42,67 @@ export function createCommandQueue(storage, coordinator, onChange) {
     setItems([...stored.values()], {});
   }
 
+  async function refreshItems() {
+    const storedRevision = await storage.read(REVISION_KEY);
+    if (storedRevision !== revision) {
+      await readItems(storedRevision);
+    }
+  }
+
+  async function applyEdit(plan) {
+    const edit = plan(items);
+    const { add, save = [], remove = [], relatedValues } = edit;
+    const saved = add ?? save;
+    if (saved.length + remove.length === 0) {
+      return edit;
+    }
+    if (saved.length > 0) {
+      const values = { ...relatedValues, [REVISION_KEY]: createLocalId() };
+      for (const item of saved) {
+        values[joinKey('queue', item.localId)] = item;
+      }
+      await storage.write(values);
+      revision = values[REVISION_KEY];
+    }
+    await itemStorage.remove(remove.map(({ localId }) => localId));
+    const editedIds = new Set(
+      [...saved, ...remove].map(({ localId }) => localId),
+    );
+    setItems(
+      [...items.filter(({ localId }) => !editedIds.has(localId)), ...saved],
+      edit,
+    );
+    coordinator.notifyOthers(topic);
+    return edit;
+  }
+
+  /** Releases a reserved lock, after `completion` if given. */
+  function endReservation(completion) {
+    releaseLock?.(completion);
+    releaseLock = null;
+  }
+
+  function setExpiry(expiry) {
+    latestExpiry = expiry;
+    expiry.then(() => expiry === latestExpiry && endReservation());
+  }
+
+  function runLocked(work) {
+    endReservation();
+    waitingCount++;
+    return coordinator.runExclusive(topic, () => {
+      waitingCount--;
+      return work();
+    });
+  }
+
   return {
     getItems: () => items,
     /** Calls `listener` when another browser tab has edited the queue. */
     subscribe: listener => coordinator.subscribe(topic, listener),
 
     load: () =>
-      coordinator.runExclusive(topic, async () => {
+      runLocked(async () => {
         const storedRevision = await storage.read(REVISION_KEY);
         // A removal leaves the revision as it is, so that it works on full storage.
         if (
@@ -60,36 +118,33 @@ export function createCommandQueue(storage, coordinator, onChange) {
      * first, and returns it. Its `relatedValues` are stored in the same write.
      * Calls are serialized, across tabs too, so a plan sees every earlier write.
      */
-    edit: plan =>
-      coordinator.runExclusive(topic, async () => {
-        const storedRevision = await storage.read(REVISION_KEY);
-        if (storedRevision !== revision) {
-          await readItems(storedRevision);
+    edit(plan) {
+      if (!releaseLock) {
+        return runLocked(async () => {
+          await refreshItems();
+          return applyEdit(plan);
+        });
+      }
+      const editing = applyEdit(plan);
+      endReservation(Promise.allSettled([editing]));
+      return editing;
+    },
+
+    /** Takes the lock ahead of an expected `edit`, which then writes at once. It lapses when `expiry` resolves. */
+    async reserve(expiry) {
+      if (releaseLock) {
+        setExpiry(expiry);
+        return;
+      }
+      await runLocked(async () => {
+        await refreshItems();
+        if (waitingCount === 0) {
+          await new Promise(resolve => {
+            releaseLock = resolve;
+            setExpiry(expiry);
+          });
         }
-        const edit = plan(items);
-        const { add, save = [], remove = [], relatedValues } = edit;
-        const saved = add ?? save;
-        if (saved.length + remove.length === 0) {
-          return edit;
-        }
-        if (saved.length > 0) {
-          const values = { ...relatedValues, [REVISION_KEY]: createLocalId() };
-          for (const item of saved) {
-            values[joinKey('queue', item.localId)] = item;
-          }
-          await storage.write(values);
-          revision = values[REVISION_KEY];
-        }
-        await itemStorage.remove(remove.map(({ localId }) => localId));
-        const editedIds = new Set(
-          [...saved, ...remove].map(({ localId }) => localId),
-        );
-        setItems(
-          [...items.filter(({ localId }) => !editedIds.has(localId)), ...saved],
-          edit,
-        );
-        coordinator.notifyOthers(topic);
-        return edit;
-      }),
+      });
+    },
   };
 }

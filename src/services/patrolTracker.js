@@ -20,6 +20,7 @@ const MIN_POINT_INTERVAL_MS = 900;
 const BATCH_INTERVAL_MS = MINUTE_MS;
 const REFRESH_INTERVAL_MS = 5000;
 const MAX_STEP_DELAY_MS = 30 * MINUTE_MS;
+const QUEUE_RESERVATION_MS = 200;
 const UNKNOWN_STEPS = { steps: null, isComplete: false };
 
 /**
@@ -153,6 +154,14 @@ export function createPatrolTracker({
       return isClosed ? null : work();
     });
 
+  // The reservation is timed, since another tab may hold the tracker's lock and wait for the queue's.
+  function runUserAction(work) {
+    workspace.reserveQueue(
+      new Promise(resolve => setTimeout(resolve, QUEUE_RESERVATION_MS)),
+    );
+    return runExclusive(work);
+  }
+
   /** Starts or stops tracking to match the runs, and queues the points and steps that are due. */
   async function refresh() {
     refreshedAt = getDeviceTime();
@@ -196,7 +205,7 @@ export function createPatrolTracker({
     waitForFreshFix: positionWatch.waitForFreshFix,
 
     startRun: ({ id, routeVersion }) =>
-      runExclusive(async () => {
+      runUserAction(async () => {
         await addRecording(id, { stepsFrom: getDeviceTime(), stepsTo: null });
         await workspace.dispatch(startPatrolRun, {
           recordId: id,
@@ -212,7 +221,7 @@ export function createPatrolTracker({
       ),
 
     finishRun: run =>
-      runExclusive(async () => {
+      runUserAction(async () => {
         const recording = findRecording(run);
         const stepsTo = getDeviceTime();
         const { steps, isComplete } = await readSteps(

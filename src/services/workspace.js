@@ -31,12 +31,8 @@ export function createWorkspace({
 }) {
   const { coordinator, photoStore, connectSocket, httpAdapter } = platform;
   const identity = { userId, projectId };
-  const api = createApiClient({
-    serverUrl,
-    httpAdapter,
-    accessToken,
-    projectId,
-  });
+  const connection = { serverUrl, httpAdapter, accessToken, projectId };
+  const api = createApiClient(connection);
   const cache = createRecordCache(storage.getScope('cache'));
   const drafts = createDrafts(storage.getScope('drafts'));
   const history = createHistoryRecords();
@@ -45,6 +41,7 @@ export function createWorkspace({
   let records = cache.getRecords();
   let isClosed = false;
   let replayTimer = null;
+  let syncDeferral = null;
 
   const publish = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
@@ -68,7 +65,10 @@ export function createWorkspace({
     const queueItems = queue.getItems();
     const heldItems = findHeldItems(queueItems);
     if (isConfirmation) {
-      replayTimer ??= setTimeout(publishRecords, REPLAY_DELAY_MS);
+      replayTimer ??= setTimeout(async () => {
+        await syncDeferral;
+        publishRecords();
+      }, REPLAY_DELAY_MS);
     } else if (add?.every(({ localId }) => !heldItems.has(localId))) {
       records = replayItems(records, identity, add);
       publish({ records, queueItems });
@@ -98,7 +98,10 @@ export function createWorkspace({
   }
 
   const engine = createSyncEngine({
-    api,
+    api: createApiClient({
+      ...connection,
+      waitBeforeReply: () => syncDeferral,
+    }),
     cache,
     queue,
     platform,
@@ -147,6 +150,14 @@ export function createWorkspace({
     getServerRecords,
     releasePhotos,
     synchronize: engine.synchronize,
+
+    /** Prepares the queue for a `dispatch` that comes before `expiry` resolves. That call reports a storage failure. */
+    reserveQueue: expiry => queue.reserve(expiry).catch(() => {}),
+
+    /** Leaves the server's replies to the sync engine unprocessed until `expiry` resolves. */
+    deferSync(expiry) {
+      syncDeferral = expiry;
+    },
 
     async load() {
       await Promise.all([cache.load(), drafts.load()]);

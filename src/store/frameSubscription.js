@@ -1,14 +1,32 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+const dueListeners = new Set();
+
+// Listeners that are called together share one render.
+function callDueListeners() {
+  for (const listener of dueListeners) {
+    dueListeners.delete(listener);
+    listener();
+  }
+}
+
 /** Like `store.subscribe`, but `listener` is called once, before the frame that follows the changes. */
 export function subscribePerFrame(store, listener) {
-  let frameId = null;
   const unsubscribe = store.subscribe(() => {
-    frameId ??= requestAnimationFrame(() => {
-      frameId = null;
-      listener();
-    });
+    if (!dueListeners.has(listener)) {
+      dueListeners.add(listener);
+      requestAnimationFrame(callDueListeners);
+    }
   });
   return () => {
     unsubscribe();
-    cancelAnimationFrame(frameId);
+    dueListeners.delete(listener);
   };
 }
+
+/** Like zustand's `useStore`, but it renders in step with the screens' records. */
+export const useStorePerFrame = (store, selector) =>
+  useSyncExternalStore(
+    useCallback(listener => subscribePerFrame(store, listener), [store]),
+    () => selector(store.getState()),
+  );

@@ -45,15 +45,24 @@ export function createQuerySelector(entity, { filter, ...order }) {
   };
 }
 
-export const selectUnsyncedCount = ({ queueItems }) =>
-  countActions(listUnsentItems(queueItems));
-
-export function selectNotSentCount({ queueItems }) {
-  const heldItems = findHeldItems(queueItems);
-  return countActions(
-    queueItems.filter(item => hasFailed(item) && !heldItems.has(item.localId)),
-  );
+/** Creates a selector of the number of actions in `listItems(queueItems)`, counted once for each queue. */
+function createCountSelector(listItems) {
+  const counts = new WeakMap();
+  return ({ queueItems }) => {
+    if (!counts.has(queueItems)) {
+      counts.set(queueItems, countActions(listItems(queueItems)));
+    }
+    return counts.get(queueItems);
+  };
 }
 
-export const selectEscalatedCount = ({ queueItems }) =>
-  countActions(queueItems.filter(({ status }) => status === 'escalated'));
+export const selectUnsyncedCount = createCountSelector(listUnsentItems);
+
+export const selectNotSentCount = createCountSelector(items => {
+  const heldItems = findHeldItems(items);
+  return items.filter(item => hasFailed(item) && !heldItems.has(item.localId));
+});
+
+export const selectEscalatedCount = createCountSelector(items =>
+  items.filter(({ status }) => status === 'escalated'),
+);
