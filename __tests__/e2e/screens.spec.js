@@ -72,6 +72,17 @@ test('Reports keeps its words whole at 320 px with a zoom of 130%', async ({
   expect(await countLines(getText(page, 'Refresh'))).toBe(1);
 });
 
+test('the Chinese subtitle of Bills fits on one line at 320 px', async ({
+  openApp,
+}) => {
+  const page = await openApp(demo.manager, {
+    path: 'bills',
+    locale: 'zh-CN',
+    viewport: VIEWPORTS[0],
+  });
+  expect(await countLines(getText(page, /^欠费 /))).toBe(1);
+});
+
 for (const viewport of VIEWPORTS) {
   for (let index = 0; index < SCREEN_NAMES.length; index += SCREENS_PER_TEST) {
     const names = SCREEN_NAMES.slice(index, index + SCREENS_PER_TEST);

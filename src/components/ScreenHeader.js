@@ -17,6 +17,10 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 
+// Beside more actions, a header below NARROW_WIDTH has no room for its subtitle.
+const MAX_ACTIONS_BESIDE_SUBTITLE = 2;
+const NARROW_WIDTH = 340;
+
 export default function ScreenHeader({
   title,
   subtitle,
@@ -32,6 +36,20 @@ export default function ScreenHeader({
   const route = useContext(NavigationRouteContext);
   const handleBack =
     onBack === undefined && route && !isTabScreen(route.name) ? goBack : onBack;
+  const visibleActions = actions.filter(Boolean);
+  const isSubtitleBelow =
+    useIsCompact(NARROW_WIDTH) &&
+    visibleActions.length > MAX_ACTIONS_BESIDE_SUBTITLE;
+  const subtitleText = subtitle ? (
+    <AppText
+      variant="detail"
+      color={COLORS.onBrand}
+      numberOfLines={2}
+      style={isSubtitleBelow && styles.subtitleBelow}
+    >
+      {subtitle}
+    </AppText>
+  ) : null;
   return (
     <Gradient
       colors={HEADER_GRADIENT}
@@ -59,16 +77,13 @@ export default function ScreenHeader({
           >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="detail" color={COLORS.onBrand} numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          {!isSubtitleBelow && subtitleText}
         </View>
-        {actions.filter(Boolean).map(action => (
+        {visibleActions.map(action => (
           <IconButton key={action.label} variant="header" {...action} />
         ))}
       </Row>
+      {isSubtitleBelow && subtitleText}
     </Gradient>
   );
 }
@@ -86,5 +101,10 @@ const styles = StyleSheet.create({
   },
   compactRow: { paddingHorizontal: GAP },
   compactTitle: { fontSize: 17 },
+  subtitleBelow: {
+    marginTop: -8,
+    marginBottom: GAP,
+    marginHorizontal: PAGE_PADDING,
+  },
   texts: { flex: 1, gap: 2 },
 });
