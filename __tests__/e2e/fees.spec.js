@@ -259,3 +259,21 @@ test('a clerk records a promise, prints a demand notice and raises an order for 
       { unitId, locationText: 'Tower 3 · 1204', residentName: null },
     ]);
 });
+
+test('a clerk without units is shown those with no collector, and money that is with the manager', async ({
+  community: { manager, clerk, secondClerk },
+  openApp,
+}) => {
+  const bill = await createTestBill(manager);
+  await createTestBill(manager, { collectorId: secondClerk.id });
+  await sendPayment(secondClerk, bill, 60000, {
+    temporaryReceiptNo: 'T-0000-0000-0001',
+  });
+  const page = await openApp(clerk);
+  await getButton(page, /^Collection tasks 1/).click();
+  await expect(getText(page, '1 unit · $500.00 outstanding')).toBeVisible();
+  await getButton(page, 'Collect').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'already paid $600.00 that is still with the manager',
+  );
+});

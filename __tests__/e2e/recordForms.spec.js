@@ -1,5 +1,5 @@
 import { editTestMember } from '../support/accounts.js';
-import { editRecord, PUMP } from '../support/checks.js';
+import { createTemplate, editRecord, PUMP } from '../support/checks.js';
 import { createTestUnit } from '../support/fees.js';
 import { createTestRoute } from '../support/patrols.js';
 import {
@@ -110,3 +110,21 @@ for (const { entity, createRecord, formPath, label, text, expected } of [
     });
   });
 }
+
+test('a daily schedule that becomes weekly is saved with the default weekday', async ({
+  community: { manager },
+  openApp,
+}) => {
+  const { id } = await manager.post('/check-schedules', {
+    templateId: (await createTemplate(manager)).id,
+    frequency: 'daily',
+    scope: 'category',
+    category: PUMP.category,
+  });
+  const page = await openApp(manager, { path: `schedules/edit?id=${id}` });
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(() => manager.get('/check-schedules'))
+    .toMatchObject([{ frequency: 'weekly', weekday: 1 }]);
+});

@@ -32,7 +32,9 @@ function summarizeBills(bills, member, period) {
       totals.paidCents += bill.paidCents;
     }
   }
-  return { ...totals, unitCount: ownUnitIds.size || unassignedUnitIds.size };
+  return ownUnitIds.size === 0 && unassignedUnitIds.size > 0
+    ? { ...totals, unitCount: unassignedUnitIds.size, tab: 'unassigned' }
+    : { ...totals, unitCount: ownUnitIds.size };
 }
 
 export default function CollectionCard() {
@@ -40,13 +42,16 @@ export default function CollectionCard() {
   const member = useMember();
   const bills = useRecordMap('bills');
   const period = useToday().slice(0, 7);
-  const { unitCount, billedCents, paidCents } = useMemo(
+  const { unitCount, tab, billedCents, paidCents } = useMemo(
     () => summarizeBills(bills, member, period),
     [bills, member, period],
   );
   const month = formatMonth(period);
   return (
-    <Card onPress={() => openScreen('Collection')} style={styles.card}>
+    <Card
+      onPress={() => openScreen('Collection', tab && { tab })}
+      style={styles.card}
+    >
       <Row>
         <Icon name="wallet" color={COLORS.onBrand} />
         <AppText variant="strong" color={COLORS.onBrand} style={styles.title}>
