@@ -1,4 +1,5 @@
 import App from '../App.js';
+import { getAppStore } from '../src/store/appStore.js';
 import { createBrowserPlatform } from './platform/index.js';
 import { renderApp } from './renderApp.js';
 import {
@@ -17,6 +18,10 @@ window.addEventListener('vite:preloadError', () =>
   window.addEventListener('online', reloadPage),
 );
 
+const platform = createBrowserPlatform();
+// The cache opens while the release is checked and React mounts.
+getAppStore(platform).getState().start();
+
 activateWaitingRelease()
   .catch(reportWorkerFailure)
   .then(needsReload => {
@@ -24,7 +29,6 @@ activateWaitingRelease()
       reloadPage();
       return;
     }
-    const platform = createBrowserPlatform();
     renderApp(() => <App platform={platform} />);
     registerServiceWorker().catch(reportWorkerFailure);
   });

@@ -37,3 +37,14 @@ nav ::-webkit-scrollbar-thumb {
   border-radius: 3px;
   background: color-mix(in srgb, currentColor 25%, transparent);
 }
+/* A recycled table row is laid out alone, and its cells need no paint layers of their own. */
+[role='rowgroup'] [role='row'] {
+  contain: strict;
+}
+[role='rowgroup'] [role='row'] * {
+  position: static;
+  z-index: auto;
+}
+[role='gridcell'] > [dir] {
+  overflow: clip;
+}

@@ -46,7 +46,7 @@ test('the browser tour visits every registered screen', () => {
 });
 
 test.each(SCREENS)('$name renders', async entry => {
-  await entry.Component.preload();
+  await entry.Component.preload?.();
   for (const parameters of listParameters(entry)) {
     await act(async () => openScreen('Home'));
     await act(async () => openScreen(entry.name, parameters));

@@ -7,17 +7,20 @@
  * - `sort` lists non-null fields; `after` holds their values in the last row read.
  */
 const OPERATORS = {
-  ne: (value, operand) => value !== operand,
-  in: (value, operand) => operand.includes(value),
-  lt: (value, operand) => value !== null && value < operand,
-  lte: (value, operand) => value !== null && value <= operand,
-  gt: (value, operand) => value !== null && value > operand,
-  gte: (value, operand) => value !== null && value >= operand,
-  overlaps: (values, operand) => operand.some(item => values.includes(item)),
-  contains: (value, operand) =>
-    value !== null && value.toLowerCase().includes(operand.toLowerCase()),
+  eq: operand => value => value === operand,
+  ne: operand => value => value !== operand,
+  in: operand => value => operand.includes(value),
+  lt: operand => value => value !== null && value < operand,
+  lte: operand => value => value !== null && value <= operand,
+  gt: operand => value => value !== null && value > operand,
+  gte: operand => value => value !== null && value >= operand,
+  overlaps: operand => values => operand.some(item => values.includes(item)),
+  contains(operand) {
+    const text = operand.toLowerCase();
+    return value => value !== null && value.toLowerCase().includes(text);
+  },
   // Lets PostgreSQL narrow a `contains` by a search index. It never excludes a match.
-  mayContain: () => true,
+  mayContain: () => () => true,
 };
 
 /** Flattens `filter` to `[field, operator, operand]` triples. */
@@ -34,20 +37,33 @@ export function listConditions(filter = {}) {
     .filter(([, , operand]) => operand !== undefined);
 }
 
+/** Joins `predicates` with `operator`, which is `and` or `or`. The result allocates nothing for a record. */
+function joinPredicates(operator, predicates) {
+  if (predicates.length === 0) {
+    return () => operator === 'and';
+  }
+  if (predicates.length === 1) {
+    return predicates[0];
+  }
+  const middleIndex = Math.floor(predicates.length / 2);
+  const first = joinPredicates(operator, predicates.slice(0, middleIndex));
+  const second = joinPredicates(operator, predicates.slice(middleIndex));
+  return operator === 'and'
+    ? record => first(record) && second(record)
+    : record => first(record) || second(record);
+}
+
 export function createPredicate(filter) {
   const predicates = listConditions(filter).map(
     ([field, operator, operand]) => {
       if (field === null) {
-        const branches = operand.map(createPredicate);
-        const method = operator === 'or' ? 'some' : 'every';
-        return record => branches[method](matches => matches(record));
+        return joinPredicates(operator, operand.map(createPredicate));
       }
-      return operator === 'eq'
-        ? record => (record[field] ?? null) === operand
-        : record => OPERATORS[operator](record[field] ?? null, operand);
+      const matchesValue = OPERATORS[operator](operand);
+      return record => matchesValue(record[field] ?? null);
     },
   );
-  return record => predicates.every(matches => matches(record));
+  return joinPredicates('and', predicates);
 }
 
 export function createComparator({ sort = [], isDescending }) {

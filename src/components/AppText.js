@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { COLORS, TEXT_STYLES, TONES } from '../constants/theme.js';
+import { TEXT_STYLES } from '../constants/theme.js';
+import { getColorStyle } from './styleLookup.js';
 
 /** `variant` is a key of TEXT_STYLES. */
 function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
@@ -15,7 +16,7 @@ function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
       style={[
         styles.text,
         styles[variant],
-        color && (colorStyles[color] ?? { color }),
+        color && getColorStyle(color),
         style,
       ]}
     />
@@ -25,13 +26,3 @@ function AppText({ variant = 'body', color, headingLevel, style, ...props }) {
 export default memo(AppText);
 
 const styles = StyleSheet.create({ ...TEXT_STYLES, text: { flexShrink: 1 } });
-
-// A browser applies a registered style as a class, but compiles an inline one on each render.
-const colorStyles = StyleSheet.create(
-  Object.fromEntries(
-    [
-      ...Object.values(COLORS),
-      ...Object.values(TONES).map(({ text }) => text),
-    ].map(color => [color, { color }]),
-  ),
-);

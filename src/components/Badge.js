@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, TONES } from '../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import { getFillStyle } from './styleLookup.js';
 
 function Badge({ label, icon, tone = 'grey', isUpperCase }) {
-  const { text } = TONES[tone];
+  const { fill, text } = TONES[tone];
   return (
-    <View style={[styles.badge, toneStyles[tone]]}>
+    <View style={[styles.badge, getFillStyle(fill)]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <AppText
         variant="badge"
@@ -35,12 +36,3 @@ const styles = StyleSheet.create({
   },
   upperCase: { textTransform: 'uppercase' },
 });
-
-const toneStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(TONES).map(([tone, { fill }]) => [
-      tone,
-      { backgroundColor: fill },
-    ]),
-  ),
-);

@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../constants/theme.js';
+import { createStyleLookup } from './styleLookup.js';
+
+const getGapStyle = createStyleLookup('gap', [4, 6, 8, GAP]);
 
 export default function Row({ gap = 8, isSpread, wraps, style, ...props }) {
   return (
@@ -7,7 +10,7 @@ export default function Row({ gap = 8, isSpread, wraps, style, ...props }) {
       {...props}
       style={[
         styles.row,
-        gapStyles[gap] ?? { gap },
+        getGapStyle(gap),
         isSpread && styles.spread,
         wraps && styles.wrapping,
         style,
@@ -21,7 +24,3 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   wrapping: { flexWrap: 'wrap', flexShrink: 1 },
 });
-
-const gapStyles = StyleSheet.create(
-  Object.fromEntries([4, 6, 8, GAP].map(gap => [gap, { gap }])),
-);

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, startTransition, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
@@ -100,7 +100,10 @@ export default function ProjectNavigator({ initialState }) {
           joinParts(route && t(`screens.${route.name}`), t('app.name')),
       }}
       onReady={() => {
-        setFirstScreen(navigationRef.getCurrentRoute().name);
+        // The first screen is drawn before the effects' code is requested.
+        startTransition(() =>
+          setFirstScreen(navigationRef.getCurrentRoute().name),
+        );
         updateRoutes();
       }}
       onStateChange={updateRoutes}

@@ -14,6 +14,8 @@ import { useRecycledRows } from './useRecycledRows.js';
 
 const ROW_HEIGHT = 52;
 const OVERSCAN_ROW_COUNT = 4;
+// Rows are replaced in pairs, which halves the number of renders and paints.
+const STEP_ROW_COUNT = 2;
 
 /**
  * RecordTable's heading and rows. Only the rows in view are rendered,
@@ -73,7 +75,8 @@ export default function TableGrid({
   }, [cursor, isScreenFocused, openId]);
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
-    const index = Math.floor(contentOffset.y / rowHeight);
+    const index =
+      Math.round(contentOffset.y / rowHeight / STEP_ROW_COUNT) * STEP_ROW_COUNT;
     if (index !== topIndex) {
       setTopIndex(index);
       reportScroll();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { memoWithHandlers } from '../memoWithHandlers.js';
 import Checkbox from './Checkbox.js';
@@ -57,8 +57,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: COLORS.fill,
     userSelect: 'none',
-    // A browser then lays out a recycled row without the rest of the page.
-    ...Platform.select({ web: { contain: 'strict' } }),
   },
   hoveredRow: { backgroundColor: COLORS.lightFill },
   selectedRow: { backgroundColor: COLORS.page },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge.js';
 
@@ -8,7 +9,7 @@ const STATUS_TONES = {
   void: 'grey',
 };
 
-export default function BillStatusBadge({ status }) {
+function BillStatusBadge({ status }) {
   const { t } = useTranslation();
   return (
     <Badge
@@ -18,3 +19,5 @@ export default function BillStatusBadge({ status }) {
     />
   );
 }
+
+export default memo(BillStatusBadge);

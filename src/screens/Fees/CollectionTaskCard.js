@@ -23,6 +23,15 @@ import { formatCharge, formatVisit } from './feeText.js';
 
 const MAX_BILL_LINE_COUNT = 3;
 
+// Most units owe the same charges, so a recycled card keeps most of its lines.
+const BillLine = memo(function BillLine({ period, item, status, balance }) {
+  return (
+    <AmountRow label={formatCharge({ period, item })} value={balance}>
+      <BillStatusBadge status={status} />
+    </AmountRow>
+  );
+});
+
 function CollectionTaskCard({
   task: { unit, bills, balanceCents, lastVisit },
   onOpenSheet,
@@ -71,13 +80,13 @@ function CollectionTaskCard({
       />
       <InfoRow icon="person-outline" text={unit.ownerName} numberOfLines={1} />
       {bills.slice(0, MAX_BILL_LINE_COUNT).map((bill, index) => (
-        <AmountRow
+        <BillLine
           key={index}
-          label={formatCharge(bill)}
-          value={formatAmount(getBalanceCents(bill), project)}
-        >
-          <BillStatusBadge status={bill.status} />
-        </AmountRow>
+          period={bill.period}
+          item={bill.item}
+          status={bill.status}
+          balance={formatAmount(getBalanceCents(bill), project)}
+        />
       ))}
       {bills.length > MAX_BILL_LINE_COUNT && (
         <AppText variant="detail">

@@ -1,8 +1,9 @@
+import HomeScreen from './HomeScreen.js';
 import SetupCard from './SetupCard.js';
 
 export default {
   screens: [
-    { name: 'Home', path: '', load: () => import('./HomeScreen.js') },
+    { name: 'Home', path: '', Component: HomeScreen },
     { name: 'NotFound', path: '*', load: () => import('./NotFoundScreen.js') },
   ],
   homeCards: [
