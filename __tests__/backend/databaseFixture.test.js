@@ -88,7 +88,7 @@ describe('a database of format 1', () => {
     const query = { sort: ['id'] };
     for (const name of Object.keys(entities)) {
       const rows = await server.models.findJson(name, query);
-      expect(rows.map(decodeJson)).toEqual(
+      expect(rows.map(({ json }) => decodeJson(json))).toEqual(
         await server.models.find(name, query),
       );
     }

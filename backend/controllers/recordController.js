@@ -7,6 +7,7 @@ import { decodeCursor, encodeCursor } from '../services/cursors.js';
 import {
   encodeJson,
   encodeObject,
+  listArrayParts,
   sendEncodedJson,
 } from '../services/encodedJson.js';
 import { parseRequestInput } from '../services/inputs.js';
@@ -60,7 +61,7 @@ export const listRecords = entity => async (request, response) => {
     after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
     limit: limit + 1,
   });
-  const data = `[${rows.slice(0, limit).map(({ json }) => json)}]`;
+  const data = listArrayParts(rows.slice(0, limit).map(({ json }) => json));
   const lastRecord = rows.length > limit ? rows[limit - 1].getRecord() : null;
   const nextCursor =
     lastRecord && encodeCursor(sort.map(field => lastRecord[field]));

@@ -75,15 +75,24 @@ export function compileQuery(
     .join(' ');
 }
 
-/** Compiles a select list of one value: the record in encoded JSON (services/encodedJson.js). */
-export function compileJsonSelection({ recordColumns }) {
-  const columns = recordColumns.map(({ sql, field, type }) =>
-    type === 'timestamp with time zone'
-      ? `to_char(${sql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${field}"`
-      : `${sql} AS "${field}"`,
-  );
-  return `(SELECT convert_from(convert_to(row_to_json(fields)::text, 'UTF8'), 'LATIN1')
-    FROM (SELECT ${columns}) AS fields)`;
+const compileEncoding = json =>
+  `convert_from(convert_to(${json}::text, 'UTF8'), 'LATIN1')`;
+
+/** Compiles a select list in encoded JSON (services/encodedJson.js): the record, then its JSON column `separateField` if given. */
+export function compileJsonSelection(table, separateField) {
+  const columns = table.recordColumns
+    .filter(({ field }) => field !== separateField)
+    .map(({ sql, field, type }) =>
+      type === 'timestamp with time zone'
+        ? `to_char(${sql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${field}"`
+        : `${sql} AS "${field}"`,
+    );
+  return [
+    `(SELECT row_to_json(fields) FROM (SELECT ${columns}) AS fields)`,
+    ...(separateField ? [getColumn(table, separateField).sql] : []),
+  ]
+    .map(compileEncoding)
+    .join();
 }
 
 /** Compiles an INSERT of `rows` from one JSON parameter. A field without a column throws. */

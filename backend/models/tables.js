@@ -45,11 +45,15 @@ export function createTableModel({ execute, lookUp }, schema) {
       return rows.map(row => toRecord(schema[name], row));
     },
 
-    /** As `find`, with each record in encoded JSON. */
-    async findJson(name, query) {
-      jsonSelections[name] ??= compileJsonSelection(schema[name]);
-      const rows = await selectRows(schema[name], query, jsonSelections[name]);
-      return rows.map(([json]) => json);
+    /** As `find`, in encoded JSON. With `separateField`, `json` lacks that field and `fieldJson` is its value. */
+    async findJson(name, query, separateField) {
+      const selection = (jsonSelections[`${name}:${separateField}`] ??=
+        compileJsonSelection(schema[name], separateField));
+      const rows = await selectRows(schema[name], query, selection);
+      return rows.map(row => ({
+        json: row[0],
+        fieldJson: separateField && row[1],
+      }));
     },
 
     /** As `find`, for a project's records. Any write to a row changes its `rowVersion`. */

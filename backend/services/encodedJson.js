@@ -6,12 +6,19 @@ export const encodeJson = value =>
 
 export const decodeJson = json => JSON.parse(Buffer.from(json, 'latin1'));
 
-/** Encodes the object `fields`, which is not empty, with the encoded `json` under `key`. */
-export const encodeObject = (key, json, fields) =>
-  `{"${key}":${json},${encodeJson(fields).slice(1)}`;
+/** Lists the parts of the array of the encoded `items`. */
+export function listArrayParts(items) {
+  const parts = ['['];
+  items.forEach((item, index) => parts.push(index === 0 ? '' : ',', item));
+  parts.push(']');
+  return parts;
+}
 
-/** As `encodeObject`, from the `parts` of the JSON to a Buffer. V8 maps new memory for each long string. */
-export function encodeLargeObject(key, parts, fields) {
+/**
+ * Encodes the object `fields`, which is not empty, with the encoded `parts` under `key`. It returns
+ * a Buffer, since a long string would be copied twice more.
+ */
+export function encodeObject(key, parts, fields) {
   const allParts = [`{"${key}":`, ...parts, `,${encodeJson(fields).slice(1)}`];
   const bytes = Buffer.allocUnsafe(
     allParts.reduce((sum, part) => sum + part.length, 0),

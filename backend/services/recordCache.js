@@ -71,18 +71,29 @@ export function createRecordCache({ models }) {
     return isRepeated;
   }
 
-  /** Resolves to `{ json, getRecord() }` for each match. `json` is what the member may read; the record is whole. */
+  async function findUncached(member, entity, query) {
+    const { name, opaqueField } = entity;
+    const rows = await models.findJson(
+      name,
+      scopeQuery(query, member.projectId),
+      opaqueField,
+    );
+    return rows.map(({ json, fieldJson }) => {
+      const redacted = redactEncodedJson(json, entity, member);
+      return {
+        json: opaqueField
+          ? `${redacted.slice(0, -1)},"${opaqueField}":${fieldJson}}`
+          : redacted,
+        getRecord: () => decodeJson(json),
+      };
+    });
+  }
+
+  /** Resolves to `{ json, getRecord() }` for each match. `json` is what the member may read, and the record gives a cursor. */
   async function findPresented(access, entity, query) {
     const { member } = access;
     if (query.after && !admitPage(member.projectId, entity, query.after)) {
-      const rows = await models.findJson(
-        entity.name,
-        scopeQuery(query, member.projectId),
-      );
-      return rows.map(json => ({
-        json: redactEncodedJson(json, entity, member),
-        getRecord: () => decodeJson(json),
-      }));
+      return findUncached(member, entity, query);
     }
     return (await findEntries(access, entity, query)).map(entry => ({
       json: encodeView(entry, entity, member),

@@ -7,7 +7,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
-import { encodeJson, encodeLargeObject } from './encodedJson.js';
+import { encodeJson, encodeObject, listArrayParts } from './encodedJson.js';
 import { findRecords } from './reads.js';
 import { compareChanges, listChangedEntities } from './recentChanges.js';
 import { encodeView } from './recordViews.js';
@@ -125,11 +125,8 @@ function parsePosition(cursor) {
 function encodeRowsAsLists(rowsByEntity, member) {
   const parts = [];
   for (const [name, rows] of Object.entries(rowsByEntity)) {
-    parts.push(',', `"${name}":`);
-    rows.forEach((row, index) =>
-      parts.push(index === 0 ? '[' : ',', encodeView(row, row.entity, member)),
-    );
-    parts.push(']');
+    const items = rows.map(row => encodeView(row, row.entity, member));
+    parts.push(',', `"${name}":`, ...listArrayParts(items));
   }
   return ['{', ...parts.slice(1), '}'];
 }
@@ -185,7 +182,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     encoding === 'columns' && isSnapshot
       ? ['columns', encodeRowsAsColumns]
       : ['changes', encodeRowsAsLists];
-  const json = encodeLargeObject(key, encodeRows(readableRows, member), {
+  const json = encodeObject(key, encodeRows(readableRows, member), {
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),

@@ -36,8 +36,11 @@ export function createMemoryModels() {
   const models = {
     find: async (name, query) => findRows(name, query).map(toRecord),
 
-    findJson: async (name, query) =>
-      findRows(name, query).map(row => encodeJson(toRecord(row))),
+    findJson: async (name, query, separateField) =>
+      findRows(name, query).map(({ [separateField]: value, ...row }) => ({
+        json: encodeJson(toRecord(row)),
+        fieldJson: separateField && encodeJson(value),
+      })),
 
     findVersions: async (name, query) =>
       findRows(name, query).map(row => ({

@@ -10,6 +10,7 @@ import { getMemberTags } from './roles.js';
  * - `redact(record, member, current)`: the record without what `member` may not
  *   read. `current` is the record's latest state, which decides access.
  * - `canReadAllFields(member)`: whether `member` is exempt from `redact`.
+ * - `opaqueField`: a large JSON field, never null, that `redact` ignores. Lists need not decode it.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
  * - `getMediaKeys(record)`: the media that its readers may read.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
