@@ -44,7 +44,7 @@ function createOverlay(models) {
 
     /**
      * Returns `find` for one run of a write, which sees a staged record by its id only, and
-     * `isStale()`: whether a staged record changes the answer to any of its other reads.
+     * `listStaleReads()`: its other reads whose answer a staged record changes.
      */
     createReader() {
       const reads = [];
@@ -58,8 +58,8 @@ function createOverlay(models) {
           reads.push({ staged: getStaged(entity), query, stored });
           return [...stored];
         },
-        isStale: () =>
-          reads.some(
+        listStaleReads: () =>
+          reads.filter(
             ({ staged, query, stored }) =>
               staged.size > 0 &&
               (stored.some(({ id }) => staged.has(id)) ||
@@ -97,13 +97,15 @@ export async function computeGroup(models, writes, accesses) {
   for (const [index, write] of writes.entries()) {
     const { projectId, userId, idempotencyKey } = write.accessRequest;
     const operationId = `${userId}:${idempotencyKey}`;
-    const needsRerun = firstRuns[index].reader.isStale();
+    const needsRerun = firstRuns[index].reader
+      .listStaleReads()
+      .some(({ query }) => typeof query.filter.id === 'string');
     const { reader, outcome } = needsRerun
       ? await runWrite(write, index)
       : firstRuns[index];
     const { changes = [] } = outcome;
     const isDependent =
-      (needsRerun && reader.isStale()) ||
+      reader.listStaleReads().length > 0 ||
       overlay.isStaged('projects', projectId) ||
       overlay.isStaged('members', userId) ||
       (idempotencyKey && operationIds.has(operationId)) ||
