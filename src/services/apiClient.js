@@ -35,7 +35,7 @@ export function createApiClient({
   httpAdapter,
   accessToken,
   projectId,
-  waitBeforeReply,
+  waitBeforeReply = () => {},
 }) {
   const headers = {
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
