@@ -1,6 +1,24 @@
-import { toLocalDate } from '@estatecrew/domain/core/time.js';
-import { useProject } from '../store/context.js';
-import { useNow } from './useNow.js';
+import { getLatest, toLocalDate } from '@estatecrew/domain/core/time.js';
+import { useSyncExternalStore } from 'react';
+import { useAppStore, useProject, useWorkspace } from '../store/context.js';
 
-/** Today's date (YYYY-MM-DD) in the project's time zone. */
-export const useToday = () => toLocalDate(useNow(), useProject().timeZone);
+const CHECK_INTERVAL_MS = 30_000;
+
+function subscribeToClock(listener) {
+  const timer = setInterval(listener, CHECK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Today's date (YYYY-MM-DD) in the project's time zone. It causes a render only when the date changes. */
+export function useToday() {
+  const workspace = useWorkspace();
+  const { timeZone } = useProject();
+  const clockDate = useSyncExternalStore(subscribeToClock, () =>
+    toLocalDate(workspace.getNow(), timeZone),
+  );
+  // A sync may correct the clock before the next check.
+  const syncDate = useAppStore(
+    ({ lastSyncAt }) => lastSyncAt && toLocalDate(lastSyncAt, timeZone),
+  );
+  return getLatest(syncDate, clockDate);
+}
