@@ -277,3 +277,17 @@ test('a clerk without units is shown those with no collector, and money that is 
     'already paid $600.00 that is still with the manager',
   );
 });
+
+test('a handover without cash needs no typed amount', async ({
+  community: { manager, clerk },
+  openApp,
+}) => {
+  const bill = await createTestBill(manager);
+  await sendPayment(clerk, bill, 100, { method: 'bank-transfer' });
+  const page = await openApp(manager, { path: 'handover' });
+  await getButton(page, 'Count cash').click();
+  await getButton(page, 'Record handover').click();
+  await expect
+    .poll(() => manager.get('/handovers'))
+    .toMatchObject([{ collectorId: clerk.id, countedCents: 0 }]);
+});

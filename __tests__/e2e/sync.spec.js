@@ -175,3 +175,17 @@ test('two tabs share one queue and one session', async ({
     secondTab.getByRole('heading', { name: 'Sign in' }),
   ).toBeVisible();
 });
+
+test('a queued claim is listed under the name of its button', async ({
+  community,
+  openApp,
+}) => {
+  const { id } = await createOrderInStatus(community, 'New');
+  const page = await openApp(community.technician, { path: `orders/${id}` });
+  await expect(getButton(page, 'Claim')).toBeVisible();
+  await setServerReachable(page, false);
+  await getButton(page, 'Claim').click();
+  await getButton(page, /1 unsynced item/).click();
+  await expect(getText(page, /^Waiting$/)).toBeVisible();
+  await expect(getText(page, /^Claim$/)).toBeVisible();
+});

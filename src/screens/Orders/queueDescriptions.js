@@ -35,8 +35,11 @@ export const QUEUE_DESCRIPTIONS = [
     describeItem({ payload, recordId, seenRecord }, scope) {
       const order = scope.records.orders.get(recordId) ?? seenRecord;
       const { title = order?.title, text, ...details } = payload;
+      const isClaim =
+        payload.assigneeId === scope.userId && seenRecord?.status === 'New';
+      const action = isClaim ? 'claim' : payload.kind;
       return {
-        title: payload.kind && t(`orders.actions.${payload.kind}`),
+        title: action && t(`orders.actions.${action}`),
         subtitle: joinParts(order?.number, title),
         lines: [
           text,

@@ -27,7 +27,8 @@ export function useQueueText() {
   const descriptions = useContributions('queueDescriptions');
   const records = useAppStore(state => state.records);
   const project = useAppStore(selectKnownProject);
-  const scope = { records, project };
+  const userId = useAppStore(state => state.session?.user.id);
+  const scope = { records, project, userId };
   const findEntry = item =>
     descriptions.find(({ entity }) => entity === item.entity);
 
