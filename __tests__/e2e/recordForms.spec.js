@@ -30,7 +30,7 @@ test('a refused unit, and then its refused bill, are corrected in their forms an
   openApp,
 }) => {
   const page = await openApp(manager, { path: 'units' });
-  await getButton(page, 'Add unit').click();
+  await getButton(page, 'New unit').click();
   await setOffline(page, true);
   await getField(page, 'Building').fill('Tower 3');
   await getField(page, 'Room').fill('101');
@@ -38,7 +38,7 @@ test('a refused unit, and then its refused bill, are corrected in their forms an
   await getButton(page, 'Save').click();
   await getButton(page, /^Tower 3 · 101/).click();
   await getButton(page, 'More actions').click();
-  await getButton(page, 'Add bill').click();
+  await getButton(page, 'New bill').click();
   await getField(page, 'Amount').fill('19.99');
   await chooseCollector(page, clerk.user.name);
   await getButton(page, 'Save').click();

@@ -35,7 +35,8 @@ export function useRecordForm({
     initialValues,
     toPayload,
     async onSubmit(fields, { seenRecord }) {
-      const payload = seenRecord
+      const isEdit = seenRecord && refusedItem?.op !== createCommand.name;
+      const payload = isEdit
         ? pickChangedFields(fields, toPayload(toValues(seenRecord)))
         : fields;
       await (refusedItem
