@@ -109,6 +109,17 @@ describeContract('searches', { now: '2027-03-01T02:00:00.000Z' }, fixture => {
     });
   });
 
+  it("find a bill after only the spacing of its unit's label has changed", async () => {
+    const { manager } = fixture;
+    const unit = await createTestUnit(manager, { entrance: 'East Gate' });
+    const bill = await createTestBill(manager, { unitId: unit.id });
+    await manager.patch(`/units/${unit.id}`, {
+      version: 1,
+      entrance: 'EastGate',
+    });
+    await expectMatches('/bills', { eastgate: [bill.id] });
+  });
+
   it("find bills by their unit's label or by any item", async () => {
     const { manager } = fixture;
     const ids = [];

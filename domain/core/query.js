@@ -1,10 +1,11 @@
 /**
- * A query is `{ filter, sort, isDescending, after, limit }`. This module runs it
- * on records in memory, and backend/models/querySql.js compiles it to SQL.
+ * A query is `{ filter, sort, isDescending, after, limit, searchTerms }`. This module
+ * runs it on records in memory, and backend/models/querySql.js compiles it to SQL.
  *
  * - `filter` maps a field to a value or to `{ operator: operand }`, and `or` and
  *   `and` to lists of filters. An `undefined` condition or operand is ignored.
  * - `sort` lists non-null fields; `after` holds their values in the last row read.
+ * - `searchTerms` lists texts of which each match contains one, for PostgreSQL's search index.
  */
 const OPERATORS = {
   eq: operand => value => value === operand,
@@ -19,8 +20,6 @@ const OPERATORS = {
     const text = operand.toLowerCase();
     return value => value !== null && value.toLowerCase().includes(text);
   },
-  // Lets PostgreSQL narrow a `contains` by a search index. It never excludes a match.
-  mayContain: () => () => true,
 };
 
 /** Flattens `filter` to `[field, operator, operand]` triples. */

@@ -84,7 +84,11 @@ export function* reviseUnit(context, unit, fields) {
   const { records } = context;
   const edited = { ...unit, ...fields };
   const changes = { ...fields, ...deriveFields(edited) };
-  if (changes.sortKey !== unit.sortKey || edited.building !== unit.building) {
+  if (
+    changes.sortKey !== unit.sortKey ||
+    changes.labelWords !== unit.labelWords ||
+    edited.building !== unit.building
+  ) {
     yield* assertKeyIsFree(context, edited);
     const bills = yield* records.find('bills', { filter: { unitId: unit.id } });
     for (const bill of bills) {
