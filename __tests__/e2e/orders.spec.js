@@ -300,3 +300,23 @@ test('the work sheet holds the text as typed, and the photos', async ({
   await expect(sheet.locator('header')).toContainText(`${number} ${title}`);
   await expect(sheet.locator('img')).toHaveJSProperty('naturalWidth', 64);
 });
+
+test('an order loads thumbnails, and a full photo only in the viewer', async ({
+  community,
+  openApp,
+}) => {
+  const { id } = await createOrderInStatus(community, 'Verified');
+  const page = await openApp(community.manager, { path: 'icon.svg' });
+  const sizes = new Set();
+  await page.route('**/media/*', route => {
+    sizes.add(new URL(route.request().url()).searchParams.get('size'));
+    return route.continue();
+  });
+  await page.goto(`orders/${id}`);
+  const thumbnail = getButton(page, /^Photo 1/);
+  await expect(thumbnail.locator('img')).toBeAttached();
+  expect([...sizes]).toEqual(['thumbnail']);
+  await thumbnail.click();
+  await expect(page.getByRole('dialog').locator('img')).toBeAttached();
+  expect([...sizes]).toEqual(['thumbnail', 'full']);
+});

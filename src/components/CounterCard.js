@@ -4,10 +4,11 @@ import { useIsCompact } from '../hooks/useIsCompact.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
 import Row from './Row.js';
 
 /** Place these in a wrapping Row: two fit across a phone. */
-export default function CounterCard({
+function CounterCard({
   label,
   value,
   valueVariant = 'figure',
@@ -33,6 +34,8 @@ export default function CounterCard({
     </Card>
   );
 }
+
+export default memoWithHandlers(CounterCard, ['onPress']);
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' },

@@ -8,7 +8,6 @@ import {
   SHADOWS,
   TONES,
 } from '../constants/theme.js';
-import { useStorePerFrame } from '../store/frameSubscription.js';
 import { useToastStore } from '../store/toasts.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -17,7 +16,7 @@ import Row from './Row.js';
 const DURATIONS_MS = { green: 2500, other: 6000 };
 
 export default function Toast() {
-  const toast = useStorePerFrame(useToastStore, state => state.toast);
+  const toast = useToastStore(state => state.toast);
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     const timer =

@@ -8,7 +8,7 @@ import { commands } from '@estatecrew/domain/registry.js';
 import { shallow } from 'zustand/vanilla/shallow';
 import { listUnsentItems } from './queueOrder.js';
 
-// By queue item: the `reads` of its last replay, and the `writes` that followed from them.
+// By queue item: the `reads` of its last run, and the `changes` and `writes` that followed from them.
 const lastReplays = new WeakMap();
 
 const answerRead = (records, { entity, id, query }) =>
@@ -65,6 +65,14 @@ export function runLocally(
   return step.value;
 }
 
+/** Like `runLocally`, for an item that is about to be queued. Its first replay reuses this run. */
+export function runNewItem(records, identity, item) {
+  const reads = [];
+  const outcome = runLocally(records, identity, item, { reads });
+  lastReplays.set(item, { reads, changes: outcome.changes });
+  return outcome;
+}
+
 /** Returns the changes that `item` makes to `records`, or null if they refuse it. */
 export function tryLocally(records, identity, item, options) {
   try {
@@ -94,15 +102,16 @@ function* executeQueued(command, input) {
 
 /** Lists the `{ entity, record }` that `item` writes. Its command runs again only if what it read has changed. */
 function listWrites(records, identity, item, isUnsynced) {
-  const last = lastReplays.get(item);
-  if (last?.reads.every(read => isReadCurrent(records, read))) {
-    return last.writes;
+  let replay = lastReplays.get(item);
+  if (!replay?.reads.every(read => isReadCurrent(records, read))) {
+    const reads = [];
+    const changes =
+      tryLocally(records, identity, item, { execute: executeQueued, reads }) ??
+      [];
+    replay = { reads, changes };
+    lastReplays.set(item, replay);
   }
-  const reads = [];
-  const changes =
-    tryLocally(records, identity, item, { execute: executeQueued, reads }) ??
-    [];
-  const writes = changes.map(({ entity, record, previous }) => {
+  replay.writes ??= replay.changes.map(({ entity, record, previous }) => {
     const draftNumber = item.created.find(
       ({ id }) => id === record.id,
     )?.draftNumber;
@@ -113,8 +122,7 @@ function listWrites(records, identity, item, isUnsynced) {
         : record.version;
     return { entity, record: { draftNumber, ...record, version, isUnsynced } };
   });
-  lastReplays.set(item, { reads, writes });
-  return writes;
+  return replay.writes;
 }
 
 /**

@@ -3,7 +3,12 @@ import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { createLocalId } from '../utils/localIds.js';
-import { replayItems, runLocally, tryLocally } from './localView.js';
+import {
+  replayItems,
+  runLocally,
+  runNewItem,
+  tryLocally,
+} from './localView.js';
 import { getChain, hasFailed, listUnsentItems } from './queueOrder.js';
 import { getJournalEntries } from './restoreJournal.js';
 
@@ -97,7 +102,7 @@ function buildItem(items, scope, { command, ...options }) {
     status: 'pending',
     attempts: 0,
   };
-  const { result, changes } = runLocally(scope.records, scope.identity, item);
+  const { result, changes } = runNewItem(scope.records, scope.identity, item);
   const isVersioned = command.checksVersion(item.payload);
   item.predecessorId = findPredecessor(
     items,

@@ -1,9 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 const dueListeners = new Set();
 
-// Listeners that are called together share one render.
-function callDueListeners() {
+/** Calls the listeners that wait for the next frame. They share one render. */
+export function callDueListeners() {
   for (const listener of dueListeners) {
     dueListeners.delete(listener);
     listener();
@@ -23,10 +21,3 @@ export function subscribePerFrame(store, listener) {
     dueListeners.delete(listener);
   };
 }
-
-/** Like zustand's `useStore`, but it renders in step with the screens' records. */
-export const useStorePerFrame = (store, selector) =>
-  useSyncExternalStore(
-    useCallback(listener => subscribePerFrame(store, listener), [store]),
-    () => selector(store.getState()),
-  );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -8,7 +9,7 @@ import TaskStatusBadge from './TaskStatusBadge.js';
 import { useTaskActions } from './useTaskActions.js';
 import { useTaskText } from './useTaskText.js';
 
-export default function TaskSummary({ task, children }) {
+function TaskSummary({ task, children }) {
   const text = useTaskText(task);
   const { buttons, sheet } = useTaskActions(task);
   return (
@@ -36,3 +37,5 @@ export default function TaskSummary({ task, children }) {
     </Card>
   );
 }
+
+export default memo(TaskSummary);

@@ -40,7 +40,7 @@ export default function OrderEventSheet({
     draftKey,
     initialValues: { text: '', photoKeys: [] },
     toPayload: values => ({ ...values, kind: isAllowed ? kind : 'note' }),
-    onSubmit: payload => onSubmit(payload).then(onClose),
+    onSubmit,
   });
   // While it is submitted, the event itself has already changed the order's status.
   const submittedKind = isAllowed || form.isSubmitting ? kind : 'note';

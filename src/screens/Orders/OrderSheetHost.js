@@ -26,6 +26,7 @@ export default function OrderSheetHost() {
       version: seenOrder.version,
       payload,
     });
+    closeOrderSheet();
     showToast(
       t(`orders.confirmations.${payload.kind}`, {
         name: getMemberName(payload.assigneeId),

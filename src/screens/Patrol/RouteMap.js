@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide.js';
@@ -15,7 +16,8 @@ export default function RouteMap({
 }) {
   const { t } = useTranslation();
   const { MapView } = usePlatform();
-  return (
+  // The map is redrawn after the rest of the screen has shown a change.
+  return useDeferredValue(
     <MapView
       label={t('patrol.map')}
       sitePlan={useSitePlan()}
@@ -26,7 +28,7 @@ export default function RouteMap({
       }))}
       style={useIsWide() ? styles.wideMap : styles.map}
       {...mapProps}
-    />
+    />,
   );
 }
 
