@@ -26,6 +26,11 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: COLORS.page },
 };
 const SCREEN_OPTIONS = { headerShown: false };
+// A browser keeps the layout of the screen below such a screen, so saving the form returns to it sooner.
+const OPTIONS_BY_SCREEN = Platform.select({
+  web: { NewOrder: { presentation: 'transparentModal' } },
+  default: {},
+});
 
 const renderScreenLayout = props => <ScreenLayout {...props} />;
 const renderTabBar = props => <TabBar {...props} />;
@@ -59,7 +64,12 @@ const StackNavigator = memo(function StackNavigator() {
       {screens
         .filter(({ name }) => !isTabScreen(name))
         .map(({ name, Component }) => (
-          <Stack.Screen key={name} name={name} component={Component} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={Component}
+            options={OPTIONS_BY_SCREEN[name]}
+          />
         ))}
     </Stack.Navigator>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import CounterCard from '../../components/CounterCard.js';
 import { openScreen } from '../../navigation/navigate.js';
-import { useOrderView } from './useOrderView.js';
+import { useOrderCount } from './useOrderView.js';
 
 export default function OrderCounter({ view, ...cardProps }) {
   const { t } = useTranslation();
@@ -9,7 +9,7 @@ export default function OrderCounter({ view, ...cardProps }) {
     <CounterCard
       {...cardProps}
       label={t(`orders.views.${view}`)}
-      value={useOrderView(view).length}
+      value={useOrderCount(view)}
       onPress={() => openScreen('OrderView', { view })}
     />
   );

@@ -1,3 +1,4 @@
+import { runQuery } from '@estatecrew/domain/core/query.js';
 import { isSameLocation } from '@estatecrew/domain/orders/locations.js';
 import { OPEN_STATUSES } from '@estatecrew/domain/orders/rules.js';
 import { useMemo } from 'react';
@@ -14,13 +15,14 @@ export default function SameLocationOrders({
   const { t } = useTranslation();
   const openOrders = useRecords('orders', {
     filter: { status: { in: OPEN_STATUSES } },
-    sort: ['createdAt', 'id'],
-    isDescending: true,
   });
   const matches = useMemo(
     () =>
-      openOrders.filter(order =>
-        isSameLocation(order, { locationText, deviceId, unitId }),
+      runQuery(
+        openOrders.filter(order =>
+          isSameLocation(order, { locationText, deviceId, unitId }),
+        ),
+        { sort: ['createdAt', 'id'], isDescending: true },
       ),
     [openOrders, locationText, deviceId, unitId],
   );

@@ -6,13 +6,13 @@ import ListRow from '../../components/ListRow.js';
 import { openScreen } from '../../navigation/navigate.js';
 import { useMember } from '../../store/context.js';
 import { ACTION_APPEARANCE } from './appearance.js';
-import { useOrderView } from './useOrderView.js';
+import { useOrderCount } from './useOrderView.js';
 
 /** The orders that wait for the member to assign, claim or verify them, if there are any. */
 export default function WaitingOrdersCard() {
   const { t } = useTranslation();
   const canDispatch = hasAnyRole(useMember(), ['service', 'repair']);
-  const unassignedCount = useOrderView('unassigned').length;
+  const unassignedCount = useOrderCount('unassigned');
   const rows = [
     {
       view: 'unassigned',
@@ -22,7 +22,7 @@ export default function WaitingOrdersCard() {
     {
       view: 'unverified',
       action: 'verify',
-      orderCount: useOrderView('unverified').length,
+      orderCount: useOrderCount('unverified'),
     },
   ].filter(({ orderCount }) => orderCount > 0);
   return (

@@ -3,8 +3,10 @@ import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember } from '../../store/context.js';
 
-export const useOrderView = view =>
-  useRecords(
-    'orders',
-    buildViewQuery(view, { member: useMember(), now: useNow() }),
-  );
+const useViewQuery = view =>
+  buildViewQuery(view, { member: useMember(), now: useNow() });
+
+export const useOrderView = view => useRecords('orders', useViewQuery(view));
+
+export const useOrderCount = view =>
+  useRecords('orders', { filter: useViewQuery(view).filter }).length;
