@@ -62,6 +62,32 @@ describe('the priority of a touch', () => {
     expect(listDraftNumbers(phone.getState())).toEqual([1, 2]);
   });
 
+  it("stores the user's action before an edit of the sync engine", async () => {
+    const phone = await suite.openPhone(suite.clerk);
+    await queueOrder(phone);
+    const events = new EventEmitter();
+    // The touch begins while a pull is stored, which then removes the sent item.
+    phone.onWrite = entries => {
+      if (Object.keys(entries).some(key => key.endsWith('|cache|state'))) {
+        phone.onWrite = () => {};
+        phone.getState().workspace.deferSync(once(events, 'expiry'));
+        events.emit('touch');
+      }
+    };
+    const syncing = phone.synchronize();
+    await once(events, 'touch');
+    await setImmediate();
+    await queueOrder(phone);
+    expect(phone.getState().queueItems).toMatchObject([
+      { status: 'acknowledged' },
+      { status: 'pending' },
+    ]);
+
+    events.emit('expiry');
+    await syncing;
+    expect(phone.getState().queueItems).toMatchObject([{ status: 'pending' }]);
+  });
+
   it("handles the server's reply only after the expiry", async () => {
     const phone = await suite.openPhone(suite.clerk);
     await queueOrder(phone);

@@ -42,6 +42,7 @@ export function createWorkspace({
   let isClosed = false;
   let replayTimer = null;
   let syncDeferral = null;
+  let latestUserEdit = null;
 
   const publish = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
@@ -103,7 +104,13 @@ export function createWorkspace({
       waitBeforeReply: () => syncDeferral,
     }),
     cache,
-    queue,
+    queue: {
+      ...queue,
+      async edit(plan) {
+        await syncDeferral;
+        return queue.edit(plan);
+      },
+    },
     platform,
     clock,
     storage,
@@ -117,7 +124,7 @@ export function createWorkspace({
   });
 
   async function editQueue(plan) {
-    const edit = await queue.edit(items =>
+    latestUserEdit = queue.edit(items =>
       plan(items, {
         identity,
         records,
@@ -125,6 +132,7 @@ export function createWorkspace({
         clock,
       }),
     );
+    const edit = await latestUserEdit;
     engine.requestPush();
     return edit;
   }
@@ -154,9 +162,9 @@ export function createWorkspace({
     /** Prepares the queue for a `dispatch` that comes before `expiry` resolves. That call reports a storage failure. */
     reserveQueue: expiry => queue.reserve(expiry).catch(() => {}),
 
-    /** Leaves the server's replies to the sync engine unprocessed until `expiry` resolves. */
+    /** Holds the sync engine's replies and queue edits until `expiry` resolves and the user's edit is stored. */
     deferSync(expiry) {
-      syncDeferral = expiry;
+      syncDeferral = expiry.then(() => Promise.allSettled([latestUserEdit]));
     },
 
     async load() {

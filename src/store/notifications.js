@@ -1,3 +1,4 @@
+import { createComparator } from '@estatecrew/domain/core/query.js';
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import {
   addMilliseconds,
@@ -23,7 +24,7 @@ const scheduleTexts = new WeakMap();
 const getNotificationId = ({ kind, recordId }) => `${kind}:${recordId}`;
 
 const sortByInstant = (items, field) =>
-  items.sort((first, second) => getElapsedMs(second[field], first[field]));
+  items.sort(createComparator({ sort: [field] }));
 
 const toNotification = (item, projectId) => ({
   id: getNotificationId(item),
