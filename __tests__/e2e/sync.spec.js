@@ -8,6 +8,7 @@ import {
   openTab,
   setServerReachable,
   test,
+  waitForScreens,
 } from './support/fixtures.js';
 import { addPhotos } from './support/orders.js';
 
@@ -188,4 +189,25 @@ test('a queued claim is listed under the name of its button', async ({
   await getButton(page, /1 unsynced item/).click();
   await expect(getText(page, /^Waiting$/)).toBeVisible();
   await expect(getText(page, /^Claim$/)).toBeVisible();
+});
+
+test('a screen that opens during a slow send has its banner at once', async ({
+  community,
+  openApp,
+}) => {
+  const page = await openApp(community.clerk);
+  await waitForScreens(page);
+  await page.route(
+    ({ pathname }) => pathname === '/orders',
+    () => {},
+  );
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  const banner = getButton(page, /1 unsynced item/);
+  await getButton(page, 'New order').click();
+  await titleField.fill('Broken lamp');
+  await getButton(page, 'Save').click();
+  await expect(banner).toBeVisible();
+  await getButton(page, 'New order').click();
+  await expect(titleField).toBeVisible();
+  expect(await banner.isVisible()).toBe(true);
 });

@@ -9,10 +9,11 @@ import {
   TONES,
 } from '../constants/theme.js';
 import { openScreen } from '../navigation/navigate.js';
-import { useAppStore } from '../store/context.js';
+import { useAppStore, useStoreApi } from '../store/context.js';
 import {
   selectEscalatedCount,
   selectNotSentCount,
+  selectOldestUnsentTime,
   selectUnsyncedCount,
 } from '../store/selectors.js';
 import AppText from './AppText.js';
@@ -24,7 +25,11 @@ const SEND_GRACE_MS = 2000;
 
 function useShownUnsyncedCount(hasSyncProblem) {
   const count = useAppStore(selectUnsyncedCount);
-  const [isDelayed, setIsDelayed] = useState(false);
+  const store = useStoreApi();
+  const [isDelayed, setIsDelayed] = useState(
+    () =>
+      Date.now() - selectOldestUnsentTime(store.getState()) >= SEND_GRACE_MS,
+  );
   const hasItems = count > 0;
   useEffect(() => {
     const timer = setTimeout(

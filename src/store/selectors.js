@@ -58,6 +58,10 @@ function createCountSelector(listItems) {
 
 export const selectUnsyncedCount = createCountSelector(listUnsentItems);
 
+/** The device's time in milliseconds at which the oldest unsent item was queued. */
+export const selectOldestUnsentTime = ({ queueItems }) =>
+  listUnsentItems(queueItems)[0]?.position ?? Infinity;
+
 export const selectNotSentCount = createCountSelector(items => {
   const heldItems = findHeldItems(items);
   return items.filter(item => hasFailed(item) && !heldItems.has(item.localId));
