@@ -18,6 +18,20 @@ const jsxInJavaScript = {
       : null,
 };
 
+// Every request costs the page time, so screens share chunks, listed in the order in which
+// they load. A chunk also takes those of its dependencies that no earlier one has.
+const chunkGroups = [
+  { name: 'start', tags: ['$initial'] },
+  {
+    name: 'orders',
+    test: /screens[\\/](Orders|Permissions|Supervision|Patrol[\\/]PatrolTracking)/,
+  },
+  { name: 'patrol', test: /screens[\\/]Patrol/ },
+  { name: 'checks', test: /screens[\\/](Devices|Checks)/ },
+  { name: 'fees', test: /screens[\\/]Fees/ },
+  { name: 'screens', test: /src[\\/]screens[\\/]/ },
+];
+
 // The worker precaches the build and nothing else. web/serviceWorker.js registers and updates it.
 const serviceWorkerOptions = {
   injectRegister: false,
@@ -46,6 +60,9 @@ export default defineConfig(({ mode }) => ({
     outDir: resolvePath('build/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 2500,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      output: { codeSplitting: { groups: chunkGroups } },
+    },
   },
 }));
