@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { Suspense, use, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { startTransition, Suspense, use, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, GAP, PAGE_PADDING } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useWorkspace } from '../store/context.js';
@@ -13,6 +13,16 @@ const DRAW_DISTANCE = 250;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 const getId = ({ id }) => id;
 const Separator = () => <View style={styles.separator} />;
+
+// A browser draws frames on React's thread. A transition renders the next card in slices between them.
+const TransitionScrollView = ({ onScroll, ...props }) => (
+  <ScrollView
+    {...props}
+    scrollEventThrottle={32}
+    onScroll={event => startTransition(() => onScroll(event))}
+  />
+);
+const SCROLL_COMPONENT = Platform.select({ web: TransitionScrollView });
 
 // Unlike a hidden Activity, a suspended tree keeps its effects, whose cleanup disposes of FlashList.
 const PENDING_PROMISE = new Promise(() => {});
@@ -56,6 +66,7 @@ export default function RecordList({
       {isCovered && <Suspend />}
       <FlashList
         keyExtractor={getId}
+        renderScrollComponent={SCROLL_COMPONENT}
         drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}

@@ -38,7 +38,7 @@ const addComponents = area =>
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  *   A field with `precedesLocation` stands above the location, and the others under Details.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
- * - `queueDescriptions`: `{ entity, describeItem(item, { records, project }), editItem?(item) }`,
+ * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
  *   `commands.<name>`), and opens it for editing (false asks for the general editor).
  *   Its `describeRecord(record, { records, project })` returns texts by label,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -36,6 +36,7 @@ export default function TableGrid({
   const isScreenFocused = useIsFocused();
   const scrollView = useRef(null);
   const cursorRow = useRef(null);
+  const requestedIndex = useRef(0);
   const [{ width, height }, setSize] = useState(windowSize);
   const [contentWidth, setContentWidth] = useState(width);
   const [topIndex, setTopIndex] = useState(0);
@@ -77,9 +78,13 @@ export default function TableGrid({
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const index =
       Math.round(contentOffset.y / rowHeight / STEP_ROW_COUNT) * STEP_ROW_COUNT;
-    if (index !== topIndex) {
-      setTopIndex(index);
-      reportScroll();
+    if (index !== requestedIndex.current) {
+      requestedIndex.current = index;
+      // A transition renders in slices, between which frames are drawn.
+      startTransition(() => {
+        setTopIndex(index);
+        reportScroll();
+      });
     }
     if (index + pageSize + OVERSCAN_ROW_COUNT >= rows.length) {
       onEndReached?.();

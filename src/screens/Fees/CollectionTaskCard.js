@@ -25,6 +25,8 @@ const MAX_BILL_LINE_COUNT = 3;
 
 // Most units owe the same charges, so a recycled card keeps most of its lines.
 const BillLine = memo(function BillLine({ period, item, status, balance }) {
+  // The month's name follows the language.
+  useTranslation();
   return (
     <AmountRow label={formatCharge({ period, item })} value={balance}>
       <BillStatusBadge status={status} />
