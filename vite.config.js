@@ -22,10 +22,12 @@ const jsxInJavaScript = {
 // they load. A chunk also takes those of its dependencies that no earlier one has.
 const chunkGroups = [
   { name: 'start', tags: ['$initial'] },
+  // Home requests its cards and the areas' effects at once.
   {
-    name: 'orders',
-    test: /screens[\\/](Orders|Permissions|Supervision|Patrol[\\/]PatrolTracking)/,
+    name: 'home',
+    test: /(ActiveRun|Supervision|NotificationOffer)Card|OrderSheetHost|PatrolTracking|NotificationEffect/,
   },
+  { name: 'orders', test: /screens[\\/](Home|Orders|Supervision)/ },
   { name: 'patrol', test: /screens[\\/]Patrol/ },
   { name: 'checks', test: /screens[\\/](Devices|Checks)/ },
   { name: 'fees', test: /screens[\\/]Fees/ },
