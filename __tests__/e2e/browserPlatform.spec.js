@@ -101,9 +101,14 @@ test('a page that failed to download code reloads once the network returns', asy
   const { path } = await createTestRun(community);
   await community.guard.post(`${path}/start`);
   const page = await openApp(community.guard);
-  const chunkPattern = '**/assets/ActiveRunCard-*';
+  const chunkPattern = '**/assets/home-*';
   await page.route(chunkPattern, route => route.abort());
-  await page.reload();
+  await Promise.all([
+    page.waitForEvent('requestfailed', request =>
+      request.url().includes('/assets/home-'),
+    ),
+    page.reload(),
+  ]);
   await setOffline(page, true);
   await expect(getButton(page, /^On patrol/)).toBeHidden();
   await page.unroute(chunkPattern);
