@@ -84,9 +84,11 @@ describe('media storage', () => {
     expect(statuses.toSorted()).toEqual([201, 422]);
     expect(await listMediaFiles(server, project)).toHaveLength(2);
 
-    const [winner, bytes] = uploads[statuses.indexOf(201)];
-    expect(await winner.get(`/media/${key}`)).toEqual(
-      await winner.get(`/media/${await winner.uploadPhoto(bytes)}`),
+    const [acceptedUploader, bytes] = uploads[statuses.indexOf(201)];
+    expect(await acceptedUploader.get(`/media/${key}`)).toEqual(
+      await acceptedUploader.get(
+        `/media/${await acceptedUploader.uploadPhoto(bytes)}`,
+      ),
     );
   });
 

@@ -3,19 +3,19 @@ import { parsePhone } from '@estatecrew/domain/accounts/phones.js';
 import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
-  booleanField,
-  dateField,
-  instantField,
-  objectField,
+  defineBooleanField,
+  defineDateField,
+  defineInstantField,
+  defineObjectField,
   parseInput,
-  photoKeysField,
+  definePhotoKeysField,
 } from '@estatecrew/domain/core/fields.js';
 import { MAX_AMOUNT_CENTS } from '@estatecrew/domain/fees/money.js';
 import { parseMoney } from '@estatecrew/domain/fees/parseMoney.js';
-import { periodField } from '@estatecrew/domain/fees/rules.js';
+import { definePeriodField } from '@estatecrew/domain/fees/rules.js';
 import { importers } from '@estatecrew/domain/imports/importers.js';
 import { parseSheets } from '@estatecrew/domain/imports/rows.js';
-import { timeOfDayField } from '@estatecrew/domain/patrol/fields.js';
+import { defineTimeOfDayField } from '@estatecrew/domain/patrol/fields.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { expect } from 'expect';
 import fc from 'fast-check';
@@ -43,7 +43,7 @@ function parseOrRefuse(parse) {
 
 const parseField = (field, value) =>
   parseOrRefuse(
-    () => parseInput(objectField({ value: field }), { value }).value,
+    () => parseInput(defineObjectField({ value: field }), { value }).value,
   );
 
 const isCalendarDate = text => new Date(text).toJSON()?.slice(0, 10) === text;
@@ -63,11 +63,14 @@ describe('schemas', () => {
   });
 
   it('reads null as absent in an optional list or flag, and refuses it in a required one', () => {
-    const shape = { photoKeys: photoKeysField(), isMocked: booleanField() };
+    const shape = {
+      photoKeys: definePhotoKeysField(),
+      isMocked: defineBooleanField(),
+    };
     const input = { photoKeys: null, isMocked: null };
-    expect(parseInput(objectField(shape), input)).toStrictEqual({});
-    const editSchema = objectField({
-      photoKeys: photoKeysField().required(),
+    expect(parseInput(defineObjectField(shape), input)).toStrictEqual({});
+    const editSchema = defineObjectField({
+      photoKeys: definePhotoKeysField().required(),
     }).partial();
     expect(() => parseInput(editSchema, input)).toThrow('photoKeys: required');
   });
@@ -81,7 +84,7 @@ describe('schemas', () => {
     ['2027-03-10T08:00:00', null],
   ]) {
     it(`reads the instant ${text} as ${expected}`, () => {
-      expect(parseField(instantField(), text)).toBe(expected);
+      expect(parseField(defineInstantField(), text)).toBe(expected);
     });
   }
 });
@@ -115,18 +118,18 @@ describe('parsers on malformed text', () => {
   });
 
   for (const [name, field, isValid] of [
-    ['date', dateField(), isCalendarDate],
+    ['date', defineDateField(), isCalendarDate],
     [
       'instant',
-      instantField(),
+      defineInstantField(),
       (value, text) =>
         new Date(value).toJSON() === value &&
         isCalendarDate(text.trim().slice(0, 10)),
     ],
-    ['period', periodField(), value => isCalendarDate(`${value}-01`)],
+    ['period', definePeriodField(), value => isCalendarDate(`${value}-01`)],
     [
       'time of day',
-      timeOfDayField(),
+      defineTimeOfDayField(),
       value => value.length === 5 && value < '24:00',
     ],
   ]) {

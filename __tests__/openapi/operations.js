@@ -5,12 +5,12 @@ import {
 } from '@estatecrew/domain/accounts/managedMembers.js';
 import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
 import {
-  enumField,
-  idField,
-  instantField,
-  integerField,
-  objectField,
-  stringField,
+  defineEnumField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineObjectField,
+  defineStringField,
 } from '@estatecrew/domain/core/fields.js';
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import {
@@ -62,9 +62,9 @@ const SPREADSHEET_TYPES = [
   'text/csv',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
-const pageSchema = objectField({
-  cursor: stringField(),
-  limit: integerField(1, 200),
+const pageSchema = defineObjectField({
+  cursor: defineStringField(),
+  limit: defineIntegerField(1, 200),
 });
 
 // The figures and dimensions of every report.
@@ -76,9 +76,9 @@ const selectionSchema = Object.keys(REPORTS)
     ),
   );
 
-export const PATH_SCHEMA = objectField({
-  id: idField(),
-  report: enumField(Object.keys(REPORTS)),
+export const PATH_SCHEMA = defineObjectField({
+  id: defineIdField(),
+  report: defineEnumField(Object.keys(REPORTS)),
 });
 
 // The `data` of the commands that answer with something other than a whole record.
@@ -97,7 +97,7 @@ const COMMAND_RESULTS = {
   }),
 };
 
-const capitalize = text => text[0].toUpperCase() + text.slice(1);
+const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
 
 function describeCommand(command) {
   const {
@@ -112,17 +112,17 @@ function describeCommand(command) {
   } = command;
   const kinds = schema.fields.kind?.describe().oneOf ?? [undefined];
   const versionChecks = kinds.map(kind => command.checksVersion({ kind }));
-  const version = integerField(0, 2 ** 31 - 1);
+  const version = defineIntegerField(0, 2 ** 31 - 1);
   return {
     route: `${method.toUpperCase()} ${path}`,
     name,
     roles,
     body: schema.shape({
-      ...(!hasTarget && resultEntity && { id: idField() }),
+      ...(!hasTarget && resultEntity && { id: defineIdField() }),
       ...(versionChecks.includes(true) && {
         version: versionChecks.includes(false) ? version : version.required(),
       }),
-      occurredAt: instantField(),
+      occurredAt: defineInstantField(),
     }),
     reply: describeData(
       resultEntity
@@ -136,14 +136,14 @@ function describeCommand(command) {
 const describeReads = ({ name, path, readRoles: roles, listSchema }) => [
   {
     route: `GET ${path}`,
-    name: `list${capitalize(name)}`,
+    name: `list${capitalizeText(name)}`,
     roles,
     query: listSchema.concat(pageSchema),
     reply: describePage(referToSchema(name)),
   },
   {
     route: `GET ${path}/:id`,
-    name: `get${capitalize(name)}ById`,
+    name: `get${capitalizeText(name)}ById`,
     roles,
     reply: describeData(referToSchema(name)),
   },
@@ -153,19 +153,19 @@ const describeImports = name =>
   [
     {
       route: `POST /imports/${name}`,
-      name: `import${capitalize(name)}`,
+      name: `import${capitalizeText(name)}`,
       form: importSchema,
       reply: describeData(referToSchema('importResult')),
     },
     {
       route: `POST /imports/${name}/preview`,
-      name: `preview${capitalize(name)}Import`,
+      name: `preview${capitalizeText(name)}Import`,
       form: importSchema,
       reply: describeData(OBJECT),
     },
     {
       route: `GET /imports/${name}/template`,
-      name: `get${capitalize(name)}ImportTemplate`,
+      name: `get${capitalizeText(name)}ImportTemplate`,
       query: fileSchema,
       fileTypes: SPREADSHEET_TYPES,
     },
@@ -173,7 +173,7 @@ const describeImports = name =>
 
 const describeExport = ({ name, path, listSchema }) => ({
   route: `GET /exports${path}`,
-  name: `export${capitalize(name)}`,
+  name: `export${capitalizeText(name)}`,
   roles: MANAGER,
   query: listSchema.concat(fileSchema),
   fileTypes: SPREADSHEET_TYPES,
@@ -242,7 +242,7 @@ const ACCOUNT_OPERATIONS = [
   {
     route: 'POST /projects',
     name: 'createProject',
-    body: projectSchema.shape({ id: idField() }),
+    body: projectSchema.shape({ id: defineIdField() }),
     reply: describeData(referToSchema('projects')),
   },
   {
@@ -259,7 +259,7 @@ const PROJECT_OPERATIONS = [
     name: 'syncRecords',
     query: pageSchema
       .pick(['cursor'])
-      .shape({ encoding: enumField(['columns']) }),
+      .shape({ encoding: defineEnumField(['columns']) }),
     reply: describeObject({
       changes: describeObject(
         Object.fromEntries(

@@ -40,7 +40,7 @@ const NETWORK_FAULTS = {
 export const createFaultyNetwork = (world, user, random) => async config => {
   const urls = world.cluster.listUrls;
   let serverIndex = random.drawInteger(0, 1);
-  async function send() {
+  async function forwardRequest() {
     const baseURL = urls()[serverIndex++ % 2];
     const reply = await sendRequest({
       ...config,
@@ -52,9 +52,9 @@ export const createFaultyNetwork = (world, user, random) => async config => {
     return reply;
   }
   if (world.isHealthy || !random.drawBoolean(FAULT_PROBABILITY)) {
-    return send();
+    return forwardRequest();
   }
   const name = random.pickItem(Object.keys(NETWORK_FAULTS));
   world.logEvent('faults', name, user, `${config.method} ${config.url}`);
-  return NETWORK_FAULTS[name](send, world, random);
+  return NETWORK_FAULTS[name](forwardRequest, world, random);
 };

@@ -11,7 +11,7 @@ export const createJpeg = (background = 'steelblue', width = 64, height = 48) =>
  * `get`, `post` and `patch` resolve to the reply's `data` and reject unless it is a 2xx.
  */
 export function createTestClient({ url, accessToken, projectId, user }) {
-  async function request(method, path, body, headers) {
+  async function sendRequest(method, path, body, headers) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
@@ -35,7 +35,7 @@ export function createTestClient({ url, accessToken, projectId, user }) {
   }
 
   async function requestData(method, path, ...rest) {
-    const { status, body } = await request(method, path, ...rest);
+    const { status, body } = await sendRequest(method, path, ...rest);
     if (status >= 300) {
       throw new Error(
         `${method} ${path} answered ${status}: ${JSON.stringify(body)}`,
@@ -50,7 +50,7 @@ export function createTestClient({ url, accessToken, projectId, user }) {
     id: user?.id,
     accessToken,
     projectId,
-    request,
+    request: sendRequest,
     get: path => requestData('GET', path),
     post: (path, body = {}, headers) =>
       requestData('POST', path, body, headers),

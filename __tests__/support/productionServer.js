@@ -25,7 +25,7 @@ const MAX_LOG_LINE_COUNT = 10_000;
  * words of `commandPrefix` if given. Resolves once it listens, and rejects with its
  * standard error if it exits first. `logLines` holds the start of its output.
  */
-export async function spawnServer(environment, commandPrefix = []) {
+async function spawnServer(environment, commandPrefix = []) {
   const [command, ...words] = [
     ...commandPrefix,
     process.execPath,

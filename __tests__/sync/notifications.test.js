@@ -37,45 +37,45 @@ async function signInMember(staffKey = 'technician') {
       },
     },
   };
-  async function synchronize() {
+  async function synchronizePhone() {
     await phone.synchronize();
     await updateNotifications(platform, phone.store, [
       { deadlines: [orderDeadlines, checkDeadlines, patrolDeadlines] },
     ]);
   }
-  await synchronize();
+  await synchronizePhone();
   return {
     community,
     manager,
     phone,
     device,
-    synchronize,
+    synchronizePhone,
     assignOrder: () => postOrder(manager, { assigneeId: technician.id }),
   };
 }
 
 test('each reminder is shown once, across a restart and with the same creation time', async () => {
-  const { phone, device, synchronize, assignOrder } = await signInMember();
+  const { phone, device, synchronizePhone, assignOrder } = await signInMember();
   const at = server.clock.getNow();
   const orders = [];
   for (let index = 0; index < 2; index++) {
     server.clock.setNow(at);
     orders.push(await assignOrder());
-    await synchronize();
+    await synchronizePhone();
     await phone.restart();
-    await synchronize();
+    await synchronizePhone();
   }
   expect(device.shownIds).toEqual(orders.map(({ id }) => `assign:${id}`));
 });
 
 test("the server's reminder of a deadline that the phone announced is not shown again", async () => {
-  const { phone, device, synchronize, assignOrder } = await signInMember();
+  const { phone, device, synchronizePhone, assignOrder } = await signInMember();
   const { id, nearDueAt } = await assignOrder();
-  await synchronize();
+  await synchronizePhone();
   expect(device.scheduledIds).toEqual([`near-due:${id}`, `overdue:${id}`]);
 
   server.clock.setNow(addMilliseconds(nearDueAt, MINUTE_MS));
-  await synchronize();
+  await synchronizePhone();
   expect(phone.listRecords('reminders').map(({ kind }) => kind)).toContain(
     'near-due',
   );
@@ -86,29 +86,30 @@ test("the server's reminder of a deadline that the phone announced is not shown 
 });
 
 test("the server's reminder is shown for a deadline that was never scheduled", async () => {
-  const { device, synchronize, assignOrder } = await signInMember();
+  const { device, synchronizePhone, assignOrder } = await signInMember();
   device.status = 'blocked';
   const { id, nearDueAt } = await assignOrder();
-  await synchronize();
+  await synchronizePhone();
   expect(device).toMatchObject({ shownIds: [], scheduledIds: [] });
 
   device.status = 'granted';
   server.clock.setNow(addMilliseconds(nearDueAt, MINUTE_MS));
-  await synchronize();
+  await synchronizePhone();
   expect(device.shownIds).toEqual([`near-due:${id}`]);
 });
 
 test('the deadlines of a cancelled order are withdrawn', async () => {
-  const { manager, device, synchronize, assignOrder } = await signInMember();
+  const { manager, device, synchronizePhone, assignOrder } =
+    await signInMember();
   const order = await assignOrder();
-  await synchronize();
+  await synchronizePhone();
   await postEvent(manager, order, 'cancel', { text: 'Duplicate' });
-  await synchronize();
+  await synchronizePhone();
   expect(device.scheduledIds).toEqual([]);
 });
 
 test("a member's coming patrols and checks are scheduled", async () => {
-  const { community, manager, device, synchronize } =
+  const { community, manager, device, synchronizePhone } =
     await signInMember('guard');
   const firstRunAt = addMilliseconds(server.clock.getNow(), 2 * HOUR_MS);
   await createTestRoute(community, { times: [firstRunAt.slice(11, 16)] });
@@ -116,7 +117,7 @@ test("a member's coming patrols and checks are scheduled", async () => {
     assigneeId: community.guard.id,
     dueDate: getDaysAgo(server, -1).slice(0, 10),
   });
-  await synchronize();
+  await synchronizePhone();
   const runs = await manager.get('/patrol-runs');
   expect(runs).toHaveLength(2);
   expect(new Set(device.scheduledIds)).toEqual(

@@ -193,7 +193,7 @@ test("the guard's other device does not record the run", async () => {
   expect(phone.watches.size).toBe(0);
 });
 
-const ENDINGS = {
+const STOP_CAUSES = {
   'at sign-out': () => phone.getState().signOut(),
   async 'on removal'() {
     await community.manager.patch(`/members/${community.guard.id}`, {
@@ -210,7 +210,7 @@ const ENDINGS = {
   },
 };
 
-for (const [name, endTracking] of Object.entries(ENDINGS)) {
+for (const [name, endTracking] of Object.entries(STOP_CAUSES)) {
   test(`tracking stops ${name}`, async () => {
     expect(phone.watches.size).toBe(1);
     await endTracking();

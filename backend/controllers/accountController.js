@@ -1,32 +1,37 @@
-import { parsePhone, phoneField } from '@estatecrew/domain/accounts/phones.js';
+import {
+  parsePhone,
+  definePhoneField,
+} from '@estatecrew/domain/accounts/phones.js';
 import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
 import {
-  emailField,
+  defineEmailField,
   MAX_DEVICE_KEY_COUNT,
-  passcodeField,
+  definePasscodeField,
 } from '@estatecrew/domain/accounts/signIn.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
 import {
-  arrayField,
-  objectField,
+  defineArrayField,
+  defineObjectField,
   parseInput,
-  stringField,
-  textField,
+  defineStringField,
+  defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { DEVICE_KEY_PATTERN } from '../services/credentials.js';
 
-const contactSchema = objectField({
-  email: emailField(),
-  phone: phoneField(),
-  country: textField(2),
-  deviceKeys: arrayField(
-    stringField().matches(DEVICE_KEY_PATTERN).required(),
+const contactSchema = defineObjectField({
+  email: defineEmailField(),
+  phone: definePhoneField(),
+  country: defineTextField(2),
+  deviceKeys: defineArrayField(
+    defineStringField().matches(DEVICE_KEY_PATTERN).required(),
     MAX_DEVICE_KEY_COUNT,
   ),
 });
-export const sendSchema = contactSchema.shape({ language: textField(35) });
+export const sendSchema = contactSchema.shape({
+  language: defineTextField(35),
+});
 export const verifySchema = contactSchema.shape({
-  code: passcodeField().required(),
+  code: definePasscodeField().required(),
 });
 
 /** Parses `body`, with its `phone` in E.164. */

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
-  enumField,
-  idField,
-  objectField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
   parseInput,
 } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 
-export const uploadSchema = objectField({ id: idField() });
-export const sizeSchema = objectField({
-  size: enumField(['full', 'thumbnail']),
+export const uploadSchema = defineObjectField({ id: defineIdField() });
+export const sizeSchema = defineObjectField({
+  size: defineEnumField(['full', 'thumbnail']),
 });
 
 export async function uploadImage(

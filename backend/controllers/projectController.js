@@ -1,12 +1,12 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { idField, parseInput } from '@estatecrew/domain/core/fields.js';
+import { defineIdField, parseInput } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import {
   inviteSchema,
   projectSchema,
 } from '@estatecrew/domain/projects/settings.js';
 
-const createSchema = projectSchema.shape({ id: idField() });
+const createSchema = projectSchema.shape({ id: defineIdField() });
 
 function assertOwnAccount({ managedProjectId }) {
   if (managedProjectId) {

@@ -1,10 +1,10 @@
 import { presentRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
-  enumField,
-  objectField,
+  defineEnumField,
+  defineObjectField,
   parseInput,
-  textField,
+  defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
@@ -39,13 +39,15 @@ function parseReportRequest({ services, access, params, query }) {
 }
 
 export const createSelectionSchema = reportName =>
-  objectField({
-    figure: enumField(Object.keys(REPORTS[reportName].figures)).required(),
-    dimension: enumField(listDimensions(reportName)).when(
+  defineObjectField({
+    figure: defineEnumField(
+      Object.keys(REPORTS[reportName].figures),
+    ).required(),
+    dimension: defineEnumField(listDimensions(reportName)).when(
       'key',
       ([key], schema) => (key ? schema.required() : schema),
     ),
-    key: textField(100),
+    key: defineTextField(100),
   });
 
 export async function showReport(request, response) {

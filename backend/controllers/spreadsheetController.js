@@ -2,11 +2,11 @@ import { pipeline } from 'node:stream/promises';
 import { addAuditEntry } from '@estatecrew/domain/core/audit.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
-  enumField,
-  objectField,
+  defineEnumField,
+  defineObjectField,
   parseInput,
-  stringField,
-  textField,
+  defineStringField,
+  defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { importers } from '@estatecrew/domain/imports/importers.js';
@@ -27,24 +27,26 @@ const MAX_FILE_NAME_LENGTH = 120;
 const flagField = () =>
   yup.boolean().transform((value, input) => (input === '' ? undefined : value));
 
-export const importSchema = objectField({
-  sheetName: textField(100),
-  columnMapping: stringField(),
-  dateOrder: enumField(DATE_ORDERS),
+export const importSchema = defineObjectField({
+  sheetName: defineTextField(100),
+  columnMapping: defineStringField(),
+  dateOrder: defineEnumField(DATE_ORDERS),
   dryRun: flagField(),
   skipRefusedRows: flagField(),
 });
 
-export const fileSchema = objectField({
-  format: enumField(Object.keys(FILE_WRITERS)),
-  language: enumField(FILE_LANGUAGES),
+export const fileSchema = defineObjectField({
+  format: defineEnumField(Object.keys(FILE_WRITERS)),
+  language: defineEnumField(FILE_LANGUAGES),
 });
 
 /** Parses JSON that maps a field to a header, or to null to leave it out. `amount` is `amountCents`. */
 function parseColumnMapping(entity, text) {
   const fields = importers[entity].columns.map(({ field }) => field);
   const schema = yup
-    .object(Object.fromEntries(fields.map(field => [field, textField(200)])))
+    .object(
+      Object.fromEntries(fields.map(field => [field, defineTextField(200)])),
+    )
     .json()
     .from('amount', 'amountCents')
     .noUnknown();

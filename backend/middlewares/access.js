@@ -5,7 +5,7 @@ import { assertMembership } from '../services/membership.js';
 const IDEMPOTENCY_KEY_PATTERN = /^[\x20-\x7e]{1,200}$/;
 
 /** Sets `request.access` (see models/access.js), `request.projectId` and `request.idempotencyKey`. */
-export async function authenticate(request, response, next) {
+export async function authenticateRequest(request, response, next) {
   const {
     authorization,
     'x-project-id': projectId,
@@ -22,7 +22,7 @@ export async function authenticate(request, response, next) {
   }
   request.projectId = isUuid(projectId) ? projectId.toLowerCase() : undefined;
   request.idempotencyKey = idempotencyKey;
-  request.access = await request.services.tokens.authenticate(
+  request.access = await request.services.tokens.authenticateToken(
     authorization?.match(/^Bearer (\S+)$/i)?.[1],
     {
       projectId: request.projectId,
@@ -52,7 +52,7 @@ export function requireProjectRoute(request, _response, next) {
 
 /** Admits the project's active members: all of them, or managers and `roles`. */
 export const requireMember = roles => [
-  authenticate,
+  authenticateRequest,
   (request, _response, next) => {
     assertProjectRoute(request);
     assertMembership(request.access.member, roles);

@@ -22,7 +22,7 @@ function queueLargeUpload(request, response, next) {
   });
 }
 
-/** Reads the multipart field `file`, of at most `maxBytes`, into `request.file.buffer`. It follows `authenticate`. */
+/** Reads the multipart field `file`, of at most `maxBytes`, into `request.file.buffer`. It follows `authenticateRequest`. */
 export function receiveFile(maxBytes) {
   const parseMultipart = multer({
     limits: {

@@ -32,7 +32,7 @@ export async function createModels(pool) {
   }
 
   function bindModels(runStatement) {
-    const execute = ({
+    const executeStatement = ({
       text,
       name = getStatementName(text),
       values,
@@ -42,14 +42,16 @@ export async function createModels(pool) {
         ({ rows }) => rows,
         throwTranslated,
       );
-    const loadRows = createBatcher(lookups => runLookups(execute, lookups));
+    const loadRows = createBatcher(lookups =>
+      runLookups(executeStatement, lookups),
+    );
     const lookUp = lookup => loadRows(lookup.text, lookup);
     return {
-      ...createTableModel({ execute, lookUp }, schema),
+      ...createTableModel({ execute: executeStatement, lookUp }, schema),
       /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
-      execute,
+      execute: executeStatement,
       readAccess: request => readAccess(lookUp, request),
-      commit: createCommitter(execute, schema),
+      commit: createCommitter(executeStatement, schema),
     };
   }
 

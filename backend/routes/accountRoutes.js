@@ -20,7 +20,7 @@ import {
   listProjects,
 } from '../controllers/projectController.js';
 import { runCommand } from '../controllers/recordController.js';
-import { authenticate, requireMember } from '../middlewares/access.js';
+import { authenticateRequest, requireMember } from '../middlewares/access.js';
 import { rotateInviteCode } from '../services/invites.js';
 
 const limitAddress = name => (request, response, next) =>
@@ -31,17 +31,17 @@ const requireManager = requireMember(['manager']);
 const router = Router()
   .post('/auth/code', limitAddress('sendPasscode'), sendPasscode)
   .post('/auth/verify', limitAddress('verifyPasscode'), verifyPasscode)
-  .get('/auth/device-key', authenticate, listDeviceKeys)
-  .post('/auth/sign-out', authenticate, signOut)
-  .get('/me', authenticate, showProfile)
-  .patch('/me', authenticate, updateProfile)
-  .delete('/me', authenticate, deleteAccount)
-  .get('/projects', authenticate, listProjects)
-  .post('/projects', authenticate, createProject)
+  .get('/auth/device-key', authenticateRequest, listDeviceKeys)
+  .post('/auth/sign-out', authenticateRequest, signOut)
+  .get('/me', authenticateRequest, showProfile)
+  .patch('/me', authenticateRequest, updateProfile)
+  .delete('/me', authenticateRequest, deleteAccount)
+  .get('/projects', authenticateRequest, listProjects)
+  .post('/projects', authenticateRequest, createProject)
   .post(
     '/projects/join',
     limitAddress('joinProject'),
-    authenticate,
+    authenticateRequest,
     joinProject,
   )
   .post('/members/:id/passcode', requireManager, issuePasscode);

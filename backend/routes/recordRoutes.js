@@ -7,7 +7,7 @@ import {
 } from '../controllers/recordController.js';
 import { syncRecords } from '../controllers/syncController.js';
 import {
-  authenticate,
+  authenticateRequest,
   requireMember,
   requireProjectRoute,
 } from '../middlewares/access.js';
@@ -19,7 +19,7 @@ const router = Router().get('/sync', requireMember(), runDueJobs, syncRecords);
 for (const command of Object.values(commands)) {
   router[command.method](
     command.path,
-    authenticate,
+    authenticateRequest,
     requireProjectRoute,
     runCommand(command),
   );

@@ -9,10 +9,10 @@ import {
   executeOperation,
 } from '@estatecrew/domain/core/execute.js';
 import {
-  idField,
-  instantField,
-  integerField,
-  objectField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineObjectField,
 } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { getEarliest, getLatest } from '@estatecrew/domain/core/time.js';
@@ -22,10 +22,10 @@ import { attachMedia } from './mediaAccess.js';
 import { assertMembership } from './membership.js';
 import { getRecord, resolveReads } from './reads.js';
 
-const envelopeSchema = objectField({
-  id: idField(),
-  version: integerField(0, 2 ** 31 - 1),
-  occurredAt: instantField(),
+const envelopeSchema = defineObjectField({
+  id: defineIdField(),
+  version: defineIntegerField(0, 2 ** 31 - 1),
+  occurredAt: defineInstantField(),
 });
 
 const createSecret = () => randomBytes(16).toString('base64url');
@@ -88,11 +88,11 @@ function presentReply({ status, entity, data }, member, current) {
 }
 
 async function computeOutcome(models, command, input) {
-  const resolve = generator =>
+  const resolveGenerator = generator =>
     resolveReads(models, input.project.id, generator);
   try {
     assertMembership(input.actor);
-    const outcome = await resolve(executeCommand(command, input));
+    const outcome = await resolveGenerator(executeCommand(command, input));
     const isCreated = outcome.changes.some(
       ({ record, previous }) => record === outcome.result && !previous,
     );
@@ -110,7 +110,7 @@ async function computeOutcome(models, command, input) {
       throw error;
     }
     const { run, resultEntity } = command.refusal;
-    const outcome = await resolve(
+    const outcome = await resolveGenerator(
       executeOperation(input, context => run(context, error), resultEntity),
     );
     return { entity: resultEntity, status: 202, ...outcome };
@@ -177,7 +177,7 @@ export function createCommandService({ transactions, clock }) {
       };
     }
 
-    const { reply, member, current } = await transactions.transact(
+    const { reply, member, current } = await transactions.runTransaction(
       { userId, projectId, idempotencyKey },
       computeCommand,
       knownAccess,

@@ -13,7 +13,7 @@ export function createJobService({ models, transactions, clock, logger }) {
     if (firstChanges.length === 0) {
       return;
     }
-    await transactions.transact(
+    await transactions.runTransaction(
       { projectId },
       async ({ models: readModels, access, isAlone }) => ({
         changes:

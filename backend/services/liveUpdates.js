@@ -37,7 +37,7 @@ export function startLiveUpdates({ httpServer, services, socketAdapter }) {
   async function joinRooms(socket) {
     const { accessToken, projectId } = socket.handshake.auth;
     const { member } = isUuid(projectId)
-      ? await services.tokens.authenticate(accessToken, { projectId })
+      ? await services.tokens.authenticateToken(accessToken, { projectId })
       : {};
     if (!member || member.status === 'removed') {
       throw new Error('forbidden');

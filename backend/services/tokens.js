@@ -24,7 +24,7 @@ export function createTokenService({ models, clock }) {
   }
 
   /** Returns the result of `models.readAccess` for the token's user. */
-  async function authenticate(accessToken, request) {
+  async function authenticateToken(accessToken, request) {
     const now = clock.getNow();
     const access =
       typeof accessToken === 'string' &&
@@ -53,5 +53,5 @@ export function createTokenService({ models, clock }) {
 
   const revokeToken = token => models.delete('tokens', { hash: token.hash });
 
-  return { issueToken, authenticate, revokeToken };
+  return { issueToken, authenticateToken, revokeToken };
 }

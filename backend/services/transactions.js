@@ -68,11 +68,11 @@ async function commitGroup(models, writes, { isLocked, latestCommit }) {
     getChangeSeq(other) < getChangeSeq(oldest) ? other : oldest,
   );
   const counters = copyCounters(access, latestCommit);
-  const find = async (entity, query) =>
+  const findRecords = async (entity, query) =>
     entity === 'counters' && counters.has(query.filter.id)
       ? [counters.get(query.filter.id)]
       : models.find(entity, query);
-  const outcomes = await computeGroup({ find }, writes, accesses);
+  const outcomes = await computeGroup({ find: findRecords }, writes, accesses);
   const changes = outcomes.flatMap(outcome => outcome.changes ?? []);
   const changeSet = buildChangeSet(projectId, access.sequence, changes);
   changeSet.writes.push(
@@ -129,10 +129,10 @@ export function createTransactionService({ models, clock, changeEvents }) {
           commitGroup(lockedModels, writes, { isLocked }),
         )
       : commitGroup(models, writes, { latestCommit: queue.latestCommit });
-    const { outcomes, commit } = await attempt.catch(error => ({
+    const { outcomes, commit: commitChanges } = await attempt.catch(error => ({
       outcomes: writes.map(() => ({ error })),
     }));
-    queue.latestCommit = commit ?? queue.latestCommit;
+    queue.latestCommit = commitChanges ?? queue.latestCommit;
     const isFinal = isLocked && writes.length === 1;
     const failedWrites = [];
     outcomes.forEach((outcome, index) => {
@@ -171,7 +171,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
    * to, and returns its `result`. `compute` may run several times. Unless `isAlone`, it must read
    * every record through that `models.find`. `knownAccess` spares a read of `accessRequest`.
    */
-  async function transact(accessRequest, compute, knownAccess) {
+  async function runTransaction(accessRequest, compute, knownAccess) {
     const { projectId } = accessRequest;
     const queue = getQueue(projectId);
     if (!queue.isDraining) {
@@ -211,7 +211,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
    * `userId` as its actor if given, and returns its result. It checks no permission.
    */
   const runOperation = ({ projectId, userId }, run) =>
-    transact({ projectId, userId }, ({ models: readModels, access }) =>
+    runTransaction({ projectId, userId }, ({ models: readModels, access }) =>
       computeOperation(readModels, projectId, access, run),
     );
 
@@ -220,7 +220,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
    * in one transaction under the project's row lock, and rolls back if it throws.
    * Each `runBatch(run)` runs a domain generator, which reads the earlier ones' writes.
    */
-  async function transactInBatches(accessRequest, work) {
+  async function runBatchedTransaction(accessRequest, work) {
     const { projectId } = accessRequest;
     const changeLists = [];
     const outcome = await models.withProjectLock(
@@ -252,5 +252,10 @@ export function createTransactionService({ models, clock, changeEvents }) {
     return outcome;
   }
 
-  return { transact, computeOperation, runOperation, transactInBatches };
+  return {
+    runTransaction,
+    computeOperation,
+    runOperation,
+    runBatchedTransaction,
+  };
 }

@@ -186,13 +186,16 @@ export async function seedFees(demo) {
     parkingBill,
   );
   await collectBalance(units[35], getPastInstant(3), { amountCents: 70000 });
-  const [mistake] = await collectBalance(units[14], getPastInstant(2.5));
+  const [reversedPayment] = await collectBalance(
+    units[14],
+    getPastInstant(2.5),
+  );
   await runCommand(
     'manager',
     getPastInstant(2),
     commands.reversePayment,
     { reason: 'Recorded on the wrong unit.' },
-    mistake,
+    reversedPayment,
   );
 
   for (const [unit, visit] of [

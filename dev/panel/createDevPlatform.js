@@ -22,7 +22,7 @@ const INITIAL_STATE = {
 
 function createNetworkSwitch({ httpAdapter, connectSocket, network }, store) {
   const sendRequest = axios.getAdapter(httpAdapter ?? axios.defaults.adapter);
-  const subscribe = listener =>
+  const subscribeToSwitch = listener =>
     store.subscribe(state => state.isOnline, listener);
   return {
     httpAdapter: config =>
@@ -35,7 +35,7 @@ function createNetworkSwitch({ httpAdapter, connectSocket, network }, store) {
         autoConnect: store.getState().isOnline,
       });
       const disconnect = socket.disconnect.bind(socket);
-      const unsubscribe = subscribe(isOnline =>
+      const unsubscribe = subscribeToSwitch(isOnline =>
         isOnline ? socket.connect() : disconnect(),
       );
       return Object.assign(socket, {
@@ -50,7 +50,7 @@ function createNetworkSwitch({ httpAdapter, connectSocket, network }, store) {
       subscribe(listener, ...options) {
         const unsubscribers = [
           network.subscribe(listener, ...options),
-          subscribe(listener),
+          subscribeToSwitch(listener),
         ];
         return () => unsubscribers.forEach(unsubscribe => unsubscribe());
       },

@@ -26,21 +26,21 @@ function buildReplay(points, origin) {
 
 /** Moves the simulated position in `store`, and reports it as a `locationProvider` and a `stepCounter`. */
 export function createSimulator(store) {
-  let journeyTimer = null;
+  let playbackTimer = null;
 
-  function stop() {
-    clearInterval(journeyTimer);
+  function stopPlayback() {
+    clearInterval(playbackTimer);
     store.setState({ isMoving: false });
   }
 
   /** Plays `positions`, `pace` of them each second, and counts steps where the speed is a walker's. */
-  function startJourney(positions) {
-    stop();
+  function startPlayback(positions) {
+    stopPlayback();
     const { stepRecords } = store.getState();
     const from = Date.now();
     let [index, fixIndex, steps] = [0, 0, 0];
     store.setState({ isMoving: true, position: positions[0], hasFix: true });
-    journeyTimer = setInterval(() => {
+    playbackTimer = setInterval(() => {
       const previousFixIndex = fixIndex;
       const endIndex = Math.min(
         index + store.getState().pace,
@@ -61,7 +61,7 @@ export function createSimulator(store) {
         stepRecords: [...stepRecords, { from, to: Date.now(), steps }],
       });
       if (index === positions.length - 1) {
-        stop();
+        stopPlayback();
       }
     }, TICK_MS);
   }
@@ -79,9 +79,9 @@ export function createSimulator(store) {
   }
 
   return {
-    stop,
-    travel: (waypoints, speed) => startJourney(followPath(waypoints, speed)),
-    replay: (points, origin) => startJourney(buildReplay(points, origin)),
+    stop: stopPlayback,
+    travel: (waypoints, speed) => startPlayback(followPath(waypoints, speed)),
+    replay: (points, origin) => startPlayback(buildReplay(points, origin)),
     /** Stands `distanceM` from `checkpoint`, in the direction that is furthest from the `others`. */
     jump(checkpoint, distanceM, others) {
       const getClearance = position =>
@@ -99,7 +99,7 @@ export function createSimulator(store) {
           }),
         )
         .sort((first, second) => getClearance(second) - getClearance(first));
-      stop();
+      stopPlayback();
       store.setState({ position });
     },
     locationProvider: {

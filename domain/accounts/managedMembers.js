@@ -3,15 +3,15 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
-import { objectField } from '../core/fields.js';
+import { defineObjectField } from '../core/fields.js';
 import { insertMember, omitContactDetails } from '../projects/members.js';
-import { normalizeRoles, rolesField } from '../projects/updateMember.js';
-import { parsePhone, phoneField } from './phones.js';
-import { personNameField } from './signIn.js';
+import { normalizeRoles, defineRolesField } from '../projects/updateMember.js';
+import { parsePhone, definePhoneField } from './phones.js';
+import { definePersonNameField } from './signIn.js';
 
-const detailsSchema = objectField({
-  name: personNameField().required(),
-  phone: phoneField().required(),
+const detailsSchema = defineObjectField({
+  name: definePersonNameField().required(),
+  phone: definePhoneField().required(),
 });
 
 export function assertManaged(member) {
@@ -67,7 +67,7 @@ export const addManagedMember = defineCommand({
   entity: 'members',
   resultEntity: null,
   roles: [],
-  schema: detailsSchema.shape({ roles: rolesField().required() }),
+  schema: detailsSchema.shape({ roles: defineRolesField().required() }),
   *run(context) {
     const phone = yield* parseUnusedPhone(context, context.payload.phone);
     return omitContactDetails(

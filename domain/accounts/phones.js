@@ -4,14 +4,15 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
 import { createFieldError } from '../core/errors.js';
-import { stringField, textField } from '../core/fields.js';
+import { defineStringField, defineTextField } from '../core/fields.js';
 import { normalizeCode } from './signIn.js';
 
 export const COUNTRIES = getCountries();
 
-export const countryField = () => stringField(normalizeCode).oneOf(COUNTRIES);
+export const defineCountryField = () =>
+  defineStringField(normalizeCode).oneOf(COUNTRIES);
 
-export const phoneField = () => textField(40);
+export const definePhoneField = () => defineTextField(40);
 
 /** Returns `text` in E.164. A number without a calling code is read as one of `country`. */
 export function parsePhone(text, country) {

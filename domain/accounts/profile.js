@@ -1,10 +1,10 @@
-import { objectField } from '../core/fields.js';
-import { countryField, phoneField } from './phones.js';
-import { personNameField } from './signIn.js';
+import { defineObjectField } from '../core/fields.js';
+import { defineCountryField, definePhoneField } from './phones.js';
+import { definePersonNameField } from './signIn.js';
 
-export const profileSchema = objectField({
-  name: personNameField().nonNullable(),
-  phone: phoneField(),
+export const profileSchema = defineObjectField({
+  name: definePersonNameField().nonNullable(),
+  phone: definePhoneField(),
   // Where `phone` is, if it has no calling code.
-  country: countryField(),
+  country: defineCountryField(),
 });

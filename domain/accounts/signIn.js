@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { stringField, textField } from '../core/fields.js';
+import { defineStringField, defineTextField } from '../core/fields.js';
 
 export const PASSCODE_LENGTH = 6;
 export const PASSCODE_LIFETIME_MINUTES = 10;
@@ -10,16 +10,16 @@ export const MAX_DEVICE_KEY_COUNT = 20;
 export const normalizeCode = text =>
   text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 
-export const emailField = () =>
-  textField(254)
+export const defineEmailField = () =>
+  defineTextField(254)
     .transform(text =>
       typeof text === 'string' ? text.normalize('NFKC').toLowerCase() : text,
     )
     .email(() => ({ code: 'invalid_email' }));
 
-export const passcodeField = () => stringField(normalizeCode);
+export const definePasscodeField = () => defineStringField(normalizeCode);
 
-export const personNameField = () => textField(60);
+export const definePersonNameField = () => defineTextField(60);
 
 /** Where a device is: the country of `timeZone`, with `locale` deciding among several. */
 export function guessCountry(timeZone, locale = '') {

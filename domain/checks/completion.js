@@ -1,11 +1,11 @@
 import { defineCommand } from '../core/command.js';
 import { DomainError } from '../core/errors.js';
 import {
-  arrayField,
-  idField,
-  objectField,
-  photoKeysField,
-  textField,
+  defineArrayField,
+  defineIdField,
+  defineObjectField,
+  definePhotoKeysField,
+  defineTextField,
 } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
 import { getLatest } from '../core/time.js';
@@ -28,13 +28,13 @@ import { MAX_ITEM_COUNT } from './templates.js';
 
 export const MAX_ANSWER_LENGTH = 500;
 
-const answerSchema = objectField({
-  itemId: idField().required(),
-  value: textField(MAX_ANSWER_LENGTH).transform(value =>
+const answerSchema = defineObjectField({
+  itemId: defineIdField().required(),
+  value: defineTextField(MAX_ANSWER_LENGTH).transform(value =>
     typeof value === 'number' ? String(value) : value,
   ),
-  note: textField(MAX_ANSWER_LENGTH),
-  photoKeys: photoKeysField(),
+  note: defineTextField(MAX_ANSWER_LENGTH),
+  photoKeys: definePhotoKeysField(),
 });
 
 function* recordOnDevice(context, device, task) {
@@ -85,10 +85,13 @@ export const completeCheckTask = defineCommand({
   name: 'completeCheckTask',
   path: '/check-tasks/:id/complete',
   entity: 'checkTasks',
-  schema: objectField({
-    answers: arrayField(answerSchema.required(), MAX_ITEM_COUNT).required(),
-    note: textField(1000),
-    photoKeys: photoKeysField(),
+  schema: defineObjectField({
+    answers: defineArrayField(
+      answerSchema.required(),
+      MAX_ITEM_COUNT,
+    ).required(),
+    note: defineTextField(1000),
+    photoKeys: definePhotoKeysField(),
   }),
   checksVersion: () => true,
   *run(context) {

@@ -2,14 +2,14 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  instantField,
-  integerField,
-  objectField,
-  stringField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineObjectField,
+  defineStringField,
+  defineTextField,
 } from '../core/fields.js';
 import { getActiveMember } from '../projects/members.js';
 import { insertDevice, reviseDevice, settleDeviceEdits } from './devices.js';
@@ -17,23 +17,23 @@ import { DEVICE_STATUSES, toMatchKey } from './rules.js';
 import { getUsableTemplate } from './templates.js';
 
 const MAX_INTERVAL_DAYS = 3650;
-const dateSchema = dateField();
-const instantSchema = instantField();
+const dateSchema = defineDateField();
+const instantSchema = defineInstantField();
 
-export const deviceSchema = objectField({
-  code: textField(60).required(),
-  name: textField(120).required(),
-  category: textField(60),
-  locationText: textField(120),
-  status: enumField(DEVICE_STATUSES),
-  maintIntervalDays: integerField(1, MAX_INTERVAL_DAYS),
+export const deviceSchema = defineObjectField({
+  code: defineTextField(60).required(),
+  name: defineTextField(120).required(),
+  category: defineTextField(60),
+  locationText: defineTextField(120),
+  status: defineEnumField(DEVICE_STATUSES),
+  maintIntervalDays: defineIntegerField(1, MAX_INTERVAL_DAYS),
   // An instant, or a date in the project's calendar.
-  lastMaintAt: stringField(text => instantSchema.cast(text)).test(
+  lastMaintAt: defineStringField(text => instantSchema.cast(text)).test(
     'dateOrInstant',
     text => dateSchema.isValidSync(text) || instantSchema.isValidSync(text),
   ),
-  maintTemplateId: idField(),
-  maintAssigneeId: idField(),
+  maintTemplateId: defineIdField(),
+  maintAssigneeId: defineIdField(),
 });
 
 function* checkReferences(context) {

@@ -1,11 +1,11 @@
 import { collectPhotoKeys } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  objectField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { hasAnyRole, ROLES } from '../core/roles.js';
 import { buildContainsFilters } from '../core/text.js';
@@ -25,11 +25,11 @@ export const devices = defineEntity({
   // Readings come from equipment checks, so they have those checks' readers.
   redact: (device, member) =>
     hasAnyRole(member, ['repair']) ? device : { ...device, lastReadings: [] },
-  listSchema: objectField({
-    category: textField(60),
-    status: enumField(DEVICE_STATUSES),
-    maintenance: enumField(['due']),
-    search: textField(100),
+  listSchema: defineObjectField({
+    category: defineTextField(60),
+    status: defineEnumField(DEVICE_STATUSES),
+    maintenance: defineEnumField(['due']),
+    search: defineTextField(100),
   }),
   buildListQuery: (
     { category, status, maintenance, search },
@@ -54,9 +54,9 @@ export const templates = defineEntity({
   name: 'templates',
   path: '/templates',
   getAudience: ({ kind }) => ['manager', KIND_ROLES[kind]],
-  listSchema: objectField({
-    kind: enumField(CHECK_KINDS),
-    status: enumField(['active', 'archived']),
+  listSchema: defineObjectField({
+    kind: defineEnumField(CHECK_KINDS),
+    status: defineEnumField(['active', 'archived']),
   }),
   buildListQuery: ({ kind, status }) => ({
     filter: { kind, archivedAt: status === 'archived' ? { ne: null } : null },
@@ -95,15 +95,15 @@ export const checkTasks = defineEntity({
   getClosedAt: ({ doneAt, withdrawnAt }) => doneAt ?? withdrawnAt,
   getMediaKeys: ({ answers, photoKeys }) =>
     collectPhotoKeys({ answers, photoKeys }),
-  listSchema: objectField({
+  listSchema: defineObjectField({
     // `pending` is open or overdue.
-    status: enumField([...TASK_STATUSES, 'pending']),
-    kind: enumField(CHECK_KINDS),
-    deviceId: idField(),
-    areaId: idField(),
-    assigneeId: idField(),
-    from: dateField(),
-    to: dateField(),
+    status: defineEnumField([...TASK_STATUSES, 'pending']),
+    kind: defineEnumField(CHECK_KINDS),
+    deviceId: defineIdField(),
+    areaId: defineIdField(),
+    assigneeId: defineIdField(),
+    from: defineDateField(),
+    to: defineDateField(),
   }),
   buildListQuery: ({ status, from, to, ...fields }) => ({
     filter: {

@@ -1,12 +1,12 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
-  arrayField,
-  enumField,
-  idField,
-  integerField,
-  objectField,
-  textField,
+  defineArrayField,
+  defineEnumField,
+  defineIdField,
+  defineIntegerField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { addDays } from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
@@ -27,16 +27,16 @@ const SCOPE_FIELDS = {
 };
 export const SCOPES = Object.keys(SCOPE_FIELDS);
 
-const scheduleSchema = objectField({
-  templateId: idField().required(),
-  frequency: enumField(FREQUENCIES).required(),
-  weekday: integerField(1, 7),
-  dayOfMonth: integerField(1, 31),
-  scope: enumField(SCOPES).required(),
-  deviceIds: arrayField(idField().required(), MAX_DEVICE_COUNT),
-  category: textField(60),
-  areaId: idField(),
-  assigneeId: idField(),
+const scheduleSchema = defineObjectField({
+  templateId: defineIdField().required(),
+  frequency: defineEnumField(FREQUENCIES).required(),
+  weekday: defineIntegerField(1, 7),
+  dayOfMonth: defineIntegerField(1, 31),
+  scope: defineEnumField(SCOPES).required(),
+  deviceIds: defineArrayField(defineIdField().required(), MAX_DEVICE_COUNT),
+  category: defineTextField(60),
+  areaId: defineIdField(),
+  assigneeId: defineIdField(),
 });
 
 const INITIAL_FIELDS = {
@@ -126,7 +126,9 @@ export const editCheckSchedule = defineCommand({
   entity: 'checkSchedules',
   roles: ['manager'],
   schema: scheduleSchema
-    .shape({ status: enumField(['active', 'paused', 'deleted']).required() })
+    .shape({
+      status: defineEnumField(['active', 'paused', 'deleted']).required(),
+    })
     .partial(),
   *run(context) {
     const { records, target } = context;

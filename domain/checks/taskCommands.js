@@ -2,10 +2,10 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  dateField,
-  idField,
-  integerField,
-  objectField,
+  defineDateField,
+  defineIdField,
+  defineIntegerField,
+  defineObjectField,
 } from '../core/fields.js';
 import { isManager } from '../core/roles.js';
 import { getLatest } from '../core/time.js';
@@ -89,14 +89,14 @@ export const createCheckTask = defineCommand({
   path: '/check-tasks',
   entity: 'checkTasks',
   roles: ['repair', 'quality'],
-  schema: objectField({
-    templateId: idField().required(),
+  schema: defineObjectField({
+    templateId: defineIdField().required(),
     // The version that the user saw, so that their queued answers fit the task's items.
-    templateVersion: integerField(1, 2 ** 31 - 1),
-    dueDate: dateField(),
-    assigneeId: idField(),
-    deviceId: idField(),
-    areaId: idField(),
+    templateVersion: defineIntegerField(1, 2 ** 31 - 1),
+    dueDate: defineDateField(),
+    assigneeId: defineIdField(),
+    deviceId: defineIdField(),
+    areaId: defineIdField(),
   }),
   *run(context) {
     const { records, payload, actor, recordId, at } = context;
@@ -152,7 +152,7 @@ export const assignCheckTask = defineCommand({
   name: 'assignCheckTask',
   path: '/check-tasks/:id/assign',
   entity: 'checkTasks',
-  schema: objectField({ assigneeId: idField() }),
+  schema: defineObjectField({ assigneeId: defineIdField() }),
   checksVersion: () => true,
   *run(context) {
     const { records, target, actor } = context;

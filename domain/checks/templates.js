@@ -1,13 +1,13 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  arrayField,
-  booleanField,
-  enumField,
-  idField,
-  numberField,
-  objectField,
-  textField,
+  defineArrayField,
+  defineBooleanField,
+  defineEnumField,
+  defineIdField,
+  defineNumberField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
 import { ANSWER_TYPES, CHECK_KINDS } from './rules.js';
@@ -15,23 +15,25 @@ import { ANSWER_TYPES, CHECK_KINDS } from './rules.js';
 export const MAX_ITEM_COUNT = 100;
 const MAX_LIMIT = 1e12;
 
-const itemSchema = objectField({
-  id: idField(),
-  label: textField(200).required(),
-  answer: enumField(ANSWER_TYPES).required(),
-  min: numberField(-MAX_LIMIT, MAX_LIMIT).test(
+const itemSchema = defineObjectField({
+  id: defineIdField(),
+  label: defineTextField(200).required(),
+  answer: defineEnumField(ANSWER_TYPES).required(),
+  min: defineNumberField(-MAX_LIMIT, MAX_LIMIT).test(
     'range',
     () => ({ code: 'min_above_max' }),
     (min, { parent }) => !((min ?? -Infinity) > (parent.max ?? Infinity)),
   ),
-  max: numberField(-MAX_LIMIT, MAX_LIMIT),
-  unit: textField(20),
+  max: defineNumberField(-MAX_LIMIT, MAX_LIMIT),
+  unit: defineTextField(20),
 });
 
-const templateSchema = objectField({
-  kind: enumField(CHECK_KINDS).required(),
-  name: textField(120).required(),
-  items: arrayField(itemSchema.required(), MAX_ITEM_COUNT).min(1).required(),
+const templateSchema = defineObjectField({
+  kind: defineEnumField(CHECK_KINDS).required(),
+  name: defineTextField(120).required(),
+  items: defineArrayField(itemSchema.required(), MAX_ITEM_COUNT)
+    .min(1)
+    .required(),
 });
 
 const buildItems = ({ createId }, items) =>
@@ -119,7 +121,7 @@ export const editTemplate = defineCommand({
   path: '/templates/:id',
   entity: 'templates',
   roles: ['manager'],
-  schema: templateSchema.partial().shape({ isArchived: booleanField() }),
+  schema: templateSchema.partial().shape({ isArchived: defineBooleanField() }),
   *run(context) {
     const { records, target, payload, at } = context;
     const { id, version, name, items, archivedAt } = target;

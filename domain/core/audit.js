@@ -1,5 +1,5 @@
 import { defineEntity } from './entity.js';
-import { enumField, idField, objectField } from './fields.js';
+import { defineEnumField, defineIdField, defineObjectField } from './fields.js';
 
 /** The actions that the log's `topic` filter selects. */
 export const AUDIT_TOPICS = {
@@ -42,9 +42,9 @@ export const auditEntries = defineEntity({
   isSynced: false,
   readRoles: ['manager'],
   getAudience: () => ['manager'],
-  listSchema: objectField({
-    topic: enumField(Object.keys(AUDIT_TOPICS)),
-    actorId: idField(),
+  listSchema: defineObjectField({
+    topic: defineEnumField(Object.keys(AUDIT_TOPICS)),
+    actorId: defineIdField(),
   }),
   buildListQuery: ({ topic, actorId }) => ({
     filter: { action: { in: AUDIT_TOPICS[topic] }, actorId },

@@ -1,4 +1,4 @@
-import { objectField } from './fields.js';
+import { defineObjectField } from './fields.js';
 
 /**
  * Defines a write that the app, the server and the in-memory fake all run.
@@ -21,7 +21,7 @@ import { objectField } from './fields.js';
  */
 export const defineCommand = definition => ({
   method: 'post',
-  schema: objectField({}),
+  schema: defineObjectField({}),
   checksVersion: () => definition.method === 'patch',
   checksVisibility: true,
   hasTarget: definition.path.includes(':id'),

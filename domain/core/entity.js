@@ -1,4 +1,4 @@
-import { objectField } from './fields.js';
+import { defineObjectField } from './fields.js';
 import { getMemberTags } from './roles.js';
 
 /**
@@ -23,7 +23,7 @@ export const defineEntity = definition => ({
   canReadAllFields: () => !definition.redact,
   getClosedAt: () => null,
   getMediaKeys: () => [],
-  listSchema: objectField({}),
+  listSchema: defineObjectField({}),
   buildListQuery: () => ({ sort: ['createdAt', 'id'], isDescending: true }),
   ...definition,
   redact: (record, member, current) =>

@@ -54,7 +54,7 @@ const replaceNonScalar = (schema, value) =>
     : value;
 
 /** An optional string, trimmed and passed through `normalize`. A blank one becomes null. */
-export const stringField = (normalize = text => text) =>
+export const defineStringField = (normalize = text => text) =>
   yup
     .string()
     .transform((_value, input) =>
@@ -63,8 +63,8 @@ export const stringField = (normalize = text => text) =>
     .nullable();
 
 /** Free text of at most `max` code points. */
-export const textField = max =>
-  stringField().test({
+export const defineTextField = max =>
+  defineStringField().test({
     name: 'text',
     params: { max },
     test(text, { createError }) {
@@ -79,18 +79,22 @@ export const textField = max =>
     },
   });
 
-export const idField = () =>
-  stringField(text => text.toLowerCase()).test('uuid', id => !id || isUuid(id));
+export const defineIdField = () =>
+  defineStringField(text => text.toLowerCase()).test(
+    'uuid',
+    id => !id || isUuid(id),
+  );
 
-export const enumField = values => stringField().oneOf(values);
+export const defineEnumField = values => defineStringField().oneOf(values);
 
-export const booleanField = () =>
+export const defineBooleanField = () =>
   yup.boolean().transform(keepInput).transform(omitNull).nullable();
 
-export const numberField = (min, max) =>
+export const defineNumberField = (min, max) =>
   yup.number().transform(keepInput).nullable().min(min).max(max);
 
-export const integerField = (min, max) => numberField(min, max).integer();
+export const defineIntegerField = (min, max) =>
+  defineNumberField(min, max).integer();
 
 // Date.parse moves a day that the month lacks into the next month.
 const isInstant = text =>
@@ -104,22 +108,22 @@ function normalizeInstant(input) {
 }
 
 /** An ISO 8601 time with an offset, normalized to UTC. */
-export const instantField = () =>
-  stringField(normalizeInstant).test(
+export const defineInstantField = () =>
+  defineStringField(normalizeInstant).test(
     'instant',
     text => !text || isInstant(text),
   );
 
 /** A calendar date, YYYY-MM-DD. */
-export const dateField = () =>
-  stringField().test(
+export const defineDateField = () =>
+  defineStringField().test(
     'date',
     text =>
       !text ||
       (/^[12]/.test(text) && moment.utc(text, 'YYYY-MM-DD', true).isValid()),
   );
 
-export const arrayField = (itemSchema, max) =>
+export const defineArrayField = (itemSchema, max) =>
   yup
     .array(itemSchema)
     // Truncating bounds the validation work; the surplus item still fails `max`.
@@ -134,11 +138,11 @@ export const arrayField = (itemSchema, max) =>
     .nullable()
     .max(max);
 
-export const photoKeysField = () =>
-  arrayField(idField().required(), MAX_PHOTO_COUNT);
+export const definePhotoKeysField = () =>
+  defineArrayField(defineIdField().required(), MAX_PHOTO_COUNT);
 
 /** An object with the keys of `shape`. Other keys are dropped. */
-export const objectField = shape =>
+export const defineObjectField = shape =>
   yup.object(shape).transform((value, _input, schema) => {
     if (!value || !schema.isType(value)) {
       return value;

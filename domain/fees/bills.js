@@ -2,29 +2,36 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError, DomainError } from '../core/errors.js';
-import { enumField, idField, objectField, textField } from '../core/fields.js';
+import {
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
 import { foldText } from '../core/text.js';
 import { getLatest } from '../core/time.js';
 import { assertCollector } from './collectors.js';
-import { amountField, formatNeutralMoney } from './money.js';
+import { defineAmountField, formatNeutralMoney } from './money.js';
 import {
   BILL_STATUSES,
   FEE_ROLES,
   formatUnitLabel,
   isBillOpen,
-  periodField,
+  definePeriodField,
 } from './rules.js';
 import { buildLabelFilter } from './unitSearch.js';
 
-export const billSchema = objectField({
-  unitId: idField().required(),
-  period: periodField().required(),
-  item: textField(100).required(),
-  amountCents: amountField().required(),
-  collectorId: idField(),
+export const billSchema = defineObjectField({
+  unitId: defineIdField().required(),
+  period: definePeriodField().required(),
+  item: defineTextField(100).required(),
+  amountCents: defineAmountField().required(),
+  collectorId: defineIdField(),
 });
 
-export const reasonSchema = objectField({ reason: textField(500).required() });
+export const reasonSchema = defineObjectField({
+  reason: defineTextField(500).required(),
+});
 
 export const bills = defineEntity({
   name: 'bills',
@@ -36,13 +43,13 @@ export const bills = defineEntity({
     isBillOpen(bill)
       ? null
       : getLatest(bill.updatedAt, `${bill.period}-05T00:00:00.000Z`),
-  listSchema: objectField({
-    status: enumField([...BILL_STATUSES, 'open']),
-    unitId: idField(),
-    building: textField(60),
-    period: periodField(),
-    collectorId: idField(),
-    search: textField(100),
+  listSchema: defineObjectField({
+    status: defineEnumField([...BILL_STATUSES, 'open']),
+    unitId: defineIdField(),
+    building: defineTextField(60),
+    period: definePeriodField(),
+    collectorId: defineIdField(),
+    search: defineTextField(100),
   }),
   buildListQuery: ({ status, search, ...fields }) => ({
     filter: {

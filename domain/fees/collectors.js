@@ -1,13 +1,18 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
-import { arrayField, idField, objectField, textField } from '../core/fields.js';
+import {
+  defineArrayField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
 import { findSuccessorId, getActiveMember } from '../projects/members.js';
 import { canCollect } from './rules.js';
 
 export const MAX_SELECTED_COUNT = 1000;
 
-export const buildingsField = () =>
-  arrayField(textField(60).required(), 1000).min(1);
+export const defineBuildingsField = () =>
+  defineArrayField(defineTextField(60).required(), 1000).min(1);
 
 /** Throws unless `collectorId` is absent or names a member who may collect. */
 export function* assertCollector(context, collectorId) {
@@ -46,11 +51,17 @@ export const assignCollector = defineCommand({
   entity: 'bills',
   resultEntity: null,
   roles: ['manager'],
-  schema: objectField({
-    collectorId: idField().defined(),
-    billIds: arrayField(idField().required(), MAX_SELECTED_COUNT).min(1),
-    unitIds: arrayField(idField().required(), MAX_SELECTED_COUNT).min(1),
-    buildings: buildingsField().when(
+  schema: defineObjectField({
+    collectorId: defineIdField().defined(),
+    billIds: defineArrayField(
+      defineIdField().required(),
+      MAX_SELECTED_COUNT,
+    ).min(1),
+    unitIds: defineArrayField(
+      defineIdField().required(),
+      MAX_SELECTED_COUNT,
+    ).min(1),
+    buildings: defineBuildingsField().when(
       ['billIds', 'unitIds'],
       (idLists, schema) => (idLists.some(Boolean) ? schema : schema.required()),
     ),

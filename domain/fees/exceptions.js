@@ -2,7 +2,12 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
-import { enumField, idField, objectField, textField } from '../core/fields.js';
+import {
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
 import { findMemberIds } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import { formatNeutralMoney } from './money.js';
@@ -21,10 +26,10 @@ export const paymentExceptions = defineEntity({
     (exception.refundedCents === 0 || exception.refundHandoverId)
       ? exception.updatedAt
       : null,
-  listSchema: objectField({
-    status: enumField(['open', 'resolved']),
-    groupId: idField(),
-    search: textField(100),
+  listSchema: defineObjectField({
+    status: defineEnumField(['open', 'resolved']),
+    groupId: defineIdField(),
+    search: defineTextField(100),
   }),
   buildListQuery: ({ search, ...fields }) => ({
     filter: {
@@ -100,7 +105,7 @@ export const applyException = defineResolution({
   name: 'applyException',
   path: '/payment-exceptions/:id/apply',
   auditAction: 'exceptionApplied',
-  schema: objectField({ billId: idField().required() }),
+  schema: defineObjectField({ billId: defineIdField().required() }),
   *resolve(context, unresolvedCents) {
     const { records, target, payload, createId } = context;
     const bill = yield* records.getReferenced(
@@ -127,7 +132,7 @@ export const refundException = defineResolution({
   name: 'refundException',
   path: '/payment-exceptions/:id/refund',
   auditAction: 'exceptionRefunded',
-  schema: objectField({ note: textField(500) }),
+  schema: defineObjectField({ note: defineTextField(500) }),
   *resolve({ payload }, unresolvedCents) {
     return { refundedCents: unresolvedCents, refundNote: payload.note ?? null };
   },

@@ -1,11 +1,11 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
-import { booleanField } from '../core/fields.js';
+import { defineBooleanField } from '../core/fields.js';
 import { createIdSequence } from '../core/ids.js';
 import { billSchema, getBillKey, insertBill } from './bills.js';
-import { assertCollector, buildingsField } from './collectors.js';
-import { amountField, formatNeutralMoney, sumCents } from './money.js';
-import { hundredthsField } from './units.js';
+import { assertCollector, defineBuildingsField } from './collectors.js';
+import { defineAmountField, formatNeutralMoney, sumCents } from './money.js';
+import { defineHundredthsField } from './units.js';
 
 export const MAX_RATE_CENTS_PER_M2 = 1_000_000;
 
@@ -24,12 +24,12 @@ export const generateBills = defineCommand({
   resultEntity: null,
   roles: ['manager'],
   schema: billSchema.omit(['unitId']).shape({
-    rateCentsPerM2: hundredthsField(MAX_RATE_CENTS_PER_M2),
-    amountCents: amountField().when('rateCentsPerM2', ([rate], schema) =>
+    rateCentsPerM2: defineHundredthsField(MAX_RATE_CENTS_PER_M2),
+    amountCents: defineAmountField().when('rateCentsPerM2', ([rate], schema) =>
       rate ? schema.oneOf([null]) : schema.required(),
     ),
-    buildings: buildingsField(),
-    dryRun: booleanField(),
+    buildings: defineBuildingsField(),
+    dryRun: defineBooleanField(),
   }),
   *run(context) {
     const { records, payload, project, createId } = context;

@@ -3,16 +3,16 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
 import {
-  idField,
-  integerField,
-  objectField,
-  textField,
+  defineIdField,
+  defineIntegerField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { formatNeutralMoney, sumCents } from './money.js';
 import { FEE_ROLES, PAYMENT_METHODS } from './rules.js';
 
 // A total is negative when refunds and reversals exceed the payments.
-const totalField = () => integerField(-1e15, 1e15);
+const defineTotalField = () => defineIntegerField(-1e15, 1e15);
 
 export const handovers = defineEntity({
   name: 'handovers',
@@ -20,7 +20,7 @@ export const handovers = defineEntity({
   readRoles: FEE_ROLES,
   getAudience: () => FEE_ROLES,
   getClosedAt: ({ createdAt }) => createdAt,
-  listSchema: objectField({ collectorId: idField() }),
+  listSchema: defineObjectField({ collectorId: defineIdField() }),
   buildListQuery: filter => ({
     filter,
     sort: ['createdAt', 'id'],
@@ -80,12 +80,12 @@ export const recordHandover = defineCommand({
   path: '/handovers',
   entity: 'handovers',
   roles: ['manager'],
-  schema: objectField({
-    collectorId: idField().required(),
-    countedCents: totalField().required(),
-    expectedCents: totalField(),
-    expectedEntryCount: integerField(0, 2 ** 31 - 1),
-    note: textField(500),
+  schema: defineObjectField({
+    collectorId: defineIdField().required(),
+    countedCents: defineTotalField().required(),
+    expectedCents: defineTotalField(),
+    expectedEntryCount: defineIntegerField(0, 2 ** 31 - 1),
+    note: defineTextField(500),
   }),
   *run(context) {
     const { records, recordId, payload, project, actor } = context;

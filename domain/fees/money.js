@@ -1,4 +1,4 @@
-import { integerField } from '../core/fields.js';
+import { defineIntegerField } from '../core/fields.js';
 
 /** The largest amount, in minor units. A sum of 90,000 of them is still a safe integer. */
 export const MAX_AMOUNT_CENTS = 1e11;
@@ -11,7 +11,7 @@ const CURRENCIES_BY_DECIMAL_COUNT = {
 
 const formats = new Map();
 
-export const amountField = () => integerField(1, MAX_AMOUNT_CENTS);
+export const defineAmountField = () => defineIntegerField(1, MAX_AMOUNT_CENTS);
 
 export const getDecimalCount = currency =>
   [0, 3].find(count => CURRENCIES_BY_DECIMAL_COUNT[count].includes(currency)) ??

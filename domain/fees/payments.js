@@ -3,11 +3,11 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  objectField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { takeSerial } from '../core/sequences.js';
 import { getLatest, toLocalDate } from '../core/time.js';
@@ -25,17 +25,17 @@ export const payments = defineEntity({
   // A payment is open until it is handed over, so a cache holds all that a handover counts.
   getClosedAt: ({ handoverId, exceptionId, updatedAt }) =>
     handoverId || exceptionId ? updatedAt : null,
-  listSchema: objectField({
-    billId: idField(),
-    unitId: idField(),
-    groupId: idField(),
-    handoverId: idField(),
-    exceptionId: idField(),
-    collectorId: idField(),
-    method: enumField(PAYMENT_METHODS),
-    from: dateField(),
-    to: dateField(),
-    search: textField(100),
+  listSchema: defineObjectField({
+    billId: defineIdField(),
+    unitId: defineIdField(),
+    groupId: defineIdField(),
+    handoverId: defineIdField(),
+    exceptionId: defineIdField(),
+    collectorId: defineIdField(),
+    method: defineEnumField(PAYMENT_METHODS),
+    from: defineDateField(),
+    to: defineDateField(),
+    search: defineTextField(100),
   }),
   buildListQuery: ({ from, to, search, ...fields }) => ({
     filter: {

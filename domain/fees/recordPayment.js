@@ -1,11 +1,11 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  objectField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
 import {
@@ -15,7 +15,7 @@ import {
   toLocalDate,
 } from '../core/time.js';
 import { insertException } from './exceptions.js';
-import { amountField } from './money.js';
+import { defineAmountField } from './money.js';
 import { insertPayment } from './payments.js';
 import {
   allocatePayment,
@@ -38,7 +38,7 @@ const EXCEPTION_REASONS = {
 };
 
 /** The id of the payment or exception that a request without `id` creates under `temporaryReceiptNo`. */
-export const derivePaymentId = temporaryReceiptNo =>
+const derivePaymentId = temporaryReceiptNo =>
   deriveId('payment', temporaryReceiptNo);
 
 /**
@@ -162,15 +162,15 @@ export const recordPayment = defineCommand({
   resultEntity: 'payments',
   isResentAfterRestore: true,
   roles: FEE_ROLES,
-  schema: objectField({
-    id: idField(),
-    groupId: idField(),
-    amountCents: amountField().required(),
-    method: enumField(PAYMENT_METHODS).required(),
-    reference: textField(100),
-    temporaryReceiptNo: textField(100),
+  schema: defineObjectField({
+    id: defineIdField(),
+    groupId: defineIdField(),
+    amountCents: defineAmountField().required(),
+    method: defineEnumField(PAYMENT_METHODS).required(),
+    reference: defineTextField(100),
+    temporaryReceiptNo: defineTextField(100),
     // The date on which a bank transfer arrived.
-    paidOn: dateField(),
+    paidOn: defineDateField(),
   }).transform(omitUnusedDate),
   *run(context) {
     const { target, payload, receivedAt } = context;

@@ -1,4 +1,4 @@
-import { stringField } from '../core/fields.js';
+import { defineStringField } from '../core/fields.js';
 import { createComparator } from '../core/query.js';
 import { hasAnyRole } from '../core/roles.js';
 
@@ -50,8 +50,8 @@ function normalizePeriod(text) {
 }
 
 /** A month, YYYY-MM. It also reads `2027-1`, `2027/1`, `202701` and `2027年1月`. */
-export const periodField = () =>
-  stringField(normalizePeriod).test(
+export const definePeriodField = () =>
+  defineStringField(normalizePeriod).test(
     'period',
     () => ({ code: 'period_invalid' }),
     text => !text || /^[12]\d{3}-(0[1-9]|1[0-2])$/.test(text),

@@ -1,7 +1,11 @@
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
-import { numberField, objectField, textField } from '../core/fields.js';
+import {
+  defineNumberField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
 import { extractDigits } from '../core/text.js';
 import { getUnitCopy } from './bills.js';
@@ -20,20 +24,20 @@ const EMPTY_PRIVATE_FIELDS = {
 };
 
 /** A positive number with at most two decimals. */
-export const hundredthsField = max =>
-  numberField(0.01, max).test(
+export const defineHundredthsField = max =>
+  defineNumberField(0.01, max).test(
     'hundredths',
     () => ({ code: 'amount_too_precise' }),
     value => !value || Math.round(value * 100) / 100 === value,
   );
 
-export const unitSchema = objectField({
-  building: textField(60).required(),
-  entrance: textField(40),
-  room: textField(40).required(),
-  ownerName: textField(120),
-  ownerPhone: textField(60),
-  floorAreaM2: hundredthsField(MAX_FLOOR_AREA_M2),
+export const unitSchema = defineObjectField({
+  building: defineTextField(60).required(),
+  entrance: defineTextField(40),
+  room: defineTextField(40).required(),
+  ownerName: defineTextField(120),
+  ownerPhone: defineTextField(60),
+  floorAreaM2: defineHundredthsField(MAX_FLOOR_AREA_M2),
 });
 
 export const units = defineEntity({
@@ -42,7 +46,10 @@ export const units = defineEntity({
   getAudience: () => ROLES,
   redact: (unit, member) =>
     canReadFees(member) ? unit : { ...unit, ...EMPTY_PRIVATE_FIELDS },
-  listSchema: objectField({ building: textField(60), search: textField(100) }),
+  listSchema: defineObjectField({
+    building: defineTextField(60),
+    search: defineTextField(100),
+  }),
   buildListQuery: ({ building, search }, { member }) => ({
     filter: { building, ...(search && buildUnitFilter(search, member)) },
     sort: ['sortKey'],

@@ -2,11 +2,11 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  objectField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { fromLocalTime, toLocalDate } from '../core/time.js';
 import { findMemberIds } from '../projects/members.js';
@@ -26,7 +26,7 @@ export const visits = defineEntity({
   readRoles: FEE_ROLES,
   getAudience: () => FEE_ROLES,
   getClosedAt: ({ remindAt, updatedAt }) => (remindAt ? null : updatedAt),
-  listSchema: objectField({ unitId: idField() }),
+  listSchema: defineObjectField({ unitId: defineIdField() }),
   buildListQuery: filter => ({
     filter,
     sort: ['createdAt', 'id'],
@@ -39,13 +39,13 @@ export const recordVisit = defineCommand({
   path: '/visits',
   entity: 'visits',
   roles: FEE_ROLES,
-  schema: objectField({
-    unitId: idField().required(),
-    outcome: enumField(VISIT_OUTCOMES).required(),
-    promisedOn: dateField().when('outcome', ([outcome], schema) =>
+  schema: defineObjectField({
+    unitId: defineIdField().required(),
+    outcome: defineEnumField(VISIT_OUTCOMES).required(),
+    promisedOn: defineDateField().when('outcome', ([outcome], schema) =>
       outcome === 'promised' ? schema.required() : schema.strip(),
     ),
-    note: textField(500),
+    note: defineTextField(500),
   }),
   *run({ records, recordId, payload, project, actor, at }) {
     const { unitId, outcome, promisedOn = null, note = null } = payload;

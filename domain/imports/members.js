@@ -1,10 +1,13 @@
 // Rows are phone-only staff. Anyone with an account of their own joins by the invite code.
 import { insertManagedMember } from '../accounts/managedMembers.js';
-import { parsePhone, phoneField } from '../accounts/phones.js';
-import { personNameField } from '../accounts/signIn.js';
-import { objectField } from '../core/fields.js';
+import { parsePhone, definePhoneField } from '../accounts/phones.js';
+import { definePersonNameField } from '../accounts/signIn.js';
+import { defineObjectField } from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
-import { changeMembership, rolesField } from '../projects/updateMember.js';
+import {
+  changeMembership,
+  defineRolesField,
+} from '../projects/updateMember.js';
 import { createTermParser, parsePersonalText } from './cells.js';
 import { groupByKey, pickChanges, refuseRow } from './changes.js';
 import { defineColumns } from './columns.js';
@@ -13,10 +16,10 @@ import { COLUMN_TITLES, ROLE_TERMS } from './terms.js';
 const ROLE_SEPARATOR_PATTERN = /[,;/|&+，；、兼\n]| and /;
 const PHONE_SEPARATOR_PATTERN = /[,;/，；、]/;
 
-const memberSchema = objectField({
-  name: personNameField().required(),
-  phone: phoneField().required(),
-  roles: rolesField().required(),
+const memberSchema = defineObjectField({
+  name: definePersonNameField().required(),
+  phone: definePhoneField().required(),
+  roles: defineRolesField().required(),
 });
 
 const parseRole = createTermParser(ROLE_TERMS, 'role_unknown');

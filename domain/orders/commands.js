@@ -1,11 +1,11 @@
 import { defineCommand } from '../core/command.js';
 import { DomainError } from '../core/errors.js';
 import {
-  enumField,
-  idField,
-  objectField,
-  photoKeysField,
-  textField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  definePhotoKeysField,
+  defineTextField,
 } from '../core/fields.js';
 import { takeDailySerial } from '../core/sequences.js';
 import { findMemberIds } from '../projects/members.js';
@@ -22,17 +22,17 @@ import {
 } from './rules.js';
 import { getPhoneDigits } from './search.js';
 
-const detailsSchema = objectField({
-  type: enumField(ORDER_TYPES).required(),
-  title: textField(60).required(),
-  description: textField(1000),
-  priority: enumField(PRIORITIES).required(),
-  locationText: textField(120),
-  areaId: idField(),
-  deviceId: idField(),
-  unitId: idField(),
-  residentName: textField(120),
-  residentPhone: textField(60),
+const detailsSchema = defineObjectField({
+  type: defineEnumField(ORDER_TYPES).required(),
+  title: defineTextField(60).required(),
+  description: defineTextField(1000),
+  priority: defineEnumField(PRIORITIES).required(),
+  locationText: defineTextField(120),
+  areaId: defineIdField(),
+  deviceId: defineIdField(),
+  unitId: defineIdField(),
+  residentName: defineTextField(120),
+  residentPhone: defineTextField(60),
 });
 
 const INITIAL_FIELDS = {
@@ -101,12 +101,12 @@ export const createOrder = defineCommand({
   path: '/orders',
   entity: 'orders',
   schema: detailsSchema.shape({
-    photoKeys: photoKeysField(),
-    assigneeId: idField(),
-    sourceTaskId: idField(),
-    sourceItemId: idField(),
-    sourceRunId: idField(),
-    sourceCheckpointId: idField(),
+    photoKeys: definePhotoKeysField(),
+    assigneeId: defineIdField(),
+    sourceTaskId: defineIdField(),
+    sourceItemId: defineIdField(),
+    sourceRunId: defineIdField(),
+    sourceCheckpointId: defineIdField(),
   }),
   run: context => insertOrder(context, context.recordId, context.payload),
 });
@@ -170,11 +170,11 @@ export const addOrderEvent = defineCommand({
   name: 'addOrderEvent',
   path: '/orders/:id/events',
   entity: 'orders',
-  schema: objectField({
-    kind: enumField(Object.keys(EVENT_RULES)).required(),
-    assigneeId: idField(),
-    text: textField(1000),
-    photoKeys: photoKeysField(),
+  schema: defineObjectField({
+    kind: defineEnumField(Object.keys(EVENT_RULES)).required(),
+    assigneeId: defineIdField(),
+    text: defineTextField(1000),
+    photoKeys: definePhotoKeysField(),
   }),
   checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
   toNote: ({ text, photoKeys }) =>

@@ -1,11 +1,11 @@
 import { collectPhotoKeys } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import {
-  enumField,
-  idField,
-  instantField,
-  objectField,
-  textField,
+  defineEnumField,
+  defineIdField,
+  defineInstantField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import {
   canReadAllResidents,
@@ -47,22 +47,22 @@ export const orders = defineEntity({
   getClosedAt: ({ status, statusChangedAt }) =>
     status === 'Verified' || status === 'Cancelled' ? statusChangedAt : null,
   getMediaKeys: order => collectPhotoKeys([order.events, order.source]),
-  listSchema: objectField({
-    statusGroup: enumField([
+  listSchema: defineObjectField({
+    statusGroup: defineEnumField([
       ...Object.keys(STATUS_GROUPS),
       'open',
       'overdue',
       'supervision',
     ]),
-    type: enumField(ORDER_TYPES),
-    assigneeId: idField(),
-    areaId: idField(),
-    deviceId: idField(),
-    unitId: idField(),
-    sourceTaskId: idField(),
-    sourceRunId: idField(),
-    createdBefore: instantField(),
-    search: textField(100),
+    type: defineEnumField(ORDER_TYPES),
+    assigneeId: defineIdField(),
+    areaId: defineIdField(),
+    deviceId: defineIdField(),
+    unitId: defineIdField(),
+    sourceTaskId: defineIdField(),
+    sourceRunId: defineIdField(),
+    createdBefore: defineInstantField(),
+    search: defineTextField(100),
   }),
   buildListQuery(
     { statusGroup, search, createdBefore, ...fields },

@@ -1,15 +1,19 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  booleanField,
-  idField,
-  objectField,
-  textField,
+  defineBooleanField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { createComparator } from '../core/query.js';
 import { getLatest } from '../core/time.js';
 import { orders } from '../orders/entity.js';
-import { accuracyField, latitudeField, longitudeField } from './fields.js';
+import {
+  defineAccuracyField,
+  defineLatitudeField,
+  defineLongitudeField,
+} from './fields.js';
 import { hashLabelToken } from './labels.js';
 import { findCheckIn, getCoveragePct, isAccurate, isInRange } from './rules.js';
 import { defineGuardCommand } from './runCommands.js';
@@ -86,15 +90,15 @@ export const updateCheckIn = ({ records }, run, checkIn, fields) =>
 export const addCheckIn = defineGuardCommand({
   name: 'addCheckIn',
   path: '/patrol-runs/:id/check-ins',
-  schema: objectField({
-    checkpointId: idField().required(),
-    lat: latitudeField(),
-    lng: longitudeField(),
-    accuracyM: accuracyField(),
-    isMocked: booleanField(),
-    qrToken: textField(200),
-    photoKey: idField(),
-    issueOrderId: idField(),
+  schema: defineObjectField({
+    checkpointId: defineIdField().required(),
+    lat: defineLatitudeField(),
+    lng: defineLongitudeField(),
+    accuracyM: defineAccuracyField(),
+    isMocked: defineBooleanField(),
+    qrToken: defineTextField(200),
+    photoKey: defineIdField(),
+    issueOrderId: defineIdField(),
   }),
   *run(context) {
     const { records, createId, at, receivedAt } = context;
@@ -158,9 +162,9 @@ export const addCheckIn = defineGuardCommand({
 export const addCheckInPhoto = defineGuardCommand({
   name: 'addCheckInPhoto',
   path: '/patrol-runs/:id/check-in-photos',
-  schema: objectField({
-    checkpointId: idField().required(),
-    photoKey: idField().required(),
+  schema: defineObjectField({
+    checkpointId: defineIdField().required(),
+    photoKey: defineIdField().required(),
   }),
   *run(context) {
     const { checkpointId, photoKey } = context.payload;

@@ -1,5 +1,10 @@
 import { defineEntity } from '../core/entity.js';
-import { dateField, enumField, idField, objectField } from '../core/fields.js';
+import {
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+} from '../core/fields.js';
 import { getRoleHolderTag, isManager } from '../core/roles.js';
 import { getDayEnd, getDayStart } from '../core/time.js';
 import { removeLabelTokens } from './labels.js';
@@ -18,7 +23,9 @@ export const routes = defineEntity({
     isManager(member)
       ? route
       : { ...route, checkpoints: removeLabelTokens(route.checkpoints) },
-  listSchema: objectField({ archived: enumField(['true', 'false']) }),
+  listSchema: defineObjectField({
+    archived: defineEnumField(['true', 'false']),
+  }),
   buildListQuery: ({ archived }) => ({
     filter: { archivedAt: archived === 'true' ? { ne: null } : null },
     sort: ['name', 'id'],
@@ -45,13 +52,13 @@ export const patrolRuns = defineEntity({
       : (finishedAt ?? scheduledAt),
   getMediaKeys: ({ checkIns }) =>
     checkIns.flatMap(({ photoKey }) => photoKey ?? []),
-  listSchema: objectField({
-    routeId: idField(),
-    guardId: idField(),
-    status: enumField(RUN_STATUSES),
-    flagged: enumField(['true', 'false']),
-    from: dateField(),
-    to: dateField(),
+  listSchema: defineObjectField({
+    routeId: defineIdField(),
+    guardId: defineIdField(),
+    status: defineEnumField(RUN_STATUSES),
+    flagged: defineEnumField(['true', 'false']),
+    from: defineDateField(),
+    to: defineDateField(),
   }),
   buildListQuery: ({ guardId, flagged, from, to, ...fields }, { project }) => ({
     filter: {
@@ -77,7 +84,7 @@ export const trackBatches = defineEntity({
   path: '/track-batches',
   isSynced: false,
   getAudience: ({ guardId }) => getGuardAudience([guardId]),
-  listSchema: objectField({ runId: idField() }),
+  listSchema: defineObjectField({ runId: defineIdField() }),
   buildListQuery: ({ runId }) => ({
     filter: { runId },
     sort: ['runId', 'createdAt', 'id'],

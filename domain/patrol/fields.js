@@ -1,19 +1,19 @@
-import { numberField, stringField } from '../core/fields.js';
+import { defineNumberField, defineStringField } from '../core/fields.js';
 
-export const latitudeField = () => numberField(-90, 90);
+export const defineLatitudeField = () => defineNumberField(-90, 90);
 
-export const longitudeField = () => numberField(-180, 180);
+export const defineLongitudeField = () => defineNumberField(-180, 180);
 
-export const accuracyField = () => numberField(0, 10_000_000);
+export const defineAccuracyField = () => defineNumberField(0, 10_000_000);
 
 export const COORDINATE_FIELDS = {
-  lat: latitudeField().required(),
-  lng: longitudeField().required(),
+  lat: defineLatitudeField().required(),
+  lng: defineLongitudeField().required(),
 };
 
 /** A time of day, normalized to HH:mm from forms such as `8:00`, `8.00` and `0800`. */
-export const timeOfDayField = () =>
-  stringField(text =>
+export const defineTimeOfDayField = () =>
+  defineStringField(text =>
     text
       .normalize('NFKC')
       .replace(

@@ -2,34 +2,36 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
-  arrayField,
-  booleanField,
-  idField,
-  integerField,
-  objectField,
-  textField,
+  defineArrayField,
+  defineBooleanField,
+  defineIdField,
+  defineIntegerField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { getActiveMember } from '../projects/members.js';
-import { COORDINATE_FIELDS, timeOfDayField } from './fields.js';
+import { COORDINATE_FIELDS, defineTimeOfDayField } from './fields.js';
 import { hashLabelToken } from './labels.js';
 import { canPatrol, DEFAULT_RADIUS_M } from './rules.js';
 import { scheduleRuns } from './schedule.js';
 
 const NO_LABEL = { qrToken: null, qrTokenHash: null };
 
-export const checkpointSchema = objectField({
-  id: idField(),
-  name: textField(60).required(),
+export const checkpointSchema = defineObjectField({
+  id: defineIdField(),
+  name: defineTextField(60).required(),
   ...COORDINATE_FIELDS,
-  radiusM: integerField(1, 1000),
-  isIndoor: booleanField(),
+  radiusM: defineIntegerField(1, 1000),
+  isIndoor: defineBooleanField(),
 });
 
-const routeSchema = objectField({
-  name: textField(60).required(),
-  checkpoints: arrayField(checkpointSchema.required(), 100).min(1).required(),
-  times: arrayField(timeOfDayField().required(), 48),
-  guardIds: arrayField(idField().required(), 100),
+const routeSchema = defineObjectField({
+  name: defineTextField(60).required(),
+  checkpoints: defineArrayField(checkpointSchema.required(), 100)
+    .min(1)
+    .required(),
+  times: defineArrayField(defineTimeOfDayField().required(), 48),
+  guardIds: defineArrayField(defineIdField().required(), 100),
 });
 
 /** Only the server has `createSecret`, so a label exists once its route is synced. */
@@ -136,7 +138,7 @@ export const editRoute = defineCommand({
   path: '/routes/:id',
   entity: 'routes',
   roles: ['manager'],
-  schema: routeSchema.partial().shape({ isArchived: booleanField() }),
+  schema: routeSchema.partial().shape({ isArchived: defineBooleanField() }),
   *run(context) {
     const { target, payload, at } = context;
     const isArchived = payload.isArchived ?? Boolean(target.archivedAt);
@@ -155,7 +157,7 @@ export const replaceCheckpointLabel = defineCommand({
   path: '/routes/:id/labels',
   entity: 'routes',
   roles: ['manager'],
-  schema: objectField({ checkpointId: idField().required() }),
+  schema: defineObjectField({ checkpointId: defineIdField().required() }),
   checksVersion: () => true,
   *run(context) {
     const { target, payload } = context;

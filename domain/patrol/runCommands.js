@@ -2,17 +2,17 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  arrayField,
-  booleanField,
-  idField,
-  instantField,
-  integerField,
-  objectField,
-  textField,
+  defineArrayField,
+  defineBooleanField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { isDerivedId } from '../core/ids.js';
 import { addMilliseconds, getLatest, MINUTE_MS } from '../core/time.js';
-import { accuracyField, COORDINATE_FIELDS } from './fields.js';
+import { defineAccuracyField, COORDINATE_FIELDS } from './fields.js';
 import {
   canReviewRun,
   canWalk,
@@ -34,7 +34,7 @@ import { copyRoute, insertRun, remindOfRun } from './schedule.js';
 // The error that may remain in a phone's corrected clock.
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-const stepsField = () => integerField(0, 1_000_000);
+const defineStepsField = () => defineIntegerField(0, 1_000_000);
 
 /** A guard's command. It may name a run that another guard started first, so it checks access itself. */
 export const defineGuardCommand = definition =>
@@ -51,10 +51,10 @@ export const createPatrolRun = defineCommand({
   path: '/patrol-runs',
   entity: 'patrolRuns',
   roles: ['security'],
-  schema: objectField({
+  schema: defineObjectField({
     // Scheduled and second runs have predictable ids, which an extra run must not take first.
-    id: idField().test('notDerived', id => !id || !isDerivedId(id)),
-    routeId: idField().required(),
+    id: defineIdField().test('notDerived', id => !id || !isDerivedId(id)),
+    routeId: defineIdField().required(),
   }),
   *run(context) {
     const { records, payload, actor, recordId, at } = context;
@@ -105,7 +105,9 @@ function insertSecondRun(context) {
 export const startPatrolRun = defineGuardCommand({
   name: 'startPatrolRun',
   path: '/patrol-runs/:id/start',
-  schema: objectField({ routeVersion: integerField(1, 2 ** 31 - 1) }),
+  schema: defineObjectField({
+    routeVersion: defineIntegerField(1, 2 ** 31 - 1),
+  }),
   *run(context) {
     const { records, target, payload, actor, at, receivedAt } = context;
     if (yield* findOwnRun(context, target)) {
@@ -149,14 +151,14 @@ export const addTrackPoints = defineGuardCommand({
   name: 'addTrackPoints',
   path: '/patrol-runs/:id/track-points',
   resultEntity: null,
-  schema: objectField({
-    points: arrayField(
-      objectField({
-        at: instantField().required(),
+  schema: defineObjectField({
+    points: defineArrayField(
+      defineObjectField({
+        at: defineInstantField().required(),
         ...COORDINATE_FIELDS,
-        accuracyM: accuracyField().required(),
-        stepsCum: stepsField(),
-        isMocked: booleanField(),
+        accuracyM: defineAccuracyField().required(),
+        stepsCum: defineStepsField(),
+        isMocked: defineBooleanField(),
       }).required(),
       MAX_BATCH_POINT_COUNT,
     ).required(),
@@ -187,7 +189,7 @@ export const addTrackPoints = defineGuardCommand({
 export const finishPatrolRun = defineGuardCommand({
   name: 'finishPatrolRun',
   path: '/patrol-runs/:id/finish',
-  schema: objectField({ steps: stepsField() }),
+  schema: defineObjectField({ steps: defineStepsField() }),
   *run(context) {
     const { records, payload, at, receivedAt } = context;
     const run = yield* getOwnRun(context);
@@ -208,7 +210,7 @@ export const finishPatrolRun = defineGuardCommand({
 export const reportPatrolSteps = defineGuardCommand({
   name: 'reportPatrolSteps',
   path: '/patrol-runs/:id/steps',
-  schema: objectField({ steps: stepsField().defined() }),
+  schema: defineObjectField({ steps: defineStepsField().defined() }),
   *run(context) {
     const run = yield* getOwnRun(context);
     const { steps } = context.payload;
@@ -225,7 +227,7 @@ export const reviewPatrolRun = defineCommand({
   path: '/patrol-runs/:id/review',
   entity: 'patrolRuns',
   roles: ['manager'],
-  schema: objectField({ note: textField(1000) }),
+  schema: defineObjectField({ note: defineTextField(1000) }),
   checksVersion: () => true,
   *run(context) {
     const { records, target, payload, actor, at } = context;

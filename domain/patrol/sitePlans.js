@@ -1,10 +1,10 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
-  arrayField,
-  idField,
-  numberField,
-  objectField,
+  defineArrayField,
+  defineIdField,
+  defineNumberField,
+  defineObjectField,
 } from '../core/fields.js';
 import { COORDINATE_FIELDS } from './fields.js';
 import { getLength } from './plane.js';
@@ -41,13 +41,13 @@ export const createSitePlan = defineCommand({
   path: '/site-plans',
   entity: 'sitePlans',
   roles: ['manager'],
-  schema: objectField({
-    photoKey: idField().required(),
-    aspectRatio: numberField(0.01, 100).required(),
-    anchors: arrayField(
-      objectField({
-        x: numberField(0, 1).required(),
-        y: numberField(0, 1).required(),
+  schema: defineObjectField({
+    photoKey: defineIdField().required(),
+    aspectRatio: defineNumberField(0.01, 100).required(),
+    anchors: defineArrayField(
+      defineObjectField({
+        x: defineNumberField(0, 1).required(),
+        y: defineNumberField(0, 1).required(),
         ...COORDINATE_FIELDS,
       }).required(),
       2,

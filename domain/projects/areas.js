@@ -1,8 +1,12 @@
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
-import { booleanField, objectField, textField } from '../core/fields.js';
+import {
+  defineBooleanField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
 
-const nameField = textField(60);
+const nameField = defineTextField(60);
 
 function* assertNameIsFree({ records }, { id, name }) {
   const others = yield* records.find('areas', {
@@ -22,7 +26,7 @@ export const createArea = defineCommand({
   path: '/areas',
   entity: 'areas',
   roles: [],
-  schema: objectField({ name: nameField.required() }),
+  schema: defineObjectField({ name: nameField.required() }),
   *run(context) {
     const area = { id: context.recordId, name: context.payload.name };
     yield* assertNameIsFree(context, area);
@@ -37,9 +41,9 @@ export const updateArea = defineCommand({
   path: '/areas/:id',
   entity: 'areas',
   roles: [],
-  schema: objectField({
+  schema: defineObjectField({
     name: nameField.nonNullable(),
-    isArchived: booleanField(),
+    isArchived: defineBooleanField(),
   }),
   *run(context) {
     const { records, target, payload, at } = context;

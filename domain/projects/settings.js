@@ -1,15 +1,15 @@
 import countryToCurrency from 'country-to-currency';
 import moment from 'moment-timezone';
-import { COUNTRIES, countryField } from '../accounts/phones.js';
+import { COUNTRIES, defineCountryField } from '../accounts/phones.js';
 import { guessCountry, normalizeCode } from '../accounts/signIn.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import {
-  booleanField,
-  integerField,
-  objectField,
-  stringField,
-  textField,
+  defineBooleanField,
+  defineIntegerField,
+  defineObjectField,
+  defineStringField,
+  defineTextField,
 } from '../core/fields.js';
 
 export const INVITE_CODE_LENGTH = 6;
@@ -17,21 +17,24 @@ export const CURRENCIES = [...new Set(Object.values(countryToCurrency))].sort();
 
 const DEFAULT_TRACK_RETENTION_DAYS = 365;
 
-export const projectSchema = objectField({
-  name: textField(80).required(),
-  addressText: textField(200).required(),
-  timeZone: stringField().oneOf(moment.tz.names()),
-  country: countryField(),
-  currency: stringField(normalizeCode).oneOf(CURRENCIES),
-  orderPrefix: stringField(normalizeCode).matches(/^[A-Z0-9]{1,8}$/, () => ({
-    code: 'invalid_order_prefix',
-  })),
-  trackRetentionDays: integerField(1, 3650),
-  usesGcj02: booleanField(),
+export const projectSchema = defineObjectField({
+  name: defineTextField(80).required(),
+  addressText: defineTextField(200).required(),
+  timeZone: defineStringField().oneOf(moment.tz.names()),
+  country: defineCountryField(),
+  currency: defineStringField(normalizeCode).oneOf(CURRENCIES),
+  orderPrefix: defineStringField(normalizeCode).matches(
+    /^[A-Z0-9]{1,8}$/,
+    () => ({
+      code: 'invalid_order_prefix',
+    }),
+  ),
+  trackRetentionDays: defineIntegerField(1, 3650),
+  usesGcj02: defineBooleanField(),
 });
 
-export const inviteSchema = objectField({
-  inviteCode: stringField(normalizeCode)
+export const inviteSchema = defineObjectField({
+  inviteCode: defineStringField(normalizeCode)
     .required()
     .matches(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), () => ({
       code: 'invite_code_invalid',

@@ -1,7 +1,12 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
-import { arrayField, enumField, idField, objectField } from '../core/fields.js';
+import {
+  defineArrayField,
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+} from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
 import {
   findMemberIds,
@@ -16,8 +21,8 @@ const MEMBER_STATUSES = ['pending', 'active', 'removed'];
 export const getAssignableRoles = ({ isManaged }) =>
   ROLES.filter(role => !isManaged || role !== 'manager');
 
-export const rolesField = () =>
-  arrayField(enumField(ROLES).required(), ROLES.length);
+export const defineRolesField = () =>
+  defineArrayField(defineEnumField(ROLES).required(), ROLES.length);
 
 const getHeldRoles = ({ status, roles }) => (status === 'active' ? roles : []);
 
@@ -122,11 +127,11 @@ export const updateMember = defineCommand({
   entity: 'members',
   resultEntity: null,
   roles: [],
-  schema: objectField({
-    roles: rolesField(),
-    status: enumField(MEMBER_STATUSES),
+  schema: defineObjectField({
+    roles: defineRolesField(),
+    status: defineEnumField(MEMBER_STATUSES),
     // Other modules' triggers hand a removed member's open work to this member.
-    reassignToId: idField(),
+    reassignToId: defineIdField(),
   }),
   *run(context) {
     const { target, payload } = context;

@@ -1,6 +1,10 @@
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
-import { arrayField, idField, objectField } from '../core/fields.js';
+import {
+  defineArrayField,
+  defineIdField,
+  defineObjectField,
+} from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
 
 export const MAX_READ_COUNT = 500;
@@ -74,8 +78,11 @@ export const markRemindersRead = defineCommand({
   path: '/reminders/read',
   entity: 'reminders',
   resultEntity: null,
-  schema: objectField({
-    ids: arrayField(idField().required(), MAX_READ_COUNT).required(),
+  schema: defineObjectField({
+    ids: defineArrayField(
+      defineIdField().required(),
+      MAX_READ_COUNT,
+    ).required(),
   }),
   *run({ records, payload, actor, at }) {
     const unread = yield* records.find('reminders', {

@@ -1,7 +1,11 @@
 // A period is `{ from, to }`: two dates (YYYY-MM-DD) of the project's calendar, both included.
 import moment from 'moment-timezone';
 import { createFieldError } from '../core/errors.js';
-import { dateField, objectField, parseInput } from '../core/fields.js';
+import {
+  defineDateField,
+  defineObjectField,
+  parseInput,
+} from '../core/fields.js';
 import { addDays, getEarliest } from '../core/time.js';
 
 const MAX_YEAR_COUNT = 10;
@@ -22,9 +26,9 @@ export const PERIOD_PRESETS = {
   lastYear: { unit: 'year', offset: -1 },
 };
 
-export const periodSchema = objectField({
-  from: dateField().required(),
-  to: dateField().required(),
+export const periodSchema = defineObjectField({
+  from: defineDateField().required(),
+  to: defineDateField().required(),
 });
 
 /** Returns the period in `input`, or throws a DomainError with `fields`. */

@@ -24,7 +24,7 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
     }
     let isCurrent = true;
     const cursor = currentRequest?.cursor;
-    const report = fields =>
+    const updateResult = fields =>
       isCurrent &&
       setOutcome({ parameterText, request: currentRequest, ...fields });
     const timer = setTimeout(
@@ -36,8 +36,8 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
             limit: PAGE_SIZE,
           })
           .then(
-            ({ nextCursor }) => report({ nextCursor }),
-            error => report({ error, nextCursor: cursor }),
+            ({ nextCursor }) => updateResult({ nextCursor }),
+            error => updateResult({ error, nextCursor: cursor }),
           ),
       currentRequest ? 0 : DEBOUNCE_MS,
     );

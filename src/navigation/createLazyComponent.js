@@ -7,7 +7,7 @@ import PendingScreen from './PendingScreen.js';
  */
 export function createLazyComponent(load) {
   let Loaded = null;
-  const preload = async () => {
+  const preloadComponent = async () => {
     Loaded ??= (await load()).default;
   };
 
@@ -16,7 +16,7 @@ export function createLazyComponent(load) {
     const isMissing = !Loaded;
     useEffect(() => {
       if (isMissing && !outcome) {
-        preload().then(
+        preloadComponent().then(
           () => setOutcome({}),
           error => setOutcome({ error }),
         );
@@ -34,5 +34,5 @@ export function createLazyComponent(load) {
     ) : null;
   }
 
-  return Object.assign(LazyComponent, { preload });
+  return Object.assign(LazyComponent, { preload: preloadComponent });
 }

@@ -41,7 +41,7 @@ const listOverlapping = (records, from, to) =>
       Date.parse(startTime) < to && Date.parse(endTime) > from,
   );
 
-async function check() {
+async function checkPermission() {
   const sdkStatus = await getSdkStatus();
   if (sdkStatus !== SdkAvailabilityStatus.SDK_AVAILABLE) {
     return sdkStatus === SdkAvailabilityStatus.SDK_UNAVAILABLE
@@ -81,9 +81,9 @@ async function sumSteps(measuredRecords, manualRecords) {
 
 /** Android's step source. */
 export const healthConnect = {
-  check,
+  check: checkPermission,
   async request() {
-    const status = await check();
+    const status = await checkPermission();
     if (status !== 'undetermined') {
       return status;
     }
@@ -94,11 +94,11 @@ export const healthConnect = {
     return includesSteps(granted) ? 'granted' : 'blocked';
   },
   openSettings: async () =>
-    (await check()) === 'not-installed'
+    (await checkPermission()) === 'not-installed'
       ? Linking.openURL(STORE_URL)
       : openHealthConnectSettings(),
   async readSteps({ from, to }) {
-    if ((await check()) !== 'granted') {
+    if ((await checkPermission()) !== 'granted') {
       return null;
     }
     const { records } = await readRecords('Steps', {

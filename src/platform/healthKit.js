@@ -24,7 +24,7 @@ const filterMeasured = date => ({
 });
 
 // HealthKit tells only whether the user was asked. A refusal looks like an empty store.
-async function check() {
+async function checkPermission() {
   if (!isHealthDataAvailable()) {
     return 'unavailable';
   }
@@ -36,18 +36,18 @@ async function check() {
 
 /** The iPhone's step source. */
 export const healthKit = {
-  check,
+  check: checkPermission,
   async request() {
     if (isHealthDataAvailable()) {
       await requestAuthorization(ACCESS);
     }
-    return check();
+    return checkPermission();
   },
   openSettings: () => Linking.openURL('x-apple-health://'),
   async readSteps({ from, to }) {
     // A query fails before authorization was requested, and while the phone is locked.
     if (
-      (await check()) !== 'unknown' ||
+      (await checkPermission()) !== 'unknown' ||
       !(await isProtectedDataAvailableAsync())
     ) {
       return null;

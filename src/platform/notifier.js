@@ -17,7 +17,7 @@ const ensureReminderChannel = () =>
     sound: 'default',
   });
 
-async function show(notification) {
+async function showNotification(notification) {
   const channelId = await ensureReminderChannel();
   await notifee.displayNotification(
     buildNotification(notification, { channelId }),
@@ -79,7 +79,7 @@ export function createNotifier() {
   }
 
   return {
-    show,
+    show: showNotification,
     replaceScheduled,
     async clear() {
       pendingData = null;

@@ -13,12 +13,12 @@ const rethrow = rethrowAs('storage_failed', 'keychain access');
 
 /** The iOS keychain outlives the app, so an entry counts only with its marker in `storage`, which does not. */
 export function createTokenStore(storage) {
-  async function clear() {
+  async function clearSession() {
     await storage.removeItem(MARKER_KEY);
     await resetGenericPassword(ENTRY);
   }
 
-  async function read() {
+  async function readSession() {
     if (!(await storage.getItem(MARKER_KEY))) {
       await resetGenericPassword(ENTRY);
       return null;
@@ -33,7 +33,7 @@ export function createTokenStore(storage) {
     return credentials ? JSON.parse(credentials.password) : null;
   }
 
-  async function write(session) {
+  async function writeSession(session) {
     await setGenericPassword('session', JSON.stringify(session), {
       ...ENTRY,
       // Readable by a background sync on a locked phone, and never restored to another phone.
@@ -44,8 +44,8 @@ export function createTokenStore(storage) {
   }
 
   return {
-    read: () => read().catch(rethrow),
-    write: session => write(session).catch(rethrow),
-    clear: () => clear().catch(rethrow),
+    read: () => readSession().catch(rethrow),
+    write: session => writeSession(session).catch(rethrow),
+    clear: () => clearSession().catch(rethrow),
   };
 }

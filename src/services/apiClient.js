@@ -51,7 +51,7 @@ export function createApiClient({
     headers,
   });
 
-  async function request({ idempotencyKey, ...options }) {
+  async function sendRequest({ idempotencyKey, ...options }) {
     const {
       status,
       data,
@@ -89,17 +89,17 @@ export function createApiClient({
   return {
     serverUrl,
     headers,
-    request,
-    get: (url, params) => request({ url, params }),
+    request: sendRequest,
+    get: (url, params) => sendRequest({ url, params }),
     post: (url, data, idempotencyKey) =>
-      request({ method: 'post', url, data, idempotencyKey }),
+      sendRequest({ method: 'post', url, data, idempotencyKey }),
     /** Posts `fields` as a multipart form. */
     upload(url, fields, options) {
       const data = new FormData();
       Object.entries(fields).forEach(([name, value]) =>
         data.append(name, value),
       );
-      return request({
+      return sendRequest({
         method: 'post',
         url,
         data,

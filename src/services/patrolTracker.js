@@ -45,14 +45,14 @@ export function createPatrolTracker({
   let refreshedAt = 0;
   let isClosed = false;
 
-  const publish = state => !isClosed && onChange(state);
-  const reportFailure = storageError => publish({ storageError });
+  const publishState = state => !isClosed && onChange(state);
+  const reportFailure = storageError => publishState({ storageError });
   const findRecording = run => recordings?.get(run.originalRunId ?? run.id);
   const positionWatch = createPositionWatch(platform, state => {
     if (state.fix && tracked) {
       recordFix(state.fix);
     }
-    publish(state);
+    publishState(state);
   });
 
   function recordFix({ lat, lng, accuracyM, timestamp, isMocked }) {
@@ -71,7 +71,7 @@ export function createPatrolTracker({
     }
     // Android stops timers in the background, where fixes still arrive.
     if (getDeviceTime() - refreshedAt > BATCH_INTERVAL_MS) {
-      refresh();
+      refreshTracking();
     }
   }
 
@@ -93,10 +93,10 @@ export function createPatrolTracker({
     const current = [...recordings.values()].find(isUnderWay) ?? null;
     if (current !== tracked && !isClosed) {
       tracked = current;
-      publish({ trackedRunId: tracked?.runId ?? null, steps: null });
+      publishState({ trackedRunId: tracked?.runId ?? null, steps: null });
       positionWatch[tracked ? 'start' : 'stop']();
     }
-    publish({ isLoaded: true });
+    publishState({ isLoaded: true });
   }
 
   async function sendLateSteps(recording, run) {
@@ -129,7 +129,7 @@ export function createPatrolTracker({
     }
     if (recording === tracked) {
       const { steps } = await readSteps(stepsFrom, getDeviceTime());
-      publish({ steps, fix: positionWatch.getFreshFix() });
+      publishState({ steps, fix: positionWatch.getFreshFix() });
     } else if (run && stepsTo && isFinishedByGuard(run)) {
       await sendLateSteps(recording, run);
     } else if (
@@ -163,18 +163,18 @@ export function createPatrolTracker({
   }
 
   /** Starts or stops tracking to match the runs, and queues the points and steps that are due. */
-  async function refresh() {
+  async function refreshTracking() {
     refreshedAt = getDeviceTime();
     await runExclusive(async () => {
       updateTracking();
       for (const recording of [...recordings.values()]) {
         await refreshRecording(recording);
       }
-    }).then(() => publish({ storageError: null }), reportFailure);
+    }).then(() => publishState({ storageError: null }), reportFailure);
     clearTimeout(refreshTimer);
     if (!isClosed && recordings?.size !== 0) {
       refreshTimer = setTimeout(
-        refresh,
+        refreshTracking,
         tracked ? REFRESH_INTERVAL_MS : MINUTE_MS,
       );
     }
@@ -199,7 +199,7 @@ export function createPatrolTracker({
   }
 
   return {
-    refresh,
+    refresh: refreshTracking,
     measureRun,
     getFreshFix: positionWatch.getFreshFix,
     waitForFreshFix: positionWatch.waitForFreshFix,
@@ -217,7 +217,7 @@ export function createPatrolTracker({
     /** Tracks a run that the user started on another device. Its steps stay unknown. */
     adoptRun: run =>
       runExclusive(() => addRecording(run.originalRunId ?? run.id)).then(
-        refresh,
+        refreshTracking,
       ),
 
     finishRun: run =>

@@ -15,15 +15,15 @@ export function createPositionWatch(
       ? latestFix
       : null;
 
-  function stop() {
+  function stopUpdates() {
     stopWatch?.();
     stopWatch = null;
     latestFix = null;
     onChange({ fix: null, locationError: null });
   }
 
-  function start() {
-    stop();
+  function startUpdates() {
+    stopUpdates();
     stopWatch = locationProvider.watchPosition({
       runsInBackground: true,
       onError: locationError => onChange({ locationError }),
@@ -38,8 +38,8 @@ export function createPositionWatch(
   }
 
   return {
-    start,
-    stop,
+    start: startUpdates,
+    stop: stopUpdates,
     getFreshFix,
 
     /** Resolves to a fresh fix, or null. A provider may fall silent while the user stands, so it is restarted. */
@@ -53,7 +53,7 @@ export function createPositionWatch(
             resolve();
           }
           fixListeners.add(endWait);
-          start();
+          startUpdates();
         });
       }
       return getFreshFix();

@@ -40,7 +40,7 @@ export function createRecordCache(storage) {
     unsavedChunks.clear();
   }
 
-  async function load() {
+  async function loadCache() {
     const stored = await storage.readAll();
     resetMemory();
     const storedState = stored.get(STATE_KEY) ?? EMPTY_STATE;
@@ -154,7 +154,7 @@ export function createRecordCache(storage) {
     };
   }
 
-  async function save() {
+  async function saveCache() {
     const values = { [STATE_KEY]: { ...state, chunkCount: chunks.length } };
     for (const { index, entity, ids } of unsavedChunks) {
       values[index] = {
@@ -171,16 +171,16 @@ export function createRecordCache(storage) {
   return {
     getState: () => state,
     getRecords: () => records,
-    load,
+    load: loadCache,
     applyPage,
-    save,
+    save: saveCache,
     /** Reloads if another browser tab has stored a different cursor, and returns the removals as a page. */
     async refresh() {
       if (((await storage.read(STATE_KEY))?.cursor ?? null) === storedCursor) {
         return null;
       }
       const previousRecords = records;
-      await load();
+      await loadCache();
       const removals = Object.entries(previousRecords).map(([entity, map]) => [
         entity,
         [...map.keys()].filter(id => !records[entity]?.has(id)),

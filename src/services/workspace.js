@@ -44,7 +44,7 @@ export function createWorkspace({
   let syncDeferral = null;
   let latestUserEdit = null;
 
-  const publish = state => !isClosed && onChange(state);
+  const publishState = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
 
   function publishRecords() {
@@ -53,7 +53,7 @@ export function createWorkspace({
     const queueItems = queue.getItems();
     const { isComplete, serverTime } = cache.getState();
     records = replayItems(getServerRecords(), identity, queueItems);
-    publish({
+    publishState({
       records,
       queueItems,
       hasWorkingSet: isComplete,
@@ -72,7 +72,7 @@ export function createWorkspace({
       }, REPLAY_DELAY_MS);
     } else if (add?.every(({ localId }) => !heldItems.has(localId))) {
       records = replayItems(records, identity, add);
-      publish({ records, queueItems });
+      publishState({ records, queueItems });
     } else {
       publishRecords();
     }
@@ -115,7 +115,7 @@ export function createWorkspace({
     clock,
     storage,
     onPushed: () => replayTimer && publishRecords(),
-    onStatus: publish,
+    onStatus: publishState,
     onItemsRemoved: releaseItemPhotos,
     onPage(page) {
       history.applyPage(page);

@@ -10,7 +10,7 @@ export function createNotifier() {
   const notificationsById = new Map();
   let timers = [];
 
-  async function show({ id, title, body, data }) {
+  async function showNotification({ id, title, body, data }) {
     if (window.Notification?.permission !== 'granted') {
       return;
     }
@@ -31,12 +31,16 @@ export function createNotifier() {
       .filter(({ timestamp }) => timestamp - Date.now() <= MAX_DELAY_MS)
       .map(({ timestamp, ...notification }) => ({
         timestamp,
-        timerId: setTimeout(show, timestamp - Date.now(), notification),
+        timerId: setTimeout(
+          showNotification,
+          timestamp - Date.now(),
+          notification,
+        ),
       }));
   }
 
   return {
-    show,
+    show: showNotification,
     replaceScheduled,
     async clear() {
       cancelTimers(timers);

@@ -23,7 +23,7 @@ async function encodeForm(parts) {
 }
 
 async function sendRequest(requestId, { method, url, headers, data }) {
-  const emit = (name, ...values) =>
+  const emitEvent = (name, ...values) =>
     DeviceEventEmitter.emit(name, [requestId, ...values]);
   try {
     const requestHeaders = new Headers(headers);
@@ -45,16 +45,16 @@ async function sendRequest(requestId, { method, url, headers, data }) {
       body,
     });
     const text = await response.text();
-    emit(
+    emitEvent(
       'didReceiveNetworkResponse',
       response.status,
       Object.fromEntries(response.headers),
       url,
     );
-    emit('didReceiveNetworkData', text);
-    emit('didCompleteNetworkResponse', null, false);
+    emitEvent('didReceiveNetworkData', text);
+    emitEvent('didCompleteNetworkResponse', null, false);
   } catch (error) {
-    emit('didCompleteNetworkResponse', error.message, false);
+    emitEvent('didCompleteNetworkResponse', error.message, false);
   }
 }
 

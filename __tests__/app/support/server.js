@@ -15,15 +15,15 @@ export async function startServer() {
         reject(new Error(`serverProcess.js exited with code ${exitCode}`)),
       );
     });
-  function call(name, argument) {
+  function callServer(name, argument) {
     child.send({ name, argument });
     return receiveResult();
   }
   return {
     url: await receiveResult(),
-    call,
+    call: callServer,
     async createCommunity() {
-      const { project, ...members } = await call('createCommunity');
+      const { project, ...members } = await callServer('createCommunity');
       return Object.fromEntries(
         Object.entries(members).map(([staffKey, member]) => [
           staffKey,

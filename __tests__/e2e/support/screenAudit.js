@@ -13,17 +13,17 @@ const RAW_TEXT_PATTERNS = {
 
 /** Runs in the page. Returns each visible text, and whether it leaves the viewport with no way to scroll to it. */
 function readVisibleTexts() {
-  const canScrollSideways = element =>
+  const canScrollHorizontally = element =>
     element !== null &&
     (['auto', 'scroll'].includes(window.getComputedStyle(element).overflowX) ||
-      canScrollSideways(element.parentElement));
+      canScrollHorizontally(element.parentElement));
   return [...document.querySelectorAll('[dir="auto"]')]
     .filter(element => element.checkVisibility({ visibilityProperty: true }))
     .map(element => ({
       text: element.textContent,
       overflows:
         element.getBoundingClientRect().right > window.innerWidth + 1 &&
-        !canScrollSideways(element),
+        !canScrollHorizontally(element),
     }));
 }
 

@@ -121,7 +121,7 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
   }
 
   try {
-    return await transactions.transactInBatches(
+    return await transactions.runBatchedTransaction(
       { ...identity, idempotencyKey },
       writeRows,
     );

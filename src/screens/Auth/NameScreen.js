@@ -1,5 +1,5 @@
-import { personNameField } from '@estatecrew/domain/accounts/signIn.js';
-import { objectField } from '@estatecrew/domain/core/fields.js';
+import { definePersonNameField } from '@estatecrew/domain/accounts/signIn.js';
+import { defineObjectField } from '@estatecrew/domain/core/fields.js';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
 import FormError from '../../components/FormError.js';
@@ -11,7 +11,7 @@ import AuthButton from './AuthButton.js';
 import AuthInput from './AuthInput.js';
 import AuthPage from './AuthPage.js';
 
-const schema = objectField({ name: personNameField().required() });
+const schema = defineObjectField({ name: definePersonNameField().required() });
 
 export default function NameScreen() {
   const { t } = useTranslation();

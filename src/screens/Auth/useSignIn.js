@@ -1,10 +1,13 @@
 import {
-  emailField,
+  defineEmailField,
   MAX_DEVICE_KEY_COUNT,
   PASSCODE_LENGTH,
 } from '@estatecrew/domain/accounts/signIn.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
-import { objectField, parseInput } from '@estatecrew/domain/core/fields.js';
+import {
+  defineObjectField,
+  parseInput,
+} from '@estatecrew/domain/core/fields.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction.js';
@@ -13,7 +16,9 @@ import { useAppStore, useStoreApi } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { getDeviceRegion } from './deviceRegion.js';
 
-const emailSchema = objectField({ contact: emailField().required() });
+const emailSchema = defineObjectField({
+  contact: defineEmailField().required(),
+});
 
 export const isPhoneText = text =>
   /^[^a-z@]*\d[^a-z@]*$/i.test(text.normalize('NFKC'));

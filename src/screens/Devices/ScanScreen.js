@@ -1,6 +1,9 @@
 import { buildLabelFilter } from '@estatecrew/domain/checks/labels.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
-import { objectField, stringField } from '@estatecrew/domain/core/fields.js';
+import {
+  defineObjectField,
+  defineStringField,
+} from '@estatecrew/domain/core/fields.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { parseLabelText } from '@estatecrew/domain/patrol/labels.js';
 import { useIsFocused } from '@react-navigation/native';
@@ -21,7 +24,7 @@ import { describeError } from '../../utils/errorText.js';
 import { useRecordCheckIn } from '../Patrol/useRecordCheckIn.js';
 import Viewfinder from './Viewfinder.js';
 
-const codeSchema = objectField({ code: stringField().required() });
+const codeSchema = defineObjectField({ code: defineStringField().required() });
 
 /** Checks in at a checkpoint's label, and gives any other text to `openDevice`. */
 function LabelReader({ openDevice }) {

@@ -3,7 +3,7 @@ import {
   editBill,
   getBillKey,
 } from '@estatecrew/domain/fees/bills.js';
-import { periodField } from '@estatecrew/domain/fees/rules.js';
+import { definePeriodField } from '@estatecrew/domain/fees/rules.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card.js';
 import Note from '../../components/Note.js';
@@ -54,7 +54,7 @@ function BillForm({ billId, unitId, localId }) {
   const command = bill ? editBill : createBill;
   const billKey = getBillKey({
     ...values,
-    period: periodField().cast(values.period),
+    period: definePeriodField().cast(values.period),
   });
   const isRepeat = useRecords('bills', {
     filter: {

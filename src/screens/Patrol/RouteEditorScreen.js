@@ -1,5 +1,5 @@
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
-import { timeOfDayField } from '@estatecrew/domain/patrol/fields.js';
+import { defineTimeOfDayField } from '@estatecrew/domain/patrol/fields.js';
 import {
   checkpointSchema,
   createRoute,
@@ -38,7 +38,7 @@ const toValues = ({ name, checkpoints, times, guardIds }) => ({
 
 function parseTimes(text) {
   const times = text.split(/[\s,;，；、]+/).filter(Boolean);
-  if (!times.every(time => timeOfDayField().isValidSync(time))) {
+  if (!times.every(time => defineTimeOfDayField().isValidSync(time))) {
     throw createFieldError(
       'time_of_day_invalid',
       'times',

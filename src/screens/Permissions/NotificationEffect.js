@@ -25,7 +25,7 @@ export default function NotificationEffect() {
 
   useEffect(() => {
     let timer = null;
-    function update() {
+    function refreshNotifications() {
       clearTimeout(timer);
       timer = null;
       updateNotifications(platform, store, areas);
@@ -33,17 +33,20 @@ export default function NotificationEffect() {
     const unsubscribe = store.subscribe(() => {
       // Android stops timers in the background, where the socket still delivers changes.
       if (AppState.currentState === 'background') {
-        update();
+        refreshNotifications();
       } else {
-        timer ??= setTimeout(update, UPDATE_DELAY_MS);
+        timer ??= setTimeout(refreshNotifications, UPDATE_DELAY_MS);
       }
     });
-    const subscription = AppState.addEventListener('change', update);
-    update();
+    const subscription = AppState.addEventListener(
+      'change',
+      refreshNotifications,
+    );
+    refreshNotifications();
     return () => {
       unsubscribe();
       subscription.remove();
-      update();
+      refreshNotifications();
     };
   }, [platform, store, areas]);
 
