@@ -65,6 +65,8 @@ export default function RecordList({
     <Suspense>
       {isCovered && <Suspend />}
       <FlashList
+        // A change of `numColumns` alone keeps each card at the height of its former row.
+        key={hasColumns ? 'grid' : 'list'}
         keyExtractor={getId}
         renderScrollComponent={SCROLL_COMPONENT}
         drawDistance={DRAW_DISTANCE}
