@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: './__tests__/e2e/support/buildApp.js',
   reporter: 'list',
   fullyParallel: true,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
