@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.card,
   },
   activeBar: { backgroundColor: COLORS.lightFill },
-  row: { minHeight: MIN_TARGET_SIZE },
+  row: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
   count: { flexGrow: 1 },
   action: { backgroundColor: COLORS.surface },
 });
