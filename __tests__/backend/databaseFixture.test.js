@@ -1,34 +1,19 @@
-import { execFile } from 'node:child_process';
-import { cp, readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
-import { promisify } from 'node:util';
 import { entities } from '@estatecrew/domain/registry.js';
 import { expect } from 'expect';
 import { decodeJson } from '../../backend/services/encodedJson.js';
-import { createAdjustableClock } from '../../dev/adjustableClock.js';
 import { createTestClient } from '../support/apiClient.js';
-import { startTestServer } from '../support/server.js';
+import {
+  fetchAllRecords,
+  getFixturePath,
+  startFixtureServer,
+} from '../support/format1.js';
 
-// A dump and a photo as release 1.0.0 stored them, with that release's replies.
-// Every later migration runs on it, so it is never regenerated.
-const getFixturePath = name =>
-  path.join(import.meta.dirname, '../fixtures/database1', name);
-const expected = JSON.parse(await readFile(getFixturePath('replies.json')));
-
-async function fetchAllRecords(client, listPath) {
-  const records = [];
-  let cursor = '';
-  do {
-    const { body } = await client.request(
-      'GET',
-      `${listPath}?limit=200&cursor=${cursor}`,
-    );
-    records.push(...body.data);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return records;
-}
+// This dump precedes migration 008.
+const expected = JSON.parse(
+  await readFile(getFixturePath('database1', 'replies.json')),
+);
 
 describe('a database of format 1', () => {
   let server;
@@ -40,22 +25,7 @@ describe('a database of format 1', () => {
     });
 
   before(async () => {
-    const clock = createAdjustableClock();
-    clock.setNow(expected.savedAt, { isFrozen: true });
-    server = await startTestServer({
-      clock,
-      fillDatabase: databaseUrl =>
-        promisify(execFile)('pg_restore', [
-          '--single-transaction',
-          '--no-owner',
-          '--no-privileges',
-          `--dbname=${databaseUrl}`,
-          getFixturePath('database.dump'),
-        ]),
-    });
-    await cp(getFixturePath('media'), server.mediaDirectory, {
-      recursive: true,
-    });
+    server = await startFixtureServer('database1', expected.savedAt);
   });
   after(() => server.close());
 
