@@ -2,12 +2,12 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import ErrorBoundary from './src/components/ErrorBoundary.js';
+import ErrorBoundary from './src/components/layout/ErrorBoundary.js';
 import InputPriorityView from './src/components/InputPriorityView.js';
-import Toast from './src/components/Toast.js';
+import Toast from './src/components/ui/Toast.js';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle.js';
 import { useIsLanguageReady } from './src/hooks/useIsLanguageReady.js';
-import { AreaContext } from './src/navigation/areaContext.js';
+import { AreaContext } from './src/hooks/useContributions.js';
 import { AREAS } from './src/navigation/areas.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
 import { PlatformContext } from './src/store/context.js';

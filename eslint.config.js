@@ -17,6 +17,17 @@ const ADAPTERS = {
   group: ['**/platform/**', '**/web/**'],
   message: 'Entry points hand the platform in.',
 };
+// An area's directory is the only kind whose name starts with a capital letter.
+const OTHER_AREAS = {
+  regex: '^(\\.\\./)+[A-Z]\\w*/',
+  caseSensitive: true,
+  message:
+    'Areas share code through src/components/, or through a slot of their index.js.',
+};
+const AREA_INTERNALS = {
+  regex: '/screens/\\w+/(?!index\\.js$)',
+  message: "Navigation imports only an area's index.js.",
+};
 const getLayerPattern = (...layers) => ({
   group: layers.map(layer => `**/${layer}/**`),
   message: 'Imports run one way, to the layers below.',
@@ -26,6 +37,8 @@ const restrictImports = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
+const restrictAppImports = (directory, ...patterns) =>
+  restrictImports([`src/${directory}/**`], DEV, BACKEND, ADAPTERS, ...patterns);
 
 // React Native's own rules declare these, so `no-undef` does not reject them as it does other browser globals.
 const GLOBALS_ABSENT_ON_PHONES = [
@@ -124,26 +137,27 @@ export default [
   },
   restrictImports(['index.js', 'App.js', 'web/**'], DEV, BACKEND),
   restrictImports(['src/**'], DEV, BACKEND, ADAPTERS),
-  restrictImports(
-    ['src/{screens,components,navigation,hooks}/**'],
-    DEV,
-    BACKEND,
-    ADAPTERS,
-    getLayerPattern('services'),
+  restrictAppImports('navigation', getLayerPattern('services'), AREA_INTERNALS),
+  restrictAppImports(
+    'screens',
+    getLayerPattern('services', 'navigation', 'screens'),
+    OTHER_AREAS,
   ),
-  restrictImports(
-    ['src/store/**'],
-    DEV,
-    BACKEND,
-    ADAPTERS,
-    getLayerPattern('screens', 'components', 'hooks'),
+  restrictAppImports(
+    '{components,hooks}',
+    getLayerPattern('services', 'navigation', 'screens'),
   ),
-  restrictImports(
-    ['src/services/**'],
-    DEV,
-    BACKEND,
-    ADAPTERS,
-    getLayerPattern('screens', 'components', 'hooks', 'store'),
+  restrictAppImports(
+    '{utils,constants}',
+    getLayerPattern('navigation', 'screens'),
+  ),
+  restrictAppImports(
+    'store',
+    getLayerPattern('navigation', 'screens', 'components', 'hooks'),
+  ),
+  restrictAppImports(
+    'services',
+    getLayerPattern('navigation', 'screens', 'components', 'hooks', 'store'),
   ),
   restrictImports(['domain/**'], DEV, APP, BACKEND, {
     group: ['node:*', 'react*'],

@@ -30,7 +30,7 @@ const chunkGroups = [
   { name: 'orders', test: /screens[\\/](Home|Orders|Supervision)/ },
   { name: 'patrol', test: /screens[\\/]Patrol/ },
   { name: 'checks', test: /screens[\\/](Devices|Checks)/ },
-  { name: 'fees', test: /screens[\\/]Fees/ },
+  { name: 'fees', test: /screens[\\/](Units|Bills|Collection|Payments)/ },
   { name: 'screens', test: /src[\\/]screens[\\/]/ },
 ];
 

@@ -5,7 +5,7 @@ import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { SettingError } from './config/settings.js';
 import { startCron } from './cron/index.js';
-import { startLiveUpdates } from './services/liveUpdates.js';
+import { startLiveUpdates } from './services/sync/liveUpdates.js';
 
 const HTTP_OPTIONS = {
   // Longer than a proxy's usual 60 s, so that a proxy never reuses a closing connection.
@@ -16,7 +16,7 @@ const HTTP_OPTIONS = {
 const DRAIN_TIMEOUT_MS = 15_000;
 const DRAIN_INTERVAL_MS = 50;
 
-/** Closes each connection once its reply is sent, and the rest after DRAIN_TIMEOUT_MS. */
+/** Closes each connection once its response is sent, and the rest after DRAIN_TIMEOUT_MS. */
 function drainConnections(httpServer) {
   httpServer.prependListener('request', (_request, response) =>
     response.setHeader('Connection', 'close'),

@@ -12,8 +12,8 @@ import { createSocketAdapter } from './config/socketAdapter.js';
 import { startServer } from './listen.js';
 import { createModels } from './models/index.js';
 import { createWebConsole } from './routes/webConsole.js';
-import { createDiskMediaStore } from './services/diskMediaStore.js';
-import { restrictImageDecoders } from './services/images.js';
+import { createDiskMediaStore } from './services/media/diskMediaStore.js';
+import { restrictImageDecoders } from './services/media/images.js';
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../build/web', import.meta.url));
 const SHUTDOWN_TIMEOUT_MS = 25_000;

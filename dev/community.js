@@ -1,5 +1,5 @@
 import { insertMember } from '@estatecrew/domain/projects/members.js';
-import { createUser } from '../backend/services/users.js';
+import { createUser } from '../backend/services/auth/users.js';
 
 const PROJECT_SETTINGS = {
   name: 'Riverside Gardens',

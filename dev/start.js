@@ -7,7 +7,7 @@ import { createPool, migrateDatabase } from '../backend/config/database.js';
 import { createLogger } from '../backend/config/logger.js';
 import { startServer } from '../backend/listen.js';
 import { createModels } from '../backend/models/index.js';
-import { createDiskMediaStore } from '../backend/services/diskMediaStore.js';
+import { createDiskMediaStore } from '../backend/services/media/diskMediaStore.js';
 import { ensureDatabase, exitWithDatabaseHint } from './database.js';
 import { seedDemoCommunity } from './demo/index.js';
 import { createMemoryMediaStore } from './memory/mediaStore.js';

@@ -1,12 +1,14 @@
+import billing from './billing/index.js';
 import checks from './checks/index.js';
 import { auditEntries } from './core/audit.js';
 import { counters } from './core/sequences.js';
 import { media } from './core/media.js';
-import fees from './fees/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
+import payments from './payments/index.js';
 import projects from './projects/index.js';
 import reminders from './reminders/index.js';
+import units from './units/index.js';
 
 /**
  * A module lists any of:
@@ -24,7 +26,9 @@ const modules = [
   orders,
   patrol,
   checks,
-  fees,
+  units,
+  billing,
+  payments,
 ];
 
 const collectDefinitions = key =>

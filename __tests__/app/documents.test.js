@@ -51,7 +51,7 @@ describe('filePicker', () => {
     expect(getSharedUrl()).toMatch(/^file:\/\/\/.*\/caches\/.*\/units.xlsx$/);
   });
 
-  test('shares nothing when the download is refused or fails', async () => {
+  test('shares nothing when the download is rejected or fails', async () => {
     ReactNativeFs.downloadFile
       .mockResolvedValueOnce({ statusCode: 403 })
       .mockRejectedValueOnce(new Error('timeout'));

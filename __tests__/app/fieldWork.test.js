@@ -7,8 +7,8 @@ import {
 import { DeviceEventEmitter, Modal, NativeModules } from 'react-native';
 import { requestNotifications } from 'react-native-permissions';
 import { photoStore } from '../../src/platform/photoStore.js';
-import { CHECKPOINTS, createTestRun } from '../support/patrols.js';
-import { postOrder } from '../support/orders.js';
+import { CHECKPOINTS, createTestRun } from '../support/modules/patrols.js';
+import { postOrder } from '../support/modules/orders.js';
 import {
   pressButton,
   setUpApp,
@@ -52,7 +52,7 @@ beforeEach(async () => {
   community = await app.server.createCommunity();
 });
 
-test('a server address without HTTPS is refused', async () => {
+test('a server address without HTTPS is rejected', async () => {
   await pressButton('Server address');
   await typeText('Address', `${app.server.url}/app`);
   await pressButton('Save');

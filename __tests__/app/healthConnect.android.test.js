@@ -43,7 +43,7 @@ test('the sum covers whole measured records, without day-long and manual ones', 
   });
 });
 
-test('a refusal reads nothing and leads to the settings', async () => {
+test('a rejection reads nothing and leads to the settings', async () => {
   HealthConnect.getGrantedPermissions.mockResolvedValue([]);
   HealthConnect.requestPermission.mockResolvedValue([]);
   expect(await healthConnect.check()).toBe('undetermined');

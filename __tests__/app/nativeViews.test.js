@@ -8,7 +8,7 @@ import { NativeModules } from 'react-native';
 import { hasGmsSync } from 'react-native-device-info';
 import NativeMap, { Marker } from 'react-native-maps';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import PlanView from '../../src/components/PlanView.js';
+import PlanView from '../../src/components/maps/PlanView.js';
 import '../../src/locales/index.js';
 import { createPhonePlatform } from '../../src/platform/index.js';
 import { MapsKeyContext } from '../../src/platform/MapView.js';

@@ -88,7 +88,7 @@ describe('photoStore', () => {
     ).rejects.toMatchObject({ code: 'storage_failed' });
   });
 
-  test('downloads a photo once with the token, after a refusal and a failure gave none', async () => {
+  test('downloads a photo once with the token, after a rejection and a failure gave none', async () => {
     const getSource = () => photoStore.getSource('remote', REMOTE_SOURCE);
     ReactNativeFs.downloadFile
       .mockResolvedValueOnce({ statusCode: 404 })

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
 import { RECORD_SCREENS } from '../../src/constants/screens.js';
 import { AREAS } from '../../src/navigation/areas.js';
-import { navigationRef, openScreen } from '../../src/navigation/navigate.js';
+import { navigationRef, openScreen } from '../../src/utils/navigate.js';
 import { SCREEN_VISITS } from '../support/screenVisits.js';
 import { pressButton, setUpApp, signOut, typeText } from './support/app.js';
 

@@ -58,7 +58,8 @@ function describeRequestBody({ body, form }) {
 }
 
 function describeOperation(operation, method, path) {
-  const { name, scope, roles, reply, refusalReply, fileTypes } = operation;
+  const { name, scope, roles, response, rejectionResponse, fileTypes } =
+    operation;
   return {
     operationId: name,
     tags: [path.split('/')[1]],
@@ -68,15 +69,15 @@ function describeOperation(operation, method, path) {
     parameters: listParameters(operation, method, path),
     requestBody: describeRequestBody(operation),
     responses: {
-      202: refusalReply && {
-        description: 'Refused, and stored for a manager.',
-        content: describeJson(refusalReply),
+      202: rejectionResponse && {
+        description: 'Rejected, and stored for a manager.',
+        content: describeJson(rejectionResponse),
       },
       [method === 'POST' ? '2XX' : 200]: {
         description: 'Success.',
         content: fileTypes
           ? Object.fromEntries(fileTypes.map(type => [type, {}]))
-          : describeJson(reply),
+          : describeJson(response),
       },
       default: { $ref: '#/components/responses/error' },
     },
@@ -91,7 +92,7 @@ async function describeRecords(models) {
   for (const entity of [defineEntity({ name: 'users' }), ...served]) {
     schemas[entity.name] = await describeRecord(models, entity);
   }
-  // Fields that some replies add to the stored ones.
+  // Fields that some responses add to the stored ones.
   const { status, roles } = schemas.members.properties;
   Object.assign(schemas.projects.properties, { status, roles });
   schemas.bills.properties.payments = describeArray(referToSchema('payments'));
@@ -140,7 +141,7 @@ export async function buildDocument(models) {
       },
       responses: {
         error: {
-          description: 'A refusal or a failure.',
+          description: 'A rejection or a failure.',
           content: describeJson(
             describeObject({ error: referToSchema('error') }),
           ),

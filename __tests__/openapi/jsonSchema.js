@@ -1,4 +1,4 @@
-import { presentRecord } from '@estatecrew/domain/core/entity.js';
+import { redactRecord } from '@estatecrew/domain/core/entity.js';
 
 // Longer lists, of time zones and countries, follow a library's data.
 const MAX_ENUM_LENGTH = 60;
@@ -102,6 +102,6 @@ export async function describeRecord(models, entity) {
     columns.map(column => [column.field, describeColumn(column)]),
   );
   return describeObject(
-    presentRecord(entity, properties, { roles: ['manager'] }),
+    redactRecord(entity, properties, { roles: ['manager'] }),
   );
 }

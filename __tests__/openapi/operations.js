@@ -34,8 +34,8 @@ import {
   fileSchema,
   importSchema,
 } from '../../backend/controllers/spreadsheetController.js';
-import { EXPORT_COLUMNS } from '../../backend/services/exports/columns.js';
-import { rotateInviteCode } from '../../backend/services/invites.js';
+import { EXPORT_COLUMNS } from '../../backend/services/spreadsheets/columns.js';
+import { rotateInviteCode } from '../../backend/services/projects/invites.js';
 import {
   BOOLEAN,
   describeArray,
@@ -108,7 +108,7 @@ function describeCommand(command) {
     roles,
     hasTarget,
     resultEntity,
-    refusal,
+    rejection,
   } = command;
   const kinds = schema.fields.kind?.describe().oneOf ?? [undefined];
   const versionChecks = kinds.map(kind => command.checksVersion({ kind }));
@@ -124,12 +124,13 @@ function describeCommand(command) {
       }),
       occurredAt: defineInstantField(),
     }),
-    reply: describeData(
+    response: describeData(
       resultEntity
         ? referToSchema(resultEntity)
         : (COMMAND_RESULTS[name] ?? OBJECT),
     ),
-    refusalReply: refusal && describeData(referToSchema(refusal.resultEntity)),
+    rejectionResponse:
+      rejection && describeData(referToSchema(rejection.resultEntity)),
   };
 }
 
@@ -139,13 +140,13 @@ const describeReads = ({ name, path, readRoles: roles, listSchema }) => [
     name: `list${capitalizeText(name)}`,
     roles,
     query: listSchema.concat(pageSchema),
-    reply: describePage(referToSchema(name)),
+    response: describePage(referToSchema(name)),
   },
   {
     route: `GET ${path}/:id`,
     name: `get${capitalizeText(name)}ById`,
     roles,
-    reply: describeData(referToSchema(name)),
+    response: describeData(referToSchema(name)),
   },
 ];
 
@@ -155,13 +156,13 @@ const describeImports = name =>
       route: `POST /imports/${name}`,
       name: `import${capitalizeText(name)}`,
       form: importSchema,
-      reply: describeData(referToSchema('importResult')),
+      response: describeData(referToSchema('importResult')),
     },
     {
       route: `POST /imports/${name}/preview`,
       name: `preview${capitalizeText(name)}Import`,
       form: importSchema,
-      reply: describeData(OBJECT),
+      response: describeData(OBJECT),
     },
     {
       route: `GET /imports/${name}/template`,
@@ -187,7 +188,7 @@ const PUBLIC_OPERATIONS = [
   {
     route: 'GET /health',
     name: 'getHealth',
-    reply: describeObject({
+    response: describeObject({
       data: describeObject({ status: STRING }),
       serverTime: INSTANT,
     }),
@@ -196,7 +197,7 @@ const PUBLIC_OPERATIONS = [
     route: 'POST /auth/code',
     name: 'sendPasscode',
     body: sendSchema,
-    reply: describeData(
+    response: describeData(
       describeObject({ delivery: { enum: ['mail', 'manager', 'console'] } }),
     ),
   },
@@ -204,7 +205,7 @@ const PUBLIC_OPERATIONS = [
     route: 'POST /auth/verify',
     name: 'verifyPasscode',
     body: verifySchema,
-    reply: describeObject({
+    response: describeObject({
       accessToken: STRING,
       user: referToSchema('users'),
     }),
@@ -215,41 +216,45 @@ const ACCOUNT_OPERATIONS = [
   {
     route: 'GET /auth/device-key',
     name: 'listDeviceKeys',
-    reply: describePage(STRING),
+    response: describePage(STRING),
   },
   {
     route: 'POST /auth/sign-out',
     name: 'signOut',
-    reply: describeData(OBJECT),
+    response: describeData(OBJECT),
   },
   {
     route: 'GET /me',
     name: 'getProfile',
-    reply: describeData(referToSchema('users')),
+    response: describeData(referToSchema('users')),
   },
   {
     route: 'PATCH /me',
     name: 'updateProfile',
     body: profileSchema,
-    reply: describeData(referToSchema('users')),
+    response: describeData(referToSchema('users')),
   },
-  { route: 'DELETE /me', name: 'deleteAccount', reply: describeData(OBJECT) },
+  {
+    route: 'DELETE /me',
+    name: 'deleteAccount',
+    response: describeData(OBJECT),
+  },
   {
     route: 'GET /projects',
     name: 'listProjects',
-    reply: describePage(referToSchema('projects')),
+    response: describePage(referToSchema('projects')),
   },
   {
     route: 'POST /projects',
     name: 'createProject',
     body: projectSchema.shape({ id: defineIdField() }),
-    reply: describeData(referToSchema('projects')),
+    response: describeData(referToSchema('projects')),
   },
   {
     route: 'POST /projects/join',
     name: 'joinProject',
     body: inviteSchema,
-    reply: describeData(referToSchema('members')),
+    response: describeData(referToSchema('members')),
   },
 ];
 
@@ -260,7 +265,7 @@ const PROJECT_OPERATIONS = [
     query: pageSchema
       .pick(['cursor'])
       .shape({ encoding: defineEnumField(['columns']) }),
-    reply: describeObject({
+    response: describeObject({
       changes: describeObject(
         Object.fromEntries(
           syncedNames.map(name => [name, describeArray(referToSchema(name))]),
@@ -282,13 +287,15 @@ const PROJECT_OPERATIONS = [
     route: 'POST /members/:id/passcode',
     name: 'issuePasscode',
     roles: MANAGER,
-    reply: describeData(describeObject({ code: STRING, expiresAt: INSTANT })),
+    response: describeData(
+      describeObject({ code: STRING, expiresAt: INSTANT }),
+    ),
   },
   {
     route: 'POST /media',
     name: 'uploadImage',
     form: uploadSchema,
-    reply: describeObject({ key: UUID }),
+    response: describeObject({ key: UUID }),
   },
   {
     route: 'GET /media/:id',
@@ -301,14 +308,14 @@ const PROJECT_OPERATIONS = [
     name: 'getReport',
     roles: MANAGER,
     query: periodSchema,
-    reply: describeData(OBJECT),
+    response: describeData(OBJECT),
   },
   {
     route: 'GET /reports/:report/records',
     name: 'listReportRecords',
     roles: MANAGER,
     query: periodSchema.concat(selectionSchema).concat(pageSchema),
-    reply: describePage(OBJECT),
+    response: describePage(OBJECT),
   },
   ...[
     ...Object.values(commands),
@@ -325,7 +332,7 @@ const PROJECT_OPERATIONS = [
 ];
 
 /**
- * `query`, `body` and `form` are yup schemas; `reply` and `refusalReply` are JSON Schemas.
+ * `query`, `body` and `form` are yup schemas; `response` and `rejectionResponse` are JSON Schemas.
  * `scope` says what a caller needs: nothing, an account, or a membership of the project.
  */
 export const OPERATIONS = Object.entries({

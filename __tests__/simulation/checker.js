@@ -19,8 +19,8 @@ const TABLES = [
 const sumField = (rows, field) =>
   rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
 
-/** Checks a reply as it leaves the server, whether or not it reaches the phone. */
-export async function checkReply(world, config, { status, data: text }) {
+/** Checks a response as it leaves the server, whether or not it reaches the phone. */
+export async function checkResponse(world, config, { status, data: text }) {
   const user = world.usersByToken.get(
     config.headers.Authorization?.split(' ')[1],
   );
@@ -103,7 +103,7 @@ function checkAction(world, database, entry) {
       hasFailed(group) && group.items.some(item => item.localId === localId),
   );
   const expectedCount = isAccepted && !isShown && !isDiscarded ? 1 : 0;
-  // A delayed copy of a refused request succeeds if the cause of the refusal has gone.
+  // A delayed copy of a rejected request succeeds if the cause of the rejection has gone.
   const isLateSuccess = firstStatus >= 400 && effects.length === 1;
   world.verify(
     effects.length === expectedCount || isLateSuccess,

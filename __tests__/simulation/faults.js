@@ -1,11 +1,11 @@
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
-import { editTestMember } from '../support/accounts.js';
+import { editTestMember } from '../support/modules/accounts.js';
 import { createTestClient } from '../support/apiClient.js';
 
 const STAFF_ROLES = ['repair', 'service', 'quality', 'security'];
 
 async function changeMembership(world, user, status, roles) {
-  // Until the round ends, a reply may be from before or after the change.
+  // Until the round ends, a response may be from before or after the change.
   user.possibleRoles.push(roles);
   await editTestMember(world.community.manager, user, { status, roles });
 }

@@ -1,8 +1,8 @@
 import axios from 'axios';
 import {
-  buildErrorReply,
-  buildPortalReply,
-  dropReply,
+  buildErrorResponse,
+  buildPortalResponse,
+  dropResponse,
   dropRequest,
 } from '../support/networkFaults.js';
 
@@ -11,7 +11,7 @@ const sendRequest = axios.getAdapter('http');
 
 const NETWORK_FAULTS = {
   lostRequest: dropRequest,
-  lostReply: dropReply,
+  lostResponse: dropResponse,
   duplicateRequest: async send => {
     const [first, second] = await Promise.allSettled([send(), send()]);
     return second.value ?? first.value ?? dropRequest();
@@ -21,19 +21,19 @@ const NETWORK_FAULTS = {
     delayedRequests.push(send);
     return dropRequest();
   },
-  // The reply is overtaken by that of a later request.
-  async delayedReply(send, { cluster }) {
-    const reply = await send();
+  // The response is overtaken by that of a later request.
+  async delayedResponse(send, { cluster }) {
+    const response = await send();
     await axios.get(`${cluster.server.url}/health`, { proxy: false });
-    return reply;
+    return response;
   },
-  serverErrorBeforeWrite: () => buildErrorReply(503, 'unavailable'),
+  serverErrorBeforeWrite: () => buildErrorResponse(503, 'unavailable'),
   serverErrorAfterWrite: send =>
-    send().then(() => buildErrorReply(500, 'internal_error')),
+    send().then(() => buildErrorResponse(500, 'internal_error')),
   rateLimit: () =>
-    buildErrorReply(429, 'rate_limited', { 'retry-after': '30' }),
+    buildErrorResponse(429, 'rate_limited', { 'retry-after': '30' }),
   captivePortal: (_send, _world, random) =>
-    buildPortalReply(random.pickItem([200, 302, 401, 403, 511])),
+    buildPortalResponse(random.pickItem([200, 302, 401, 403, 511])),
 };
 
 /** Returns the `intercept` of `user`'s phone, which spreads requests over the servers and injects faults. */
@@ -42,14 +42,14 @@ export const createFaultyNetwork = (world, user, random) => async config => {
   let serverIndex = random.drawInteger(0, 1);
   async function forwardRequest() {
     const baseURL = urls()[serverIndex++ % 2];
-    const reply = await sendRequest({
+    const response = await sendRequest({
       ...config,
       baseURL,
       proxy: false,
       maxRedirects: 0,
     });
-    await world.observeReply(config, reply);
-    return reply;
+    await world.observeResponse(config, response);
+    return response;
   }
   if (world.isHealthy || !random.drawBoolean(FAULT_PROBABILITY)) {
     return forwardRequest();

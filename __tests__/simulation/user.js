@@ -73,7 +73,7 @@ async function doWork(world, user) {
         await user.phone.getState().workspace.dispatchAll(entries);
       } catch (error) {
         world.logEvent(
-          'refusedByApp',
+          'rejectedByApp',
           error.code,
           user,
           `${name} (${context.tag})`,

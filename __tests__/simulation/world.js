@@ -1,10 +1,10 @@
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
-import { getDaysAgo } from '../support/checks.js';
-import { createTestBill, createTestUnit } from '../support/fees.js';
-import { createTestRoute } from '../support/patrols.js';
+import { getDaysAgo } from '../support/modules/checks.js';
+import { createTestBill, createTestUnit } from '../support/modules/fees.js';
+import { createTestRoute } from '../support/modules/patrols.js';
 import { createTestPhone } from '../support/phone.js';
-import { checkReply } from './checker.js';
+import { checkResponse } from './checker.js';
 import { createFaultyNetwork } from './network.js';
 import { createRandom } from './random.js';
 
@@ -53,8 +53,8 @@ export async function createWorld(cluster, seed) {
     report: { seed, problems: [], log: [], counts: {} },
     verify: (condition, problem) =>
       condition || world.report.problems.push(problem),
-    observeReply: (config, reply) =>
-      checkReply(world, config, reply).catch(error =>
+    observeResponse: (config, response) =>
+      checkResponse(world, config, response).catch(error =>
         world.verify(false, error.stack),
       ),
     countEvent(group, name) {

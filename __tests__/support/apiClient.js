@@ -8,7 +8,7 @@ export const createJpeg = (background = 'steelblue', width = 64, height = 48) =>
 
 /**
  * An HTTP client for one user. `request` resolves to `{ status, headers, body }`;
- * `get`, `post` and `patch` resolve to the reply's `data` and reject unless it is a 2xx.
+ * `get`, `post` and `patch` resolve to the response's `data` and reject unless it is a 2xx.
  */
 export function createTestClient({ url, accessToken, projectId, user }) {
   async function sendRequest(method, path, body, headers) {
@@ -38,7 +38,7 @@ export function createTestClient({ url, accessToken, projectId, user }) {
     const { status, body } = await sendRequest(method, path, ...rest);
     if (status >= 300) {
       throw new Error(
-        `${method} ${path} answered ${status}: ${JSON.stringify(body)}`,
+        `${method} ${path} responded with ${status}: ${JSON.stringify(body)}`,
       );
     }
     return body.data ?? body;

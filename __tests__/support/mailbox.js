@@ -2,15 +2,15 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** An SMTP server on loopback that keeps `messages`, or refuses them while `isRefusing`. */
+/** An SMTP server on loopback that keeps `messages`, or rejects them while `isRejecting`. */
 export async function startMailbox() {
-  const mailbox = { messages: [], isRefusing: false };
+  const mailbox = { messages: [], isRejecting: false };
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo: ({ address }, _session, callback) =>
-      callback(mailbox.isRefusing ? new Error(`${address} is refused`) : null),
+      callback(mailbox.isRejecting ? new Error(`${address} is refused`) : null),
     onData(stream, _session, callback) {
       simpleParser(stream).then(message => {
         mailbox.messages.push(message);

@@ -4,15 +4,15 @@ export async function dropRequest() {
   throw new Error('timeout');
 }
 
-export const dropReply = send => send().then(dropRequest);
+export const dropResponse = send => send().then(dropRequest);
 
-export const buildErrorReply = (status, code, headers = {}) => ({
+export const buildErrorResponse = (status, code, headers = {}) => ({
   status,
   headers,
   data: JSON.stringify({ error: { code, message: code } }),
 });
 
-export const buildPortalReply = status => ({
+export const buildPortalResponse = status => ({
   status,
   headers: { 'content-type': 'text/html' },
   data: '<html><body>Sign in to the guest network</body></html>',

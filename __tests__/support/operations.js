@@ -15,7 +15,7 @@ export const repeatInParallel = (count, createPromise) =>
 export const redirectClient = (client, { url }) =>
   createTestClient({ ...client, url });
 
-/** Posts `bytes` to /media, as the key `id` if given, and resolves to the whole reply. */
+/** Posts `bytes` to /media, as the key `id` if given, and resolves to the whole response. */
 export function requestUpload(client, bytes, id) {
   const form = new FormData();
   if (id) {

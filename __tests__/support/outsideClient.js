@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { expect } from 'expect';
-import { createEmail } from './accounts.js';
+import { createEmail } from './modules/accounts.js';
 import { createTestClient } from './apiClient.js';
 import { startProductionServer } from './productionServer.js';
 
@@ -18,7 +18,7 @@ export const createNulls = fields =>
 export const getStatus = async (client, ...request) =>
   (await client.request(...request)).status;
 
-/** A test client whose `post` and `patch` send each write twice under one Idempotency-Key, and expect one reply. */
+/** A test client whose `post` and `patch` send each write twice under one Idempotency-Key, and expect one response. */
 function createRepeatingClient(options) {
   const client = createTestClient(options);
   const createSender = method => async (path, body) => {

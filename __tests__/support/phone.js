@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import axios from 'axios';
-import { createProcessCoordinator } from '../../src/services/processCoordinator.js';
+import { createProcessCoordinator } from '../../src/services/storage/processCoordinator.js';
 import { createAppStore } from '../../src/store/appStore.js';
 import { createJpeg } from './apiClient.js';
 

@@ -9,11 +9,12 @@ import pino from 'pino';
 import { systemClock } from '../../backend/config/clock.js';
 import { createPool } from '../../backend/config/database.js';
 import { createModels } from '../../backend/models/index.js';
-import { createDiskMediaStore } from '../../backend/services/diskMediaStore.js';
+import { createDiskMediaStore } from '../../backend/services/media/diskMediaStore.js';
 import { createServices } from '../../backend/services/index.js';
 import { createTestClient } from './apiClient.js';
 import { startMailbox } from './mailbox.js';
-import { createTestCommunity, createTestDatabase } from './server.js';
+import { createTestDatabase } from './database.js';
+import { createTestCommunity } from './server.js';
 
 const SERVER_PATH = path.join(import.meta.dirname, '../../backend/server.js');
 // As `npm run server` sets it.

@@ -7,33 +7,28 @@ import pino from 'pino';
 import { createPool, migrateDatabase } from '../../backend/config/database.js';
 import { startServer } from '../../backend/listen.js';
 import { createModels } from '../../backend/models/index.js';
-import { createDiskMediaStore } from '../../backend/services/diskMediaStore.js';
+import { createDiskMediaStore } from '../../backend/services/media/diskMediaStore.js';
 import { createServices } from '../../backend/services/index.js';
 import { createAdjustableClock } from '../../dev/adjustableClock.js';
 import { insertCommunity } from '../../dev/community.js';
-import { dropDatabase, ensureDatabase } from '../../dev/database.js';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
 import { createMemoryMediaStore } from '../../dev/memory/mediaStore.js';
 import { createMemoryModels } from '../../dev/memory/models.js';
 import { createPasscodeConsole } from '../../dev/passcodeConsole.js';
 import { createTestClient } from './apiClient.js';
+import { createMigratedDatabase, createTestDatabase } from './database.js';
 
 /** The `backend` values of `startTestServer`. A contract suite runs on both. */
 export const BACKENDS = ['postgres', 'memory'];
 
-/** Creates a database, empty or a copy of `templateName`, and returns its `databaseUrl` and `drop`. */
-export async function createTestDatabase(templateName) {
-  const name = `estatecrew_test_${randomUUID().slice(0, 8)}`;
-  return {
-    databaseUrl: await ensureDatabase(name, templateName),
-    drop: () => dropDatabase(name),
-  };
-}
-
 async function openPostgresStorage(logger, fillDatabase) {
-  const { databaseUrl, drop } = await createTestDatabase();
-  await fillDatabase?.(databaseUrl);
-  await migrateDatabase(databaseUrl);
+  const { databaseUrl, drop } = await (fillDatabase
+    ? createTestDatabase()
+    : createMigratedDatabase());
+  if (fillDatabase) {
+    await fillDatabase(databaseUrl);
+    await migrateDatabase(databaseUrl);
+  }
   const pool = createPool(databaseUrl, logger);
   const mediaDirectory = await mkdtemp(
     path.join(tmpdir(), 'estatecrew-media-'),

@@ -16,7 +16,7 @@ import {
   defineStringField,
   defineTextField,
 } from '@estatecrew/domain/core/fields.js';
-import { DEVICE_KEY_PATTERN } from '../services/credentials.js';
+import { DEVICE_KEY_PATTERN } from '../services/auth/credentials.js';
 
 const contactSchema = defineObjectField({
   email: defineEmailField(),

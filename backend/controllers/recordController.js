@@ -1,17 +1,17 @@
-import { canRead, presentRecord } from '@estatecrew/domain/core/entity.js';
+import { canRead, redactRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
-import { findBillIndexFilter } from '../services/billSearch.js';
-import { decodeCursor, encodeCursor } from '../services/cursors.js';
+import { findBillIndexFilter } from '../services/sync/billSearch.js';
+import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import {
   encodeJson,
   encodeObject,
   listArrayParts,
   sendEncodedJson,
 } from '../services/encodedJson.js';
-import { parseRequestInput } from '../services/inputs.js';
-import { getRecord, resolveReads } from '../services/reads.js';
+import { parseRequestInput } from '../services/commands/inputs.js';
+import { getRecord, resolveReads } from '../services/sync/reads.js';
 
 const DEFAULT_LIMIT = 20;
 const MAX_LIMIT = 200;
@@ -83,7 +83,7 @@ export const showRecord = entity => async (request, response) => {
       `${entity.name} has no visible record ${request.params.id}`,
     );
   }
-  let data = presentRecord(entity, record, member);
+  let data = redactRecord(entity, record, member);
   if (entity.expand) {
     const expansion = executeOperation({ project, actor: member }, context =>
       entity.expand(data, context),

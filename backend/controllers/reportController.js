@@ -1,4 +1,4 @@
-import { presentRecord } from '@estatecrew/domain/core/entity.js';
+import { redactRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
   defineEnumField,
@@ -14,7 +14,7 @@ import {
   readRecordPage,
   readSummary,
 } from '../models/reports/index.js';
-import { decodeCursor, encodeCursor } from '../services/cursors.js';
+import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import { parseLimit } from './recordController.js';
 
 function parseReportRequest({ services, access, params, query }) {
@@ -76,7 +76,7 @@ export async function listReportRecords(request, response) {
     },
   );
   response.json({
-    data: records.map(record => presentRecord(entity, record, access.member)),
+    data: records.map(record => redactRecord(entity, record, access.member)),
     nextCursor: nextAfter && encodeCursor(nextAfter),
   });
 }

@@ -13,12 +13,15 @@ import { importers } from '@estatecrew/domain/imports/importers.js';
 import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
 import { FILE_LANGUAGES } from '@estatecrew/domain/imports/terms.js';
 import * as yup from 'yup';
-import { FILE_WRITERS } from '../services/exports/files.js';
+import { FILE_WRITERS } from '../services/spreadsheets/exportFiles.js';
 import {
   createRecordTable,
   createTemplateTable,
-} from '../services/exports/tables.js';
-import { importFile, previewFile } from '../services/imports/importFile.js';
+} from '../services/spreadsheets/exportTables.js';
+import {
+  importFile,
+  previewFile,
+} from '../services/spreadsheets/importFile.js';
 import { parseListParameters } from './recordController.js';
 
 const MAX_FILE_NAME_LENGTH = 120;

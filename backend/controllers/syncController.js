@@ -1,7 +1,7 @@
 import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import { sendEncodedJson } from '../services/encodedJson.js';
-import { readSyncPage } from '../services/sync.js';
+import { readSyncPage } from '../services/sync/sync.js';
 
 const compressSnapshot = compression();
 // Each change is sent to all of its readers. These levels take a third of the time for a sixth more bytes.
@@ -15,6 +15,6 @@ const compressChanges = compression({
 export async function syncRecords(request, response) {
   const { services, access, query } = request;
   const { json, isSnapshot } = await readSyncPage(services, access, query);
-  const compressReply = isSnapshot ? compressSnapshot : compressChanges;
-  compressReply(request, response, () => sendEncodedJson(response, json));
+  const compressResponse = isSnapshot ? compressSnapshot : compressChanges;
+  compressResponse(request, response, () => sendEncodedJson(response, json));
 }

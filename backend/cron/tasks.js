@@ -1,5 +1,5 @@
 import { addMilliseconds } from '@estatecrew/domain/core/time.js';
-import { TOKEN_IDLE_TIMEOUT_MS } from '../services/tokens.js';
+import { TOKEN_IDLE_TIMEOUT_MS } from '../services/auth/tokens.js';
 
 // Tasks are idempotent. Their advisory locks serialize them across server processes.
 

@@ -1,6 +1,6 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
-import { assertMembership } from '../services/membership.js';
+import { assertMembership } from '../services/projects/membership.js';
 
 const IDEMPOTENCY_KEY_PATTERN = /^[\x20-\x7e]{1,200}$/;
 
@@ -29,7 +29,7 @@ export async function authenticateRequest(request, response, next) {
       idempotencyKey,
     },
   );
-  // The app compares it between replies to detect a restore from backup.
+  // The app compares it between responses to detect a restore from backup.
   response.setHeader('X-Database-Epoch', request.access.epoch.id);
   next();
 }

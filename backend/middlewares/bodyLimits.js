@@ -10,7 +10,7 @@ export const declaresLargerBody = ({ headers }, maxBytes) =>
 
 /**
  * Wraps the middleware `parseBody`, which reports an over-limit body only at its end,
- * so that a chunked body is refused as soon as `maxBytes` have arrived.
+ * so that a chunked body is rejected as soon as `maxBytes` have arrived.
  */
 export const limitChunkedBody =
   (parseBody, maxBytes, createSizeError) => (request, response, next) => {
@@ -40,7 +40,7 @@ const parseJson = limitChunkedBody(
   createJsonSizeError,
 );
 
-/** Parses a JSON body, leaves a multipart one to its route, and refuses any other. */
+/** Parses a JSON body, leaves a multipart one to its route, and rejects any other. */
 export function receiveJson(request, response, next) {
   const hasBody = isChunked(request) || declaresLargerBody(request, 0);
   const type = hasBody && request.is('json', 'multipart');

@@ -32,7 +32,7 @@ export function rejectUnknownRoute(request) {
 
 /**
  * Sends `body` at once, and ends the response when the request has been drained. Ending it
- * closes the connection, whose reset could make a client that is still sending lose the reply.
+ * closes the connection, whose reset could make a client that is still sending lose the response.
  */
 function sendWithLingeringClose(request, response, body) {
   const bytes = Buffer.from(JSON.stringify(body));
@@ -41,9 +41,9 @@ function sendWithLingeringClose(request, response, body) {
 }
 
 export function handleError(error, request, response, _next) {
-  const refusal = toDomainError(error);
-  response.locals.errorCode = refusal.code;
-  if (refusal.status >= 500) {
+  const rejection = toDomainError(error);
+  response.locals.errorCode = rejection.code;
+  if (rejection.status >= 500) {
     request.services.logger.error(
       { err: error, method: request.method, route: request.route?.path },
       'request failed',
@@ -53,13 +53,13 @@ export function handleError(error, request, response, _next) {
     response.destroy();
     return;
   }
-  if (refusal.details?.retryAfterSeconds) {
-    response.set('Retry-After', String(refusal.details.retryAfterSeconds));
+  if (rejection.details?.retryAfterSeconds) {
+    response.set('Retry-After', String(rejection.details.retryAfterSeconds));
   }
-  response.status(refusal.status);
+  response.status(rejection.status);
   if (!request.complete && /close/i.test(request.headers.connection)) {
-    sendWithLingeringClose(request, response, { error: refusal });
+    sendWithLingeringClose(request, response, { error: rejection });
   } else {
-    response.json({ error: refusal });
+    response.json({ error: rejection });
   }
 }

@@ -9,16 +9,16 @@ const MAX_FORM_OVERHEAD_BYTES = 256 * 1024;
 
 const largeUploadQueues = new AsyncLock({ maxPending: Infinity });
 
-/** A file is held in memory until its reply, so an account's large ones are read one at a time. */
+/** A file is held in memory until its response, so an account's large ones are read one at a time. */
 function queueLargeUpload(request, response, next) {
   if (Number(request.headers['content-length']) <= LARGE_UPLOAD_BYTES) {
     next();
     return;
   }
-  const replyEnd = new Promise(resolve => finished(response, resolve));
+  const responseEnd = new Promise(resolve => finished(response, resolve));
   largeUploadQueues.acquire(request.access.user.id, () => {
     next();
-    return replyEnd;
+    return responseEnd;
   });
 }
 

@@ -4,7 +4,7 @@ const MAX_BATCH_SIZE = 32;
 
 /**
  * Returns `load(key, item)`. The items with one `key` in a turn of the event loop share a call of
- * `runBatch(items)`, which resolves to their results. No result is kept. After a refusal each
+ * `runBatch(items)`, which resolves to their results. No result is kept. After a rejection each
  * item runs alone, so that only its own request fails.
  */
 export function createBatcher(runBatch, maxBatchSize = MAX_BATCH_SIZE) {

@@ -21,7 +21,7 @@ import {
 } from '../controllers/projectController.js';
 import { runCommand } from '../controllers/recordController.js';
 import { authenticateRequest, requireMember } from '../middlewares/access.js';
-import { rotateInviteCode } from '../services/invites.js';
+import { rotateInviteCode } from '../services/projects/invites.js';
 
 const limitAddress = name => (request, response, next) =>
   request.services.addressLimits[name](request, response, next);

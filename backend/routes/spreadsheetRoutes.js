@@ -14,7 +14,7 @@ import {
 import { requireMember } from '../middlewares/access.js';
 import { runDueJobs } from '../middlewares/dueJobs.js';
 import { receiveFile } from '../middlewares/upload.js';
-import { EXPORT_COLUMNS } from '../services/exports/columns.js';
+import { EXPORT_COLUMNS } from '../services/spreadsheets/columns.js';
 
 const router = Router();
 const requireManager = requireMember(['manager']);

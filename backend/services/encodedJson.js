@@ -1,5 +1,5 @@
 // Encoded JSON is a string with one character for each UTF-8 byte. Such strings are
-// joined and sent by copying, where text would be encoded again for each reply.
+// joined and sent by copying, where text would be encoded again for each response.
 
 export const encodeJson = value =>
   Buffer.from(JSON.stringify(value)).toString('latin1');

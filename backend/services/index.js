@@ -1,17 +1,17 @@
 import { EventEmitter } from 'node:events';
-import { createAddressLimits } from './addressLimits.js';
-import { createCommandService } from './commands.js';
-import { createInviteService } from './invites.js';
-import { createJobService } from './jobs.js';
-import { createMediaService } from './media.js';
-import { createPasscodeService } from './passcodes.js';
-import { createProjectService } from './projects.js';
-import { createRecentChanges } from './recentChanges.js';
+import { createAddressLimits } from './auth/addressLimits.js';
+import { createCommandService } from './commands/commands.js';
+import { createInviteService } from './projects/invites.js';
+import { createJobService } from './commands/jobs.js';
+import { createMediaService } from './media/media.js';
+import { createPasscodeService } from './auth/passcodes.js';
+import { createProjectService } from './projects/projects.js';
+import { createRecentChanges } from './sync/recentChanges.js';
 import { createRecordCache } from './recordCache.js';
-import { createSignInService } from './signIn.js';
-import { createTokenService } from './tokens.js';
-import { createTransactionService } from './transactions.js';
-import { createUserService } from './users.js';
+import { createSignInService } from './auth/signIn.js';
+import { createTokenService } from './auth/tokens.js';
+import { createTransactionService } from './commands/transactions.js';
+import { createUserService } from './auth/users.js';
 
 /** Returns `dependencies` with the services built on them. Each may use those above it. */
 export function createServices(dependencies) {

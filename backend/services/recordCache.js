@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { decodeJson } from './encodedJson.js';
-import { findRecords } from './reads.js';
+import { findRecords } from './sync/reads.js';
 import { encodeView, redactEncodedJson } from './recordViews.js';
 
 const MAX_JSON_BYTES = 4 * 1024 * 1024;

@@ -1,4 +1,4 @@
-import { presentRecord } from '@estatecrew/domain/core/entity.js';
+import { redactRecord } from '@estatecrew/domain/core/entity.js';
 import { encodeJson } from './encodedJson.js';
 
 // A record is usually read whole or with one set of fields redacted.
@@ -18,7 +18,7 @@ const hasSameFields = (first, second) =>
 
 /** Redacts `record` for `member`, and encodes the result unless `views` holds an equal one. */
 export function encodeView({ record, views = [] }, entity, member) {
-  const fields = presentRecord(entity, record, member);
+  const fields = redactRecord(entity, record, member);
   let view = views.find(
     known => known.fields === fields || hasSameFields(known.fields, fields),
   );
@@ -35,6 +35,6 @@ export function redactEncodedJson(json, entity, member) {
     return json;
   }
   const record = JSON.parse(json);
-  const fields = presentRecord(entity, record, member);
+  const fields = redactRecord(entity, record, member);
   return fields === record ? json : JSON.stringify(fields);
 }

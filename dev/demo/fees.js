@@ -7,9 +7,9 @@ import {
   HOUR_MS,
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
-import { sumCents } from '@estatecrew/domain/fees/money.js';
-import { planPayments } from '@estatecrew/domain/fees/recordPayment.js';
-import { getBalanceCents } from '@estatecrew/domain/fees/rules.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
+import { planPayments } from '@estatecrew/domain/payments/recordPayment.js';
+import { getBalanceCents } from '@estatecrew/domain/billing/rules.js';
 import { commands } from '@estatecrew/domain/registry.js';
 
 const COLLECTORS = {

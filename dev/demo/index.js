@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { createServices } from '../../backend/services/index.js';
-import { findRecords } from '../../backend/services/reads.js';
+import { findRecords } from '../../backend/services/sync/reads.js';
 import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
 import { createMemoryModels } from '../memory/models.js';

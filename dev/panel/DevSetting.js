@@ -1,7 +1,7 @@
 import { getIn, setIn } from 'formik';
 import { useStore } from 'zustand';
-import ChipGroup from '../../src/components/ChipGroup.js';
-import Field from '../../src/components/Field.js';
+import ChipGroup from '../../src/components/ui/ChipGroup.js';
+import Field from '../../src/components/forms/Field.js';
 import { usePlatform } from '../../src/store/context.js';
 
 /** Chooses the value at `path` of the dev state. `choices` holds the values by label. */

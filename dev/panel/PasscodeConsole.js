@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import AppText from '../../src/components/AppText.js';
+import AppText from '../../src/components/ui/AppText.js';
 import { useAppStore } from '../../src/store/context.js';
 
 const POLL_INTERVAL_MS = 1500;

@@ -1,6 +1,6 @@
-import Button from '../../src/components/Button.js';
-import Row from '../../src/components/Row.js';
-import { useAction } from '../../src/hooks/useAction.js';
+import Button from '../../src/components/ui/Button.js';
+import Row from '../../src/components/layout/Row.js';
+import { useAction } from '../../src/hooks/forms/useAction.js';
 import { useStoreApi } from '../../src/store/context.js';
 
 // By key of DEMO_STAFF.

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import Button from '../../src/components/Button.js';
+import Button from '../../src/components/ui/Button.js';
 import { useAppStore } from '../../src/store/context.js';
 import { selectActiveRun } from '../../src/store/patrolSelectors.js';
 

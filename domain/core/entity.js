@@ -40,5 +40,5 @@ export function canRead(entity, record, member) {
 }
 
 /** The record as `member` may read it. */
-export const presentRecord = (entity, record, member) =>
+export const redactRecord = (entity, record, member) =>
   entity.redact(record, member, record);

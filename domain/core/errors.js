@@ -19,7 +19,7 @@ export const ERROR_STATUSES = {
 };
 
 /**
- * A refusal. `message` is technical; the app shows its own text for `code`.
+ * A rejection. `message` is technical; the app shows its own text for `code`.
  * `fields` maps a payload path to `{ code, ...parameters }`, and `details`
  * holds the parameters of the text for `code`.
  */
@@ -39,7 +39,7 @@ export class DomainError extends Error {
   }
 }
 
-/** Creates a refusal that a form shows beside the field at `path`. */
+/** Creates a rejection that a form shows beside the field at `path`. */
 export function createFieldError(code, path, message, details) {
   return new DomainError(code, message, {
     details,

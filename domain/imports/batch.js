@@ -1,5 +1,5 @@
 import { formatCell } from './cells.js';
-import { refuseRow } from './changes.js';
+import { rejectRow } from './changes.js';
 
 const MAX_SAMPLE_COUNT = 50;
 const MAX_ERROR_COUNT = 10_000;
@@ -23,7 +23,7 @@ function listFieldErrors(error) {
   }));
 }
 
-/** Completes `row.values`, or sets it to null. A refused text takes part in the match, in case it is a stored record's own. */
+/** Completes `row.values`, or sets it to null. A rejected text takes part in the match, in case it is a stored record's own. */
 function prepareRow({ columns, completeValues = values => values }, row) {
   const { values } = row;
   const isMatchable = row.errors.every(({ field }) => {
@@ -43,7 +43,7 @@ function prepareRow({ columns, completeValues = values => values }, row) {
   }
 }
 
-/** A cell that spells what `record` has is neither cleaned nor refused, so an export imports unchanged. */
+/** A cell that spells what `record` has is neither cleaned nor rejected, so an export imports unchanged. */
 function keepStoredSpellings(row, record) {
   for (const [field, text] of Object.entries(row.spellings)) {
     if (
@@ -68,7 +68,7 @@ function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
     return { errors };
   }
   if (rowNumbersByKey.has(key)) {
-    refuseRow('duplicate_row', importer.keyField, {
+    rejectRow('duplicate_row', importer.keyField, {
       firstRowNumber: rowNumbersByKey.get(key),
     });
   }
@@ -79,7 +79,7 @@ function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
       .filter(
         ({ field, isRequired }) => isRequired && values[field] === undefined,
       )
-      .forEach(({ field }) => refuseRow('column_missing', field));
+      .forEach(({ field }) => rejectRow('column_missing', field));
     importer.createRecord(context, values, match);
     return { outcome: 'created', values };
   }

@@ -3,12 +3,12 @@ import {
   getBillKey,
   insertBill,
   reviseBill,
-} from '../fees/bills.js';
-import { formatUnitLabel } from '../fees/rules.js';
-import { getLabelWords, getUnitKey } from '../fees/unitSearch.js';
-import { unitSchema } from '../fees/units.js';
+} from '../billing/bills.js';
+import { formatUnitLabel } from '../billing/rules.js';
+import { getLabelWords, getUnitKey } from '../units/unitSearch.js';
+import { unitSchema } from '../units/units.js';
 import { createTermParser } from './cells.js';
-import { groupByKey, loadByField, pickChanges, refuseRow } from './changes.js';
+import { groupByKey, loadByField, pickChanges, rejectRow } from './changes.js';
 import { defineColumns } from './columns.js';
 import { createPeriodParser } from './dates.js';
 import { createAmountParser } from './numbers.js';
@@ -45,7 +45,7 @@ function chooseBill(bills, { amountCents }) {
   const sameBill = bills.find(bill => bill.amountCents === amountCents);
   const validBills = bills.filter(({ status }) => status !== 'void');
   if (!sameBill && validBills.length > 1) {
-    refuseRow('bill_ambiguous', 'item');
+    rejectRow('bill_ambiguous', 'item');
   }
   return sameBill ?? validBills[0];
 }
@@ -104,7 +104,7 @@ export const billImporter = {
     return ({ values }) => {
       const [unit, otherUnit] = unitsByRow.get(values);
       if (!unit || otherUnit) {
-        refuseRow(unit ? 'unit_ambiguous' : 'unit_not_found', 'room', {
+        rejectRow(unit ? 'unit_ambiguous' : 'unit_not_found', 'room', {
           label: formatUnitLabel(values),
         });
       }
@@ -122,7 +122,7 @@ export const billImporter = {
   createRecord(context, values, { unit }) {
     // Billing it as unpaid would ask the owner for the money again.
     if (values.status && values.status !== 'unpaid') {
-      refuseRow('bill_not_unpaid', 'status');
+      rejectRow('bill_not_unpaid', 'status');
     }
     insertBill(context, context.createId(), unit, values);
   },
@@ -130,7 +130,7 @@ export const billImporter = {
     pickChanges(record, values, ['amountCents']),
   *updateRecord(context, changes, { record, unit, hasPayments }) {
     if (hasPayments) {
-      refuseRow('bill_has_payments', 'amountCents');
+      rejectRow('bill_has_payments', 'amountCents');
     }
     reviseBill(context, record, unit, changes);
   },

@@ -1,5 +1,5 @@
 // A cell is a string, a number, a boolean, a Date in UTC, or null. A cell parser takes one
-// that is not blank, and returns `{ value }`, or `{ code }` with the cause of its refusal.
+// that is not blank, and returns `{ value }`, or `{ code }` with the cause of its rejection.
 
 const INVISIBLE_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;

@@ -10,8 +10,8 @@ export const pickChanges = (record, values, fields) =>
       .map(field => [field, values[field]]),
   );
 
-/** Refuses the row, for the cause `code` in the column of `field`. */
-export function refuseRow(code, field, details) {
+/** Rejects the row, for the cause `code` in the column of `field`. */
+export function rejectRow(code, field, details) {
   throw createFieldError(code, field, `${field} is refused: ${code}`, details);
 }
 

@@ -4,7 +4,7 @@ import { memberImporter } from './members.js';
 import { unitImporter } from './units.js';
 
 /**
- * An importer turns the `values` of parsed rows into records. Its functions refuse a
+ * An importer turns the `values` of parsed rows into records. Its functions reject a
  * row by throwing a field error, before they write.
  *
  * - `columns`: see columns.js. `keyField` is the column blamed for a repeated row.

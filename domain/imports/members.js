@@ -9,7 +9,7 @@ import {
   defineRolesField,
 } from '../projects/updateMember.js';
 import { createTermParser, parsePersonalText } from './cells.js';
-import { groupByKey, pickChanges, refuseRow } from './changes.js';
+import { groupByKey, pickChanges, rejectRow } from './changes.js';
 import { defineColumns } from './columns.js';
 import { COLUMN_TITLES, ROLE_TERMS } from './terms.js';
 
@@ -94,7 +94,7 @@ export const memberImporter = {
         ?.find(({ status }) => status === 'active');
       // An old staff list must not give access back.
       if (members.has(phone) && !record) {
-        refuseRow('member_was_removed', 'phone', {
+        rejectRow('member_was_removed', 'phone', {
           name: members.get(phone)[0].name,
         });
       }
@@ -110,7 +110,7 @@ export const memberImporter = {
   *updateRecord(context, { name, roles }, { record }) {
     // Such a member types their own phone, so it cannot prove whom the row means.
     if (!record.isManaged) {
-      refuseRow('member_has_account', 'roles', { name: record.name });
+      rejectRow('member_has_account', 'roles', { name: record.name });
     }
     const member = name
       ? context.records.revise('members', record, { name })

@@ -2,7 +2,7 @@ import {
   getDecimalSeparator,
   parseMoney,
   parseScaledNumber,
-} from '../fees/parseMoney.js';
+} from '../money/parseMoney.js';
 import { formatCell, isDamagedNumber } from './cells.js';
 
 const LOCALES_BY_SEPARATOR = { '.': 'en', ',': 'de' };

@@ -81,7 +81,7 @@ function matchColumns(columns, headers, columnMapping) {
  * first. Returns `{ sheet, headerRow, headers, indexes, leadingRows, rows }`.
  */
 export function findTable(columns, sheets, columnMapping = {}) {
-  let best;
+  let bestHeaderMatch;
   for (const sheet of sheets) {
     sheet.rows.slice(0, MAX_HEADER_INDEX).forEach(({ cells }, rowIndex) => {
       const { size } = matchColumns(columns, nameColumns(cells), columnMapping);
@@ -89,15 +89,15 @@ export function findTable(columns, sheets, columnMapping = {}) {
       const isWide = cells.filter(cell => !isBlankCell(cell)).length > 1;
       const hasData = rowIndex < sheet.rows.length - 1;
       const score = size * 4 + Number(isWide) * 2 + Number(hasData);
-      if (!best || score > best.score) {
-        best = { sheet, rowIndex, score };
+      if (!bestHeaderMatch || score > bestHeaderMatch.score) {
+        bestHeaderMatch = { sheet, rowIndex, score };
       }
     });
   }
-  if (!best) {
+  if (!bestHeaderMatch) {
     throw new DomainError('file_empty', 'file has no cell with a value');
   }
-  const { sheet, rowIndex } = best;
+  const { sheet, rowIndex } = bestHeaderMatch;
   const headerRow = sheet.rows[rowIndex];
   const headers = nameColumns(headerRow.cells);
   return {

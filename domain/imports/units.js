@@ -1,8 +1,8 @@
-import { formatUnitLabel } from '../fees/rules.js';
-import { getUnitKey } from '../fees/unitSearch.js';
-import { insertUnit, reviseUnit, unitSchema } from '../fees/units.js';
+import { formatUnitLabel } from '../billing/rules.js';
+import { getUnitKey } from '../units/unitSearch.js';
+import { insertUnit, reviseUnit, unitSchema } from '../units/units.js';
 import { parseIdentifier, parsePersonalText } from './cells.js';
-import { createKeyMatcher, pickChanges, refuseRow } from './changes.js';
+import { createKeyMatcher, pickChanges, rejectRow } from './changes.js';
 import { defineColumns } from './columns.js';
 import { createAreaParser } from './numbers.js';
 
@@ -40,7 +40,7 @@ export function completeAddress(values) {
   const [, building, entrance = values.entrance, room] =
     FULL_ADDRESS_PATTERNS.map(pattern => pattern.exec(values.room)).find(
       Boolean,
-    ) ?? refuseRow('building_missing', 'room');
+    ) ?? rejectRow('building_missing', 'room');
   return { ...values, building, entrance, room };
 }
 

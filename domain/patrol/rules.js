@@ -73,7 +73,7 @@ export const canPatrol = member =>
   member.status === 'active' && hasAnyRole(member, ['security']);
 
 /** Whether `member` may start runs of a route, given the route or one of its runs. */
-export const canWalk = ({ guardIds }, member) =>
+export const canStartRun = ({ guardIds }, member) =>
   isManager(member) || guardIds.includes(member.id);
 
 /** Where `at` lies in the run's start window: 'early', 'open' or 'late'. */

@@ -15,7 +15,7 @@ import { addMilliseconds, getLatest, MINUTE_MS } from '../core/time.js';
 import { defineAccuracyField, COORDINATE_FIELDS } from './fields.js';
 import {
   canReviewRun,
-  canWalk,
+  canStartRun,
   getStartState,
   MAX_BATCH_POINT_COUNT,
 } from './rules.js';
@@ -59,7 +59,7 @@ export const createPatrolRun = defineCommand({
   *run(context) {
     const { records, payload, actor, recordId, at } = context;
     const route = yield* records.get('routes', payload.routeId);
-    if (!route || !canWalk(route, actor)) {
+    if (!route || !canStartRun(route, actor)) {
       throw new DomainError(
         'not_found',
         `routes has no visible record ${payload.routeId}`,
@@ -117,7 +117,7 @@ export const startPatrolRun = defineGuardCommand({
       );
     }
     if (
-      !canWalk(target, actor) ||
+      !canStartRun(target, actor) ||
       target.originalRunId ||
       (target.status === 'cancelled' && !payload.routeVersion)
     ) {

@@ -49,5 +49,5 @@ export function* findSuccessorId({ records, payload }, isEligible) {
 /** False once the member has deleted their account, which erases both contact details. */
 export const hasAccount = ({ email, phone }) => Boolean(email ?? phone);
 
-/** A command's reply is stored for ever, so it leaves out what account deletion must erase. */
+/** A command's response is stored for ever, so it leaves out what account deletion must erase. */
 export const omitContactDetails = ({ email, phone, ...member }) => member;

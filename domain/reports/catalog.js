@@ -1,4 +1,4 @@
-import { getBalanceCents } from '../fees/rules.js';
+import { getBalanceCents } from '../billing/rules.js';
 
 const COUNT = { format: 'count' };
 const DURATION = { format: 'duration' };

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import PermissionSheet from '../components/PermissionSheet.js';
+import PermissionSheet from '../components/sheets/PermissionSheet.js';
 import { isPermissionUsable, PERMISSIONS } from '../constants/permissions.js';
 import { usePlatform, useStoreApi } from '../store/context.js';
 

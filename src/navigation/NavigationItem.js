@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../components/AppText.js';
-import Icon from '../components/Icon.js';
-import Touchable from '../components/Touchable.js';
+import AppText from '../components/ui/AppText.js';
+import Icon from '../components/ui/Icon.js';
+import Touchable from '../components/ui/Touchable.js';
 import {
   COLORS,
   GAP,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import LoadState from '../components/LoadState.js';
-import Screen from '../components/Screen.js';
+import LoadState from '../components/layout/LoadState.js';
+import Screen from '../components/layout/Screen.js';
 import { useAppStore } from '../store/context.js';
 
 /** The frame of the screen `name` while its code is loading, or has failed to load with `error`. */

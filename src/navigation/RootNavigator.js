@@ -1,27 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import LoadingScreen from '../screens/Auth/LoadingScreen.js';
-import SignInScreen from '../screens/Auth/SignInScreen.js';
 import { useAppStore, useStoreApi } from '../store/context.js';
 import { selectMember, selectProject } from '../store/selectors.js';
-import { createLazyComponent } from './createLazyComponent.js';
+import { AREAS } from './areas.js';
 import ProjectNavigator from './ProjectNavigator.js';
 
-// The lazy stages follow a reply of the server, so their code can be downloaded too.
-const STAGES = {
-  loading: LoadingScreen,
-  signIn: SignInScreen,
-  name: createLazyComponent(() => import('../screens/Auth/NameScreen.js')),
-  addProject: createLazyComponent(
-    () => import('../screens/Auth/FirstProjectScreen.js'),
-  ),
-  waiting: createLazyComponent(
-    () => import('../screens/Auth/WaitingScreen.js'),
-  ),
-  removed: createLazyComponent(
-    () => import('../screens/Auth/RemovedScreen.js'),
-  ),
-};
+const STAGES = AREAS.flatMap(({ stages }) => stages ?? []);
 const HOME_STATE = { routes: [{ name: 'Tabs' }] };
 
 // A project's screens unmount in the render in which its project or member record is gone.
@@ -67,7 +51,7 @@ export default function RootNavigator() {
   const stage = useAppStore(selectStage);
   const projectId = useAppStore(state => state.projectId);
   const hasLeftProject = useHasLeftProject();
-  const Stage = STAGES[stage];
+  const Stage = STAGES.find(({ name }) => name === stage)?.Component;
   return Stage ? (
     <View role="main" style={styles.stage}>
       <Stage key={projectId} route={{ name: stage }} />

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import ErrorBoundary from '../components/ErrorBoundary.js';
+import ErrorBoundary from '../components/layout/ErrorBoundary.js';
 import { ScreenStoreContext } from '../store/context.js';
 import { useScreenStore } from './useScreenStore.js';
 

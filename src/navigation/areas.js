@@ -1,10 +1,13 @@
+import auth from '../screens/Auth/index.js';
+import bills from '../screens/Bills/index.js';
 import checks from '../screens/Checks/index.js';
+import collection from '../screens/Collection/index.js';
 import devices from '../screens/Devices/index.js';
-import fees from '../screens/Fees/index.js';
 import home from '../screens/Home/index.js';
 import imports from '../screens/Imports/index.js';
 import orders from '../screens/Orders/index.js';
 import patrol from '../screens/Patrol/index.js';
+import payments from '../screens/Payments/index.js';
 import permissions from '../screens/Permissions/index.js';
 import profile from '../screens/Profile/index.js';
 import reminders from '../screens/Reminders/index.js';
@@ -12,6 +15,7 @@ import reports from '../screens/Reports/index.js';
 import staff from '../screens/Staff/index.js';
 import supervision from '../screens/Supervision/index.js';
 import sync from '../screens/Sync/index.js';
+import units from '../screens/Units/index.js';
 import { createLazyComponent } from './createLazyComponent.js';
 
 const addComponent = entry =>
@@ -31,6 +35,7 @@ const addComponents = area =>
  * the entry then has as `Component`; it stays out of the first screen's code.
  *
  * - `screens`: `{ name, path, load, useBadgeCount? }`; its title is `screens.<name>`.
+ * - `stages`: `{ name, load }`, the screens that RootNavigator shows while no project is open.
  * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home and in the sidebar.
  * - `counters`, `homeCards`: `{ name, Component }`, on Home.
  * - `effects`: `{ name, load }`, mounted while a project is open.
@@ -54,12 +59,16 @@ export const AREAS = [
   patrol,
   devices,
   checks,
-  fees,
+  collection,
+  units,
+  bills,
+  payments,
   reminders,
   staff,
   imports,
   reports,
   profile,
+  auth,
   permissions,
   sync,
 ].map(addComponents);

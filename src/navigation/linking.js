@@ -4,7 +4,7 @@ import {
   getStateFromPath,
 } from '@react-navigation/native';
 import { DETAIL_PANES } from '../constants/screens.js';
-import { isTabScreen } from './navigate.js';
+import { isTabScreen } from '../utils/navigate.js';
 
 const getPaths = screens =>
   Object.fromEntries(screens.map(({ name, path }) => [name, path]));

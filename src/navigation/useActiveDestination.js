@@ -1,7 +1,7 @@
 import { findFocusedRoute } from '@react-navigation/native';
-import { SCREEN_KINDS } from '../screens/Checks/appearance.js';
+import { SCREEN_KINDS } from '../components/records/checks/appearance.js';
 import { useRecord } from '../store/context.js';
-import { useContributions } from './areaContext.js';
+import { useContributions } from '../hooks/useContributions.js';
 
 // The first path segments that belong to a destination with another path.
 const PARENT_SEGMENTS = {

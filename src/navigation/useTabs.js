@@ -1,5 +1,5 @@
 import { TABS } from '../constants/screens.js';
-import { useContributions } from './areaContext.js';
+import { useContributions } from '../hooks/useContributions.js';
 
 /** The member's tab screens, each with its icon. */
 export function useTabs() {

@@ -6,10 +6,10 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import Button from '../components/Button.js';
-import ChoiceText from '../components/ChoiceText.js';
-import Sheet from '../components/Sheet.js';
-import Touchable from '../components/Touchable.js';
+import Button from '../components/ui/Button.js';
+import ChoiceText from '../components/ui/ChoiceText.js';
+import Sheet from '../components/sheets/Sheet.js';
+import Touchable from '../components/ui/Touchable.js';
 import { COLORS } from '../constants/theme.js';
 import { formatDate } from '../utils/dates.js';
 

@@ -2,7 +2,7 @@ import gcoord from 'gcoord';
 import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, Polyline } from 'react-native-maps';
-import AppText from '../components/AppText.js';
+import AppText from '../components/ui/AppText.js';
 import { COLORS, RADII, TONES } from '../constants/theme.js';
 import { useProject } from '../store/context.js';
 

@@ -12,7 +12,7 @@ export const documentPrinter = {
     const { filePath } = await generatePDF({
       ...A4_PAGE,
       html,
-      // Android refuses a name of under three characters, which a Chinese title can be.
+      // Android rejects a name of under three characters, which a Chinese title can be.
       fileName: `EstateCrew-${toSafeFileName(title)}`,
       bgColor: COLORS.surface,
       shouldPrintBackgrounds: true,

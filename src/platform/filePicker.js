@@ -10,7 +10,7 @@ export const filePicker = {
       const [{ uri, name, size, type }] = await pick({
         type: [types.xlsx, types.xls, types.csv, types.plainText],
       });
-      // A provider may report neither name nor type, and Android refuses a form part without a type.
+      // A provider may report neither name nor type, and Android rejects a form part without a type.
       const file = {
         uri,
         name: name ?? 'spreadsheet',

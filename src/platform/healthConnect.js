@@ -90,7 +90,7 @@ export const healthConnect = {
     const granted = await requestPermission([
       { accessType: 'read', recordType: 'Steps' },
     ]);
-    // After a second refusal Health Connect refuses without asking, so its settings are the next step.
+    // After a second rejection Health Connect rejects without asking, so its settings are the next step.
     return includesSteps(granted) ? 'granted' : 'blocked';
   },
   openSettings: async () =>

@@ -23,7 +23,7 @@ const filterMeasured = date => ({
   },
 });
 
-// HealthKit tells only whether the user was asked. A refusal looks like an empty store.
+// HealthKit tells only whether the user was asked. A rejection looks like an empty store.
 async function checkPermission() {
   if (!isHealthDataAvailable()) {
     return 'unavailable';

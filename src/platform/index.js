@@ -1,7 +1,7 @@
 import { SERVER_URL } from '@env';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { io } from 'socket.io-client';
-import { createProcessCoordinator } from '../services/processCoordinator.js';
+import { createProcessCoordinator } from '../services/storage/processCoordinator.js';
 import { backgroundTasks } from './backgroundTasks.js';
 import DateInput from './DateInput.js';
 import { devicePermissions } from './devicePermissions.js';

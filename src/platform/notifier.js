@@ -8,7 +8,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import { buildNotification, ensureChannel } from './notifications.js';
 
-// Notifee refuses a trigger that is not in the future.
+// Notifee rejects a trigger that is not in the future.
 const MIN_DELAY_MS = 2000;
 
 const ensureReminderChannel = () =>

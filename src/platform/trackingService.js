@@ -18,7 +18,7 @@ export const runTrackingTask = () =>
       })
     : notifee.stopForegroundService();
 
-/** Lets an Android app receive positions in the background. Android refuses it unless the app is visible. */
+/** Lets an Android app receive positions in the background. Android rejects it unless the app is visible. */
 export async function startTrackingService() {
   if (Platform.OS !== 'android' || isRunning) {
     return;

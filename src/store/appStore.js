@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import { createApiClient } from '../services/apiClient.js';
-import { removeAbandonedPhotos } from '../services/photoCleanup.js';
-import { createServerClock } from '../services/serverClock.js';
+import { createApiClient } from '../services/api/apiClient.js';
+import { removeAbandonedPhotos } from '../services/queue/photoCleanup.js';
+import { createServerClock } from '../services/api/serverClock.js';
 import {
   createJsonStorage,
   isCacheKey,
   migrateStorage,
-} from '../services/storage.js';
+} from '../services/storage/storage.js';
 import { createProjectSlice, NO_WORKSPACE } from './projectSlice.js';
 
 const SESSION_TOPIC = 'session';
@@ -94,7 +94,7 @@ export function createAppStore(platform) {
       }
     }
 
-    // A wrong device clock can cause a lock, so the token is kept. After a real 30 days the server refuses it.
+    // A wrong device clock can cause a lock, so the token is kept. After a real 30 days the server rejects it.
     async function unlockSession() {
       const session = await tokenStore.read();
       if (session) {

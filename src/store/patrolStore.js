@@ -1,7 +1,7 @@
 import { startPatrolRun } from '@estatecrew/domain/patrol/runCommands.js';
 import { createStore } from 'zustand/vanilla';
-import { createPatrolTracker } from '../services/patrolTracker.js';
-import { removeRecordings } from '../services/trackRecording.js';
+import { createPatrolTracker } from '../services/patrol/patrolTracker.js';
+import { removeRecordings } from '../services/patrol/trackRecording.js';
 import { selectOwnRun } from './patrolSelectors.js';
 
 const NO_TRACKER = {

@@ -1,6 +1,6 @@
-import { hasFailed } from '../services/queueOrder.js';
-import { createEmptyRecords } from '../services/recordCache.js';
-import { createWorkspace } from '../services/workspace.js';
+import { hasFailed } from '../services/queue/queueOrder.js';
+import { createEmptyRecords } from '../services/storage/recordCache.js';
+import { createWorkspace } from '../services/sync/workspace.js';
 
 export const NO_WORKSPACE = {
   workspace: null,

@@ -4,13 +4,13 @@ import {
   findHeldItems,
   hasFailed,
   listUnsentItems,
-} from '../services/queueOrder.js';
+} from '../services/queue/queueOrder.js';
 
 export {
   countActions,
   groupByAction,
   hasFailed,
-} from '../services/queueOrder.js';
+} from '../services/queue/queueOrder.js';
 
 export const selectProject = ({ records, projectId }) =>
   records.projects.get(projectId);

@@ -1,10 +1,10 @@
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
-import { formatDecimal, formatMoney } from '@estatecrew/domain/fees/money.js';
+import { formatDecimal, formatMoney } from '@estatecrew/domain/money/money.js';
 import {
   getDecimalSeparator,
   parseMoney,
   parseScaledNumber,
-} from '@estatecrew/domain/fees/parseMoney.js';
+} from '@estatecrew/domain/money/parseMoney.js';
 import i18next from 'i18next';
 import { getDeviceLocale, LANGUAGES } from '../locales/index.js';
 
@@ -48,7 +48,7 @@ export function parseAmountField(values, name, options) {
   return value;
 }
 
-/** Returns the result of `parse()`, or null while it refuses the input. */
+/** Returns the result of `parse()`, or null while it rejects the input. */
 export function tryParsing(parse) {
   try {
     return parse();

@@ -5,7 +5,7 @@ import {
   unstable_createElement as createElement,
   View,
 } from 'react-native-web';
-import ChoiceText from '../../src/components/ChoiceText.js';
+import ChoiceText from '../../src/components/ui/ChoiceText.js';
 import { formatDate } from '../../src/utils/dates.js';
 
 // Without a maximum, the input accepts a year of six digits.

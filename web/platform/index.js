@@ -34,7 +34,7 @@ export const createBrowserPlatform = () => ({
   copyText: text => navigator.clipboard.writeText(text),
   onScreensLoaded: () => document.body.setAttribute('data-screens-loaded', ''),
   MapView: createLazyComponent(
-    () => import('../../src/components/PlanView.js'),
+    () => import('../../src/components/maps/PlanView.js'),
   ),
   QrScanner: createLazyComponent(() => import('./QrScanner.js')),
   DateInput,

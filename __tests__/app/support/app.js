@@ -64,7 +64,7 @@ export function setUpApp(loadEntry) {
     ).BackgroundFetch();
     app.runBackgroundFetch = () =>
       runHeadlessTask({ taskId: 'fetch', timeout: false });
-    // The server's replies update the screens at any time, not only inside `act`.
+    // The server's responses update the screens at any time, not only inside `act`.
     global.IS_REACT_ACT_ENVIRONMENT = false;
   });
   afterEach(() =>

@@ -4,11 +4,11 @@ import { build } from 'vite';
 const resolvePath = relativePath =>
   path.join(import.meta.dirname, '../../..', relativePath);
 
-/** The production entry, and the dev entry with its panel and simulated sensors. */
+/** The production entry, where the production server reads it, and the dev entry with its panel and simulated sensors. */
 export const BUILDS = {
   production: {
     root: resolvePath('web'),
-    outputDirectory: resolvePath('build/test-production'),
+    outputDirectory: resolvePath('build/web'),
   },
   dev: {
     root: resolvePath('dev/web'),

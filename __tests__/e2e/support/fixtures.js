@@ -9,7 +9,7 @@ export { expect };
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESK_VIEWPORT = { width: 1280, height: 800 };
 
-// Chromium itself logs each refused or failed request, which tests provoke on purpose.
+// Chromium itself logs each rejected or failed request, which tests provoke on purpose.
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 const isApiUrl = ({ pathname }) => !pathname.startsWith('/app');

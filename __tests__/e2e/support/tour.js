@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { createInstance } from 'i18next';
-import { findRecords } from '../../../backend/services/reads.js';
+import { findRecords } from '../../../backend/services/sync/reads.js';
 import { seedDemoCommunity } from '../../../dev/demo/index.js';
 import { DEMO_STAFF } from '../../../dev/demo/staff.js';
-import { signInUser } from '../../support/accounts.js';
+import { signInUser } from '../../support/modules/accounts.js';
 
 /** Returns the app's `t` function for `language`. */
 export function createTranslator(language) {

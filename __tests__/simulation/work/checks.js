@@ -9,7 +9,7 @@ import {
   assignCheckTask,
   createCheckTask,
 } from '@estatecrew/domain/checks/taskCommands.js';
-import { buildAnswers } from '../../support/checks.js';
+import { buildAnswers } from '../../support/modules/checks.js';
 import { defineEdit } from './edits.js';
 
 export const CHECK_WORK = {

@@ -1,16 +1,19 @@
-import { createBill, voidBill } from '@estatecrew/domain/fees/bills.js';
-import { applyException } from '@estatecrew/domain/fees/exceptions.js';
+import { createBill, voidBill } from '@estatecrew/domain/billing/bills.js';
+import { applyException } from '@estatecrew/domain/payments/exceptions.js';
 import {
   canReverse,
   reversePayment,
-} from '@estatecrew/domain/fees/payments.js';
+} from '@estatecrew/domain/payments/payments.js';
 import {
   planPayments,
   recordPayment,
-} from '@estatecrew/domain/fees/recordPayment.js';
-import { getBalanceCents, isBillOpen } from '@estatecrew/domain/fees/rules.js';
-import { editUnit } from '@estatecrew/domain/fees/units.js';
-import { recordVisit } from '@estatecrew/domain/fees/visits.js';
+} from '@estatecrew/domain/payments/recordPayment.js';
+import {
+  getBalanceCents,
+  isBillOpen,
+} from '@estatecrew/domain/billing/rules.js';
+import { editUnit } from '@estatecrew/domain/units/units.js';
+import { recordVisit } from '@estatecrew/domain/payments/visits.js';
 import { defineEdit } from './edits.js';
 
 export const FEE_WORK = {

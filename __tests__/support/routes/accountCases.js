@@ -3,7 +3,7 @@ import {
   createPhone,
   requestPasscode,
   sendMemberChange,
-} from '../accounts.js';
+} from '../modules/accounts.js';
 import { createJpeg } from '../apiClient.js';
 import { EVERYONE, MANAGER, MEMBERS, SIGNED_IN } from './callers.js';
 import { createName } from './fixture.js';

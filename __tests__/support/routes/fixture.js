@@ -1,5 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { createApplicant, createPhone, sendMemberChange } from '../accounts.js';
+import {
+  createApplicant,
+  createPhone,
+  sendMemberChange,
+} from '../modules/accounts.js';
 import { createTestClient } from '../apiClient.js';
 
 export const TODAY = '2027-03-10';

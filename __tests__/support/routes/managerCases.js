@@ -1,5 +1,5 @@
 // The writes that only managers make.
-import { createPhone } from '../accounts.js';
+import { createPhone } from '../modules/accounts.js';
 import { MANAGER } from './callers.js';
 import { createName } from './fixture.js';
 import { defineCase } from './requests.js';

@@ -1,4 +1,4 @@
-// Who may read what. The app renders receipts, labels, work sheets and other printable pages from these replies.
+// Who may read what. The app renders receipts, labels, work sheets and other printable pages from these responses.
 import {
   CLERKS,
   EVERYONE,

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
  * A row of the route table. `prepare(fixture)` creates what a valid request needs, and returns
  * `{ target, params, query, body, file }`: `target` gives the path's id and the body's version.
  *
- * - `isListing`: the reply is 200 for any member, and access means that it holds `target`.
+ * - `isListing`: the response is 200 for any member, and access means that it holds `target`.
  * - `isIsolated`: the request alters sessions, memberships or secrets, so it gets a fixture of its own.
  * - `ignoredIdFields`: the body's fields in which an unknown id selects nothing.
  */
@@ -61,7 +61,7 @@ export const sendRequest = (
     headers,
   );
 
-// A refused sign-in or invite code is counted.
+// A rejected sign-in or invite code is counted.
 const UNWATCHED_TABLE = 'attempt_counts';
 
 /** Returns a function that reads a fingerprint of each table, which any write changes. */

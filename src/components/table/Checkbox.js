@@ -1,5 +1,5 @@
 import { COLORS } from '../../constants/theme.js';
-import IconButton from '../IconButton.js';
+import IconButton from '../ui/IconButton.js';
 
 const ICONS = {
   true: 'checkbox',

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { COLORS, GAP, MIN_TARGET_SIZE, TONES } from '../../constants/theme.js';
-import AppText from '../AppText.js';
-import Button from '../Button.js';
-import Row from '../Row.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import Row from '../layout/Row.js';
 
 /** Says that the table lacks older records, and loads all the pages of `history` on request. */
 export default function HistoryNote({

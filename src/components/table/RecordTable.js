@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS } from '../../constants/theme.js';
-import LoadState from '../LoadState.js';
+import LoadState from '../layout/LoadState.js';
 import { getSortDirection, sortByValues } from './columns.js';
 import HistoryNote from './HistoryNote.js';
 import SelectionBar from './SelectionBar.js';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, GAP, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
-import { useAction } from '../../hooks/useAction.js';
-import AppText from '../AppText.js';
-import Button from '../Button.js';
-import IconButton from '../IconButton.js';
-import Note from '../Note.js';
-import Row from '../Row.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import IconButton from '../ui/IconButton.js';
+import Note from '../ui/Note.js';
+import Row from '../layout/Row.js';
 
 const DEFAULT_MAX_COUNT = 200;
 

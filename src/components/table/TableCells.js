@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../AppText.js';
+import AppText from '../ui/AppText.js';
 import { getCellStyle } from './columns.js';
 
 function TableCells({ columns, record }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
-import AppText from '../AppText.js';
-import Icon from '../Icon.js';
-import { memoWithHandlers } from '../memoWithHandlers.js';
-import Touchable from '../Touchable.js';
+import AppText from '../ui/AppText.js';
+import Icon from '../ui/Icon.js';
+import { memoWithHandlers } from '../ui/memoWithHandlers.js';
+import Touchable from '../ui/Touchable.js';
 import Checkbox from './Checkbox.js';
 import { getCellStyle, getNextSort, getSortDirection } from './columns.js';
 

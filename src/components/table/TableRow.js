@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, TONES } from '../../constants/theme.js';
-import { memoWithHandlers } from '../memoWithHandlers.js';
+import { memoWithHandlers } from '../ui/memoWithHandlers.js';
 import Checkbox from './Checkbox.js';
 import TableCells from './TableCells.js';
 

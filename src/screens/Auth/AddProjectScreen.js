@@ -5,21 +5,23 @@ import {
 } from '@estatecrew/domain/projects/settings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import ConnectionNote from '../../components/ConnectionNote.js';
-import ListRow from '../../components/ListRow.js';
-import Screen from '../../components/Screen.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
-import SubmitButton from '../../components/SubmitButton.js';
-import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
+import ConnectionNote from '../../components/layout/ConnectionNote.js';
+import ListRow from '../../components/lists/ListRow.js';
+import Screen from '../../components/layout/Screen.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import TextField from '../../components/forms/TextField.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 import { useStoreApi } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { createLocalId } from '../../utils/localIds.js';
-import CommunityFields from '../Staff/CommunityFields.js';
-import RegionFields, { describeRegion } from '../Staff/RegionFields.js';
-import { getDeviceRegion } from './deviceRegion.js';
+import CommunityFields from '../../components/account/CommunityFields.js';
+import RegionFields, {
+  describeRegion,
+} from '../../components/account/RegionFields.js';
+import { getDeviceRegion } from './utils/deviceRegion.js';
 
 /** Create Project and Join Project. `children` follow the form. */
 export default function AddProjectScreen({ onBack, children }) {
@@ -27,7 +29,7 @@ export default function AddProjectScreen({ onBack, children }) {
   const store = useStoreApi();
   const [mode, setMode] = useState('create');
   const [showsRegion, setShowsRegion] = useState(false);
-  // A retry after a lost reply names the same project.
+  // A retry after a lost response names the same project.
   const [newProjectId] = useState(createLocalId);
 
   async function addProject(path, payload) {

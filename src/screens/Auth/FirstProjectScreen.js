@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import Screen from '../../components/Screen.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import Screen from '../../components/layout/Screen.js';
 import { useAppStore } from '../../store/context.js';
-import AccountCard from '../Profile/AccountCard.js';
+import AccountCard from '../../components/account/AccountCard.js';
 import AddProjectScreen from './AddProjectScreen.js';
 
 /** For a user without a project. A managed account can neither create nor join one. */

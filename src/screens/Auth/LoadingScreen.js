@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import LoadState from '../../components/LoadState.js';
-import Screen from '../../components/Screen.js';
+import Button from '../../components/ui/Button.js';
+import LoadState from '../../components/layout/LoadState.js';
+import Screen from '../../components/layout/Screen.js';
 import { useAppStore, useStoreApi } from '../../store/context.js';
-import ProjectList from '../Profile/ProjectList.js';
-import SignOutSheet from '../Profile/SignOutSheet.js';
+import ProjectList from '../../components/account/ProjectList.js';
+import SignOutSheet from '../../components/account/SignOutSheet.js';
 
 /** Shown until the device's storage is open and the project has had its first sync. */
 export default function LoadingScreen() {

@@ -1,15 +1,15 @@
 import { definePersonNameField } from '@estatecrew/domain/accounts/signIn.js';
 import { defineObjectField } from '@estatecrew/domain/core/fields.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import FormError from '../../components/FormError.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useForm } from '../../hooks/useForm.js';
+import Button from '../../components/ui/Button.js';
+import FormError from '../../components/forms/FormError.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 import { useStoreApi } from '../../store/context.js';
-import { saveProfile } from '../Profile/saveProfile.js';
-import AuthButton from './AuthButton.js';
-import AuthInput from './AuthInput.js';
-import AuthPage from './AuthPage.js';
+import { saveProfile } from '../../components/account/saveProfile.js';
+import AuthButton from './components/AuthButton.js';
+import AuthInput from './components/AuthInput.js';
+import AuthPage from './components/AuthPage.js';
 
 const schema = defineObjectField({ name: definePersonNameField().required() });
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import Screen from '../../components/Screen.js';
-import SubmitButton from '../../components/SubmitButton.js';
-import { useForm } from '../../hooks/useForm.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import Screen from '../../components/layout/Screen.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 import { useAppStore, useStoreApi } from '../../store/context.js';
-import QueueItemList from '../Sync/QueueItemList.js';
+import QueueItemList from '../../components/records/queue/QueueItemList.js';
 
 export default function RemovedScreen() {
   const { t } = useTranslation();

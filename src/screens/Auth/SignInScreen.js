@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import Button from '../../components/Button.js';
-import FormError from '../../components/FormError.js';
-import Note from '../../components/Note.js';
+import Button from '../../components/ui/Button.js';
+import FormError from '../../components/forms/FormError.js';
+import Note from '../../components/ui/Note.js';
 import { useAppStore, usePlatform } from '../../store/context.js';
-import LanguageSheet from '../Profile/LanguageSheet.js';
-import PrivacySheet from '../Profile/PrivacySheet.js';
-import AuthButton from './AuthButton.js';
-import AuthInput from './AuthInput.js';
-import AuthPage from './AuthPage.js';
-import LockNote from './LockNote.js';
-import PasscodeBoxes from './PasscodeBoxes.js';
-import ServerSheet from './ServerSheet.js';
-import { isPhoneText, useSignIn } from './useSignIn.js';
+import LanguageSheet from '../../components/account/LanguageSheet.js';
+import PrivacySheet from '../../components/account/PrivacySheet.js';
+import AuthButton from './components/AuthButton.js';
+import AuthInput from './components/AuthInput.js';
+import AuthPage from './components/AuthPage.js';
+import LockNote from './components/LockNote.js';
+import PasscodeBoxes from './components/PasscodeBoxes.js';
+import ServerSheet from './components/ServerSheet.js';
+import { isPhoneText, useSignIn } from './hooks/useSignIn.js';
 
 const SHEETS = {
   language: LanguageSheet,

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import EmptyState from '../../components/EmptyState.js';
-import ConnectionNote from '../../components/ConnectionNote.js';
-import Screen from '../../components/Screen.js';
+import Button from '../../components/ui/Button.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import ConnectionNote from '../../components/layout/ConnectionNote.js';
+import Screen from '../../components/layout/Screen.js';
 import { useStoreApi } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import AccountCard from '../Profile/AccountCard.js';
-import ProjectList from '../Profile/ProjectList.js';
+import AccountCard from '../../components/account/AccountCard.js';
+import ProjectList from '../../components/account/ProjectList.js';
 import AddProjectScreen from './AddProjectScreen.js';
 
 const POLL_INTERVAL_MS = 2000;

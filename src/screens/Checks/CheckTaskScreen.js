@@ -3,10 +3,10 @@ import {
   isTaskOpen,
 } from '@estatecrew/domain/checks/rules.js';
 import { useTranslation } from 'react-i18next';
-import RecordLoader from '../../components/RecordLoader.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
 import { useMember } from '../../store/context.js';
-import CheckForm from './CheckForm.js';
-import CheckRecord from './CheckRecord.js';
+import CheckForm from './components/CheckForm.js';
+import CheckRecord from './components/CheckRecord.js';
 
 export default function CheckTaskScreen({ route }) {
   const { t } = useTranslation();

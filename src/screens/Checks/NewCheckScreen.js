@@ -2,20 +2,20 @@ import { CHECK_KINDS } from '@estatecrew/domain/checks/rules.js';
 import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import DateField from '../../components/DateField.js';
-import Screen from '../../components/Screen.js';
-import SelectField from '../../components/SelectField.js';
-import SubmitButton from '../../components/SubmitButton.js';
-import { useAreaOptions } from '../../hooks/useAreaOptions.js';
-import { useForm } from '../../hooks/useForm.js';
+import Card from '../../components/ui/Card.js';
+import DateField from '../../components/forms/DateField.js';
+import Screen from '../../components/layout/Screen.js';
+import SelectField from '../../components/forms/SelectField.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
-import { goBack, replaceScreen } from '../../navigation/navigate.js';
+import { goBack, replaceScreen } from '../../utils/navigate.js';
 import { useMember, useRecordMap, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import DeviceField from '../Devices/DeviceField.js';
-import CheckAssigneeField from './CheckAssigneeField.js';
-import { useTemplateOptions } from './useTemplateOptions.js';
+import DeviceField from '../../components/records/checks/DeviceField.js';
+import CheckAssigneeField from '../../components/records/checks/CheckAssigneeField.js';
+import { useTemplateOptions } from '../../components/records/checks/useTemplateOptions.js';
 
 /** A manager creates a task for anyone; others start an unscheduled check of their own. */
 export default function NewCheckScreen({ route: { params = {} } }) {

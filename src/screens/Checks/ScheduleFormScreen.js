@@ -6,22 +6,22 @@ import {
   SCOPES,
 } from '@estatecrew/domain/checks/schedules.js';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import ChipField from '../../components/ChipField.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import SelectField from '../../components/SelectField.js';
-import TextField from '../../components/TextField.js';
-import { useAreaOptions } from '../../hooks/useAreaOptions.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import Card from '../../components/ui/Card.js';
+import ChipField from '../../components/forms/ChipField.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import SelectField from '../../components/forms/SelectField.js';
+import TextField from '../../components/forms/TextField.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useRecordMap } from '../../store/context.js';
 import {
   useCategoryOptions,
   useDeviceOptions,
-} from '../Devices/deviceOptions.js';
-import CheckAssigneeField from './CheckAssigneeField.js';
-import { formatWeekday } from './checkText.js';
-import { parseNumberText, toNumberText } from './formNumbers.js';
-import { useTemplateOptions } from './useTemplateOptions.js';
+} from '../../components/records/checks/deviceOptions.js';
+import CheckAssigneeField from '../../components/records/checks/CheckAssigneeField.js';
+import { formatWeekday } from '../../components/records/checks/checkText.js';
+import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
+import { useTemplateOptions } from '../../components/records/checks/useTemplateOptions.js';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

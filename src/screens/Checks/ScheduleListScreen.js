@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Screen from '../../components/layout/Screen.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { openScreen } from '../../navigation/navigate.js';
-import ScheduleCard from './ScheduleCard.js';
+import { openScreen } from '../../utils/navigate.js';
+import ScheduleCard from './components/ScheduleCard.js';
 
 const renderSchedule = ({ item }) => <ScheduleCard schedule={item} />;
 

@@ -1,17 +1,17 @@
 import { checkTasks } from '@estatecrew/domain/checks/entities.js';
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import ListScreen from '../../components/ListScreen.js';
-import Note from '../../components/Note.js';
-import { useAreaOptions } from '../../hooks/useAreaOptions.js';
-import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
-import { useListState } from '../../hooks/useListState.js';
-import { openScreen } from '../../navigation/navigate.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import ListScreen from '../../components/lists/ListScreen.js';
+import Note from '../../components/ui/Note.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
+import { useAssigneeOptions } from '../../hooks/forms/useAssigneeOptions.js';
+import { useListState } from '../../hooks/lists/useListState.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
-import { SCREEN_KINDS } from './appearance.js';
-import TaskCard from './TaskCard.js';
-import { TASK_TABS, useTaskList } from './useTaskList.js';
+import { SCREEN_KINDS } from '../../components/records/checks/appearance.js';
+import TaskCard from '../../components/records/checks/TaskCard.js';
+import { TASK_TABS, useTaskList } from './hooks/useTaskList.js';
 
 const TAB_STATUSES = { todo: 'pending', overdue: 'overdue', done: 'done' };
 

@@ -5,16 +5,16 @@ import {
   MAX_ITEM_COUNT,
 } from '@estatecrew/domain/checks/templates.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import ChipField from '../../components/ChipField.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import TextField from '../../components/TextField.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import ChipField from '../../components/forms/ChipField.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import TextField from '../../components/forms/TextField.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useRecord } from '../../store/context.js';
 import { createLocalId } from '../../utils/localIds.js';
-import { parseNumberText, toNumberText } from './formNumbers.js';
-import TemplateItemCard from './TemplateItemCard.js';
+import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
+import TemplateItemCard from './components/TemplateItemCard.js';
 
 const createItem = () => ({
   id: createLocalId(),

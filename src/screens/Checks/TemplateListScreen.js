@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import ListScreen from '../../components/ListScreen.js';
-import { useListState } from '../../hooks/useListState.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import ListScreen from '../../components/lists/ListScreen.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { openScreen } from '../../navigation/navigate.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
-import TemplateCard from './TemplateCard.js';
+import TemplateCard from './components/TemplateCard.js';
 
 const TABS = ['active', 'archived'];
 

@@ -2,10 +2,13 @@ import { isTaskOpen, KIND_ROLES } from '@estatecrew/domain/checks/rules.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject } from '../../store/context.js';
-import { KIND_APPEARANCE, SCREEN_KINDS } from './appearance.js';
-import CheckCounter from './CheckCounter.js';
-import { listDeadlines } from './deadlines.js';
-import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
+import {
+  KIND_APPEARANCE,
+  SCREEN_KINDS,
+} from '../../components/records/checks/appearance.js';
+import CheckCounter from './components/CheckCounter.js';
+import { listDeadlines } from './utils/deadlines.js';
+import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const loadTaskList = () => import('./TaskListScreen.js');
 
@@ -97,11 +100,15 @@ export default {
       titleKey: 'checks.overdueSection',
       position: 40,
       useItems: useOverdueTasks,
-      load: () => import('./TaskCard.js'),
+      load: () => import('../../components/records/checks/TaskCard.js'),
     },
   ],
   orderLinks: [
-    { name: 'check', position: 20, load: () => import('./OrderCheckLink.js') },
+    {
+      name: 'check',
+      position: 20,
+      load: () => import('./components/OrderCheckLink.js'),
+    },
   ],
   deadlines: [{ listDeadlines }],
   openWork: [

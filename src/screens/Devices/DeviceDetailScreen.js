@@ -1,18 +1,18 @@
 import { hasAnyRole, isManager } from '@estatecrew/domain/core/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import RecordLoader from '../../components/RecordLoader.js';
-import Screen from '../../components/Screen.js';
-import { openRecord, openScreen } from '../../navigation/navigate.js';
+import Button from '../../components/ui/Button.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
+import Screen from '../../components/layout/Screen.js';
+import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useMember } from '../../store/context.js';
-import { useTasksToDo } from '../Checks/useTasksToDo.js';
-import DeviceHistory from './DeviceHistory.js';
-import DeviceMenuSheet from './DeviceMenuSheet.js';
-import DeviceReadings from './DeviceReadings.js';
-import DeviceSummary from './DeviceSummary.js';
-import InspectSheet from './InspectSheet.js';
-import RetireSheet from './RetireSheet.js';
+import { useTasksToDo } from '../../components/records/checks/useTasksToDo.js';
+import DeviceHistory from './components/DeviceHistory.js';
+import DeviceMenuSheet from './components/DeviceMenuSheet.js';
+import DeviceReadings from './components/DeviceReadings.js';
+import DeviceSummary from './components/DeviceSummary.js';
+import InspectSheet from './components/InspectSheet.js';
+import RetireSheet from './components/RetireSheet.js';
 
 const openFaultReport = ({ id, locationText }) =>
   openScreen('NewOrder', {

@@ -4,19 +4,19 @@ import {
 } from '@estatecrew/domain/checks/deviceCommands.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import ChipGroup from '../../components/ChipGroup.js';
-import DateField from '../../components/DateField.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import SelectField from '../../components/SelectField.js';
-import TextField from '../../components/TextField.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import Card from '../../components/ui/Card.js';
+import ChipGroup from '../../components/ui/ChipGroup.js';
+import DateField from '../../components/forms/DateField.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import SelectField from '../../components/forms/SelectField.js';
+import TextField from '../../components/forms/TextField.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useProject } from '../../store/context.js';
-import CheckAssigneeField from '../Checks/CheckAssigneeField.js';
-import { parseNumberText, toNumberText } from '../Checks/formNumbers.js';
-import { useTemplateOptions } from '../Checks/useTemplateOptions.js';
-import { useCategoryOptions } from './deviceOptions.js';
+import CheckAssigneeField from '../../components/records/checks/CheckAssigneeField.js';
+import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
+import { useTemplateOptions } from '../../components/records/checks/useTemplateOptions.js';
+import { useCategoryOptions } from '../../components/records/checks/deviceOptions.js';
 
 const MAX_SUGGESTION_COUNT = 8;
 const PLAIN_FIELDS = [
@@ -35,7 +35,7 @@ function toValues(device, timeZone) {
       PLAIN_FIELDS.map(field => [field, device[field] ?? null]),
     ),
     maintIntervalDays: toNumberText(device.maintIntervalDays),
-    // A refused payload holds a typed date; only the record holds an instant.
+    // A rejected payload holds a typed date; only the record holds an instant.
     lastMaintAt: lastMaintAt?.includes('T')
       ? toLocalDate(lastMaintAt, timeZone)
       : lastMaintAt,

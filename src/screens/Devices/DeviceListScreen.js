@@ -2,17 +2,17 @@ import { devices as deviceEntity } from '@estatecrew/domain/checks/entities.js';
 import { DEVICE_STATUSES } from '@estatecrew/domain/checks/rules.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import ListScreen from '../../components/ListScreen.js';
-import { useListState } from '../../hooks/useListState.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import ListScreen from '../../components/lists/ListScreen.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { openScreen } from '../../navigation/navigate.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
-import DeviceCard from './DeviceCard.js';
-import { useCategoryOptions } from './deviceOptions.js';
-import { isInService, useDeviceTable } from './useDeviceTable.js';
-import { usePrintLabels } from './usePrintLabels.js';
+import DeviceCard from './components/DeviceCard.js';
+import { useCategoryOptions } from '../../components/records/checks/deviceOptions.js';
+import { isInService, useDeviceTable } from './hooks/useDeviceTable.js';
+import { usePrintLabels } from './hooks/usePrintLabels.js';
 
 const renderDevice = ({ item }) => <DeviceCard device={item} />;
 

@@ -1,4 +1,4 @@
-import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
+import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 export default {
   screens: [
@@ -31,12 +31,17 @@ export default {
       position: 40,
     },
   ],
-  orderFields: [{ name: 'device', load: () => import('./DeviceField.js') }],
+  orderFields: [
+    {
+      name: 'device',
+      load: () => import('../../components/records/checks/DeviceField.js'),
+    },
+  ],
   orderLinks: [
     {
       name: 'device',
       position: 10,
-      load: () => import('./OrderDeviceLink.js'),
+      load: () => import('./components/OrderDeviceLink.js'),
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import Row from '../../components/Row.js';
-import Screen from '../../components/Screen.js';
+import Row from '../../components/layout/Row.js';
+import Screen from '../../components/layout/Screen.js';
 import { TILE_SECTIONS } from '../../constants/screens.js';
 import { GAP } from '../../constants/theme.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useContributions } from '../../navigation/areaContext.js';
-import { openScreen } from '../../navigation/navigate.js';
+import { useContributions } from '../../hooks/useContributions.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatWeekdayDate } from '../../utils/dates.js';
 import { formatRoles } from '../../utils/roleNames.js';
-import TileSection from './TileSection.js';
+import TileSection from './components/TileSection.js';
 
 const renderContribution = ({ name, Component }) => <Component key={name} />;
 

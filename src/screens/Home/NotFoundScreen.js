@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import EmptyState from '../../components/EmptyState.js';
-import Screen from '../../components/Screen.js';
-import { openScreen } from '../../navigation/navigate.js';
+import Button from '../../components/ui/Button.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import Screen from '../../components/layout/Screen.js';
+import { openScreen } from '../../utils/navigate.js';
 
 /** Answers a URL that names none of the member's screens. */
 export default function NotFoundScreen() {

@@ -1,5 +1,5 @@
 import HomeScreen from './HomeScreen.js';
-import SetupCard from './SetupCard.js';
+import SetupCard from './components/SetupCard.js';
 
 export default {
   screens: [

@@ -2,14 +2,14 @@ import { AUDIT_TOPICS, auditEntries } from '@estatecrew/domain/core/audit.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import LoadState from '../../components/LoadState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
-import { useHistoryPages } from '../../hooks/useHistoryPages.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import LoadState from '../../components/layout/LoadState.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Screen from '../../components/layout/Screen.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
+import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import AuditEntryCard from './AuditEntryCard.js';
+import AuditEntryCard from './components/AuditEntryCard.js';
 
 const TOPICS = Object.keys(AUDIT_TOPICS);
 

@@ -1,17 +1,17 @@
 import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Screen from '../../components/Screen.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import Screen from '../../components/layout/Screen.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { GAP } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import ColumnsCard from './ColumnsCard.js';
-import FileCard from './FileCard.js';
-import ImportActions from './ImportActions.js';
-import ImportIntroduction from './ImportIntroduction.js';
-import ImportResult from './ImportResult.js';
-import PreviewCard from './PreviewCard.js';
-import { useImport } from './useImport.js';
+import ColumnsCard from './components/ColumnsCard.js';
+import FileCard from './components/FileCard.js';
+import ImportActions from './components/ImportActions.js';
+import ImportIntroduction from './components/ImportIntroduction.js';
+import ImportResult from './components/ImportResult.js';
+import PreviewCard from './components/PreviewCard.js';
+import { useImport } from './hooks/useImport.js';
 
 export default function ImportScreen({ route, navigation }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import RecordLoader from '../../components/RecordLoader.js';
-import EditOrderForm from './EditOrderForm.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
+import EditOrderForm from './components/EditOrderForm.js';
 
 export default function EditOrderScreen({ route: { params } }) {
   const { t } = useTranslation();

@@ -7,17 +7,17 @@ import {
   PRIORITIES,
 } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
-import AssigneeField from '../../components/AssigneeField.js';
-import PhotoField from '../../components/PhotoField.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useRefusedItem } from '../../hooks/useRefusedItem.js';
-import { goBack } from '../../navigation/navigate.js';
+import AssigneeField from '../../components/forms/AssigneeField.js';
+import PhotoField from '../../components/photos/PhotoField.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import { useForm } from '../../hooks/forms/useForm.js';
+import { useRejectedItem } from '../../hooks/forms/useRejectedItem.js';
+import { goBack } from '../../utils/navigate.js';
 import { useMember, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import OrderFields from './OrderFields.js';
-import SameLocationOrders from './SameLocationOrders.js';
-import { useOrderAssignees } from './useOrderAssignees.js';
+import OrderFields from './components/OrderFields.js';
+import SameLocationOrders from './components/SameLocationOrders.js';
+import { useOrderAssignees } from './hooks/useOrderAssignees.js';
 
 const LINK_PARAMETERS = [
   'deviceId',
@@ -37,20 +37,20 @@ const PREFILL_PARAMETERS = [
   ...LINK_PARAMETERS,
 ];
 
-/** The parameters prefill the form, or `localId` names a refused new order to edit and resend. */
+/** The parameters prefill the form, or `localId` names a rejected new order to edit and resend. */
 export default function NewOrderScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const member = useMember();
-  const refusedItem = useRefusedItem(params.localId);
+  const rejectedItem = useRejectedItem(params.localId);
   const form = useForm({
     // Each linked record has its own draft, so that a prefilled form never shows another's.
     draftKey:
-      !refusedItem &&
+      !rejectedItem &&
       ['newOrder', ...LINK_PARAMETERS.flatMap(name => params[name] ?? [])].join(
         ':',
       ),
-    initialValues: refusedItem?.payload ?? {
+    initialValues: rejectedItem?.payload ?? {
       ...Object.fromEntries(
         PREFILL_PARAMETERS.map(name => [name, params[name] ?? null]),
       ),
@@ -65,8 +65,8 @@ export default function NewOrderScreen({ route: { params = {} } }) {
     toPayload: values =>
       canAssignOrder(values, member) ? values : { ...values, assigneeId: null },
     async onSubmit(payload) {
-      await (refusedItem
-        ? workspace.resend(refusedItem.localId, payload)
+      await (rejectedItem
+        ? workspace.resend(rejectedItem.localId, payload)
         : workspace.dispatch(createOrder, { payload }));
       showToast(t('orders.confirmations.create'));
       goBack();

@@ -1,4 +1,4 @@
-import OrderDetail from './OrderDetail.js';
+import OrderDetail from './components/OrderDetail.js';
 
 export default function OrderDetailScreen({ route }) {
   return <OrderDetail id={route.params.id} />;

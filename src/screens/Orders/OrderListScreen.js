@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ListScreen from '../../components/ListScreen.js';
+import ListScreen from '../../components/lists/ListScreen.js';
 import { CONTENT_WIDTHS } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { openScreen } from '../../navigation/navigate.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
-import EmptyOrderList from './EmptyOrderList.js';
-import OrderCard from './OrderCard.js';
-import OrderDetail from './OrderDetail.js';
-import { useOrderBulkActions } from './useOrderBulkActions.js';
-import { useOrderColumns } from './useOrderColumns.js';
-import { useOrderList } from './useOrderList.js';
+import EmptyOrderList from './components/EmptyOrderList.js';
+import OrderCard from '../../components/records/orders/OrderCard.js';
+import OrderDetail from './components/OrderDetail.js';
+import { useOrderBulkActions } from './hooks/useOrderBulkActions.js';
+import { useOrderColumns } from './hooks/useOrderColumns.js';
+import { useOrderList } from './hooks/useOrderList.js';
 
 const renderOrder = ({ item }) => <OrderCard order={item} />;
 

@@ -1,14 +1,14 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { ORDER_VIEWS } from '@estatecrew/domain/orders/views.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import EmptyState from '../../components/EmptyState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import { openScreen } from '../../navigation/navigate.js';
+import Button from '../../components/ui/Button.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Screen from '../../components/layout/Screen.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useMember } from '../../store/context.js';
-import OrderCard from './OrderCard.js';
-import { useOrderView } from './useOrderView.js';
+import OrderCard from '../../components/records/orders/OrderCard.js';
+import { useOrderView } from './hooks/useOrderView.js';
 
 /** The orders behind a Home counter. */
 export default function OrderViewScreen({ route: { params } }) {

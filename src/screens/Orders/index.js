@@ -1,9 +1,9 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
-import { listDeadlines } from './deadlines.js';
-import OrderCounter from './OrderCounter.js';
-import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
-import WaitingOrdersCard from './WaitingOrdersCard.js';
+import { listDeadlines } from './utils/deadlines.js';
+import OrderCounter from './components/OrderCounter.js';
+import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+import WaitingOrdersCard from './components/WaitingOrdersCard.js';
 
 const countOpenWork = (records, userId) =>
   runQuery(
@@ -66,7 +66,12 @@ export default {
   homeCards: [
     { name: 'waitingOrders', position: 90, Component: WaitingOrdersCard },
   ],
-  effects: [{ name: 'orderSheets', load: () => import('./OrderSheetHost.js') }],
+  effects: [
+    {
+      name: 'orderSheets',
+      load: () => import('./components/OrderSheetHost.js'),
+    },
+  ],
   queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
   openWork: [{ labelKey: 'orders.openWork', countOpenWork }],

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import RecordLoader from '../../components/RecordLoader.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
 import { useAppStore, useMember, useRecord } from '../../store/context.js';
 import { selectOwnRun } from '../../store/patrolSelectors.js';
-import ActiveRun from './ActiveRun.js';
-import RunReport from './RunReport.js';
+import ActiveRun from './components/ActiveRun.js';
+import RunReport from './components/RunReport.js';
 
 export default function PatrolRunScreen({ route: { params } }) {
   const { t } = useTranslation();

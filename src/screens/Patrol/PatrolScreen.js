@@ -1,9 +1,9 @@
 import { patrolRuns } from '@estatecrew/domain/patrol/entities.js';
 import { useTranslation } from 'react-i18next';
-import { useListState } from '../../hooks/useListState.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useProject } from '../../store/context.js';
-import RunHistory from './RunHistory.js';
-import TodaysRuns from './TodaysRuns.js';
+import RunHistory from './components/RunHistory.js';
+import TodaysRuns from './components/TodaysRuns.js';
 
 const TAB_COMPONENTS = { today: TodaysRuns, history: RunHistory };
 const TABS = Object.keys(TAB_COMPONENTS);

@@ -7,25 +7,25 @@ import {
 } from '@estatecrew/domain/patrol/routeCommands.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import ConfirmSheet from '../../components/ConfirmSheet.js';
-import Note from '../../components/Note.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import RecordLoader from '../../components/RecordLoader.js';
-import SelectField from '../../components/SelectField.js';
-import TextField from '../../components/TextField.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useAssigneeOptions } from '../../hooks/useAssigneeOptions.js';
-import { useForm } from '../../hooks/useForm.js';
-import { useRefusedItem } from '../../hooks/useRefusedItem.js';
-import { goBack } from '../../navigation/navigate.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import ConfirmSheet from '../../components/sheets/ConfirmSheet.js';
+import Note from '../../components/ui/Note.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
+import SelectField from '../../components/forms/SelectField.js';
+import TextField from '../../components/forms/TextField.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import { useAssigneeOptions } from '../../hooks/forms/useAssigneeOptions.js';
+import { useForm } from '../../hooks/forms/useForm.js';
+import { useRejectedItem } from '../../hooks/forms/useRejectedItem.js';
+import { goBack } from '../../utils/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { pickChangedFields } from '../../utils/changedFields.js';
-import CheckpointsField from './CheckpointsField.js';
-import RouteLabels from './RouteLabels.js';
+import CheckpointsField from './components/CheckpointsField.js';
+import RouteLabels from './components/RouteLabels.js';
 
 const EMPTY_ROUTE = { name: '', checkpoints: [], times: [], guardIds: [] };
 
@@ -48,7 +48,7 @@ function parseTimes(text) {
   return times;
 }
 
-function RouteForm({ route, refusedItem }) {
+function RouteForm({ route, rejectedItem }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const guardOptions = useAssigneeOptions({
@@ -58,9 +58,9 @@ function RouteForm({ route, refusedItem }) {
   const [isArchiving, setIsArchiving] = useState(false);
   const savedText = JSON.stringify(toValues(route ?? EMPTY_ROUTE));
   const form = useForm({
-    draftKey: !refusedItem && `route:${route?.id ?? 'new'}`,
+    draftKey: !rejectedItem && `route:${route?.id ?? 'new'}`,
     initialValues: {
-      ...toValues({ ...EMPTY_ROUTE, ...route, ...refusedItem?.payload }),
+      ...toValues({ ...EMPTY_ROUTE, ...route, ...rejectedItem?.payload }),
       base: { route, savedText },
     },
     toPayload: values => ({
@@ -77,8 +77,8 @@ function RouteForm({ route, refusedItem }) {
             times: base.route.times,
           })
         : fields;
-      await (refusedItem
-        ? workspace.resend(refusedItem.localId, payload)
+      await (rejectedItem
+        ? workspace.resend(rejectedItem.localId, payload)
         : workspace.dispatch(route ? editRoute : createRoute, {
             recordId: route?.id,
             // Replacing a label raises the version without changing a field of this form.
@@ -153,17 +153,17 @@ function RouteForm({ route, refusedItem }) {
   );
 }
 
-/** Edits the route `id`, or a new one. `localId` names a refused save to edit and resend. */
+/** Edits the route `id`, or a new one. `localId` names a rejected save to edit and resend. */
 export default function RouteEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const refusedItem = useRefusedItem(params.localId);
+  const rejectedItem = useRejectedItem(params.localId);
   return (
     <RecordLoader
       entity="routes"
       id={params.id}
       title={t('screens.RouteEditor')}
     >
-      {route => <RouteForm route={route} refusedItem={refusedItem} />}
+      {route => <RouteForm route={route} rejectedItem={rejectedItem} />}
     </RecordLoader>
   );
 }

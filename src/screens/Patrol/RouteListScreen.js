@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
-import Badge from '../../components/Badge.js';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import EmptyState from '../../components/EmptyState.js';
-import InfoRow from '../../components/InfoRow.js';
-import ListRow from '../../components/ListRow.js';
-import RecordList from '../../components/RecordList.js';
-import Row from '../../components/Row.js';
-import Screen from '../../components/Screen.js';
+import AppText from '../../components/ui/AppText.js';
+import Badge from '../../components/ui/Badge.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import InfoRow from '../../components/ui/InfoRow.js';
+import ListRow from '../../components/lists/ListRow.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Row from '../../components/layout/Row.js';
+import Screen from '../../components/layout/Screen.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { openRecord, openScreen } from '../../navigation/navigate.js';
+import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
 import { formatList } from '../../utils/text.js';
-import GuardNames from './GuardNames.js';
-import { usePrintLabels } from './usePrintLabels.js';
+import GuardNames from '../../components/records/patrol/GuardNames.js';
+import { usePrintLabels } from './hooks/usePrintLabels.js';
 
 function RouteCard({ route }) {
   const { t } = useTranslation();

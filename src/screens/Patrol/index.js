@@ -1,8 +1,8 @@
 import { needsSupervision } from '@estatecrew/domain/patrol/rules.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { listDeadlines } from './deadlines.js';
-import PatrolCounter from './PatrolCounter.js';
-import { QUEUE_DESCRIPTIONS } from './queueDescriptions.js';
+import { listDeadlines } from './utils/deadlines.js';
+import PatrolCounter from './components/PatrolCounter.js';
+import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const GUARDS = ['security'];
 const MANAGERS = ['manager'];
@@ -79,14 +79,14 @@ export default {
       name: 'activeRun',
       position: -10,
       roles: GUARDS,
-      load: () => import('./ActiveRunCard.js'),
+      load: () => import('./components/ActiveRunCard.js'),
     },
   ],
   effects: [
     {
       name: 'patrolTracking',
       roles: GUARDS,
-      load: () => import('./PatrolTracking.js'),
+      load: () => import('./components/PatrolTracking.js'),
     },
   ],
   supervisionSections: [
@@ -94,10 +94,12 @@ export default {
       name: 'patrols',
       titleKey: 'patrol.supervision',
       useItems: useSupervisedRuns,
-      load: () => import('./RunCard.js'),
+      load: () => import('../../components/records/patrol/RunCard.js'),
     },
   ],
-  orderLinks: [{ name: 'patrolRun', load: () => import('./OrderRunLink.js') }],
+  orderLinks: [
+    { name: 'patrolRun', load: () => import('./components/OrderRunLink.js') },
+  ],
   queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
   openWork: [{ labelKey: 'routes.openWork', countOpenWork }],

@@ -2,10 +2,16 @@ import { Platform } from 'react-native';
 
 export default {
   effects: [
-    { name: 'notifications', load: () => import('./NotificationEffect.js') },
+    {
+      name: 'notifications',
+      load: () => import('./components/NotificationEffect.js'),
+    },
   ],
   profileSections: [
-    { name: 'permissions', load: () => import('./PermissionsCard.js') },
+    {
+      name: 'permissions',
+      load: () => import('./components/PermissionsCard.js'),
+    },
   ],
   // A browser notifies only while its page is open, so there the offer stays on Profile.
   homeCards:
@@ -15,7 +21,7 @@ export default {
           {
             name: 'notificationOffer',
             position: 0,
-            load: () => import('./NotificationOfferCard.js'),
+            load: () => import('./components/NotificationOfferCard.js'),
           },
         ],
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import Screen from '../../components/Screen.js';
-import PrivacyNotice from './PrivacyNotice.js';
+import Screen from '../../components/layout/Screen.js';
+import PrivacyNotice from '../../components/account/PrivacyNotice.js';
 
 export default function PrivacyScreen() {
   const { t } = useTranslation();

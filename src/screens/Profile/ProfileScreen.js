@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import IconButton from '../../components/IconButton.js';
-import ListRow from '../../components/ListRow.js';
-import Screen from '../../components/Screen.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useContributions } from '../../navigation/areaContext.js';
-import { openScreen } from '../../navigation/navigate.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import IconButton from '../../components/ui/IconButton.js';
+import ListRow from '../../components/lists/ListRow.js';
+import Screen from '../../components/layout/Screen.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import { useContributions } from '../../hooks/useContributions.js';
+import { openScreen } from '../../utils/navigate.js';
 import {
   useAppStore,
   useMember,
@@ -16,9 +16,9 @@ import {
 } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { formatDateTime } from '../../utils/dates.js';
-import MemberSummary from '../Staff/MemberSummary.js';
-import AccountCard from './AccountCard.js';
-import EditProfileSheet from './EditProfileSheet.js';
+import MemberSummary from '../../components/account/MemberSummary.js';
+import AccountCard from '../../components/account/AccountCard.js';
+import EditProfileSheet from './components/EditProfileSheet.js';
 
 function LastSyncRow() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import Screen from '../../components/Screen.js';
-import { openScreen } from '../../navigation/navigate.js';
+import Button from '../../components/ui/Button.js';
+import Screen from '../../components/layout/Screen.js';
+import { openScreen } from '../../utils/navigate.js';
 import { useMember, useStoreApi } from '../../store/context.js';
-import ProjectList from './ProjectList.js';
+import ProjectList from '../../components/account/ProjectList.js';
 
 export default function ProjectsScreen() {
   const { t } = useTranslation();

@@ -11,11 +11,6 @@ export default {
       load: () => import('./ProjectsScreen.js'),
     },
     {
-      name: 'AddProject',
-      path: 'projects/new',
-      load: () => import('../Auth/AddProjectScreen.js'),
-    },
-    {
       name: 'Privacy',
       path: 'privacy',
       load: () => import('./PrivacyScreen.js'),

@@ -4,14 +4,14 @@ import {
   reminders,
 } from '@estatecrew/domain/reminders/reminders.js';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
-import { useAction } from '../../hooks/useAction.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Screen from '../../components/layout/Screen.js';
+import { useAction } from '../../hooks/forms/useAction.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useWorkspace } from '../../store/context.js';
-import ReminderCard from './ReminderCard.js';
-import { useUnreadReminders } from './useUnreadReminders.js';
+import ReminderCard from './components/ReminderCard.js';
+import { useUnreadReminders } from './hooks/useUnreadReminders.js';
 
 const renderReminder = ({ item }) => <ReminderCard reminder={item} />;
 

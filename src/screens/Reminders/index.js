@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useUnreadReminders } from './useUnreadReminders.js';
+import { useUnreadReminders } from './hooks/useUnreadReminders.js';
 
 const useBadgeCount = () => useUnreadReminders().length;
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import LoadState from '../../components/LoadState.js';
-import Screen from '../../components/Screen.js';
+import LoadState from '../../components/layout/LoadState.js';
+import Screen from '../../components/layout/Screen.js';
 import { useAppStore } from '../../store/context.js';
-import FigureRecordList from './FigureRecordList.js';
-import { listPanelRows } from './panelRows.js';
-import { formatPeriod } from './reportText.js';
-import { findSectionName } from './sections.js';
-import { usePeriod } from './usePeriod.js';
-import { useReports } from './useReports.js';
+import FigureRecordList from './components/FigureRecordList.js';
+import { listPanelRows } from './utils/panelRows.js';
+import { formatPeriod } from './utils/reportText.js';
+import { findSectionName } from './utils/sections.js';
+import { usePeriod } from './hooks/usePeriod.js';
+import { useReports } from './hooks/useReports.js';
 
 const NOT_FOUND = { code: 'not_found' };
 

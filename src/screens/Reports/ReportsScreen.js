@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
-import LoadState from '../../components/LoadState.js';
-import Note from '../../components/Note.js';
-import Row from '../../components/Row.js';
-import Screen from '../../components/Screen.js';
-import SegmentedTabs from '../../components/SegmentedTabs.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import LoadState from '../../components/layout/LoadState.js';
+import Note from '../../components/ui/Note.js';
+import Row from '../../components/layout/Row.js';
+import Screen from '../../components/layout/Screen.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
-import PeriodPicker from './PeriodPicker.js';
-import PrintSheet from './PrintSheet.js';
-import ReportSection from './ReportSection.js';
-import { formatPeriod } from './reportText.js';
-import { listReportNames, SECTION_NAMES } from './sections.js';
-import { usePeriod } from './usePeriod.js';
-import { useReports } from './useReports.js';
+import PeriodPicker from './components/PeriodPicker.js';
+import PrintSheet from './components/PrintSheet.js';
+import ReportSection from './components/ReportSection.js';
+import { formatPeriod } from './utils/reportText.js';
+import { listReportNames, SECTION_NAMES } from './utils/sections.js';
+import { usePeriod } from './hooks/usePeriod.js';
+import { useReports } from './hooks/useReports.js';
 
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();

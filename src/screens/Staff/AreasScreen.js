@@ -1,17 +1,17 @@
 import { createArea, updateArea } from '@estatecrew/domain/projects/areas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import EmptyState from '../../components/EmptyState.js';
-import FormSheet from '../../components/FormSheet.js';
-import IconButton from '../../components/IconButton.js';
-import ListRow from '../../components/ListRow.js';
-import RecordList from '../../components/RecordList.js';
-import Row from '../../components/Row.js';
-import Screen from '../../components/Screen.js';
-import TextField from '../../components/TextField.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useForm } from '../../hooks/useForm.js';
+import Card from '../../components/ui/Card.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import FormSheet from '../../components/sheets/FormSheet.js';
+import IconButton from '../../components/ui/IconButton.js';
+import ListRow from '../../components/lists/ListRow.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Row from '../../components/layout/Row.js';
+import Screen from '../../components/layout/Screen.js';
+import TextField from '../../components/forms/TextField.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 

@@ -1,15 +1,15 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import InfoRow from '../../components/InfoRow.js';
-import LoadState from '../../components/LoadState.js';
-import Screen from '../../components/Screen.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import InfoRow from '../../components/ui/InfoRow.js';
+import LoadState from '../../components/layout/LoadState.js';
+import Screen from '../../components/layout/Screen.js';
 import { useMember, useProject, useRecord } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { callPhone } from '../../utils/phoneCalls.js';
-import MemberActions from './MemberActions.js';
-import MemberSummary from './MemberSummary.js';
+import MemberActions from './components/MemberActions.js';
+import MemberSummary from '../../components/account/MemberSummary.js';
 
 export default function MemberDetailScreen({ route }) {
   const { t } = useTranslation();

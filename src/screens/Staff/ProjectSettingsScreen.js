@@ -1,18 +1,18 @@
 import { updateProject } from '@estatecrew/domain/projects/settings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
-import ChipField from '../../components/ChipField.js';
-import ConnectionNote from '../../components/ConnectionNote.js';
-import RecordFormScreen from '../../components/RecordFormScreen.js';
-import TextField from '../../components/TextField.js';
-import { useForm } from '../../hooks/useForm.js';
-import { goBack } from '../../navigation/navigate.js';
+import Card from '../../components/ui/Card.js';
+import ChipField from '../../components/forms/ChipField.js';
+import ConnectionNote from '../../components/layout/ConnectionNote.js';
+import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import TextField from '../../components/forms/TextField.js';
+import { useForm } from '../../hooks/forms/useForm.js';
+import { goBack } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import CommunityFields from './CommunityFields.js';
-import RegionFields from './RegionFields.js';
-import { useServerEdit } from './useServerEdit.js';
+import CommunityFields from '../../components/account/CommunityFields.js';
+import RegionFields from '../../components/account/RegionFields.js';
+import { useServerEdit } from './hooks/useServerEdit.js';
 
 /** The settings that the user has changed, so that saving after a conflict keeps the other manager's changes. */
 function listChanges(project, values) {

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import JoinRequestsCard from './JoinRequestsCard.js';
+import JoinRequestsCard from './components/JoinRequestsCard.js';
 
 const MANAGERS = ['manager'];
 

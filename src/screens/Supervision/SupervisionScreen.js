@@ -1,14 +1,14 @@
 import { orders } from '@estatecrew/domain/orders/entity.js';
 import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText.js';
-import EmptyState from '../../components/EmptyState.js';
-import RecordList from '../../components/RecordList.js';
-import Screen from '../../components/Screen.js';
+import AppText from '../../components/ui/AppText.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import RecordList from '../../components/lists/RecordList.js';
+import Screen from '../../components/layout/Screen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import OrderCard from '../Orders/OrderCard.js';
-import { useSupervisionSections } from './useSupervisionSections.js';
+import OrderCard from '../../components/records/orders/OrderCard.js';
+import { useSupervisionSections } from './hooks/useSupervisionSections.js';
 
 const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
 

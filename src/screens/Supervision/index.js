@@ -12,7 +12,7 @@ export default {
       name: 'supervision',
       position: 95,
       roles: ['manager'],
-      load: () => import('./SupervisionCard.js'),
+      load: () => import('./components/SupervisionCard.js'),
     },
   ],
   tiles: [

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
-import EmptyState from '../../components/EmptyState.js';
-import Note from '../../components/Note.js';
-import Screen from '../../components/Screen.js';
+import Button from '../../components/ui/Button.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import Note from '../../components/ui/Note.js';
+import Screen from '../../components/layout/Screen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useAppStore, useProject } from '../../store/context.js';
 import { formatRecentTime } from '../../utils/dates.js';
 import { describeError } from '../../utils/errorText.js';
-import QueueItemList from './QueueItemList.js';
+import QueueItemList from '../../components/records/queue/QueueItemList.js';
 
 export default function UnsyncedScreen() {
   const { t } = useTranslation();

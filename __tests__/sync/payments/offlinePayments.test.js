@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { after, before, describe, it } from 'node:test';
+import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
+import {
+  listHandoverEntries,
+  sumByMethod,
+} from '@estatecrew/domain/payments/handovers.js';
+import { reversePayment } from '@estatecrew/domain/payments/payments.js';
+import {
+  planPayments,
+  recordPayment,
+} from '@estatecrew/domain/payments/recordPayment.js';
+import { expect } from 'expect';
+import { selectUnsyncedCount } from '../../../src/store/selectors.js';
+import { editTestMember } from '../../support/modules/accounts.js';
+import { createTestBill, sendPayment } from '../../support/modules/fees.js';
+import { createTestPhone } from '../../support/phone.js';
+import { startTestServer } from '../../support/server.js';
+
+const SERVER_ERROR = {
+  status: 500,
+  data: { error: { code: 'internal_error' } },
+};
+
+const takeCash = (phone, amountCents) =>
+  phone.getState().workspace.dispatchAll(
+    planPayments(phone.listRecords('bills'), randomUUID(), {
+      amountCents,
+      method: 'cash',
+    }).map(options => ({ command: recordPayment, ...options })),
+  );
+
+const getCashCents = phone =>
+  sumByMethod(
+    listHandoverEntries(
+      phone.listRecords('payments'),
+      phone.listRecords('paymentExceptions'),
+    ),
+  ).cash;
+
+describe('offline payments', () => {
+  let server;
+  before(async () => {
+    server = await startTestServer();
+  });
+  after(() => server.close());
+
+  it('settles the oldest bills first, and escalates only the rejected share', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    const { unitId } = await createTestBill(manager, { period: '2027-03' });
+    await createTestBill(manager, { unitId, period: '2027-01' });
+    const voidedBill = await createTestBill(manager, {
+      unitId,
+      period: '2027-02',
+    });
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 120000);
+    await phone.restart();
+    expect(selectUnsyncedCount(phone.getState())).toBe(1);
+    expect(getCashCents(phone)).toBe(120000);
+
+    await manager.post(`/bills/${voidedBill.id}/void`, {
+      version: 1,
+      reason: 'Waived',
+    });
+    await phone.synchronize();
+    expect(await manager.get('/bills')).toMatchObject([
+      { paidCents: 20000 },
+      { paidCents: 0 },
+      { paidCents: 50000 },
+    ]);
+    expect(await manager.get('/payment-exceptions')).toMatchObject([
+      { amountCents: 50000, reason: 'bill-void' },
+    ]);
+    expect(getCashCents(phone)).toBe(120000);
+  });
+
+  it('counts a payment once while its response is lost', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    await createTestBill(manager);
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 100);
+    for (const losesResponse of [true, false]) {
+      phone.intercept = async ({ method }, send) => {
+        const response = await send();
+        return losesResponse && method === 'post' ? SERVER_ERROR : response;
+      };
+      await phone.synchronize();
+      expect(phone.listRecords('bills')).toMatchObject([{ paidCents: 100 }]);
+      expect(getCashCents(phone)).toBe(100);
+    }
+    expect(await manager.get('/payments')).toMatchObject([
+      { receiptNo: 'R000001' },
+    ]);
+  });
+
+  it('keeps counting unsent cash after a pull shows its bill as paid', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    const bill = await createTestBill(manager);
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 30000);
+    await sendPayment(manager, bill, 50000, { method: 'other' });
+    phone.intercept = async ({ method }, send) =>
+      method === 'post' ? SERVER_ERROR : send();
+    await phone.synchronize();
+    expect(phone.listRecords('bills')).toMatchObject([{ status: 'paid' }]);
+    expect(getCashCents(phone)).toBe(30000);
+  });
+
+  it("passes a removed clerk's queued cash to the manager", async () => {
+    const { manager, clerk } = await server.createCommunity();
+    await createTestBill(manager);
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 20000);
+    await takeCash(phone, 30000);
+    await editTestMember(manager, clerk, { status: 'removed' });
+    await phone.synchronize();
+
+    expect(phone.listRecords('bills')).toEqual([]);
+    expect(await manager.get('/bills')).toMatchObject([{ paidCents: 0 }]);
+    expect(
+      await manager.post('/handovers', {
+        collectorId: clerk.id,
+        countedCents: 50000,
+      }),
+    ).toMatchObject({ entryCount: 2, differenceCents: 0 });
+  });
+
+  it('counts and reverses an old payment whose bill has left the cache', async () => {
+    const { manager } = await server.createCommunity();
+    const occurredAt = addMilliseconds(server.clock.getNow(), -90 * DAY_MS);
+    const bill = await createTestBill(manager, {
+      occurredAt,
+      period: occurredAt.slice(0, 7),
+    });
+    const { body } = await sendPayment(manager, bill, 50000, { occurredAt });
+    const phone = await createTestPhone(server).signIn(manager);
+    expect(phone.listRecords('bills')).toEqual([]);
+    expect(getCashCents(phone)).toBe(50000);
+
+    await phone.dispatch(reversePayment, {
+      recordId: body.data.id,
+      payload: { reason: 'Mistake' },
+    });
+    expect(getCashCents(phone)).toBe(0);
+    await phone.synchronize();
+    expect(phone.listRecords('bills')).toMatchObject([{ status: 'unpaid' }]);
+    expect(getCashCents(phone)).toBe(0);
+  });
+});

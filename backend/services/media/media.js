@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import {
+  addMilliseconds,
+  DAY_MS,
+  getElapsedMs,
+} from '@estatecrew/domain/core/time.js';
+import AsyncLock from 'async-lock';
+import { encodeSizes, IMAGE_SIZES } from './images.js';
+import { canReadMedia } from './mediaAccess.js';
+import { getRecord } from '../sync/reads.js';
+
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const DEFAULT_DAILY_UPLOAD_QUOTA = 1000;
+const UNATTACHED_RETENTION_MS = 60 * DAY_MS;
+
+// Each upload has its own `fileId`, so no concurrent upload or deletion of its key touches its files.
+export const getFileName = ({ projectId, fileId }, size) =>
+  `${projectId}/${fileId.slice(0, 2)}/${fileId}.${size}.jpg`;
+
+/** Files are written before their row and deleted after it, so a row always has its files. */
+export function createMediaService({
+  models,
+  mediaStore,
+  transactions,
+  clock,
+  config,
+}) {
+  const uploaderQueues = new AsyncLock({ maxPending: Infinity });
+
+  const deleteFiles = media =>
+    Promise.all(
+      IMAGE_SIZES.map(size => mediaStore.deleteFile(getFileName(media, size))),
+    );
+
+  // The status is 429 because the app keeps the photo queued and retries it.
+  async function assertQuota(uploaderId) {
+    const quota = config.dailyUploadQuota ?? DEFAULT_DAILY_UPLOAD_QUOTA;
+    const windowStart = addMilliseconds(clock.getNow(), -DAY_MS);
+    const uploads = await models.find('media', {
+      filter: { uploaderId, createdAt: { gt: windowStart } },
+      sort: ['createdAt'],
+      isDescending: true,
+      limit: quota,
+    });
+    if (uploads.length === quota) {
+      const delayMs = getElapsedMs(windowStart, uploads.at(-1).createdAt);
+      throw new DomainError(
+        'upload_quota_exceeded',
+        `the account has uploaded ${quota} images in 24 hours`,
+        { details: { quota, retryAfterSeconds: Math.ceil(delayMs / 1000) } },
+      );
+    }
+  }
+
+  /** Returns the media `key`, which a concurrent upload may have inserted first. */
+  async function insertImage({ id: uploaderId, projectId }, key, bytes) {
+    await assertQuota(uploaderId);
+    const images = await encodeSizes(bytes);
+    const upload = {
+      id: key,
+      projectId,
+      uploaderId,
+      fileId: randomUUID(),
+      byteCount: images.full.length,
+      attachments: [],
+    };
+    try {
+      for (const size of IMAGE_SIZES) {
+        await mediaStore.writeFile(getFileName(upload, size), images[size]);
+      }
+    } catch (error) {
+      await deleteFiles(upload);
+      throw error;
+    }
+    // If this rejects, the row may still have been committed, so the files stay.
+    const media = await transactions.runOperation(
+      { projectId },
+      function* insertMedia({ records }) {
+        return (
+          (yield* records.get('media', key)) ?? records.insert('media', upload)
+        );
+      },
+    );
+    if (media.fileId !== upload.fileId) {
+      await deleteFiles(upload);
+    }
+    return media;
+  }
+
+  /** Stores the image as `key`. The uploader's repeat of an upload changes nothing. */
+  const storeImage = (member, key, bytes) =>
+    uploaderQueues.acquire(member.id, async () => {
+      const media =
+        (await getRecord(models, member.projectId, 'media', key)) ??
+        (await insertImage(member, key, bytes));
+      if (media.uploaderId !== member.id) {
+        throw new DomainError(
+          'duplicate',
+          `media ${key} belongs to another uploader`,
+        );
+      }
+    });
+
+  async function readImage(member, key, size) {
+    const media = await getRecord(models, member.projectId, 'media', key);
+    if (!media || !(await canReadMedia(models, member, media))) {
+      throw new DomainError('not_found', `media has no visible record ${key}`);
+    }
+    return mediaStore.readFile(getFileName(media, size));
+  }
+
+  /** Deletes the project's media that no record has referred to for UNATTACHED_RETENTION_MS. */
+  async function deleteUnattachedMedia(projectId) {
+    const cutoff = addMilliseconds(clock.getNow(), -UNATTACHED_RETENTION_MS);
+    const deleted = await models.withProjectLock(projectId, async locked => {
+      const rows = await locked.delete('media', {
+        projectId,
+        closedAt: { lt: cutoff },
+      });
+      if (rows.length > 0) {
+        // A command that has already read one of these rows now fails its commit, and runs again.
+        const { sequence } = await locked.readAccess({ projectId });
+        await locked.update(
+          'projectSequences',
+          { projectId },
+          { changeSeq: sequence.changeSeq + 1 },
+        );
+      }
+      return rows;
+    });
+    for (const media of deleted) {
+      await deleteFiles(media);
+    }
+  }
+
+  return { storeImage, readImage, deleteUnattachedMedia };
+}

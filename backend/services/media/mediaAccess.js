@@ -1,0 +1,70 @@
+import { canRead } from '@estatecrew/domain/core/entity.js';
+import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import { entities } from '@estatecrew/domain/registry.js';
+import { findRecords, getRecord } from '../sync/reads.js';
+
+export async function canReadMedia(models, member, media) {
+  if (media.uploaderId === member.id) {
+    return true;
+  }
+  for (const { entity, id } of media.attachments) {
+    const record = await getRecord(models, member.projectId, entity, id);
+    if (record && canRead(entities[entity], record, member)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+function listAttachmentEdits({ entity, record, previous }) {
+  const currentKeys = new Set(entities[entity].getMediaKeys(record));
+  const previousKeys = new Set(
+    previous ? entities[entity].getMediaKeys(previous) : [],
+  );
+  return [...new Set([...currentKeys, ...previousKeys])]
+    .filter(key => key && currentKeys.has(key) !== previousKeys.has(key))
+    .map(key => ({
+      key,
+      entity,
+      id: record.id,
+      isAdded: currentKeys.has(key),
+    }));
+}
+
+/** Returns the changes to media that follow from `changes`. `member` attaches only what they may read. */
+export async function attachMedia(models, member, changes) {
+  const edits = changes.flatMap(listAttachmentEdits);
+  if (edits.length === 0) {
+    return [];
+  }
+  const stored = await findRecords(models, member.projectId, 'media', {
+    filter: { id: { in: edits.map(({ key }) => key) } },
+  });
+  const mediaChanges = new Map(
+    stored.map(previous => [
+      previous.id,
+      { entity: 'media', previous, record: { ...previous } },
+    ]),
+  );
+  for (const { key, entity, id, isAdded } of edits) {
+    const change = mediaChanges.get(key);
+    if (
+      !change ||
+      (isAdded && !(await canReadMedia(models, member, change.previous)))
+    ) {
+      throw createFieldError(
+        'media_not_found',
+        'photoKeys',
+        `media ${key} is not in this project`,
+      );
+    }
+    const { record } = change;
+    const others = record.attachments.filter(
+      item => item.entity !== entity || item.id !== id,
+    );
+    record.attachments = isAdded ? [...others, { entity, id }] : others;
+    record.updatedAt = changes[0].record.updatedAt;
+    record.closedAt = entities.media.getClosedAt(record);
+  }
+  return [...mediaChanges.values()];
+}

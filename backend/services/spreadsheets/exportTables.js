@@ -1,0 +1,134 @@
+// A table is `{ name, currency, columns: [{ title, type }], pages }`. `pages` yields lists of
+// rows, whose cells are null or text: `1200.50`, `2027-01-07` or `2027-01-07 09:30`.
+import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import { toLocalDateTime } from '@estatecrew/domain/core/time.js';
+import { formatDecimal } from '@estatecrew/domain/money/money.js';
+import { importers } from '@estatecrew/domain/imports/importers.js';
+import { translateTerm } from '@estatecrew/domain/imports/terms.js';
+import { findRecords } from '../sync/reads.js';
+import { EXPORT_COLUMNS } from './columns.js';
+import { SHEET_NAMES, TITLES } from './terms.js';
+
+const PAGE_ROW_COUNT = 500;
+
+const FORMATTERS = {
+  text: text => text,
+  number: String,
+  money: (cents, { currency }) => formatDecimal(cents, currency),
+  time: (instant, { timeZone }) => toLocalDateTime(instant, timeZone),
+  date: (value, { timeZone }) =>
+    value.includes('T') ? toLocalDateTime(value, timeZone).slice(0, 10) : value,
+};
+
+/** Reads the records that `columns` refer to in `records`, into a Map by `entity:id`. */
+async function loadReferences(models, projectId, columns, records) {
+  const idsByEntity = {};
+  for (const { reference, getValue } of columns.filter(
+    column => column.reference,
+  )) {
+    const ids = (idsByEntity[reference.entity] ??= new Set());
+    records
+      .map(getValue)
+      .filter(Boolean)
+      .forEach(id => ids.add(id));
+  }
+  const references = new Map();
+  for (const [entity, ids] of Object.entries(idsByEntity).filter(
+    ([, { size }]) => size > 0,
+  )) {
+    const found = await findRecords(models, projectId, entity, {
+      filter: { id: { in: [...ids] } },
+    });
+    found.forEach(record => references.set(`${entity}:${record.id}`, record));
+  }
+  return references;
+}
+
+/** The table of the records that the entity's list shows `member` for `parameters`. */
+export function createRecordTable(
+  { models, clock },
+  { member, project },
+  { entity, parameters, language },
+) {
+  const columns = Object.entries(EXPORT_COLUMNS[entity.name]).map(
+    ([key, column]) => ({
+      title: translateTerm(TITLES[key], language),
+      getValue: record => record[key],
+      ...column,
+    }),
+  );
+  // An index search would find every match again for each page.
+  const { searchTerms, ...query } = entity.buildListQuery(parameters, {
+    member,
+    project,
+    now: clock.getNow(),
+  });
+  const filter = {
+    ...query.filter,
+    audience: { overlaps: getMemberTags(member) },
+  };
+
+  function formatCell(
+    { type, getValue, terms, reference },
+    record,
+    references,
+  ) {
+    const value = getValue(record);
+    if (value === null) {
+      return null;
+    }
+    if (reference) {
+      return reference.formatRecord(
+        references.get(`${reference.entity}:${value}`),
+      );
+    }
+    return terms
+      ? translateTerm(terms[value], language)
+      : FORMATTERS[type](value, project);
+  }
+
+  async function* readPages() {
+    let after;
+    do {
+      const records = await findRecords(models, project.id, entity.name, {
+        ...query,
+        filter,
+        after,
+        limit: PAGE_ROW_COUNT,
+      });
+      const references = await loadReferences(
+        models,
+        project.id,
+        columns,
+        records,
+      );
+      const lastRecord = records[PAGE_ROW_COUNT - 1];
+      after = lastRecord && query.sort.map(field => lastRecord[field]);
+      yield records.map(record =>
+        columns.map(column => formatCell(column, record, references)),
+      );
+    } while (after);
+  }
+
+  return {
+    name: translateTerm(SHEET_NAMES[entity.name], language),
+    currency: project.currency,
+    columns: columns.map(({ title, type }) => ({ title, type })),
+    pages: readPages(),
+  };
+}
+
+/** The empty table that a manager fills in to import `entity`. A star marks a required column. */
+export const createTemplateTable = ({ currency }, entity, language) => ({
+  name: translateTerm(SHEET_NAMES[entity], language),
+  currency,
+  columns: importers[entity].columns
+    .filter(({ field }) => field !== 'status')
+    .map(({ field, title, isRequired }) => ({
+      title: translateTerm(title, language) + (isRequired ? ' *' : ''),
+      type: EXPORT_COLUMNS[entity]?.[field].type ?? 'text',
+    })),
+  pages: [],
+  // Cells formatted as text keep the zero of a typed 0101.
+  blankRowCount: 2000,
+});

@@ -1,0 +1,65 @@
+import { extractDigits, foldText } from '../core/text.js';
+import { canReadFees } from '../billing/rules.js';
+
+const WORD_PATTERN = /\d+|[^\d\s\-‐–—_/.,#·]+/g;
+// Chinese addresses put these after a number, and staff type or omit them freely.
+const CLASSIFIER_PATTERN = /号楼|单元|[栋幢座室号]/g;
+const PHONE_PATTERN = /^\+?[\d\s().-]+$/;
+const MIN_PHONE_DIGIT_COUNT = 4;
+
+const stripLeadingZeros = text => text.replace(/^0+(?=\d)/, '');
+
+const splitWords = text =>
+  (
+    foldText(text).replace(CLASSIFIER_PATTERN, ' ').match(WORD_PATTERN) ?? []
+  ).map(stripLeadingZeros);
+
+// A number follows a character for its length, so that 2 sorts before 10. A `!` stands for each leading zero.
+function encodeNumber(digits) {
+  const number = stripLeadingZeros(digits);
+  return (
+    String.fromCharCode(48 + number.length) + number.padEnd(digits.length, '!')
+  );
+}
+
+/** Identifies a unit whatever its case and spacing. Keys compare as text in natural order. */
+export const getUnitKey = ({ building, entrance, room }) =>
+  [building, entrance, room]
+    .map(part =>
+      foldText(part ?? '')
+        .replace(/\d+/g, encodeNumber)
+        .replace(/ /g, ''),
+    )
+    .join(' ');
+
+/** The words of a unit's label, each between spaces. */
+export const getLabelWords = ({ building, entrance, room }) =>
+  ` ${splitWords([building, entrance, room].join(' ')).join(' ')} `;
+
+/** Matches the `labelWords` that hold each word of `search`; the last may be incomplete. */
+export function buildLabelFilter(search) {
+  const words = splitWords(search);
+  const conditions = words.map((word, index) => ({
+    labelWords: {
+      contains: index < words.length - 1 ? ` ${word} ` : ` ${word}`,
+    },
+  }));
+  return conditions.length > 0 ? { and: conditions } : { or: [] };
+}
+
+/** Matches units by label and, if `member` may read owners, by owner name or phone. */
+export function buildUnitFilter(search, member) {
+  const branches = [buildLabelFilter(search)];
+  if (canReadFees(member)) {
+    branches.push({ ownerName: { contains: search.trim() } });
+    const digits = extractDigits(search);
+    if (
+      PHONE_PATTERN.test(foldText(search)) &&
+      digits.length >= MIN_PHONE_DIGIT_COUNT
+    ) {
+      // The last nine digits match with or without a country code or trunk prefix.
+      branches.push({ ownerPhoneDigits: { contains: digits.slice(-9) } });
+    }
+  }
+  return { or: branches };
+}

@@ -1,0 +1,140 @@
+import { defineCommand } from '../core/command.js';
+import { defineEntity } from '../core/entity.js';
+import { createFieldError } from '../core/errors.js';
+import {
+  defineNumberField,
+  defineObjectField,
+  defineTextField,
+} from '../core/fields.js';
+import { ROLES } from '../core/roles.js';
+import { extractDigits } from '../core/text.js';
+import { getUnitCopy } from '../billing/bills.js';
+import { canReadFees, formatUnitLabel } from '../billing/rules.js';
+import { buildUnitFilter, getLabelWords, getUnitKey } from './unitSearch.js';
+
+const MAX_FLOOR_AREA_M2 = 100_000;
+
+const EMPTY_PRIVATE_FIELDS = {
+  ownerName: null,
+  ownerPhone: null,
+  ownerPhoneDigits: null,
+  floorAreaM2: null,
+  // The collector that the unit's new bills start with.
+  collectorId: null,
+};
+
+/** A positive number with at most two decimals. */
+export const defineHundredthsField = max =>
+  defineNumberField(0.01, max).test(
+    'hundredths',
+    () => ({ code: 'amount_too_precise' }),
+    value => !value || Math.round(value * 100) / 100 === value,
+  );
+
+export const unitSchema = defineObjectField({
+  building: defineTextField(60).required(),
+  entrance: defineTextField(40),
+  room: defineTextField(40).required(),
+  ownerName: defineTextField(120),
+  ownerPhone: defineTextField(60),
+  floorAreaM2: defineHundredthsField(MAX_FLOOR_AREA_M2),
+});
+
+export const units = defineEntity({
+  name: 'units',
+  path: '/units',
+  getAudience: () => ROLES,
+  redact: (unit, member) =>
+    canReadFees(member) ? unit : { ...unit, ...EMPTY_PRIVATE_FIELDS },
+  listSchema: defineObjectField({
+    building: defineTextField(60),
+    search: defineTextField(100),
+  }),
+  buildListQuery: ({ building, search }, { member }) => ({
+    filter: { building, ...(search && buildUnitFilter(search, member)) },
+    sort: ['sortKey'],
+  }),
+});
+
+const deriveFields = unit => ({
+  sortKey: getUnitKey(unit),
+  labelWords: getLabelWords(unit),
+  ownerPhoneDigits: unit.ownerPhone ? extractDigits(unit.ownerPhone) : null,
+});
+
+/** Creates a unit from parsed `fields`. It reads nothing: the caller checks that its `getUnitKey` is free. */
+export const insertUnit = ({ records }, id, fields) =>
+  records.insert('units', {
+    id,
+    entrance: null,
+    ...EMPTY_PRIVATE_FIELDS,
+    ...fields,
+    ...deriveFields(fields),
+  });
+
+function* assertKeyIsFree({ records }, unit) {
+  const [existing] = yield* records.find('units', {
+    filter: { sortKey: getUnitKey(unit), id: { ne: unit.id } },
+  });
+  if (existing) {
+    throw createFieldError(
+      'unit_exists',
+      'room',
+      `unit ${existing.id} has the same building, entrance and room`,
+      { label: formatUnitLabel(existing) },
+    );
+  }
+}
+
+/** Applies parsed `fields` to `unit`. It reads only if they change the building, entrance or room. */
+export function* reviseUnit(context, unit, fields) {
+  const { records } = context;
+  const edited = { ...unit, ...fields };
+  const changes = { ...fields, ...deriveFields(edited) };
+  if (
+    changes.sortKey !== unit.sortKey ||
+    changes.labelWords !== unit.labelWords ||
+    edited.building !== unit.building
+  ) {
+    yield* assertKeyIsFree(context, edited);
+    const bills = yield* records.find('bills', { filter: { unitId: unit.id } });
+    for (const bill of bills) {
+      records.update('bills', bill, {
+        ...getUnitCopy({ ...unit, ...changes }, bill.period),
+        updatedAt: bill.updatedAt,
+      });
+    }
+  }
+  return records.revise('units', unit, changes);
+}
+
+export const createUnit = defineCommand({
+  name: 'createUnit',
+  path: '/units',
+  entity: 'units',
+  roles: ['manager'],
+  schema: unitSchema,
+  *run(context) {
+    yield* assertKeyIsFree(context, context.payload);
+    return insertUnit(context, context.recordId, context.payload);
+  },
+});
+
+export const editUnit = defineCommand({
+  name: 'editUnit',
+  method: 'patch',
+  path: '/units/:id',
+  entity: 'units',
+  roles: ['manager'],
+  schema: unitSchema.partial(),
+  run: context => reviseUnit(context, context.target, context.payload),
+});
+
+export const checkOrderUnit = {
+  entity: 'orders',
+  *run({ records }, { unitId }, previous) {
+    if (unitId && unitId !== previous?.unitId) {
+      yield* records.getReferenced('units', unitId, 'unitId');
+    }
+  },
+};

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ChoiceText from '../ui/ChoiceText.js';
+import Field, { getInputStyle } from './Field.js';
+import OptionSheet from '../sheets/OptionSheet.js';
+import Touchable from '../ui/Touchable.js';
+
+/** Picks one or several records in an OptionSheet. `onSelect` follows each change. */
+export default function SelectField({
+  form,
+  name,
+  options,
+  matchesSearch,
+  placeholder,
+  onSelect,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, isOptional } = fieldProps;
+  const value = form.getValue(name) ?? null;
+  const error = form.getError(name);
+  const selectedValues = [value].flat();
+  const selection = options
+    .filter(option => selectedValues.includes(option.value))
+    .map(option => option.label)
+    .join(t('common.listSeparator'));
+  const text = selection || placeholder || t('common.choose');
+  return (
+    <Field {...fieldProps} error={error}>
+      <Touchable
+        aria-label={`${label}: ${text}`}
+        onPress={() => setIsOpen(true)}
+        style={getInputStyle(error)}
+      >
+        <ChoiceText
+          text={text}
+          isPlaceholder={!selection}
+          icon="chevron-down"
+        />
+      </Touchable>
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={
+            isOptional && selection && !Array.isArray(value)
+              ? [{ value: null, label: t('common.none') }, ...options]
+              : options
+          }
+          matchesSearch={matchesSearch}
+          value={value}
+          onChange={selected => {
+            form.setValue(name, selected);
+            onSelect?.(selected);
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../ui/Button.js';
+
+/** The Button that submits `form`. Its `label` defaults to Save. */
+export default function SubmitButton({ form, label, isDestructive, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      grow
+      variant={isDestructive ? 'danger' : 'primary'}
+      label={label ?? t('common.save')}
+      isBusy={form.isSubmitting}
+      onPress={form.submit}
+      {...props}
+    />
+  );
+}

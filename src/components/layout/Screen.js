@@ -1,0 +1,142 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  COLORS,
+  CONTENT_WIDTHS,
+  GAP,
+  PAGE_PADDING,
+} from '../../constants/theme.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { isTabScreen } from '../../utils/navigate.js';
+import FormError from '../forms/FormError.js';
+import IconButton from '../ui/IconButton.js';
+import LeaveGuard from '../forms/LeaveGuard.js';
+import Row from './Row.js';
+import ScreenHeader from './ScreenHeader.js';
+import SyncBanner from './SyncBanner.js';
+
+const HEADER_OVERLAP = 40;
+
+/**
+ * The frame of every screen: header, sync banner, safe areas and keyboard.
+ *
+ * - `actions`: header buttons, each `{ icon, label, onPress }`; `onBack: null` hides Back.
+ * - `footer`: buttons in the bar under the thumb, with the error of `form` above them.
+ * - `addAction`: `{ label, onPress }` of the floating button, which a wide screen has in its header.
+ * - `scrolls: false` is for content that scrolls by itself, such as RecordList.
+ */
+export default function Screen({
+  footer,
+  form,
+  actions = [],
+  addAction,
+  width = 'normal',
+  scrolls = true,
+  hasBanner = true,
+  overlapsHeader,
+  children,
+  ...headerProps
+}) {
+  const route = useContext(NavigationRouteContext);
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const hasFloatingButton = !isWide && addAction;
+  useHardwareBack(headerProps.onBack);
+  const paddingBottom = route && isTabScreen(route.name) ? 0 : insets.bottom;
+  const columnStyle = columnStyles[width];
+  const overlap = overlapsHeader ? HEADER_OVERLAP : 0;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <ScreenHeader
+        {...headerProps}
+        actions={[
+          ...actions,
+          isWide && addAction && { icon: 'add', ...addAction },
+        ]}
+        overlap={overlap}
+        columnStyle={columnStyle}
+      />
+      <View style={[styles.body, overlapsHeader && styles.overlappingBody]}>
+        <View style={columnStyle}>{route && hasBanner && <SyncBanner />}</View>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              columnStyle,
+              styles.content,
+              hasFloatingButton && styles.contentAboveAddButton,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[columnStyle, styles.body]}>{children}</View>
+        )}
+        {hasFloatingButton && (
+          <IconButton
+            variant="add"
+            icon="add"
+            {...addAction}
+            style={styles.addButton}
+          />
+        )}
+      </View>
+      <View
+        style={[
+          footer && styles.footer,
+          paddingBottom > 0 && { paddingBottom },
+        ]}
+      >
+        {footer && (
+          <View style={[columnStyle, styles.footerContent]}>
+            {form && <FormError form={form} />}
+            <Row gap={GAP}>{footer}</Row>
+          </View>
+        )}
+      </View>
+      {route && form && <LeaveGuard form={form} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const columnStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(CONTENT_WIDTHS).map(([name, maxWidth]) => [
+      name,
+      { width: '100%', maxWidth, alignSelf: 'center' },
+    ]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.page },
+  body: { flex: 1 },
+  overlappingBody: { marginTop: -HEADER_OVERLAP },
+  content: { gap: GAP, padding: PAGE_PADDING, paddingTop: GAP },
+  contentAboveAddButton: { paddingBottom: 92 },
+  addButton: {
+    position: 'absolute',
+    right: PAGE_PADDING,
+    bottom: PAGE_PADDING,
+  },
+  footer: {
+    backgroundColor: COLORS.surface,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  footerContent: {
+    gap: 8,
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: GAP,
+  },
+});

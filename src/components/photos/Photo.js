@@ -1,0 +1,24 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme.js';
+import { usePhotoSource } from '../../hooks/usePhotoSource.js';
+import Icon from '../ui/Icon.js';
+
+export default function Photo({ photoKey, size = 'thumbnail', style }) {
+  const source = usePhotoSource(photoKey, size);
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Icon name="image-outline" size={24} color={COLORS.mutedIcon} />
+      {source && (
+        <Image
+          source={source}
+          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

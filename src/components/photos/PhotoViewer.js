@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, GAP } from '../../constants/theme.js';
+import AppText from '../ui/AppText.js';
+import IconButton from '../ui/IconButton.js';
+import Photo from './Photo.js';
+import Row from '../layout/Row.js';
+
+export default function PhotoViewer({
+  photoKeys,
+  index,
+  onChangeIndex,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const title = t('photos.position', {
+    number: index + 1,
+    total: photoKeys.length,
+  });
+  return (
+    <Modal aria-label={title} onRequestClose={onClose}>
+      <View
+        style={[
+          styles.viewer,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row isSpread style={styles.bar}>
+          <AppText variant="strong" color={COLORS.onBrand}>
+            {title}
+          </AppText>
+          <IconButton
+            variant="header"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+        <Photo photoKey={photoKeys[index]} size="full" style={styles.photo} />
+        <Row isSpread style={styles.bar}>
+          <IconButton
+            variant="header"
+            icon="chevron-back"
+            label={t('photos.previous')}
+            disabled={index === 0}
+            onPress={() => onChangeIndex(index - 1)}
+          />
+          <IconButton
+            variant="header"
+            icon="chevron-forward"
+            label={t('photos.next')}
+            disabled={index === photoKeys.length - 1}
+            onPress={() => onChangeIndex(index + 1)}
+          />
+        </Row>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: COLORS.viewerBackdrop },
+  bar: { padding: GAP },
+  photo: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { formatReading } from '@estatecrew/domain/checks/answers.js';
+import { getPassRate } from '@estatecrew/domain/checks/rules.js';
+import { DAY_MS, getElapsedMs } from '@estatecrew/domain/core/time.js';
+import { t } from 'i18next';
+import { formatDate } from '../../../utils/dates.js';
+import { joinParts } from '../../../utils/text.js';
+
+export const formatDevice = device =>
+  device && joinParts(device.code, device.name);
+
+/** The device or area of a task, or of the payload that creates one. */
+export const formatSubject = ({ deviceId, areaId }, { devices, areas }) =>
+  joinParts(formatDevice(devices.get(deviceId)), areas.get(areaId)?.name);
+
+export function formatDueDate(dueDate, today) {
+  if (dueDate < today) {
+    return t('checks.overdueDays', {
+      count: getElapsedMs(dueDate, today) / DAY_MS,
+    });
+  }
+  return dueDate === today
+    ? t('checks.dueToday')
+    : t('checks.dueOn', { date: formatDate(dueDate) });
+}
+
+export function describeLimits({ min, max }) {
+  if (min === null) {
+    return max === null ? null : t('checks.limits.max', { max });
+  }
+  return max === null
+    ? t('checks.limits.min', { min })
+    : t('checks.limits.range', { min, max });
+}
+
+export const formatAnswerValue = (item, value) =>
+  item.answer === 'passfail'
+    ? t(`checks.answers.${value}`)
+    : formatReading(value, item.unit);
+
+/** One line for each of `answers` that has a value or a note. */
+export const listAnswerLines = (items, answers) =>
+  items.flatMap(item => {
+    const { value, note } =
+      answers.find(({ itemId }) => itemId === item.id) ?? {};
+    const answer = joinParts(value && formatAnswerValue(item, value), note);
+    return answer
+      ? [t('checks.answerLine', { label: item.label, answer })]
+      : [];
+  });
+
+export function formatPassRate(task) {
+  const passRate = getPassRate(task);
+  return passRate === null ? '—' : `${Math.round(passRate * 100)}%`;
+}
+
+export const formatWeekday = weekday =>
+  t('dates.weekdayNames').split(',')[weekday % 7];
+
+export const formatRecurrence = ({ frequency, weekday, dayOfMonth }) =>
+  t(`schedules.recurrences.${frequency}`, {
+    weekday: formatWeekday(weekday),
+    day: dayOfMonth,
+  });

@@ -1,0 +1,27 @@
+import { MAX_SELECTED_COUNT } from '@estatecrew/domain/billing/collectors.js';
+import { t } from 'i18next';
+import { formatMemberName } from '../../../hooks/useMemberName.js';
+import AssignCollectorSheet from './AssignCollectorSheet.js';
+
+/** The RecordTable column of a bill's or unit's collector. */
+export const createCollectorColumn = members => ({
+  name: 'collector',
+  width: 130,
+  getText: ({ collectorId }) =>
+    collectorId && formatMemberName(members.get(collectorId)),
+});
+
+/** The bulk action that assigns a collector. `idsProp` is `billIds` or `unitIds`. */
+export const createAssignAction = idsProp => ({
+  label: t('commands.assignCollector'),
+  icon: 'person-add-outline',
+  tone: 'violet',
+  maxCount: MAX_SELECTED_COUNT,
+  renderSheet: ({ records, onDone, onClose }) => (
+    <AssignCollectorSheet
+      {...{ [idsProp]: records.map(({ id }) => id) }}
+      onAssigned={onDone}
+      onClose={onClose}
+    />
+  ),
+});

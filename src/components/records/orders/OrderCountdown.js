@@ -1,0 +1,36 @@
+import { getElapsedMs } from '@estatecrew/domain/core/time.js';
+import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import { COLORS, TONES } from '../../../constants/theme.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { formatDuration } from '../../../utils/dates.js';
+
+export const TICK_INTERVAL_MS = 10_000;
+const STATE_COLORS = {
+  'on-time': COLORS.detail,
+  'near-due': TONES.amber.text,
+  overdue: COLORS.danger,
+};
+
+/** The time left for an open order. It owns its timer, so a tick redraws nothing else. */
+export default function OrderCountdown({ order }) {
+  const { t } = useTranslation();
+  const now = useNow(TICK_INTERVAL_MS);
+  const state = getDeadlineState(order, now);
+  const duration = formatDuration(Math.abs(getElapsedMs(now, order.dueAt)));
+  return (
+    <AppText
+      variant="detail"
+      color={STATE_COLORS[state]}
+      style={state !== 'on-time' && styles.emphasized}
+    >
+      {state === 'overdue'
+        ? t('orders.overdueBy', { duration })
+        : t('orders.dueIn', { duration })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ emphasized: { fontWeight: '700' } });

@@ -1,0 +1,17 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import Badge from '../../ui/Badge.js';
+import { PRIORITY_TONES } from './appearance.js';
+
+function OrderPriorityBadge({ priority }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      isUpperCase
+      label={t(`orders.priorities.${priority}`)}
+      tone={PRIORITY_TONES[priority]}
+    />
+  );
+}
+
+export default memo(OrderPriorityBadge);

@@ -1,0 +1,104 @@
+import { t } from 'i18next';
+import { COLORS } from '../../../constants/theme.js';
+import { formatMemberName } from '../../../hooks/useMemberName.js';
+import { selectProject } from '../../../store/selectors.js';
+import { formatDateTime } from '../../../utils/dates.js';
+import { formatOrderNumber } from '../../../utils/orderNumber.js';
+import {
+  createPrintablePage,
+  html,
+  renderFacts,
+  renderSignatures,
+  renderTable,
+} from '../../../utils/printablePage.js';
+import {
+  loadPrintablePhotos,
+  PHOTO_STYLE,
+} from '../../../utils/printablePhotos.js';
+import { describeEvent, formatLocation } from './orderText.js';
+
+const SIGNERS = ['assignee', 'resident', 'verifier'];
+const SHEET_STYLE = `
+  td { white-space: pre-line; }
+  td:first-child { white-space: nowrap; }
+  td:not(:last-child) { min-width: 26mm; }
+  ${PHOTO_STYLE}
+  .photos img { max-width: 58mm; max-height: 44mm; }
+  figure { display: inline-block; margin: 0 2mm 3mm 0; vertical-align: top; break-inside: avoid; }
+  figcaption { font-size: 11px; color: ${COLORS.detail}; }
+`;
+
+function createWorkSheet(order, { project, records, renderPhotos }) {
+  const getName = id => id && formatMemberName(records.members.get(id));
+  const formatInstant = instant =>
+    instant && formatDateTime(instant, project.timeZone);
+  const device = order.deviceId && records.devices.get(order.deviceId);
+  const facts = {
+    type: t(`orders.types.${order.type}`),
+    priority: t(`orders.priorities.${order.priority}`),
+    status: t(`orders.statuses.${order.status}`),
+    locationText: formatLocation(order, records.areas.get(order.areaId)),
+    deviceId: device && `${device.code} · ${device.name}`,
+    residentName: order.residentName,
+    residentPhone: order.residentPhone,
+    assignee: getName(order.assigneeId),
+    dueAt: formatInstant(order.dueAt),
+    description: order.description,
+    resultNote: order.resultNote,
+  };
+  const formatCaption = event =>
+    [
+      describeEvent(event, getName),
+      formatInstant(event.at),
+      t('orders.workSheet.photoCount', { count: event.photoKeys.length }),
+    ].join(' · ');
+  const photos = order.events
+    .filter(({ photoKeys }) => photoKeys.length > 0)
+    .map(
+      event =>
+        html`<figure>
+          <figcaption>${formatCaption(event)}</figcaption>
+          ${renderPhotos(event.photoKeys)}
+        </figure>`,
+    );
+  return createPrintablePage({
+    project,
+    title: t('orders.workSheet.title', { number: formatOrderNumber(order) }),
+    subtitle: order.title,
+    style: SHEET_STYLE,
+    body: html`${renderFacts(Object.entries(facts).map(([name, value]) => [t(`orders.fields.${name}`), value]))}
+      <h2>${t('orders.timeline')}</h2>
+      ${renderTable(
+        ['time', 'step', 'actor', 'text'].map(name => ({
+          label: t(`orders.workSheet.columns.${name}`),
+        })),
+        order.events.map(event => [
+          formatInstant(event.at),
+          describeEvent(event, getName),
+          getName(event.actorId),
+          event.text,
+        ]),
+      )}
+      ${photos.length > 0 && html`<h2>${t('photos.label')}</h2>`} ${photos}
+      ${renderSignatures(SIGNERS.map(name => t(`orders.workSheet.signatures.${name}`)))}`,
+  });
+}
+
+/** Prints `order` from the app's `state`. */
+export async function printWorkSheet(
+  order,
+  state,
+  { photoStore, documentPrinter },
+) {
+  const renderPhotos = await loadPrintablePhotos(
+    order.events.flatMap(event => event.photoKeys),
+    { photoStore, api: state.workspace.api },
+  );
+  await documentPrinter.printDocument(
+    createWorkSheet(order, {
+      project: selectProject(state),
+      records: state.records,
+      renderPhotos,
+    }),
+  );
+}

@@ -1,0 +1,28 @@
+import { commands } from '@estatecrew/domain/registry.js';
+import { useMember, useRecord, useWorkspace } from '../../../store/context.js';
+import { hasFailed } from '../../../store/selectors.js';
+import { listEditableFields } from './EditItemSheet.js';
+import { useQueueText } from './useQueueText.js';
+
+const hasNote = ({ op, payload }) => commands[op].toNote?.(payload);
+
+/** The key under `sync.remedies` of the way in which a failed group can still be sent, or null. */
+export function useRemedy({ status, causes: [item], items }) {
+  const workspace = useWorkspace();
+  const member = useMember();
+  const record = useRecord(item.entity, item.recordId);
+  const editItem = useQueueText().getEditor(item);
+  if (!member || !hasFailed(item)) {
+    return null;
+  }
+  const isAllowed = workspace.canReapply(item);
+  if (!isAllowed && record && items.some(hasNote)) {
+    return 'postAsNote';
+  }
+  if (status === 'conflict') {
+    return isAllowed ? 'reapply' : null;
+  }
+  return editItem || listEditableFields(item).length > 0
+    ? 'editAndResend'
+    : 'resend';
+}

@@ -1,0 +1,95 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  COLORS,
+  MIN_TARGET_SIZE,
+  RADII,
+  TONES,
+} from '../../constants/theme.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import { memoWithHandlers } from './memoWithHandlers.js';
+import Touchable from './Touchable.js';
+
+const LABEL_COLORS = {
+  primary: COLORS.onBrand,
+  danger: COLORS.onBrand,
+  secondary: COLORS.body,
+  pill: COLORS.body,
+  link: COLORS.action,
+};
+
+/** `grow` is its share of a row's width. `tone` colours the icon. */
+function Button({
+  label,
+  icon,
+  variant = 'primary',
+  tone,
+  grow,
+  isBusy,
+  disabled,
+  style,
+  ...props
+}) {
+  const color = LABEL_COLORS[variant];
+  // Buttons that share a narrow row give their icon's space to the label.
+  const isCompact = useIsCompact() && Boolean(grow);
+  return (
+    <Touchable
+      {...props}
+      disabled={disabled || isBusy}
+      style={[
+        styles.button,
+        styles[variant],
+        grow && { flexGrow: Number(grow) },
+        isCompact && styles.compact,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={color} size="small" />}
+      {icon && !isBusy && !isCompact && (
+        <Icon name={icon} size={18} color={TONES[tone]?.text ?? color} />
+      )}
+      <AppText
+        variant={variant === 'pill' ? 'label' : 'strong'}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export default memoWithHandlers(Button, ['onPress']);
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 50,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADII.control,
+  },
+  compact: { paddingHorizontal: 6 },
+  label: { textAlign: 'center' },
+  primary: { backgroundColor: COLORS.action },
+  danger: { backgroundColor: COLORS.danger },
+  secondary: {
+    backgroundColor: COLORS.fill,
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+  },
+  pill: {
+    minHeight: MIN_TARGET_SIZE,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.lightFill,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+  },
+  link: { minHeight: MIN_TARGET_SIZE },
+});

@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppStore, useWorkspace } from '../../store/context.js';
+
+const PAGE_SIZE = 100;
+const DEBOUNCE_MS = 250;
+
+/**
+ * Pages the entity's list from the server into the local records, for history
+ * beyond the working set. Pass the result to RecordList as `history`. A failed
+ * page is requested again when the connection returns.
+ */
+export function useHistoryPages(entity, parameters, isEnabled = true) {
+  const workspace = useWorkspace();
+  const isOnline = useAppStore(state => state.isOnline);
+  const parameterText = JSON.stringify(parameters);
+  const [request, setRequest] = useState(null);
+  const [outcome, setOutcome] = useState(null);
+  const currentRequest =
+    request?.parameterText === parameterText ? request : null;
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    let isCurrent = true;
+    const cursor = currentRequest?.cursor;
+    const updateResult = fields =>
+      isCurrent &&
+      setOutcome({ parameterText, request: currentRequest, ...fields });
+    const timer = setTimeout(
+      () =>
+        workspace
+          .fetchPage(entity, {
+            ...JSON.parse(parameterText),
+            cursor,
+            limit: PAGE_SIZE,
+          })
+          .then(
+            ({ nextCursor }) => updateResult({ nextCursor }),
+            error => updateResult({ error, nextCursor: cursor }),
+          ),
+      currentRequest ? 0 : DEBOUNCE_MS,
+    );
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [workspace, entity, parameterText, currentRequest, isEnabled]);
+
+  const current =
+    isEnabled &&
+    outcome?.parameterText === parameterText &&
+    outcome.request === currentRequest
+      ? outcome
+      : null;
+  const loadMore = () =>
+    current && setRequest({ parameterText, cursor: current.nextCursor });
+  const retryFailedPage = useEffectEvent(() => current?.error && loadMore());
+  useEffect(() => {
+    if (isOnline) {
+      retryFailedPage();
+    }
+  }, [isOnline]);
+
+  return {
+    isLoading: isEnabled && !current,
+    isLoadingMore: isEnabled && !current && Boolean(currentRequest),
+    hasMore: Boolean(current?.nextCursor && !current.error),
+    error: current?.error,
+    loadMore,
+  };
+}

@@ -1,0 +1,44 @@
+import { voidBill } from '@estatecrew/domain/billing/bills.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
+import { getBalanceCents } from '@estatecrew/domain/billing/rules.js';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/ui/AppText.js';
+import FormSheet from '../../../components/sheets/FormSheet.js';
+import TextField from '../../../components/forms/TextField.js';
+import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
+import { useForm } from '../../../hooks/forms/useForm.js';
+import { useProject } from '../../../store/context.js';
+import { showToast } from '../../../store/toasts.js';
+import { formatAmount } from '../../../utils/money.js';
+
+/** Voids `bills` with one reason. */
+export default function VoidBillsSheet({ bills, onDone, onClose }) {
+  const { t } = useTranslation();
+  const dispatchEach = useDispatchEach();
+  const amount = formatAmount(sumCents(bills, getBalanceCents), useProject());
+  const form = useForm({
+    async onSubmit(payload) {
+      await dispatchEach(voidBill, bills, payload);
+      showToast(t('desk.bills.voided', { count: bills.length }));
+      onDone();
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      isDestructive
+      title={t('desk.bills.voidTitle', { count: bills.length })}
+      submitLabel={t('desk.bills.void')}
+      form={form}
+      onClose={onClose}
+    >
+      <AppText>{t('desk.bills.voidMessage', { amount })}</AppText>
+      <TextField
+        form={form}
+        name="reason"
+        label={t('fees.fields.reason')}
+        multiline
+      />
+    </FormSheet>
+  );
+}

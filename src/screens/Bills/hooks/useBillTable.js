@@ -1,0 +1,95 @@
+import {
+  BILL_STATUSES,
+  getBalanceCents,
+  isBillOpen,
+} from '@estatecrew/domain/billing/rules.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openRecord } from '../../../utils/navigate.js';
+import { useProject, useRecordMap } from '../../../store/context.js';
+import { formatShortMonth } from '../../../utils/dates.js';
+import { formatAmount } from '../../../utils/money.js';
+import {
+  createAssignAction,
+  createCollectorColumn,
+} from '../../../components/records/fees/collectorTableParts.js';
+import BillStatusBadge from '../../../components/records/fees/BillStatusBadge.js';
+import { findUnitLabel } from '../../../components/records/fees/feeText.js';
+import VoidBillsSheet from '../components/VoidBillsSheet.js';
+
+function useBillColumns() {
+  const { t } = useTranslation();
+  const project = useProject();
+  const units = useRecordMap('units');
+  const members = useRecordMap('members');
+  return useMemo(() => {
+    const createAmountColumn = (name, getCents, priority) => ({
+      name,
+      width: 110,
+      priority,
+      isNumeric: true,
+      getText: bill => formatAmount(getCents(bill), project),
+      getSortValue: getCents,
+    });
+    return [
+      {
+        name: 'unit',
+        width: 160,
+        grow: 3,
+        priority: 3,
+        getText: bill => findUnitLabel({ units }, bill.unitId) ?? bill.building,
+      },
+      {
+        name: 'period',
+        width: 100,
+        priority: 2,
+        getText: bill => formatShortMonth(bill.period),
+        getSortValue: bill => bill.period,
+      },
+      {
+        name: 'item',
+        width: 110,
+        grow: 3,
+        priority: 1,
+        getText: bill => bill.item,
+      },
+      createCollectorColumn(members),
+      {
+        name: 'status',
+        width: 110,
+        priority: 2,
+        getSortValue: bill => BILL_STATUSES.indexOf(bill.status),
+        render: bill => <BillStatusBadge status={bill.status} />,
+      },
+      createAmountColumn('amount', bill => bill.amountCents, 0),
+      createAmountColumn('balance', getBalanceCents, 2),
+    ].map(column => ({ ...column, label: t(`fees.fields.${column.name}`) }));
+  }, [t, project, units, members]);
+}
+
+/** The bill list's RecordTable props. */
+export function useBillTable() {
+  const { t } = useTranslation();
+  return {
+    label: t('screens.Bills'),
+    columns: useBillColumns(),
+    onOpen: ({ id }) => openRecord('bills', id),
+    bulkActions: [
+      {
+        ...createAssignAction('billIds'),
+        isAllowed: isBillOpen,
+        requirement: t('desk.bills.assignRequirement'),
+      },
+      {
+        label: t('desk.bills.void'),
+        icon: 'ban-outline',
+        tone: 'red',
+        isAllowed: ({ status }) => status === 'unpaid',
+        requirement: t('desk.bills.voidRequirement'),
+        renderSheet: ({ records, ...props }) => (
+          <VoidBillsSheet bills={records} {...props} />
+        ),
+      },
+    ],
+  };
+}

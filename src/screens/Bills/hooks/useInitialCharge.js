@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../hooks/useToday.js';
+import { useRecordMap } from '../../../store/context.js';
+
+/** This month, and the item that is billed most often, so that its spelling stays the same from run to run. */
+export function useInitialCharge() {
+  const { t } = useTranslation();
+  const bills = useRecordMap('bills');
+  const [item] = useState(() => {
+    const counts = new Map([[t('fees.bills.defaultItem'), 0]]);
+    bills.forEach(bill =>
+      counts.set(bill.item, (counts.get(bill.item) ?? 0) + 1),
+    );
+    return [...counts.keys()].sort(
+      (first, second) => counts.get(second) - counts.get(first),
+    )[0];
+  });
+  return { period: useToday().slice(0, 7), item };
+}

@@ -1,0 +1,51 @@
+import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { runQuery } from '@estatecrew/domain/core/query.js';
+
+export default {
+  screens: [
+    {
+      name: 'Bills',
+      path: 'bills',
+      roles: ['manager'],
+      load: () => import('./BillsScreen.js'),
+    },
+    {
+      name: 'BillForm',
+      path: 'bills/edit',
+      roles: ['manager'],
+      load: () => import('./BillFormScreen.js'),
+    },
+    {
+      name: 'GenerateBills',
+      path: 'bills/generate',
+      roles: ['manager'],
+      load: () => import('./GenerateBillsScreen.js'),
+    },
+    {
+      name: 'BillDetail',
+      path: 'bills/:id',
+      roles: FEE_ROLES,
+      load: () => import('./BillDetailScreen.js'),
+    },
+  ],
+  tiles: [
+    {
+      screen: 'Bills',
+      labelKey: 'fees.tiles.Bills',
+      icon: 'receipt',
+      tone: 'blue',
+      section: 'admin',
+      position: 150,
+      roles: ['manager'],
+    },
+  ],
+  openWork: [
+    {
+      labelKey: 'fees.openWork',
+      countOpenWork: (records, collectorId) =>
+        runQuery(records.bills.values(), {
+          filter: { collectorId, closedAt: null },
+        }).length,
+    },
+  ],
+};

@@ -1,0 +1,145 @@
+import {
+  getAnswerPath,
+  gradeValue,
+} from '@estatecrew/domain/checks/answers.js';
+import { MAX_ANSWER_LENGTH } from '@estatecrew/domain/checks/completion.js';
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../components/ui/AppText.js';
+import Card from '../../../components/ui/Card.js';
+import IconButton from '../../../components/ui/IconButton.js';
+import PhotoField from '../../../components/photos/PhotoField.js';
+import Row from '../../../components/layout/Row.js';
+import TextField from '../../../components/forms/TextField.js';
+import { COLORS } from '../../../constants/theme.js';
+import ItemOrder from './ItemOrder.js';
+import PassFailField from './PassFailField.js';
+import ReadingField from './ReadingField.js';
+import ResultBadge from './ResultBadge.js';
+
+// The first digits of a good reading are often out of range, so it fails only after a pause in typing.
+const READING_DEBOUNCE_MS = 700;
+
+function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
+
+function CheckItemCard({ form, task, item, number }) {
+  const { t } = useTranslation();
+  const { value, note, photoKeys = [] } = form.values.answers[item.id] ?? {};
+  const [isExpanded, setIsExpanded] = useState(false);
+  const grade = gradeValue(item, value);
+  const debouncedGrade = gradeValue(
+    item,
+    useDebouncedValue(value, READING_DEBOUNCE_MS),
+  );
+  const isFailed =
+    grade.pass === false &&
+    (item.answer !== 'number' || debouncedGrade.pass === false);
+  const hasEvidenceFields =
+    isFailed || isExpanded || note !== undefined || photoKeys.length > 0;
+  const label = item.unit ? `${item.label} (${item.unit})` : item.label;
+  const itemForm = {
+    ...form,
+    // A photo or a passing value also resolves the error that is shown at the note.
+    setValue(path, fieldValue) {
+      form.clearError(getAnswerPath(item.id, 'note'));
+      form.setValue(path, fieldValue);
+    },
+  };
+  const bindField = field => ({
+    form: itemForm,
+    name: getAnswerPath(item.id, field),
+  });
+
+  return (
+    <Card
+      role="group"
+      aria-label={`${number}. ${label}`}
+      style={[styles.card, isFailed && styles.failed]}
+    >
+      <Row style={styles.heading}>
+        <AppText variant="strong" style={styles.label}>
+          {number}. {label}
+        </AppText>
+        {isFailed && <ResultBadge pass={false} />}
+        {!hasEvidenceFields && (
+          <IconButton
+            icon="create-outline"
+            label={t('checks.addEvidence')}
+            color={COLORS.action}
+            onPress={() => setIsExpanded(true)}
+            style={styles.evidenceButton}
+          />
+        )}
+      </Row>
+      {item.answer === 'passfail' && (
+        <PassFailField {...bindField('value')} label={label} />
+      )}
+      {item.answer === 'number' && (
+        <ReadingField
+          {...bindField('value')}
+          label={label}
+          task={task}
+          item={item}
+          errorCode={
+            value &&
+            grade.errorCode === debouncedGrade.errorCode &&
+            grade.errorCode
+          }
+        />
+      )}
+      {item.answer === 'text' && (
+        <TextField
+          {...bindField('value')}
+          aria-label={label}
+          multiline
+          maxLength={MAX_ANSWER_LENGTH}
+        />
+      )}
+      {hasEvidenceFields && (
+        <>
+          <TextField
+            {...bindField('note')}
+            label={t('checks.itemNote')}
+            hint={
+              isFailed &&
+              !note &&
+              photoKeys.length === 0 &&
+              t('checks.evidenceHint')
+            }
+            maxLength={MAX_ANSWER_LENGTH}
+          />
+          <PhotoField {...bindField('photoKeys')} label={null} />
+        </>
+      )}
+      <ItemOrder
+        task={task}
+        item={item}
+        failedAnswer={isFailed && { value: grade.value, note, photoKeys }}
+      />
+    </Card>
+  );
+}
+
+// Of `form`, the card reads only its own answer and the errors.
+const hasSameContent = (previous, { form, task, item }) =>
+  task === previous.task &&
+  form.error === previous.form.error &&
+  form.values.answers[item.id] === previous.form.values.answers[item.id];
+
+export default memo(CheckItemCard, hasSameContent);
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: COLORS.surface },
+  failed: { borderColor: COLORS.danger },
+  heading: { minHeight: 26 },
+  label: { flex: 1, fontWeight: '700' },
+  evidenceButton: { marginVertical: -9, marginRight: -9 },
+});

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import Badge from '../../../components/ui/Badge.js';
+import { RESULT_APPEARANCE } from '../../../components/records/checks/appearance.js';
+
+export default function ResultBadge({ pass }) {
+  const { t } = useTranslation();
+  const result = pass ? 'pass' : 'fail';
+  return (
+    <Badge
+      isUpperCase
+      label={t(`checks.results.${result}`)}
+      {...RESULT_APPEARANCE[result]}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { t } from 'i18next';
+import { openScreen } from '../../../utils/navigate.js';
+import { formatDevice } from '../../../components/records/checks/checkText.js';
+
+const PLAIN_FIELDS = [
+  'code',
+  'name',
+  'category',
+  'locationText',
+  'maintIntervalDays',
+];
+
+export const QUEUE_DESCRIPTIONS = [
+  {
+    entity: 'devices',
+    describeItem: ({ payload, seenRecord }) => ({
+      subtitle: formatDevice({ ...seenRecord, ...payload }),
+      lines: [
+        payload.category,
+        payload.locationText,
+        payload.maintIntervalDays &&
+          t('devices.interval', { count: payload.maintIntervalDays }),
+        payload.status && t(`devices.statuses.${payload.status}`),
+      ],
+    }),
+    describeRecord: (device, { records }) => ({
+      ...Object.fromEntries(
+        PLAIN_FIELDS.map(field => [
+          t(`devices.fields.${field}`),
+          String(device[field] ?? ''),
+        ]),
+      ),
+      [t('devices.fields.status')]: t(`devices.statuses.${device.status}`),
+      [t('devices.fields.maintTemplateId')]: records.templates.get(
+        device.maintTemplateId,
+      )?.name,
+      [t('devices.fields.maintAssigneeId')]: records.members.get(
+        device.maintAssigneeId,
+      )?.name,
+    }),
+    editItem: ({ localId }) => openScreen('DeviceForm', { localId }),
+  },
+];

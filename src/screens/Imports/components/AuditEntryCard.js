@@ -1,0 +1,64 @@
+import { AUDIT_TOPICS } from '@estatecrew/domain/core/audit.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/ui/AppText.js';
+import Card from '../../../components/ui/Card.js';
+import TintedIcon from '../../../components/ui/TintedIcon.js';
+import { useMemberName } from '../../../hooks/useMemberName.js';
+import { useProject } from '../../../store/context.js';
+import { formatDateTime, formatShortMonth } from '../../../utils/dates.js';
+import { describeAuditDetails } from '../utils/auditText.js';
+
+const ACTION_ICONS = {
+  memberRemoved: { name: 'person-remove', tone: 'red' },
+  passcodeIssued: { name: 'key', tone: 'amber' },
+  billVoided: { name: 'ban', tone: 'red' },
+  paymentReversed: { name: 'arrow-undo', tone: 'red' },
+  recordsExported: { name: 'download', tone: 'blue' },
+};
+const TOPIC_ICONS = {
+  staff: { name: 'people', tone: 'cyan' },
+  fees: { name: 'wallet', tone: 'green' },
+  files: { name: 'cloud-upload', tone: 'violet' },
+};
+
+export default function AuditEntryCard({ entry }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const getMemberName = useMemberName();
+  const { action, details, actorId, createdAt } = entry;
+  const topic = Object.keys(AUDIT_TOPICS).find(name =>
+    AUDIT_TOPICS[name].includes(action),
+  );
+  const detailText = describeAuditDetails(entry);
+  return (
+    <Card style={styles.card}>
+      <TintedIcon
+        name="settings"
+        tone="grey"
+        {...(ACTION_ICONS[action] ?? TOPIC_ICONS[topic])}
+      />
+      <View style={styles.texts}>
+        <AppText variant="strong">
+          {t(`auditActions.${action}`, {
+            replace: {
+              ...details,
+              period: details.period && formatShortMonth(details.period),
+              entityName:
+                details.entity && t(`audit.entities.${details.entity}`),
+            },
+          })}
+        </AppText>
+        {detailText ? <AppText variant="detail">{detailText}</AppText> : null}
+        <AppText variant="caption">
+          {getMemberName(actorId)} · {formatDateTime(createdAt, timeZone)}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  texts: { flex: 1, justifyContent: 'center', gap: 4 },
+});

@@ -1,0 +1,37 @@
+import { t } from 'i18next';
+import { formatRoles } from '../../../utils/roleNames.js';
+
+const SETTING_LABEL_KEYS = {
+  name: 'projects.name',
+  addressText: 'projects.address',
+  orderPrefix: 'projects.orderPrefix',
+  timeZone: 'projects.timeZone',
+  currency: 'projects.currency',
+  country: 'projects.country',
+  trackRetentionDays: 'projects.trackRetention',
+  usesGcj02: 'projects.map',
+};
+
+function describeSetting([field, value]) {
+  const mapName = value ? t('projects.mapChina') : t('projects.mapStandard');
+  return `${t(SETTING_LABEL_KEYS[field])}: ${field === 'usesGcj02' ? mapName : value}`;
+}
+
+const describeRoles = ({ roles }) => formatRoles(roles);
+
+const DESCRIBERS = {
+  memberAdded: describeRoles,
+  memberApproved: describeRoles,
+  memberRemoved: ({ previousRoles }) => formatRoles(previousRoles),
+  rolesChanged: ({ previousRoles, roles }) =>
+    `${formatRoles(previousRoles)} → ${formatRoles(roles)}`,
+  projectSettingsChanged: ({ changes }) =>
+    Object.entries(changes).map(describeSetting).join('\n'),
+  recordsImported: details => t('audit.importCounts', { replace: details }),
+  recordsExported: ({ isFiltered }) =>
+    isFiltered ? t('audit.filteredList') : t('audit.wholeList'),
+};
+
+/** What an audit entry records beyond the sentence of its action, if anything. */
+export const describeAuditDetails = ({ action, details }) =>
+  DESCRIBERS[action]?.(details);

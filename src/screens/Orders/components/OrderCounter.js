@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import CounterCard from '../../../components/ui/CounterCard.js';
+import { openScreen } from '../../../utils/navigate.js';
+import { useOrderCount } from '../hooks/useOrderView.js';
+
+export default function OrderCounter({ view, ...cardProps }) {
+  const { t } = useTranslation();
+  return (
+    <CounterCard
+      {...cardProps}
+      label={t(`orders.views.${view}`)}
+      value={useOrderCount(view)}
+      onPress={() => openScreen('OrderView', { view })}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { addOrderEvent } from '@estatecrew/domain/orders/commands.js';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberName } from '../../../hooks/useMemberName.js';
+import { navigationRef } from '../../../utils/navigate.js';
+import { useRecord, useWorkspace } from '../../../store/context.js';
+import { showToast } from '../../../store/toasts.js';
+import AssignSheet from './AssignSheet.js';
+import OrderEventSheet from './OrderEventSheet.js';
+import OrderMenuSheet from './OrderMenuSheet.js';
+import {
+  closeOrderSheet,
+  useOrderSheetStore,
+} from '../../../components/records/orders/orderSheetStore.js';
+
+/** Shows the sheet that `openOrderSheet` asked for, until it closes or the screen changes. */
+export default function OrderSheetHost() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const getMemberName = useMemberName();
+  const { name, seenOrder } = useOrderSheetStore(state => state.sheet) ?? {};
+  const order = useRecord('orders', seenOrder?.id) ?? seenOrder;
+  useEffect(() => closeOrderSheet, [workspace]);
+  useEffect(() => navigationRef.addListener('state', closeOrderSheet), []);
+
+  async function submitEvent(payload) {
+    await workspace.dispatch(addOrderEvent, {
+      recordId: order.id,
+      version: seenOrder.version,
+      payload,
+    });
+    closeOrderSheet();
+    showToast(
+      t(`orders.confirmations.${payload.kind}`, {
+        name: getMemberName(payload.assigneeId),
+      }),
+    );
+  }
+
+  if (!order) {
+    return null;
+  }
+  if (name === 'menu') {
+    return <OrderMenuSheet order={order} onClose={closeOrderSheet} />;
+  }
+  const sheetProps = {
+    order,
+    title: t(`orders.actions.${name}`),
+    subtitle: order.title,
+    onSubmit: submitEvent,
+    onClose: closeOrderSheet,
+  };
+  return name === 'assign' || name === 'reassign' ? (
+    <AssignSheet {...sheetProps} />
+  ) : (
+    <OrderEventSheet {...sheetProps} kind={name} />
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  WORKING_SET_MS,
+} from '@estatecrew/domain/core/time.js';
+import { orders } from '@estatecrew/domain/orders/entity.js';
+import { ORDER_TYPES } from '@estatecrew/domain/orders/rules.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
+import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useListState } from '../../../hooks/lists/useListState.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useMember, useWorkspace } from '../../../store/context.js';
+
+const TABS = ['pending', 'in-progress', 'done', 'all'];
+
+/** The Work Order List's tab, search and filters, and the orders that they select. */
+export function useOrderList() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const workspace = useWorkspace();
+  const list = useListState({
+    entity: orders,
+    filterNames: ['assigneeId', 'type', 'areaId'],
+    tabs: TABS,
+  });
+  const { tab, filterValues } = list;
+  // The cache holds every order created since then, so history pages start there.
+  const [createdBefore] = useState(() =>
+    addMilliseconds(workspace.getNow(), DAY_MS - WORKING_SET_MS),
+  );
+  const parameters = {
+    ...list.parameters,
+    statusGroup: tab === 'all' ? undefined : tab,
+  };
+  const buildQuery = overrides =>
+    orders.buildListQuery({ ...parameters, ...overrides }, { member });
+  const pendingCount = useRecords(
+    'orders',
+    buildQuery({ statusGroup: 'pending' }),
+  ).length;
+  return {
+    ...list,
+    parameters,
+    orders: useRecords('orders', buildQuery()),
+    history: useHistoryPages(
+      'orders',
+      { ...parameters, createdBefore },
+      tab === 'done' || tab === 'all',
+    ),
+    tabs: TABS.map(value => ({
+      value,
+      label: [t(`orders.tabs.${value}`), value === 'pending' && pendingCount]
+        .filter(Boolean)
+        .join(' '),
+    })),
+    filters: [
+      {
+        name: 'assigneeId',
+        label: t('orders.fields.assignee'),
+        options: [{ value: member.id, label: t('orders.mine') }],
+      },
+      {
+        name: 'type',
+        label: t('orders.fields.type'),
+        options: ORDER_TYPES.map(value => ({
+          value,
+          label: t(`orders.types.${value}`),
+        })),
+      },
+      {
+        name: 'areaId',
+        label: t('orders.fields.areaId'),
+        options: useAreaOptions(filterValues.areaId),
+      },
+    ],
+  };
+}

@@ -1,0 +1,12 @@
+import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useMember } from '../../../store/context.js';
+
+const useViewQuery = view =>
+  buildViewQuery(view, { member: useMember(), now: useNow() });
+
+export const useOrderView = view => useRecords('orders', useViewQuery(view));
+
+export const useOrderCount = view =>
+  useRecords('orders', { filter: useViewQuery(view).filter }).length;

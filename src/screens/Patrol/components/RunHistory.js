@@ -1,0 +1,61 @@
+import { toLocalDate } from '@estatecrew/domain/core/time.js';
+import { patrolRuns } from '@estatecrew/domain/patrol/entities.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/lists/EmptyState.js';
+import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useProject } from '../../../store/context.js';
+import { formatDate } from '../../../utils/dates.js';
+import RunDateFilters from './RunDateFilters.js';
+import RunList from './RunList.js';
+import { useRunFilters } from '../hooks/useRunFilters.js';
+
+/** The past runs that match the filters of `list`, by day. Other props go to ListScreen. */
+export default function RunHistory({ list, ...screenProps }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const today = useToday();
+  const parameters = list.filterValues;
+  const history = useHistoryPages('patrolRuns', parameters);
+  const runs = useRecords(
+    'patrolRuns',
+    patrolRuns.buildListQuery(parameters, { project }),
+  );
+  const rows = useMemo(() => {
+    const getDate = run =>
+      run && toLocalDate(run.scheduledAt, project.timeZone);
+    return runs
+      .filter(run => run.status !== 'scheduled')
+      .flatMap((run, index, pastRuns) => {
+        const date = getDate(run);
+        return date === getDate(pastRuns[index - 1])
+          ? run
+          : [{ id: date, heading: formatDate(date) }, run];
+      });
+  }, [runs, project.timeZone]);
+  return (
+    <RunList
+      {...screenProps}
+      list={list}
+      filters={useRunFilters()}
+      extraControls={
+        <RunDateFilters values={parameters} onChange={list.setFilterValues} />
+      }
+      exportProps={{
+        entity: 'patrolRuns',
+        parameters: { ...parameters, to: parameters.to ?? today },
+      }}
+      rows={rows}
+      history={history}
+      empty={
+        <EmptyState
+          icon="walk-outline"
+          title={t('patrol.emptyHistory')}
+          hint={t('patrol.emptyHistoryHint')}
+        />
+      }
+    />
+  );
+}

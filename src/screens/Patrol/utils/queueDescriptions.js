@@ -1,0 +1,54 @@
+import { t } from 'i18next';
+import { formatMemberName } from '../../../hooks/useMemberName.js';
+import { openScreen } from '../../../utils/navigate.js';
+import { formatList } from '../../../utils/text.js';
+
+function describeItem({ entity, payload, recordId, seenRecord }, { records }) {
+  const record = records[entity].get(recordId) ?? seenRecord;
+  const checkpoint = record?.checkpoints?.find(
+    ({ id }) => id === payload.checkpointId,
+  );
+  return {
+    subtitle: payload.name ?? record?.routeName ?? record?.name,
+    lines: [checkpoint?.name, payload.note].filter(Boolean),
+  };
+}
+
+export const QUEUE_DESCRIPTIONS = [
+  {
+    entity: 'patrolRuns',
+    describeItem,
+    describeRecord: ({ status, review }) => ({
+      [t('patrol.filters.status')]: t(`patrol.statuses.${status}`),
+      ...(review && {
+        [t('patrol.review.note')]: review.note ?? t('patrol.review.done'),
+      }),
+    }),
+  },
+  {
+    entity: 'routes',
+    describeItem,
+    describeRecord: ({ name, checkpoints, times, guardIds }, { records }) => ({
+      [t('routes.name')]: name,
+      [t('routes.checkpoints')]: formatList(
+        checkpoints.map(checkpoint => checkpoint.name),
+      ),
+      [t('routes.times')]: formatList(times),
+      [t('routes.guards')]: formatList(
+        guardIds.map(id => formatMemberName(records.members.get(id))),
+      ),
+    }),
+    editItem({ op, localId, payload, seenRecord }) {
+      const isFromEditor =
+        op !== 'replaceCheckpointLabel' && payload.isArchived === undefined;
+      if (isFromEditor) {
+        openScreen('RouteEditor', {
+          localId,
+          ...(seenRecord && { id: seenRecord.id }),
+        });
+      }
+      return isFromEditor;
+    },
+  },
+  { entity: 'sitePlans', describeItem },
+];

@@ -1,0 +1,59 @@
+import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+
+const useOpenExceptions = () =>
+  useRecords('paymentExceptions', {
+    filter: { status: 'open' },
+    sort: ['at', 'id'],
+  });
+
+export default {
+  screens: [
+    {
+      name: 'Receipts',
+      path: 'receipts',
+      roles: FEE_ROLES,
+      load: () => import('./ReceiptsScreen.js'),
+    },
+    {
+      name: 'Receipt',
+      path: 'receipts/:id',
+      roles: FEE_ROLES,
+      load: () => import('./ReceiptScreen.js'),
+    },
+    {
+      name: 'Handover',
+      path: 'handover',
+      roles: FEE_ROLES,
+      load: () => import('./HandoverScreen.js'),
+    },
+    {
+      name: 'PaymentException',
+      path: 'payment-exceptions/:id',
+      roles: FEE_ROLES,
+      load: () => import('./PaymentExceptionScreen.js'),
+    },
+  ],
+  tiles: [
+    {
+      screen: 'Handover',
+      labelKey: 'fees.tiles.Handover',
+      icon: 'cash',
+      tone: 'green',
+      section: 'admin',
+      position: 160,
+      roles: ['manager'],
+    },
+  ],
+  supervisionSections: [
+    {
+      name: 'paymentExceptions',
+      titleKey: 'fees.exceptions.title',
+      useItems: useOpenExceptions,
+      load: () => import('./components/ExceptionCard.js'),
+      position: 60,
+    },
+  ],
+  queueDescriptions: QUEUE_DESCRIPTIONS,
+};

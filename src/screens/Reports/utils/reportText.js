@@ -1,0 +1,93 @@
+import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
+import { isCalendarUnit } from '@estatecrew/domain/reports/periods.js';
+import { t } from 'i18next';
+import { formatMemberName } from '../../../hooks/useMemberName.js';
+import {
+  formatDate,
+  formatDuration,
+  formatMonth,
+} from '../../../utils/dates.js';
+import { formatAmount, getNumberLocale } from '../../../utils/money.js';
+
+export const formatNumber = value => value.toLocaleString(getNumberLocale());
+
+/** Rounds to a tenth of a percent, but never to 0% or 100%. */
+function formatRate(rate) {
+  const perMille = Number.isInteger(rate)
+    ? rate * 1000
+    : Math.min(999, Math.max(1, Math.round(rate * 1000)));
+  return `${formatNumber(perMille / 10)}%`;
+}
+
+const FORMATTERS = {
+  count: formatNumber,
+  rate: formatRate,
+  duration: formatDuration,
+  money: formatAmount,
+};
+
+export const getFormat = ({ report, figure }) =>
+  REPORTS[report].figures[figure].format;
+
+/** Formats the value of `selection.figure` in `row`. */
+export const formatFigure = (selection, row, project) =>
+  row[selection.figure] === null
+    ? '—'
+    : FORMATTERS[getFormat(selection)](row[selection.figure], project);
+
+export const getFigureLabel = ({ report, figure }) =>
+  t(`reports.figures.${report}.${figure}`);
+
+export const getFigureDefinition = ({ report, figure }) =>
+  t(`reports.definitions.${report}.${figure}`);
+
+export const getPanelTitle = ({ report, dimension }) =>
+  t(`reports.panels.${report}.${dimension}`);
+
+export function formatPeriod(period) {
+  const { from, to } = period;
+  if (isCalendarUnit(period, 'month')) {
+    return formatMonth(from);
+  }
+  return from === to
+    ? formatDate(from)
+    : t('reports.range', { from: formatDate(from), to: formatDate(to) });
+}
+
+/** The short name of an interval on a chart's axis. */
+export function formatTick({ from, unit }) {
+  const [year, month, day] = from.split('-').map(Number);
+  return t(`reports.ticks.${unit}`, {
+    year,
+    month: t('dates.months').split(',')[month - 1],
+    day,
+  });
+}
+
+const listMemberLabels = (key, { members }) => [
+  key ? formatMemberName(members.get(key)) : t('reports.unassigned'),
+];
+
+// By dimension: a group's label and hint, from its key and the local records.
+const GROUP_LABELS = {
+  type: key => [t(`orders.types.${key}`)],
+  kind: key => [t(`checks.kinds.${key}`)],
+  age: key => [t(`reports.ages.${key}`)],
+  building: key => [key],
+  assignee: listMemberLabels,
+  guard: listMemberLabels,
+  collector: listMemberLabels,
+  area: (key, { areas }) => [key ? areas.get(key)?.name : t('reports.noArea')],
+  route: (key, { routes }) => [routes.get(key)?.name],
+  device: (key, { devices }) => [
+    devices.get(key)?.name,
+    devices.get(key)?.code,
+  ],
+  unit: (key, { units }) => [units.has(key) && formatUnitLabel(units.get(key))],
+};
+
+export function describeGroup(dimension, { key, labels }, records) {
+  const [label, hint] = labels ?? GROUP_LABELS[dimension](key, records);
+  return { label: label || t('reports.notSynced'), hint };
+}

@@ -1,9 +1,0 @@
-import { useContributions } from '../../navigation/areaContext.js';
-
-/** The `supervisionSections`, each with its `items` at `now`. */
-export const useSupervisionSections = now =>
-  // A manager qualifies for every section, so these hooks run in a constant order.
-  useContributions('supervisionSections').map(section => ({
-    ...section,
-    items: section.useItems(now),
-  }));

@@ -1,0 +1,45 @@
+import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+
+export default {
+  screens: [
+    {
+      name: 'Units',
+      path: 'units',
+      roles: FEE_ROLES,
+      load: () => import('./UnitsScreen.js'),
+    },
+    {
+      name: 'UnitForm',
+      path: 'units/edit',
+      roles: ['manager'],
+      load: () => import('./UnitFormScreen.js'),
+    },
+    {
+      name: 'UnitDetail',
+      path: 'units/:id',
+      roles: FEE_ROLES,
+      load: () => import('./UnitDetailScreen.js'),
+    },
+  ],
+  tiles: [
+    {
+      screen: 'Units',
+      labelKey: 'fees.tiles.Units',
+      icon: 'business',
+      tone: 'cyan',
+      section: 'admin',
+      position: 140,
+      roles: ['manager'],
+    },
+  ],
+  orderFields: [
+    {
+      name: 'unit',
+      precedesLocation: true,
+      load: () => import('./components/OrderUnitField.js'),
+    },
+  ],
+  orderLinks: [
+    { name: 'unit', load: () => import('./components/OrderUnitLink.js') },
+  ],
+};

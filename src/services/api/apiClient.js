@@ -1,0 +1,134 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
+import axios from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+const MAX_FOREIGN_RETRY_AFTER_MS = 60_000;
+const RESPONSE_KEYS = ['data', 'key', 'changes', 'columns', 'accessToken'];
+
+/** Whether repeating the request that failed with `error` may succeed. */
+export const isRetryable = error =>
+  !(error instanceof DomainError) ||
+  error.code === 'storage_failed' ||
+  error.status >= 500 ||
+  [0, 408, 429].includes(error.status);
+
+const createOfflineError = cause =>
+  new DomainError('offline', `no response from the server: ${cause}`, {
+    status: 0,
+  });
+
+/** Reads a Retry-After header, which holds seconds or a date. */
+function getRetryAfterMs({ 'retry-after': value, date } = {}) {
+  const delayMs = Number(value) * 1000 || Date.parse(value) - Date.parse(date);
+  return delayMs > 0 ? delayMs : undefined;
+}
+
+/**
+ * Requests resolve to the response's body, with its `status` and the database's `epochId`.
+ * They reject with a DomainError, which may have `retryAfterMs`. Its code is `offline`
+ * when the server did not answer, or something else answered in its place.
+ * `waitBeforeResponse()` may return a promise that delays each outcome.
+ */
+export function createApiClient({
+  serverUrl,
+  httpAdapter,
+  accessToken,
+  projectId,
+  waitBeforeResponse = () => {},
+}) {
+  const headers = {
+    ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    ...(projectId && { 'X-Project-Id': projectId }),
+  };
+  const client = axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter: httpAdapter,
+    validateStatus: null,
+    // The API uses no cookies, and reading them delays each request in a browser.
+    withXSRFToken: false,
+    headers,
+  });
+
+  async function sendRequest({ idempotencyKey, ...options }) {
+    const {
+      status,
+      data,
+      headers: responseHeaders,
+    } = await client
+      .request({
+        ...options,
+        headers: { ...options.headers, 'Idempotency-Key': idempotencyKey },
+      })
+      .finally(waitBeforeResponse)
+      .catch(error => {
+        throw createOfflineError(error.message);
+      });
+    if (status < 300 && RESPONSE_KEYS.some(key => data?.[key] !== undefined)) {
+      return {
+        ...data,
+        status,
+        epochId: responseHeaders?.['x-database-epoch'],
+      };
+    }
+    const retryAfterMs = getRetryAfterMs(responseHeaders);
+    if (status >= 400 && typeof data?.error?.code === 'string') {
+      const { code, message, ...fields } = data.error;
+      throw Object.assign(
+        new DomainError(code, message, { ...fields, status }),
+        { retryAfterMs },
+      );
+    }
+    // A captive portal's Retry-After must not outlast the connection to it.
+    throw Object.assign(
+      createOfflineError(`status ${status} with a foreign body`),
+      {
+        retryAfterMs:
+          retryAfterMs && Math.min(retryAfterMs, MAX_FOREIGN_RETRY_AFTER_MS),
+      },
+    );
+  }
+
+  return {
+    serverUrl,
+    headers,
+    request: sendRequest,
+    get: (url, params) => sendRequest({ url, params }),
+    post: (url, data, idempotencyKey) =>
+      sendRequest({ method: 'post', url, data, idempotencyKey }),
+    /** Posts `fields` as a multipart form. */
+    upload(url, fields, options) {
+      const data = new FormData();
+      Object.entries(fields).forEach(([name, value]) =>
+        data.append(name, value),
+      );
+      return sendRequest({
+        method: 'post',
+        url,
+        data,
+        timeout: UPLOAD_TIMEOUT_MS,
+        headers: { 'Content-Type': 'multipart/form-data' },
+        ...options,
+      });
+    },
+  };
+}
+
+/** Sends a domain command and resolves to `{ status, data }`. */
+export const sendCommand = (
+  api,
+  command,
+  { localId, recordId, payload, version, occurredAt },
+) =>
+  api.request({
+    method: command.method,
+    url: command.path.replace(':id', recordId),
+    data: {
+      ...payload,
+      id: command.hasTarget ? undefined : recordId,
+      version,
+      occurredAt,
+    },
+    idempotencyKey: localId,
+  });

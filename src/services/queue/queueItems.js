@@ -1,0 +1,257 @@
+import { parseInput } from '@estatecrew/domain/core/fields.js';
+import { isUuid } from '@estatecrew/domain/core/ids.js';
+import { addMilliseconds } from '@estatecrew/domain/core/time.js';
+import { commands } from '@estatecrew/domain/registry.js';
+import { createLocalId } from '../../utils/localIds.js';
+import {
+  replayItems,
+  runLocally,
+  runNewItem,
+  tryLocally,
+} from '../sync/localView.js';
+import { getChain, hasFailed, listUnsentItems } from './queueOrder.js';
+import { getJournalEntries } from './restoreJournal.js';
+
+// Functions that plan an edit of the queue. `scope` is `{ identity, clock, serverRecords,
+// records }`, where `records` are the server's with the queue replayed.
+
+function collectIds(value) {
+  if (value !== null && typeof value === 'object') {
+    return Object.values(value).flatMap(collectIds);
+  }
+  return isUuid(value) ? [value] : [];
+}
+
+/** The latest version of the item's target that a sync or a response has brought. */
+const getServerVersion = (items, { serverRecords }, { entity, recordId }) =>
+  Math.max(
+    serverRecords[entity].get(recordId)?.version ?? 1,
+    ...items
+      .filter(({ result }) => result?.id === recordId)
+      .map(({ result }) => result.version ?? 1),
+  );
+
+function numberDrafts(items, changes) {
+  const lastNumbers = {};
+  for (const { entity, draftNumber } of items.flatMap(
+    ({ created }) => created,
+  )) {
+    lastNumbers[entity] = Math.max(lastNumbers[entity] ?? 0, draftNumber);
+  }
+  return changes
+    .filter(({ previous }) => !previous)
+    .map(({ entity, record }) => {
+      lastNumbers[entity] = (lastNumbers[entity] ?? 0) + 1;
+      return { entity, id: record.id, draftNumber: lastNumbers[entity] };
+    });
+}
+
+/**
+ * A versioned item builds on the last unsent one that sets its target's version.
+ * An append builds on the last change of status before which it would be rejected.
+ */
+function findPredecessor(items, scope, item, isVersioned) {
+  const candidates = listUnsentItems(items)
+    .filter(({ recordId }) => recordId === item.recordId)
+    .reverse();
+  if (isVersioned) {
+    return candidates.find(
+      ({ op, version }) => version !== undefined || !commands[op].hasTarget,
+    );
+  }
+  const isRejectedBefore = ({ seenRecord }) =>
+    !tryLocally(
+      {
+        ...scope.records,
+        [item.entity]: new Map(scope.records[item.entity]).set(
+          item.recordId,
+          seenRecord,
+        ),
+      },
+      scope.identity,
+      item,
+    );
+  // The server keeps a command with `rejection` whatever happened before it.
+  return commands[item.op].rejection
+    ? undefined
+    : candidates.find(other => other.changesStatus && isRejectedBefore(other));
+}
+
+/** Validates and runs a new command. Returns its item and its result. */
+function buildItem(items, scope, { command, ...options }) {
+  const {
+    localId = createLocalId(),
+    recordId = createLocalId(),
+    actionId = localId,
+  } = options;
+  const target = scope.records[command.entity].get(recordId);
+  const item = {
+    localId,
+    actionId,
+    position: Math.max(
+      Date.now(),
+      (items[items.length - 1]?.position ?? 0) + 1,
+    ),
+    op: command.name,
+    entity: command.entity,
+    recordId,
+    payload: parseInput(command.schema, options.payload ?? {}),
+    occurredAt: options.occurredAt ?? scope.clock.getNow(),
+    clockReading: scope.clock.getReading(),
+    seenRecord: target ? { ...target, ...options.seenFields } : null,
+    status: 'pending',
+    attempts: 0,
+  };
+  const { result, changes } = runNewItem(scope.records, scope.identity, item);
+  const isVersioned = command.checksVersion(item.payload);
+  item.predecessorId = findPredecessor(
+    items,
+    scope,
+    item,
+    isVersioned,
+  )?.localId;
+  if (isVersioned) {
+    // The predecessor's response raises this version.
+    item.version = item.predecessorId
+      ? getServerVersion(items, scope, item)
+      : (options.version ?? item.seenRecord.version);
+  }
+  item.created = numberDrafts(items, changes);
+  item.changedIds = [
+    ...new Set([recordId, ...changes.map(({ record }) => record.id)]),
+  ];
+  item.referencedIds = collectIds(item.payload);
+  item.changesStatus = changes.some(
+    ({ record, previous }) =>
+      record.id === recordId && record.status !== previous?.status,
+  );
+  return { item, result };
+}
+
+/** Adds the commands of one user action. Each runs on the effects of those before it. */
+export function planDispatch(items, scope, requests) {
+  const add = [];
+  const results = [];
+  let { records } = scope;
+  for (const request of requests) {
+    records = replayItems(records, scope.identity, add.slice(-1));
+    const { item, result } = buildItem(
+      [...items, ...add],
+      { ...scope, records },
+      { actionId: add[0]?.actionId, ...request },
+    );
+    add.push(item);
+    results.push(result);
+  }
+  const { id, name, timeZone, currency } = records.projects.get(
+    scope.identity.projectId,
+  );
+  // `project` outlives the cache, so that a removed member can be told what was not sent.
+  return {
+    add,
+    results,
+    relatedValues: { project: { id, name, timeZone, currency } },
+  };
+}
+
+export function planAcknowledgement(items, item, response, now) {
+  const { status, data, epochId } = response;
+  const answered = {
+    ...item,
+    status: status === 202 ? 'escalated' : 'acknowledged',
+    result: data,
+    epochId,
+  };
+  const successors = items
+    .filter(({ predecessorId }) => predecessorId === item.localId)
+    .map(successor => ({
+      ...successor,
+      predecessorId: undefined,
+      version:
+        successor.version && Math.max(successor.version, data.version ?? 1),
+    }));
+  return {
+    save: [answered, ...successors],
+    relatedValues: getJournalEntries(answered, now),
+    isConfirmation: answered.status === 'acknowledged',
+  };
+}
+
+/** Combines the edits that store answers. Items that are sent side by side share no successor. */
+export const mergeEdits = edits => ({
+  save: edits.flatMap(({ save }) => save),
+  relatedValues: Object.assign({}, ...edits.map(edit => edit.relatedValues)),
+  isConfirmation: edits.every(edit => edit.isConfirmation),
+});
+
+/** Shifts every `at` property in `value`, such as those of track points. */
+function shiftTimes(value, shiftMs) {
+  return JSON.parse(JSON.stringify(value), (key, child) =>
+    key === 'at' && child ? addMilliseconds(child, shiftMs) : child,
+  );
+}
+
+/** Corrects the times of the items that were queued after the device's clock was set. */
+export const planTimeCorrection = (items, clock) => ({
+  save: items.flatMap(item => {
+    const shiftMs =
+      item.status === 'pending' && item.clockReading
+        ? clock.getCorrectionMs(item.clockReading)
+        : 0;
+    return shiftMs === 0
+      ? []
+      : {
+          ...item,
+          occurredAt: addMilliseconds(item.occurredAt, shiftMs),
+          payload: shiftTimes(item.payload, shiftMs),
+          clockReading: null,
+        };
+  }),
+});
+
+function editPayload(scope, item, editedPayload) {
+  const payload = parseInput(commands[item.op].schema, editedPayload);
+  const edited = { ...item, payload, referencedIds: collectIds(payload) };
+  runLocally(scope.records, scope.identity, edited);
+  return edited;
+}
+
+/** Queues a failed item's chain again on the record's current version, with its original times. */
+export const planResend = (items, scope, localId, editedPayload) => ({
+  save: getChain(items, localId).map(item => ({
+    ...(editedPayload && item.localId === localId
+      ? editPayload(scope, item, editedPayload)
+      : item),
+    version: item.version && getServerVersion(items, scope, item),
+    status: 'pending',
+    error: undefined,
+  })),
+});
+
+/** Turns a failed item's chain into notes. Items without text or photos have nothing to keep. */
+export function planNotes(items, localId) {
+  return {
+    save: getChain(items, localId).map(item => {
+      const payload = commands[item.op].toNote?.(item.payload);
+      if (payload) {
+        return {
+          ...item,
+          payload,
+          version: undefined,
+          predecessorId: undefined,
+          changesStatus: false,
+          status: 'pending',
+          error: undefined,
+        };
+      }
+      // `discarded` items are deleted after the next sync; one write keeps this edit atomic.
+      return commands[item.op].toNote
+        ? { ...item, status: 'discarded' }
+        : {
+            ...item,
+            error: item.error ?? { code: 'version_conflict' },
+            status: hasFailed(item) ? item.status : 'conflict',
+          };
+    }),
+  };
+}

@@ -1,0 +1,196 @@
+import {
+  addMilliseconds,
+  HOUR_MS,
+  WORKING_SET_MS,
+} from '@estatecrew/domain/core/time.js';
+import { entities } from '@estatecrew/domain/registry.js';
+
+const CHUNK_SIZE = 40;
+const STATE_KEY = 'state';
+const EMPTY_STATE = {
+  cursor: null,
+  isComplete: false,
+  serverTime: null,
+  epochId: null,
+  chunkCount: 0,
+};
+
+const getHour = instant => Math.floor(Date.parse(instant) / HOUR_MS);
+
+export const createEmptyRecords = () =>
+  Object.fromEntries(Object.keys(entities).map(name => [name, new Map()]));
+
+/**
+ * The member's working set, written by sync pages alone. Records are stored in
+ * chunks of one entity, together with the cursor that they correspond to.
+ */
+export function createRecordCache(storage) {
+  let state;
+  let records;
+  let chunks;
+  let chunksByRecord;
+  let storedCursor = null;
+  const unsavedChunks = new Set();
+
+  function resetMemory() {
+    state = EMPTY_STATE;
+    records = createEmptyRecords();
+    chunks = [];
+    chunksByRecord = createEmptyRecords();
+    unsavedChunks.clear();
+  }
+
+  async function loadCache() {
+    const stored = await storage.readAll();
+    resetMemory();
+    const storedState = stored.get(STATE_KEY) ?? EMPTY_STATE;
+    storedCursor = storedState.cursor;
+    // A tab that saves a page while another signs out leaves a cursor without its records.
+    const indexes = Array.from({ length: storedState.chunkCount }, (_, index) =>
+      String(index),
+    );
+    if (indexes.every(index => stored.has(index))) {
+      state = storedState;
+    }
+    for (let index = 0; index < state.chunkCount; index++) {
+      const { entity, items } = stored.get(String(index));
+      const chunk = { index, entity, ids: new Set() };
+      chunks.push(chunk);
+      records[entity] ??= new Map();
+      chunksByRecord[entity] ??= new Map();
+      for (const record of items) {
+        records[entity].set(record.id, record);
+        chunk.ids.add(record.id);
+        chunksByRecord[entity].set(record.id, chunk);
+      }
+    }
+  }
+
+  /** Yields the chunk for each further record of `entity`, in one pass over the chunks. */
+  function* findChunksWithSpace(entity) {
+    for (let index = 0; ; index++) {
+      const chunk = (chunks[index] ??= { index, ids: new Set() });
+      if (chunk.ids.size === 0) {
+        chunk.entity = entity;
+      }
+      while (chunk.entity === entity && chunk.ids.size < CHUNK_SIZE) {
+        yield chunk;
+      }
+    }
+  }
+
+  /** Applies `edits`, a list of `[id, record]` in which a null record is a removal. */
+  function applyEdits(entity, edits) {
+    if (edits.length === 0) {
+      return;
+    }
+    const entityRecords = new Map(records[entity]);
+    records = { ...records, [entity]: entityRecords };
+    const entityChunks = (chunksByRecord[entity] ??= new Map());
+    const chunksWithSpace = findChunksWithSpace(entity);
+    for (const [id, record] of edits) {
+      const chunk =
+        entityChunks.get(id) ?? (record && chunksWithSpace.next().value);
+      if (record) {
+        entityRecords.set(id, record);
+        entityChunks.set(id, chunk);
+        chunk.ids.add(id);
+      } else {
+        entityRecords.delete(id);
+        entityChunks.delete(id);
+        chunk?.ids.delete(id);
+      }
+      if (chunk) {
+        unsavedChunks.add(chunk);
+      }
+    }
+  }
+
+  function removeRecords(matches) {
+    for (const [entity, entityRecords] of Object.entries(records)) {
+      applyEdits(
+        entity,
+        [...entityRecords.values()].filter(matches).map(({ id }) => [id, null]),
+      );
+    }
+  }
+
+  /** Applies a response of `GET /sync` in memory. `save` stores it. */
+  function applyPage({
+    changes,
+    removedIds,
+    cursor,
+    hasMore,
+    resetRequired,
+    serverTime,
+    epochId,
+  }) {
+    if (resetRequired) {
+      removeRecords(() => true);
+    }
+    const oldestClosedAt = addMilliseconds(serverTime, -WORKING_SET_MS);
+    const isExpired = ({ closedAt }) => closedAt && closedAt < oldestClosedAt;
+    Object.entries(changes).forEach(([entity, items]) =>
+      applyEdits(
+        entity,
+        items.map(record => [record.id, isExpired(record) ? null : record]),
+      ),
+    );
+    Object.entries(removedIds).forEach(([entity, ids]) =>
+      applyEdits(
+        entity,
+        ids.map(id => [id, null]),
+      ),
+    );
+    // This reads the whole cache, so it is done once an hour rather than for each page.
+    if (getHour(serverTime) !== getHour(state.serverTime)) {
+      removeRecords(isExpired);
+    }
+    state = {
+      cursor,
+      isComplete: !hasMore || (state.isComplete && !resetRequired),
+      serverTime,
+      epochId,
+    };
+  }
+
+  async function saveCache() {
+    const values = { [STATE_KEY]: { ...state, chunkCount: chunks.length } };
+    for (const { index, entity, ids } of unsavedChunks) {
+      values[index] = {
+        entity,
+        items: Array.from(ids, id => records[entity].get(id)),
+      };
+    }
+    await storage.write(values);
+    unsavedChunks.clear();
+    storedCursor = state.cursor;
+  }
+
+  resetMemory();
+  return {
+    getState: () => state,
+    getRecords: () => records,
+    load: loadCache,
+    applyPage,
+    save: saveCache,
+    /** Reloads if another browser tab has stored a different cursor, and returns the removals as a page. */
+    async refresh() {
+      if (((await storage.read(STATE_KEY))?.cursor ?? null) === storedCursor) {
+        return null;
+      }
+      const previousRecords = records;
+      await loadCache();
+      const removals = Object.entries(previousRecords).map(([entity, map]) => [
+        entity,
+        [...map.keys()].filter(id => !records[entity]?.has(id)),
+      ]);
+      return { changes: {}, removedIds: Object.fromEntries(removals) };
+    },
+    async clear() {
+      resetMemory();
+      await storage.clear();
+      storedCursor = null;
+    },
+  };
+}
