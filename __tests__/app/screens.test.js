@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native/pure';
 import { t } from 'i18next';
 import { Linking } from 'react-native';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
-import { RECORD_SCREENS } from '../../src/constants/screens.js';
 import { AREAS } from '../../src/navigation/areas.js';
 import { navigationRef, openScreen } from '../../src/utils/navigate.js';
 import { SCREEN_VISITS } from '../support/screenVisits.js';
@@ -17,10 +16,9 @@ const getPathRoot = screenName =>
 /** For a path with an `:id`, one record in each status. Other parameters get a value that no screen knows. */
 function listParameters({ name, path }) {
   const [, parameterName] = path.match(/:(\w+)/) ?? [];
-  const [entity] =
-    Object.entries(RECORD_SCREENS).find(
-      ([, recordScreen]) => getPathRoot(recordScreen) === getPathRoot(name),
-    ) ?? [];
+  const entity = SCREENS.find(
+    other => other.detailOf && getPathRoot(other.name) === getPathRoot(name),
+  )?.detailOf;
   const records =
     parameterName === 'id' && entity
       ? [...app.store.getState().records[entity].values()]

@@ -6,21 +6,18 @@ export const TABS = [
   { name: 'Profile', icon: 'person' },
 ];
 
-/** The screen that shows a record of each entity, given the parameter `id`. */
-export const RECORD_SCREENS = {
-  orders: 'OrderDetail',
-  members: 'MemberDetail',
-  patrolRuns: 'PatrolRun',
-  routes: 'RouteEditor',
-  devices: 'DeviceDetail',
-  checkTasks: 'CheckTask',
-  units: 'UnitDetail',
-  bills: 'BillDetail',
-  payments: 'Receipt',
-  paymentExceptions: 'PaymentException',
-};
-
-/** The tab screens that show a record beside their list on a wide screen, given the parameter `id`. */
-export const DETAIL_PANES = [{ list: 'Orders', detail: 'OrderDetail' }];
+/** The sidebar's entries. A screen joins one as a tab with `page.group`; `profile` and `settings` are in its footer. */
+export const SIDEBAR_GROUPS = [
+  { name: 'home', icon: 'home' },
+  { name: 'orders', icon: 'clipboard' },
+  { name: 'supervision', icon: 'eye' },
+  { name: 'patrol', icon: 'walk' },
+  { name: 'shifts', icon: 'time' },
+  { name: 'equipment', icon: 'hardware-chip' },
+  { name: 'quality', icon: 'ribbon' },
+  { name: 'units', icon: 'business' },
+  { name: 'fees', icon: 'wallet' },
+  { name: 'reports', icon: 'bar-chart' },
+];
 
 export const TILE_SECTIONS = ['work', 'admin'];

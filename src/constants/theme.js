@@ -66,4 +66,5 @@ export const PAGE_PADDING = 16;
 export const GAP = 12;
 export const MIN_TARGET_SIZE = 44;
 export const WIDE_LAYOUT_WIDTH = 900;
+export const DESK_HEADER_HEIGHT = 64;
 export const CONTENT_WIDTHS = { normal: 760, wide: 1240, table: 1800 };

@@ -1,62 +1,57 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Row from '../components/layout/Row.js';
 import AppText from '../components/ui/AppText.js';
 import BrandMark from '../components/ui/BrandMark.js';
 import Button from '../components/ui/Button.js';
-import Row from '../components/layout/Row.js';
-import { TILE_SECTIONS } from '../constants/screens.js';
-import { COLORS, GAP } from '../constants/theme.js';
-import { useContributions } from '../hooks/useContributions.js';
-import { isTabScreen, pushScreen } from '../utils/navigate.js';
-import NavigationItem from './NavigationItem.js';
-import { useActiveDestination } from './useActiveDestination.js';
-import { useTabs } from './useTabs.js';
-
-// Only a browser's elements have this method.
-const revealItem = element => {
-  element?.scrollIntoView?.({ block: 'nearest' });
-};
+import Icon from '../components/ui/Icon.js';
+import Touchable from '../components/ui/Touchable.js';
+import { SIDEBAR_GROUPS } from '../constants/screens.js';
+import {
+  COLORS,
+  DESK_HEADER_HEIGHT,
+  PAGE_PADDING,
+} from '../constants/theme.js';
+import { usePages } from '../hooks/usePages.js';
+import { useMember, useProject } from '../store/context.js';
+import { pushScreen } from '../utils/navigate.js';
+import { joinParts } from '../utils/text.js';
+import SidebarItem from './SidebarItem.js';
+import { useActiveGroup } from './useActiveGroup.js';
 
 /** `routes` is the stack. `onLeave` moves the keyboard focus to the screen. */
 export default function Sidebar({ routes, onLeave }) {
   const { t } = useTranslation();
+  const project = useProject();
+  const member = useMember();
+  const allPages = usePages();
+  const activeGroup = useActiveGroup(routes);
   const [isSkipFocused, setIsSkipFocused] = useState(false);
-  const tabs = useTabs().map(tab => ({
-    ...tab,
-    screen: tab.name,
-    labelKey: `screens.${tab.name}`,
-  }));
-  const tiles = useContributions('tiles').filter(
-    ({ screen }) => !isTabScreen(screen),
-  );
-  const activeScreen = useActiveDestination(
-    routes,
-    [...tabs, ...tiles].map(({ screen }) => screen),
-  );
 
-  const renderItem = ({ screen, params, labelKey, icon, useBadgeCount }) => (
-    <View key={labelKey} ref={screen === activeScreen ? revealItem : undefined}>
-      <NavigationItem
-        isInSidebar
-        label={t(labelKey)}
-        icon={icon}
-        useBadgeCount={useBadgeCount}
-        isActive={screen === activeScreen}
-        onPress={() => {
-          onLeave();
-          pushScreen(screen, params);
-        }}
-      />
-    </View>
-  );
+  function openPage(name) {
+    onLeave();
+    pushScreen(name);
+  }
+
+  function renderGroup({ name, ...itemProps }) {
+    const pages = allPages.filter(({ page }) => page.group === name);
+    return (
+      pages.length > 0 && (
+        <SidebarItem
+          key={pages.map(page => page.name).join()}
+          label={t(`desk.groups.${name}`)}
+          pages={pages}
+          isActive={name === activeGroup}
+          onPress={() => openPage(pages[0].name)}
+          {...itemProps}
+        />
+      )
+    );
+  }
 
   return (
     <View role="navigation" style={styles.sidebar}>
-      <Row gap={10} style={styles.brand}>
-        <BrandMark size={36} />
-        <AppText variant="heading">{t('app.name')}</AppText>
-      </Row>
       <Button
         label={t('desk.skipToContent')}
         onPress={onLeave}
@@ -64,19 +59,33 @@ export default function Sidebar({ routes, onLeave }) {
         onBlur={() => setIsSkipFocused(false)}
         style={[styles.skipButton, !isSkipFocused && styles.offScreen]}
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        {tabs.map(renderItem)}
-        {TILE_SECTIONS.filter(section =>
-          tiles.some(tile => tile.section === section),
-        ).map(section => (
-          <View key={section}>
-            <AppText variant="overline" style={styles.heading}>
-              {t(`home.sections.${section}`)}
-            </AppText>
-            {tiles.filter(tile => tile.section === section).map(renderItem)}
-          </View>
-        ))}
+      <Touchable
+        aria-label={joinParts(project.name, t('home.switchProject'))}
+        onPress={() => openPage('Projects')}
+        style={styles.project}
+      >
+        <BrandMark size={36} />
+        <View style={styles.fill}>
+          <AppText variant="strong" numberOfLines={2}>
+            {project.name}
+          </AppText>
+          <AppText variant="caption">{t('app.name')}</AppText>
+        </View>
+        <Icon name="chevron-down" size={16} color={COLORS.detail} />
+      </Touchable>
+      <ScrollView contentContainerStyle={styles.items}>
+        {SIDEBAR_GROUPS.map(renderGroup)}
       </ScrollView>
+      <Row gap={0} style={styles.items}>
+        {renderGroup({
+          name: 'profile',
+          icon: 'person-circle',
+          text: member.name,
+          label: joinParts(member.name, t('desk.groups.profile')),
+          style: styles.fill,
+        })}
+        {renderGroup({ name: 'settings', icon: 'settings', text: null })}
+      </Row>
     </View>
   );
 }
@@ -88,14 +97,17 @@ const styles = StyleSheet.create({
     borderRightColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
-  brand: {
-    paddingHorizontal: 20,
-    paddingVertical: GAP,
-    borderBottomWidth: 1,
-    borderBottomColor: COLORS.fill,
+  project: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: DESK_HEADER_HEIGHT,
+    paddingLeft: PAGE_PADDING,
+    paddingRight: 10,
+    paddingVertical: 6,
   },
-  skipButton: { position: 'absolute', top: 5, left: 8, right: 8 },
+  fill: { flex: 1 },
+  skipButton: { position: 'absolute', top: 5, left: 8, right: 8, zIndex: 1 },
   offScreen: { top: -100 },
-  content: { padding: 8 },
-  heading: { paddingHorizontal: GAP, paddingTop: 22, paddingBottom: 8 },
+  items: { padding: 8 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SHADOWS } from '../constants/theme.js';
-import NavigationItem from './NavigationItem.js';
+import TabBarItem from './TabBarItem.js';
 import { useTabs } from './useTabs.js';
 
 export default function TabBar({ state, navigation, insets }) {
@@ -12,7 +12,7 @@ export default function TabBar({ state, navigation, insets }) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {useTabs().map(({ name, icon, useBadgeCount }) => (
-        <NavigationItem
+        <TabBarItem
           key={name}
           label={t(`screens.${name}`)}
           icon={icon}

@@ -16,6 +16,7 @@ import staff from '../screens/Staff/index.js';
 import supervision from '../screens/Supervision/index.js';
 import sync from '../screens/Sync/index.js';
 import units from '../screens/Units/index.js';
+import { registerScreens } from '../utils/screenRegistry.js';
 import { createLazyComponent } from './createLazyComponent.js';
 
 const addComponent = entry =>
@@ -34,9 +35,13 @@ const addComponents = area =>
  * (managers always qualify) and `position`. `load` imports a component, which
  * the entry then has as `Component`; it stays out of the first screen's code.
  *
- * - `screens`: `{ name, path, load, useBadgeCount? }`; its title is `screens.<name>`.
+ * - `screens`: `{ name, path, load }`; its title is `screens.<name>`. Optional:
+ *   - `page`: `{ group, position, roles?, labelKey? }` makes it a tab of a sidebar entry.
+ *   - `useBadgeCount()`: the count on its tab and its sidebar entry.
+ *   - `detailOf`: the entity whose record `id` it shows. `getGroup(record)` names its sidebar entry.
+ *   - `pane`: the screen that its ListScreen shows beside the table for the parameter `id`.
  * - `stages`: `{ name, load }`, the screens that RootNavigator shows while no project is open.
- * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home and in the sidebar.
+ * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home.
  * - `counters`, `homeCards`: `{ name, Component }`, on Home.
  * - `effects`: `{ name, load }`, mounted while a project is open.
  * - `profileSections`: `{ name, load }`, cards on Profile.
@@ -72,3 +77,5 @@ export const AREAS = [
   permissions,
   sync,
 ].map(addComponents);
+
+registerScreens(AREAS.flatMap(({ screens }) => screens ?? []));

@@ -3,8 +3,8 @@ import {
   getPathFromState,
   getStateFromPath,
 } from '@react-navigation/native';
-import { DETAIL_PANES } from '../constants/screens.js';
 import { isTabScreen } from '../utils/navigate.js';
+import { findScreen } from '../utils/screenRegistry.js';
 
 const getPaths = screens =>
   Object.fromEntries(screens.map(({ name, path }) => [name, path]));
@@ -16,6 +16,10 @@ const createState = route => ({
       : route,
   ],
 });
+
+/** Whether the URL of the record in the pane of `list` lies below the list's own. */
+const ownsPaneUrl = list =>
+  findScreen(list?.pane)?.path === `${list?.path}/:id`;
 
 /** Maps `screens` to URLs. A record has one URL, whether it is shown alone or beside its list. */
 export const buildLinking = (screens, isWide) => ({
@@ -38,18 +42,22 @@ export const buildLinking = (screens, isWide) => ({
     if (route?.name === 'Home') {
       return createState({ name: 'Home' });
     }
-    const pane =
-      isWide && DETAIL_PANES.find(({ detail }) => detail === route?.name);
-    return pane
-      ? createState({ name: pane.list, params: route.params })
+    const list =
+      isWide &&
+      screens.find(
+        screen => screen.pane === route?.name && ownsPaneUrl(screen),
+      );
+    return list
+      ? createState({ name: list.name, params: route.params })
       : state;
   },
 
   getPathFromState(state, config) {
     const { name, params } = findFocusedRoute(state);
-    const pane = params?.id && DETAIL_PANES.find(({ list }) => list === name);
+    const list = findScreen(name);
+    const pane = params?.id && ownsPaneUrl(list) && list.pane;
     const path = getPathFromState(
-      pane ? createState({ name: pane.detail, params }) : state,
+      pane ? createState({ name: pane, params }) : state,
       config,
     );
     // Without its trailing slash, Home would lie outside the service worker's scope.

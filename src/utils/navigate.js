@@ -2,7 +2,8 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
-import { RECORD_SCREENS, TABS } from '../constants/screens.js';
+import { TABS } from '../constants/screens.js';
+import { getRecordScreen } from './screenRegistry.js';
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -33,7 +34,7 @@ export const replaceScreen = (name, params) =>
   navigationRef.dispatch(StackActions.replace(name, params));
 
 export const openRecord = (entity, id) =>
-  openScreen(RECORD_SCREENS[entity], { id });
+  openScreen(getRecordScreen(entity), { id });
 
 export const goBack = () =>
   navigationRef.canGoBack() ? navigationRef.goBack() : openScreen('Home');

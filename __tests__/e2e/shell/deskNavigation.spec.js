@@ -10,6 +10,7 @@ import {
   DESK_VIEWPORT,
   expect,
   getButton,
+  getPageTabs,
   getText,
   openTab,
   test,
@@ -23,23 +24,33 @@ const expectActiveItem = (page, name) =>
 
 test('the sidebar reaches every destination, Back retraces the steps, and no other host is requested', async ({
   server,
-  community: { manager },
+  community: { manager, project },
   openApp,
 }) => {
-  const page = await openApp(manager, { viewport: DESK_VIEWPORT });
+  const page = await openApp(manager, {
+    viewport: { width: 1366, height: 768 },
+  });
   const hosts = new Set();
   for (const eventName of ['request', 'websocket']) {
     page.on(eventName, target => hosts.add(new URL(target.url()).host));
   }
   await page.reload();
   await expectActiveItem(page, 'Home');
-  const names = await page
+  const [projectLabel, ...names] = await page
     .getByRole('navigation')
     .locator('button[aria-label]')
     .evaluateAll(buttons => buttons.map(button => button.ariaLabel));
+  expect(projectLabel).toContain(project.name);
   expect(names).toEqual(
-    expect.arrayContaining(['Orders', 'Bills', 'Settings']),
+    expect.arrayContaining(['Orders', 'Fees', 'Reports', 'Settings']),
   );
+  // The footer adds Profile and Settings to the entries.
+  expect(names.length - 2).toBeLessThanOrEqual(10);
+  for (const name of names) {
+    await expect(getButton(page.getByRole('navigation'), name)).toBeInViewport({
+      ratio: 1,
+    });
+  }
 
   const visitedNames = [...names, 'Orders'];
   for (const name of visitedNames) {
@@ -62,16 +73,16 @@ test('a URL opens its record under the right sidebar item, or says that it canno
   const bill = await createTestBill(manager);
   const device = await manager.post('/devices', PUMP);
   const task = await createTask(manager, {
-    kind: 'maintenance',
-    deviceId: device.id,
+    kind: 'quality',
+    areaId: (await manager.post('/areas', { name: 'Lobby' })).id,
   });
   const page = await openApp(manager, { viewport: DESK_VIEWPORT });
   for (const [name, path] of Object.entries({
-    Bills: `bills/${bill.id}`,
+    Fees: `bills/${bill.id}`,
     Units: `units/${bill.unitId}`,
-    Maintenance: `checks/${task.id}`,
+    Quality: `checks/${task.id}`,
     Orders: 'orders/new',
-    Devices: 'devices?search=pump',
+    Equipment: 'devices?search=pump',
   })) {
     await page.goto(path);
     await expectActiveItem(page, name);
@@ -96,6 +107,23 @@ test('a URL opens its record under the right sidebar item, or says that it canno
     await getButton(guardPage, 'Go to Home').click();
     await expectActiveItem(guardPage, 'Home');
   }
+});
+
+test("a sidebar entry shows the member's own pages as tabs", async ({
+  community: { clerk },
+  openApp,
+}) => {
+  const page = await openApp(clerk, { viewport: DESK_VIEWPORT });
+  await openTab(page, 'Units');
+  await expect(page).toHaveURL('units');
+  await openTab(page, 'Fees');
+  const getTab = name => getPageTabs(page).getByRole('tab', { name });
+  await expect(getTab('Collection')).toHaveAttribute('aria-selected', 'true');
+  await expect(getTab('Bills')).toBeHidden();
+  await getTab('Receipts').click();
+  await expect(page).toHaveURL('receipts');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Fees');
+  await expectActiveItem(page, 'Fees');
 });
 
 test('managers see the set-up list until it is done or hidden', async ({

@@ -10,7 +10,7 @@ import {
   expect,
   getButton,
   getText,
-  openTab,
+  openDeskPage,
   test as appTest,
 } from '../support/fixtures.js';
 import { chooseSpreadsheet, getOutcomeTab } from '../support/imports.js';
@@ -97,7 +97,7 @@ test('on the production server, a manager imports a community, bills a month and
   await fillField('Address', '2 Maple Road');
   await getButton(page, 'Create project').click();
 
-  await openTab(page, 'Import');
+  await openDeskPage(page, 'Settings', 'Import');
   await chooseSpreadsheet(page, '业主名册.xlsx', await createUnitWorkbook());
   await expect(getOutcomeTab(page, 'Refused', 0)).toBeVisible();
   await expect(
@@ -112,7 +112,7 @@ test('on the production server, a manager imports a community, bills a month and
   await getButton(page, 'See devices').click();
   await expect(getText(page, /^Pompe à eau 0$/)).toBeVisible();
 
-  await openTab(page, 'Bills');
+  await openDeskPage(page, 'Fees', 'Bills');
   await getButton(page, 'Add bills').click();
   await getButton(page.getByRole('dialog'), /^Generate bills/).click();
   await fillField('Period', '2026-01');

@@ -113,6 +113,14 @@ export const getText = (scope, text) =>
 export const openTab = (page, name) =>
   page.getByRole('navigation').getByRole('button', { name }).first().click();
 
+export const getPageTabs = page => page.getByRole('tablist', { name: 'Pages' });
+
+/** At a desk, opens the tab `tabName` of the sidebar entry `groupName`. */
+export async function openDeskPage(page, groupName, tabName) {
+  await openTab(page, groupName);
+  await getPageTabs(page).getByRole('tab', { name: tabName }).click();
+}
+
 /** Clicks `button` and answers its file dialog with `buffers`. */
 export async function chooseFiles(
   button,

@@ -20,6 +20,7 @@ import { isTabScreen } from '../../utils/navigate.js';
 import FormError from '../forms/FormError.js';
 import IconButton from '../ui/IconButton.js';
 import LeaveGuard from '../forms/LeaveGuard.js';
+import { PaneContext } from './Pane.js';
 import Row from './Row.js';
 import ScreenHeader from './ScreenHeader.js';
 import SyncBanner from './SyncBanner.js';
@@ -53,7 +54,8 @@ export default function Screen({
   useHardwareBack(headerProps.onBack);
   const paddingBottom = route && isTabScreen(route.name) ? 0 : insets.bottom;
   const columnStyle = columnStyles[width];
-  const overlap = overlapsHeader ? HEADER_OVERLAP : 0;
+  const overlap = overlapsHeader && !isWide ? HEADER_OVERLAP : 0;
+  const isBesideList = Boolean(useContext(PaneContext)) && isWide;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
@@ -66,8 +68,10 @@ export default function Screen({
         overlap={overlap}
         columnStyle={columnStyle}
       />
-      <View style={[styles.body, overlapsHeader && styles.overlappingBody]}>
-        <View style={columnStyle}>{route && hasBanner && <SyncBanner />}</View>
+      <View style={[styles.body, overlap > 0 && styles.overlappingBody]}>
+        <View style={columnStyle}>
+          {route && hasBanner && !isBesideList && <SyncBanner />}
+        </View>
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,110 +1,29 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  COLORS,
-  GAP,
-  HEADER_GRADIENT,
-  PAGE_PADDING,
-  RADII,
-} from '../../constants/theme.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { goBack, isTabScreen } from '../../utils/navigate.js';
-import { usePlatform } from '../../store/context.js';
-import AppText from '../ui/AppText.js';
-import IconButton from '../ui/IconButton.js';
-import Row from './Row.js';
+import { findScreen } from '../../utils/screenRegistry.js';
+import DeskHeader from './DeskHeader.js';
+import { PaneContext, PaneHeader } from './Pane.js';
+import PhoneHeader from './PhoneHeader.js';
 
-// Beside more actions, a header below NARROW_WIDTH has no room for its subtitle.
-const MAX_ACTIONS_BESIDE_SUBTITLE = 2;
-const NARROW_WIDTH = 340;
-
-export default function ScreenHeader({
-  title,
-  subtitle,
-  actions = [],
-  onBack,
-  overlap,
-  columnStyle,
-}) {
-  const { t } = useTranslation();
-  const { Gradient } = usePlatform();
-  const isCompact = useIsCompact();
-  const { top } = useSafeAreaInsets();
+export default function ScreenHeader({ actions, onBack, ...props }) {
+  const isWide = useIsWide();
   const route = useContext(NavigationRouteContext);
-  const handleBack =
-    onBack === undefined && route && !isTabScreen(route.name) ? goBack : onBack;
-  const visibleActions = actions.filter(Boolean);
-  const isSubtitleBelow =
-    useIsCompact(NARROW_WIDTH) &&
-    visibleActions.length > MAX_ACTIONS_BESIDE_SUBTITLE;
-  const subtitleText = subtitle ? (
-    <AppText
-      variant="detail"
-      color={COLORS.onBrand}
-      numberOfLines={2}
-      style={isSubtitleBelow && styles.subtitleBelow}
-    >
-      {subtitle}
-    </AppText>
-  ) : null;
+  const closePane = useContext(PaneContext);
+  const page = isWide ? findScreen(route?.name)?.page : undefined;
+  const hasBack = route && !page && !isTabScreen(route.name);
+  const WideHeader = closePane ? PaneHeader : DeskHeader;
+  const Header = isWide ? WideHeader : PhoneHeader;
   return (
-    <Gradient
-      colors={HEADER_GRADIENT}
-      style={[styles.header, { paddingTop: top, paddingBottom: overlap }]}
-    >
-      <Row
-        gap={isCompact ? 6 : GAP}
-        style={[styles.row, isCompact && styles.compactRow, columnStyle]}
-      >
-        {handleBack && (
-          <IconButton
-            variant="header"
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={() => handleBack()}
-          />
-        )}
-        <View style={styles.texts}>
-          <AppText
-            variant={isCompact ? 'heading' : 'header'}
-            color={COLORS.onBrand}
-            headingLevel={1}
-            numberOfLines={2}
-            style={isCompact && styles.compactTitle}
-          >
-            {title}
-          </AppText>
-          {!isSubtitleBelow && subtitleText}
-        </View>
-        {visibleActions.map(action => (
-          <IconButton key={action.label} variant="header" {...action} />
-        ))}
-      </Row>
-      {isSubtitleBelow && subtitleText}
-    </Gradient>
+    <Header
+      {...props}
+      route={route}
+      page={page}
+      actions={actions.filter(Boolean)}
+      onBack={
+        onBack === undefined ? (closePane ?? (hasBack && goBack)) : onBack
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    borderBottomLeftRadius: RADII.sheet,
-    borderBottomRightRadius: RADII.sheet,
-  },
-  row: {
-    minHeight: 88,
-    paddingHorizontal: PAGE_PADDING,
-    paddingTop: 22,
-    paddingBottom: PAGE_PADDING,
-  },
-  compactRow: { paddingHorizontal: GAP },
-  compactTitle: { fontSize: 17 },
-  subtitleBelow: {
-    marginTop: -8,
-    marginBottom: GAP,
-    marginHorizontal: PAGE_PADDING,
-  },
-  texts: { flex: 1, gap: 2 },
-});

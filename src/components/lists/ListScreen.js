@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP, PAGE_PADDING } from '../../constants/theme.js';
 import { useExport } from '../../hooks/lists/useExport.js';
+import { usePane } from '../../hooks/lists/usePane.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { joinParts } from '../../utils/text.js';
 import FilterSheet, { listFilterLabels } from '../sheets/FilterSheet.js';
@@ -10,12 +11,13 @@ import NoMatches from './NoMatches.js';
 import RecordList from './RecordList.js';
 import Screen from '../layout/Screen.js';
 import SearchBar from './SearchBar.js';
+import Button from '../ui/Button.js';
 import SegmentedTabs from '../ui/SegmentedTabs.js';
 import RecordTable from '../table/RecordTable.js';
 
 /**
  * A Screen with search, tabs, filters and export over `data`. It shows cards or, on
- * a wide screen, a RecordTable with the props in `table`.
+ * a wide screen, a RecordTable with the props in `table`, beside the screen's `pane`.
  *
  * - `list` comes from useListState. `filters` are FilterSheet's, and `tabs` SegmentedTabs'.
  * - `exportProps` are ExportSheet's; its `parameters` default to the list's.
@@ -51,8 +53,17 @@ export default function ListScreen({
     parameters: list.parameters,
     ...exportProps,
   });
+  const { pane, tableProps } = usePane();
+  if (pane && !isWide) {
+    return pane;
+  }
   const hasTable = isWide && table;
   const hasFilters = filters && Object.values(list.filterValues).some(Boolean);
+  const filterAction = filters && {
+    icon: hasFilters ? 'funnel' : 'filter',
+    label: t('common.filters'),
+    onPress: () => setIsFilterOpen(true),
+  };
   const listProps = {
     data,
     history,
@@ -80,6 +91,7 @@ export default function ListScreen({
             />
           </View>
         )}
+        {isWide && filterAction && <Button variant="pill" {...filterAction} />}
         {extraControls && (
           <View style={styles.extraControls}>{extraControls}</View>
         )}
@@ -98,24 +110,24 @@ export default function ListScreen({
       actions={[
         ...actions,
         exportProps && exportAction,
-        filters && {
-          icon: hasFilters ? 'funnel' : 'filter',
-          label: t('common.filters'),
-          onPress: () => setIsFilterOpen(true),
-        },
+        !isWide && filterAction,
       ]}
     >
       {hasTable ? (
-        <View style={styles.tablePage}>
-          {controls}
-          <RecordTable
-            // Another set of rows starts at its top, with nothing selected.
-            key={JSON.stringify([list.tab, list.parameters])}
-            sort={list.sort}
-            onSort={list.setSort}
-            {...listProps}
-            {...table}
-          />
+        <View style={styles.panes}>
+          <View style={styles.tablePage}>
+            {controls}
+            <RecordTable
+              // Another set of rows starts at its top, with nothing selected.
+              key={JSON.stringify([list.tab, list.parameters])}
+              sort={list.sort}
+              onSort={list.setSort}
+              {...listProps}
+              {...tableProps}
+              {...table}
+            />
+          </View>
+          {pane}
         </View>
       ) : (
         <RecordList
@@ -141,14 +153,21 @@ export default function ListScreen({
 }
 
 const styles = StyleSheet.create({
-  tablePage: { flex: 1, gap: GAP, padding: PAGE_PADDING, paddingTop: GAP },
+  panes: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: GAP,
+    padding: PAGE_PADDING,
+    paddingTop: GAP,
+  },
+  tablePage: { flex: 1, gap: GAP },
   controls: { gap: GAP },
   wideControls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  search: { flexGrow: 3, flexBasis: 220 },
-  tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  search: { flexGrow: 3, flexBasis: 160 },
+  tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   extraControls: { width: '100%' },
 });

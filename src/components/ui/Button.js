@@ -14,6 +14,7 @@ import Touchable from './Touchable.js';
 const LABEL_COLORS = {
   primary: COLORS.onBrand,
   danger: COLORS.onBrand,
+  header: COLORS.onBrand,
   secondary: COLORS.body,
   pill: COLORS.body,
   link: COLORS.action,
@@ -51,7 +52,9 @@ function Button({
         <Icon name={icon} size={18} color={TONES[tone]?.text ?? color} />
       )}
       <AppText
-        variant={variant === 'pill' ? 'label' : 'strong'}
+        variant={
+          variant === 'pill' || variant === 'header' ? 'label' : 'strong'
+        }
         color={color}
         style={styles.label}
       >
@@ -90,6 +93,11 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.lightFill,
     borderWidth: 1,
     borderColor: COLORS.border,
+  },
+  header: {
+    minHeight: MIN_TARGET_SIZE,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.onBrandFill,
   },
   link: { minHeight: MIN_TARGET_SIZE },
 });

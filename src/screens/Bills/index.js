@@ -6,6 +6,7 @@ export default {
     {
       name: 'Bills',
       path: 'bills',
+      page: { group: 'fees', position: 20 },
       roles: ['manager'],
       load: () => import('./BillsScreen.js'),
     },
@@ -24,6 +25,7 @@ export default {
     {
       name: 'BillDetail',
       path: 'bills/:id',
+      detailOf: 'bills',
       roles: FEE_ROLES,
       load: () => import('./BillDetailScreen.js'),
     },

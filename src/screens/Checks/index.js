@@ -12,6 +12,8 @@ import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const loadTaskList = () => import('./TaskListScreen.js');
 
+const getGroup = ({ kind }) => (kind === 'quality' ? 'quality' : 'equipment');
+
 function useOverdueTasks(now) {
   const today = toLocalDate(now, useProject().timeZone);
   return useRecords('checkTasks', {
@@ -23,9 +25,10 @@ function useOverdueTasks(now) {
 export default {
   screens: [
     { name: 'Checks', path: 'checks', load: loadTaskList },
-    ...Object.entries(SCREEN_KINDS).map(([name, kind]) => ({
+    ...Object.entries(SCREEN_KINDS).map(([name, kind], index) => ({
       name,
       path: name.toLowerCase(),
+      page: { group: getGroup({ kind }), position: 20 + index },
       roles: [KIND_ROLES[kind]],
       load: loadTaskList,
     })),
@@ -38,11 +41,14 @@ export default {
     {
       name: 'CheckTask',
       path: 'checks/:id',
+      detailOf: 'checkTasks',
+      getGroup,
       load: () => import('./CheckTaskScreen.js'),
     },
     {
       name: 'Templates',
       path: 'checklists',
+      page: { group: 'equipment', position: 50 },
       roles: ['manager'],
       load: () => import('./TemplateListScreen.js'),
     },
@@ -55,6 +61,7 @@ export default {
     {
       name: 'Schedules',
       path: 'schedules',
+      page: { group: 'equipment', position: 40 },
       roles: ['manager'],
       load: () => import('./ScheduleListScreen.js'),
     },

@@ -29,6 +29,7 @@ export default {
     {
       name: 'Collection',
       path: 'collection',
+      page: { group: 'fees', position: 10, labelKey: 'fees.tiles.Collection' },
       roles: FEE_ROLES,
       load: () => import('./CollectionScreen.js'),
     },

@@ -2,10 +2,16 @@ import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 export default {
   screens: [
-    { name: 'Scan', path: 'scan', load: () => import('./ScanScreen.js') },
+    {
+      name: 'Scan',
+      path: 'scan',
+      page: { group: 'equipment', position: 90 },
+      load: () => import('./ScanScreen.js'),
+    },
     {
       name: 'Devices',
       path: 'devices',
+      page: { group: 'equipment', position: 10 },
       load: () => import('./DeviceListScreen.js'),
     },
     {
@@ -17,6 +23,7 @@ export default {
     {
       name: 'DeviceDetail',
       path: 'devices/:id',
+      detailOf: 'devices',
       load: () => import('./DeviceDetailScreen.js'),
     },
   ],

@@ -3,7 +3,12 @@ import SetupCard from './components/SetupCard.js';
 
 export default {
   screens: [
-    { name: 'Home', path: '', Component: HomeScreen },
+    {
+      name: 'Home',
+      path: '',
+      page: { group: 'home', position: 10 },
+      Component: HomeScreen,
+    },
     { name: 'NotFound', path: '*', load: () => import('./NotFoundScreen.js') },
   ],
   homeCards: [

@@ -5,12 +5,14 @@ export default {
     {
       name: 'Import',
       path: 'import',
+      page: { group: 'settings', position: 40 },
       roles: MANAGERS,
       load: () => import('./ImportScreen.js'),
     },
     {
       name: 'AuditLog',
       path: 'audit-log',
+      page: { group: 'settings', position: 50 },
       roles: MANAGERS,
       load: () => import('./AuditLogScreen.js'),
     },

@@ -4,6 +4,9 @@ import { listDeadlines } from './utils/deadlines.js';
 import OrderCounter from './components/OrderCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 import WaitingOrdersCard from './components/WaitingOrdersCard.js';
+import { useOrderCount } from './hooks/useOrderView.js';
+
+const useBadgeCount = () => useOrderCount('unassigned');
 
 const countOpenWork = (records, userId) =>
   runQuery(
@@ -16,6 +19,9 @@ export default {
     {
       name: 'Orders',
       path: 'orders',
+      page: { group: 'orders', position: 10 },
+      pane: 'OrderDetail',
+      useBadgeCount,
       load: () => import('./OrderListScreen.js'),
     },
     {
@@ -31,6 +37,7 @@ export default {
     {
       name: 'OrderDetail',
       path: 'orders/:id',
+      detailOf: 'orders',
       load: () => import('./OrderDetailScreen.js'),
     },
     {

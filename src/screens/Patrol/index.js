@@ -23,24 +23,28 @@ export default {
     {
       name: 'Patrol',
       path: 'patrols',
+      page: { group: 'patrol', position: 10 },
       roles: GUARDS,
       load: () => import('./PatrolScreen.js'),
     },
     {
       name: 'PatrolRun',
       path: 'patrols/:id',
+      detailOf: 'patrolRuns',
       roles: GUARDS,
       load: () => import('./PatrolRunScreen.js'),
     },
     {
       name: 'Routes',
       path: 'routes',
+      page: { group: 'patrol', position: 20 },
       roles: MANAGERS,
       load: () => import('./RouteListScreen.js'),
     },
     {
       name: 'RouteEditor',
       path: 'route-editor/:id?',
+      detailOf: 'routes',
       roles: MANAGERS,
       load: () => import('./RouteEditorScreen.js'),
     },

@@ -13,24 +13,28 @@ export default {
     {
       name: 'Receipts',
       path: 'receipts',
+      page: { group: 'fees', position: 30 },
       roles: FEE_ROLES,
       load: () => import('./ReceiptsScreen.js'),
     },
     {
       name: 'Receipt',
       path: 'receipts/:id',
+      detailOf: 'payments',
       roles: FEE_ROLES,
       load: () => import('./ReceiptScreen.js'),
     },
     {
       name: 'Handover',
       path: 'handover',
+      page: { group: 'fees', position: 40 },
       roles: FEE_ROLES,
       load: () => import('./HandoverScreen.js'),
     },
     {
       name: 'PaymentException',
       path: 'payment-exceptions/:id',
+      detailOf: 'paymentExceptions',
       roles: FEE_ROLES,
       load: () => import('./PaymentExceptionScreen.js'),
     },

@@ -3,6 +3,7 @@ export default {
     {
       name: 'Profile',
       path: 'profile',
+      page: { group: 'profile', position: 10 },
       load: () => import('./ProfileScreen.js'),
     },
     {

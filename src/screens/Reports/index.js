@@ -3,6 +3,7 @@ export default {
     {
       name: 'Reports',
       path: 'reports',
+      page: { group: 'reports', position: 10 },
       roles: ['manager'],
       load: () => import('./ReportsScreen.js'),
     },

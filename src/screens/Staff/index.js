@@ -8,23 +8,27 @@ export default {
     {
       name: 'Staff',
       path: 'staff',
+      page: { group: 'settings', position: 10 },
       roles: MANAGERS,
       load: () => import('./StaffScreen.js'),
     },
     {
       name: 'MemberDetail',
       path: 'staff/:id',
+      detailOf: 'members',
       load: () => import('./MemberDetailScreen.js'),
     },
     {
       name: 'Areas',
       path: 'areas',
+      page: { group: 'settings', position: 20 },
       roles: MANAGERS,
       load: () => import('./AreasScreen.js'),
     },
     {
       name: 'ProjectSettings',
       path: 'settings',
+      page: { group: 'settings', position: 30, labelKey: 'desk.community' },
       roles: MANAGERS,
       load: () => import('./ProjectSettingsScreen.js'),
     },

@@ -1,8 +1,27 @@
+import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useSupervisionSections } from './hooks/useSupervisionSections.js';
+
+function useBadgeCount() {
+  const now = useNow();
+  const overdueOrders = useRecords(
+    'orders',
+    buildViewQuery('overdue', { now }),
+  );
+  return useSupervisionSections(now).reduce(
+    (sum, { items }) => sum + items.length,
+    overdueOrders.length,
+  );
+}
+
 export default {
   screens: [
     {
       name: 'Supervision',
       path: 'supervision',
+      page: { group: 'supervision', position: 10 },
+      useBadgeCount,
       roles: ['manager'],
       load: () => import('./SupervisionScreen.js'),
     },

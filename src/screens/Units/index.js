@@ -5,6 +5,7 @@ export default {
     {
       name: 'Units',
       path: 'units',
+      page: { group: 'units', position: 10 },
       roles: FEE_ROLES,
       load: () => import('./UnitsScreen.js'),
     },
@@ -17,6 +18,7 @@ export default {
     {
       name: 'UnitDetail',
       path: 'units/:id',
+      detailOf: 'units',
       roles: FEE_ROLES,
       load: () => import('./UnitDetailScreen.js'),
     },

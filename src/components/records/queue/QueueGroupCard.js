@@ -6,7 +6,7 @@ import Card from '../../ui/Card.js';
 import InfoRow from '../../ui/InfoRow.js';
 import Note from '../../ui/Note.js';
 import Row from '../../layout/Row.js';
-import { RECORD_SCREENS } from '../../../constants/screens.js';
+import { getRecordScreen } from '../../../utils/screenRegistry.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { useRecord, useWorkspace } from '../../../store/context.js';
@@ -72,7 +72,7 @@ export default function QueueGroupCard({ group }) {
       {status === 'escalated' && (
         <Note tone="violet" text={t('sync.escalatedReason')} />
       )}
-      {record && RECORD_SCREENS[entity] && (
+      {record && getRecordScreen(entity) && (
         <InfoRow
           icon="open-outline"
           text={t('sync.openRecord')}

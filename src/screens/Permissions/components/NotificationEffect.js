@@ -1,7 +1,7 @@
 import { useContext, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { RECORD_SCREENS } from '../../../constants/screens.js';
+import { getRecordScreen } from '../../../utils/screenRegistry.js';
 import {
   AreaContext,
   useContributions,
@@ -78,7 +78,7 @@ export default function NotificationEffect() {
   useEffect(() => {
     if (tap && tap.projectId === openProjectId) {
       useTapStore.setState({ tap: null });
-      if (screens.some(({ name }) => name === RECORD_SCREENS[tap.entity])) {
+      if (screens.some(({ name }) => name === getRecordScreen(tap.entity))) {
         openRecord(tap.entity, tap.recordId);
       } else {
         openScreen('Reminders');

@@ -1,44 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/ui/AppText.js';
+import { formatCountedLabel } from '../components/ui/CountBadge.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
-import {
-  COLORS,
-  GAP,
-  MIN_TARGET_SIZE,
-  RADII,
-  TONES,
-} from '../constants/theme.js';
+import { COLORS, RADII } from '../constants/theme.js';
 
 const useNoBadgeCount = () => 0;
 
-/** A destination in the tab bar or, with `isInSidebar`, in the sidebar. */
-export default function NavigationItem({
+export default function TabBarItem({
   label,
   icon,
   isActive,
-  isInSidebar,
   useBadgeCount = useNoBadgeCount,
   onPress,
 }) {
   const badgeCount = useBadgeCount();
-  const activeColor = isInSidebar ? TONES.blue.text : COLORS.action;
-  const color = isActive ? activeColor : COLORS.detail;
+  const color = isActive ? COLORS.action : COLORS.detail;
   return (
     <Touchable
-      aria-label={badgeCount > 0 ? `${label} (${badgeCount})` : label}
+      aria-label={formatCountedLabel(label, badgeCount)}
       aria-current={isActive ? 'page' : undefined}
       onPress={onPress}
-      style={
-        isInSidebar
-          ? [styles.sidebarItem, isActive && styles.activeSidebarItem]
-          : styles.tab
-      }
+      style={styles.tab}
     >
       <View style={styles.icon}>
         <Icon
           name={isActive ? icon : `${icon}-outline`}
-          size={isActive && !isInSidebar ? 26 : 22}
+          size={isActive ? 26 : 22}
           color={color}
         />
         {badgeCount > 0 && (
@@ -49,11 +37,7 @@ export default function NavigationItem({
           </View>
         )}
       </View>
-      <AppText
-        variant={isInSidebar ? 'label' : 'badge'}
-        color={color}
-        numberOfLines={1}
-      >
+      <AppText variant="badge" color={color} numberOfLines={1}>
         {label}
       </AppText>
     </Touchable>
@@ -70,15 +54,6 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: 62,
   },
-  sidebarItem: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: GAP,
-    borderRadius: RADII.control,
-  },
-  activeSidebarItem: { backgroundColor: TONES.blue.fill },
   icon: {
     width: 30,
     height: 28,

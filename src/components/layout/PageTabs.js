@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, GAP, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import { useBadgeTotal } from '../../hooks/usePages.js';
+import { pushScreen } from '../../utils/navigate.js';
+import AppText from '../ui/AppText.js';
+import CountBadge, { formatCountedLabel } from '../ui/CountBadge.js';
+import Touchable from '../ui/Touchable.js';
+
+function PageTab({ screen, isSelected }) {
+  const { t } = useTranslation();
+  const badgeCount = useBadgeTotal([screen]);
+  const label = t(screen.page.labelKey ?? `screens.${screen.name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={formatCountedLabel(label, badgeCount)}
+      aria-selected={isSelected}
+      onPress={() => pushScreen(screen.name)}
+      style={[styles.tab, isSelected && styles.selected]}
+    >
+      <AppText variant="label" color={isSelected ? COLORS.action : COLORS.body}>
+        {label}
+      </AppText>
+      <CountBadge count={badgeCount} />
+    </Touchable>
+  );
+}
+
+/** The `pages` of one sidebar entry. */
+export default function PageTabs({ pages, selectedName }) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" aria-label={t('desk.pages')} style={styles.tabs}>
+      {pages.map(screen => (
+        <PageTab
+          key={screen.name}
+          screen={screen}
+          isSelected={screen.name === selectedName}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    paddingTop: 3,
+    paddingHorizontal: GAP,
+    borderBottomWidth: 3,
+    borderBottomColor: COLORS.surface,
+  },
+  selected: { borderBottomColor: COLORS.action },
+});
