@@ -2,6 +2,7 @@ import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import { rejectOutdatedApp } from './middlewares/appVersion.js';
 import { receiveJson } from './middlewares/bodyLimits.js';
 import { handleError, rejectUnknownRoute } from './middlewares/errors.js';
 import { logRequests } from './middlewares/requestLog.js';
@@ -37,6 +38,12 @@ export function createApp({ webHandler, ...dependencies }) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  app.use(receiveJson, routers, rejectUnknownRoute, handleError);
+  app.use(
+    rejectOutdatedApp,
+    receiveJson,
+    routers,
+    rejectUnknownRoute,
+    handleError,
+  );
   return app;
 }

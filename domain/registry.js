@@ -1,6 +1,6 @@
 import billing from './billing/index.js';
 import checks from './checks/index.js';
-import { auditEntries } from './core/audit.js';
+import { defineAuditEntries } from './core/audit.js';
 import { counters } from './core/sequences.js';
 import { media } from './core/media.js';
 import orders from './orders/index.js';
@@ -14,13 +14,18 @@ import units from './units/index.js';
  * A module lists any of:
  * - `entities` (core/entity.js) and `commands` (core/command.js);
  * - `triggers`: `{ entity, *run(context, record, previous) }`, run inside each
- *   write that changes a record of another module's `entity`;
+ *   write that changes a record of `entity`, also through another trigger. With
+ *   `*runBatch(context, changes)` it runs once for all of them, of any entity if
+ *   `entity` is omitted;
  * - `jobs`: `{ name, watches, *run(context) }`, idempotent work that the server
  *   runs for each project: each minute, and before a read once a record of an
- *   entity in `watches` has changed.
+ *   entity in `watches` has changed. One that returns `{ hasMore: true }` runs
+ *   again in a new transaction;
+ * - `auditActions`: its actions by topic. Those under `other` have no filter;
+ * - `reminderKinds`.
  */
 const modules = [
-  { entities: [auditEntries, counters, media] },
+  { entities: [counters, media] },
   projects,
   reminders,
   orders,
@@ -29,6 +34,7 @@ const modules = [
   units,
   billing,
   payments,
+  { auditActions: { files: ['recordsImported', 'recordsExported'] } },
 ];
 
 const collectDefinitions = key =>
@@ -36,7 +42,22 @@ const collectDefinitions = key =>
 const indexByName = items =>
   Object.fromEntries(items.map(item => [item.name, item]));
 
-export const entities = indexByName(collectDefinitions('entities'));
+const actionsByTopic = {};
+for (const [topic, actions] of collectDefinitions('auditActions').flatMap(
+  Object.entries,
+)) {
+  (actionsByTopic[topic] ??= []).push(...actions);
+}
+
+export const auditActions = Object.values(actionsByTopic).flat();
+export const auditTopics = Object.fromEntries(
+  Object.entries(actionsByTopic).filter(([topic]) => topic !== 'other'),
+);
+export const reminderKinds = collectDefinitions('reminderKinds');
+export const entities = indexByName([
+  defineAuditEntries(auditTopics),
+  ...collectDefinitions('entities'),
+]);
 export const commands = indexByName(collectDefinitions('commands'));
 export const triggers = collectDefinitions('triggers');
 export const jobs = collectDefinitions('jobs');

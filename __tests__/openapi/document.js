@@ -27,6 +27,7 @@ function listParameters({ scope, query }, method, path) {
   const sharedNames = [
     ...(path.match(/(?<=:)\w+/g) ?? []),
     scope === 'project' && 'projectId',
+    path === '/sync' && 'appVersion',
     scope !== 'public' && method !== 'GET' && 'idempotencyKey',
   ];
   return [
@@ -132,6 +133,11 @@ export async function buildDocument(models) {
           in: 'header',
           required: true,
           schema: UUID,
+        },
+        appVersion: {
+          name: 'X-App-Version',
+          in: 'header',
+          schema: { type: 'integer' },
         },
         idempotencyKey: {
           name: 'Idempotency-Key',

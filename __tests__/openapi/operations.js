@@ -134,12 +134,22 @@ function describeCommand(command) {
   };
 }
 
-const describeReads = ({ name, path, readRoles: roles, listSchema }) => [
+const describeReads = ({
+  name,
+  path,
+  readRoles: roles,
+  listSchema,
+  largeFields,
+}) => [
   {
     route: `GET ${path}`,
     name: `list${capitalizeText(name)}`,
     roles,
-    query: listSchema.concat(pageSchema),
+    query: listSchema
+      .concat(pageSchema)
+      .shape(
+        largeFields.length > 0 ? { include: defineEnumField(largeFields) } : {},
+      ),
     response: describePage(referToSchema(name)),
   },
   {

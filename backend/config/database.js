@@ -4,7 +4,6 @@ import pg from 'pg';
 import { SettingError } from './settings.js';
 
 const { builtins } = pg.types;
-const TEXT_ARRAY_OID = 1009;
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 
@@ -12,27 +11,18 @@ const STATEMENT_TIMEOUT_MS = 60_000;
 const parseInstant = text =>
   `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
 
-const parseAnyTextArray = pg.types.getTypeParser(TEXT_ARRAY_OID);
-
-// pg's parser reads a character at a time, which lists of ids and roles do not need.
-const parseTextArray = text =>
-  /^\{[a-z\d,-]*\}$/.test(text)
-    ? (text.match(/[^{,}]+/g) ?? [])
-    : parseAnyTextArray(text);
-
 export function createPool(databaseUrl, logger, maxConnectionCount) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(builtins.INT8, Number);
   types.setTypeParser(builtins.NUMERIC, Number);
   types.setTypeParser(builtins.DATE, String);
   types.setTypeParser(builtins.TIMESTAMPTZ, parseInstant);
-  types.setTypeParser(TEXT_ARRAY_OID, parseTextArray);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: maxConnectionCount,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // Frees the locks when this process vanishes without closing its connections.
+    // Releases the locks if this host fails without closing its connections.
     idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: STATEMENT_TIMEOUT_MS,
@@ -49,7 +39,7 @@ export function createPool(databaseUrl, logger, maxConnectionCount) {
 }
 
 /**
- * Runs `statement` on `client`, which is closed if the server vanishes without answering.
+ * Runs `statement` on `client`, which is closed if no response arrives within the timeout.
  * pg's `query_timeout` would keep each statement and its rows until a full garbage collection.
  */
 export const queryClient = (client, statement) =>
@@ -77,7 +67,7 @@ export async function queryPool(pool, statement) {
   }
 }
 
-/** Applies pending migrations. The advisory lock makes concurrent starts take turns. */
+/** Applies pending migrations. The advisory lock serializes concurrent starts. */
 export async function migrateDatabase(databaseUrl) {
   const lockClient = new pg.Client({
     connectionString: databaseUrl,

@@ -14,7 +14,7 @@ export function exitWithError(error) {
   process.exit(1);
 }
 
-// A parser returns the setting's value. It throws or returns undefined for bad text.
+// A parser returns the setting's value. It throws or returns undefined for invalid text.
 const acceptIf = isValid => text => (isValid(text) ? text : undefined);
 
 const parseInteger = (min, max) => text =>
@@ -34,7 +34,7 @@ function parseEmailList(text) {
     : undefined;
 }
 
-// Express's own `true` would trust an address that the client wrote, so here it means one proxy.
+// Express's own `true` would trust an address that the client supplied, so here it means one proxy.
 function parseTrustProxy(text) {
   const value = PROXY_COUNTS_BY_WORD[text] ?? parseInteger(0, 99)(text) ?? text;
   express().set('trust proxy', value);
@@ -66,7 +66,7 @@ function readTls(readSetting) {
 
 /**
  * Reads the server's settings from `environment`, and creates the media directory.
- * A SettingError names a missing or bad setting, and never quotes a secret.
+ * A SettingError names a missing or invalid setting, and never quotes a secret.
  */
 export function readSettings(environment) {
   function readSetting(name, expectation, parse, defaultValue) {

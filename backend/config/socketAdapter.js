@@ -1,7 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { queryPool } from './database.js';
 
-/** Carries socket.io's signals between server processes, on one connection of `pool`. */
+/** Relays socket.io's events between server processes, on one connection of `pool`. */
 export function createSocketAdapter(pool, logger) {
   // The adapter replaces a lost connection without releasing it, which would exhaust the pool.
   async function connectClient() {

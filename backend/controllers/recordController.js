@@ -1,17 +1,15 @@
 import { canRead, redactRecord } from '@estatecrew/domain/core/entity.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
+import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
-import { findBillIndexFilter } from '../services/sync/billSearch.js';
+import { findIndexFilter } from '../services/sync/indexFilters.js';
 import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import {
-  encodeJson,
-  encodeObject,
-  listArrayParts,
-  sendEncodedJson,
-} from '../services/encodedJson.js';
-import { parseRequestInput } from '../services/commands/inputs.js';
-import { getRecord, resolveReads } from '../services/sync/reads.js';
+  findRecords,
+  getRecord,
+  resolveReads,
+} from '../services/sync/reads.js';
 
 const DEFAULT_LIMIT = 20;
 const MAX_LIMIT = 200;
@@ -29,8 +27,20 @@ export function parseLimit(text = DEFAULT_LIMIT) {
 
 /** Parses an entity's list parameters. A blank one does not filter. */
 export function parseListParameters(entity, query) {
-  const entries = Object.entries(parseRequestInput(entity.listSchema, query));
+  const entries = Object.entries(parseInput(entity.listSchema, query));
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
+}
+
+/** Lists the entity's `largeFields` that the comma-separated parameter `include` does not name. */
+function listOmittedFields({ largeFields }, include = '') {
+  const includedFields = String(include).split(',').filter(Boolean);
+  if (!includedFields.every(field => largeFields.includes(field))) {
+    throw new DomainError(
+      'malformed_request',
+      `include must be a subset of [${largeFields}]`,
+    );
+  }
+  return largeFields.filter(field => !includedFields.includes(field));
 }
 
 export const listRecords = entity => async (request, response) => {
@@ -43,15 +53,14 @@ export const listRecords = entity => async (request, response) => {
     project,
     now: services.clock.getNow(),
   });
-  const indexFilter =
-    entity.name === 'bills' && parameters.search
-      ? await findBillIndexFilter(
-          services.models,
-          project.id,
-          parameters.search,
-        )
-      : null;
-  const rows = await services.recordCache.findPresented(access, entity, {
+  const indexFilter = await findIndexFilter(
+    services.models,
+    project.id,
+    entity.name,
+    parameters.search,
+  );
+  const records = await findRecords(services.models, project.id, entity.name, {
+    omittedFields: listOmittedFields(entity, query.include),
     ...listQuery,
     filter: {
       ...(indexFilter ? { and: [indexFilter, filter] } : filter),
@@ -61,11 +70,14 @@ export const listRecords = entity => async (request, response) => {
     after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
     limit: limit + 1,
   });
-  const data = listArrayParts(rows.slice(0, limit).map(({ json }) => json));
-  const lastRecord = rows.length > limit ? rows[limit - 1].getRecord() : null;
-  const nextCursor =
-    lastRecord && encodeCursor(sort.map(field => lastRecord[field]));
-  sendEncodedJson(response, encodeObject('data', data, { nextCursor }));
+  const page = records.slice(0, limit);
+  response.json({
+    data: page.map(record => redactRecord(entity, record, member)),
+    nextCursor:
+      records.length > limit
+        ? encodeCursor(sort.map(field => page.at(-1)[field]))
+        : null,
+  });
 };
 
 export const showRecord = entity => async (request, response) => {
@@ -103,5 +115,5 @@ export const runCommand = command => async (request, response) => {
     body: request.body ?? {},
     knownAccess: request.access,
   });
-  sendEncodedJson(response.status(status), encodeJson({ data }));
+  response.status(status).json({ data });
 };

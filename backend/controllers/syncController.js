@@ -1,6 +1,5 @@
 import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
-import { sendEncodedJson } from '../services/encodedJson.js';
 import { readSyncPage } from '../services/sync/sync.js';
 
 const compressSnapshot = compression();
@@ -14,7 +13,7 @@ const compressChanges = compression({
 
 export async function syncRecords(request, response) {
   const { services, access, query } = request;
-  const { json, isSnapshot } = await readSyncPage(services, access, query);
+  const { body, isSnapshot } = await readSyncPage(services, access, query);
   const compressResponse = isSnapshot ? compressSnapshot : compressChanges;
-  compressResponse(request, response, () => sendEncodedJson(response, json));
+  compressResponse(request, response, () => response.json(body));
 }

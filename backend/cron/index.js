@@ -10,7 +10,7 @@ export function startCron(services) {
   const abortController = new AbortController();
   const runs = new Map();
 
-  // Every task catches up on what is due, so a tick that is missed or overlaps a run is skipped.
+  // Every task processes all due work, so a tick that is missed or overlaps a run is skipped.
   function startRun(task) {
     if (!runs.has(task)) {
       const run = task(services, abortController.signal)

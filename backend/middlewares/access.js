@@ -50,7 +50,7 @@ export function requireProjectRoute(request, _response, next) {
   next();
 }
 
-/** Admits the project's active members: all of them, or managers and `roles`. */
+/** Allows the project's active members: all of them, or managers and `roles`. */
 export const requireMember = roles => [
   authenticateRequest,
   (request, _response, next) => {

@@ -1,4 +1,4 @@
-/** Brings derived records (tasks, runs, reminders) up to date before a read. */
+/** Runs the project's due jobs before a read, and refreshes `access.sequence`. */
 export async function runDueJobs(request, _response, next) {
   const { services, access, projectId } = request;
   if (await services.jobs.runDueJobs(access.sequence)) {

@@ -15,16 +15,15 @@ const PARTS = {
   processedCommand: 'processedCommands',
 };
 
-function prepareRead(schema, parts, userJoins, userKeyType) {
+function prepareRead(schema, parts, userJoins) {
   const tables = Object.entries(parts).map(([part, name]) => [
     part,
     schema[name],
   ]);
   const columns = tables.map(([, table]) => table.selectList);
   const text = `SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current`;
-  const parameterTypes = [userKeyType, 'uuid', 'text'];
-  return async (lookUp, values) => {
-    const [row] = await lookUp({ text, values, parameterTypes });
+  return async (execute, values) => {
+    const [row] = await execute({ text, values, rowMode: 'array' });
     const access = {};
     let offset = 0;
     for (const [part, table] of tables) {
@@ -45,16 +44,14 @@ export function createAccessReader(schema) {
     schema,
     PARTS,
     'LEFT JOIN users ON users.id = $1',
-    'uuid',
   );
   const readByToken = prepareRead(
     schema,
     { ...PARTS, token: 'tokens' },
     'LEFT JOIN tokens ON tokens.hash = $1 LEFT JOIN users ON users.id = tokens.user_id',
-    'text',
   );
-  return (lookUp, { tokenHash, userId, projectId, idempotencyKey }) =>
-    (tokenHash ? readByToken : readByUser)(lookUp, [
+  return (execute, { tokenHash, userId, projectId, idempotencyKey }) =>
+    (tokenHash ? readByToken : readByUser)(execute, [
       tokenHash ?? userId,
       projectId,
       idempotencyKey,

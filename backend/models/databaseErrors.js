@@ -1,11 +1,11 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import pg from 'pg';
 
-// SQLSTATEs that a retry can outlast: a failed or rejected connection, a read-only standby, an idle
+// Transient SQLSTATEs: a failed or rejected connection, a read-only standby, an idle
 // transaction's timeout, a deadlock, insufficient resources, operator intervention, an I/O error.
 const UNAVAILABLE_PATTERN = /^(08|28|3D|55|25006|25P03|40|53|57|58)/;
 
-/** Converts an error of the pg driver to the rejection that it stands for, if any. */
+/** Converts an error of the pg driver to the equivalent DomainError, if any. */
 export function translateDatabaseError(error) {
   if (
     !(error instanceof pg.DatabaseError) ||
@@ -37,3 +37,6 @@ export function translateDatabaseError(error) {
   }
   return error;
 }
+
+/** Whether the translated `error` has SQLSTATE lock_not_available. */
+export const isLockTimeout = error => error.cause?.code === '55P03';

@@ -1,17 +1,32 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncLock from 'async-lock';
+import pLimit from 'p-limit';
 import { queryClient, queryPool } from '../config/database.js';
 import { createAccessReader } from './access.js';
-import { createBatcher, runLookups } from './batches.js';
-import { createCommitter } from './commit.js';
-import { translateDatabaseError } from './databaseErrors.js';
-import { loadSchema } from './schema.js';
+import { compileCommit } from './commit.js';
+import { isLockTimeout, translateDatabaseError } from './databaseErrors.js';
+import { loadSchema, readDataVersion } from './schema.js';
 import { createTableModel } from './tables.js';
 
 // Bounds the memory that prepared statements hold on each connection.
 const MAX_PREPARED_STATEMENT_COUNT = 400;
+const LOCK_ATTEMPT_TIMEOUT_MS = 50;
+const LOCK_RETRY_DELAY_MS = 250;
+const LOCK_TIMEOUT_MS = 60_000;
 
 function throwTranslated(error) {
   throw translateDatabaseError(error);
+}
+
+async function lockProject({ execute }, projectId, { isRetry }) {
+  await execute({
+    text: `SET LOCAL lock_timeout = ${LOCK_ATTEMPT_TIMEOUT_MS}`,
+  });
+  await execute({
+    text: `SELECT FROM project_sequences WHERE project_id = $1 FOR UPDATE ${isRetry ? 'NOWAIT' : ''}`,
+    values: [projectId],
+  });
+  await execute({ text: 'SET LOCAL lock_timeout = DEFAULT' });
 }
 
 /** The PostgreSQL models. dev/memory/ implements the same interface, except `execute`. */
@@ -42,36 +57,32 @@ export async function createModels(pool) {
         ({ rows }) => rows,
         throwTranslated,
       );
-    const loadRows = createBatcher(lookups =>
-      runLookups(executeStatement, lookups),
-    );
-    const lookUp = lookup => loadRows(lookup.text, lookup);
     return {
-      ...createTableModel({ execute: executeStatement, lookUp }, schema),
+      ...createTableModel(executeStatement, schema),
       /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
       execute: executeStatement,
-      readAccess: request => readAccess(lookUp, request),
-      commit: createCommitter(executeStatement, schema),
+      readAccess: request => readAccess(executeStatement, request),
+      /** Resolves to whether `changeSet` was stored: see `compileCommit`. */
+      commit: async changeSet =>
+        (await executeStatement(compileCommit(schema, changeSet))).length > 0,
     };
   }
 
-  /** Runs `work(models)` in a transaction that starts with `lockStatement`. */
-  async function runTransaction(lockStatement, work) {
+  async function runTransaction(work) {
     const client = await pool.connect().catch(throwTranslated);
     // A client takes one statement at a time, and `work` may read concurrently.
-    const statementQueue = new AsyncLock({ maxPending: Infinity });
+    const runSerially = pLimit(1);
     const models = bindModels(statement =>
-      statementQueue.acquire('client', () => queryClient(client, statement)),
+      runSerially(() => queryClient(client, statement)),
     );
     let connectionError;
     try {
       await models.execute({ text: 'BEGIN' });
-      await models.execute(lockStatement);
       const result = await work(models);
       await models.execute({ text: 'COMMIT' });
       return result;
     } catch (error) {
-      connectionError = await client.query('ROLLBACK').then(
+      connectionError = await queryClient(client, 'ROLLBACK').then(
         () => undefined,
         rollbackError => rollbackError,
       );
@@ -81,30 +92,45 @@ export async function createModels(pool) {
     }
   }
 
+  /**
+   * Runs `work(models)` in a transaction that excludes every other write to the project's synced
+   * records. While another process has the lock, this calls `onWait` and polls without a connection.
+   */
+  async function withProjectLock(projectId, work, onWait) {
+    const deadline = performance.now() + LOCK_TIMEOUT_MS;
+    for (let isRetry = false; ; isRetry = true) {
+      try {
+        return await runTransaction(async models => {
+          await lockProject(models, projectId, { isRetry });
+          return work(models);
+        });
+      } catch (error) {
+        if (!isLockTimeout(error) || performance.now() > deadline) {
+          throw error;
+        }
+      }
+      onWait?.();
+      await sleep(LOCK_RETRY_DELAY_MS * Math.random());
+    }
+  }
+
   return {
     ...bindModels(statement => queryPool(pool, statement)),
-    /** A transaction that excludes every other write to the project's synced records. */
-    withProjectLock: (projectId, work) =>
-      runTransaction(
-        {
-          text: 'SELECT FROM project_sequences WHERE project_id = $1 FOR UPDATE',
-          values: [projectId],
-        },
-        work,
-      ),
+    dataVersion: await readDataVersion(pool),
+    withProjectLock,
     /**
      * A transaction that excludes others with the same `key`, across server processes.
      * Callers wait in this process first, so that one key holds one connection of the pool.
      */
     withLock: (key, work) =>
       lockQueues.acquire(key, () =>
-        runTransaction(
-          {
+        runTransaction(async models => {
+          await models.execute({
             text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
             values: [key],
-          },
-          work,
-        ),
+          });
+          return work(models);
+        }),
       ),
   };
 }

@@ -4,7 +4,10 @@ import { getColumn } from './schema.js';
 const OPERATORS = {
   eq: (column, operand) => `${column} = ${operand}`,
   ne: (column, operand) => `${column} IS DISTINCT FROM ${operand}`,
-  in: (column, operand) => `${column} = ANY(${operand})`,
+  in: (column, operand, values) =>
+    values.includes(null)
+      ? `(${column} = ANY(${operand}) OR ${column} IS NULL)`
+      : `${column} = ANY(${operand})`,
   lt: (column, operand) => `${column} < ${operand}`,
   lte: (column, operand) => `${column} <= ${operand}`,
   gt: (column, operand) => `${column} > ${operand}`,
@@ -17,15 +20,16 @@ const OPERATORS = {
       : `strpos(lower(${column}), lower(${operand})) > 0`,
 };
 
-/** Calls `build(bind)`, where `bind(value, type)` returns a placeholder, and returns the statement. */
+const RANGE_OPERATORS = ['lt', 'lte', 'gt', 'gte'];
+
+/** Text is ordered by code point, as in memory, whatever the database's locale. */
+const compileOrdered = ({ sql, type }) =>
+  type === 'text' ? `${sql} COLLATE "C"` : sql;
+
+/** Calls `build(bind)`, where `bind(value)` returns a placeholder, and returns the statement. */
 export function buildStatement(build) {
   const values = [];
-  const parameterTypes = [];
-  const text = build((value, type) => {
-    parameterTypes.push(type);
-    return `$${values.push(value)}`;
-  });
-  return { text, values, parameterTypes };
+  return { text: build(value => `$${values.push(value)}`), values };
 }
 
 export function compileFilter(table, filter, bind) {
@@ -36,21 +40,19 @@ export function compileFilter(table, filter, bind) {
       );
       return `(${branches.join(` ${operator.toUpperCase()} `) || operator === 'and'})`;
     }
-    const { sql: column, type } = getColumn(table, field);
+    const column = RANGE_OPERATORS.includes(operator)
+      ? compileOrdered(getColumn(table, field))
+      : getColumn(table, field).sql;
     if (operand === null) {
       return `${column} IS ${operator === 'ne' ? 'NOT ' : ''}NULL`;
     }
-    return OPERATORS[operator](
-      column,
-      bind(operand, operator === 'eq' && type),
-      operand,
-    );
+    return OPERATORS[operator](column, bind(operand), operand);
   });
   return `(${clauses.join(' AND ') || true})`;
 }
 
 const listSortColumns = (table, sort = []) =>
-  sort.map(field => `${table.name}.${getColumn(table, field).sql}`);
+  sort.map(field => `${table.name}.${compileOrdered(getColumn(table, field))}`);
 
 export const compileOrder = (table, { sort, isDescending }) =>
   `ORDER BY ${listSortColumns(table, sort).map(column => (isDescending ? `${column} DESC` : column))}`;
@@ -73,26 +75,6 @@ export function compileQuery(
   ]
     .filter(Boolean)
     .join(' ');
-}
-
-const compileEncoding = json =>
-  `convert_from(convert_to(${json}::text, 'UTF8'), 'LATIN1')`;
-
-/** Compiles a select list in encoded JSON (services/encodedJson.js): the record, then its JSON column `separateField` if given. */
-export function compileJsonSelection(table, separateField) {
-  const columns = table.recordColumns
-    .filter(({ field }) => field !== separateField)
-    .map(({ sql, field, type }) =>
-      type === 'timestamp with time zone'
-        ? `to_char(${sql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "${field}"`
-        : `${sql} AS "${field}"`,
-    );
-  return [
-    `(SELECT row_to_json(fields) FROM (SELECT ${columns}) AS fields)`,
-    ...(separateField ? [getColumn(table, separateField).sql] : []),
-  ]
-    .map(compileEncoding)
-    .join();
 }
 
 /** Compiles an INSERT of `rows` from one JSON parameter. A field without a column throws. */

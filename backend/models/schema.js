@@ -4,6 +4,16 @@ const toCamelCase = name =>
 // Derived from the entity's audience at each write. They filter rows and are never selected.
 const ACCESS_FIELDS = ['audience', 'pastAudience'];
 
+/** The select list of `recordColumns`, and what `toRecord` needs to convert its rows. */
+export const describeSelection = (tableName, recordColumns) => ({
+  recordColumns,
+  emptyRecord: Object.fromEntries(
+    recordColumns.map(({ field }) => [field, null]),
+  ),
+  // pg builds an object of the column names for each statement, so they share one.
+  selectList: recordColumns.map(({ sql }) => `${tableName}.${sql} AS _`).join(),
+});
+
 /** A table's columns, and the fragments of SQL that list them. */
 function describeTable(row) {
   const allColumns = row.columns.map(({ name, ...column }) => ({
@@ -23,14 +33,7 @@ function describeTable(row) {
     columns: new Map(columns.map(column => [column.field, column])),
     // A generated column can be filtered on, but is neither written nor selected.
     filterColumns: new Map(allColumns.map(column => [column.field, column])),
-    recordColumns,
-    emptyRecord: Object.fromEntries(
-      recordColumns.map(({ field }) => [field, null]),
-    ),
-    // For `toRecord`. pg builds an object of the column names for each statement, so they share one.
-    selectList: recordColumns
-      .map(({ sql }) => `${row.name}.${sql} AS _`)
-      .join(),
+    ...describeSelection(row.name, recordColumns),
     insertList: columns.map(({ sql }) => sql).join(),
     inputList: columns.map(({ field, type }) => `"${field}" ${type}`).join(),
     upsertClause: `ON CONFLICT (project_id, id) DO UPDATE SET ${assignments}, audience = excluded.audience,
@@ -71,4 +74,10 @@ export function toRecord({ emptyRecord, recordColumns }, row, offset = 0) {
     record[recordColumns[index].field] = row[offset + index];
   }
   return record;
+}
+
+/** The number of applied migrations. A sync cursor with another one resets the app's cache. */
+export async function readDataVersion(pool) {
+  const { rows } = await pool.query('SELECT count(*) FROM knex_migrations');
+  return rows[0].count;
 }

@@ -29,7 +29,7 @@ function compileProbe(table, { filter, limit, ...query }, selectList, bind) {
   const firstRows = compileQuery(
     table,
     { ...query, filter: listFilter, limit: PROBE_ROW_COUNT },
-    '*, xmin',
+    '*',
     bind,
   );
   // `strpos` rejects a row faster than the filter does.
@@ -47,7 +47,7 @@ function compileIndexSearch(table, query, selectList, bind) {
   const gramFilters = query.searchTerms.map(term =>
     compileGramFilter(term, bind),
   );
-  const matches = `(SELECT *, xmin FROM ${table.name}
+  const matches = `(SELECT * FROM ${table.name}
     WHERE ${compileFilter(table, query.filter, bind)} AND (${gramFilters.join(' OR ')}) OFFSET 0) AS ${table.name}`;
   return compileQuery(
     table,
@@ -59,8 +59,8 @@ function compileIndexSearch(table, query, selectList, bind) {
 }
 
 /**
- * Resolves to the rows of a page with `searchTerms`. A common term fills it from the list's first
- * rows, and a rare one needs the index of grams. The planner cannot tell them apart, so this tries both.
+ * Resolves to the rows of a page with `searchTerms`. A frequent term fills it from the list's first
+ * rows, and a rare one needs the index of grams. The planner cannot distinguish them, so this tries both.
  */
 export async function searchRows(selectUnprepared, table, query, selectList) {
   const selectRows = compile =>

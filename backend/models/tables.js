@@ -1,31 +1,34 @@
+import { listConditions } from '@estatecrew/domain/core/query.js';
 import {
   buildStatement,
   compileFilter,
   compileInsert,
-  compileJsonSelection,
   compileQuery,
 } from './querySql.js';
-import { getColumn, toRecord } from './schema.js';
+import { describeSelection, getColumn, toRecord } from './schema.js';
 import { searchRows } from './searches.js';
 
-/** Row access by table name. Project records are written through `records.commit` instead. */
-export function createTableModel({ execute, lookUp }, schema) {
-  const jsonSelections = {};
+const hasOnlyEqualities = ({ filter, after, limit }) =>
+  !after &&
+  !limit &&
+  listConditions(filter).every(([, operator]) => operator === 'eq');
 
-  const selectUnprepared = ({ text, values }) =>
-    execute({ text, values, name: null, rowMode: 'array' });
+/** Row access by table name. Project records are written through `commit` instead. */
+export function createTableModel(execute, schema) {
+  const selectUnprepared = statement =>
+    execute({ ...statement, name: null, rowMode: 'array' });
 
-  // A query with only equalities is a lookup: it is prepared and batched. Any other is planned
-  // for its values, since a project, role or search term may match a few rows or most.
-  function selectRows(table, query, selectList = table.selectList) {
+  // A query with only equalities is prepared. Any other is planned for its values,
+  // since a project, role or search term may match a few rows or most.
+  function selectRows(table, query, selectList) {
     if (query.searchTerms && query.limit) {
       return searchRows(selectUnprepared, table, query, selectList);
     }
     const statement = buildStatement(bind =>
       compileQuery(table, query, selectList, bind),
     );
-    return statement.parameterTypes.every(Boolean)
-      ? lookUp(statement)
+    return hasOnlyEqualities(query)
+      ? execute({ ...statement, rowMode: 'array' })
       : selectUnprepared(statement);
   }
 
@@ -40,34 +43,21 @@ export function createTableModel({ execute, lookUp }, schema) {
   }
 
   return {
+    /** Runs a query of domain/core/query.js. The records lack its `omittedFields`. */
     async find(name, query) {
-      const rows = await selectRows(schema[name], query);
-      return rows.map(row => toRecord(schema[name], row));
-    },
-
-    /** As `find`, in encoded JSON. With `separateField`, `json` lacks that field and `fieldJson` is its value. */
-    async findJson(name, query, separateField) {
-      const selection = (jsonSelections[`${name}:${separateField}`] ??=
-        compileJsonSelection(schema[name], separateField));
-      const rows = await selectRows(schema[name], query, selection);
-      return rows.map(row => ({
-        json: row[0],
-        fieldJson: separateField && row[1],
-      }));
-    },
-
-    /** As `find`, for a project's records. Any write to a row changes its `rowVersion`. */
-    async findVersions(name, query) {
-      const rows = await selectRows(
-        schema[name],
-        query,
-        'id, change_seq, xmin',
-      );
-      return rows.map(([id, changeSeq, rowVersion]) => ({
-        id,
-        changeSeq,
-        rowVersion,
-      }));
+      const table = schema[name];
+      const { omittedFields = [] } = query;
+      const selection =
+        omittedFields.length > 0
+          ? describeSelection(
+              table.name,
+              table.recordColumns.filter(
+                ({ field }) => !omittedFields.includes(field),
+              ),
+            )
+          : table;
+      const rows = await selectRows(table, query, selection.selectList);
+      return rows.map(row => toRecord(selection, row));
     },
 
     /** As `find`, for a project's records, each with the tags that may or once might read it. */

@@ -7,7 +7,6 @@ import { createMediaService } from './media/media.js';
 import { createPasscodeService } from './auth/passcodes.js';
 import { createProjectService } from './projects/projects.js';
 import { createRecentChanges } from './sync/recentChanges.js';
-import { createRecordCache } from './recordCache.js';
 import { createSignInService } from './auth/signIn.js';
 import { createTokenService } from './auth/tokens.js';
 import { createTransactionService } from './commands/transactions.js';
@@ -16,7 +15,6 @@ import { createUserService } from './auth/users.js';
 /** Returns `dependencies` with the services built on them. Each may use those above it. */
 export function createServices(dependencies) {
   const services = { ...dependencies, changeEvents: new EventEmitter() };
-  services.recordCache = createRecordCache(services);
   services.recentChanges = createRecentChanges(services);
   services.transactions = createTransactionService(services);
   services.commands = createCommandService(services);

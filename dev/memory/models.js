@@ -1,8 +1,7 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import AsyncLock from 'async-lock';
-import { encodeJson } from '../../backend/services/encodedJson.js';
 
 const copyRow = row => JSON.parse(JSON.stringify(row));
 const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
@@ -34,20 +33,14 @@ export function createMemoryModels() {
     findRows(name, { filter }).map(toRecord)[0] ?? null;
 
   const models = {
-    find: async (name, query) => findRows(name, query).map(toRecord),
+    dataVersion: 0,
 
-    findJson: async (name, query, separateField) =>
-      findRows(name, query).map(({ [separateField]: value, ...row }) => ({
-        json: encodeJson(toRecord(row)),
-        fieldJson: separateField && encodeJson(value),
-      })),
-
-    findVersions: async (name, query) =>
-      findRows(name, query).map(row => ({
-        id: row.id,
-        changeSeq: row.changeSeq,
-        rowVersion: hash('sha1', JSON.stringify(row)),
-      })),
+    find: async (name, query) =>
+      findRows(name, query).map(row => {
+        const record = toRecord(row);
+        query?.omittedFields?.forEach(field => delete record[field]);
+        return record;
+      }),
 
     findWithPastAudience: async (name, query) =>
       findRows(name, query).map(row => ({

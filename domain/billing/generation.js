@@ -20,6 +20,35 @@ export function computeAreaCharge(rateCentsPerM2, floorAreaM2) {
   return Math.floor((product + 5000) / 10_000);
 }
 
+/** Returns the `charges` of `units`, each `{ unit, amountCents }`, and the counts of the skipped units. */
+function* planCharges({ records, payload }, units) {
+  const { period, item, rateCentsPerM2 } = payload;
+  const periodBills = yield* records.find('bills', {
+    filter: {
+      period,
+      unitId: { in: units.map(({ id }) => id) },
+      status: { ne: 'void' },
+    },
+  });
+  const billedKeys = new Set(periodBills.map(getBillKey));
+  const unbilledUnits = units.filter(
+    unit => !billedKeys.has(getBillKey({ unitId: unit.id, period, item })),
+  );
+  const charges = unbilledUnits
+    .map(unit => ({
+      unit,
+      amountCents:
+        payload.amountCents ??
+        computeAreaCharge(rateCentsPerM2, unit.floorAreaM2 ?? 0),
+    }))
+    .filter(({ amountCents }) => amountCents > 0);
+  return {
+    charges,
+    alreadyBilledCount: units.length - unbilledUnits.length,
+    missingAreaCount: unbilledUnits.length - charges.length,
+  };
+}
+
 /** Bills all units, or those of `buildings`. With `dryRun` it only returns the counts and total. */
 export const generateBills = defineCommand({
   name: 'generateBills',
@@ -37,52 +66,39 @@ export const generateBills = defineCommand({
   }),
   *run(context) {
     const { records, payload, project, createId } = context;
-    const { period, item, collectorId, rateCentsPerM2 } = payload;
+    const { period, item, collectorId, dryRun } = payload;
     yield* assertCollector(context, collectorId);
-    const units = yield* records.find('units', {
-      filter: { building: { in: payload.buildings } },
+    const createBillId = createIdSequence(createId());
+    const summary = {
+      billCount: 0,
+      totalCents: 0,
+      alreadyBilledCount: 0,
+      missingAreaCount: 0,
+    };
+    yield* records.forEachBatch(
+      'units',
       // Bills are then inserted in the order of their indexes.
-      sort: ['sortKey'],
-    });
-    const periodBills = yield* records.find('bills', {
-      filter: {
-        period,
-        building: { in: payload.buildings },
-        status: { ne: 'void' },
+      { filter: { building: { in: payload.buildings } }, sort: ['sortKey'] },
+      function* billUnits(units) {
+        const { charges, ...counts } = yield* planCharges(context, units);
+        summary.billCount += charges.length;
+        summary.totalCents += sumCents(charges);
+        summary.alreadyBilledCount += counts.alreadyBilledCount;
+        summary.missingAreaCount += counts.missingAreaCount;
+        for (const { unit, amountCents } of dryRun ? [] : charges) {
+          const fields = { period, item, amountCents, collectorId };
+          insertBill(context, createBillId(), unit, fields);
+        }
       },
-    });
-    const billedKeys = new Set(periodBills.map(getBillKey));
-    const unbilledUnits = units.filter(
-      unit => !billedKeys.has(getBillKey({ unitId: unit.id, period, item })),
     );
-    const charges = unbilledUnits
-      .map(unit => ({
-        unit,
-        amountCents:
-          payload.amountCents ??
-          computeAreaCharge(rateCentsPerM2, unit.floorAreaM2 ?? 0),
-      }))
-      .filter(({ amountCents }) => amountCents > 0);
-    const totalCents = sumCents(charges);
-
-    if (!payload.dryRun && charges.length > 0) {
-      const createBillId = createIdSequence(createId());
-      for (const { unit, amountCents } of charges) {
-        const fields = { period, item, amountCents, collectorId };
-        insertBill(context, createBillId(), unit, fields);
-      }
+    if (!dryRun && summary.billCount > 0) {
       addAuditEntry(context, 'billsGenerated', {
         period,
         item,
-        billCount: charges.length,
-        amount: formatNeutralMoney(totalCents, project.currency),
+        billCount: summary.billCount,
+        amount: formatNeutralMoney(summary.totalCents, project.currency),
       });
     }
-    return {
-      billCount: charges.length,
-      totalCents,
-      alreadyBilledCount: units.length - unbilledUnits.length,
-      missingAreaCount: unbilledUnits.length - charges.length,
-    };
+    return summary;
   },
 });

@@ -12,4 +12,5 @@ export default {
   entities: [bills],
   commands: [createBill, editBill, voidBill, generateBills, assignCollector],
   triggers: [lockCurrency, reassignBills],
+  auditActions: { fees: ['billsGenerated', 'billAmountChanged', 'billVoided'] },
 };

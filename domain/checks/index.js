@@ -46,4 +46,11 @@ export default {
     reassignChecks,
   ],
   jobs: [createMaintenanceTasks, createScheduledTasks, markOverdueTasks],
+  auditActions: { other: ['deviceRetired', 'checkWithdrawn'] },
+  reminderKinds: [
+    'check-assign',
+    'check-assign-batch',
+    'check-overdue',
+    'check-overdue-batch',
+  ],
 };

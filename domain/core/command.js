@@ -9,11 +9,11 @@ import { defineObjectField } from './fields.js';
  * - `roles`: who may run it besides managers. Omitted, any member may.
  * - `schema`: the payload.
  * - `checksVersion(payload)`: whether the request must carry the target's version.
- * - `run(context)`: a generator that returns the `resultEntity` record to answer
- *   with, or plain data if `resultEntity` is null. See core/execute.js.
+ * - `run(context)`: a generator that returns the `resultEntity` record of the
+ *   response, or plain data if `resultEntity` is null. See core/execute.js.
  * - `rejection`: `{ resultEntity, *run(context, error) }`. The server runs it when
- *   the command is rejected, for removed members too, and answers 202 with the
- *   record that it returns. It rethrows `error` to let the rejection stand.
+ *   the command is rejected, for removed members too, and responds 202 with the
+ *   record that it returns. It rethrows `error` to keep the rejection.
  * - `getSubstituteId(recordId, userId)`: the record that the server may give the
  *   user in place of the target. Once the app has it, the command runs on it.
  * - `toNote(payload)`: the payload that keeps the user's text and photos as a

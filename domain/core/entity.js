@@ -10,7 +10,11 @@ import { getMemberTags } from './roles.js';
  * - `redact(record, member, current)`: the record without what `member` may not
  *   read. `current` is the record's latest state, which decides access.
  * - `canReadAllFields(member)`: whether `member` is exempt from `redact`.
- * - `opaqueField`: a large JSON field, never null, that `redact` ignores. Lists need not decode it.
+ * - `largeFields`: those that the list route omits unless `include` names them.
+ * - `growingFields`: unbounded lists, by default `largeFields`. A stored response omits
+ *   them, and a repeated command returns their current values.
+ * - `defaults`, or `defaults(record)`: values for absent fields. They complete an
+ *   insert, a stored response and a record that an earlier release cached.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
  * - `getMediaKeys(record)`: the media that its readers may read.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
@@ -20,7 +24,8 @@ import { getMemberTags } from './roles.js';
  */
 export const defineEntity = definition => ({
   isSynced: true,
-  canReadAllFields: () => !definition.redact,
+  largeFields: [],
+  growingFields: definition.largeFields ?? [],
   getClosedAt: () => null,
   getMediaKeys: () => [],
   listSchema: defineObjectField({}),
@@ -33,6 +38,19 @@ export const defineEntity = definition => ({
   getAudience: record =>
     [...new Set(definition.getAudience(record))].filter(Boolean),
 });
+
+/** Returns `record` with the entity's `defaults` for the fields that it lacks. */
+export function applyDefaults({ defaults }, record) {
+  const values = typeof defaults === 'function' ? defaults(record) : defaults;
+  let completed = record;
+  for (const field in values) {
+    if (record[field] === undefined) {
+      completed = completed === record ? { ...record } : completed;
+      completed[field] = values[field];
+    }
+  }
+  return completed;
+}
 
 export function canRead(entity, record, member) {
   const tags = getMemberTags(member);

@@ -1,50 +1,56 @@
-import { entities, triggers } from '../registry.js';
+import * as registry from '../registry.js';
 import { canRead } from './entity.js';
 import { DomainError } from './errors.js';
 import { deriveId } from './ids.js';
 import { hasAnyRole } from './roles.js';
+import { createTriggerRunner } from './triggers.js';
 import { createUnitOfWork } from './unitOfWork.js';
 
 /**
  * Runs the generator `run(context)`, then the triggers of what it changed, and
- * returns `{ result, changes }`. The context is `input` with `records` and
- * `createId`:
+ * returns `{ result, isCreated, changes, rows }`. The context is `input` with
+ * `records` and `createId`:
  *
- * - `project`, `actor` (a member; null in a job), `recordId`, `payload`, `target`
+ * - `project`, `actor` (a member or SYSTEM_ACTOR), `recordId`, `payload`, `target`
  * - `at`: when the user acted; `receivedAt`: the server's time, null in the app
  * - `epoch`: the database epoch, null in the app
- * - `createSecret()`: unguessable text, in a command on the server only
- * - `records`: the unit of work
+ * - `createSecret()`: unguessable text, on the server only
+ * - `canFlush`: whether the host accepts the `{ changes, rows }` that `records.flush` yields
+ * - `records`: the unit of work; `registry`: registry.js, which a module cannot import
  * - `createId()`: ids that follow from `operationId`, so the app and the server
  *   give a command's records the same ones
  */
 export function* executeOperation(input, run, resultEntity) {
+  const runRegisteredTriggers = createTriggerRunner(registry.triggers);
+  const createdIds = new Set();
+  function* runTriggers() {
+    yield* runRegisteredTriggers(context);
+    for (const { entity, record, previous } of records.listChanges()) {
+      if (entity === resultEntity && !previous) {
+        createdIds.add(record.id);
+      }
+    }
+  }
   const records = createUnitOfWork({
-    entities,
+    entities: registry.entities,
     projectId: input.project.id,
     at: input.at,
+    runTriggers: input.canFlush && runTriggers,
   });
   let idCount = 0;
   const context = {
+    registry,
     records,
     createId: () => deriveId(input.operationId, idCount++),
     ...input,
   };
   const result = yield* run(context);
-  for (const { entity, record, previous } of records.listChanges()) {
-    for (const trigger of triggers) {
-      if (trigger.entity === entity) {
-        yield* trigger.run(
-          context,
-          yield* records.get(entity, record.id),
-          previous,
-        );
-      }
-    }
-  }
+  yield* runTriggers();
   return {
     result: resultEntity ? yield* records.get(resultEntity, result.id) : result,
+    isCreated: createdIds.has(result?.id),
     changes: records.listChanges(),
+    rows: records.listRows(),
   };
 }
 
@@ -53,7 +59,7 @@ function* loadTarget(command, { records, recordId, actor, version }) {
   if (
     !target ||
     (command.checksVisibility &&
-      !canRead(entities[command.entity], target, actor))
+      !canRead(registry.entities[command.entity], target, actor))
   ) {
     throw new DomainError(
       'not_found',

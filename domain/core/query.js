@@ -15,7 +15,8 @@ const OPERATORS = {
   lte: operand => value => value !== null && value <= operand,
   gt: operand => value => value !== null && value > operand,
   gte: operand => value => value !== null && value >= operand,
-  overlaps: operand => values => operand.some(item => values.includes(item)),
+  overlaps: operand => values =>
+    values !== null && operand.some(item => values.includes(item)),
   contains(operand) {
     const text = operand.toLowerCase();
     return value => value !== null && value.toLowerCase().includes(text);

@@ -1,5 +1,14 @@
 export const ROLES = ['manager', 'repair', 'service', 'quality', 'security'];
 
+/** The actor of jobs and of unauthenticated routes. It has a manager's rights, and is stored as null. */
+export const SYSTEM_ACTOR = {
+  id: null,
+  name: null,
+  status: 'active',
+  roles: ['manager'],
+  formerRoles: {},
+};
+
 export const isManager = member => member.roles.includes('manager');
 
 /** Whether `member` is a manager or holds one of `roles`. */

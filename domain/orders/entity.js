@@ -33,7 +33,7 @@ export const orders = defineEntity({
     order.creatorId,
     ...order.holderIds,
   ],
-  opaqueField: 'events',
+  largeFields: ['events'],
   canReadAllFields: canReadAllResidents,
   redact: (order, member, { creatorId, assigneeId }) =>
     creatorId === member.id || assigneeId === member.id

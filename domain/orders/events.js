@@ -4,6 +4,8 @@ import { findMemberIds, getActiveMember } from '../projects/members.js';
 import { remindOfOrder } from './deadlines.js';
 import { EVENT_RULES } from './rules.js';
 
+export const MAX_NOTE_COUNT = 1000;
+
 export const createEvent = (
   { createId, actor, at, receivedAt },
   orderId,
@@ -55,6 +57,18 @@ function assertEventContent({ kind, text, photoKeys, assigneeId }) {
       'required',
       'assigneeId',
       'kind assign needs assigneeId',
+    );
+  }
+}
+
+/** Bounds an order's size. A change of status is always accepted, so that the order can be closed. */
+function assertNoteCount({ id, events }) {
+  const isNote = ({ kind }) => EVENT_RULES[kind] && !EVENT_RULES[kind].to;
+  if (events.filter(isNote).length >= MAX_NOTE_COUNT) {
+    throw new DomainError(
+      'too_many_notes',
+      `order ${id} already has ${MAX_NOTE_COUNT} notes`,
+      { details: { max: MAX_NOTE_COUNT } },
     );
   }
 }
@@ -137,6 +151,9 @@ export function* applyOrderEvent(
     );
   }
   assertEventContent({ kind, text, photoKeys, assigneeId });
+  if (!rule.to) {
+    assertNoteCount(order);
+  }
 
   const eventFields = { kind, text, photoKeys };
   if (kind === 'assign') {

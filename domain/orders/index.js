@@ -8,4 +8,15 @@ export default {
   commands: [createOrder, editOrder, addOrderEvent],
   triggers: [reassignOrders],
   jobs: [remindOfDeadlines],
+  reminderKinds: [
+    'urgent',
+    'assign',
+    'reassign',
+    'cancel',
+    'supervise',
+    'reject',
+    'complete',
+    'near-due',
+    'overdue',
+  ],
 };

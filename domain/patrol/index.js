@@ -40,4 +40,8 @@ export default {
   ],
   triggers: [linkOrderToRun, reassignRoutes],
   jobs: [schedulePatrolRuns, advancePatrolRuns, expirePatrolTracks],
+  auditActions: {
+    other: ['routeArchived', 'checkpointLabelReplaced', 'patrolFlagDismissed'],
+  },
+  reminderKinds: ['patrol-due'],
 };

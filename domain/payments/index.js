@@ -19,4 +19,13 @@ export default {
     recordHandover,
   ],
   jobs: [remindOfPromises],
+  auditActions: {
+    fees: [
+      'paymentReversed',
+      'exceptionApplied',
+      'exceptionRefunded',
+      'handoverRecorded',
+    ],
+  },
+  reminderKinds: ['payment-exception', 'payment-promise'],
 };

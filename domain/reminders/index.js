@@ -1,3 +1,9 @@
+import { redactReminders } from './redaction.js';
 import { markRemindersRead, reminders } from './reminders.js';
 
-export default { entities: [reminders], commands: [markRemindersRead] };
+export default {
+  entities: [reminders],
+  commands: [markRemindersRead],
+  triggers: [redactReminders],
+  reminderKinds: ['redacted'],
+};

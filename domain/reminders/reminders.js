@@ -9,25 +9,6 @@ import { deriveId } from '../core/ids.js';
 
 export const MAX_READ_COUNT = 500;
 
-export const REMINDER_KINDS = [
-  'urgent',
-  'assign',
-  'reassign',
-  'cancel',
-  'supervise',
-  'reject',
-  'complete',
-  'near-due',
-  'overdue',
-  'patrol-due',
-  'check-assign',
-  'check-assign-batch',
-  'check-overdue',
-  'check-overdue-batch',
-  'payment-exception',
-  'payment-promise',
-];
-
 export const reminders = defineEntity({
   name: 'reminders',
   path: '/reminders',
@@ -50,11 +31,11 @@ export function addReminders(
   userIds,
   { kind, entity, recordId, text, details = {} },
 ) {
-  const { records, actor, operationId, receivedAt } = context;
+  const { records, registry, actor, operationId, receivedAt } = context;
   for (const userId of new Set(userIds)) {
     if (receivedAt && userId && userId !== actor?.id) {
-      if (!REMINDER_KINDS.includes(kind)) {
-        throw new RangeError(`kind ${kind} is not in REMINDER_KINDS`);
+      if (!registry.reminderKinds.includes(kind)) {
+        throw new RangeError(`kind ${kind} is in no module's reminderKinds`);
       }
       records.insert('reminders', {
         id: deriveId(operationId, kind, recordId, userId),

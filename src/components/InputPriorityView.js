@@ -17,7 +17,7 @@ function waitForLimit() {
   }).then(() => subscription.remove());
 }
 
-/** Gives the action that a touch in `children` may start priority over syncing. */
+/** Defers the sync engine's work from each touch in `children` until its result is rendered. */
 export default function InputPriorityView({ children }) {
   const store = useStoreApi();
   const resolveTouchEnd = useRef(null);
@@ -27,11 +27,8 @@ export default function InputPriorityView({ children }) {
     const touchEnd = new Promise(resolve => {
       resolveTouchEnd.current = resolve;
     });
-    const waitAfterTouch = delayMs =>
-      Promise.race([limit, touchEnd.then(() => waitForDelay(delayMs))]);
-    const { workspace } = store.getState();
-    workspace?.reserveQueue(waitAfterTouch(0));
-    workspace?.deferSync(waitAfterTouch(RESULT_DELAY_MS));
+    const resultDelay = touchEnd.then(() => waitForDelay(RESULT_DELAY_MS));
+    store.getState().workspace?.deferSync(Promise.race([limit, resultDelay]));
   }
 
   const handleEnd = () => resolveTouchEnd.current?.();

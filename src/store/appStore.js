@@ -45,7 +45,7 @@ export function createAppStore(platform) {
         onSyncError: handleSyncError,
       });
 
-    /** Leaves the session in memory. The queue and drafts stay for their owner. */
+    /** Closes the session in memory. The queue and drafts stay for their owner. */
     function closeSession(isSessionExpired) {
       closeWorkspaces();
       set({ ...NO_SESSION, isSessionExpired });
@@ -78,7 +78,7 @@ export function createAppStore(platform) {
     }
 
     /** Deletes the stored session if it is still `session`: another tab may have replaced it. */
-    async function forgetToken({ accessToken }) {
+    async function deleteStoredSession({ accessToken }) {
       if ((await tokenStore.read())?.accessToken === accessToken) {
         await tokenStore.clear();
       }
@@ -90,7 +90,9 @@ export function createAppStore(platform) {
         closeSession(true);
       }
       if (status === 401) {
-        await forgetToken(session).catch(syncError => set({ syncError }));
+        await deleteStoredSession(session).catch(syncError =>
+          set({ syncError }),
+        );
       }
     }
 
@@ -102,7 +104,7 @@ export function createAppStore(platform) {
           .get('/projects')
           .catch(error => error);
         if (status === 401) {
-          await forgetToken(session);
+          await deleteStoredSession(session);
         } else if (get().isSessionExpired) {
           await openSession(session, { isConfirmed: status === 200 });
         }

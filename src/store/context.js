@@ -5,7 +5,7 @@ import { selectMember, selectProject } from './selectors.js';
 
 export const PlatformContext = createContext(null);
 
-/** The copy of the store that a screen reads. It stands still while the screen is covered. */
+/** The copy of the store that a screen reads. It is not updated while the screen is covered. */
 export const ScreenStoreContext = createContext(null);
 
 export const usePlatform = () => useContext(PlatformContext);

@@ -17,7 +17,7 @@ const REORDER_WINDOW_MS = 10 * MINUTE_MS;
 const MAX_SHOWN_COUNT = 20;
 const MAX_SCHEDULED_COUNT = 50;
 
-// What each notifier was last given. It is not stored, because a restart can lose the schedule.
+// The last schedule of each notifier. It is not stored, because a restart can lose the schedule.
 const scheduleTexts = new WeakMap();
 
 // A deadline and the server's reminder of it share this id.
@@ -61,7 +61,7 @@ function listUpcomingDeadlines(state, areas, now) {
  * `seenIds` of reminders created after `since`, and the `deadlineTimes` that were scheduled.
  */
 function planAnnouncements({ records }, storedLog, deadlines, now) {
-  // What is in the inbox at sign-in is not new.
+  // Reminders that exist at sign-in are not announced.
   const isFirstRun = !storedLog;
   const { since = '', seenIds = [], deadlineTimes = {} } = storedLog ?? {};
   const recentReminders = sortByInstant(

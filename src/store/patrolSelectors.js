@@ -10,7 +10,7 @@ function listActiveRuns(recordMap) {
   return activeRunsByRecordMap.get(recordMap);
 }
 
-/** The run that the signed-in user is walking, if any. */
+/** The signed-in user's active run, if any. */
 export const selectActiveRun = ({ records, session }) =>
   listActiveRuns(records.patrolRuns).find(
     ({ guardId }) => guardId === session?.user.id,

@@ -37,7 +37,7 @@ export function createProjectSlice({
       userId: get().session.user.id,
     });
 
-  /** Returns a function that tells whether the current session is still open. */
+  /** Returns a function that returns whether the current session is still open. */
   function watchSession() {
     const { accessToken } = get().session;
     return () => get().session?.accessToken === accessToken;

@@ -160,7 +160,7 @@ describeBackends('sign-in', server => {
     ]);
   });
 
-  it('answers the same whether or not an account exists', async () => {
+  it('responds the same whether or not an account exists', async () => {
     async function recordResponses(email) {
       const responses = [
         await anonymousClient.request('POST', '/auth/code', { email }),

@@ -217,7 +217,7 @@ describe('access', () => {
     expect((await guard.request('GET', `/patrol-runs/${id}`)).status).toBe(404);
   });
 
-  it("does not answer a user with the response to another user's Idempotency-Key", async () => {
+  it("does not give a user the response to another user's Idempotency-Key", async () => {
     const { manager, guard, buildBody } = suite.fixture;
     const headers = { 'Idempotency-Key': 'shared' };
     const body = await buildBody('/bills');

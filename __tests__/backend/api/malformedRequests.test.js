@@ -226,7 +226,7 @@ describe('malformed requests', () => {
   }
 
   OPERATIONS.forEach(operation => {
-    it(`${operation.route} gives no 5xx, and writes nothing when it refuses`, async () => {
+    it(`${operation.route} gives no 5xx, and writes nothing when it rejects`, async () => {
       const routeCases = ROUTE_CASES.filter(
         ({ route, allowedCallers }) =>
           route === operation.route && allowedCallers.length > 0,

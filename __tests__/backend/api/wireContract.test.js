@@ -264,7 +264,7 @@ describe('the wire contract of accounts, orders and files', () => {
     ).toHaveLength(21);
   });
 
-  it('answers each kind of bad request with its status and an error', async () => {
+  it('rejects each kind of invalid request with its status and an error', async () => {
     for (const [status, ...request] of [
       [400, 'POST', '/orders', '{"type":'],
       [400, 'POST', '/orders', { ...ORDER, title: 5 }],

@@ -74,7 +74,9 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
       'b',
       'c',
     ]);
-    expect(new Set(await clerk.get('/orders'))).toEqual(new Set(latest));
+    expect(new Set(await clerk.get('/orders?include=events'))).toEqual(
+      new Set(latest),
+    );
   });
 
   it('never overpays a bill or skips a receipt number', async () => {
@@ -105,7 +107,9 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     const request = { ...buildOrder(fixture.clerk), idempotencyKey: 'key' };
     const { responses } = await runTogether([request, request]);
     expect(responses[1]).toEqual(responses[0]);
-    expect(await fixture.clerk.get('/orders')).toEqual([responses[0].data]);
+    expect(await fixture.clerk.get('/orders?include=events')).toEqual([
+      responses[0].data,
+    ]);
   });
 
   it('fails only the command that the database rejects, and leaves no gap', async () => {
@@ -121,7 +125,7 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     expect(await clerk.get('/orders')).toHaveLength(3);
   });
 
-  it("answers a query with the group's earlier inserts", async () => {
+  it("resolves a query with the group's earlier inserts", async () => {
     const request = buildRequest(fixture.manager, commands.createArea, {
       name: 'Pond',
     });
@@ -202,10 +206,7 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     const request = { ...buildOrder(clerk), idempotencyKey: 'key' };
     const knownAccess = await server.models.readAccess(request);
     const response = await runCommand(request);
-    const body = { ...ORDER_FIELDS, id: randomUUID() };
-    expect(await runCommand({ ...request, body, knownAccess })).toEqual(
-      response,
-    );
+    expect(await runCommand({ ...request, knownAccess })).toEqual(response);
 
     const { version } = await manager.get(`/members/${clerk.id}`);
     await manager.patch(`/members/${clerk.id}`, { status: 'removed', version });

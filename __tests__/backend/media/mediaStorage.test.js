@@ -32,7 +32,7 @@ describe('media storage', () => {
       .map(({ id }) => id)
       .sort();
 
-  it("holds parallel uploads to the account's quota, and still answers a repeat", async () => {
+  it("holds parallel uploads to the account's quota, and still accepts a repeat", async () => {
     const { clerk, manager } = await server.createCommunity();
     server.clock.setNow(server.clock.getNow(), { isFrozen: true });
     const responses = await repeatInParallel(8, () =>

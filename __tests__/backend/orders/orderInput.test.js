@@ -135,7 +135,7 @@ describeContract(
           path,
         ]);
       }
-      expect(await clerk.get('/orders')).toEqual([order]);
+      expect(await clerk.get('/orders?include=events')).toEqual([order]);
     });
 
     test('fields that the server owns are ignored', async () => {

@@ -94,7 +94,7 @@ describe(
       await takeBackup();
       await takeNumbers();
       await restoreBackup();
-      expect(await manager.get('/orders')).toEqual([order]);
+      expect(await manager.get('/orders?include=events')).toEqual([order]);
       expect(await manager.get(`/media/${photoKey}`)).toEqual(photo);
       await takeNumbers();
 

@@ -96,7 +96,7 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
     expect(listNumbers(stored)).toEqual(listNumbers(retried));
   });
 
-  it('answers the request in progress on SIGTERM, then exits with code 0', async t => {
+  it('completes the request in progress on SIGTERM, then exits with code 0', async t => {
     const { manager } = await server.createCommunity();
     const socket = await connectSocket(t, manager);
     let exit;
@@ -108,7 +108,7 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
     await server.restart();
   });
 
-  it('answers 503 when its database connections are cut, and recovers', async t => {
+  it('returns 503 when its database connections are cut, and recovers', async t => {
     const { manager } = await server.createCommunity();
     const headers = { 'Idempotency-Key': randomUUID() };
     const response = await interruptWrite(manager, headers, () =>
@@ -142,7 +142,7 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
     await server.restart();
   });
 
-  it('answers 503 while SMTP fails, and keeps the earlier passcode valid', async () => {
+  it('returns 503 while SMTP fails, and keeps the earlier passcode valid', async () => {
     const anonymousClient = createTestClient(server);
     const email = 'ana@example.com';
     await anonymousClient.post('/auth/code', { email });
@@ -164,7 +164,7 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
     expect((await server.signIn(email)).id).toBe(user.id);
   });
 
-  it('answers 503 while the media directory is full, and the phone keeps its photo', async () => {
+  it('returns 503 while the media directory is full, and the phone keeps its photo', async () => {
     const { clerk, manager, project } = await server.createCommunity();
     const jpeg = await createNoiseJpeg();
     await server.restart({}, FILE_SIZE_LIMIT_PREFIX);

@@ -109,7 +109,7 @@ describe(
       'an image of 3,600 megapixels': () =>
         uploadBytes(createJpegDeclaring(60_000)),
     })) {
-      it(`refuses ${description} with 413`, async () => {
+      it(`rejects ${description} with 413`, async () => {
         expect(await sendRequest()).toMatchObject({
           status: 413,
           body: { error: { code: 'too_large' } },
@@ -124,7 +124,7 @@ describe(
       'a truncated JPEG': async () =>
         (await createNoiseJpeg()).subarray(0, 9000),
     })) {
-      it(`refuses ${description} with 415`, async () => {
+      it(`rejects ${description} with 415`, async () => {
         expect((await uploadBytes(createBytes())).status).toBe(415);
       });
     }
@@ -145,14 +145,14 @@ describe(
           });
         const body = Buffer.from(prefix.padEnd(2 * MAX_UPLOAD_BYTES));
 
-        it(`refuses a declared gigabyte at ${path} before receiving it (${Connection})`, async () => {
+        it(`rejects a declared gigabyte at ${path} before receiving it (${Connection})`, async () => {
           const request = openRequest({ 'Content-Length': 2 ** 30 });
           request.flushHeaders();
           expect(await readRejection(request)).toEqual([413, 'too_large']);
           request.destroy();
         });
 
-        it(`refuses a chunked body at ${path} before its end (${Connection})`, async () => {
+        it(`rejects a chunked body at ${path} before its end (${Connection})`, async () => {
           const request = openRequest();
           request.write(body);
           expect(await readRejection(request)).toEqual([413, 'too_large']);
@@ -180,7 +180,7 @@ describe(
       expect(status).toBe(415);
     });
 
-    it('answers parallel uploads of the largest size', async () => {
+    it('accepts parallel uploads of the largest size', async () => {
       const bytes = Buffer.concat([await createJpeg()], MAX_UPLOAD_BYTES);
       const responses = await repeatInParallel(8, () => uploadBytes(bytes));
       expect(responses.map(({ status }) => status)).toEqual(Array(8).fill(201));

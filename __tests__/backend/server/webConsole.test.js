@@ -32,7 +32,7 @@ describe('web console', () => {
   );
 
   for (const url of ['/', '/app', '/app/', '/app/orders/1?tab=done']) {
-    it(`answers ${url} with the page, revalidated and limited to its own origin`, async () => {
+    it(`responds to ${url} with the page, revalidated and limited to its own origin`, async () => {
       const response = await fetch(server.url + url);
       expect(await response.text()).toBe(PAGE);
       expect(response.headers.get('cache-control')).toBe('no-cache');
@@ -57,7 +57,7 @@ describe('web console', () => {
     expect(headers.get('content-encoding')).toMatch(/^(gzip|br)$/);
   });
 
-  it('answers a missing asset with an uncached 404', async () => {
+  it('responds to a missing asset with an uncached 404', async () => {
     const { status, headers } = await fetch(`${server.url}/app/assets/old.js`);
     expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
   });

@@ -6,7 +6,6 @@ import {
   DEVICE_STATUSES,
   TASK_STATUSES,
 } from '@estatecrew/domain/checks/rules.js';
-import { AUDIT_ACTIONS, AUDIT_TOPICS } from '@estatecrew/domain/core/audit.js';
 import { ERROR_STATUSES } from '@estatecrew/domain/core/errors.js';
 import { ROLES } from '@estatecrew/domain/core/roles.js';
 import {
@@ -19,8 +18,12 @@ import {
   STATUS_GROUPS,
 } from '@estatecrew/domain/orders/rules.js';
 import { RUN_STATUSES } from '@estatecrew/domain/patrol/rules.js';
-import { commands } from '@estatecrew/domain/registry.js';
-import { REMINDER_KINDS } from '@estatecrew/domain/reminders/reminders.js';
+import {
+  auditActions,
+  auditTopics,
+  commands,
+  reminderKinds,
+} from '@estatecrew/domain/registry.js';
 import { expect } from 'expect';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
@@ -202,9 +205,9 @@ const VALUES_BY_PREFIX = {
     readFiles('src/screens', /index\.js$/).join('\n'),
     /name: '(\w+)',\s+path:/g,
   ),
-  reminderKinds: REMINDER_KINDS,
-  auditActions: AUDIT_ACTIONS,
-  'audit.topics': Object.keys(AUDIT_TOPICS),
+  reminderKinds,
+  auditActions,
+  'audit.topics': Object.keys(auditTopics),
   roles: ROLES,
   'orders.types': ORDER_TYPES,
   'orders.priorities': PRIORITIES,

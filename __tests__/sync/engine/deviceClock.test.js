@@ -22,7 +22,7 @@ describe('a wrong device clock', () => {
     await queueOrder(phone);
     suite.server.clock.advance(3 * HOUR_MS);
     await phone.synchronize();
-    expect(await suite.manager.get('/orders')).toMatchObject([
+    expect(await suite.manager.get('/orders?include=events')).toMatchObject([
       {
         number: 'RG202703100001',
         createdAt: ACTION_TIME,
@@ -125,13 +125,13 @@ describe('a wrong device clock', () => {
       return { phone, workspace };
     }
 
-    it('locks nothing while the server answers', async () => {
+    it('locks nothing while the server responds', async () => {
       const { phone, workspace } = await openPhoneAfterJump(true);
       expect(phone.getState().workspace).toBe(workspace);
     });
 
     for (const [name, recovery] of Object.entries({
-      'the server answers': { isOnline: true },
+      'the server responds': { isOnline: true },
       'the clock is set right': { clockErrorMs: 0 },
     })) {
       it(`needs no sign-in once ${name}`, async () => {

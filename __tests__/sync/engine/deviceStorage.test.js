@@ -60,7 +60,7 @@ describe('device storage', () => {
     await phone.synchronize();
     await phone.restart();
     expect(phone.listRecords('orders')).toEqual(
-      await suite.manager.get('/orders'),
+      await suite.manager.get('/orders?include=events'),
     );
     expect(phone.getState().queueItems).toEqual([]);
   });
@@ -132,7 +132,17 @@ describe('device storage', () => {
     expect(writtenKeys.filter(key => /cache\|\d/.test(key))).toHaveLength(1);
   });
 
-  it('stores the answers to a long queue in few writes', async () => {
+  it('leaves no photo behind if the app is killed as a sent item is removed', async () => {
+    const phone = await suite.openPhone(suite.clerk);
+    await queueOrder(phone, { photoKeys: [await phone.takePhoto()] });
+    phone.onWrite = () =>
+      [...phone.storedValues.keys()].some(key => key.includes('|queue|')) ||
+      phone.kill();
+    await phone.synchronize();
+    expect([phone.isRunning(), phone.photos.size]).toEqual([false, 0]);
+  });
+
+  it('stores the responses to a long queue in few writes', async () => {
     const phone = await suite.openPhone(suite.clerk);
     const orderCount = 20;
     for (let index = 0; index < orderCount; index++) {

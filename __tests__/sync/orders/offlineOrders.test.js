@@ -71,7 +71,7 @@ for (const backend of BACKENDS) {
 
       await phone.restart();
       await phone.synchronize();
-      const orders = await suite.manager.get('/orders');
+      const orders = await suite.manager.get('/orders?include=events');
       expect(orders).toMatchObject([{ number: 'RG202703100001', photoKeys }]);
       expect(phone.listRecords('orders')).toEqual(orders);
       expect(phone.getState().queueItems).toEqual([]);

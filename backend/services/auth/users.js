@@ -57,7 +57,7 @@ export function createUserService({ models, transactions }) {
     return updated;
   }
 
-  /** Erases the contact details and tokens. The tokens go last, so an interrupted deletion can be repeated. */
+  /** Erases the contact details and tokens. The tokens are deleted last, so an interrupted deletion can be repeated. */
   async function deleteAccount({ id }) {
     await runInEachProject(id, assertCanLeave);
     await runInEachProject(id, eraseMembership);

@@ -1,5 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { canRead } from '@estatecrew/domain/core/entity.js';
+import { randomUUID } from 'node:crypto';
 import {
   createFieldError,
   DomainError,
@@ -13,14 +12,12 @@ import {
   defineInstantField,
   defineIntegerField,
   defineObjectField,
+  parseInput,
 } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { getEarliest, getLatest } from '@estatecrew/domain/core/time.js';
-import { entities } from '@estatecrew/domain/registry.js';
-import { parseRequestInput } from './inputs.js';
-import { attachMedia } from '../media/mediaAccess.js';
 import { assertMembership } from '../projects/membership.js';
-import { getRecord, resolveReads } from '../sync/reads.js';
+import { hashRequest, runIdempotentWrite } from './idempotency.js';
 
 const envelopeSchema = defineObjectField({
   id: defineIdField(),
@@ -28,11 +25,27 @@ const envelopeSchema = defineObjectField({
   occurredAt: defineInstantField(),
 });
 
-const createSecret = () => randomBytes(16).toString('base64url');
+const parseBody = (command, body) => ({
+  payload: parseInput(command.schema, body),
+  ...parseInput(envelopeSchema, body),
+});
 
-function parseBody(command, body) {
-  const payload = parseRequestInput(command.schema, body);
-  const { id, version, occurredAt } = parseRequestInput(envelopeSchema, body);
+/** The hash omits `version` and `occurredAt`, and the defaults that a later release's schema may add. */
+const hashCommand = ({ command, recordId, body }, { id, payload }) =>
+  hashRequest([
+    command.name,
+    recordId ?? id,
+    Object.fromEntries(
+      Object.entries(payload).filter(([field]) => field in body),
+    ),
+  ]);
+
+function buildInput(
+  input,
+  { command, recordId, idempotencyKey = randomUUID() },
+  { payload, id, version, occurredAt },
+) {
+  const { actor, receivedAt: now } = input;
   const checksVersion = command.checksVersion(payload);
   if (checksVersion && !Number.isInteger(version)) {
     throw createFieldError(
@@ -41,64 +54,26 @@ function parseBody(command, body) {
       `version is required by ${command.name}`,
     );
   }
+  const operationId = `${actor.id}:${idempotencyKey}`;
   return {
-    payload,
-    id,
-    version: checksVersion ? version : undefined,
-    occurredAt,
-  };
-}
-
-function buildInput(
-  { recordId, idempotencyKey },
-  { payload, id, version, occurredAt },
-  { member, project, epoch },
-  now,
-) {
-  const operationId = `${member.id}:${idempotencyKey}`;
-  return {
-    project,
-    epoch,
-    actor: member,
+    ...input,
     operationId,
     recordId: recordId ?? id ?? deriveId(operationId),
     payload,
-    version,
-    at: getEarliest(now, getLatest(occurredAt ?? now, member.joinedAt ?? now)),
-    receivedAt: now,
-    createSecret,
+    version: checksVersion ? version : undefined,
+    at: getEarliest(now, getLatest(occurredAt ?? now, actor.joinedAt ?? now)),
+    // `rejection` commits in place of the command, which must therefore have stored nothing.
+    canFlush: !command.rejection,
   };
 }
 
-/** Applies today's access rules to a response, which may have been stored under earlier ones. */
-function presentResponse({ status, entity, data }, member, current) {
-  if (!entity) {
-    return { status, data };
-  }
-  const isReadable =
-    member.status === 'active' &&
-    current &&
-    canRead(entities[entity], current, member);
-  return {
-    status,
-    data: isReadable
-      ? entities[entity].redact(data, member, current)
-      : { id: data.id, version: data.version },
-  };
-}
-
-async function computeOutcome(models, command, input) {
-  const resolveGenerator = generator =>
-    resolveReads(models, input.project.id, generator);
+function* executeWithRejection(command, input) {
   try {
     assertMembership(input.actor);
-    const outcome = await resolveGenerator(executeCommand(command, input));
-    const isCreated = outcome.changes.some(
-      ({ record, previous }) => record === outcome.result && !previous,
-    );
+    const outcome = yield* executeCommand(command, input);
     return {
       entity: command.resultEntity,
-      status: isCreated ? 201 : 200,
+      status: outcome.isCreated ? 201 : 200,
       ...outcome,
     };
   } catch (error) {
@@ -110,79 +85,38 @@ async function computeOutcome(models, command, input) {
       throw error;
     }
     const { run, resultEntity } = command.rejection;
-    const outcome = await resolveGenerator(
-      executeOperation(input, context => run(context, error), resultEntity),
+    const outcome = yield* executeOperation(
+      input,
+      context => run(context, error),
+      resultEntity,
     );
     return { entity: resultEntity, status: 202, ...outcome };
   }
 }
 
-export function createCommandService({ transactions, clock }) {
-  /** Runs `command` once for each `idempotencyKey` of a user, and returns `{ status, data }`. */
-  async function runCommand({
-    command,
-    userId,
-    projectId,
-    idempotencyKey = randomUUID(),
-    recordId,
-    body,
-    knownAccess,
-  }) {
+export function createCommandService({ transactions }) {
+  /**
+   * Resolves to `{ status, data }`. `request` is `{ command, userId, projectId, body }`,
+   * with any of `recordId`, `idempotencyKey` and `knownAccess`.
+   */
+  function runCommand(request) {
+    const { command, body } = request;
     let parsedBody;
-
-    async function computeCommand({ models, access }) {
-      const { member, processedCommand } = access;
-      if (processedCommand) {
-        const { reply } = processedCommand;
-        if (
-          processedCommand.projectId !== projectId ||
-          reply.command !== command.name
-        ) {
-          throw new DomainError(
-            'idempotency_key_reused',
-            'Idempotency-Key was used for another route or project',
-          );
+    const getParsedBody = () => (parsedBody ??= parseBody(command, body));
+    const getHash = () => hashCommand(request, getParsedBody());
+    return runIdempotentWrite(
+      transactions,
+      { ...request, name: command.name, getHash },
+      input => {
+        if (!command.rejection || !input.actor?.joinedAt) {
+          assertMembership(input.actor, command.roles);
         }
-        const current =
-          reply.entity &&
-          (await getRecord(models, projectId, reply.entity, reply.data.id));
-        return { result: { reply, member, current }, changes: [] };
-      }
-      if (!command.rejection || !member?.joinedAt) {
-        assertMembership(member, command.roles);
-      }
-      parsedBody ??= parseBody(command, body);
-      const input = buildInput(
-        { recordId, idempotencyKey },
-        parsedBody,
-        access,
-        clock.getNow(),
-      );
-      const { status, entity, result, changes } = await computeOutcome(
-        models,
-        command,
-        input,
-      );
-      const reply = { command: command.name, status, entity, data: result };
-      return {
-        result: { reply, member, current: result },
-        changes: changes.concat(await attachMedia(models, member, changes)),
-        extraWrites: [
-          {
-            table: 'processedCommands',
-            isInsert: true,
-            row: { userId, key: idempotencyKey, projectId, reply },
-          },
-        ],
-      };
-    }
-
-    const { reply, member, current } = await transactions.runTransaction(
-      { userId, projectId, idempotencyKey },
-      computeCommand,
-      knownAccess,
+        return executeWithRejection(
+          command,
+          buildInput(input, request, getParsedBody()),
+        );
+      },
     );
-    return presentResponse(reply, member, current);
   }
 
   return { runCommand };

@@ -1,62 +1,113 @@
+import {
+  getElapsedMs,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@estatecrew/domain/core/time.js';
 import { jobs } from '@estatecrew/domain/registry.js';
 
-export function createJobService({ models, transactions, clock, logger }) {
-  const latestRuns = new Map();
+// Shorter than the app's request timeout.
+const MAX_WAIT_MS = 8000;
 
-  /** A job with nothing to do never enters the project's write queue, so reads do not wait for writes. */
-  async function runJob({ run }, projectId) {
-    const computeChanges = async (readModels, access) =>
-      (await transactions.computeOperation(readModels, projectId, access, run))
-        .changes;
-    const firstAccess = await models.readAccess({ projectId });
-    const firstChanges = await computeChanges(models, firstAccess);
-    if (firstChanges.length === 0) {
-      return;
+/** The first retry is immediate. Later ones wait a minute, doubling up to an hour. */
+const getRetryDelayMs = failureCount =>
+  failureCount < 2 ? 0 : Math.min(HOUR_MS, MINUTE_MS * 2 ** (failureCount - 2));
+
+function createSignal() {
+  const signal = {};
+  signal.promise = new Promise(resolve => {
+    signal.resolve = resolve;
+  });
+  return signal;
+}
+
+export function createJobService({ transactions, clock, logger }) {
+  // By project and job: `{ inputs, run, failureCount, failedAt }`.
+  const states = new Map();
+
+  /** A job with nothing to do never enters the project's write queue. */
+  async function runJob({ run }, request) {
+    let hasMore = await transactions.hasEffect(request, run);
+    while (hasMore) {
+      hasMore = (await transactions.runOperation(request, run))?.hasMore;
+      if (hasMore) {
+        request.onBatched();
+      }
     }
-    await transactions.runTransaction(
-      { projectId },
-      async ({ models: readModels, access, isAlone }) => ({
-        changes:
-          isAlone &&
-          access.sequence.changeSeq === firstAccess.sequence.changeSeq
-            ? firstChanges
-            : await computeChanges(readModels, access),
-      }),
-      firstAccess,
-    );
   }
 
-  /** Returns the promise of the job's run on these inputs, or null if that run has ended. */
-  function startJob(job, { projectId, entitySeqs }, minute) {
-    const key = `${projectId}:${job.name}`;
-    const inputs = `${minute}:${job.watches?.map(entity => entitySeqs[entity])}`;
-    if (latestRuns.get(key)?.inputs !== inputs) {
-      const run = { inputs };
-      run.completion = runJob(job, projectId)
-        .catch(error => {
-          run.inputs = null;
-          logger.error({ err: error, job: job.name, projectId }, 'job failed');
-        })
-        .finally(() => {
-          run.completion = null;
+  function startRun(job, projectId, state) {
+    const run = { blocked: createSignal(), batched: createSignal() };
+    const request = {
+      projectId,
+      onBlocked: run.blocked.resolve,
+      onBatched: run.batched.resolve,
+    };
+    run.completion = runJob(job, request).then(
+      () => Object.assign(state, { run: null, failureCount: 0 }),
+      error => {
+        Object.assign(state, {
+          run: null,
+          inputs: null,
+          failureCount: state.failureCount + 1,
+          failedAt: clock.getNow(),
         });
-      latestRuns.set(key, run);
+        const retryDelayMs = getRetryDelayMs(state.failureCount);
+        logger.error(
+          { err: error, job: job.name, projectId, retryDelayMs },
+          'job failed',
+        );
+      },
+    );
+    return run;
+  }
+
+  const isBackingOff = ({ failureCount, failedAt }, now) =>
+    failureCount > 0 &&
+    Math.abs(getElapsedMs(failedAt, now)) < getRetryDelayMs(failureCount);
+
+  /** Runs the job unless it has run this minute on the same watched records. Returns whether it waited. */
+  async function runDueJob(job, { projectId, entitySeqs }, now) {
+    const key = `${projectId}:${job.name}`;
+    if (!states.has(key)) {
+      states.set(key, { failureCount: 0 });
     }
-    return latestRuns.get(key).completion;
+    const state = states.get(key);
+    const inputs = `${now.slice(0, 16)}:${job.watches?.map(entity => entitySeqs[entity])}`;
+    const hasOtherRun = Boolean(state.run);
+    while (state.run) {
+      const { completion, blocked, batched } = state.run;
+      // Only `completion` resolves to a value.
+      if (
+        !(await Promise.race([completion, blocked.promise, batched.promise]))
+      ) {
+        return true;
+      }
+    }
+    if (state.inputs === inputs || isBackingOff(state, now)) {
+      return hasOtherRun;
+    }
+    const run = startRun(job, projectId, state);
+    Object.assign(state, { inputs, run });
+    const timer = setTimeout(run.blocked.resolve, MAX_WAIT_MS);
+    await Promise.race([run.completion, run.blocked.promise]);
+    clearTimeout(timer);
+    return true;
   }
 
-  /**
-   * Runs the project's jobs, except those already run this minute on the same
-   * watched records. Returns whether any ran.
-   */
-  async function runDueJobs(sequence) {
-    const minute = clock.getNow().slice(0, 16);
-    const completions = jobs
-      .map(job => startJob(job, sequence, minute))
-      .filter(Boolean);
-    await Promise.all(completions);
-    return completions.length > 0;
-  }
+  return {
+    /**
+     * Runs the project's due jobs, and returns whether any ran. It does not wait for a job behind
+     * another request's long write, nor for a batched one that another request started.
+     */
+    async runDueJobs(sequence) {
+      const now = clock.getNow();
+      const results = await Promise.all(
+        jobs.map(job => runDueJob(job, sequence, now)),
+      );
+      return results.includes(true);
+    },
 
-  return { runDueJobs };
+    waitUntilIdle: () =>
+      Promise.all(Array.from(states.values(), ({ run }) => run?.completion)),
+  };
 }

@@ -1,4 +1,4 @@
-// A project's latest commit in this process is `{ epochId, sequence, counters }`. It spares the
+// A project's latest commit in this process is `{ epochId, sequence, counters }`. It saves the
 // next commit two reads, and that commit's guard on the sequence proves them still valid.
 
 export const getChangeSeq = ({ sequence }) => sequence?.changeSeq ?? 0;

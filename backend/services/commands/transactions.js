@@ -1,261 +1,179 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
+import { SYSTEM_ACTOR } from '@estatecrew/domain/core/roles.js';
 import { entities } from '@estatecrew/domain/registry.js';
-import { advanceAccess, copyCounters, getChangeSeq } from './latestCommit.js';
+import AsyncLock from 'async-lock';
+import pLimit from 'p-limit';
+import { attachMedia } from '../media/mediaAccess.js';
 import { resolveReads } from '../sync/reads.js';
-import { computeGroup } from './writeGroup.js';
+import { commitOutcomes } from './changeSet.js';
+import { createWriteQueue } from './writeQueue.js';
 
-const MAX_GROUP_SIZE = 32;
+// Each holds a connection for seconds.
+const MAX_BATCHED_TRANSACTION_COUNT = 2;
+const FLUSH_REQUIRED = { changes: [], listRows: () => [] };
 
-/**
- * Numbers the synced records in `changes`, and returns the argument of `models.commit`.
- * Successive changes to one record become one write.
- */
-export function buildChangeSet(projectId, previousSequence, changes) {
-  const expectedChangeSeq = previousSequence?.changeSeq ?? 0;
-  const sequence = {
-    projectId,
-    changeSeq: expectedChangeSeq,
-    entitySeqs: { ...previousSequence?.entitySeqs },
-  };
-  const writesByKey = new Map();
-  for (const { entity, record, previous } of changes) {
-    const { isSynced, getAudience } = entities[entity];
-    record.changeSeq = isSynced ? ++sequence.changeSeq : null;
-    if (isSynced) {
-      sequence.entitySeqs[entity] = record.changeSeq;
-    }
-    const key = entity + record.id;
-    const audience = getAudience(record);
-    writesByKey.set(key, {
-      table: entity,
-      isInsert: writesByKey.get(key)?.isInsert ?? !previous,
-      row: { audience, pastAudience: audience, ...record },
-    });
-  }
-  const writes = [...writesByKey.values()];
-  // An update overwrites what was read, so it is guarded even if its record is not synced.
-  if (
-    sequence.changeSeq === expectedChangeSeq &&
-    writes.some(({ isInsert }) => !isInsert)
-  ) {
-    sequence.changeSeq++;
-  }
-  return {
-    writes,
-    expectedChangeSeq,
-    sequence: sequence.changeSeq > expectedChangeSeq ? sequence : null,
-  };
+class FlushRequiredError extends Error {}
+
+const createSecret = () => randomBytes(16).toString('base64url');
+
+/** Changes with the same key cause the same live update. */
+function getSignalKey({ entity, record, previous }) {
+  const { getAudience } = entities[entity];
+  return entity === 'members'
+    ? record.id
+    : `${entity}:${getAudience(record)}:${previous && getAudience(previous)}`;
 }
 
-/**
- * Computes `writes`, and commits those without an error in one statement. Returns their
- * `outcomes`, and the `commit` that is the next group's `latestCommit`. Under the lock it reads
- * everything anew. It throws if the statement stores nothing.
- */
-async function commitGroup(models, writes, { isLocked, latestCommit }) {
-  const { projectId } = writes[0].accessRequest;
-  const accesses = await Promise.all(
-    writes.map(
-      ({ accessRequest, knownAccess }) =>
-        (knownAccess &&
-          !isLocked &&
-          advanceAccess(knownAccess, latestCommit)) ||
-        models.readAccess(accessRequest),
-    ),
-  );
-  const access = accesses.reduce((oldest, other) =>
-    getChangeSeq(other) < getChangeSeq(oldest) ? other : oldest,
-  );
-  const counters = copyCounters(access, latestCommit);
-  const findRecords = async (entity, query) =>
-    entity === 'counters' && counters.has(query.filter.id)
-      ? [counters.get(query.filter.id)]
-      : models.find(entity, query);
-  const outcomes = await computeGroup({ find: findRecords }, writes, accesses);
-  const changes = outcomes.flatMap(outcome => outcome.changes ?? []);
-  const changeSet = buildChangeSet(projectId, access.sequence, changes);
-  changeSet.writes.push(
-    ...outcomes.flatMap(({ extraWrites = [] }) => extraWrites),
-  );
-  const { sequence, expectedChangeSeq } = changeSet;
-  if (changeSet.writes.length > 0 && !(await models.commit(changeSet))) {
-    throw new Error(
-      `Project ${projectId} is past changeSeq ${expectedChangeSeq}`,
-    );
-  }
-  for (const { entity, record } of changes) {
-    if (entity === 'counters') {
-      counters.set(record.id, record);
-    }
-  }
-  return {
-    outcomes,
-    commit: {
-      epochId: access.epoch.id,
-      sequence: sequence ?? access.sequence,
-      counters,
-    },
-  };
-}
-
-/**
- * Owns every write to a project's records, and makes them serializable.
- *
- * A process queues each project's writes, and commits those that are waiting as one group.
- * The group reads without locks, and its commit succeeds only if the project's change sequence
- * has not moved since its first read. After a lost race or a rejection, whose reads may have been
- * inconsistent, the failed writes run again under the project's row lock: together, then alone.
- */
+/** The write pipeline. Every change to a project's records goes through `runWrite`. */
 export function createTransactionService({ models, clock, changeEvents }) {
   const queues = new Map();
+  const batchedProjects = new AsyncLock({ maxPending: Infinity });
+  const limitBatched = pLimit(MAX_BATCHED_TRANSACTION_COUNT);
 
-  function getQueue(projectId) {
+  function enqueueWrite(write) {
+    const { projectId } = write.request;
     if (!queues.has(projectId)) {
-      queues.set(projectId, {
-        projectId,
-        pendingWrites: [],
-        isDraining: false,
-        latestCommit: null,
-      });
+      // A request may name a project that does not exist.
+      const onDrain = ({ hasProject }) =>
+        hasProject || queues.delete(projectId);
+      queues.set(projectId, createWriteQueue(models, projectId, onDrain));
     }
-    return queues.get(projectId);
+    return queues.get(projectId)(write);
   }
 
-  /** Attempts `writes` as one group, settles those whose outcome is final, and returns the others. */
-  async function runGroup(queue, writes, { isLocked }) {
-    const attempt = isLocked
-      ? models.withProjectLock(queue.projectId, lockedModels =>
-          commitGroup(lockedModels, writes, { isLocked }),
-        )
-      : commitGroup(models, writes, { latestCommit: queue.latestCommit });
-    const { outcomes, commit: commitChanges } = await attempt.catch(error => ({
-      outcomes: writes.map(() => ({ error })),
-    }));
-    queue.latestCommit = commitChanges ?? queue.latestCommit;
-    const isFinal = isLocked && writes.length === 1;
-    const failedWrites = [];
-    outcomes.forEach((outcome, index) => {
-      if (!outcome.error) {
-        writes[index].resolve(outcome);
-      } else if (isFinal || outcome.error.code === 'unavailable') {
-        // After a lost connection the commit may have succeeded, so it is not repeated here.
-        writes[index].reject(outcome.error);
-      } else {
-        failedWrites.push(writes[index]);
-      }
-    });
-    return failedWrites;
-  }
-
-  async function drainQueue(queue) {
-    while (queue.pendingWrites.length > 0) {
-      let writes = queue.pendingWrites.splice(0, MAX_GROUP_SIZE);
-      writes = await runGroup(queue, writes, { isLocked: false });
-      if (writes.length > 1) {
-        writes = await runGroup(queue, writes, { isLocked: true });
-      }
-      for (const write of writes) {
-        await runGroup(queue, [write], { isLocked: true });
-      }
-    }
-    queue.isDraining = false;
-    // A request may name a project that does not exist.
-    if (!queue.latestCommit?.sequence) {
-      queues.delete(queue.projectId);
-    }
-  }
-
-  /**
-   * Commits the `changes` and `extraWrites` that `compute({ models, access, isAlone })` resolves
-   * to, and returns its `result`. `compute` may run several times. Unless `isAlone`, it must read
-   * every record through that `models.find`. `knownAccess` spares a read of `accessRequest`.
-   */
-  async function runTransaction(accessRequest, compute, knownAccess) {
-    const { projectId } = accessRequest;
-    const queue = getQueue(projectId);
-    if (!queue.isDraining) {
-      queue.isDraining = true;
-      // Requests that were authenticated by one statement join one group.
-      process.nextTick(drainQueue, queue);
-    }
-    const { result, changes } = await new Promise((resolve, reject) => {
-      queue.pendingWrites.push({
-        accessRequest,
-        compute,
-        knownAccess,
-        resolve,
-        reject,
-      });
-    });
-    changeEvents.emit('commit', projectId, changes);
-    return result;
-  }
-
-  /** Runs the domain generator `run(context)`, stores nothing, and returns `{ result, changes }`. */
-  async function computeOperation(readModels, projectId, access, run) {
+  /** Resolves to the outcome of `execute` with its media changes. `onFlush` gets each earlier batch in that form. */
+  async function computeOutcome(request, execute, reader, onFlush) {
+    const { projectId, userId } = request;
+    const { models: readModels, access } = reader;
     const now = clock.getNow();
+    const actor = userId ? access.member : { ...SYSTEM_ACTOR, projectId };
     const input = {
       project: access.project ?? { id: projectId },
-      actor: access.member,
+      actor,
       epoch: access.epoch,
       operationId: randomUUID(),
       at: now,
       receivedAt: now,
+      createSecret,
+      canFlush: true,
     };
-    return resolveReads(readModels, projectId, executeOperation(input, run));
+    const completeOutcome = async outcome => ({
+      getResult: () => outcome.result,
+      listRows: () => outcome.rows ?? [],
+      ...outcome,
+      changes: outcome.changes.concat(
+        await attachMedia(readModels, actor, outcome.changes),
+      ),
+    });
+    return completeOutcome(
+      await resolveReads(
+        readModels,
+        projectId,
+        execute(input, access),
+        async batch => onFlush(await completeOutcome(batch)),
+      ),
+    );
+  }
+
+  /** As `computeOutcome`, but resolves to FLUSH_REQUIRED at the first flush. */
+  const computeFirstBatch = (request, execute, reader) =>
+    computeOutcome(request, execute, reader, () => {
+      throw new FlushRequiredError();
+    }).catch(error =>
+      error instanceof FlushRequiredError
+        ? FLUSH_REQUIRED
+        : Promise.reject(error),
+    );
+
+  async function commitBatches(request, execute, locked) {
+    const access = await locked.readAccess(request);
+    let { sequence } = access;
+    const signalledChanges = new Map();
+    async function commitBatch(batch) {
+      sequence = await commitOutcomes(locked, request.projectId, sequence, [
+        batch,
+      ]);
+      for (const change of batch.changes) {
+        const key = getSignalKey(change);
+        signalledChanges.set(key, signalledChanges.get(key) ?? change);
+      }
+    }
+    const reader = { models: locked, access };
+    const outcome = await computeOutcome(request, execute, reader, commitBatch);
+    await commitBatch(outcome);
+    await request.beforeCommit?.(locked, outcome.getResult());
+    return { ...outcome, changes: [...signalledChanges.values()] };
+  }
+
+  async function commitWrite(request, execute) {
+    const runExclusive = locked => commitBatches(request, execute, locked);
+    if (request.beforeCommit) {
+      return enqueueWrite({ request, runExclusive });
+    }
+    const compute = reader => computeFirstBatch(request, execute, reader);
+    const outcome = await enqueueWrite({ request, compute });
+    if (outcome !== FLUSH_REQUIRED) {
+      return outcome;
+    }
+    request.onBatched?.();
+    // The project's other writes continue until this one has a slot.
+    return batchedProjects.acquire(request.projectId, () =>
+      limitBatched(() => enqueueWrite({ request, runExclusive })),
+    );
   }
 
   /**
-   * Runs the domain generator `run(context)` in one transaction, with the member
-   * `userId` as its actor if given, and returns its result. It checks no permission.
+   * Commits the outcome of the generator `execute(input, access)` in one transaction, and returns
+   * its `result`. `input` and the outcome are those of `executeOperation`; the outcome's
+   * `getResult()` and `listRows()` may replace `result` and `rows`. `execute` may run several
+   * times. `request` is `{ projectId }` with any of:
+   *
+   * - `userId`: the acting member. Without it the system acts;
+   * - `idempotencyKey`, and `knownAccess`: the result of `readAccess(request)`;
+   * - `beforeCommit(models, result)`: further statements in the same transaction;
+   * - `onBatched()`, `onBlocked()`: called if it needs batches, or waits for a long write.
    */
-  const runOperation = ({ projectId, userId }, run) =>
-    runTransaction({ projectId, userId }, ({ models: readModels, access }) =>
-      computeOperation(readModels, projectId, access, run),
-    );
-
-  /**
-   * For a write too large for one statement. Runs `work({ models, access, runBatch })`
-   * in one transaction under the project's row lock, and rolls back if it throws.
-   * Each `runBatch(run)` runs a domain generator, which reads the earlier ones' writes.
-   */
-  async function runBatchedTransaction(accessRequest, work) {
-    const { projectId } = accessRequest;
-    const changeLists = [];
-    const outcome = await models.withProjectLock(
-      projectId,
-      async lockedModels => {
-        const access = await lockedModels.readAccess(accessRequest);
-        let { sequence } = access;
-        async function runBatch(run) {
-          const { result, changes } = await computeOperation(
-            lockedModels,
-            projectId,
-            access,
-            run,
-          );
-          if (changes.length > 0) {
-            const changeSet = buildChangeSet(projectId, sequence, changes);
-            await lockedModels.commit(changeSet);
-            sequence = changeSet.sequence ?? sequence;
-            changeLists.push(changes);
-          }
-          return result;
-        }
-        return work({ models: lockedModels, access, runBatch });
-      },
-    );
-    changeLists.forEach(changes =>
-      changeEvents.emit('commit', projectId, changes),
-    );
-    return outcome;
+  async function runWrite(request, execute) {
+    const { getResult, changes } = await commitWrite(request, execute);
+    changeEvents.emit('commit', request.projectId, changes);
+    return getResult();
   }
+
+  const toExecutor = run => input => executeOperation(input, run);
+
+  const createReader = async request => ({
+    models,
+    access: request.knownAccess ?? (await models.readAccess(request)),
+  });
 
   return {
-    runTransaction,
-    computeOperation,
-    runOperation,
-    runBatchedTransaction,
+    runWrite,
+
+    /** As `runWrite`, for the domain generator `run(context)`. It checks no permission. */
+    runOperation: (request, run) => runWrite(request, toExecutor(run)),
+
+    /** Resolves to the result of `run`, and stores nothing. Its reads do not see flushed writes. */
+    async previewOperation(request, run) {
+      const reader = await createReader(request);
+      const { result } = await computeOutcome(
+        request,
+        toExecutor(run),
+        reader,
+        () => setImmediate(),
+      );
+      return result;
+    },
+
+    /** Resolves to whether `run` would write anything, without entering the project's queue. */
+    async hasEffect(request, run) {
+      const reader = await createReader(request);
+      const outcome = await computeFirstBatch(request, toExecutor(run), reader);
+      return (
+        outcome === FLUSH_REQUIRED ||
+        outcome.changes.length + outcome.rows.length > 0
+      );
+    },
   };
 }

@@ -1,17 +1,37 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import DataLoader from 'dataloader';
 
-/** Resolves to the write's `{ result, changes, extraWrites }`, or to `{ error }`. */
+/** Resolves to the write's outcome, or to `{ error }`. */
 const computeWrite = (write, context) =>
   write.compute(context).catch(error => ({ error }));
+
+const isIdLookup = ({ filter, ...options }) =>
+  typeof filter.id === 'string' &&
+  Object.keys({ ...filter, ...options }).length === 2;
+
+/** Reads the records that a group's writes look up by id in one statement. */
+const createIdLoader = (models, entity, projectId) =>
+  new DataLoader(async ids => {
+    const records = await models.find(entity, {
+      filter: { projectId, id: ids.length === 1 ? ids[0] : { in: ids } },
+    });
+    return ids.map(id => records.filter(record => record.id === id));
+  });
 
 /** The stored records of `models`, under the changes that a group has staged so far. */
 function createOverlay(models) {
   const recordsByEntity = {};
   const getStaged = entity => (recordsByEntity[entity] ??= new Map());
   const storedReads = new Map();
+  const idLoaders = {};
 
   function findStored(entity, query) {
+    if (isIdLookup(query)) {
+      const { projectId, id } = query.filter;
+      idLoaders[entity] ??= createIdLoader(models, entity, projectId);
+      return idLoaders[entity].load(id);
+    }
     const key = entity + JSON.stringify(query);
     if (!storedReads.has(key)) {
       storedReads.set(key, models.find(entity, query));
@@ -44,7 +64,7 @@ function createOverlay(models) {
 
     /**
      * Returns `find` for one run of a write, which sees a staged record by its id only, and
-     * `listStaleReads()`: its other reads whose answer a staged record changes.
+     * `listStaleReads()`: its other reads whose result a staged record changes.
      */
     createReader() {
       const reads = [];
@@ -74,13 +94,13 @@ function createOverlay(models) {
  * Computes one project's `writes` as if each ran after the commit of those before it, and
  * returns their outcomes. `accesses` holds the result of `readAccess` for each.
  *
- * All run at once, so that their reads share statements. One that read a record which an earlier
+ * All run concurrently, so that their reads share statements. One that read a record which an earlier
  * one changes, such as a counter, runs again on the changed record. One that depends on an
  * earlier one in any other way gets an `error`.
  */
 export async function computeGroup(models, writes, accesses) {
   if (writes.length === 1) {
-    const context = { models, access: accesses[0], isAlone: true };
+    const context = { models, access: accesses[0] };
     return [await computeWrite(writes[0], context)];
   }
   const overlay = createOverlay(models);
@@ -95,7 +115,7 @@ export async function computeGroup(models, writes, accesses) {
   const firstRuns = await Promise.all(writes.map(runWrite));
   const outcomes = [];
   for (const [index, write] of writes.entries()) {
-    const { projectId, userId, idempotencyKey } = write.accessRequest;
+    const { projectId, userId, idempotencyKey } = write.request;
     const operationId = `${userId}:${idempotencyKey}`;
     const needsRerun = firstRuns[index].reader
       .listStaleReads()

@@ -17,7 +17,7 @@ export const IMAGE_SIZES = Object.keys(LONG_SIDE_PX);
 
 const largeImageQueue = new AsyncLock({ maxPending: Infinity });
 
-/** For the whole process: keeps uploads from the parsers of other formats, and out of sharp's cache. */
+/** For the whole process: disables sharp's decoders of other formats, and its cache. */
 export function restrictImageDecoders() {
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: Object.values(DECODERS_BY_FORMAT) });
@@ -31,7 +31,7 @@ function throwUnreadable() {
   );
 }
 
-// sharp drops all metadata, GPS included, unless asked to keep it.
+// sharp drops all metadata, GPS included, by default.
 const encodeJpeg = (bytes, size) =>
   sharp(bytes)
     .rotate()

@@ -55,7 +55,9 @@ export function createMediaService({
 
   /** Returns the media `key`, which a concurrent upload may have inserted first. */
   async function insertImage({ id: uploaderId, projectId }, key, bytes) {
-    await assertQuota(uploaderId);
+    if (uploaderId) {
+      await assertQuota(uploaderId);
+    }
     const images = await encodeSizes(bytes);
     const upload = {
       id: key,
@@ -102,6 +104,13 @@ export function createMediaService({
       }
     });
 
+  /** Stores an image that no member uploaded, and returns its key for a system operation to attach. */
+  const storeSystemImage = (projectId, bytes) =>
+    uploaderQueues.acquire(projectId, async () => {
+      const uploader = { id: null, projectId };
+      return (await insertImage(uploader, randomUUID(), bytes)).id;
+    });
+
   async function readImage(member, key, size) {
     const media = await getRecord(models, member.projectId, 'media', key);
     if (!media || !(await canReadMedia(models, member, media))) {
@@ -134,5 +143,5 @@ export function createMediaService({
     }
   }
 
-  return { storeImage, readImage, deleteUnattachedMedia };
+  return { storeImage, storeSystemImage, readImage, deleteUnattachedMedia };
 }

@@ -31,13 +31,13 @@ function listAttachmentEdits({ entity, record, previous }) {
     }));
 }
 
-/** Returns the changes to media that follow from `changes`. `member` attaches only what they may read. */
-export async function attachMedia(models, member, changes) {
+/** Returns the changes to media that follow from `changes`. A member attaches only what they may read. */
+export async function attachMedia(models, actor, changes) {
   const edits = changes.flatMap(listAttachmentEdits);
   if (edits.length === 0) {
     return [];
   }
-  const stored = await findRecords(models, member.projectId, 'media', {
+  const stored = await findRecords(models, actor.projectId, 'media', {
     filter: { id: { in: edits.map(({ key }) => key) } },
   });
   const mediaChanges = new Map(
@@ -50,7 +50,9 @@ export async function attachMedia(models, member, changes) {
     const change = mediaChanges.get(key);
     if (
       !change ||
-      (isAdded && !(await canReadMedia(models, member, change.previous)))
+      (isAdded &&
+        actor.id &&
+        !(await canReadMedia(models, actor, change.previous)))
     ) {
       throw createFieldError(
         'media_not_found',

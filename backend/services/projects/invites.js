@@ -34,7 +34,7 @@ export const rotateInviteCode = defineCommand({
 });
 
 export function createInviteService({ models, transactions, clock }) {
-  // A right code does not reset the count, since anyone can own a project and know its code.
+  // A valid code does not reset the count, since anyone can own a project and know its code.
   function findInvitingProject(user, inviteCode) {
     const key = `invite:${user.id}`;
     return models.withLock(key, async lockedModels => {

@@ -7,7 +7,7 @@ import { entities } from '@estatecrew/domain/registry.js';
 import { generateInviteCode } from './invites.js';
 
 /** The project as `member` may read it, with their `status` and `roles`. */
-const presentProject = (project, member) => ({
+const redactProject = (project, member) => ({
   ...(member.status === 'active'
     ? redactRecord(entities.projects, project, member)
     : { id: project.id, name: project.name }),
@@ -39,7 +39,7 @@ export function createProjectService({ models, transactions }) {
         };
       },
     );
-    return presentProject(project, member);
+    return redactProject(project, member);
   }
 
   async function listProjects(user) {
@@ -51,7 +51,7 @@ export function createProjectService({ models, transactions }) {
       sort: ['createdAt', 'id'],
     });
     return projects.map(project =>
-      presentProject(
+      redactProject(
         project,
         members.find(({ projectId }) => projectId === project.id),
       ),

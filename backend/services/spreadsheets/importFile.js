@@ -1,15 +1,16 @@
+import { hash } from 'node:crypto';
 import { addAuditEntry } from '@estatecrew/domain/core/audit.js';
-import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import {
   createImportSummary,
   importBatch,
 } from '@estatecrew/domain/imports/batch.js';
 import { importers } from '@estatecrew/domain/imports/importers.js';
+import { hashRequest, runIdempotentWrite } from '../commands/idempotency.js';
 import { assertMembership } from '../projects/membership.js';
 import { runSpreadsheetTask } from './spreadsheetWorker.js';
 
-// Other requests are answered between batches.
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 500;
 const PARSER_URL = new URL('./parseFile.js', import.meta.url);
 
 /** Rolls back an import that has rejected rows. */
@@ -30,18 +31,14 @@ function parseUpload(
   });
 }
 
-/** Gives each batch of rows to `runBatch`, and returns `{ layout, counts, samples, errors }`. */
-async function applyRows(entity, { layout, columnErrors, rows }, runBatch) {
+/** Applies the parsed rows in batches, and returns `{ layout, counts, samples, errors }`. */
+function* applyRows(context, { entity }, { layout, columnErrors, rows }) {
   const importSummary = createImportSummary();
   for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    await runBatch(context =>
-      importBatch(
-        context,
-        importers[entity],
-        rows.slice(index, index + BATCH_ROW_COUNT),
-        importSummary,
-      ),
-    );
+    yield* context.records.flush();
+    // `importBatch` changes its rows, and the pipeline may run this generator again.
+    const batch = structuredClone(rows.slice(index, index + BATCH_ROW_COUNT));
+    yield* importBatch(context, importers[entity], batch, importSummary);
   }
   const headers = new Map(
     layout.fields.map(({ field, header }) => [field, header]),
@@ -58,11 +55,6 @@ async function applyRows(entity, { layout, columnErrors, rows }, runBatch) {
   };
 }
 
-const planRows = ({ transactions, models }, access, entity, parsed) =>
-  applyRows(entity, parsed, run =>
-    transactions.computeOperation(models, access.project.id, access, run),
-  );
-
 const summarizeReport = ({ counts, errors }, isRejected) => ({
   createdCount: isRejected ? 0 : counts.created,
   updatedCount: isRejected ? 0 : counts.updated,
@@ -75,56 +67,39 @@ const summarizeReport = ({ counts, errors }, isRejected) => ({
 });
 
 async function storeRows({ transactions }, { project, user }, request, parsed) {
-  const { entity, fileName, idempotencyKey, skipRefusedRows } = request;
-  const identity = { projectId: project.id, userId: user.id };
-  const command = `import:${entity}`;
+  const { entity, fileName, idempotencyKey, bytes, ...options } = request;
   let report;
 
-  async function writeRows({ models, access, runBatch }) {
-    const { member, processedCommand } = access;
-    assertMembership(member, ['manager']);
-    if (processedCommand) {
-      if (
-        processedCommand.projectId !== project.id ||
-        processedCommand.reply.command !== command
-      ) {
-        throw new DomainError(
-          'idempotency_key_reused',
-          `Idempotency-Key was not used for ${command} in this project`,
-        );
-      }
-      return processedCommand.reply.data;
-    }
-    report = await applyRows(entity, parsed, runBatch);
-    if (report.errors.length > 0 && !skipRefusedRows) {
+  function* writeRows(context) {
+    assertMembership(context.actor, ['manager']);
+    report = yield* applyRows(context, request, parsed);
+    if (report.errors.length > 0 && !options.skipRefusedRows) {
       throw new RejectedRowsError();
     }
     const { counts } = report;
     if (counts.created + counts.updated > 0) {
-      await runBatch(function* logImport(context) {
-        addAuditEntry(context, 'recordsImported', {
-          entity,
-          fileName,
-          ...counts,
-        });
+      addAuditEntry(context, 'recordsImported', {
+        entity,
+        fileName,
+        ...counts,
       });
     }
-    const data = summarizeReport(report);
-    if (idempotencyKey) {
-      await models.insert('processedCommands', {
-        ...identity,
-        key: idempotencyKey,
-        reply: { command, data },
-      });
-    }
-    return data;
+    return summarizeReport(report);
   }
 
   try {
-    return await transactions.runBatchedTransaction(
-      { ...identity, idempotencyKey },
-      writeRows,
+    const { data } = await runIdempotentWrite(
+      transactions,
+      {
+        projectId: project.id,
+        userId: user.id,
+        idempotencyKey,
+        name: `import:${entity}`,
+        getHash: () => hashRequest([entity, hash('sha256', bytes), options]),
+      },
+      input => executeOperation(input, writeRows),
     );
+    return data;
   } catch (error) {
     if (error instanceof RejectedRowsError) {
       return summarizeReport(report, true);
@@ -134,17 +109,18 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
 }
 
 /** Reports what importing `{ entity, bytes, sheetName, columnMapping, dateOrder }` would do. */
-export const previewFile = async (services, access, request) =>
-  planRows(
-    services,
-    access,
-    request.entity,
-    await parseUpload(access.project, request),
+export async function previewFile({ transactions }, access, request) {
+  const { project, user } = access;
+  const parsed = await parseUpload(project, request);
+  return transactions.previewOperation(
+    { projectId: project.id, userId: user.id, knownAccess: access },
+    context => applyRows(context, request, parsed),
   );
+}
 
 /**
  * Imports a file in one transaction, and returns the counts and errors. `request` is that
- * of `previewFile`, with `{ fileName, idempotencyKey, dryRun, skipRejectedRows }`.
+ * of `previewFile`, with `{ fileName, idempotencyKey, dryRun, skipRefusedRows }`.
  */
 export const importFile = async (services, access, request) =>
   request.dryRun

@@ -5,11 +5,11 @@ export const encodeCursor = values =>
 
 const isScalar = value => value === null || typeof value !== 'object';
 
-/** Returns the `valueCount` scalars that `encodeCursor` was given. */
-export function decodeCursor(cursor, valueCount) {
+/** Returns the scalars that `encodeCursor` was given, whose count is one of `valueCounts`. */
+export function decodeCursor(cursor, ...valueCounts) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
-    if (values.length === valueCount && values.every(isScalar)) {
+    if (valueCounts.includes(values.length) && values.every(isScalar)) {
       return values;
     }
   } catch {

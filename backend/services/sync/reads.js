@@ -11,16 +11,19 @@ export async function getRecord(models, projectId, entity, id) {
   return record ?? null;
 }
 
-/** Runs a domain generator to its end, answering its reads from `models`. */
-export async function resolveReads(models, projectId, generator) {
+/** Runs a domain generator to its end. `models` resolves its reads, and `onFlush` gets each flushed batch. */
+export async function resolveReads(models, projectId, generator, onFlush) {
+  function resolveStep({ entity, id, query, ...batch }) {
+    if (batch.changes) {
+      return onFlush(batch);
+    }
+    return query
+      ? findRecords(models, projectId, entity, query)
+      : getRecord(models, projectId, entity, id);
+  }
   let step = generator.next();
   while (!step.done) {
-    const { entity, id, query } = step.value;
-    step = generator.next(
-      await (query
-        ? findRecords(models, projectId, entity, query)
-        : getRecord(models, projectId, entity, id)),
-    );
+    step = generator.next(await resolveStep(step.value));
   }
   return step.value;
 }

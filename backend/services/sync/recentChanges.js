@@ -1,6 +1,5 @@
 import { entities } from '@estatecrew/domain/registry.js';
 import { LRUCache } from 'lru-cache';
-import { encodeJson } from '../encodedJson.js';
 
 const MAX_CHANGE_COUNT = 1000;
 const MAX_AGE_MS = 15_000;
@@ -22,7 +21,7 @@ export function createRecentChanges({ models }) {
   const windows = new LRUCache({
     maxSize: MAX_JSON_BYTES,
     sizeCalculation: ({ changes }) =>
-      changes.reduce((sum, { views }) => sum + views[0].json.length, 1),
+      changes.reduce((sum, { size }) => sum + size, 1),
     ttl: MAX_AGE_MS,
     ttlAutopurge: true,
   });
@@ -41,7 +40,7 @@ export function createRecentChanges({ models }) {
       pastAudience,
       readTime,
       key: `${entity.name}:${record.id}`,
-      views: [{ fields: record, json: encodeJson(record) }],
+      size: JSON.stringify(record).length,
     }));
   }
 
@@ -75,8 +74,8 @@ export function createRecentChanges({ models }) {
   }
 
   /**
-   * Resolves to the shared `{ entity, record, pastAudience, views }` of each change after
-   * `changeSeq` up to `sequence`, in order, or to null if the window does not reach back so far.
+   * Resolves to the shared `{ entity, record, pastAudience }` of each change after
+   * `changeSeq` up to `sequence`, in order, or to null if the window starts after `changeSeq`.
    */
   async function findChanges({ epoch, sequence }, changeSeq) {
     if (changeSeq === sequence.changeSeq) {

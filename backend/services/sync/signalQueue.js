@@ -6,8 +6,8 @@ const BUSY_UTILIZATION = 0.6;
 const BUSY_SIGNAL_COUNT = 2;
 
 /**
- * Signals sockets in turn, at a rate that is bounded for each project and for the process, so that
- * phones do not all pull at once. A socket waits in the queue once, however many changes it has missed.
+ * Signals sockets in FIFO order, at a rate that is bounded for each project and for the process, so that
+ * phones do not all pull concurrently. A socket waits in the queue once, however many changes it has missed.
  */
 export function createSignalQueue() {
   const sockets = new Set();

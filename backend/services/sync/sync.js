@@ -7,10 +7,8 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
-import { encodeJson, encodeObject, listArrayParts } from '../encodedJson.js';
 import { findRecords } from './reads.js';
 import { compareChanges, listChangedEntities } from './recentChanges.js';
-import { encodeView } from '../recordViews.js';
 
 const PAGE_SIZE = 1000;
 const CURSOR_FIELDS = [
@@ -21,6 +19,7 @@ const CURSOR_FIELDS = [
   'stage',
   'lastClosedAt',
   'lastId',
+  'dataVersion',
 ];
 const syncedEntities = Object.values(entities).filter(
   ({ isSynced }) => isSynced,
@@ -32,7 +31,7 @@ const SNAPSHOT_STAGES = syncedEntities.flatMap(entity => [
   { name: `${entity.name}:closed`, entity, isOpen: false },
 ]);
 
-/** Reads a page of the working set. What changes meanwhile follows from `position.changeSeq`. */
+/** Reads a page of the working set. Concurrent changes are pulled afterwards, from `position.changeSeq`. */
 async function readSnapshot({ models }, { member, sequence }, position, now) {
   const rows = [];
   const firstIndex = Math.max(
@@ -75,11 +74,11 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
 }
 
 /** Reads the first changes after `changeSeq` that concern one of `tags`, for a cursor that is not recent. */
-async function findOlderChanges(recordCache, access, changeSeq, tags) {
+async function findOlderChanges(models, access, changeSeq, tags) {
   const { sequence } = access;
   const rows = [];
   for (const entity of listChangedEntities(sequence, changeSeq)) {
-    const entries = await recordCache.findEntries(access, entity, {
+    const records = await findRecords(models, sequence.projectId, entity.name, {
       filter: {
         changeSeq: { gt: changeSeq, lte: sequence.changeSeq },
         pastAudience: { overlaps: tags },
@@ -87,23 +86,19 @@ async function findOlderChanges(recordCache, access, changeSeq, tags) {
       sort: ['changeSeq'],
       limit: PAGE_SIZE,
     });
-    rows.push(...entries.map(entry => ({ entity, ...entry })));
+    rows.push(...records.map(record => ({ entity, record })));
   }
   return rows.sort(compareChanges);
 }
 
 /** Reads a page of the changes after `changeSeq` to records that the member can or once could see. */
-async function readChanges(
-  { recordCache, recentChanges },
-  access,
-  { changeSeq },
-) {
+async function readChanges({ models, recentChanges }, access, { changeSeq }) {
   const { member, sequence } = access;
   const tags = getMemberTags(member);
   const rows =
     (await recentChanges.findChanges(access, changeSeq))?.filter(
       ({ pastAudience }) => tags.some(tag => pastAudience.includes(tag)),
-    ) ?? (await findOlderChanges(recordCache, access, changeSeq, tags));
+    ) ?? (await findOlderChanges(models, access, changeSeq, tags));
   const page = rows.slice(0, PAGE_SIZE);
   return {
     rows: page,
@@ -114,32 +109,18 @@ async function readChanges(
 }
 
 function parsePosition(cursor) {
-  const values = decodeCursor(cursor, CURSOR_FIELDS.length);
+  // A cursor of format 1 has no `dataVersion`.
+  const values = decodeCursor(
+    cursor,
+    CURSOR_FIELDS.length,
+    CURSOR_FIELDS.length - 1,
+  );
   return Object.fromEntries(
     CURSOR_FIELDS.map((field, index) => [field, values[index]]),
   );
 }
 
-// Each of these two lists the parts of an object's encoded JSON.
-
-function encodeRowsAsLists(rowsByEntity, member) {
-  const parts = [];
-  for (const [name, rows] of Object.entries(rowsByEntity)) {
-    const items = rows.map(row => encodeView(row, row.entity, member));
-    parts.push(',', `"${name}":`, ...listArrayParts(items));
-  }
-  return ['{', ...parts.slice(1), '}'];
-}
-
-function encodeRowsAsColumns(rowsByEntity, member) {
-  const lists = Object.entries(rowsByEntity).map(([name, rows]) => [
-    name,
-    rows.map(({ entity, record }) => redactRecord(entity, record, member)),
-  ]);
-  return [encodeJson(encodeColumns(Object.fromEntries(lists)))];
-}
-
-/** Answers `GET /sync` in encoded `json`. With `resetRequired`, the page is the first of a new working set. */
+/** Returns the `body` of `GET /sync`. With `resetRequired`, the page is the first of a new working set. */
 export async function readSyncPage(services, access, { cursor, encoding }) {
   const now = services.clock.getNow();
   const { member, sequence, epoch } = access;
@@ -147,6 +128,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     epochId: epoch.id,
     projectId: member.projectId,
     roles: member.roles.toSorted().join(),
+    dataVersion: services.models.dataVersion,
   };
   const given = cursor ? parsePosition(cursor) : null;
   const resetRequired =
@@ -166,23 +148,22 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     now,
   );
 
-  const readableRows = {};
+  const changes = {};
   const removedIds = {};
   for (const row of rows) {
     const { entity, record } = row;
     if (canRead(entity, record, member)) {
-      (readableRows[entity.name] ??= []).push(row);
+      (changes[entity.name] ??= []).push(redactRecord(entity, record, member));
     } else {
       (removedIds[entity.name] ??= []).push(record.id);
     }
   }
   const nextPosition = { ...identity, ...next };
-  // Later pulls are small, and share the JSON of each change.
-  const [key, encodeRows] =
-    encoding === 'columns' && isSnapshot
-      ? ['columns', encodeRowsAsColumns]
-      : ['changes', encodeRowsAsLists];
-  const json = encodeObject(key, encodeRows(readableRows, member), {
+  const body = {
+    // Later pulls are too small to gain from columns.
+    ...(encoding === 'columns' && isSnapshot
+      ? { columns: encodeColumns(changes) }
+      : { changes }),
     removedIds,
     cursor: encodeCursor(
       CURSOR_FIELDS.map(field => nextPosition[field] ?? null),
@@ -190,6 +171,6 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     hasMore: Boolean(next.stage) || next.changeSeq < sequence.changeSeq,
     resetRequired,
     serverTime: now,
-  });
-  return { json, isSnapshot };
+  };
+  return { body, isSnapshot };
 }

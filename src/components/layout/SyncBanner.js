@@ -50,7 +50,9 @@ function SyncBanner() {
   const notSentCount = useAppStore(selectNotSentCount);
   const escalatedCount = useAppStore(selectEscalatedCount);
   const isStorageFull = errorCode === 'storage_failed';
+  const isOutdated = errorCode === 'app_outdated';
   const parts = [
+    isOutdated && t('banner.outdated'),
     !isOnline && t('banner.offline'),
     isStorageFull && t('banner.storageFull'),
     unsyncedCount > 0 && t('banner.unsynced', { count: unsyncedCount }),
@@ -61,7 +63,7 @@ function SyncBanner() {
     return null;
   }
   const { fill, text } =
-    notSentCount > 0 || isStorageFull ? TONES.red : TONES.amber;
+    notSentCount > 0 || isStorageFull || isOutdated ? TONES.red : TONES.amber;
   return (
     <Touchable
       onPress={() => openScreen('Unsynced')}

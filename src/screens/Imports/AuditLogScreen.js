@@ -1,4 +1,4 @@
-import { AUDIT_TOPICS, auditEntries } from '@estatecrew/domain/core/audit.js';
+import { auditTopics, entities } from '@estatecrew/domain/registry.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import AuditEntryCard from './components/AuditEntryCard.js';
 
-const TOPICS = Object.keys(AUDIT_TOPICS);
+const TOPICS = Object.keys(auditTopics);
 
 const renderEntry = ({ item }) => <AuditEntryCard entry={item} />;
 
@@ -28,7 +28,7 @@ export default function AuditLogScreen({ route, navigation }) {
   );
   const entries = useRecords(
     'auditEntries',
-    auditEntries.buildListQuery({ topic }),
+    entities.auditEntries.buildListQuery({ topic }),
   );
   const hasFailed = history.error && entries.length === 0;
   return (

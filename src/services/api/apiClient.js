@@ -1,4 +1,5 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { APP_VERSION } from '@estatecrew/domain/core/version.js';
 import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -11,7 +12,7 @@ export const isRetryable = error =>
   !(error instanceof DomainError) ||
   error.code === 'storage_failed' ||
   error.status >= 500 ||
-  [0, 408, 429].includes(error.status);
+  [0, 408, 426, 429].includes(error.status);
 
 const createOfflineError = cause =>
   new DomainError('offline', `no response from the server: ${cause}`, {
@@ -27,7 +28,7 @@ function getRetryAfterMs({ 'retry-after': value, date } = {}) {
 /**
  * Requests resolve to the response's body, with its `status` and the database's `epochId`.
  * They reject with a DomainError, which may have `retryAfterMs`. Its code is `offline`
- * when the server did not answer, or something else answered in its place.
+ * if there was no response, or one that is not the API's JSON.
  * `waitBeforeResponse()` may return a promise that delays each outcome.
  */
 export function createApiClient({
@@ -48,7 +49,7 @@ export function createApiClient({
     validateStatus: null,
     // The API uses no cookies, and reading them delays each request in a browser.
     withXSRFToken: false,
-    headers,
+    headers: { ...headers, 'X-App-Version': APP_VERSION },
   });
 
   async function sendRequest({ idempotencyKey, ...options }) {
@@ -80,7 +81,7 @@ export function createApiClient({
         { retryAfterMs },
       );
     }
-    // A captive portal's Retry-After must not outlast the connection to it.
+    // A captive portal's Retry-After is capped, since it does not apply to the API.
     throw Object.assign(
       createOfflineError(`status ${status} with a foreign body`),
       {

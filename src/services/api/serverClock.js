@@ -47,7 +47,7 @@ export function createServerClock(
       state = (await storage.read(STORAGE_KEY)) ?? state;
     },
     getNow: () => toInstant(getTime()),
-    /** Whether the wall clock has run undisturbed since it was last measured. */
+    /** Whether the wall clock has kept its offset from the monotonic one since the last measurement. */
     isVerified,
     recordContact: () => saveState({ contactTime: getTime() }),
     isOutOfContact: () =>
@@ -61,11 +61,11 @@ export function createServerClock(
       measuredMonotonicTime = getMonotonicTime();
       const roundTripMs = measuredMonotonicTime - startTime;
       const serverTime = Date.parse(response.serverTime);
-      // A response that waited while the app was suspended tells only a lower bound.
+      // A response that waited while the app was suspended gives only a lower bound.
       const isFresh =
         isNear(roundTripMs, 0) && isNear(getOrigin(), startOrigin);
       measuredOrigin = isFresh ? startOrigin : null;
-      // Awaiting this write would hold the response behind that of the previous sync page.
+      // Awaiting this write would delay the response behind that of the previous sync page.
       saveState({
         measuredTime: serverTime,
         contactTime: serverTime,
@@ -88,7 +88,7 @@ export function createServerClock(
             isLowerBound: !isNear(getTime(), getWallEstimate()),
           },
 
-    /** How far `reading` was off, if the wall clock had provably been set before it; otherwise 0. */
+    /** The error of `reading` in milliseconds, if the wall clock had provably been set before it; otherwise 0. */
     getCorrectionMs({ time, deviceTime, origin, minimumTime, isLowerBound }) {
       const correctedTime = deviceTime + state.offsetMs;
       const isPossible = candidate =>

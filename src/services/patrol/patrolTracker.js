@@ -20,7 +20,6 @@ const MIN_POINT_INTERVAL_MS = 900;
 const BATCH_INTERVAL_MS = MINUTE_MS;
 const REFRESH_INTERVAL_MS = 5000;
 const MAX_STEP_DELAY_MS = 30 * MINUTE_MS;
-const QUEUE_RESERVATION_MS = 200;
 const UNKNOWN_STEPS = { steps: null, isComplete: false };
 
 /**
@@ -80,7 +79,7 @@ export function createPatrolTracker({
       ? stepCounter.readSteps({ from, to }).catch(() => UNKNOWN_STEPS)
       : { steps: null, isComplete: true };
 
-  /** A colleague's earlier start hides the run until the server has answered this user's. */
+  /** A colleague's earlier start hides the run until the server has acknowledged this user's. */
   function isUnderWay({ runId }) {
     const run = getRun(runId);
     return run
@@ -103,7 +102,7 @@ export function createPatrolTracker({
     const { stepsFrom, stepsTo } = recording.details;
     const { steps, isComplete } = await readSteps(stepsFrom, stepsTo);
     const delayMs = getDeviceTime() - stepsTo;
-    // A locked phone hides its steps, so an unknown count is asked for again for longer.
+    // Steps are unreadable while the phone is locked, so a null count has a longer retry period.
     const maxDelayMs = steps === null ? MAX_RUN_MS : MAX_STEP_DELAY_MS;
     if (!isClosed && (isComplete || delayMs >= maxDelayMs)) {
       if (steps !== null && steps !== run.steps) {
@@ -154,14 +153,6 @@ export function createPatrolTracker({
       return isClosed ? null : work();
     });
 
-  // The reservation is timed, since another tab may hold the tracker's lock and wait for the queue's.
-  function runUserAction(work) {
-    workspace.reserveQueue(
-      new Promise(resolve => setTimeout(resolve, QUEUE_RESERVATION_MS)),
-    );
-    return runExclusive(work);
-  }
-
   /** Starts or stops tracking to match the runs, and queues the points and steps that are due. */
   async function refreshTracking() {
     refreshedAt = getDeviceTime();
@@ -205,7 +196,7 @@ export function createPatrolTracker({
     waitForFreshFix: positionWatch.waitForFreshFix,
 
     startRun: ({ id, routeVersion }) =>
-      runUserAction(async () => {
+      runExclusive(async () => {
         await addRecording(id, { stepsFrom: getDeviceTime(), stepsTo: null });
         await workspace.dispatch(startPatrolRun, {
           recordId: id,
@@ -221,7 +212,7 @@ export function createPatrolTracker({
       ),
 
     finishRun: run =>
-      runUserAction(async () => {
+      runExclusive(async () => {
         const recording = findRecording(run);
         const stepsTo = getDeviceTime();
         const { steps, isComplete } = await readSteps(

@@ -1,7 +1,24 @@
+import { applyDefaults } from '@estatecrew/domain/core/entity.js';
+import { commands, entities } from '@estatecrew/domain/registry.js';
 import { createLocalId } from '../../utils/localIds.js';
 import { joinKey } from '../storage/storage.js';
 
 const REVISION_KEY = 'queueRevision';
+
+/** Gives the records in a stored item the fields that an earlier release lacked. */
+function completeRecords(item) {
+  const { op, entity, status, seenRecord, result } = item;
+  const { resultEntity } =
+    status === 'escalated' ? commands[op].rejection : commands[op];
+  return {
+    ...item,
+    seenRecord: seenRecord && applyDefaults(entities[entity], seenRecord),
+    ...(resultEntity &&
+      result?.changeSeq && {
+        result: applyDefaults(entities[resultEntity], result),
+      }),
+  };
+}
 
 /**
  * PendingSync: the user's commands, one key each under the project's `storage`. An
@@ -13,21 +30,24 @@ const REVISION_KEY = 'queueRevision';
  * - `clockReading`: see serverClock.js;
  * - `created`, `changedIds`, `referencedIds`: the records that order it among others;
  * - `changesStatus`: whether it changes the target's `status`;
- * - `predecessorId`: the unanswered item whose effect on the target it builds on;
+ * - `predecessorId`: the unacknowledged item whose effect on the target it builds on;
  * - `status`: `pending`; `acknowledged` with `result`, until a sync delivers its
  *   effect; `conflict` or `refused` with `error`; `escalated` with `result`, when
  *   the server passed it to a manager, and `isDelivered` after a sync; or
  *   `discarded`, until the next sync.
+ *
+ * `beforeRemove(items)` deletes what they own. If the app is killed meanwhile, it runs again.
  */
-export function createCommandQueue(storage, coordinator, onChange) {
+export function createCommandQueue(
+  storage,
+  coordinator,
+  onChange,
+  beforeRemove,
+) {
   const itemStorage = storage.getScope('queue');
   const topic = itemStorage.prefix;
   let items = [];
   let revision;
-  let waitingCount = 0;
-  // Set while `reserve` holds the lock.
-  let releaseLock = null;
-  let latestExpiry = null;
 
   function setItems(unsortedItems, edit) {
     items = unsortedItems.sort(
@@ -39,7 +59,7 @@ export function createCommandQueue(storage, coordinator, onChange) {
   async function readItems(storedRevision) {
     const stored = await itemStorage.readAll();
     revision = storedRevision;
-    setItems([...stored.values()], {});
+    setItems(Array.from(stored.values(), completeRecords), {});
   }
 
   async function refreshItems() {
@@ -64,6 +84,7 @@ export function createCommandQueue(storage, coordinator, onChange) {
       await storage.write(values);
       revision = values[REVISION_KEY];
     }
+    await beforeRemove?.(remove);
     await itemStorage.remove(remove.map(({ localId }) => localId));
     const editedIds = new Set(
       [...saved, ...remove].map(({ localId }) => localId),
@@ -76,25 +97,7 @@ export function createCommandQueue(storage, coordinator, onChange) {
     return edit;
   }
 
-  /** Releases a reserved lock, after `completion` if given. */
-  function endReservation(completion) {
-    releaseLock?.(completion);
-    releaseLock = null;
-  }
-
-  function setExpiry(expiry) {
-    latestExpiry = expiry;
-    expiry.then(() => expiry === latestExpiry && endReservation());
-  }
-
-  function runLocked(work) {
-    endReservation();
-    waitingCount++;
-    return coordinator.runExclusive(topic, () => {
-      waitingCount--;
-      return work();
-    });
-  }
+  const runLocked = work => coordinator.runExclusive(topic, work);
 
   return {
     getItems: () => items,
@@ -118,33 +121,10 @@ export function createCommandQueue(storage, coordinator, onChange) {
      * first, and returns it. Its `relatedValues` are stored in the same write.
      * Calls are serialized, across tabs too, so a plan sees every earlier write.
      */
-    edit(plan) {
-      if (!releaseLock) {
-        return runLocked(async () => {
-          await refreshItems();
-          return applyEdit(plan);
-        });
-      }
-      const editing = applyEdit(plan);
-      endReservation(Promise.allSettled([editing]));
-      return editing;
-    },
-
-    /** Takes the lock ahead of an expected `edit`, which then writes at once. It lapses when `expiry` resolves. */
-    async reserve(expiry) {
-      if (releaseLock) {
-        setExpiry(expiry);
-        return;
-      }
-      await runLocked(async () => {
+    edit: plan =>
+      runLocked(async () => {
         await refreshItems();
-        if (waitingCount === 0) {
-          await new Promise(resolve => {
-            releaseLock = resolve;
-            setExpiry(expiry);
-          });
-        }
-      });
-    },
+        return applyEdit(plan);
+      }),
   };
 }

@@ -5,7 +5,7 @@ const STORAGE_KEY = 'unreferencedPhotos';
 
 /**
  * Deletes the photos that no user's queue or draft has referred to for a day. The
- * delay spares those in a form that is open in another browser tab.
+ * delay protects those in a form that is open in another browser tab.
  */
 export async function removeAbandonedPhotos(
   { photoStore, getDeviceTime = () => Date.now() },

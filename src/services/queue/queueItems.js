@@ -146,7 +146,7 @@ export function planDispatch(items, scope, requests) {
   const { id, name, timeZone, currency } = records.projects.get(
     scope.identity.projectId,
   );
-  // `project` outlives the cache, so that a removed member can be told what was not sent.
+  // `project` outlives the cache, so that a removed member can see the list of unsent items.
   return {
     add,
     results,
@@ -156,7 +156,7 @@ export function planDispatch(items, scope, requests) {
 
 export function planAcknowledgement(items, item, response, now) {
   const { status, data, epochId } = response;
-  const answered = {
+  const acknowledged = {
     ...item,
     status: status === 202 ? 'escalated' : 'acknowledged',
     result: data,
@@ -171,13 +171,13 @@ export function planAcknowledgement(items, item, response, now) {
         successor.version && Math.max(successor.version, data.version ?? 1),
     }));
   return {
-    save: [answered, ...successors],
-    relatedValues: getJournalEntries(answered, now),
-    isConfirmation: answered.status === 'acknowledged',
+    save: [acknowledged, ...successors],
+    relatedValues: getJournalEntries(acknowledged, now),
+    isConfirmation: acknowledged.status === 'acknowledged',
   };
 }
 
-/** Combines the edits that store answers. Items that are sent side by side share no successor. */
+/** Combines the edits that store responses. Items that are sent concurrently share no successor. */
 export const mergeEdits = edits => ({
   save: edits.flatMap(({ save }) => save),
   relatedValues: Object.assign({}, ...edits.map(edit => edit.relatedValues)),

@@ -65,7 +65,7 @@ export const countActions = items =>
   new Set(items.map(({ actionId }) => actionId)).size;
 
 /**
- * Groups the items that the user must know of by action, as `{ id, status, items,
+ * Groups the items of the unsynced list by action, as `{ id, status, items,
  * causes }`. `causes` are the group's own items; `items` adds those that they hold.
  */
 export function groupByAction(items) {

@@ -10,11 +10,16 @@ import { listSendableItems, listUnsentItems } from './queueOrder.js';
 import { createRetryGate } from './retryGate.js';
 
 const MAX_PARALLEL_REQUEST_COUNT = 5;
-const ANSWER_WRITE_INTERVAL_MS = 400;
+const RESPONSE_WRITE_INTERVAL_MS = 400;
 // After one of these the other items would fail too.
-const INTERRUPTING_CODES = ['offline', 'unauthenticated', 'unavailable'];
+const INTERRUPTING_CODES = [
+  'offline',
+  'unauthenticated',
+  'unavailable',
+  'app_outdated',
+];
 
-/** Returns `error` if it is the server's final answer, and rethrows it otherwise. */
+/** Returns `error` if it is the server's final response, and rethrows it otherwise. */
 function toRejection(error) {
   if (isRetryable(error) || error.status === 401) {
     throw error;
@@ -63,13 +68,13 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       if (error.code !== 'media_not_found' || !hasEarlierUploads) {
         throw error;
       }
-      // A restore has taken away what an earlier attempt uploaded.
+      // A restore has removed the media that an earlier attempt uploaded.
       uploadedKeys.clear();
       return transmitItem(item, uploadedKeys);
     }
   }
 
-  /** Resolves to the plan that stores the server's answer to the item, or throws the error that calls for a retry. */
+  /** Resolves to the plan that stores the server's response to the item, or throws the error that requires a retry. */
   function sendItem(queuedItem) {
     const { localId } = queuedItem;
     const { count = 0, uploadedKeys = new Set() } = attempts.get(localId) ?? {};
@@ -99,21 +104,21 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     }
   }
 
-  /** Tries each sendable item once, several records at a time. `errors` are those that call for a retry. */
+  /** Tries each sendable item once, several records at a time. `errors` are those that require a retry. */
   async function sendItems() {
     const triedIds = new Set();
     const requests = new Set();
-    const outcome = { errors: [], answerCount: 0 };
-    const unsavedAnswers = [];
+    const outcome = { errors: [], responseCount: 0 };
+    const unsavedResponses = [];
     let isInterrupted = false;
-    let answerWrite = null;
+    let responseWrite = null;
     let lastWriteTime = -Infinity;
 
     async function tryItem(item) {
       triedIds.add(item.localId);
       try {
         const plan = await sendItem(item);
-        unsavedAnswers.push({ localId: item.localId, plan });
+        unsavedResponses.push({ localId: item.localId, plan });
         isInterrupted = false;
       } catch (error) {
         outcome.errors.push(error);
@@ -124,7 +129,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     function startRequests() {
       const sendable =
         isInterrupted || isClosed() ? [] : listSendableItems(queue.getItems());
-      // After the oldest, the least tried go first, so that items that keep timing out cannot starve the rest.
+      // After the oldest, those with the fewest attempts are sent first, so that items that keep timing out cannot starve the rest.
       const getRank = item => (item === sendable[0] ? 0 : countAttempts(item));
       const untried = sendable
         .filter(item => !triedIds.has(item.localId) && isTimeChecked(item))
@@ -138,42 +143,44 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       }
     }
 
-    async function saveAnswers(answers) {
+    async function saveResponses(responses) {
       try {
         await queue.edit(items =>
-          isClosed() ? {} : mergeEdits(answers.map(({ plan }) => plan(items))),
+          isClosed()
+            ? {}
+            : mergeEdits(responses.map(({ plan }) => plan(items))),
         );
       } catch (error) {
         outcome.errors.push(error);
         return;
       }
-      outcome.answerCount += answers.length;
-      for (const { localId } of answers) {
+      outcome.responseCount += responses.length;
+      for (const { localId } of responses) {
         triedIds.delete(localId);
         attempts.delete(localId);
       }
     }
 
-    // An answer releases its item's successors once it is stored. While enough other
-    // items are sendable, answers share a write. One that is lost is requested again.
-    function startAnswerWrite() {
+    // A response releases its item's successors once it is stored. While enough other
+    // items are sendable, responses share a write. One that is lost is requested again.
+    function startResponseWrite() {
       const isDue =
         requests.size < MAX_PARALLEL_REQUEST_COUNT ||
-        Math.abs(getDeviceTime() - lastWriteTime) >= ANSWER_WRITE_INTERVAL_MS;
-      if (isDue && !answerWrite && unsavedAnswers.length > 0) {
+        Math.abs(getDeviceTime() - lastWriteTime) >= RESPONSE_WRITE_INTERVAL_MS;
+      if (isDue && !responseWrite && unsavedResponses.length > 0) {
         lastWriteTime = getDeviceTime();
-        answerWrite = saveAnswers(unsavedAnswers.splice(0)).then(() => {
-          answerWrite = null;
+        responseWrite = saveResponses(unsavedResponses.splice(0)).then(() => {
+          responseWrite = null;
         });
       }
     }
 
     await correctTimes();
     startRequests();
-    while (requests.size > 0 || answerWrite) {
-      await Promise.race([...requests, answerWrite].filter(Boolean));
+    while (requests.size > 0 || responseWrite) {
+      await Promise.race([...requests, responseWrite].filter(Boolean));
       startRequests();
-      startAnswerWrite();
+      startResponseWrite();
     }
     return outcome;
   }

@@ -5,17 +5,17 @@ import { joinKey } from '../storage/storage.js';
 const SCOPE_NAME = 'journal';
 const RETENTION_DAYS = 30;
 
-/** The values by key that keep an answered item for a database restore, if its command asks for that. */
+/** The values by key that keep an acknowledged item for a database restore, if its command has `isResentAfterRestore`. */
 export const getJournalEntries = (item, now) =>
   commands[item.op].isResentAfterRestore && {
     [joinKey(SCOPE_NAME, now.slice(0, 10), item.localId)]: item,
   };
 
-/** Answered commands that a restored database may lack, under the project's `storage`. */
+/** Acknowledged commands that a restored database may lack, under the project's `storage`. */
 export function createRestoreJournal(storage, queue) {
   const journal = storage.getScope(SCOPE_NAME);
   return {
-    /** Queues again, with their own idempotency keys, the items that another epoch answered. */
+    /** Queues again, with their own idempotency keys, the items that another epoch acknowledged. */
     async requeueItems(epochId) {
       const isStale = item => item.epochId !== epochId;
       const entries = [...(await journal.readAll())].filter(([, item]) =>

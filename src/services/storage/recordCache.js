@@ -1,3 +1,4 @@
+import { applyDefaults } from '@estatecrew/domain/core/entity.js';
 import {
   addMilliseconds,
   HOUR_MS,
@@ -59,7 +60,10 @@ export function createRecordCache(storage) {
       records[entity] ??= new Map();
       chunksByRecord[entity] ??= new Map();
       for (const record of items) {
-        records[entity].set(record.id, record);
+        records[entity].set(
+          record.id,
+          applyDefaults(entities[entity] ?? {}, record),
+        );
         chunk.ids.add(record.id);
         chunksByRecord[entity].set(record.id, chunk);
       }

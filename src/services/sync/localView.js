@@ -11,14 +11,14 @@ import { listUnsentItems } from '../queue/queueOrder.js';
 // By queue item: the `reads` of its last run, and the `changes` and `writes` that followed from them.
 const lastReplays = new WeakMap();
 
-const answerRead = (records, { entity, id, query }) =>
+const resolveRead = (records, { entity, id, query }) =>
   query ? runQuery(records[entity].values(), query) : records[entity].get(id);
 
-const isReadCurrent = (records, { request, answer, queriedMap }) =>
+const isReadCurrent = (records, { request, result, queriedMap }) =>
   request.query
     ? records[request.entity] === queriedMap ||
-      shallow(answerRead(records, request), answer)
-    : answerRead(records, request) === answer;
+      shallow(resolveRead(records, request), result)
+    : resolveRead(records, request) === result;
 
 /**
  * Runs a queue item's command on `records`, and returns `{ result, changes }` or throws
@@ -31,10 +31,10 @@ export function runLocally(
   { execute = executeCommand, reads = [] } = {},
 ) {
   function readRecords(request) {
-    const answer = answerRead(records, request);
+    const result = resolveRead(records, request);
     const queriedMap = request.query && records[request.entity];
-    reads.push({ request, answer, queriedMap });
-    return answer;
+    reads.push({ request, result, queriedMap });
+    return result;
   }
   const project = readRecords({ entity: 'projects', id: projectId });
   const actor = readRecords({ entity: 'members', id: userId });
@@ -86,7 +86,7 @@ export function tryLocally(records, identity, item, options) {
   }
 }
 
-/** Runs a queued command as the server will: if it is rejected, its `rejection` says what is kept. */
+/** Runs a queued command as the server will: if it is rejected, its `rejection` runs instead. */
 function* executeQueued(command, input) {
   try {
     return yield* executeCommand(command, input);

@@ -42,7 +42,6 @@ export function createSyncEngine({
   storage,
   onPage,
   onPushed,
-  onItemsRemoved,
   onStatus,
 }) {
   const { coordinator } = platform;
@@ -116,18 +115,17 @@ export function createSyncEngine({
     if (ids.size === 0 || isClosed) {
       return;
     }
-    const { remove } = await queue.edit(items => {
-      const retired = items.filter(
+    await queue.edit(items => {
+      const settled = items.filter(
         item => ids.has(item.localId) && isSettled(item),
       );
       return {
-        save: retired
+        save: settled
           .filter(isEscalated)
           .map(item => ({ ...item, isDelivered: true })),
-        remove: retired.filter(item => !isEscalated(item)),
+        remove: settled.filter(item => !isEscalated(item)),
       };
     });
-    await onItemsRemoved(remove);
   }
 
   async function pullPages() {
@@ -153,7 +151,7 @@ export function createSyncEngine({
   }
 
   async function handleRemoval() {
-    // The server answers each queued command: it keeps payments, and rejects the rest.
+    // The server processes each queued command: it keeps payments, and rejects the rest.
     await push();
     if (listUnsentItems(queue.getItems()).length === 0) {
       // The project's screens close before their records disappear.
@@ -193,15 +191,15 @@ export function createSyncEngine({
 
   const push = coalesceCalls(async () => {
     isPushing = true;
-    const { errors, answerCount } = await runExclusive('push', () =>
+    const { errors, responseCount } = await runExclusive('push', () =>
       queue.load().then(sender.sendItems),
-    ).catch(error => ({ errors: [error], answerCount: 0 }));
+    ).catch(error => ({ errors: [error], responseCount: 0 }));
     isPushing = false;
     isServerUnreachable =
-      answerCount === 0 && errors.some(({ code }) => code === 'offline');
+      responseCount === 0 && errors.some(({ code }) => code === 'offline');
     onPushed();
-    reportOutcome(pushes, push, errors, answerCount > 0);
-    if ((answerCount > 0 || signalTimer) && isStarted) {
+    reportOutcome(pushes, push, errors, responseCount > 0);
+    if ((responseCount > 0 || signalTimer) && isStarted) {
       pull();
     }
   });
@@ -224,7 +222,7 @@ export function createSyncEngine({
         pull();
       }
     },
-    /** Takes over what another browser tab has stored. */
+    /** Reloads the cache and queue after another browser tab's write. */
     async reload() {
       try {
         await Promise.all([runExclusive('pull', refreshCache), queue.load()]);

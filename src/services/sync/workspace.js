@@ -36,7 +36,12 @@ export function createWorkspace({
   const cache = createRecordCache(storage.getScope('cache'));
   const drafts = createDrafts(storage.getScope('drafts'));
   const history = createHistoryRecords();
-  const queue = createCommandQueue(storage, coordinator, handleQueueEdit);
+  const queue = createCommandQueue(
+    storage,
+    coordinator,
+    handleQueueEdit,
+    releaseItemPhotos,
+  );
   const unsubscribers = [];
   let records = cache.getRecords();
   let isClosed = false;
@@ -79,9 +84,9 @@ export function createWorkspace({
   }
 
   /** Deletes the device's copies of `photoKeys`, except those that a queue item or draft holds. */
-  async function releasePhotos(photoKeys) {
+  async function releasePhotos(photoKeys, heldItems = queue.getItems()) {
     const heldKeys = collectPhotoKeys([
-      queue.getItems().map(({ payload }) => payload),
+      heldItems.map(({ payload }) => payload),
       drafts.listValues(),
     ]);
     await Promise.all(
@@ -94,7 +99,11 @@ export function createWorkspace({
   async function releaseItemPhotos(items) {
     const photoKeys = collectPhotoKeys(items.map(({ payload }) => payload));
     if (photoKeys.length > 0) {
-      await releasePhotos(photoKeys);
+      const ids = new Set(items.map(({ localId }) => localId));
+      await releasePhotos(
+        photoKeys,
+        queue.getItems().filter(({ localId }) => !ids.has(localId)),
+      );
     }
   }
 
@@ -116,7 +125,6 @@ export function createWorkspace({
     storage,
     onPushed: () => replayTimer && publishRecords(),
     onStatus: publishState,
-    onItemsRemoved: releaseItemPhotos,
     onPage(page) {
       history.applyPage(page);
       publishRecords();
@@ -158,9 +166,6 @@ export function createWorkspace({
     getServerRecords,
     releasePhotos,
     synchronize: engine.synchronize,
-
-    /** Prepares the queue for a `dispatch` that comes before `expiry` resolves. That call reports a storage failure. */
-    reserveQueue: expiry => queue.reserve(expiry).catch(() => {}),
 
     /** Holds the sync engine's responses and queue edits until `expiry` resolves and the user's edit is stored. */
     deferSync(expiry) {
@@ -204,7 +209,7 @@ export function createWorkspace({
     /** Dispatches a list of `{ command, ...options }` as one user action: all are stored, or none. */
     dispatchAll,
 
-    /** Runs a command that needs the server's answer, and resolves to its result once it is synced. */
+    /** Runs a command that needs the server's response, and resolves to its result once it is synced. */
     async runOnServer(
       command,
       {
@@ -237,15 +242,28 @@ export function createWorkspace({
     async discard(localId) {
       const isEscalated = item =>
         item.localId === localId && item.status === 'escalated';
-      const { remove } = await editQueue(items => ({
-        remove: [...getChain(items, localId), ...items.filter(isEscalated)],
-      }));
-      await releaseItemPhotos(remove);
+      const listDiscarded = items => [
+        ...getChain(items, localId),
+        ...items.filter(isEscalated),
+      ];
+      // The status is stored before the photos are deleted. On full storage only the removal succeeds.
+      const { save } = await queue
+        .edit(items => ({
+          save: listDiscarded(items).map(item => ({
+            ...item,
+            status: 'discarded',
+          })),
+        }))
+        .catch(() => ({}));
+      await editQueue(items => ({ remove: save ?? listDiscarded(items) }));
     },
 
     /** Adds a page of the entity's list to `records`, and resolves to `{ data, nextCursor }`. */
     fetchPage: (entity, parameters) =>
-      fetchRecords(entity, entities[entity].path, parameters),
+      fetchRecords(entity, entities[entity].path, {
+        ...parameters,
+        include: entities[entity].largeFields.join() || undefined,
+      }),
     fetchRecord: async (entity, id) =>
       (
         await fetchRecords(

@@ -1,4 +1,4 @@
-import { AUDIT_TOPICS } from '@estatecrew/domain/core/audit.js';
+import { auditTopics } from '@estatecrew/domain/registry.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
@@ -27,8 +27,8 @@ export default function AuditEntryCard({ entry }) {
   const { timeZone } = useProject();
   const getMemberName = useMemberName();
   const { action, details, actorId, createdAt } = entry;
-  const topic = Object.keys(AUDIT_TOPICS).find(name =>
-    AUDIT_TOPICS[name].includes(action),
+  const topic = Object.keys(auditTopics).find(name =>
+    auditTopics[name].includes(action),
   );
   const detailText = describeAuditDetails(entry);
   return (
@@ -51,7 +51,8 @@ export default function AuditEntryCard({ entry }) {
         </AppText>
         {detailText ? <AppText variant="detail">{detailText}</AppText> : null}
         <AppText variant="caption">
-          {getMemberName(actorId)} · {formatDateTime(createdAt, timeZone)}
+          {actorId ? getMemberName(actorId) : t('memberNames.system')} ·{' '}
+          {formatDateTime(createdAt, timeZone)}
         </AppText>
       </View>
     </Card>

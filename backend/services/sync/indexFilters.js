@@ -4,13 +4,10 @@ import { buildLabelFilter } from '@estatecrew/domain/units/unitSearch.js';
 // A term that more units match fills a page early in the list.
 const MAX_UNIT_COUNT = 200;
 
-/**
- * Resolves to an indexed filter that every bill matching `search` satisfies, or to null. A bill repeats
- * its unit's label and one of few items, so this searches those, whose number does not grow with age.
- */
-export async function findBillIndexFilter(models, projectId, search) {
+/** A bill repeats its unit's label and one of few items, whose numbers do not grow with age. */
+async function findBillFilter(models, projectId, search) {
   const [units, items] = await Promise.all([
-    models.findVersions('units', {
+    models.find('units', {
       filter: { projectId, ...buildLabelFilter(search) },
       limit: MAX_UNIT_COUNT + 1,
     }),
@@ -27,3 +24,9 @@ export async function findBillIndexFilter(models, projectId, search) {
     ],
   };
 }
+
+const FILTER_FINDERS = { bills: findBillFilter };
+
+/** Resolves to an indexed filter that every `entity` record matching `search` satisfies, if there is one. */
+export const findIndexFilter = (models, projectId, entity, search) =>
+  search && FILTER_FINDERS[entity]?.(models, projectId, search);
