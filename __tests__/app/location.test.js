@@ -1,5 +1,5 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import '../../src/locales/index.js';
+import '../../src/utils/i18n.js';
 import { createLocationProvider } from '../../src/platform/locationProvider.js';
 import {
   emitPosition,

@@ -9,7 +9,7 @@ import { hasGmsSync } from 'react-native-device-info';
 import NativeMap, { Marker } from 'react-native-maps';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import PlanView from '../../src/components/maps/PlanView.js';
-import '../../src/locales/index.js';
+import '../../src/utils/i18n.js';
 import { createPhonePlatform } from '../../src/platform/index.js';
 import { MapsKeyContext } from '../../src/platform/MapView.js';
 import { getAppStore } from '../../src/store/appStore.js';

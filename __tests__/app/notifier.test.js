@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@estatecrew/domain/core/time.js';
 import { AlarmType } from '@notifee/react-native';
 import { NativeModules } from 'react-native';
-import '../../src/locales/index.js';
+import '../../src/utils/i18n.js';
 import { createNotifier } from '../../src/platform/notifier.js';
 import {
   createPressEvent,

@@ -12,7 +12,7 @@ import {
   defineObjectField,
   defineStringField,
 } from '@estatecrew/domain/core/fields.js';
-import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import {
   inviteSchema,
   projectSchema,
@@ -34,7 +34,6 @@ import {
   fileSchema,
   importSchema,
 } from '../../backend/controllers/spreadsheetController.js';
-import { EXPORT_COLUMNS } from '../../backend/services/spreadsheets/columns.js';
 import { rotateInviteCode } from '../../backend/services/projects/invites.js';
 import {
   BOOLEAN,
@@ -160,32 +159,32 @@ const describeReads = ({
   },
 ];
 
-const describeImports = name =>
+const describeImports = ({ name, path }) =>
   [
     {
-      route: `POST /imports/${name}`,
+      route: `POST /imports${path}`,
       name: `import${capitalizeText(name)}`,
       form: importSchema,
       response: describeData(referToSchema('importResult')),
     },
     {
-      route: `POST /imports/${name}/preview`,
+      route: `POST /imports${path}/preview`,
       name: `preview${capitalizeText(name)}Import`,
       form: importSchema,
       response: describeData(OBJECT),
     },
     {
-      route: `GET /imports/${name}/template`,
+      route: `GET /imports${path}/template`,
       name: `get${capitalizeText(name)}ImportTemplate`,
       query: fileSchema,
       fileTypes: SPREADSHEET_TYPES,
     },
-  ].map(operation => ({ ...operation, roles: MANAGER }));
+  ].map(operation => ({ ...operation, roles: entitySheets[name].roles }));
 
 const describeExport = ({ name, path, listSchema }) => ({
   route: `GET /exports${path}`,
   name: `export${capitalizeText(name)}`,
-  roles: MANAGER,
+  roles: entitySheets[name].roles,
   query: listSchema.concat(fileSchema),
   fileTypes: SPREADSHEET_TYPES,
 });
@@ -337,8 +336,12 @@ const PROJECT_OPERATIONS = [
   ...Object.values(entities)
     .filter(({ path }) => path)
     .flatMap(describeReads),
-  ...IMPORT_ENTITIES.flatMap(describeImports),
-  ...Object.keys(EXPORT_COLUMNS).map(name => describeExport(entities[name])),
+  ...Object.values(entitySheets).flatMap(
+    ({ entity, importer, exportColumns }) => [
+      ...(importer ? describeImports(entities[entity]) : []),
+      ...(exportColumns ? [describeExport(entities[entity])] : []),
+    ],
+  ),
 ];
 
 /**

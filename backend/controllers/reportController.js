@@ -35,6 +35,7 @@ function parseReportRequest({ services, access, params, query }) {
     project: access.project,
     period: parsePeriod(query),
     now: services.clock.getNow(),
+    schema: services.models.schema,
   };
 }
 

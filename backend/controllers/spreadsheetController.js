@@ -9,9 +9,9 @@ import {
   defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
-import { FILE_LANGUAGES } from '@estatecrew/domain/imports/terms.js';
+import { LANGUAGES } from '@estatecrew/domain/locales/translators.js';
 import * as yup from 'yup';
 import { FILE_WRITERS } from '../services/spreadsheets/exportFiles.js';
 import {
@@ -40,12 +40,14 @@ export const importSchema = defineObjectField({
 
 export const fileSchema = defineObjectField({
   format: defineEnumField(Object.keys(FILE_WRITERS)),
-  language: defineEnumField(FILE_LANGUAGES),
+  language: defineEnumField(LANGUAGES),
 });
 
 /** Parses JSON that maps a field to a header, or to null to leave it out. `amount` is `amountCents`. */
 function parseColumnMapping(entity, text) {
-  const fields = importers[entity].columns.map(({ field }) => field);
+  const fields = entitySheets[entity].importer.columns.map(
+    ({ field }) => field,
+  );
   const schema = yup
     .object(
       Object.fromEntries(fields.map(field => [field, defineTextField(200)])),
@@ -83,7 +85,7 @@ function parseFileOptions(request) {
   const { format, language } = parseInput(fileSchema, request.query);
   return {
     format: format ?? 'csv',
-    language: language ?? (request.acceptsLanguages(FILE_LANGUAGES) || 'en'),
+    language: language ?? (request.acceptsLanguages(LANGUAGES) || 'en'),
   };
 }
 

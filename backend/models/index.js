@@ -29,7 +29,7 @@ async function lockProject({ execute }, projectId, { isRetry }) {
   await execute({ text: 'SET LOCAL lock_timeout = DEFAULT' });
 }
 
-/** The PostgreSQL models. dev/memory/ implements the same interface, except `execute`. */
+/** The PostgreSQL models. dev/memory/ implements the same interface, except `execute` and `schema`. */
 export async function createModels(pool) {
   const schema = await loadSchema(pool);
   const readAccess = createAccessReader(schema);
@@ -117,6 +117,7 @@ export async function createModels(pool) {
   return {
     ...bindModels(statement => queryPool(pool, statement)),
     dataVersion: await readDataVersion(pool),
+    schema,
     withProjectLock,
     /**
      * A transaction that excludes others with the same `key`, across server processes.

@@ -1,9 +1,9 @@
 import {
-  IMPORT_ENTITIES,
   MAX_FILE_MEGABYTES,
   MEGABYTE,
 } from '@estatecrew/domain/imports/rules.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { Router } from 'express';
 import {
   exportRecords,
@@ -14,28 +14,32 @@ import {
 import { requireMember } from '../middlewares/access.js';
 import { runDueJobs } from '../middlewares/dueJobs.js';
 import { receiveFile } from '../middlewares/upload.js';
-import { EXPORT_COLUMNS } from '../services/spreadsheets/columns.js';
 
 const router = Router();
-const requireManager = requireMember(['manager']);
-const uploadGuards = [
-  requireManager,
-  receiveFile(MAX_FILE_MEGABYTES * MEGABYTE),
-];
+const receiveSheet = receiveFile(MAX_FILE_MEGABYTES * MEGABYTE);
 
-for (const name of IMPORT_ENTITIES) {
-  router
-    .post(`/imports/${name}`, uploadGuards, importRecords(name))
-    .post(`/imports/${name}/preview`, uploadGuards, previewImport(name))
-    .get(`/imports/${name}/template`, requireManager, sendTemplate(name));
-}
-for (const entity of Object.keys(EXPORT_COLUMNS).map(name => entities[name])) {
-  router.get(
-    `/exports${entity.path}`,
-    requireManager,
-    runDueJobs,
-    exportRecords(entity),
-  );
+for (const [name, sheet] of Object.entries(entitySheets)) {
+  const { path } = entities[name];
+  const requireRole = requireMember(sheet.roles);
+  if (sheet.importer) {
+    router
+      .post(`/imports${path}`, requireRole, receiveSheet, importRecords(name))
+      .post(
+        `/imports${path}/preview`,
+        requireRole,
+        receiveSheet,
+        previewImport(name),
+      )
+      .get(`/imports${path}/template`, requireRole, sendTemplate(name));
+  }
+  if (sheet.exportColumns) {
+    router.get(
+      `/exports${path}`,
+      requireRole,
+      runDueJobs,
+      exportRecords(entities[name]),
+    );
+  }
 }
 
 export default router;

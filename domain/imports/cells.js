@@ -1,5 +1,6 @@
 // A cell is a string, a number, a boolean, a Date in UTC, or null. A cell parser takes one
 // that is not blank, and returns `{ value }`, or `{ code }` with the cause of its rejection.
+import { listTranslations } from '../locales/translators.js';
 
 const INVISIBLE_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -91,11 +92,15 @@ export function parsePersonalText(cell) {
     : result;
 }
 
-/** Returns a cell parser for the keys of `terms`, which reads a key or any of its spellings. */
-export function createTermParser(terms, code) {
+/** Returns a cell parser for the keys of `aliases`. It reads a key, its text `<labelPrefix>.<key>`, or an alias between `|`. */
+export function createTermParser(labelPrefix, aliases, code) {
   const values = new Map(
-    Object.entries(terms).flatMap(([value, spellings]) =>
-      [value, ...spellings].map(spelling => [toWordKey(spelling), value]),
+    Object.entries(aliases).flatMap(([value, aliasText]) =>
+      [
+        value,
+        ...listTranslations(`${labelPrefix}.${value}`),
+        ...aliasText.split('|'),
+      ].map(spelling => [toWordKey(spelling), value]),
     ),
   );
   return cell => {

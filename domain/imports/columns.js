@@ -1,5 +1,5 @@
+import { listTranslations } from '../locales/translators.js';
 import { parseText, toWordKey } from './cells.js';
-import { COLUMN_TITLES } from './terms.js';
 
 /**
  * Defines an entity's columns by field, in the order of its template. `schema` validates
@@ -12,12 +12,16 @@ import { COLUMN_TITLES } from './terms.js';
  */
 export const defineColumns = (schema, definitions) =>
   Object.entries(definitions).map(
-    ([field, { aliases, title = COLUMN_TITLES[field], ...definition }]) => ({
+    ([field, { aliases, titleKey = `columns.${field}`, ...definition }]) => ({
       field,
-      title,
+      titleKey,
       schema: schema.fields[field],
       isRequired: schema.fields[field]?.describe().optional === false,
-      headerKeys: [...title, field, ...aliases.split('|')].map(toWordKey),
+      headerKeys: [
+        ...listTranslations(titleKey),
+        field,
+        ...aliases.split('|'),
+      ].map(toWordKey),
       createParser: () => parseText,
       ...definition,
     }),

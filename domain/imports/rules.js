@@ -6,7 +6,6 @@ export const MAX_ROW_COUNT = 50_000;
 export const MAX_CELL_COUNT = 3_000_000;
 export const MEGABYTE = 1024 * 1024;
 
-export const IMPORT_ENTITIES = ['units', 'bills', 'devices', 'members'];
 export const DATE_ORDERS = ['day-first', 'month-first'];
 
 /** `filledRowCount` counts a sheet's rows that are not empty, of which one is the header. */

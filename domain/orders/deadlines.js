@@ -1,10 +1,11 @@
 import { findMemberIds } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import {
+  buildNearDueFilter,
+  buildOverdueFilter,
   getDeadlineState,
   getDueAt,
   getNearDueAt,
-  OPEN_STATUSES,
 } from './rules.js';
 
 // Bounds one transaction after downtime; the next run takes the remainder.
@@ -31,10 +32,9 @@ export const remindOfDeadlines = {
     const dueOrders = yield* records.find('orders', {
       filter: {
         closedAt: null,
-        status: { in: OPEN_STATUSES },
         or: [
-          { nearDueAt: { lt: at }, remindedState: null },
-          { dueAt: { lt: at }, remindedState: 'near-due' },
+          { ...buildNearDueFilter(at), remindedState: null },
+          { ...buildOverdueFilter(at), remindedState: 'near-due' },
         ],
       },
       sort: ['dueAt', 'id'],

@@ -8,12 +8,19 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import {
+  buildNearDueFilter,
+  buildOverdueFilter,
   canReadAllResidents,
   OPEN_STATUSES,
   ORDER_TYPES,
   STATUS_GROUPS,
 } from './rules.js';
 import { buildSearchFilters, listSearchTerms } from './search.js';
+
+const DEADLINE_FILTERS = {
+  overdue: buildOverdueFilter,
+  supervision: buildNearDueFilter,
+};
 
 const READER_ROLES = {
   repair: ['repair'],
@@ -51,8 +58,7 @@ export const orders = defineEntity({
     statusGroup: defineEnumField([
       ...Object.keys(STATUS_GROUPS),
       'open',
-      'overdue',
-      'supervision',
+      ...Object.keys(DEADLINE_FILTERS),
     ]),
     type: defineEnumField(ORDER_TYPES),
     assigneeId: defineIdField(),
@@ -87,8 +93,7 @@ export const orders = defineEntity({
         ...filter,
         closedAt: null,
         status: { in: STATUS_GROUPS[statusGroup] ?? OPEN_STATUSES },
-        nearDueAt: statusGroup === 'supervision' ? { lt: now } : undefined,
-        dueAt: statusGroup === 'overdue' ? { lt: now } : undefined,
+        ...DEADLINE_FILTERS[statusGroup]?.(now),
       },
       searchTerms,
       sort: ['dueAt', 'id'],

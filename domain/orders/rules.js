@@ -1,3 +1,4 @@
+import { createPredicate } from '../core/query.js';
 import { hasAnyRole, isManager } from '../core/roles.js';
 import { addMilliseconds, getElapsedMs, HOUR_MS } from '../core/time.js';
 
@@ -39,15 +40,29 @@ export const getDueAt = (createdAt, priority) =>
 export const getNearDueAt = ({ createdAt, dueAt }) =>
   addMilliseconds(dueAt, -NEAR_DUE_FRACTION * getElapsedMs(createdAt, dueAt));
 
+/** The orders that are overdue at `now`. Every list, counter, job and report uses this filter. */
+export const buildOverdueFilter = now => ({
+  status: { in: OPEN_STATUSES },
+  dueAt: { lt: now },
+});
+
+/** The orders that are near due or overdue at `now`. */
+export const buildNearDueFilter = now => ({
+  status: { in: OPEN_STATUSES },
+  nearDueAt: { lt: now },
+});
+
 /** Returns 'overdue', 'near-due' or 'on-time' for an open order, otherwise null. */
 export function getDeadlineState(order, now) {
   if (!isOrderOpen(order)) {
     return null;
   }
-  if (now > order.dueAt) {
+  if (createPredicate(buildOverdueFilter(now))(order)) {
     return 'overdue';
   }
-  return now > order.nearDueAt ? 'near-due' : 'on-time';
+  return createPredicate(buildNearDueFilter(now))(order)
+    ? 'near-due'
+    : 'on-time';
 }
 
 const isAssignee = (order, member) => order.assigneeId === member.id;

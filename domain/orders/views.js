@@ -1,12 +1,12 @@
 import { isManager } from '../core/roles.js';
-import { OPEN_STATUSES } from './rules.js';
+import { buildOverdueFilter, OPEN_STATUSES } from './rules.js';
 
 const VIEW_FILTERS = {
   mine: ({ member }) => ({
     status: { in: OPEN_STATUSES },
     assigneeId: member.id,
   }),
-  overdue: ({ now }) => ({ status: { in: OPEN_STATUSES }, dueAt: { lt: now } }),
+  overdue: ({ now }) => buildOverdueFilter(now),
   unassigned: () => ({ status: 'New' }),
   unverified: ({ member }) => ({
     status: 'Completed',

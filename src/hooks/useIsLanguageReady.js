@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { applyLanguage } from '../locales/index.js';
+import { applyLanguage } from '../utils/i18n.js';
 import { useAppStore } from '../store/context.js';
 
 /** Applies the language setting. Returns false until then, so that no text appears in another language first. */

@@ -5,7 +5,7 @@ import { AppRegistry } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import App from '../../App.js';
 import appConfig from '../../app.json';
-import { applyLanguage } from '../locales/index.js';
+import { applyLanguage } from '../utils/i18n.js';
 import { AREAS } from '../navigation/areas.js';
 import { getAppStore } from '../store/appStore.js';
 import { updateNotifications } from '../store/notifications.js';

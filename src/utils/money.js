@@ -6,7 +6,7 @@ import {
   parseScaledNumber,
 } from '@estatecrew/domain/money/parseMoney.js';
 import i18next from 'i18next';
-import { getDeviceLocale, LANGUAGES } from '../locales/index.js';
+import { getDeviceLocale, LANGUAGES } from './i18n.js';
 
 const deviceLocale = getDeviceLocale();
 const deviceLanguage =

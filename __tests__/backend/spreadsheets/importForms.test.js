@@ -1,7 +1,6 @@
 import { describe, it } from 'node:test';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { expect } from 'expect';
 import fastCheck from 'fast-check';
 import { parseContent, readRows } from '../../support/modules/parsedImports.js';
@@ -228,10 +227,14 @@ describe('unreadable files', () => {
     );
     return fastCheck.assert(
       fastCheck.asyncProperty(
-        fastCheck.constantFrom(...IMPORT_ENTITIES),
+        fastCheck.constantFrom(
+          ...Object.keys(entitySheets).filter(
+            name => entitySheets[name].importer,
+          ),
+        ),
         body,
         async (entity, content) => {
-          const header = `${importers[entity].columns.map(({ field }) => field)}\n`;
+          const header = `${entitySheets[entity].importer.columns.map(({ field }) => field)}\n`;
           return parseContent(
             entity,
             Buffer.concat([Buffer.from(header), Buffer.from(content)]),

@@ -1,5 +1,5 @@
 import { describe, it } from 'node:test';
-import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { expect } from 'expect';
 import {
   createResult,
@@ -252,7 +252,9 @@ describe('imports', () => {
   });
 
   it('matches every column of its own templates', async () => {
-    for (const [index, entity] of IMPORT_ENTITIES.entries()) {
+    for (const [index, entity] of Object.keys(entitySheets)
+      .filter(name => entitySheets[name].importer)
+      .entries()) {
       for (const language of ['en', 'zh']) {
         const format = index % 2 ? 'csv' : 'xlsx';
         const template = await manager.get(

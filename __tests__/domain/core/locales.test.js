@@ -52,7 +52,7 @@ const flattenBundle = (bundle, prefix = '') =>
 
 /** The `[key, text]` pairs of every file of `language`. */
 const readEntries = language =>
-  readFiles(`src/locales/${language}`, /\.json$/).flatMap(text =>
+  readFiles(`domain/locales/${language}`, /\.json$/).flatMap(text =>
     flattenBundle(JSON.parse(text)),
   );
 
@@ -72,9 +72,9 @@ function indexPlaceholders(language) {
   );
 }
 
-const languages = readdirSync(path.join(ROOT_DIRECTORY, 'src/locales')).filter(
-  name => !path.extname(name),
-);
+const languages = readdirSync(
+  path.join(ROOT_DIRECTORY, 'domain/locales'),
+).filter(name => !path.extname(name));
 const keys = Object.keys(indexPlaceholders('en'));
 const namespacePattern = listCaptures(keys.join('\n'), /^(\w+)\./gm).join('|');
 const listMissingKeys = expectedKeys =>
@@ -86,22 +86,32 @@ const productSource = [appSource, domainSource, readSource('backend')].join(
   '\n',
 );
 
-const literalKeys = [
-  ...listCaptures(appSource, /\bt\(\s*'([^']+)'/g),
+const quotedKeys = [
+  ...listCaptures(productSource, /\bt\(\s*'([^']+)'/g),
   ...listCaptures(
-    appSource,
+    productSource,
     new RegExp(`'((?:${namespacePattern})(?:\\.[\\w-]+)+)'`, 'g'),
   ),
 ];
 
+// A key with texts below it is the prefix of an enum's labels.
+const isLabelPrefix = prefix => keys.some(key => key.startsWith(`${prefix}.`));
+const literalKeys = quotedKeys.filter(key => !isLabelPrefix(key));
+
 // One pattern for each key written as `prefix.${value}`, with a group for each value.
 const keyPatterns = listCaptures(
-  appSource,
+  productSource,
   new RegExp(`\`((?:${namespacePattern})\\.[\\w.]*\\$\\{[^\`]+)\``, 'g'),
-).map(template => {
-  const parts = template.split(/\$\{.+?\}/);
-  return new RegExp(`^${parts.join('([\\w+-]+)').replaceAll('.', '\\.')}$`);
-});
+)
+  .concat(
+    listCaptures(domainSource, /defineEnumColumn\('([\w.]+)'/g).map(
+      prefix => `${prefix}.\${value}`,
+    ),
+  )
+  .map(template => {
+    const parts = template.split(/\$\{.+?\}/);
+    return new RegExp(`^${parts.join('([\\w+-]+)').replaceAll('.', '\\.')}$`);
+  });
 
 for (const language of languages) {
   describe(`language ${language}`, () => {
@@ -109,7 +119,7 @@ for (const language of languages) {
     const fullKeys = entries.map(([key]) => key);
 
     test('its index imports each of its files', () => {
-      const directory = `src/locales/${language}`;
+      const directory = `domain/locales/${language}`;
       expect(listCaptures(readSource(directory), /'\.\/(\w+\.json)'/g)).toEqual(
         readdirSync(path.join(ROOT_DIRECTORY, directory))
           .filter(name => name.endsWith('.json'))

@@ -13,7 +13,7 @@ import {
 import { MAX_AMOUNT_CENTS } from '@estatecrew/domain/money/money.js';
 import { parseMoney } from '@estatecrew/domain/money/parseMoney.js';
 import { definePeriodField } from '@estatecrew/domain/billing/rules.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { parseSheets } from '@estatecrew/domain/imports/rows.js';
 import { defineTimeOfDayField } from '@estatecrew/domain/patrol/fields.js';
 import { commands } from '@estatecrew/domain/registry.js';
@@ -167,12 +167,14 @@ describe('parsers on malformed text', () => {
     locale: 'zh-CN',
   };
 
-  for (const [entity, importer] of Object.entries(importers)) {
+  for (const { entity, importer } of Object.values(entitySheets).filter(
+    sheet => sheet.importer,
+  )) {
     it(`gives each cell of imported ${entity} either a valid value or an error`, () => {
       const { columns } = importer;
       const header = {
         rowNumber: 1,
-        cells: columns.map(({ title }) => title[0]),
+        cells: columns.map(({ field }) => field),
       };
       const size = { minLength: columns.length, maxLength: columns.length + 1 };
       assertProperty(fc.array(cellArbitrary, size), cells => {

@@ -1,3 +1,4 @@
+import { getTranslator } from '@estatecrew/domain/locales/translators.js';
 import {
   createApplicant,
   createEmail,
@@ -14,16 +15,12 @@ import {
   test,
 } from '../support/fixtures.js';
 import { expectFinishedScreen } from '../support/screenAudit.js';
-import {
-  createTranslator,
-  navigateInPage,
-  openDemoCommunity,
-} from '../support/tour.js';
+import { navigateInPage, openDemoCommunity } from '../support/tour.js';
 
 const VIEWPORTS = [{ width: 320, height: 700 }, DESK_VIEWPORT];
 const SCREENS_PER_TEST = 14;
 const SCREEN_NAMES = Object.keys(SCREEN_VISITS);
-const t = createTranslator('en');
+const t = getTranslator('en');
 let demo;
 
 test.beforeAll(async ({ server }) => {

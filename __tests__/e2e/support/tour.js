@@ -1,27 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { createInstance } from 'i18next';
 import { findRecords } from '../../../backend/services/sync/reads.js';
 import { seedDemoCommunity } from '../../../dev/demo/index.js';
 import { DEMO_STAFF } from '../../../dev/demo/staff.js';
 import { signInUser } from '../../support/modules/accounts.js';
-
-/** Returns the app's `t` function for `language`. */
-export function createTranslator(language) {
-  const directory = new URL(
-    `../../../src/locales/${language}/`,
-    import.meta.url,
-  );
-  const i18n = createInstance();
-  i18n.init({ lng: language, resources: {} });
-  for (const fileName of readdirSync(directory)) {
-    if (fileName.endsWith('.json')) {
-      const bundle = JSON.parse(readFileSync(new URL(fileName, directory)));
-      i18n.addResourceBundle(language, 'translation', bundle, true);
-    }
-  }
-  return i18n.t;
-}
 
 /** Seeds the demo community. Returns its signed-in `manager`, and `resolvePath` for an entry of SCREEN_VISITS. */
 export async function openDemoCommunity(server) {

@@ -1,4 +1,4 @@
-// A `request` is `{ reportName, project, period, now }`.
+// A `request` is `{ reportName, project, period, now, schema }`.
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
   addRatios,

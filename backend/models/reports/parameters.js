@@ -3,13 +3,15 @@ import {
   getDayStart,
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
-import { ARREARS_AGES } from '@estatecrew/domain/reports/catalog.js';
+import { ARREARS_AGES } from '@estatecrew/domain/billing/reports.js';
+import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import {
   getCalendarPeriod,
   listDates,
   listIntervals,
 } from '@estatecrew/domain/reports/periods.js';
-import { buildStatement } from '../querySql.js';
+import { buildStatement, compileFilter } from '../querySql.js';
+import { DEFINITIONS } from './definitions.js';
 
 const toMonth = date => date.slice(0, 7);
 const getToday = ({ now, project }) => toLocalDate(now, project.timeZone);
@@ -41,6 +43,18 @@ const PARAMETERS = {
       .map(month => toMonth(getCalendarPeriod(getToday(request), month).from)),
 };
 
+function compileParameter(request, name, bind) {
+  const { reportName, schema } = request;
+  const buildFilter = DEFINITIONS[reportName].filters?.[name];
+  return buildFilter
+    ? compileFilter(
+        schema[REPORTS[reportName].entity],
+        buildFilter(request),
+        bind,
+      )
+    : bind(PARAMETERS[name](request));
+}
+
 /**
  * As `buildStatement`, and binds each `$name` in the text to that parameter's value for
  * `request`. The statement is not prepared, because its best plan depends on the period.
@@ -51,7 +65,7 @@ export function buildReportStatement(request, build) {
     build(bind).replace(
       /\$([a-z]\w*)/g,
       (_match, name) =>
-        (placeholders[name] ??= bind(PARAMETERS[name](request))),
+        (placeholders[name] ??= compileParameter(request, name, bind)),
     ),
   );
   return { ...statement, name: null };

@@ -3,11 +3,9 @@
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import { toLocalDateTime } from '@estatecrew/domain/core/time.js';
 import { formatDecimal } from '@estatecrew/domain/money/money.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
-import { translateTerm } from '@estatecrew/domain/imports/terms.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
+import { getTranslator } from '@estatecrew/domain/locales/translators.js';
 import { findRecords } from '../sync/reads.js';
-import { EXPORT_COLUMNS } from './columns.js';
-import { SHEET_NAMES, TITLES } from './terms.js';
 
 const PAGE_ROW_COUNT = 500;
 
@@ -50,9 +48,12 @@ export function createRecordTable(
   { member, project },
   { entity, parameters, language },
 ) {
-  const columns = Object.entries(EXPORT_COLUMNS[entity.name]).map(
+  const t = getTranslator(language);
+  const columns = Object.entries(entitySheets[entity.name].exportColumns).map(
     ([key, column]) => ({
-      title: translateTerm(TITLES[key], language),
+      title: t(column.titleKey ?? `columns.${key}`),
+      labels:
+        column.labelPrefix && t(column.labelPrefix, { returnObjects: true }),
       getValue: record => record[key],
       ...column,
     }),
@@ -69,7 +70,7 @@ export function createRecordTable(
   };
 
   function formatCell(
-    { type, getValue, terms, reference },
+    { type, getValue, labels, reference },
     record,
     references,
   ) {
@@ -82,8 +83,8 @@ export function createRecordTable(
         references.get(`${reference.entity}:${value}`),
       );
     }
-    return terms
-      ? translateTerm(terms[value], language)
+    return labels
+      ? (labels[value] ?? String(value))
       : FORMATTERS[type](value, project);
   }
 
@@ -111,7 +112,7 @@ export function createRecordTable(
   }
 
   return {
-    name: translateTerm(SHEET_NAMES[entity.name], language),
+    name: t(`sheets.${entity.name}`),
     currency: project.currency,
     columns: columns.map(({ title, type }) => ({ title, type })),
     pages: readPages(),
@@ -120,13 +121,13 @@ export function createRecordTable(
 
 /** The empty table that a manager fills in to import `entity`. A star marks a required column. */
 export const createTemplateTable = ({ currency }, entity, language) => ({
-  name: translateTerm(SHEET_NAMES[entity], language),
+  name: getTranslator(language)(`sheets.${entity}`),
   currency,
-  columns: importers[entity].columns
+  columns: entitySheets[entity].importer.columns
     .filter(({ field }) => field !== 'status')
-    .map(({ field, title, isRequired }) => ({
-      title: translateTerm(title, language) + (isRequired ? ' *' : ''),
-      type: EXPORT_COLUMNS[entity]?.[field].type ?? 'text',
+    .map(({ field, titleKey, isRequired }) => ({
+      title: getTranslator(language)(titleKey) + (isRequired ? ' *' : ''),
+      type: entitySheets[entity].exportColumns?.[field]?.type ?? 'text',
     })),
   pages: [],
   // Cells formatted as text keep the zero of a typed 0101.

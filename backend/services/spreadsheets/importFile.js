@@ -5,7 +5,7 @@ import {
   createImportSummary,
   importBatch,
 } from '@estatecrew/domain/imports/batch.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { hashRequest, runIdempotentWrite } from '../commands/idempotency.js';
 import { assertMembership } from '../projects/membership.js';
 import { runSpreadsheetTask } from './spreadsheetWorker.js';
@@ -38,7 +38,12 @@ function* applyRows(context, { entity }, { layout, columnErrors, rows }) {
     yield* context.records.flush();
     // `importBatch` changes its rows, and the pipeline may run this generator again.
     const batch = structuredClone(rows.slice(index, index + BATCH_ROW_COUNT));
-    yield* importBatch(context, importers[entity], batch, importSummary);
+    yield* importBatch(
+      context,
+      entitySheets[entity].importer,
+      batch,
+      importSummary,
+    );
   }
   const headers = new Map(
     layout.fields.map(({ field, header }) => [field, header]),
@@ -71,7 +76,7 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
   let report;
 
   function* writeRows(context) {
-    assertMembership(context.actor, ['manager']);
+    assertMembership(context.actor, entitySheets[entity].roles);
     report = yield* applyRows(context, request, parsed);
     if (report.errors.length > 0 && !options.skipRefusedRows) {
       throw new RejectedRowsError();

@@ -1,6 +1,6 @@
 // Runs in the spreadsheet worker.
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { importers } from '@estatecrew/domain/imports/importers.js';
+import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { parseSheets } from '@estatecrew/domain/imports/rows.js';
 import { findTable } from '@estatecrew/domain/imports/table.js';
 
@@ -39,7 +39,7 @@ export default async function parseFile({
   sheetName,
   ...options
 }) {
-  const importer = importers[entity];
+  const importer = entitySheets[entity].importer;
   const allSheets = await readSheets(
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
     candidates =>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import OptionSheet from '../sheets/OptionSheet.js';
 import { useAction } from '../../hooks/forms/useAction.js';
-import { LANGUAGES } from '../../locales/index.js';
+import { LANGUAGES } from '../../utils/i18n.js';
 import { useStoreApi } from '../../store/context.js';
 
 export default function LanguageSheet({ onClose }) {

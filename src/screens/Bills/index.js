@@ -30,6 +30,15 @@ export default {
       load: () => import('./BillDetailScreen.js'),
     },
   ],
+  imports: [
+    {
+      entity: 'bills',
+      listScreen: 'Bills',
+      icon: 'receipt',
+      roles: ['manager'],
+      position: 20,
+    },
+  ],
   tiles: [
     {
       screen: 'Bills',

@@ -27,6 +27,15 @@ export default {
       load: () => import('./DeviceDetailScreen.js'),
     },
   ],
+  imports: [
+    {
+      entity: 'devices',
+      listScreen: 'Devices',
+      icon: 'hardware-chip',
+      roles: ['manager'],
+      position: 30,
+    },
+  ],
   tiles: [
     {
       screen: 'Devices',

@@ -1,9 +1,9 @@
-import { IMPORT_ENTITIES } from '@estatecrew/domain/imports/rules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Screen from '../../components/layout/Screen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { GAP } from '../../constants/theme.js';
+import { useContributions } from '../../hooks/useContributions.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import ColumnsCard from './components/ColumnsCard.js';
 import FileCard from './components/FileCard.js';
@@ -15,33 +15,31 @@ import { useImport } from './hooks/useImport.js';
 
 export default function ImportScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const entity =
-    IMPORT_ENTITIES.find(name => name === route.params?.entity) ??
-    IMPORT_ENTITIES[0];
-  const importState = useImport(entity);
+  const targets = useContributions('imports');
+  const target =
+    targets.find(({ entity }) => entity === route.params?.entity) ?? targets[0];
+  const importState = useImport(target.entity);
   const { source, preview, result } = importState;
   const isSplit = useIsWide() && preview && !result;
   return (
     <Screen
       width={isSplit ? 'wide' : 'normal'}
       title={t('screens.Import')}
-      subtitle={
-        source ? t(`imports.entities.${entity}`) : t('imports.subtitle')
-      }
+      subtitle={source ? t(`sheets.${target.entity}`) : t('imports.subtitle')}
       form={preview ? importState : undefined}
-      footer={<ImportActions entity={entity} importState={importState} />}
+      footer={<ImportActions target={target} importState={importState} />}
     >
       {!source && (
         <>
           <SegmentedTabs
-            options={IMPORT_ENTITIES.map(value => ({
-              value,
-              label: t(`imports.entities.${value}`),
+            options={targets.map(({ entity }) => ({
+              value: entity,
+              label: t(`sheets.${entity}`),
             }))}
-            value={entity}
+            value={target.entity}
             onChange={value => navigation.setParams({ entity: value })}
           />
-          <ImportIntroduction entity={entity} />
+          <ImportIntroduction target={target} />
         </>
       )}
       {source && !result && (

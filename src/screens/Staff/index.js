@@ -33,6 +33,15 @@ export default {
       load: () => import('./ProjectSettingsScreen.js'),
     },
   ],
+  imports: [
+    {
+      entity: 'members',
+      listScreen: 'Staff',
+      icon: 'people',
+      roles: ['manager'],
+      position: 40,
+    },
+  ],
   tiles: [
     { screen: 'Staff', icon: 'people', tone: 'cyan', position: 110 },
     { screen: 'Areas', icon: 'layers', tone: 'green', position: 115 },

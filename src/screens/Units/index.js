@@ -23,6 +23,15 @@ export default {
       load: () => import('./UnitDetailScreen.js'),
     },
   ],
+  imports: [
+    {
+      entity: 'units',
+      listScreen: 'Units',
+      icon: 'business',
+      roles: ['manager'],
+      position: 10,
+    },
+  ],
   tiles: [
     {
       screen: 'Units',

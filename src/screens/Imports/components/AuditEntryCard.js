@@ -8,6 +8,7 @@ import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useProject } from '../../../store/context.js';
 import { formatDateTime, formatShortMonth } from '../../../utils/dates.js';
 import { describeAuditDetails } from '../utils/auditText.js';
+import { formatSheetName } from '../utils/importText.js';
 
 const ACTION_ICONS = {
   memberRemoved: { name: 'person-remove', tone: 'red' },
@@ -44,8 +45,7 @@ export default function AuditEntryCard({ entry }) {
             replace: {
               ...details,
               period: details.period && formatShortMonth(details.period),
-              entityName:
-                details.entity && t(`audit.entities.${details.entity}`),
+              entityName: details.entity && formatSheetName(details.entity),
             },
           })}
         </AppText>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/ui/Button.js';
 import { openScreen } from '../../../utils/navigate.js';
-import { ENTITY_APPEARANCE } from '../utils/appearance.js';
+import { formatSheetName } from '../utils/importText.js';
 import ImportProgress from './ImportProgress.js';
 
 const RETRYABLE_CODES = [
@@ -12,7 +12,7 @@ const RETRYABLE_CODES = [
 ];
 
 /** The footer of each step of `importState`. */
-export default function ImportActions({ entity, importState }) {
+export default function ImportActions({ target, importState }) {
   const { t } = useTranslation();
   const { source, preview, progress, error, result } = importState;
   const { created = 0, updated = 0, refused } = preview?.counts ?? {};
@@ -32,8 +32,10 @@ export default function ImportActions({ entity, importState }) {
         />
         <Button
           grow
-          label={t(`imports.openList.${entity}`)}
-          onPress={() => openScreen(ENTITY_APPEARANCE[entity].listScreen)}
+          label={t('imports.openList', {
+            name: formatSheetName(target.entity),
+          })}
+          onPress={() => openScreen(target.listScreen)}
         />
       </>
     );

@@ -10,12 +10,11 @@ import ListRow from '../../../components/lists/ListRow.js';
 import ConnectionNote from '../../../components/layout/ConnectionNote.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { useDownload } from '../../../hooks/lists/useDownload.js';
-import { ENTITY_APPEARANCE } from '../utils/appearance.js';
 
-export default function ImportIntroduction({ entity }) {
+export default function ImportIntroduction({ target: { entity, icon } }) {
   const { t } = useTranslation();
   const downloadFile = useDownload();
-  const name = t(`imports.entities.${entity}`);
+  const name = t(`sheets.${entity}`);
   const downloadTemplate = useAction(() =>
     downloadFile(
       `/imports/${entity}/template`,
@@ -26,7 +25,7 @@ export default function ImportIntroduction({ entity }) {
   return (
     <>
       <ConnectionNote />
-      <Card title={t('imports.ownList')} icon={ENTITY_APPEARANCE[entity].icon}>
+      <Card title={t('imports.ownList')} icon={icon}>
         <AppText>{t(`imports.descriptions.${entity}`)}</AppText>
         <InfoRow
           icon="checkmark-circle-outline"

@@ -16,7 +16,10 @@ const FORMATTERS = {
   roles: formatRoles,
 };
 
-export const getFieldLabel = field => t(`imports.fields.${field}`);
+/** The name of an entity's records inside a sentence. */
+export const formatSheetName = entity => t(`sheets.${entity}`).toLowerCase();
+
+export const getFieldLabel = field => t(`columns.${field}`);
 
 export const formatFieldValue = (field, value, project) =>
   value === null

@@ -1,5 +1,5 @@
 import { getDecimalCount } from '@estatecrew/domain/money/money.js';
-import { ARREARS_AGES } from '@estatecrew/domain/reports/catalog.js';
+import { ARREARS_AGES } from '@estatecrew/domain/billing/reports.js';
 import { listIntervals } from '@estatecrew/domain/reports/periods.js';
 import {
   describeGroup,

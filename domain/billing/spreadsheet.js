@@ -1,0 +1,27 @@
+import {
+  defineEnumColumn,
+  MEMBER,
+  MONEY,
+  TEXT,
+} from '../spreadsheets/exportColumns.js';
+import { UNIT_ADDRESS } from '../units/spreadsheet.js';
+import { billImporter } from './importer.js';
+import { getBalanceCents } from './rules.js';
+
+export default [
+  {
+    entity: 'bills',
+    importer: billImporter,
+    exportColumns: {
+      ...UNIT_ADDRESS,
+      period: TEXT,
+      item: TEXT,
+      amountCents: MONEY,
+      paidCents: MONEY,
+      balanceCents: { ...MONEY, getValue: getBalanceCents },
+      status: defineEnumColumn('fees.statuses'),
+      collectorId: MEMBER,
+      voidReason: TEXT,
+    },
+  },
+];

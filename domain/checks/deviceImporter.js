@@ -1,0 +1,107 @@
+import { deviceSchema } from './deviceCommands.js';
+import {
+  insertDevice,
+  resolveDeviceFields,
+  reviseDevice,
+  settleDeviceEdits,
+} from './devices.js';
+import { toMatchKey } from './rules.js';
+import { toLocalDate } from '../core/time.js';
+import { createTermParser, parseIdentifier } from '../imports/cells.js';
+import { createKeyMatcher, pickChanges } from '../imports/changes.js';
+import { defineColumns } from '../imports/columns.js';
+import { createDateParser } from '../imports/dates.js';
+import { createDayCountParser } from '../imports/numbers.js';
+
+const STATUS_ALIASES = {
+  normal:
+    'Active|In use|In service|OK|Operational|Deployed|Ready to deploy|在用|使用中|运行|运行中|启用|完好|备用',
+  faulty: 'Broken|Down|Under repair|维修中|待修',
+  retired: 'Inactive|Archived|Scrapped|Disposed|停用|报废|已报废',
+};
+
+const EDITABLE_FIELDS = [
+  'name',
+  'category',
+  'locationText',
+  'maintIntervalDays',
+  'lastMaintAt',
+  'status',
+];
+
+const toProjectDate = ({ project }, dateOrInstant) =>
+  dateOrInstant.includes('T')
+    ? toLocalDate(dateOrInstant, project.timeZone)
+    : dateOrInstant;
+
+export const deviceImporter = {
+  columns: defineColumns(deviceSchema, {
+    code: {
+      aliases:
+        'device code|asset tag|asset code|asset no|asset number|asset id|equipment code|equipment no|equipment id|device no|device id|tag|设备编号|设备编码|资产编号|资产编码|编码|barcode',
+      createParser: () => parseIdentifier,
+      isKey: true,
+    },
+    name: {
+      aliases:
+        'device name|asset name|equipment name|item name|device|equipment|asset|设备名称|资产名称|设备',
+    },
+    category: {
+      aliases:
+        'device category|device type|asset type|equipment type|type|设备类别|设备类型|设备分类|类型|分类',
+    },
+    locationText: {
+      aliases:
+        'location name|place|position|安装位置|设备位置|所在位置|存放位置|安装地点|地点',
+    },
+    maintIntervalDays: {
+      aliases:
+        'maintenance interval|interval|interval days|interval in days|maint interval|service interval|maintenance cycle|保养周期|保养周期天数|维保周期|维护周期|保养间隔',
+      excludedHeader: /hour|week|month|year|[(（](?:小时|周|个?月|年)/i,
+      createParser: createDayCountParser,
+    },
+    lastMaintAt: {
+      aliases:
+        'last maintenance date|last maintained|last maint|last service|last serviced|last service date|上次保养|上次保养时间|最近保养日期|最后保养日期|上次维保|上次维保日期|上次维保时间|上次维护日期',
+      createParser: createDateParser,
+    },
+    status: {
+      aliases: 'device status|设备状态|使用状态',
+      createParser: () =>
+        createTermParser(
+          'devices.statuses',
+          STATUS_ALIASES,
+          'device_status_unknown',
+        ),
+    },
+  }),
+  keyField: 'code',
+  formatLabel: ({ code }) => code,
+
+  loadMatcher: createKeyMatcher('devices', 'codeKey', ({ code }) =>
+    toMatchKey(code),
+  ),
+  createRecord: (context, values) =>
+    insertDevice(context, context.createId(), values),
+  listChanges(context, values, { record }) {
+    const { lastMaintAt, ...edits } = values;
+    const storedDate =
+      record.lastMaintAt && toProjectDate(context, record.lastMaintAt);
+    // Completed tasks set `lastMaintAt` too, so an import only moves it forward.
+    if (
+      lastMaintAt &&
+      (!storedDate || toProjectDate(context, lastMaintAt) > storedDate)
+    ) {
+      edits.lastMaintAt = lastMaintAt;
+    }
+    return pickChanges(
+      record,
+      resolveDeviceFields(context, record, edits),
+      EDITABLE_FIELDS,
+    );
+  },
+  *updateRecord(context, changes, { record }) {
+    reviseDevice(context, record, changes);
+  },
+  finishBatch: settleDeviceEdits,
+};

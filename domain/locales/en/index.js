@@ -1,0 +1,25 @@
+import accounts from './accounts.json' with { type: 'json' };
+import checks from './checks.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import desk from './desk.json' with { type: 'json' };
+import fees from './fees.json' with { type: 'json' };
+import imports from './imports.json' with { type: 'json' };
+import orders from './orders.json' with { type: 'json' };
+import patrol from './patrol.json' with { type: 'json' };
+import phone from './phone.json' with { type: 'json' };
+import reports from './reports.json' with { type: 'json' };
+import sync from './sync.json' with { type: 'json' };
+
+export default [
+  common,
+  accounts,
+  orders,
+  sync,
+  patrol,
+  checks,
+  fees,
+  imports,
+  reports,
+  phone,
+  desk,
+];

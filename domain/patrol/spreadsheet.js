@@ -1,0 +1,36 @@
+import {
+  BOOLEAN,
+  defineEnumColumn,
+  MEMBER,
+  NUMBER,
+  TEXT,
+  TIME,
+} from '../spreadsheets/exportColumns.js';
+import { isRunIncomplete } from './rules.js';
+
+/** A measurement of a patrol run, which is empty until the run starts. */
+const defineMeasurement = field => ({
+  ...NUMBER,
+  getValue: run => run.startedAt && Math.round(run[field]),
+});
+
+export default [
+  {
+    entity: 'patrolRuns',
+    exportColumns: {
+      routeName: TEXT,
+      scheduledAt: TIME,
+      status: {
+        ...defineEnumColumn('patrol.statuses'),
+        getValue: run => (isRunIncomplete(run) ? 'incomplete' : run.status),
+      },
+      guardId: MEMBER,
+      startedAt: TIME,
+      finishedAt: TIME,
+      coveragePct: defineMeasurement('coveragePct'),
+      steps: NUMBER,
+      distanceM: defineMeasurement('distanceM'),
+      flagged: BOOLEAN,
+    },
+  },
+];

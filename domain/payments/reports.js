@@ -1,0 +1,5 @@
+import { AMOUNT } from '../reports/figures.js';
+
+export default {
+  payments: { entity: 'payments', figures: { receivedCents: AMOUNT } },
+};

@@ -1,0 +1,8 @@
+import { memberImporter } from './memberImporter.js';
+
+export default [
+  {
+    entity: 'members',
+    importer: memberImporter,
+  },
+];

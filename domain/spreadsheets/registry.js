@@ -1,0 +1,29 @@
+import billing from '../billing/spreadsheet.js';
+import checks from '../checks/spreadsheet.js';
+import orders from '../orders/spreadsheet.js';
+import patrol from '../patrol/spreadsheet.js';
+import payments from '../payments/spreadsheet.js';
+import projects from '../projects/spreadsheet.js';
+import units from '../units/spreadsheet.js';
+
+/**
+ * A module's spreadsheet.js lists `{ entity, roles?, exportColumns?, importer? }`. The sheet's
+ * name is the text `sheets.<entity>`, and `roles` may use it besides managers.
+ *
+ * An importer turns the `values` of parsed rows into records. Its functions reject a
+ * row by throwing a field error, before they write.
+ *
+ * - `columns`: see imports/columns.js. `keyField` is the column reported for a repeated row.
+ * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview.
+ * - `*loadMatcher(context, rows)`: does a batch's reads, and returns a function from
+ *   a row to its match: `{ key, record }`, where `record` is the stored one, if any.
+ * - `createRecord(context, values, match)`
+ * - `listChanges(context, values, match)`: the fields that differ from the record's.
+ * - `*updateRecord(context, changes, match)`; `*finishBatch(context)`, optional.
+ */
+const modules = [projects, orders, patrol, checks, units, billing, payments];
+
+/** The sheets by entity name. The app does not import them. */
+export const entitySheets = Object.fromEntries(
+  modules.flat().map(sheet => [sheet.entity, { roles: ['manager'], ...sheet }]),
+);

@@ -1,0 +1,2 @@
+export const assignReport = (report, entries) =>
+  entries.map(entry => ({ report, ...entry }));
