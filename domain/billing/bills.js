@@ -19,6 +19,7 @@ import {
   isBillOpen,
   definePeriodField,
 } from './rules.js';
+import { assertUnitIsActive } from '../units/archiving.js';
 import { buildLabelFilter } from '../units/unitSearch.js';
 
 export const billSchema = defineObjectField({
@@ -110,21 +111,31 @@ function assertUnpaid({ id, status, paidCents }) {
   }
 }
 
-/** Applies parsed `fields` to an unpaid `bill` of `unit`. It reads nothing. */
-export function reviseBill({ records }, bill, unit, fields) {
-  assertUnpaid(bill);
-  return records.revise('bills', bill, {
-    ...fields,
-    ...getUnitCopy(unit, fields.period ?? bill.period),
-  });
-}
-
 const describeBill = ({ project }, unit, { period, item, amountCents }) => ({
   unit: formatUnitLabel(unit),
   period,
   item,
   amount: formatNeutralMoney(amountCents, project.currency),
 });
+
+/** Applies parsed `fields` to an unpaid `bill` of `unit`, and audits a new amount. It reads nothing. */
+export function reviseBill(context, bill, unit, fields) {
+  assertUnpaid(bill);
+  const revised = context.records.revise('bills', bill, {
+    ...fields,
+    ...getUnitCopy(unit, fields.period ?? bill.period),
+  });
+  if (revised.amountCents !== bill.amountCents) {
+    addAuditEntry(context, 'billAmountChanged', {
+      ...describeBill(context, unit, revised),
+      previousAmount: formatNeutralMoney(
+        bill.amountCents,
+        context.project.currency,
+      ),
+    });
+  }
+  return revised;
+}
 
 export const createBill = defineCommand({
   name: 'createBill',
@@ -139,6 +150,7 @@ export const createBill = defineCommand({
       payload.unitId,
       'unitId',
     );
+    assertUnitIsActive(unit, 'unitId');
     yield* assertCollector(context, payload.collectorId);
     return insertBill(context, recordId, unit, payload);
   },
@@ -152,20 +164,10 @@ export const editBill = defineCommand({
   roles: ['manager'],
   schema: billSchema.omit(['unitId']).partial(),
   *run(context) {
-    const { records, target, payload, project } = context;
+    const { records, target, payload } = context;
     const unit = yield* records.getReferenced('units', target.unitId, 'unitId');
     yield* assertCollector(context, payload.collectorId);
-    const bill = reviseBill(context, target, unit, payload);
-    if (bill.amountCents !== target.amountCents) {
-      addAuditEntry(context, 'billAmountChanged', {
-        ...describeBill(context, unit, bill),
-        previousAmount: formatNeutralMoney(
-          target.amountCents,
-          project.currency,
-        ),
-      });
-    }
-    return bill;
+    return reviseBill(context, target, unit, payload);
   },
 });
 

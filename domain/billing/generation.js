@@ -78,7 +78,10 @@ export const generateBills = defineCommand({
     yield* records.forEachBatch(
       'units',
       // Bills are then inserted in the order of their indexes.
-      { filter: { building: { in: payload.buildings } }, sort: ['sortKey'] },
+      {
+        filter: { building: { in: payload.buildings }, archivedAt: null },
+        sort: ['sortKey'],
+      },
       function* billUnits(units) {
         const { charges, ...counts } = yield* planCharges(context, units);
         summary.billCount += charges.length;

@@ -6,13 +6,17 @@ const SYMBOL_PATTERN = /^[$£¥₩₫€₱₹฿]|[$£¥₩₫€₱₹฿元�
 const GROUPED_PATTERN =
   /^[1-9]\d{0,2}([,. '])(?:(?:\d{3}\1)*|(?:\d\d\1)+)\d{3}$/;
 const ONE_GROUP_PATTERN = /^[1-9]\d{0,2}([,.])\d{3}$/;
+const SCRIPT_SUBTAG_PATTERN = /-[A-Z][a-z]{3}(?=-)/;
 
 const decimalSeparators = new Map();
 
 /** The decimal separator of `locale`: a point or a comma. */
 export function getDecimalSeparator(locale) {
   if (!decimalSeparators.has(locale)) {
-    const sample = new Intl.NumberFormat(locale).format(0.5);
+    // With a script subtag, as in `es-Latn-MX`, Intl ignores the region.
+    const sample = new Intl.NumberFormat(
+      locale.replace(SCRIPT_SUBTAG_PATTERN, ''),
+    ).format(0.5);
     decimalSeparators.set(locale, sample.includes(',') ? ',' : '.');
   }
   return decimalSeparators.get(locale);

@@ -4,4 +4,5 @@ export default {
   entities: [units],
   commands: [createUnit, editUnit],
   triggers: [checkOrderUnit],
+  auditActions: { fees: ['unitArchived', 'unitRestored'] },
 };

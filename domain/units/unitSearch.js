@@ -9,7 +9,8 @@ const MIN_PHONE_DIGIT_COUNT = 4;
 
 const stripLeadingZeros = text => text.replace(/^0+(?=\d)/, '');
 
-const splitWords = text =>
+/** The words and numbers of a label, without case, punctuation, classifiers or leading zeros. */
+export const splitWords = text =>
   (
     foldText(text).replace(CLASSIFIER_PATTERN, ' ').match(WORD_PATTERN) ?? []
   ).map(stripLeadingZeros);
@@ -35,6 +36,22 @@ export const getUnitKey = ({ building, entrance, room }) =>
 /** The words of a unit's label, each between spaces. */
 export const getLabelWords = ({ building, entrance, room }) =>
   ` ${splitWords([building, entrance, room].join(' ')).join(' ')} `;
+
+/** Identifies a building however it is spelled: `Tower A` and `tower a`, or `1栋` and `01`. */
+export const getBuildingKey = building =>
+  splitWords(building)
+    .join(' ')
+    .replace(/(\D) | (?=\D)/g, '$1');
+
+const buildPrefixRange = word => ({ gte: `${word} `, lt: `${word}!` });
+
+/** Matches a superset of the units whose building has the `getBuildingKey` of `building`. */
+export const buildBuildingFilter = building => ({
+  or: [
+    { sortKey: buildPrefixRange(getUnitKey({ building }).trimEnd()) },
+    { labelWords: buildPrefixRange(getLabelWords({ building }).trimEnd()) },
+  ],
+});
 
 /** Matches the `labelWords` that hold each word of `search`; the last may be incomplete. */
 export function buildLabelFilter(search) {

@@ -2,6 +2,8 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
 import {
+  defineBooleanField,
+  defineEnumField,
   defineNumberField,
   defineObjectField,
   defineTextField,
@@ -10,7 +12,14 @@ import { ROLES } from '../core/roles.js';
 import { extractDigits } from '../core/text.js';
 import { getUnitCopy } from '../billing/bills.js';
 import { canReadFees, formatUnitLabel } from '../billing/rules.js';
-import { buildUnitFilter, getLabelWords, getUnitKey } from './unitSearch.js';
+import { assertUnitIsActive, resolveArchiving } from './archiving.js';
+import {
+  buildBuildingFilter,
+  buildUnitFilter,
+  getBuildingKey,
+  getLabelWords,
+  getUnitKey,
+} from './unitSearch.js';
 
 const MAX_FLOOR_AREA_M2 = 100_000;
 
@@ -46,12 +55,18 @@ export const units = defineEntity({
   getAudience: () => ROLES,
   redact: (unit, member) =>
     canReadFees(member) ? unit : { ...unit, ...EMPTY_PRIVATE_FIELDS },
+  defaults: { archivedAt: null },
   listSchema: defineObjectField({
+    status: defineEnumField(['archived']),
     building: defineTextField(60),
     search: defineTextField(100),
   }),
-  buildListQuery: ({ building, search }, { member }) => ({
-    filter: { building, ...(search && buildUnitFilter(search, member)) },
+  buildListQuery: ({ status, building, search }, { member }) => ({
+    filter: {
+      building,
+      archivedAt: status ? { ne: null } : null,
+      ...(search && buildUnitFilter(search, member)),
+    },
     sort: ['sortKey'],
   }),
 });
@@ -77,6 +92,7 @@ function* assertKeyIsFree({ records }, unit) {
     filter: { sortKey: getUnitKey(unit), id: { ne: unit.id } },
   });
   if (existing) {
+    assertUnitIsActive(existing, 'room');
     throw createFieldError(
       'unit_exists',
       'room',
@@ -84,6 +100,23 @@ function* assertKeyIsFree({ records }, unit) {
       { label: formatUnitLabel(existing) },
     );
   }
+}
+
+/** Returns the payload with its building, if any, spelled as the other units spell it. */
+function* adoptBuildingSpelling({ records, recordId, payload }) {
+  const { building } = payload;
+  const id = { ne: recordId };
+  const filter = { building, id };
+  if (!building || (yield* records.find('units', { filter, limit: 1 }))[0]) {
+    return payload;
+  }
+  const candidates = yield* records.find('units', {
+    filter: { id, archivedAt: null, ...buildBuildingFilter(building) },
+    sort: ['sortKey'],
+  });
+  const key = getBuildingKey(building);
+  const match = candidates.find(unit => getBuildingKey(unit.building) === key);
+  return { ...payload, building: match?.building ?? building };
 }
 
 /** Applies parsed `fields` to `unit`. It reads only if they change the building, entrance or room. */
@@ -115,8 +148,9 @@ export const createUnit = defineCommand({
   roles: ['manager'],
   schema: unitSchema,
   *run(context) {
-    yield* assertKeyIsFree(context, context.payload);
-    return insertUnit(context, context.recordId, context.payload);
+    const fields = yield* adoptBuildingSpelling(context);
+    yield* assertKeyIsFree(context, fields);
+    return insertUnit(context, context.recordId, fields);
   },
 });
 
@@ -126,8 +160,14 @@ export const editUnit = defineCommand({
   path: '/units/:id',
   entity: 'units',
   roles: ['manager'],
-  schema: unitSchema.partial(),
-  run: context => reviseUnit(context, context.target, context.payload),
+  schema: unitSchema.partial().shape({ isArchived: defineBooleanField() }),
+  *run(context) {
+    const { isArchived, ...fields } = yield* adoptBuildingSpelling(context);
+    return yield* reviseUnit(context, context.target, {
+      ...fields,
+      ...(yield* resolveArchiving(context, context.target, isArchived)),
+    });
+  },
 });
 
 export const checkOrderUnit = {

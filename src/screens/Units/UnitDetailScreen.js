@@ -30,6 +30,7 @@ import MoneyRow from '../../components/records/fees/MoneyRow.js';
 import OpenExceptionNote from '../../components/records/fees/OpenExceptionNote.js';
 import PaymentsCard from '../../components/records/fees/PaymentsCard.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import ArchiveUnitSheet from './components/ArchiveUnitSheet.js';
 import UnitActionSheet from './components/UnitActionSheet.js';
 import { useOpenBills } from '../../components/records/fees/useOpenBills.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
@@ -94,6 +95,7 @@ function UnitDetail({ unit }) {
             {formatAmount(balanceCents, project)}
           </AppText>
         </View>
+        {unit.archivedAt && <Note text={t('unitArchive.note')} />}
         <OpenExceptionNote unitId={unit.id} />
         <InfoRow icon="person-outline" text={unit.ownerName} />
         <InfoRow
@@ -149,7 +151,16 @@ function UnitDetail({ unit }) {
       />
       {sheet === 'payment' && <PaymentSheet unit={unit} onClose={closeSheet} />}
       {sheet === 'visit' && <VisitSheet unit={unit} onClose={closeSheet} />}
-      {sheet === 'menu' && <UnitActionSheet unit={unit} onClose={closeSheet} />}
+      {sheet === 'menu' && (
+        <UnitActionSheet
+          unit={unit}
+          onArchive={() => setSheet('archive')}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'archive' && (
+        <ArchiveUnitSheet unit={unit} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

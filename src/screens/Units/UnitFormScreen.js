@@ -6,6 +6,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import TextField from '../../components/forms/TextField.js';
 import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { formatNumberInput, parseAmountField } from '../../utils/money.js';
+import SimilarUnitNote from './components/SimilarUnitNote.js';
 
 const parseFloorArea = values =>
   values.floorAreaM2.trim()
@@ -38,6 +39,7 @@ function UnitForm({ unit, localId }) {
         <TextField {...getFieldProps('building')} />
         <TextField {...getFieldProps('entrance')} isOptional />
         <TextField {...getFieldProps('room')} />
+        <SimilarUnitNote form={form} />
         <TextField
           {...getFieldProps('floorAreaM2')}
           isOptional

@@ -23,7 +23,10 @@ export default function UnitsScreen() {
   const { t } = useTranslation();
   const member = useMember();
   const project = useProject();
-  const list = useListState({ entity: unitEntity, filterNames: ['building'] });
+  const list = useListState({
+    entity: unitEntity,
+    filterNames: ['building', 'status'],
+  });
   const units = useRecords(
     'units',
     unitEntity.buildListQuery(list.parameters, { member }),
@@ -55,6 +58,11 @@ export default function UnitsScreen() {
           name: 'building',
           label: t('fees.fields.building'),
           options: useBuildingOptions(),
+        },
+        {
+          name: 'status',
+          label: t('columns.status'),
+          options: [{ value: 'archived', label: t('unitArchive.archived') }],
         },
       ]}
       searchPlaceholder={t('fees.units.search')}

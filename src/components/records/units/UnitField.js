@@ -10,7 +10,15 @@ import { useMember } from '../../../store/context.js';
 /** Picks a unit into the form's `unitId`, with the search of the unit list. */
 export default function UnitField(props) {
   const { t } = useTranslation();
-  const units = useRecords('units', { sort: ['sortKey'] });
+  const units = useRecords('units', {
+    filter: {
+      or: [
+        { archivedAt: null },
+        { id: props.form.values[props.name ?? 'unitId'] ?? null },
+      ],
+    },
+    sort: ['sortKey'],
+  });
   const options = useMemo(
     () =>
       units.map(unit => ({

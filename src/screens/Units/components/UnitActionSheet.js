@@ -8,7 +8,7 @@ import { useMember } from '../../../store/context.js';
 import { useOpenBills } from '../../../components/records/fees/useOpenBills.js';
 import { usePrintNotices } from '../hooks/usePrintNotices.js';
 
-export default function UnitActionSheet({ unit, onClose }) {
+export default function UnitActionSheet({ unit, onArchive, onClose }) {
   const { t } = useTranslation();
   const canEdit = isManager(useMember());
   const bills = useOpenBills(unit.id);
@@ -31,17 +31,28 @@ export default function UnitActionSheet({ unit, onClose }) {
           title: t('screens.NewOrder'),
           onPress: () => openScreen('NewOrder', { unitId: unit.id }),
         },
-        canEdit && {
-          icon: 'receipt',
-          tone: 'green',
-          title: t('commands.createBill'),
-          onPress: () => openScreen('BillForm', { unitId: unit.id }),
-        },
+        canEdit &&
+          !unit.archivedAt && {
+            icon: 'receipt',
+            tone: 'green',
+            title: t('commands.createBill'),
+            onPress: () => openScreen('BillForm', { unitId: unit.id }),
+          },
         canEdit && {
           icon: 'create',
           tone: 'violet',
           title: t('commands.editUnit'),
           onPress: () => openScreen('UnitForm', { id: unit.id }),
+        },
+        canEdit && {
+          icon: 'archive',
+          tone: 'grey',
+          title: t(
+            unit.archivedAt
+              ? 'unitArchive.restore.action'
+              : 'unitArchive.archive.action',
+          ),
+          onPress: onArchive,
         },
       ]}
     />
