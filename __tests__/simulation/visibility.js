@@ -5,6 +5,8 @@ const ORDER_TYPES_BY_ROLE = {
 };
 
 const isClerk = ({ roles }) => roles.includes('service');
+const isCollector = member =>
+  isClerk(member) || member.roles.includes('finance');
 const isAnyMember = () => true;
 const doesKind = ({ roles }, { kind }) =>
   roles.includes(kind === 'quality' ? 'quality' : 'repair');
@@ -27,11 +29,11 @@ const READ_RULES = {
     return isClerk(member) || isOwn || (isListed && !namesResident);
   },
   units: (member, unit) =>
-    isClerk(member) || !(unit.ownerName || unit.ownerPhone),
-  bills: isClerk,
-  payments: isClerk,
-  paymentExceptions: isClerk,
-  visits: isClerk,
+    isCollector(member) || !(unit.ownerName || unit.ownerPhone),
+  bills: isCollector,
+  payments: isCollector,
+  paymentExceptions: isCollector,
+  visits: isCollector,
   templates: doesKind,
   checkTasks: (member, task) =>
     doesKind(member, task) || task.assigneeId === member.id,

@@ -7,13 +7,14 @@ import {
   defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { entities } from '@estatecrew/domain/registry.js';
-import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
+import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { parsePeriod } from '@estatecrew/domain/reports/periods.js';
 import {
   listDimensions,
   readRecordPage,
   readSummary,
 } from '../models/reports/index.js';
+import { assertMembership } from '../services/projects/membership.js';
 import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import { parseLimit } from './recordController.js';
 
@@ -24,6 +25,7 @@ function parseReportRequest({ services, access, params, query }) {
       `report must be one of ${Object.keys(REPORTS).join(', ')}`,
     );
   }
+  assertMembership(access.member, getReportRoles(params.report));
   if (!services.models.execute) {
     throw new DomainError(
       'reports_need_database',

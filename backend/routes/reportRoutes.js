@@ -1,3 +1,4 @@
+import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { Router } from 'express';
 import {
   listReportRecords,
@@ -6,7 +7,10 @@ import {
 import { requireMember } from '../middlewares/access.js';
 import { runDueJobs } from '../middlewares/dueJobs.js';
 
-const guards = [requireMember(['manager']), runDueJobs];
+const guards = [
+  requireMember(Object.keys(REPORTS).flatMap(getReportRoles)),
+  runDueJobs,
+];
 
 export default Router()
   .get('/reports/:report', guards, showReport)

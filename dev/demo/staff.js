@@ -47,4 +47,16 @@ export const DEMO_STAFF = {
     phone: '+12025550108',
     roles: ['security'],
   },
+  accountant: {
+    name: 'Sofia Marin',
+    email: 'finance@example.com',
+    phone: '+12025550121',
+    roles: ['finance'],
+  },
+  groundskeeper: {
+    name: 'Joseph Mensah',
+    email: 'grounds@example.com',
+    phone: '+12025550122',
+    roles: ['grounds'],
+  },
 };

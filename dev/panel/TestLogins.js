@@ -13,6 +13,8 @@ const MAIN_LOGINS = {
 };
 const ALL_LOGINS = {
   ...MAIN_LOGINS,
+  accountant: 'Finance',
+  groundskeeper: 'Grounds',
   secondTechnician: 'Technician 2',
   secondClerk: 'Clerk 2',
   secondGuard: 'Guard 2',

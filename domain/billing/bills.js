@@ -15,6 +15,7 @@ import { defineAmountField, formatNeutralMoney } from '../money/money.js';
 import {
   BILL_STATUSES,
   FEE_ROLES,
+  FINANCE_ROLES,
   formatUnitLabel,
   isBillOpen,
   definePeriodField,
@@ -141,7 +142,7 @@ export const createBill = defineCommand({
   name: 'createBill',
   path: '/bills',
   entity: 'bills',
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: billSchema,
   *run(context) {
     const { records, recordId, payload } = context;
@@ -161,7 +162,7 @@ export const editBill = defineCommand({
   method: 'patch',
   path: '/bills/:id',
   entity: 'bills',
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: billSchema.omit(['unitId']).partial(),
   *run(context) {
     const { records, target, payload } = context;
@@ -175,7 +176,7 @@ export const voidBill = defineCommand({
   name: 'voidBill',
   path: '/bills/:id/void',
   entity: 'bills',
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: reasonSchema,
   checksVersion: () => true,
   *run(context) {

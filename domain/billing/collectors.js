@@ -7,7 +7,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { findSuccessorId, getActiveMember } from '../projects/members.js';
-import { canCollect } from './rules.js';
+import { canCollect, FINANCE_ROLES } from './rules.js';
 
 export const MAX_SELECTED_COUNT = 1000;
 
@@ -23,7 +23,7 @@ export function* assertCollector(context, collectorId) {
     throw createFieldError(
       'member_cannot_collect',
       'collectorId',
-      `collectorId ${collectorId} is neither a clerk nor a manager`,
+      `collectorId ${collectorId} has none of FEE_ROLES`,
     );
   }
 }
@@ -50,7 +50,7 @@ export const assignCollector = defineCommand({
   path: '/bills/assign',
   entity: 'bills',
   resultEntity: null,
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: defineObjectField({
     collectorId: defineIdField().defined(),
     billIds: defineArrayField(

@@ -9,6 +9,7 @@ import {
   formatNeutralMoney,
   sumCents,
 } from '../money/money.js';
+import { FINANCE_ROLES } from './rules.js';
 import { defineHundredthsField } from '../units/units.js';
 
 export const MAX_RATE_CENTS_PER_M2 = 1_000_000;
@@ -55,7 +56,7 @@ export const generateBills = defineCommand({
   path: '/bills/generate',
   entity: 'bills',
   resultEntity: null,
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: billSchema.omit(['unitId']).shape({
     rateCentsPerM2: defineHundredthsField(MAX_RATE_CENTS_PER_M2),
     amountCents: defineAmountField().when('rateCentsPerM2', ([rate], schema) =>

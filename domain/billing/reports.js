@@ -1,5 +1,5 @@
 import { AMOUNT, COUNT, defineRatio } from '../reports/figures.js';
-import { getBalanceCents } from './rules.js';
+import { FINANCE_ROLES, getBalanceCents } from './rules.js';
 
 const BALANCE = { format: 'money', getCents: getBalanceCents };
 
@@ -15,6 +15,7 @@ export const ARREARS_AGES = {
 export default {
   bills: {
     entity: 'bills',
+    roles: FINANCE_ROLES,
     figures: {
       billedCents: AMOUNT,
       collectedCents: { format: 'money', getCents: bill => bill.paidCents },
@@ -24,6 +25,7 @@ export default {
   },
   arrears: {
     entity: 'bills',
+    roles: FINANCE_ROLES,
     figures: { unpaid: COUNT, arrearsCents: BALANCE },
   },
 };

@@ -3,12 +3,16 @@ import { createComparator } from '../core/query.js';
 import { hasAnyRole } from '../core/roles.js';
 
 /** The roles that read owners, bills and payments, and collect. */
-export const FEE_ROLES = ['manager', 'service'];
+export const FEE_ROLES = ['manager', 'service', 'finance'];
+/** The roles that change units, residents and bills, and import, export and report them. */
+export const FINANCE_ROLES = ['manager', 'finance'];
 export const BILL_STATUSES = ['unpaid', 'partial', 'paid', 'void'];
 export const PAYMENT_METHODS = ['cash', 'bank-transfer', 'other'];
 export const VISIT_OUTCOMES = ['not-home', 'promised', 'disputed'];
 
 export const canReadFees = member => hasAnyRole(member, FEE_ROLES);
+
+export const canManageFees = member => hasAnyRole(member, FINANCE_ROLES);
 
 export const canCollect = member =>
   member.status === 'active' && canReadFees(member);

@@ -6,11 +6,12 @@ import {
 } from '../spreadsheets/exportColumns.js';
 import { UNIT_ADDRESS } from '../units/spreadsheet.js';
 import { billImporter } from './importer.js';
-import { getBalanceCents } from './rules.js';
+import { FINANCE_ROLES, getBalanceCents } from './rules.js';
 
 export default [
   {
     entity: 'bills',
+    roles: FINANCE_ROLES,
     importer: billImporter,
     exportColumns: {
       ...UNIT_ADDRESS,

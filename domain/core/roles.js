@@ -1,4 +1,12 @@
-export const ROLES = ['manager', 'repair', 'service', 'quality', 'security'];
+export const ROLES = [
+  'manager',
+  'repair',
+  'service',
+  'quality',
+  'security',
+  'finance',
+  'grounds',
+];
 
 /** The actor of jobs and of unauthenticated routes. It has a manager's rights, and is stored as null. */
 export const SYSTEM_ACTOR = {

@@ -1,3 +1,4 @@
+import { FINANCE_ROLES } from '../billing/rules.js';
 import {
   DATE,
   defineEnumColumn,
@@ -11,6 +12,7 @@ import { UNIT_ADDRESS } from '../units/spreadsheet.js';
 export default [
   {
     entity: 'payments',
+    roles: FINANCE_ROLES,
     exportColumns: {
       receiptNo: TEXT,
       at: TIME,

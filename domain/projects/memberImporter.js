@@ -15,6 +15,9 @@ const ROLE_ALIASES = {
   service: 'Customer service clerk|Clerk|客服专员|管家|收费员',
   quality: 'Inspector|品质|质检|质检员',
   security: 'Guard|保安员|安保|秩序员',
+  finance: 'Accountant|Accounts|Bookkeeper|Cashier|Treasurer|会计|出纳',
+  grounds:
+    'Cleaner|Cleaning|Gardener|Groundskeeper|Janitor|保洁|保洁员|绿化|绿化工|园丁',
 };
 const ROLE_SEPARATOR_PATTERN = /[,;/|&+，；、兼\n]| and /;
 const PHONE_SEPARATOR_PATTERN = /[,;/，；、]/;

@@ -7,7 +7,7 @@ import payments from '../payments/reports.js';
 /**
  * The entity and the figures of each report; docs/reports.md defines them. A ratio
  * divides two other figures, and its records are those of its `denominator`.
- * `getCents(record)` is a record's share of a money figure.
+ * `getCents(record)` is a record's share of a money figure. `roles` may read the report besides managers.
  */
 export const REPORTS = {
   ...orders,
@@ -16,6 +16,8 @@ export const REPORTS = {
   ...billing,
   ...payments,
 };
+
+export const getReportRoles = reportName => REPORTS[reportName].roles ?? [];
 
 /** The name of the figure whose condition selects the records behind `figure`. */
 export const getBaseFigure = (reportName, figure) =>

@@ -3,7 +3,7 @@ import {
   NUMBER,
   TEXT,
 } from '../spreadsheets/exportColumns.js';
-import { formatUnitLabel } from '../billing/rules.js';
+import { FINANCE_ROLES, formatUnitLabel } from '../billing/rules.js';
 import { unitImporter } from './importer.js';
 
 export const UNIT = defineReference('units', formatUnitLabel);
@@ -20,6 +20,7 @@ export const UNIT_ADDRESS = Object.fromEntries(
 export default [
   {
     entity: 'units',
+    roles: FINANCE_ROLES,
     importer: unitImporter,
     exportColumns: {
       building: TEXT,

@@ -11,7 +11,11 @@ import {
 import { ROLES } from '../core/roles.js';
 import { extractDigits } from '../core/text.js';
 import { getUnitCopy } from '../billing/bills.js';
-import { canReadFees, formatUnitLabel } from '../billing/rules.js';
+import {
+  canReadFees,
+  FINANCE_ROLES,
+  formatUnitLabel,
+} from '../billing/rules.js';
 import { assertUnitIsActive, resolveArchiving } from './archiving.js';
 import {
   buildBuildingFilter,
@@ -145,7 +149,7 @@ export const createUnit = defineCommand({
   name: 'createUnit',
   path: '/units',
   entity: 'units',
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: unitSchema,
   *run(context) {
     const fields = yield* adoptBuildingSpelling(context);

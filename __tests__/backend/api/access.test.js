@@ -7,6 +7,7 @@ import { sendMemberChange } from '../../support/modules/accounts.js';
 import { connectSocket } from '../../support/operations.js';
 import {
   CLERKS,
+  COLLECTORS,
   EVERYONE,
   MANAGER,
   MEMBERS,
@@ -38,15 +39,16 @@ const listSecrets = ({
   callers,
   secondClerk,
 }) => [
-  ...['residentName', 'residentPhone', 'ownerName', 'ownerPhone'].map(name => [
-    name,
-    [secrets[name]],
-    CLERKS,
-  ]),
+  ...Object.entries({
+    residentName: CLERKS,
+    residentPhone: CLERKS,
+    ownerName: COLLECTORS,
+    ownerPhone: COLLECTORS,
+  }).map(([name, readers]) => [name, [secrets[name]], readers]),
   [
     'amount',
     [`${secrets.amountCents}`, (secrets.amountCents / 100).toFixed(2)],
-    CLERKS,
+    COLLECTORS,
   ],
   ['invite code', [project.inviteCode], MANAGER],
   ['label token', labelTokens, MANAGER],

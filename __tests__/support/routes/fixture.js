@@ -29,6 +29,8 @@ async function createCallers(server, community) {
     repair: community.technician,
     quality: community.inspector,
     security: community.guard,
+    finance: community.accountant,
+    grounds: community.groundskeeper,
     pending,
     removed,
     nobody: createTestClient({ url: server.url, projectId: project.id }),

@@ -1,10 +1,8 @@
 // The writes that only managers make.
 import { createPhone } from '../modules/accounts.js';
-import { MANAGER } from './callers.js';
+import { getSheetCallers, MANAGER } from './callers.js';
 import { createName } from './fixture.js';
 import { defineCase } from './requests.js';
-
-const REASON = { reason: 'Entered twice' };
 
 // By path: optional fields to send besides those of the fixture's body.
 const FIELD_BUILDERS = {
@@ -17,14 +15,8 @@ const FIELD_BUILDERS = {
     assigneeId: technician.id,
   }),
   '/routes': () => ({ times: ['8:00'] }),
-  '/bills': ({ secondClerk }) => ({ collectorId: secondClerk.id }),
 };
-const EDITABLE_PATHS = [
-  '/areas',
-  '/templates',
-  '/units',
-  ...Object.keys(FIELD_BUILDERS),
-];
+const EDITABLE_PATHS = ['/areas', '/templates', ...Object.keys(FIELD_BUILDERS)];
 
 const CSV_BUILDERS = {
   units: () => `building,room\nWest,${createName()}x`,
@@ -41,21 +33,16 @@ const defineManagerCase = (title, prepare, options) =>
   defineCase(title, MANAGER, prepare, options);
 
 export const MANAGER_CASES = [
-  ...[...EDITABLE_PATHS, '/members', '/site-plans', '/handovers'].map(path =>
+  ...[...EDITABLE_PATHS, '/members', '/site-plans'].map(path =>
     defineManagerCase(`POST ${path}`, async fixture => ({
       body: await buildBody(fixture, path),
     })),
   ),
   ...EDITABLE_PATHS.map(path =>
-    defineManagerCase(
-      `PATCH ${path}/:id`,
-      async fixture => ({
-        target: await fixture.create(path),
-        body: await buildBody(fixture, path),
-      }),
-      // A bill stays with its unit.
-      { ignoredIdFields: ['unitId'] },
-    ),
+    defineManagerCase(`PATCH ${path}/:id`, async fixture => ({
+      target: await fixture.create(path),
+      body: await buildBody(fixture, path),
+    })),
   ),
   defineManagerCase('POST /routes/:id/labels', async ({ create }) => {
     const target = await create('/routes');
@@ -71,54 +58,15 @@ export const MANAGER_CASES = [
   defineManagerCase('POST /site-plans/:id/remove', async ({ create }) => ({
     target: await create('/site-plans'),
   })),
-  defineManagerCase('POST /bills/:id/void', async ({ create }) => ({
-    target: await create('/bills'),
-    body: REASON,
-  })),
-  defineManagerCase(
-    'POST /bills/generate',
-    async ({ create, secondClerk }) => ({
-      body: {
-        buildings: [
-          (await create('/units', { building: createName() })).building,
-        ],
-        period: '2027-03',
-        item: 'Fee',
-        rateCentsPerM2: 250,
-        collectorId: secondClerk.id,
-      },
-    }),
-  ),
-  defineManagerCase(
-    'POST /bills/assign',
-    async ({ create, clerk }) => ({
-      body: { billIds: [(await create('/bills')).id], collectorId: clerk.id },
-    }),
-    { ignoredIdFields: ['billIds'] },
-  ),
-  defineManagerCase(
-    'POST /payments/:id/reverse',
-    async ({ createPayment }) => ({
-      target: await createPayment(),
-      body: REASON,
-    }),
-  ),
-  defineManagerCase(
-    'POST /payment-exceptions/:id/apply',
-    async ({ create, createException }) => ({
-      target: await createException(),
-      body: { billId: (await create('/bills')).id },
-    }),
-  ),
-  defineManagerCase(
-    'POST /payment-exceptions/:id/refund',
-    async ({ createException }) => ({ target: await createException() }),
-  ),
   ...Object.entries(CSV_BUILDERS).flatMap(([entity, buildCsv]) =>
     ['', '/preview'].map(suffix =>
-      defineManagerCase(`POST /imports/${entity}${suffix}`, async fixture => ({
-        file: await buildCsv(fixture),
-      })),
+      defineCase(
+        `POST /imports/${entity}${suffix}`,
+        getSheetCallers(entity),
+        async fixture => ({
+          file: await buildCsv(fixture),
+        }),
+      ),
     ),
   ),
 ];

@@ -139,7 +139,7 @@ export const ORDER_CASES = [
     }),
   ),
   ...Object.entries({
-    note: MEMBERS,
+    note: [...CLERKS, 'repair', 'quality', 'security'],
     supervise: MANAGER,
     cancel: [...CLERKS, 'security'],
   }).map(([kind, allowedCallers]) =>

@@ -13,6 +13,8 @@ const ROLE_TONES = {
   service: 'green',
   quality: 'amber',
   security: 'cyan',
+  finance: 'violet',
+  grounds: 'green',
 };
 
 /** A member who has given no name yet goes by their contact detail. */

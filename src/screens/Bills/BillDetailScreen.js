@@ -1,6 +1,6 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
 import { voidBill } from '@estatecrew/domain/billing/bills.js';
 import {
+  canManageFees,
   formatUnitLabel,
   getBalanceCents,
   isBillOpen,
@@ -37,7 +37,7 @@ function BillDetail({ bill }) {
   const project = useProject();
   const unit = useRecord('units', bill.unitId);
   const getMemberName = useMemberName();
-  const canManage = isManager(useMember()) && isBillOpen(bill);
+  const canManage = canManageFees(useMember()) && isBillOpen(bill);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const isUnpaid = bill.status === 'unpaid';

@@ -1,4 +1,4 @@
-import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
 
 export default {
@@ -7,19 +7,19 @@ export default {
       name: 'Bills',
       path: 'bills',
       page: { group: 'fees', position: 20 },
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./BillsScreen.js'),
     },
     {
       name: 'BillForm',
       path: 'bills/edit',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./BillFormScreen.js'),
     },
     {
       name: 'GenerateBills',
       path: 'bills/generate',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./GenerateBillsScreen.js'),
     },
     {
@@ -35,7 +35,7 @@ export default {
       entity: 'bills',
       listScreen: 'Bills',
       icon: 'receipt',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       position: 20,
     },
   ],
@@ -47,7 +47,7 @@ export default {
       tone: 'blue',
       section: 'admin',
       position: 150,
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
     },
   ],
   openWork: [

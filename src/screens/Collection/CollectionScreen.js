@@ -1,4 +1,4 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
+import { canManageFees } from '@estatecrew/domain/billing/rules.js';
 import {
   listCollectionTasks,
   selectTasks,
@@ -39,7 +39,7 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
     [units, bills, visits],
   );
   const [defaultTab] = useState(() =>
-    isManager(member) ||
+    canManageFees(member) ||
     selectTasks(allTasks, member, { scope: 'mine' }).length === 0
       ? 'all'
       : 'mine',

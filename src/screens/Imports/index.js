@@ -1,3 +1,5 @@
+import { FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+
 const MANAGERS = ['manager'];
 
 export default {
@@ -6,7 +8,7 @@ export default {
       name: 'Import',
       path: 'import',
       page: { group: 'settings', position: 40 },
-      roles: MANAGERS,
+      roles: FINANCE_ROLES,
       load: () => import('./ImportScreen.js'),
     },
     {
@@ -24,6 +26,7 @@ export default {
       icon: 'cloud-upload',
       tone: 'violet',
       position: 180,
+      roles: FINANCE_ROLES,
     },
     {
       screen: 'AuditLog',
@@ -32,5 +35,5 @@ export default {
       tone: 'amber',
       position: 190,
     },
-  ].map(tile => ({ ...tile, section: 'admin', roles: MANAGERS })),
+  ].map(tile => ({ section: 'admin', roles: MANAGERS, ...tile })),
 };

@@ -1,3 +1,4 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText.js';
@@ -7,13 +8,13 @@ import Note from '../../components/ui/Note.js';
 import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
-import { useProject } from '../../store/context.js';
+import { useMember, useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import PeriodPicker from './components/PeriodPicker.js';
 import PrintSheet from './components/PrintSheet.js';
 import ReportSection from './components/ReportSection.js';
 import { formatPeriod } from './utils/reportText.js';
-import { listReportNames, SECTION_NAMES } from './utils/sections.js';
+import { listReportNames, listSectionNames } from './utils/sections.js';
 import { usePeriod } from './hooks/usePeriod.js';
 import { useReports } from './hooks/useReports.js';
 
@@ -21,9 +22,11 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const [isPrinting, setIsPrinting] = useState(false);
-  const section = SECTION_NAMES.includes(params.section)
+  const member = useMember();
+  const sectionNames = listSectionNames(member);
+  const section = sectionNames.includes(params.section)
     ? params.section
-    : SECTION_NAMES[0];
+    : sectionNames[0];
   const period = usePeriod(params);
   const reportNames = listReportNames(section);
   const { reports, error, reload } = useReports(reportNames, period);
@@ -36,7 +39,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       title={t('screens.Reports')}
       subtitle={formatPeriod(period)}
       actions={[
-        {
+        isManager(member) && {
           icon: 'print-outline',
           label: t('reports.print.action'),
           onPress: () => setIsPrinting(true),
@@ -44,7 +47,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       ]}
     >
       <SegmentedTabs
-        options={SECTION_NAMES.map(value => ({
+        options={sectionNames.map(value => ({
           value,
           label: t(`reports.sections.${value}`),
         }))}

@@ -1,16 +1,18 @@
+import { FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+
 export default {
   screens: [
     {
       name: 'Reports',
       path: 'reports',
       page: { group: 'reports', position: 10 },
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./ReportsScreen.js'),
     },
     {
       name: 'ReportRecords',
       path: 'reports/:report/:figure',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./ReportRecordsScreen.js'),
     },
   ],
@@ -22,7 +24,7 @@ export default {
       tone: 'blue',
       section: 'admin',
       position: 170,
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
     },
   ],
 };

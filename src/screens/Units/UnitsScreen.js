@@ -1,6 +1,8 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
 import { listCollectionTasks } from '@estatecrew/domain/payments/collectionTasks.js';
-import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import {
+  canManageFees,
+  formatUnitLabel,
+} from '@estatecrew/domain/billing/rules.js';
 import { units as unitEntity } from '@estatecrew/domain/units/units.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +49,7 @@ export default function UnitsScreen() {
       title={t('screens.Units')}
       subtitle={t('fees.units.count', { count: units.length })}
       addAction={
-        isManager(member) && {
+        canManageFees(member) && {
           label: t('commands.createUnit'),
           onPress: () => openScreen('UnitForm'),
         }

@@ -1,4 +1,4 @@
-import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
 
 export default {
   screens: [
@@ -12,7 +12,7 @@ export default {
     {
       name: 'UnitForm',
       path: 'units/edit',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       load: () => import('./UnitFormScreen.js'),
     },
     {
@@ -28,7 +28,7 @@ export default {
       entity: 'units',
       listScreen: 'Units',
       icon: 'business',
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
       position: 10,
     },
   ],
@@ -40,7 +40,7 @@ export default {
       tone: 'cyan',
       section: 'admin',
       position: 140,
-      roles: ['manager'],
+      roles: FINANCE_ROLES,
     },
   ],
   orderFields: [

@@ -1,5 +1,4 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
-import { isBillOpen } from '@estatecrew/domain/billing/rules.js';
+import { canManageFees, isBillOpen } from '@estatecrew/domain/billing/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,7 @@ function summarizeBills(bills, member, period) {
   const totals = { billedCents: 0, paidCents: 0 };
   for (const bill of bills.values()) {
     if (isBillOpen(bill)) {
-      if (isManager(member) || bill.collectorId === member.id) {
+      if (canManageFees(member) || bill.collectorId === member.id) {
         ownUnitIds.add(bill.unitId);
       } else if (!bill.collectorId) {
         unassignedUnitIds.add(bill.unitId);

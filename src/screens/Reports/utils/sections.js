@@ -1,3 +1,5 @@
+import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
+import { getReportRoles } from '@estatecrew/domain/reports/catalog.js';
 import checks from '../sections/checks.js';
 import fees from '../sections/fees.js';
 import orders from '../sections/orders.js';
@@ -15,6 +17,14 @@ export const SECTION_NAMES = Object.keys(SECTIONS);
 export const listReportNames = sectionName => [
   ...new Set(SECTIONS[sectionName].counters.map(({ report }) => report)),
 ];
+
+/** The names of the sections whose reports `member` may read. */
+export const listSectionNames = member =>
+  SECTION_NAMES.filter(sectionName =>
+    listReportNames(sectionName).every(name =>
+      hasAnyRole(member, getReportRoles(name)),
+    ),
+  );
 
 /** Whether no record lies behind any figure of the section. */
 export const isSectionEmpty = (sectionName, reports) =>

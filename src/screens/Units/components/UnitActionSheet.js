@@ -1,5 +1,7 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
-import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import {
+  canManageFees,
+  formatUnitLabel,
+} from '@estatecrew/domain/billing/rules.js';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../../components/sheets/ActionSheet.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
@@ -10,7 +12,7 @@ import { usePrintNotices } from '../hooks/usePrintNotices.js';
 
 export default function UnitActionSheet({ unit, onArchive, onClose }) {
   const { t } = useTranslation();
-  const canEdit = isManager(useMember());
+  const canEdit = canManageFees(useMember());
   const bills = useOpenBills(unit.id);
   const printNotices = usePrintNotices();
   const printNotice = useAction(() => printNotices([unit]));

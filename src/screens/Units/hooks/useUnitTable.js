@@ -1,5 +1,7 @@
-import { isManager } from '@estatecrew/domain/core/roles.js';
-import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import {
+  canManageFees,
+  formatUnitLabel,
+} from '@estatecrew/domain/billing/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openRecord } from '../../../utils/navigate.js';
@@ -78,7 +80,7 @@ export function useUnitTable(balances) {
         requirement: t('desk.units.noticeRequirement'),
         run: usePrintNotices(),
       },
-      isManager(useMember()) && createAssignAction('unitIds'),
+      canManageFees(useMember()) && createAssignAction('unitIds'),
     ],
   };
 }
