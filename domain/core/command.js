@@ -16,8 +16,18 @@ import { defineObjectField } from './fields.js';
  *   record that it returns. It rethrows `error` to keep the rejection.
  * - `getSubstituteId(recordId, userId)`: the record that the server may give the
  *   user in place of the target. Once the app has it, the command runs on it.
- * - `toNote(payload)`: the payload that keeps the user's text and photos as a
- *   note when a conflict has made the action impossible.
+ *
+ * The app's queue also reads:
+ *
+ * - `dropLink(payload, record)`: the payload without its link to `record`, or null if it needs
+ *   that link. It is called when the user's own creation of `record` has failed, which would
+ *   otherwise hold the command, or when the server does not know it. `record` may have only `id`.
+ * - `overtakesRetries`: whether it is sent while commands on a record that it names are retried.
+ * - `isSatisfied(payload, target, actor)`: whether `target` is already in the state that the
+ *   command would give it. Reapply then skips the command.
+ * - `toNote(payload, { target, describeFields })`: the payload, or payloads, that keep the user's
+ *   text and photos as a note when the action is no longer possible, or null.
+ *   `noteCommandName` names the note's command, by default this one.
  */
 export const defineCommand = definition => ({
   method: 'post',

@@ -81,6 +81,10 @@ export function createApiClient({
         { retryAfterMs },
       );
     }
+    // A reverse proxy rejects a body over its size limit with its own page, and always will.
+    if (status === 413) {
+      throw new DomainError('too_large', 'status 413 with a foreign body');
+    }
     // A captive portal's Retry-After is capped, since it does not apply to the API.
     throw Object.assign(
       createOfflineError(`status ${status} with a foreign body`),

@@ -29,6 +29,8 @@ function completeRecords(item) {
  * - `seenRecord`: the target as the user saw it;
  * - `clockReading`: see serverClock.js;
  * - `created`, `changedIds`, `referencedIds`: the records that order it among others;
+ * - `linkedRecords`: copies of the unsent records that it names, for its command's `dropLink`;
+ * - `hasRejectedTarget`: whether it is sent although the creation of its target failed;
  * - `changesStatus`: whether it changes the target's `status`;
  * - `predecessorId`: the unacknowledged item whose effect on the target it builds on;
  * - `status`: `pending`; `acknowledged` with `result`, until a sync delivers its

@@ -1,35 +1,35 @@
+import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { parseInput } from '@estatecrew/domain/core/fields.js';
-import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { createLocalId } from '../../utils/localIds.js';
+import { replayItems, runNewItem, tryLocally } from '../sync/localView.js';
 import {
-  replayItems,
-  runLocally,
-  runNewItem,
-  tryLocally,
-} from '../sync/localView.js';
-import { getChain, hasFailed, listUnsentItems } from './queueOrder.js';
+  collectIds,
+  listLinkedRecords,
+  releaseLinkedItems,
+} from './queueLinks.js';
+import { listUnsentItems } from './queueOrder.js';
 import { getJournalEntries } from './restoreJournal.js';
 
 // Functions that plan an edit of the queue. `scope` is `{ identity, clock, serverRecords,
 // records }`, where `records` are the server's with the queue replayed.
 
-function collectIds(value) {
-  if (value !== null && typeof value === 'object') {
-    return Object.values(value).flatMap(collectIds);
-  }
-  return isUuid(value) ? [value] : [];
-}
-
 /** The latest version of the item's target that a sync or a response has brought. */
-const getServerVersion = (items, { serverRecords }, { entity, recordId }) =>
+export const getServerVersion = (
+  items,
+  { serverRecords },
+  { entity, recordId },
+) =>
   Math.max(
     serverRecords[entity].get(recordId)?.version ?? 1,
     ...items
       .filter(({ result }) => result?.id === recordId)
       .map(({ result }) => result.version ?? 1),
   );
+
+export const getNextPosition = items =>
+  Math.max(Date.now(), (items[items.length - 1]?.position ?? 0) + 1);
 
 function numberDrafts(items, changes) {
   const lastNumbers = {};
@@ -46,18 +46,24 @@ function numberDrafts(items, changes) {
     });
 }
 
+const listNewestFirst = (items, recordId) =>
+  listUnsentItems(items)
+    .filter(item => item.recordId === recordId)
+    .reverse();
+
+/** The last unsent item that sets the version of the record `recordId`. */
+export const findVersionedItem = (items, recordId) =>
+  listNewestFirst(items, recordId).find(
+    ({ op, version }) => version !== undefined || !commands[op].hasTarget,
+  );
+
 /**
  * A versioned item builds on the last unsent one that sets its target's version.
  * An append builds on the last change of status before which it would be rejected.
  */
 function findPredecessor(items, scope, item, isVersioned) {
-  const candidates = listUnsentItems(items)
-    .filter(({ recordId }) => recordId === item.recordId)
-    .reverse();
   if (isVersioned) {
-    return candidates.find(
-      ({ op, version }) => version !== undefined || !commands[op].hasTarget,
-    );
+    return findVersionedItem(items, item.recordId);
   }
   const isRejectedBefore = ({ seenRecord }) =>
     !tryLocally(
@@ -74,7 +80,23 @@ function findPredecessor(items, scope, item, isVersioned) {
   // The server keeps a command with `rejection` whatever happened before it.
   return commands[item.op].rejection
     ? undefined
-    : candidates.find(other => other.changesStatus && isRejectedBefore(other));
+    : listNewestFirst(items, item.recordId).find(
+        other => other.changesStatus && isRejectedBefore(other),
+      );
+}
+
+/** Throws `version_conflict` with `conflict` if `target` is newer than the version that the user saw or reviewed. */
+function assertSeenVersion(item, target, { version, reviewedVersion }) {
+  const seenVersion = reviewedVersion ?? version ?? item.seenRecord.version;
+  if (seenVersion < target.version) {
+    throw Object.assign(
+      new DomainError(
+        'version_conflict',
+        `version ${seenVersion} is stale; the cached version is ${target.version}`,
+      ),
+      { conflict: { item, version: target.version } },
+    );
+  }
 }
 
 /** Validates and runs a new command. Returns its item and its result. */
@@ -88,10 +110,7 @@ function buildItem(items, scope, { command, ...options }) {
   const item = {
     localId,
     actionId,
-    position: Math.max(
-      Date.now(),
-      (items[items.length - 1]?.position ?? 0) + 1,
-    ),
+    position: getNextPosition(items),
     op: command.name,
     entity: command.entity,
     recordId,
@@ -102,8 +121,14 @@ function buildItem(items, scope, { command, ...options }) {
     status: 'pending',
     attempts: 0,
   };
-  const { result, changes } = runNewItem(scope.records, scope.identity, item);
   const isVersioned = command.checksVersion(item.payload);
+  if (isVersioned && target) {
+    assertSeenVersion(item, target, options);
+  }
+  if (options.reviewedVersion) {
+    item.seenRecord = target;
+  }
+  const { result, changes } = runNewItem(scope.records, scope.identity, item);
   item.predecessorId = findPredecessor(
     items,
     scope,
@@ -114,13 +139,16 @@ function buildItem(items, scope, { command, ...options }) {
     // The predecessor's response raises this version.
     item.version = item.predecessorId
       ? getServerVersion(items, scope, item)
-      : (options.version ?? item.seenRecord.version);
+      : (options.reviewedVersion ?? options.version ?? item.seenRecord.version);
   }
   item.created = numberDrafts(items, changes);
   item.changedIds = [
     ...new Set([recordId, ...changes.map(({ record }) => record.id)]),
   ];
   item.referencedIds = collectIds(item.payload);
+  if (command.dropLink) {
+    item.linkedRecords = listLinkedRecords(items, scope.records, item);
+  }
   item.changesStatus = changes.some(
     ({ record, previous }) =>
       record.id === recordId && record.status !== previous?.status,
@@ -148,7 +176,7 @@ export function planDispatch(items, scope, requests) {
   );
   // `project` outlives the cache, so that a removed member can see the list of unsent items.
   return {
-    add,
+    add: releaseLinkedItems([...items, ...add]).slice(items.length),
     results,
     relatedValues: { project: { id, name, timeZone, currency } },
   };
@@ -208,50 +236,3 @@ export const planTimeCorrection = (items, clock) => ({
         };
   }),
 });
-
-function editPayload(scope, item, editedPayload) {
-  const payload = parseInput(commands[item.op].schema, editedPayload);
-  const edited = { ...item, payload, referencedIds: collectIds(payload) };
-  runLocally(scope.records, scope.identity, edited);
-  return edited;
-}
-
-/** Queues a failed item's chain again on the record's current version, with its original times. */
-export const planResend = (items, scope, localId, editedPayload) => ({
-  save: getChain(items, localId).map(item => ({
-    ...(editedPayload && item.localId === localId
-      ? editPayload(scope, item, editedPayload)
-      : item),
-    version: item.version && getServerVersion(items, scope, item),
-    status: 'pending',
-    error: undefined,
-  })),
-});
-
-/** Turns a failed item's chain into notes. Items without text or photos have nothing to keep. */
-export function planNotes(items, localId) {
-  return {
-    save: getChain(items, localId).map(item => {
-      const payload = commands[item.op].toNote?.(item.payload);
-      if (payload) {
-        return {
-          ...item,
-          payload,
-          version: undefined,
-          predecessorId: undefined,
-          changesStatus: false,
-          status: 'pending',
-          error: undefined,
-        };
-      }
-      // `discarded` items are deleted after the next sync; one write keeps this edit atomic.
-      return commands[item.op].toNote
-        ? { ...item, status: 'discarded' }
-        : {
-            ...item,
-            error: item.error ?? { code: 'version_conflict' },
-            status: hasFailed(item) ? item.status : 'conflict',
-          };
-    }),
-  };
-}

@@ -1,3 +1,5 @@
+import { commands } from '@estatecrew/domain/registry.js';
+
 export const hasFailed = ({ status }) =>
   status === 'conflict' || status === 'refused';
 
@@ -12,7 +14,11 @@ export function findHeldItems(items) {
   for (const item of items.some(hasFailed) ? items : []) {
     const cause =
       (item.status === 'pending' || hasFailed(item)) &&
-      [item.predecessorId, item.recordId, ...item.referencedIds]
+      [
+        item.predecessorId,
+        !item.hasRejectedTarget && item.recordId,
+        ...item.referencedIds,
+      ]
         .map(id => causesByDependency.get(id))
         .find(Boolean);
     if (cause) {
@@ -45,18 +51,31 @@ export function listUnsentItems(items) {
   );
 }
 
-/** The unsent items that follow no other unsent item. */
-export function listSendableItems(items) {
+/**
+ * The unsent items that follow no other unsent item. A command with `overtakesRetries` passes
+ * the items of a record that it names if one of them `isRetried`, unless one creates that record.
+ */
+export function listSendableItems(items, isRetried) {
   const changedIds = new Set();
   const referencedIds = new Set();
+  const createdIds = new Set();
+  const retriedIds = new Set();
   return listUnsentItems(items).filter(item => {
+    const canOvertake = id =>
+      commands[item.op].overtakesRetries &&
+      retriedIds.has(id) &&
+      !createdIds.has(id);
     const isFirst =
       !referencedIds.has(item.recordId) &&
-      ![...item.changedIds, ...item.referencedIds].some(id =>
-        changedIds.has(id),
+      ![...item.changedIds, ...item.referencedIds].some(
+        id => changedIds.has(id) && !canOvertake(id),
       );
     item.changedIds.forEach(id => changedIds.add(id));
     item.referencedIds.forEach(id => referencedIds.add(id));
+    item.created.forEach(({ id }) => createdIds.add(id));
+    if (isRetried(item)) {
+      item.changedIds.forEach(id => retriedIds.add(id));
+    }
     return isFirst;
   });
 }

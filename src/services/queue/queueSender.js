@@ -6,6 +6,7 @@ import {
   planAcknowledgement,
   planTimeCorrection,
 } from './queueItems.js';
+import { dropUnknownLink, planLinkRemoval } from './queueLinks.js';
 import { listSendableItems, listUnsentItems } from './queueOrder.js';
 import { createRetryGate } from './retryGate.js';
 
@@ -34,6 +35,8 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
   // `{ count, uploadedKeys }` by the `localId` of each item that is being retried.
   const attempts = new Map();
   const countAttempts = ({ localId }) => attempts.get(localId)?.count ?? 0;
+  const retriedIds = new Set();
+  const isRetried = ({ localId }) => retriedIds.has(localId);
   const timeCheckedIds = new Set();
   const isTimeChecked = ({ localId, clockReading }) =>
     !clockReading || timeCheckedIds.has(localId);
@@ -86,7 +89,10 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       error => {
         const status =
           toRejection(error).status === 409 ? 'conflict' : 'refused';
-        return () => ({ save: [{ ...item, status, error: error.toJSON() }] });
+        const failed = { ...item, status, error: error.toJSON() };
+        return items => ({
+          save: [dropUnknownLink(items, item, error) ?? failed],
+        });
       },
     );
   }
@@ -121,6 +127,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
         unsavedResponses.push({ localId: item.localId, plan });
         isInterrupted = false;
       } catch (error) {
+        retriedIds.add(item.localId);
         outcome.errors.push(error);
         isInterrupted ||= INTERRUPTING_CODES.includes(error.code);
       }
@@ -128,7 +135,9 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
 
     function startRequests() {
       const sendable =
-        isInterrupted || isClosed() ? [] : listSendableItems(queue.getItems());
+        isInterrupted || isClosed()
+          ? []
+          : listSendableItems(queue.getItems(), isRetried);
       // After the oldest, those with the fewest attempts are sent first, so that items that keep timing out cannot starve the rest.
       const getRank = item => (item === sendable[0] ? 0 : countAttempts(item));
       const untried = sendable
@@ -148,7 +157,10 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
         await queue.edit(items =>
           isClosed()
             ? {}
-            : mergeEdits(responses.map(({ plan }) => plan(items))),
+            : planLinkRemoval(
+                items,
+                mergeEdits(responses.map(({ plan }) => plan(items))),
+              ),
         );
       } catch (error) {
         outcome.errors.push(error);
@@ -157,6 +169,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       outcome.responseCount += responses.length;
       for (const { localId } of responses) {
         triedIds.delete(localId);
+        retriedIds.delete(localId);
         attempts.delete(localId);
       }
     }
@@ -175,6 +188,10 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
       }
     }
 
+    // A queue in storage format 1 may hold items behind links that can be dropped.
+    if (planLinkRemoval(queue.getItems()).save.length > 0) {
+      await queue.edit(planLinkRemoval);
+    }
     await correctTimes();
     startRequests();
     while (requests.size > 0 || responseWrite) {

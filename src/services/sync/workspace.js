@@ -7,8 +7,9 @@ import { createDrafts } from '../storage/drafts.js';
 import { createHistoryRecords } from './historyRecords.js';
 import { listenForSignals } from '../api/liveSignals.js';
 import { createLocalId } from '../../utils/localIds.js';
-import { replayItems, tryLocally } from './localView.js';
-import { planDispatch, planNotes, planResend } from '../queue/queueItems.js';
+import { replayItems } from './localView.js';
+import { planDispatch } from '../queue/queueItems.js';
+import { canReapply, planNotes, planResend } from '../queue/queueRemedies.js';
 import { findHeldItems, getChain } from '../queue/queueOrder.js';
 import { createRecordCache } from '../storage/recordCache.js';
 import { createSyncEngine } from './syncEngine.js';
@@ -131,15 +132,15 @@ export function createWorkspace({
     },
   });
 
+  const getScope = () => ({
+    identity,
+    records,
+    serverRecords: getServerRecords(),
+    clock,
+  });
+
   async function editQueue(plan) {
-    latestUserEdit = queue.edit(items =>
-      plan(items, {
-        identity,
-        records,
-        serverRecords: getServerRecords(),
-        clock,
-      }),
-    );
+    latestUserEdit = queue.edit(items => plan(items, getScope()));
     const edit = await latestUserEdit;
     engine.requestPush();
     return edit;
@@ -200,8 +201,10 @@ export function createWorkspace({
     /**
      * Validates `command`, stores it in the queue and shows its effect; it never
      * waits for the network. Resolves to its result, or rejects with its rejection.
-     * `options`: `{ recordId, payload, version, seenFields, actionId, localId, occurredAt }`.
+     * `options`: `{ recordId, payload, version, seenFields, reviewedVersion, actionId, localId, occurredAt }`.
      * `seenFields` holds the target's values at `version`, which a conflict is compared with.
+     * If the cache holds a later version than `version` and `reviewedVersion`, it rejects
+     * with `version_conflict` and queues nothing.
      */
     dispatch: async (command, options = {}) =>
       (await dispatchAll([{ command, ...options }]))[0],
@@ -232,11 +235,14 @@ export function createWorkspace({
       return data;
     },
 
-    /** Whether the failed `item` would be allowed on the record as it is now. */
-    canReapply: item => tryLocally(records, identity, item) !== null,
+    canReapply: ({ localId }) =>
+      canReapply(queue.getItems(), { identity, records }, localId),
     resend: (localId, payload) =>
       editQueue((items, scope) => planResend(items, scope, localId, payload)),
-    postAsNote: localId => editQueue(items => planNotes(items, localId)),
+    postAsNote: (localId, describeFields) =>
+      editQueue((items, scope) =>
+        planNotes(items, scope, localId, describeFields),
+      ),
 
     /** Deletes a failed item with its chain, or an escalated item. */
     async discard(localId) {
