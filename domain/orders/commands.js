@@ -1,6 +1,8 @@
 import { defineCommand } from '../core/command.js';
+import { canRead } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
 import {
+  defineBooleanField,
   defineEnumField,
   defineIdField,
   defineObjectField,
@@ -8,18 +10,12 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { takeDailySerial } from '../core/sequences.js';
-import { findMemberIds } from '../projects/members.js';
-import { getDeadlineFields, remindOfOrder } from './deadlines.js';
-import { applyOrderEvent, createEvent, insertEvent } from './events.js';
-import {
-  canChangePriority,
-  canEditOrder,
-  EVENT_RULES,
-  getDeadlineState,
-  isOrderOpen,
-  ORDER_TYPES,
-  PRIORITIES,
-} from './rules.js';
+import { getDeadlineFields } from './deadlines.js';
+import { applyOrderEdit, remindOfUrgency } from './edits.js';
+import { orders } from './entity.js';
+import { applyOrderEvent, createEvent } from './events.js';
+import { dropLink, unlinkedField, unlinkOrder } from './links.js';
+import { canAddEvent, EVENT_RULES, ORDER_TYPES, PRIORITIES } from './rules.js';
 import { getPhoneDigits } from './search.js';
 
 const detailsSchema = defineObjectField({
@@ -59,6 +55,25 @@ const INITIAL_FIELDS = {
   remindedState: null,
 };
 
+/** A new order stays New if its assignee has left, or the actor has lost the role that assigns it. */
+function* assignNewOrder(context, order, assigneeId) {
+  const { records, actor } = context;
+  const event = { kind: 'assign', assigneeId };
+  const assignee = yield* records.getReferenced(
+    'members',
+    assigneeId,
+    'assigneeId',
+  );
+  const roles = [...actor.roles, ...Object.keys(actor.formerRoles)];
+  const wasPossible =
+    assignee.joinedAt && canAddEvent(order, { ...actor, roles }, event);
+  const isPossible =
+    assignee.status === 'active' && canAddEvent(order, actor, event);
+  return wasPossible && !isPossible
+    ? unlinkOrder(context, order, 'assigneeId', assignee)
+    : yield* applyOrderEvent(context, order, event);
+}
+
 /** Creates the order `id` from a `createOrder` payload. Other modules raise orders through it. */
 export function* insertOrder(
   context,
@@ -83,17 +98,13 @@ export function* insertOrder(
     photoKeys: event.photoKeys,
     events: [event],
   });
-  if (assigneeId) {
-    return yield* applyOrderEvent(context, order, {
-      kind: 'assign',
-      assigneeId,
-    });
+  const assigned = assigneeId
+    ? yield* assignNewOrder(context, order, assigneeId)
+    : order;
+  if (!assigned.assigneeId && assigned.priority === 'urgent') {
+    yield* remindOfUrgency(context, assigned);
   }
-  if (order.priority === 'urgent') {
-    const dispatcherIds = yield* findMemberIds(context, ['manager', 'service']);
-    remindOfOrder(context, dispatcherIds, 'urgent', order);
-  }
-  return order;
+  return assigned;
 }
 
 export const createOrder = defineCommand({
@@ -107,28 +118,11 @@ export const createOrder = defineCommand({
     sourceItemId: defineIdField(),
     sourceRunId: defineIdField(),
     sourceCheckpointId: defineIdField(),
+    unlinked: unlinkedField,
   }),
+  dropLink,
   run: context => insertOrder(context, context.recordId, context.payload),
 });
-
-function getPriorityFields(context, order, priority) {
-  if (!canChangePriority(context.actor)) {
-    throw new DomainError(
-      'forbidden',
-      `roles [${context.actor.roles}] may not change priority`,
-    );
-  }
-  const deadline = getDeadlineFields(order.createdAt, priority);
-  const state = getDeadlineState({ ...order, ...deadline }, context.at);
-  return {
-    ...deadline,
-    remindedState: state === order.remindedState ? state : null,
-    events: insertEvent(
-      order,
-      createEvent(context, order.id, { kind: 'priority', priority }),
-    ),
-  };
-}
 
 export const editOrder = defineCommand({
   name: 'editOrder',
@@ -136,35 +130,24 @@ export const editOrder = defineCommand({
   path: '/orders/:id',
   entity: 'orders',
   schema: detailsSchema.partial(),
-  *run(context) {
-    const { records, target, payload, actor } = context;
-    if (!isOrderOpen(target)) {
-      throw new DomainError(
-        'invalid_transition',
-        `an order in status ${target.status} cannot be edited`,
-      );
-    }
-    if (!canEditOrder(target, actor)) {
-      throw new DomainError(
-        'forbidden',
-        `member ${actor.id} may not edit order ${target.id}`,
-      );
-    }
-    if (payload.areaId) {
-      yield* records.getReferenced('areas', payload.areaId, 'areaId');
-    }
-    const changesPriority =
-      payload.priority && payload.priority !== target.priority;
-    return records.revise('orders', target, {
-      ...payload,
-      residentPhoneDigits: getPhoneDigits(
-        { ...target, ...payload }.residentPhone,
-      ),
-      ...(changesPriority &&
-        getPriorityFields(context, target, payload.priority)),
-    });
-  },
+  run: context => applyOrderEdit(context, context.target, context.payload),
 });
+
+/** A note is also accepted from a member who could read the order under an earlier type. */
+function assertVisibility({ target, actor, payload }) {
+  const types = [
+    target.type,
+    ...(payload.kind === 'note'
+      ? target.events.flatMap(({ previousType }) => previousType ?? [])
+      : []),
+  ];
+  if (!types.some(type => canRead(orders, { ...target, type }, actor))) {
+    throw new DomainError(
+      'not_found',
+      `orders has no visible record ${target.id}`,
+    );
+  }
+}
 
 export const addOrderEvent = defineCommand({
   name: 'addOrderEvent',
@@ -175,9 +158,17 @@ export const addOrderEvent = defineCommand({
     assigneeId: defineIdField(),
     text: defineTextField(1000),
     photoKeys: definePhotoKeysField(),
+    // Marks a note that holds a completion which could not be applied.
+    isFinishedWork: defineBooleanField(),
   }),
   checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
-  toNote: ({ text, photoKeys }) =>
-    text || photoKeys?.length ? { kind: 'note', text, photoKeys } : null,
-  run: context => applyOrderEvent(context, context.target, context.payload),
+  checksVisibility: false,
+  toNote: ({ kind, text, photoKeys, isFinishedWork = kind === 'complete' }) =>
+    text || photoKeys?.length
+      ? { kind: 'note', text, photoKeys, isFinishedWork }
+      : null,
+  run(context) {
+    assertVisibility(context);
+    return applyOrderEvent(context, context.target, context.payload);
+  },
 });

@@ -1,12 +1,14 @@
 import { collectPhotoKeys } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import {
+  defineDateField,
   defineEnumField,
   defineIdField,
   defineInstantField,
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
+import { getDayEnd, getDayStart } from '../core/time.js';
 import {
   buildNearDueFilter,
   buildOverdueFilter,
@@ -41,6 +43,7 @@ export const orders = defineEntity({
     ...order.holderIds,
   ],
   largeFields: ['events'],
+  defaults: { unlinked: [] },
   canReadAllFields: canReadAllResidents,
   redact: (order, member, { creatorId, assigneeId }) =>
     creatorId === member.id || assigneeId === member.id
@@ -68,15 +71,21 @@ export const orders = defineEntity({
     sourceTaskId: defineIdField(),
     sourceRunId: defineIdField(),
     createdBefore: defineInstantField(),
+    from: defineDateField(),
+    to: defineDateField(),
     search: defineTextField(100),
   }),
   buildListQuery(
-    { statusGroup, search, createdBefore, ...fields },
-    { member, now },
+    { statusGroup, search, createdBefore, from, to, ...fields },
+    { member, project, now },
   ) {
+    const endTimes = [createdBefore, to && getDayEnd(to, project.timeZone)];
     const filter = {
       ...fields,
-      createdAt: { lt: createdBefore },
+      createdAt: {
+        gte: from ? getDayStart(from, project.timeZone) : undefined,
+        lt: endTimes.filter(Boolean).sort()[0],
+      },
       or: search ? buildSearchFilters(search, member) : undefined,
     };
     const searchTerms = search ? listSearchTerms(search) : undefined;

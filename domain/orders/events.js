@@ -1,7 +1,7 @@
 import { createFieldError, DomainError } from '../core/errors.js';
 import { getLatest } from '../core/time.js';
 import { findMemberIds, getActiveMember } from '../projects/members.js';
-import { remindOfOrder } from './deadlines.js';
+import { remindOfOrder } from './reminders.js';
 import { EVENT_RULES } from './rules.js';
 
 export const MAX_NOTE_COUNT = 1000;
@@ -22,7 +22,7 @@ export const createEvent = (
 });
 
 /** Returns the order's events, oldest first, with `event` at the position of its time. */
-export function insertEvent({ events }, event) {
+function insertEvent({ events }, event) {
   if (events.some(({ id }) => id === event.id)) {
     throw new DomainError('duplicate', `event ${event.id} is already recorded`);
   }
@@ -32,6 +32,12 @@ export function insertEvent({ events }, event) {
     ...events.filter(({ at }) => at > event.at),
   ];
 }
+
+/** Adds an event that changes no status and reminds nobody, and returns the order. */
+export const appendEvent = (context, order, eventFields) =>
+  context.records.update('orders', order, {
+    events: insertEvent(order, createEvent(context, order.id, eventFields)),
+  });
 
 function assertEventContent({ kind, text, photoKeys, assigneeId }) {
   if (kind === 'complete' && photoKeys.length === 0) {
@@ -74,6 +80,9 @@ function assertNoteCount({ id, events }) {
 }
 
 function* findRecipientIds(context, order, kind) {
+  if (kind === 'finished-work') {
+    return [order.assigneeId, ...(yield* findMemberIds(context, ['manager']))];
+  }
   if (kind === 'complete') {
     return [order.creatorId, ...(yield* findMemberIds(context, ['manager']))];
   }
@@ -81,7 +90,7 @@ function* findRecipientIds(context, order, kind) {
   if (kind === 'supervise' && !order.assigneeId) {
     return yield* findMemberIds(context, ['service']);
   }
-  return ['assign', 'supervise', 'reject', 'cancel'].includes(kind)
+  return ['assign', 'note', 'supervise', 'reject', 'cancel'].includes(kind)
     ? [order.assigneeId]
     : [];
 }
@@ -116,8 +125,9 @@ export function* recordOrderEvent(context, order, eventFields, status) {
         statusChangedAt: at,
       })
     : records.update('orders', order, { events });
-  const recipientIds = yield* findRecipientIds(context, changed, event.kind);
-  remindOfOrder(context, recipientIds, event.kind, changed, event.text);
+  const kind = event.isFinishedWork ? 'finished-work' : event.kind;
+  const recipientIds = yield* findRecipientIds(context, changed, kind);
+  remindOfOrder(context, recipientIds, kind, changed, event.text);
   return changed;
 }
 
@@ -134,7 +144,7 @@ export const unassignOrder = (context, order) =>
 export function* applyOrderEvent(
   context,
   order,
-  { kind, text = null, photoKeys = [], assigneeId },
+  { kind, text = null, photoKeys = [], assigneeId, isFinishedWork },
 ) {
   const { actor } = context;
   const rule = EVENT_RULES[kind];
@@ -156,12 +166,16 @@ export function* applyOrderEvent(
   }
 
   const eventFields = { kind, text, photoKeys };
+  if (kind === 'note' && isFinishedWork) {
+    eventFields.isFinishedWork = true;
+  }
   if (kind === 'assign') {
+    if (assigneeId === order.assigneeId) {
+      return order;
+    }
     yield* getActiveMember(context, assigneeId, 'assigneeId');
     eventFields.assigneeId = assigneeId;
-    if (order.assigneeId !== assigneeId) {
-      remindOfOrder(context, [order.assigneeId], 'reassign', order);
-    }
+    remindOfOrder(context, [order.assigneeId], 'reassign', order);
   }
   const changed = yield* recordOrderEvent(context, order, eventFields, rule.to);
   const assignee =

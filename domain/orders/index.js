@@ -1,7 +1,7 @@
 import { addOrderEvent, createOrder, editOrder } from './commands.js';
-import { remindOfDeadlines } from './deadlines.js';
 import { orders } from './entity.js';
 import { reassignOrders } from './memberRemoval.js';
+import { remindOfDeadlines } from './reminders.js';
 
 export default {
   entities: [orders],
@@ -18,5 +18,10 @@ export default {
     'complete',
     'near-due',
     'overdue',
+    'orders-due',
+    'escalate',
+    'move',
+    'note',
+    'finished-work',
   ],
 };

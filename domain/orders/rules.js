@@ -20,6 +20,7 @@ export const OPEN_STATUSES = [
   ...STATUS_GROUPS.pending,
   ...STATUS_GROUPS['in-progress'],
 ];
+export const DISPATCHER_ROLES = ['manager', 'service'];
 const NEAR_DUE_FRACTION = 0.2;
 
 const DEFAULT_TYPES = {

@@ -1,5 +1,9 @@
 import { isManager } from '../core/roles.js';
-import { buildOverdueFilter, OPEN_STATUSES } from './rules.js';
+import {
+  buildNearDueFilter,
+  buildOverdueFilter,
+  OPEN_STATUSES,
+} from './rules.js';
 
 const VIEW_FILTERS = {
   mine: ({ member }) => ({
@@ -7,6 +11,10 @@ const VIEW_FILTERS = {
     assigneeId: member.id,
   }),
   overdue: ({ now }) => buildOverdueFilter(now),
+  due: ({ member, now }) => ({
+    ...buildNearDueFilter(now),
+    assigneeId: isManager(member) ? undefined : member.id,
+  }),
   unassigned: () => ({ status: 'New' }),
   unverified: ({ member }) => ({
     status: 'Completed',

@@ -5,14 +5,29 @@ import { isOrderOpen } from '../orders/rules.js';
 const requireStatus = status => (order, reminder) =>
   order.status === status && order.statusChangedAt <= reminder.createdAt;
 
+/** A deadline concerns neither a former assignee, nor anyone once `field` has moved past the reminder. */
+const requireDeadline =
+  field =>
+  (order, { userId, createdAt, details }) =>
+    isOrderOpen(order) &&
+    order[field] <= createdAt &&
+    (details.isManager ||
+      order.assigneeId === userId ||
+      !order.holderIds.includes(userId));
+
+const requireAssignment = (order, { userId }) =>
+  isOrderOpen(order) && order.assigneeId === userId;
+
 // By reminder kind: whether the record still needs the action that the reminder asks for.
 const PENDING_PREDICATES = {
   urgent: requireStatus('New'),
   assign: requireStatus('Assigned'),
   reject: requireStatus('InProgress'),
   complete: requireStatus('Completed'),
-  'near-due': isOrderOpen,
-  overdue: isOrderOpen,
+  'near-due': requireDeadline('nearDueAt'),
+  overdue: requireDeadline('dueAt'),
+  escalate: requireAssignment,
+  move: requireAssignment,
   'patrol-due': ({ startedAt }) => !startedAt,
   'check-assign': isTaskOpen,
   'check-overdue': isTaskOpen,

@@ -8,14 +8,13 @@ import { expect } from 'expect';
 import { describeContract } from '../../support/contractSuite.js';
 import {
   createOrderInStatus,
+  listReminderKinds,
   postEvent,
   postOrder,
 } from '../../support/modules/orders.js';
 
 const NOW = '2030-03-10T17:00:00.000Z';
 const getHoursAgo = hourCount => addMilliseconds(NOW, -hourCount * HOUR_MS);
-const listKinds = async client =>
-  (await client.get('/reminders')).map(({ kind }) => kind).sort();
 
 describeContract('order lists and reminders', { now: NOW }, fixture => {
   test('filters select their orders, with open work by due time', async () => {
@@ -87,7 +86,7 @@ describeContract('order lists and reminders', { now: NOW }, fixture => {
     expect(
       await Promise.all(
         [technician, secondTechnician, clerk, manager, secondClerk].map(
-          listKinds,
+          listReminderKinds,
         ),
       ),
     ).toEqual([
@@ -112,10 +111,9 @@ describeContract('order lists and reminders', { now: NOW }, fixture => {
     await postEvent(manager, await postOrder(manager), 'supervise', {
       text: 'Dispatch this',
     });
-    expect(await Promise.all([clerk, technician].map(listKinds))).toEqual([
-      ['supervise'],
-      [],
-    ]);
+    expect(
+      await Promise.all([clerk, technician].map(listReminderKinds)),
+    ).toEqual([['supervise'], []]);
   });
 
   test('near-due and overdue each remind once, and leave the version', async () => {
@@ -135,12 +133,12 @@ describeContract('order lists and reminders', { now: NOW }, fixture => {
         isFrozen: true,
       });
       await technician.get('/sync');
-      expect([minuteCount, await listKinds(technician)]).toEqual([
+      expect([minuteCount, await listReminderKinds(technician)]).toEqual([
         minuteCount,
         kinds,
       ]);
     }
-    expect(await listKinds(manager)).toEqual(['overdue']);
+    expect(await listReminderKinds(manager)).toEqual(['overdue']);
     expect((await manager.get(`/orders/${order.id}`)).version).toBe(
       order.version,
     );

@@ -104,6 +104,37 @@ test('acceptance check 4: a supervision note on an overdue order takes 3 taps an
   await expect(getButton(technicianPage, 'Reminders')).toBeVisible();
 });
 
+test('the Overdue counter follows a deadline at once, and four cards fit a phone, each with one Add note or its date', async ({
+  community,
+  openApp,
+  server,
+}) => {
+  const { manager } = community;
+  for (const status of ['Verified', 'InProgress', 'Assigned']) {
+    await createOrderInStatus(community, status, {
+      title: status,
+      locationText: 'Tower 3, room 1204',
+      residentPhone: '555-0137',
+    });
+  }
+  const page = await openApp(manager);
+  await expect(getButton(page, /^Overdue/)).toContainText('0');
+  await postOrder(manager, {
+    occurredAt: addMilliseconds(server.clock.getNow(), 1000 - DAY_MS),
+  });
+  await expect(getButton(page, /^Overdue/)).toContainText('1');
+
+  await page.goto('orders?tab=all');
+  await expect(getOrderCard(page, 'Leak')).toBeInViewport({ ratio: 1 });
+  await expect(
+    getButton(getOrderCard(page, 'InProgress'), 'Add note'),
+  ).toHaveCount(1);
+  await expect(getOrderCard(page, 'Verified')).toContainText(
+    /\d{4},? \d\d:\d\d/,
+  );
+  await expect(getText(page, 'Normal')).toHaveCount(0);
+});
+
 test('a complaint is logged and assigned in 6 taps, and accepted in 2', async ({
   community: { manager, clerk },
   openApp,

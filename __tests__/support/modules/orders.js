@@ -7,6 +7,12 @@ export const ORDER_FIELDS = {
 export const postOrder = (client, fields) =>
   client.post('/orders', { ...ORDER_FIELDS, ...fields });
 
+export const patchOrder = (client, { id, version }, fields) =>
+  client.patch(`/orders/${id}`, { version, ...fields });
+
+export const listReminderKinds = async client =>
+  (await client.get('/reminders')).map(({ kind }) => kind).sort();
+
 /** Resolves to the response to an event on the version of `order`, whether or not it is rejected. */
 export const requestEvent = (client, order, kind, fields) =>
   client.request('POST', `/orders/${order.id}/events`, {

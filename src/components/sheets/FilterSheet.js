@@ -1,23 +1,38 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { usePlatform } from '../../store/context.js';
+import { formatDate } from '../../utils/dates.js';
 import Button from '../ui/Button.js';
 import ChipGroup from '../ui/ChipGroup.js';
-import Field from '../forms/Field.js';
+import Field, { getInputStyle } from '../forms/Field.js';
+import FieldRow from '../forms/FieldRow.js';
 import Sheet from './Sheet.js';
 
-/** The labels of the options that `values` selects among `filters`. */
+/** The filters of a list's dates `from` and `to`. */
+export const listDateFilters = () =>
+  ['from', 'to'].map(name => ({
+    name,
+    label: t(`filters.dates.${name}`),
+    isDate: true,
+    options: [],
+  }));
+
+/** The labels of the options and dates that `values` selects among `filters`. */
 export const listFilterLabels = (filters, values) =>
-  filters.flatMap(({ name, options }) =>
-    options
-      .filter(({ value }) => value === values[name])
-      .map(({ label }) => label),
+  filters.flatMap(({ name, label, options, isDate }) =>
+    isDate && values[name]
+      ? `${label} ${formatDate(values[name])}`
+      : options
+          .filter(({ value }) => value === values[name])
+          .map(option => option.label),
   );
 
 /**
- * `filters` are `{ name, label, options }`, and each also offers "All", whose value
- * is undefined. `onChange` receives the values by name after each choice.
+ * `filters` are those of `listDateFilters`, or `{ name, label, options }`, which also offer
+ * "All", whose value is undefined. `onChange` receives the values by name after each choice.
  */
 export default function FilterSheet({ filters, values, onChange, onClose }) {
-  const { t } = useTranslation();
+  const { DateInput } = usePlatform();
+  const dateFilters = filters.filter(({ isDate }) => isDate);
   const clearFilters = () =>
     onChange(Object.fromEntries(filters.map(({ name }) => [name, undefined])));
   return (
@@ -36,6 +51,22 @@ export default function FilterSheet({ filters, values, onChange, onClose }) {
         </>
       }
     >
+      {dateFilters.length > 0 && (
+        <FieldRow>
+          {dateFilters.map(({ name, label }) => (
+            <Field key={name} label={label}>
+              <DateInput
+                label={label}
+                value={values[name] ?? null}
+                onChange={date =>
+                  onChange({ ...values, [name]: date ?? undefined })
+                }
+                style={getInputStyle()}
+              />
+            </Field>
+          ))}
+        </FieldRow>
+      )}
       {filters
         .filter(({ options }) => options.length > 0)
         .map(({ name, label, options }) => (

@@ -8,6 +8,7 @@ import Screen from '../../components/layout/Screen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import OrderCard from '../../components/records/orders/OrderCard.js';
+import { useDeadlineTime } from '../../components/records/orders/useDeadlineTime.js';
 import { useSupervisionSections } from './hooks/useSupervisionSections.js';
 
 const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
@@ -27,15 +28,21 @@ const renderRow = ({ item: { Component, item, heading } }) =>
 export default function SupervisionScreen({ route: { params } }) {
   const { t } = useTranslation();
   const now = useNow();
+  const deadlineTime = useDeadlineTime();
   const dueOrders = useRecords(
     'orders',
-    orders.buildListQuery({ statusGroup: 'supervision' }, { now }),
+    orders.buildListQuery(
+      { statusGroup: 'supervision' },
+      { now: deadlineTime },
+    ),
   );
   const [overdue, nearDue] = ['overdue', 'near-due'].map(state => ({
     name: state,
     titleKey: `supervision.states.${state}`,
     Component: SupervisedOrder,
-    items: dueOrders.filter(order => getDeadlineState(order, now) === state),
+    items: dueOrders.filter(
+      order => getDeadlineState(order, deadlineTime) === state,
+    ),
   }));
   const isFirst = ({ name }) => name === params?.section;
   const rows = [overdue, nearDue, ...useSupervisionSections(now)]

@@ -1,4 +1,5 @@
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
+import { useDeadlineTime } from '../../components/records/orders/useDeadlineTime.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSupervisionSections } from './hooks/useSupervisionSections.js';
@@ -7,7 +8,7 @@ function useBadgeCount() {
   const now = useNow();
   const overdueOrders = useRecords(
     'orders',
-    buildViewQuery('overdue', { now }),
+    buildViewQuery('overdue', { now: useDeadlineTime() }),
   );
   return useSupervisionSections(now).reduce(
     (sum, { items }) => sum + items.length,

@@ -1,18 +1,20 @@
+import { STEP_ACTIONS } from '@estatecrew/domain/orders/actions.js';
 import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import Badge from '../../ui/Badge.js';
 import Button from '../../ui/Button.js';
 import Card from '../../ui/Card.js';
 import IconButton from '../../ui/IconButton.js';
-import InfoRow from '../../ui/InfoRow.js';
+import Touchable from '../../ui/Touchable.js';
 import Row from '../../layout/Row.js';
+import { GAP, MIN_TARGET_SIZE } from '../../../constants/theme.js';
+import { useProject, useRecord } from '../../../store/context.js';
+import { formatDateTime } from '../../../utils/dates.js';
 import { openRecord } from '../../../utils/navigate.js';
-import { useRecord } from '../../../store/context.js';
 import { formatOrderNumber } from '../../../utils/orderNumber.js';
-import { TYPE_APPEARANCE } from './appearance.js';
+import { joinParts } from '../../../utils/text.js';
 import OrderCountdown from './OrderCountdown.js';
 import OrderPriorityBadge from './OrderPriorityBadge.js';
 import { openOrderSheet } from './orderSheetStore.js';
@@ -21,76 +23,82 @@ import { formatLocation } from './orderText.js';
 import { useAssigneeText } from './useAssigneeText.js';
 import { useOrderActions } from './useOrderActions.js';
 
-const SUPERVISION_ACTIONS = ['supervise', 'assign', 'reassign'];
-
-/** With `isSupervised`, its two buttons are the manager's instead of the order's next steps. */
+/** With `isSupervised`, its buttons are the manager's instead of the order's next step and the call. */
 function OrderCard({ order, isSupervised }) {
   const { t } = useTranslation();
+  const { timeZone } = useProject();
   const area = useRecord('areas', order.areaId);
-  const buttons = useOrderActions(order)
-    .filter(({ name }) =>
-      isSupervised ? SUPERVISION_ACTIONS.includes(name) : name !== 'print',
-    )
-    .slice(0, 2);
+  const actions = useOrderActions(order);
+  const findAction = names => actions.find(({ name }) => names.includes(name));
+  const mainAction =
+    findAction(isSupervised ? ['supervise'] : STEP_ACTIONS) ??
+    (!order.closedAt && findAction(['note']));
+  const iconAction =
+    !order.closedAt &&
+    findAction(
+      isSupervised ? ['assign', 'reassign'] : ['reject', 'callResident'],
+    );
   return (
-    <Card
-      role="group"
-      aria-label={order.title}
-      onPress={() => openRecord('orders', order.id)}
-      actions={
-        !order.closedAt && (
-          <>
-            {buttons.map(({ name, label, ...button }) => (
-              <Button
-                key={name}
-                grow
-                variant="pill"
-                label={
-                  name === 'supervise' ? t('orders.superviseShort') : label
-                }
-                {...button}
-              />
-            ))}
+    <Card role="group" aria-label={order.title} style={styles.card}>
+      <Touchable
+        style={styles.texts}
+        onPress={() => openRecord('orders', order.id)}
+      >
+        <AppText variant="title" numberOfLines={2}>
+          {order.title}
+        </AppText>
+        <AppText variant="detail" numberOfLines={1}>
+          {joinParts(
+            formatLocation(order, area),
+            t(`orders.types.${order.type}`),
+          )}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {joinParts(formatOrderNumber(order), useAssigneeText(order))}
+        </AppText>
+      </Touchable>
+      <Row isSpread wraps gap={4} style={styles.footer}>
+        <View style={styles.state}>
+          <Row gap={4} wraps>
+            <OrderStatusBadge status={order.status} />
+            <OrderPriorityBadge priority={order.priority} />
+          </Row>
+          {isOrderOpen(order) ? (
+            <OrderCountdown order={order} />
+          ) : (
+            <AppText variant="detail">
+              {formatDateTime(order.statusChangedAt, timeZone)}
+            </AppText>
+          )}
+        </View>
+        <Row gap={6} style={styles.buttons}>
+          {iconAction && (
             <IconButton
               variant="outlined"
-              icon="ellipsis-vertical"
-              label={t('common.moreActions')}
-              onPress={() => openOrderSheet('menu', order)}
+              icon={iconAction.icon}
+              label={iconAction.label}
+              onPress={iconAction.onPress}
             />
-          </>
-        )
-      }
-    >
-      <Row isSpread wraps>
-        <Row gap={6} wraps style={styles.badges}>
-          <Badge
-            label={t(`orders.types.${order.type}`)}
-            {...TYPE_APPEARANCE[order.type]}
-          />
-          <OrderPriorityBadge priority={order.priority} />
+          )}
+          {mainAction && (
+            <Button
+              variant="pill"
+              label={
+                mainAction.name === 'supervise'
+                  ? t('orders.superviseShort')
+                  : mainAction.label
+              }
+              onPress={mainAction.onPress}
+            />
+          )}
         </Row>
-        <AppText variant="caption">{formatOrderNumber(order)}</AppText>
       </Row>
-      <View style={styles.details}>
-        <AppText variant="title">{order.title}</AppText>
-        <InfoRow
-          icon="location-outline"
-          text={formatLocation(order, area)}
-          numberOfLines={2}
-        />
-        <InfoRow
-          icon="person-outline"
-          text={useAssigneeText(order)}
-          numberOfLines={1}
-        />
-      </View>
-      <Row isSpread wraps>
-        <OrderStatusBadge status={order.status} />
-        {isOrderOpen(order) && <OrderCountdown order={order} />}
-        {order.status === 'Completed' && (
-          <AppText variant="detail">{t('orders.awaitingVerification')}</AppText>
-        )}
-      </Row>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.moreActions')}
+        style={styles.menu}
+        onPress={() => openOrderSheet('menu', order)}
+      />
     </Card>
   );
 }
@@ -98,6 +106,16 @@ function OrderCard({ order, isSupervised }) {
 export default memo(OrderCard);
 
 const styles = StyleSheet.create({
-  badges: { flexShrink: 1 },
-  details: { gap: 6 },
+  card: { gap: 0, padding: 0 },
+  texts: {
+    gap: 2,
+    paddingTop: 10,
+    paddingBottom: 6,
+    paddingLeft: GAP,
+    paddingRight: MIN_TARGET_SIZE,
+  },
+  menu: { position: 'absolute', top: 0, right: 0 },
+  footer: { paddingHorizontal: GAP, paddingBottom: 10 },
+  state: { gap: 2, flexShrink: 1 },
+  buttons: { marginLeft: 'auto', flexShrink: 1 },
 });

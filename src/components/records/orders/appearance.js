@@ -16,7 +16,7 @@ export const STATUS_APPEARANCE = {
   Cancelled: { icon: 'close-circle-outline', tone: 'grey' },
 };
 
-export const PRIORITY_TONES = { low: 'grey', normal: 'blue', urgent: 'red' };
+export const PRIORITY_TONES = { low: 'grey', urgent: 'red' };
 
 export const ACTION_APPEARANCE = {
   accept: { icon: 'checkmark', tone: 'green' },

@@ -15,7 +15,12 @@ import {
   loadPrintablePhotos,
   PHOTO_STYLE,
 } from '../../../utils/printablePhotos.js';
-import { describeEvent, formatLocation } from './orderText.js';
+import { joinParts } from '../../../utils/text.js';
+import {
+  describeEvent,
+  describeUnlinked,
+  formatLocation,
+} from './orderText.js';
 
 const SIGNERS = ['assignee', 'resident', 'verifier'];
 const SHEET_STYLE = `
@@ -43,12 +48,12 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
     residentPhone: order.residentPhone,
     assignee: getName(order.assigneeId),
     dueAt: formatInstant(order.dueAt),
-    description: order.description,
+    description: joinParts(order.description, ...describeUnlinked(order)),
     resultNote: order.resultNote,
   };
   const formatCaption = event =>
     [
-      describeEvent(event, getName),
+      describeEvent(event, records),
       formatInstant(event.at),
       t('orders.workSheet.photoCount', { count: event.photoKeys.length }),
     ].join(' · ');
@@ -74,7 +79,7 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
         })),
         order.events.map(event => [
           formatInstant(event.at),
-          describeEvent(event, getName),
+          describeEvent(event, records),
           getName(event.actorId),
           event.text,
         ]),

@@ -3,13 +3,16 @@ import CounterCard from '../../../components/ui/CounterCard.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useOrderCount } from '../hooks/useOrderView.js';
 
-export default function OrderCounter({ view, ...cardProps }) {
+/** `tone` applies only to a count above zero. */
+export default function OrderCounter({ view, tone, ...cardProps }) {
   const { t } = useTranslation();
+  const orderCount = useOrderCount(view);
   return (
     <CounterCard
       {...cardProps}
       label={t(`orders.views.${view}`)}
-      value={useOrderCount(view)}
+      value={orderCount}
+      tone={orderCount > 0 ? tone : undefined}
       onPress={() => openScreen('OrderView', { view })}
     />
   );

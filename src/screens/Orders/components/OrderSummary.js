@@ -18,7 +18,10 @@ import DeadlineBar from './DeadlineBar.js';
 import OrderCountdown from '../../../components/records/orders/OrderCountdown.js';
 import OrderPriorityBadge from '../../../components/records/orders/OrderPriorityBadge.js';
 import OrderStatusBadge from '../../../components/records/orders/OrderStatusBadge.js';
-import { formatLocation } from '../../../components/records/orders/orderText.js';
+import {
+  describeUnlinked,
+  formatLocation,
+} from '../../../components/records/orders/orderText.js';
 import { useAssigneeText } from '../../../components/records/orders/useAssigneeText.js';
 
 export default function OrderSummary({ order }) {
@@ -63,6 +66,9 @@ export default function OrderSummary({ order }) {
             icon="alarm-outline"
             text={t('orders.dueAt', { time: formatDateTime(dueAt, timeZone) })}
           />
+          {describeUnlinked(order).map(text => (
+            <InfoRow key={text} icon="unlink-outline" text={text} />
+          ))}
           {!residentPhone && (
             <InfoRow icon="home-outline" text={residentName} />
           )}

@@ -16,7 +16,7 @@ import {
   TONES,
 } from '../../../constants/theme.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
-import { useProject } from '../../../store/context.js';
+import { useAppStore, useProject } from '../../../store/context.js';
 import { formatRecentTime } from '../../../utils/dates.js';
 import { describeEvent } from '../../../components/records/orders/orderText.js';
 
@@ -36,6 +36,9 @@ function TimelineEvent({ event, isOldest }) {
   const { timeZone } = useProject();
   const getMemberName = useMemberName();
   const { kind, text, at, receivedAt } = event;
+  const description = useAppStore(({ records }) =>
+    describeEvent(event, records),
+  );
   return (
     <View role="listitem" style={styles.event}>
       <View style={styles.rail}>
@@ -50,8 +53,7 @@ function TimelineEvent({ event, isOldest }) {
       <View style={[styles.content, !isOldest && styles.spaced]}>
         <Row isSpread wraps gap={4}>
           <AppText variant="label">
-            {describeEvent(event, getMemberName)} ·{' '}
-            {getMemberName(event.actorId)}
+            {description} · {getMemberName(event.actorId)}
           </AppText>
           <RecentTime instant={at} />
         </Row>

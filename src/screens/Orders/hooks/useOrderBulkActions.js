@@ -25,12 +25,7 @@ export function useOrderBulkActions() {
   });
 
   async function assignOrders(orders, event) {
-    // Assigning an order to its assignee again would undo their acceptance.
-    await dispatchEach(
-      addOrderEvent,
-      orders.filter(({ assigneeId }) => assigneeId !== event.assigneeId),
-      event,
-    );
+    await dispatchEach(addOrderEvent, orders, event);
     showToast(
       t('desk.orders.assigned', {
         count: orders.length,

@@ -7,11 +7,13 @@ import { orders } from '@estatecrew/domain/orders/entity.js';
 import { ORDER_TYPES } from '@estatecrew/domain/orders/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listDateFilters } from '../../../components/sheets/FilterSheet.js';
 import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
 import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
 import { useListState } from '../../../hooks/lists/useListState.js';
+import { useStaffFilterOptions } from '../../../hooks/lists/useStaffFilterOptions.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useMember, useWorkspace } from '../../../store/context.js';
+import { useMember, useProject, useWorkspace } from '../../../store/context.js';
 
 const TABS = ['pending', 'in-progress', 'done', 'all'];
 
@@ -19,10 +21,14 @@ const TABS = ['pending', 'in-progress', 'done', 'all'];
 export function useOrderList() {
   const { t } = useTranslation();
   const member = useMember();
+  const project = useProject();
   const workspace = useWorkspace();
+  const colleagueOptions = useStaffFilterOptions().filter(
+    ({ value }) => value !== member.id,
+  );
   const list = useListState({
     entity: orders,
-    filterNames: ['assigneeId', 'type', 'areaId'],
+    filterNames: ['assigneeId', 'type', 'areaId', 'from', 'to'],
     tabs: TABS,
   });
   const { tab, filterValues } = list;
@@ -35,7 +41,7 @@ export function useOrderList() {
     statusGroup: tab === 'all' ? undefined : tab,
   };
   const buildQuery = overrides =>
-    orders.buildListQuery({ ...parameters, ...overrides }, { member });
+    orders.buildListQuery({ ...parameters, ...overrides }, { member, project });
   const pendingCount = useRecords(
     'orders',
     buildQuery({ statusGroup: 'pending' }),
@@ -59,7 +65,10 @@ export function useOrderList() {
       {
         name: 'assigneeId',
         label: t('orders.fields.assignee'),
-        options: [{ value: member.id, label: t('orders.mine') }],
+        options: [
+          { value: member.id, label: t('orders.mine') },
+          ...colleagueOptions,
+        ],
       },
       {
         name: 'type',
@@ -74,6 +83,7 @@ export function useOrderList() {
         label: t('orders.fields.areaId'),
         options: useAreaOptions(filterValues.areaId),
       },
+      ...listDateFilters(),
     ],
   };
 }

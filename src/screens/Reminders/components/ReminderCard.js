@@ -10,7 +10,7 @@ import TintedIcon from '../../../components/ui/TintedIcon.js';
 import { GAP } from '../../../constants/theme.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
-import { openRecord } from '../../../utils/navigate.js';
+import { openRecord, openScreen } from '../../../utils/navigate.js';
 import { useAppStore, useWorkspace } from '../../../store/context.js';
 import { formatSubject } from '../../../components/records/checks/checkText.js';
 import { selectIsUnread } from '../hooks/useUnreadReminders.js';
@@ -25,8 +25,11 @@ const KIND_ICONS = {
   complete: { name: 'checkmark-done', tone: 'green' },
   'near-due': { name: 'time', tone: 'amber' },
   overdue: { name: 'alarm', tone: 'red' },
+  'orders-due': { name: 'alarm', tone: 'red' },
+  escalate: { name: 'warning', tone: 'red' },
 };
 const ENTITY_ICONS = {
+  orders: { name: 'clipboard', tone: 'blue' },
   checkTasks: { name: 'checkbox', tone: 'amber' },
   patrolRuns: { name: 'walk', tone: 'violet' },
   units: { name: 'wallet', tone: 'green' },
@@ -47,7 +50,11 @@ export default function ReminderCard({ reminder }) {
     return task ? formatSubject(task, records) : details.title;
   });
   const openReminder = useAction(async () => {
-    openRecord(reminder.entity, reminder.recordId);
+    if (kind === 'orders-due') {
+      openScreen('OrderView', { view: 'due' });
+    } else {
+      openRecord(reminder.entity, reminder.recordId);
+    }
     if (isUnread) {
       await workspace.dispatch(markRemindersRead, {
         payload: { ids: [reminder.id] },
