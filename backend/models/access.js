@@ -1,10 +1,14 @@
+import { isUuid } from '@estatecrew/domain/core/ids.js';
+import DataLoader from 'dataloader';
 import { toRecord } from './schema.js';
 
+const MAX_BATCH_SIZE = 32;
+
 const PROJECT_JOINS = `
-  LEFT JOIN members ON members.project_id = $2 AND members.id = users.id
-  LEFT JOIN projects ON projects.id = $2
-  LEFT JOIN project_sequences ON project_sequences.project_id = $2
-  LEFT JOIN processed_commands ON processed_commands.user_id = users.id AND key = $3`;
+  LEFT JOIN members ON members.project_id = request.project_id AND members.id = users.id
+  LEFT JOIN projects ON projects.id = request.project_id
+  LEFT JOIN project_sequences ON project_sequences.project_id = request.project_id
+  LEFT JOIN processed_commands ON processed_commands.user_id = users.id AND key = request.idempotency_key`;
 
 const PARTS = {
   epoch: 'databaseEpoch',
@@ -15,15 +19,37 @@ const PARTS = {
   processedCommand: 'processedCommands',
 };
 
-function prepareRead(schema, parts, userJoins) {
+const LOOKUPS = {
+  byUser: {
+    parts: PARTS,
+    userJoins: 'LEFT JOIN users ON users.id = request.user_key',
+    userKeyType: 'uuid',
+  },
+  byToken: {
+    parts: { ...PARTS, token: 'tokens' },
+    userJoins:
+      'LEFT JOIN tokens ON tokens.hash = request.user_key LEFT JOIN users ON users.id = tokens.user_id',
+    userKeyType: 'text',
+  },
+};
+
+// A malformed id would fail the statement of every request in its batch.
+const toUuid = id => (isUuid(id) ? id : null);
+
+function createLoader(execute, schema, { parts, userJoins, userKeyType }) {
   const tables = Object.entries(parts).map(([part, name]) => [
     part,
     schema[name],
   ]);
   const columns = tables.map(([, table]) => table.selectList);
-  const text = `SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current`;
-  return async (execute, values) => {
-    const [row] = await execute({ text, values, rowMode: 'array' });
+  // LIMIT keeps the planner from joining the requests to a scan of each table.
+  const text = `SELECT access.*
+    FROM ROWS FROM (json_to_recordset($1) AS (user_key ${userKeyType}, project_id uuid, idempotency_key text))
+      WITH ORDINALITY AS request,
+      LATERAL (SELECT ${columns} FROM database_epoch ${userJoins} ${PROJECT_JOINS} WHERE is_current LIMIT 1) AS access
+    ORDER BY ordinality`;
+
+  function toAccess(row) {
     const access = {};
     let offset = 0;
     for (const [part, table] of tables) {
@@ -31,29 +57,36 @@ function prepareRead(schema, parts, userJoins) {
       offset += table.recordColumns.length;
     }
     return access;
-  };
+  }
+
+  return new DataLoader(
+    async requests => {
+      const values = [JSON.stringify(requests)];
+      return (await execute({ text, values, rowMode: 'array' })).map(toAccess);
+    },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    },
+  );
 }
 
 /**
- * Builds the one statement that every request starts with. It returns `epoch`,
+ * Returns `readAccess(request)`, which every request starts with. It resolves to `epoch`,
  * `token`, `user`, `member`, `project`, `sequence` and `processedCommand` from a
- * single snapshot, each null if absent.
+ * single snapshot, each null if absent. Concurrent requests share a statement, so
+ * their writes reach the project's queue together and share a commit.
  */
-export function createAccessReader(schema) {
-  const readByUser = prepareRead(
-    schema,
-    PARTS,
-    'LEFT JOIN users ON users.id = $1',
-  );
-  const readByToken = prepareRead(
-    schema,
-    { ...PARTS, token: 'tokens' },
-    'LEFT JOIN tokens ON tokens.hash = $1 LEFT JOIN users ON users.id = tokens.user_id',
-  );
-  return (execute, { tokenHash, userId, projectId, idempotencyKey }) =>
-    (tokenHash ? readByToken : readByUser)(execute, [
-      tokenHash ?? userId,
-      projectId,
-      idempotencyKey,
-    ]);
+export function createAccessReader(execute, schema) {
+  const loaders = {};
+  return ({ tokenHash, userId, projectId, idempotencyKey }) => {
+    const lookup = tokenHash ? 'byToken' : 'byUser';
+    loaders[lookup] ??= createLoader(execute, schema, LOOKUPS[lookup]);
+    return loaders[lookup].load({
+      user_key: tokenHash ?? toUuid(userId),
+      project_id: toUuid(projectId),
+      idempotency_key: idempotencyKey,
+    });
+  };
 }

@@ -32,7 +32,6 @@ async function lockProject({ execute }, projectId, { isRetry }) {
 /** The PostgreSQL models. dev/memory/ implements the same interface, except `execute` and `schema`. */
 export async function createModels(pool) {
   const schema = await loadSchema(pool);
-  const readAccess = createAccessReader(schema);
   const statementNames = new Map();
   const lockQueues = new AsyncLock({ maxPending: Infinity });
 
@@ -61,7 +60,7 @@ export async function createModels(pool) {
       ...createTableModel(executeStatement, schema),
       /** Runs `{ text, values }` and returns its rows. With `name: null` it is not prepared. */
       execute: executeStatement,
-      readAccess: request => readAccess(executeStatement, request),
+      readAccess: createAccessReader(executeStatement, schema),
       /** Resolves to whether `changeSet` was stored: see `compileCommit`. */
       commit: async changeSet =>
         (await executeStatement(compileCommit(schema, changeSet))).length > 0,

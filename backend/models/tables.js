@@ -15,6 +15,13 @@ const hasOnlyEqualities = ({ filter, after, limit }) =>
 
 /** Row access by table name. Project records are written through `commit` instead. */
 export function createTableModel(execute, schema) {
+  const selections = {};
+  const getSelection = ({ name, recordColumns }, omittedFields = []) =>
+    (selections[`${name}:${omittedFields}`] ??= describeSelection(
+      name,
+      recordColumns.filter(({ field }) => !omittedFields.includes(field)),
+    ));
+
   const selectUnprepared = statement =>
     execute({ ...statement, name: null, rowMode: 'array' });
 
@@ -45,18 +52,8 @@ export function createTableModel(execute, schema) {
   return {
     /** Runs a query of domain/core/query.js. The records lack its `omittedFields`. */
     async find(name, query) {
-      const table = schema[name];
-      const { omittedFields = [] } = query;
-      const selection =
-        omittedFields.length > 0
-          ? describeSelection(
-              table.name,
-              table.recordColumns.filter(
-                ({ field }) => !omittedFields.includes(field),
-              ),
-            )
-          : table;
-      const rows = await selectRows(table, query, selection.selectList);
+      const selection = getSelection(schema[name], query.omittedFields);
+      const rows = await selectRows(schema[name], query, selection.selectList);
       return rows.map(row => toRecord(selection, row));
     },
 

@@ -6,25 +6,27 @@ const MAX_TRIGGER_DEPTH = 8;
  * the state that it last saw as `previous`.
  */
 export function createTriggerRunner(triggers) {
+  // By trigger: the state that it last saw of each change's record.
   const seenStates = new Map();
 
   /** Returns the record's change since `trigger` last saw it, or null. */
   function takeChange({ records }, trigger, { entity, record: { id } }) {
     // A flush inside a trigger has run every trigger on the changes that it removed.
     const change = records.getChange(entity, id);
-    const key = `${triggers.indexOf(trigger)}:${entity}:${id}`;
-    const previous = seenStates.get(key) ?? change?.previous;
+    if (!seenStates.has(trigger)) {
+      seenStates.set(trigger, new Map());
+    }
+    const states = seenStates.get(trigger);
+    const previous = states.get(change) ?? change?.previous;
     if (!change || previous === change.record) {
       return null;
     }
-    seenStates.set(key, change.record);
-    return { ...change, previous };
+    states.set(change, change.record);
+    return { entity, record: change.record, previous };
   }
 
-  /** Returns whether any trigger ran. */
   function* runRound(context) {
     const changes = context.records.listChanges();
-    let hasRun = false;
     for (const listed of changes) {
       for (const trigger of triggers) {
         const change =
@@ -32,7 +34,6 @@ export function createTriggerRunner(triggers) {
           trigger.entity === listed.entity &&
           takeChange(context, trigger, listed);
         if (change) {
-          hasRun = true;
           yield* trigger.run(context, change.record, change.previous);
         }
       }
@@ -43,18 +44,19 @@ export function createTriggerRunner(triggers) {
         .map(listed => takeChange(context, trigger, listed))
         .filter(Boolean);
       if (batch.length > 0) {
-        hasRun = true;
         yield* trigger.runBatch(context, batch);
       }
     }
-    return hasRun;
   }
 
   return function* runTriggers(context) {
-    for (let depth = 0; yield* runRound(context); depth++) {
+    const { countWrites } = context.records;
+    for (let depth = 0, seenCount = 0; seenCount < countWrites(); depth++) {
       if (depth === MAX_TRIGGER_DEPTH) {
         throw new Error(`Triggers still change records at depth ${depth}`);
       }
+      seenCount = countWrites();
+      yield* runRound(context);
     }
     seenStates.clear();
   };

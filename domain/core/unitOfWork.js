@@ -13,6 +13,7 @@ const BATCH_SIZE = 500;
 export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
   const changesByEntity = new Map();
   const rows = [];
+  let writeCount = 0;
   // Maps a record to its next state, so that an update after a flush builds on the latest one.
   const successors = new WeakMap();
 
@@ -34,12 +35,10 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
   function writeRecord(entity, record, previous) {
     const changes = getChanges(entity);
     record.closedAt = entities[entity].getClosedAt(record);
-    changes.set(record.id, {
-      entity,
-      previous,
-      ...changes.get(record.id),
-      record,
-    });
+    const change = changes.get(record.id) ?? { entity, previous, record };
+    change.record = record;
+    changes.set(record.id, change);
+    writeCount++;
     return record;
   }
 
@@ -153,8 +152,15 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
     getChange: (entity, id) => getChanges(entity).get(id),
 
     /** Lists `{ entity, record, previous }`; `previous` is null for an insert. */
-    listChanges: () =>
-      [...changesByEntity.values()].flatMap(changes => [...changes.values()]),
+    listChanges() {
+      const list = [];
+      changesByEntity.forEach(changes =>
+        changes.forEach(change => list.push(change)),
+      );
+      return list;
+    },
+
+    countWrites: () => writeCount,
 
     listRows: () => rows,
   };

@@ -40,7 +40,7 @@ const hashCommand = ({ command, recordId, body }, { id, payload }) =>
     ),
   ]);
 
-function buildInput(
+function completeInput(
   input,
   { command, recordId, idempotencyKey = randomUUID() },
   { payload, id, version, occurredAt },
@@ -55,8 +55,7 @@ function buildInput(
     );
   }
   const operationId = `${actor.id}:${idempotencyKey}`;
-  return {
-    ...input,
+  return Object.assign(input, {
     operationId,
     recordId: recordId ?? id ?? deriveId(operationId),
     payload,
@@ -64,7 +63,7 @@ function buildInput(
     at: getEarliest(now, getLatest(occurredAt ?? now, actor.joinedAt ?? now)),
     // `rejection` commits in place of the command, which must therefore have stored nothing.
     canFlush: !command.rejection,
-  };
+  });
 }
 
 function* executeWithRejection(command, input) {
@@ -106,14 +105,14 @@ export function createCommandService({ transactions }) {
     const getHash = () => hashCommand(request, getParsedBody());
     return runIdempotentWrite(
       transactions,
-      { ...request, name: command.name, getHash },
+      { name: command.name, getHash, ...request },
       input => {
         if (!command.rejection || !input.actor?.joinedAt) {
           assertMembership(input.actor, command.roles);
         }
         return executeWithRejection(
           command,
-          buildInput(input, request, getParsedBody()),
+          completeInput(input, request, getParsedBody()),
         );
       },
     );

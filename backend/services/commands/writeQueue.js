@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers';
 import { commitOutcomes } from './changeSet.js';
 import { advanceAccess, copyCounters, getChangeSeq } from './latestCommit.js';
 import { computeGroup } from './writeGroup.js';
@@ -139,11 +138,11 @@ export function createWriteQueue(models, projectId, onDrain) {
     }
     if (!isDraining) {
       isDraining = true;
-      // Writes that arrive in one turn of the event loop join one group.
-      setImmediate(drainQueue);
+      // Requests that one statement authenticated join one group.
+      process.nextTick(drainQueue);
     }
     return new Promise((resolve, reject) => {
-      pendingWrites.push({ ...write, resolve, reject });
+      pendingWrites.push({ resolve, reject, ...write });
     });
   };
 }
