@@ -23,6 +23,8 @@ function createSignal() {
 export function createJobService({ transactions, clock, logger }) {
   // By project and job: `{ inputs, run, failureCount, failedAt }`.
   const states = new Map();
+  // By project: the minute and change sequence at which no job was due.
+  const idleInputs = new Map();
 
   /** A job with nothing to do never enters the project's write queue. */
   async function runJob({ run }, request) {
@@ -101,10 +103,16 @@ export function createJobService({ transactions, clock, logger }) {
      */
     async runDueJobs(sequence) {
       const now = clock.getNow();
+      const inputs = `${now.slice(0, 16)}:${sequence.changeSeq}`;
+      if (idleInputs.get(sequence.projectId) === inputs) {
+        return false;
+      }
       const results = await Promise.all(
         jobs.map(job => runDueJob(job, sequence, now)),
       );
-      return results.includes(true);
+      const hasRun = results.includes(true);
+      idleInputs.set(sequence.projectId, hasRun ? null : inputs);
+      return hasRun;
     },
 
     waitUntilIdle: () =>
