@@ -39,11 +39,12 @@ describe('failures of the production server', { timeout: 600_000 }, () => {
       values: [APPLICATION_NAME],
     });
 
-  /** Posts an order, calls `interrupt` while its commit waits for the project's lock, and returns the response. */
+  /** Posts an order, calls `interrupt` while its commit waits for a table lock, and returns the response. */
   async function interruptWrite(client, headers, interrupt) {
-    const { response } = await server.services.models.withProjectLock(
+    const { response } = await server.services.models.withLock(
       client.projectId,
-      async () => {
+      async ({ execute }) => {
+        await execute({ text: 'LOCK orders IN SHARE MODE' });
         const pending = {
           response: client.request('POST', '/orders', ORDER, headers),
         };
