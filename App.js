@@ -4,6 +4,7 @@ import {
 } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/layout/ErrorBoundary.js';
 import InputPriorityView from './src/components/InputPriorityView.js';
+import TapShield from './src/components/ui/TapShield.js';
 import Toast from './src/components/ui/Toast.js';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle.js';
 import { useIsLanguageReady } from './src/hooks/useIsLanguageReady.js';
@@ -29,6 +30,7 @@ export default function App({ platform, children }) {
           </InputPriorityView>
           <Toast />
           {children}
+          <TapShield />
         </SafeAreaProvider>
       </AreaContext>
     </PlatformContext>

@@ -15,6 +15,11 @@ import { applyOrderEdit, remindOfUrgency } from './edits.js';
 import { orders } from './entity.js';
 import { applyOrderEvent, createEvent } from './events.js';
 import { dropLink, unlinkedField, unlinkOrder } from './links.js';
+import {
+  convertEditToNotes,
+  isEditSatisfied,
+  isEventSatisfied,
+} from './remedies.js';
 import { canAddEvent, EVENT_RULES, ORDER_TYPES, PRIORITIES } from './rules.js';
 import { getPhoneDigits } from './search.js';
 
@@ -121,6 +126,7 @@ export const createOrder = defineCommand({
     unlinked: unlinkedField,
   }),
   dropLink,
+  overtakesRetries: true,
   run: context => insertOrder(context, context.recordId, context.payload),
 });
 
@@ -130,6 +136,9 @@ export const editOrder = defineCommand({
   path: '/orders/:id',
   entity: 'orders',
   schema: detailsSchema.partial(),
+  isSatisfied: isEditSatisfied,
+  toNote: convertEditToNotes,
+  noteCommandName: 'addOrderEvent',
   run: context => applyOrderEdit(context, context.target, context.payload),
 });
 
@@ -163,6 +172,7 @@ export const addOrderEvent = defineCommand({
   }),
   checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
   checksVisibility: false,
+  isSatisfied: isEventSatisfied,
   toNote: ({ kind, text, photoKeys, isFinishedWork = kind === 'complete' }) =>
     text || photoKeys?.length
       ? { kind: 'note', text, photoKeys, isFinishedWork }

@@ -6,19 +6,39 @@ export const getRemoteSource = (api, photoKey, size = 'full') => ({
   headers: api.headers,
 });
 
-/** The Image source of a photo, from the device or else the server. Null while it is unavailable. */
-export function usePhotoSource(photoKey, size = 'full') {
+/**
+ * Loads a photo from the device or else the server, and again when the connection changes.
+ * Returns `{ source, hasFailed, retry }`; `source` is null until it has loaded.
+ */
+export function usePhotoRequest(photoKey, size) {
   const { photoStore } = usePlatform();
   const { api } = useWorkspace();
   const isOnline = useAppStore(state => state.isOnline);
-  const [loaded, setLoaded] = useState(null);
-  const isLoaded = loaded?.photoKey === photoKey;
+  const [outcome, setOutcome] = useState({});
+  const [attemptCount, setAttemptCount] = useState(0);
+  const isSettled = Boolean(photoKey) && outcome.photoKey === photoKey;
+  const source = (isSettled && outcome.source) || null;
   useEffect(() => {
-    if (photoKey && !isLoaded) {
+    let isCurrent = true;
+    if (photoKey && !source) {
       photoStore
         .getSource(photoKey, getRemoteSource(api, photoKey, size))
-        .then(source => source && setLoaded({ photoKey, source }));
+        .then(loaded => isCurrent && setOutcome({ photoKey, source: loaded }));
     }
-  }, [photoStore, api, photoKey, size, isLoaded, isOnline]);
-  return isLoaded ? loaded?.source : null;
+    return () => {
+      isCurrent = false;
+    };
+  }, [photoStore, api, photoKey, size, source, isOnline, attemptCount]);
+  return {
+    source,
+    hasFailed: isSettled && !source,
+    retry() {
+      setOutcome({});
+      setAttemptCount(attemptCount + 1);
+    },
+  };
 }
+
+/** The Image source of a photo, or null while it is unavailable. */
+export const usePhotoSource = (photoKey, size = 'full') =>
+  usePhotoRequest(photoKey, size).source;

@@ -56,7 +56,9 @@ const addComponents = area =>
  *   which a conflict compares to show what changed.
  * - `deadlines`: `{ listDeadlines({ records, member, project, now }) }`, the local
  *   notifications to schedule, each `{ kind, at, title, body, entity, recordId }`.
- * - `openWork`: `{ labelKey, countOpenWork(records, userId) }`, shown before a removal.
+ * - `openWork`: `{ labelKey, hintKey?, countOpenWork(records, userId) }`, shown before a removal.
+ *   `fetchCount(api, userId)` counts on the server instead, `formatCount(count, project)` formats
+ *   an amount, and `isTransferable: false` marks work that no successor takes over.
  */
 export const AREAS = [
   home,

@@ -267,14 +267,12 @@ test("a colleague's change while a form is open loses neither side's work", asyn
   });
   await liveUpdate;
   await getButton(page, 'Save').click();
-  await getButton(page, /1 not sent/).click();
   await expect(getText(page, 'Priority: Normal → Urgent')).toBeVisible();
   await getButton(page, 'Reapply').click();
   await expect
     .poll(getOrder)
     .toMatchObject({ title: 'Burst pipe', priority: 'urgent' });
 
-  await getButton(page, 'Back').click();
   await getButton(page, 'Complete').click();
   await page.getByLabel('Result note').fill('Replaced the valve');
   await postEvent(manager, await getOrder(), 'assign', {
@@ -283,6 +281,7 @@ test("a colleague's change while a form is open loses neither side's work", asyn
   await expect(getText(page, 'no longer possible')).toBeVisible();
   await getButton(page, 'Close').click();
   await getButton(page, 'Add note').click();
+  await getButton(page, 'Use it in this note').click();
   await getButton(page, 'Post note').click();
   await expect
     .poll(async () => (await getOrder()).events)

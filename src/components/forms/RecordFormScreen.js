@@ -6,6 +6,7 @@ import SubmitButton from './SubmitButton.js';
 export default function RecordFormScreen({
   form,
   canSubmit = true,
+  submitLabel,
   children,
   ...screenProps
 }) {
@@ -14,7 +15,12 @@ export default function RecordFormScreen({
       {...screenProps}
       form={form}
       footer={
-        <SubmitButton form={form} icon="checkmark" disabled={!canSubmit} />
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          icon="checkmark"
+          disabled={!canSubmit}
+        />
       }
     >
       <DraftNote form={form} />

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppStore, useRecord, useWorkspace } from '../../store/context.js';
+import UnsentWorkProvider from '../records/queue/UnsentWorkProvider.js';
 import LoadState from './LoadState.js';
 import Screen from './Screen.js';
 
@@ -29,14 +30,21 @@ function RecordRequest({ entity, id }) {
   );
 }
 
-/** Renders `children(record)` once the record has loaded, or at once without `id`. Until then it is a Screen with `screenProps`. */
+/**
+ * Renders `children(record)` once the record has loaded, or at once without `id`. Until then
+ * it is a Screen with `screenProps`. Either Screen shows the user's failed work on the record.
+ */
 export default function RecordLoader({ entity, id, children, ...screenProps }) {
   const record = useRecord(entity, id);
-  return record || !id ? (
-    children(record)
-  ) : (
-    <Screen {...screenProps}>
-      <RecordRequest entity={entity} id={id} />
-    </Screen>
+  return (
+    <UnsentWorkProvider recordId={id}>
+      {record || !id ? (
+        children(record)
+      ) : (
+        <Screen {...screenProps}>
+          <RecordRequest entity={entity} id={id} />
+        </Screen>
+      )}
+    </UnsentWorkProvider>
   );
 }

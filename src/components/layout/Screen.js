@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -26,6 +26,9 @@ import ScreenHeader from './ScreenHeader.js';
 import SyncBanner from './SyncBanner.js';
 
 const HEADER_OVERLAP = 40;
+
+/** Provided by UnsentWorkProvider. */
+export const UnsentWorkContext = createContext(null);
 
 /**
  * The frame of every screen: header, sync banner, safe areas and keyboard.
@@ -56,6 +59,10 @@ export default function Screen({
   const columnStyle = columnStyles[width];
   const overlap = overlapsHeader && !isWide ? HEADER_OVERLAP : 0;
   const isBesideList = Boolean(useContext(PaneContext)) && isWide;
+  const recordWork = useContext(UnsentWorkContext);
+  // With `localId` the screen is the editor of a failed item.
+  const unsentWork = route?.params?.localId ? null : recordWork;
+  const sharesFooter = Boolean(unsentWork && footer && scrolls && !form);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
@@ -81,6 +88,7 @@ export default function Screen({
               hasFloatingButton && styles.contentAboveAddButton,
             ]}
           >
+            {unsentWork?.renderCards(sharesFooter)}
             {children}
           </ScrollView>
         ) : (
@@ -104,7 +112,9 @@ export default function Screen({
         {footer && (
           <View style={[columnStyle, styles.footerContent]}>
             {form && <FormError form={form} />}
-            <Row gap={GAP}>{footer}</Row>
+            <Row gap={GAP}>
+              {sharesFooter ? unsentWork.renderFooter(footer) : footer}
+            </Row>
           </View>
         )}
       </View>

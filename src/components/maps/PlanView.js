@@ -158,6 +158,7 @@ export default function PlanView({
   const renderControl = (icon, text, onPress) => (
     <IconButton
       variant="outlined"
+      isRepeatable
       icon={icon}
       label={text}
       onPress={onPress}

@@ -3,15 +3,15 @@ import { COLORS } from '../../constants/theme.js';
 import { usePhotoSource } from '../../hooks/usePhotoSource.js';
 import Icon from '../ui/Icon.js';
 
-export default function Photo({ photoKey, size = 'thumbnail', style }) {
-  const source = usePhotoSource(photoKey, size);
+export default function Photo({ photoKey, style }) {
+  const source = usePhotoSource(photoKey, 'thumbnail');
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon name="image-outline" size={24} color={COLORS.mutedIcon} />
       {source && (
         <Image
           source={source}
-          resizeMode={size === 'full' ? 'contain' : 'cover'}
+          resizeMode="cover"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, GAP } from '../../constants/theme.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
-import Photo from './Photo.js';
+import FullPhoto from './FullPhoto.js';
 import Row from '../layout/Row.js';
+import TapShield from '../ui/TapShield.js';
 
 export default function PhotoViewer({
   photoKeys,
@@ -38,11 +39,12 @@ export default function PhotoViewer({
             onPress={onClose}
           />
         </Row>
-        <Photo photoKey={photoKeys[index]} size="full" style={styles.photo} />
+        <FullPhoto photoKey={photoKeys[index]} />
         <Row isSpread style={styles.bar}>
           <IconButton
             variant="header"
             icon="chevron-back"
+            isRepeatable
             label={t('photos.previous')}
             disabled={index === 0}
             onPress={() => onChangeIndex(index - 1)}
@@ -50,12 +52,14 @@ export default function PhotoViewer({
           <IconButton
             variant="header"
             icon="chevron-forward"
+            isRepeatable
             label={t('photos.next')}
             disabled={index === photoKeys.length - 1}
             onPress={() => onChangeIndex(index + 1)}
           />
         </Row>
       </View>
+      <TapShield />
     </Modal>
   );
 }
@@ -63,5 +67,4 @@ export default function PhotoViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: COLORS.viewerBackdrop },
   bar: { padding: GAP },
-  photo: { flex: 1 },
 });

@@ -23,6 +23,7 @@ export default function OptionSheet({
   onChange,
   onClose,
   matchesSearch = matchesLabel,
+  closesOnChange = !Array.isArray(value),
   ...sheetProps
 }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export default function OptionSheet({
     : options;
 
   function selectOption(option) {
-    if (!isMultiple) {
+    if (closesOnChange) {
       onClose();
     }
     onChange(isMultiple ? toggleItem(value, option.value) : option.value);
@@ -42,13 +43,13 @@ export default function OptionSheet({
 
   return (
     <Sheet
-      {...sheetProps}
       onClose={onClose}
       footer={
         isMultiple && (
           <Button grow label={t('common.done')} onPress={() => onClose()} />
         )
       }
+      {...sheetProps}
     >
       {options.length > SEARCH_THRESHOLD && (
         <SearchBar
@@ -67,6 +68,7 @@ export default function OptionSheet({
             isFilled
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isChecked}
+            isRepeatable={isMultiple}
             title={option.label}
             hint={option.hint}
             accessory={

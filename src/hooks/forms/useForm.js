@@ -4,6 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { describeError, describeFieldError } from '../../utils/errorText.js';
+import { applyPrefill, isSameInput } from './draftValues.js';
+import { useConflictReview } from './useConflictReview.js';
 
 const BUSY_DELAY_MS = 150;
 
@@ -12,24 +14,45 @@ const reportDraftFailure = error => showToast(describeError(error), 'red');
 /**
  * Form state for the field components. `toPayload(values)` is checked with `schema`
  * and given to `onSubmit`; a DomainError from any of the three is shown at its
- * fields, or by FormError. With `draftKey`, input survives leaving and a restart.
+ * fields, or by FormError.
+ *
+ * - `onSubmit(payload, values, reapplyOptions)` spreads `reapplyOptions` into its `dispatch`
+ *   options. If the record has changed meanwhile, the form stays open and offers Reapply.
+ * - With `draftKey`, input survives leaving and a restart while `hasChanges(values)`.
+ * - `prefill` holds the initial values that come from the caller. If they differ when the
+ *   form is opened again, they replace the earlier ones in its draft.
  */
 export function useForm({
   schema,
-  initialValues,
+  initialValues: defaultValues,
+  prefill,
   toPayload = values => values,
   draftKey,
+  hasChanges,
   onSubmit,
 }) {
   const drafts = useWorkspace()?.drafts;
-  const [startValues] = useState(() => ({
-    ...initialValues,
-    ...(draftKey && drafts.get(draftKey)),
-  }));
-  const [hasRestoredDraft, setHasRestoredDraft] = useState(() =>
-    Boolean(draftKey && drafts.get(draftKey)),
+  const reviewConflict = useConflictReview();
+  const initialValues = prefill
+    ? { ...defaultValues, ...prefill, prefill }
+    : defaultValues;
+  const [isChanged] = useState(
+    () => hasChanges ?? (input => !isSameInput(input, initialValues ?? {})),
+  );
+  const [restoredValues] = useState(() => {
+    const draft = draftKey && drafts.get(draftKey);
+    const restored = draft && {
+      ...initialValues,
+      ...(prefill ? applyPrefill(draft, prefill) : draft),
+    };
+    return restored && isChanged(restored) ? restored : null;
+  });
+  const [startValues] = useState(restoredValues ?? { ...initialValues });
+  const [hasRestoredDraft, setHasRestoredDraft] = useState(
+    Boolean(restoredValues),
   );
   const [error, setError] = useState(null);
+  const [conflict, setConflict] = useState(null);
   const [savedValues, setSavedValues] = useState(null);
   const [pendingInputCount, setPendingInputCount] = useState(0);
   const isSubmitting = useRef(false);
@@ -39,20 +62,36 @@ export function useForm({
   const formik = useFormik({
     initialValues: startValues,
     validateOnChange: false,
-    onSubmit: submitValues,
+    onSubmit: submittedValues => submitValues(submittedValues),
   });
 
-  async function submitValues(submittedValues) {
+  async function submitValues(
+    submittedValues,
+    reviewedVersion = conflict?.version,
+  ) {
     try {
       const payload = toPayload(submittedValues);
       await onSubmit(
         schema ? parseInput(schema, payload) : payload,
         submittedValues,
+        { reviewedVersion },
       );
       setError(null);
+      setConflict(null);
       await (draftKey ? removeDraft() : setSavedValues(submittedValues));
     } catch (submitError) {
-      setError(submitError);
+      const { item, version } = submitError.conflict ?? {};
+      if (!item || version === reviewedVersion) {
+        setError(submitError);
+        return;
+      }
+      const { changes, isVisible } = reviewConflict(item);
+      if (isVisible) {
+        setError(null);
+        setConflict({ version, changes });
+      } else {
+        await submitValues(submittedValues, version);
+      }
     }
   }
 
@@ -70,9 +109,12 @@ export function useForm({
   const isEdited = values !== firstValues && values !== formik.initialValues;
   useEffect(() => {
     if (draftKey && isEdited) {
-      drafts.save(draftKey, values).catch(reportDraftFailure);
+      (isChanged(values)
+        ? drafts.save(draftKey, values)
+        : drafts.remove(draftKey)
+      ).catch(reportDraftFailure);
     }
-  }, [drafts, draftKey, values, isEdited]);
+  }, [drafts, draftKey, values, isEdited, isChanged]);
 
   function clearFieldError(current, path) {
     if (!current?.fields?.[path]) {
@@ -90,6 +132,7 @@ export function useForm({
   return {
     values,
     error,
+    conflict,
     hasRestoredDraft,
     isDirty: dirty || hasRestoredDraft,
     hasUnsavedInput:
@@ -123,6 +166,7 @@ export function useForm({
       formik.resetForm({ values: initialValues });
       setHasRestoredDraft(false);
       setError(null);
+      setConflict(null);
       removeDraft();
     },
   };

@@ -4,6 +4,7 @@ import { goBack } from '../../utils/navigate.js';
 import { useRecord, useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { pickChangedFields } from '../../utils/changedFields.js';
+import { isSameInput } from './draftValues.js';
 import { useForm } from './useForm.js';
 import { useRejectedItem } from './useRejectedItem.js';
 
@@ -33,8 +34,10 @@ export function useRecordForm({
   const form = useForm({
     draftKey: !rejectedItem && `${createCommand.entity}:${draftId}`,
     initialValues,
+    hasChanges: ({ seenRecord, ...values }) =>
+      !isSameInput(values, seenRecord ? toValues(seenRecord) : initialValues),
     toPayload,
-    async onSubmit(fields, { seenRecord }) {
+    async onSubmit(fields, { seenRecord }, reapplyOptions) {
       const isEdit = seenRecord && rejectedItem?.op !== createCommand.name;
       const payload = isEdit
         ? pickChangedFields(fields, toPayload(toValues(seenRecord)))
@@ -44,8 +47,8 @@ export function useRecordForm({
         : workspace.dispatch(id ? editCommand : createCommand, {
             recordId: id,
             payload,
-            version: seenRecord?.version,
             seenFields: seenRecord,
+            ...reapplyOptions,
           }));
       showToast(savedMessage);
       goBack();

@@ -50,7 +50,8 @@ export default function NewOrderScreen({ route: { params = {} } }) {
       ['newOrder', ...LINK_PARAMETERS.flatMap(name => params[name] ?? [])].join(
         ':',
       ),
-    initialValues: rejectedItem?.payload ?? {
+    initialValues: rejectedItem?.payload,
+    prefill: !rejectedItem && {
       ...Object.fromEntries(
         PREFILL_PARAMETERS.map(name => [name, params[name] ?? null]),
       ),

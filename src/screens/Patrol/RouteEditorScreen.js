@@ -63,6 +63,8 @@ function RouteForm({ route, rejectedItem }) {
       ...toValues({ ...EMPTY_ROUTE, ...route, ...rejectedItem?.payload }),
       base: { route, savedText },
     },
+    hasChanges: ({ base, ...values }) =>
+      JSON.stringify(values) !== base.savedText,
     toPayload: values => ({
       ...values,
       times: parseTimes(values.times),
@@ -70,7 +72,7 @@ function RouteForm({ route, rejectedItem }) {
         guardOptions.some(({ value }) => value === id),
       ),
     }),
-    async onSubmit({ base, ...fields }) {
+    async onSubmit({ base, ...fields }, _values, reapplyOptions) {
       const payload = base.route
         ? pickChangedFields(fields, {
             ...toValues(base.route),
@@ -86,6 +88,7 @@ function RouteForm({ route, rejectedItem }) {
               ?.version,
             seenFields: base.route,
             payload,
+            ...reapplyOptions,
           }));
       showToast(t('routes.saved'));
       goBack();

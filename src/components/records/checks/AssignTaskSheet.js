@@ -1,8 +1,8 @@
 import { KIND_ROLES } from '@estatecrew/domain/checks/rules.js';
 import { assignCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import OptionSheet from '../../sheets/OptionSheet.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
+import OptionFormSheet from '../../sheets/OptionFormSheet.js';
 import { useAssigneeOptions } from '../../../hooks/forms/useAssigneeOptions.js';
 import { useWorkspace } from '../../../store/context.js';
 
@@ -11,21 +11,22 @@ export default function AssignTaskSheet({ task, onClose }) {
   const workspace = useWorkspace();
   const role = KIND_ROLES[task.kind];
   const options = useAssigneeOptions({ preferredRole: role });
-  const assignTask = useAction(
-    assigneeId =>
-      assigneeId !== task.assigneeId &&
-      workspace.dispatch(assignCheckTask, {
-        recordId: task.id,
-        payload: { assigneeId },
-      }),
-  );
+  const [seenFields] = useState(task);
+  const assignTask = (assigneeId, reapplyOptions) =>
+    assigneeId !== task.assigneeId &&
+    workspace.dispatch(assignCheckTask, {
+      recordId: seenFields.id,
+      payload: { assigneeId },
+      seenFields,
+      ...reapplyOptions,
+    });
   return (
-    <OptionSheet
+    <OptionFormSheet
       title={t('checks.fields.assigneeId')}
       subtitle={task.name}
       options={[{ value: null, label: t(`checks.anyone.${role}`) }, ...options]}
       value={task.assigneeId}
-      onChange={assignTask}
+      onSubmit={assignTask}
       onClose={onClose}
     />
   );

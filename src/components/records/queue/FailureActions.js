@@ -17,16 +17,19 @@ const REMEDY_ICONS = {
   editAndResend: 'create-outline',
 };
 
-/** The buttons of a failed group: its `remedy`, if it has one, and Discard. */
-export default function FailureActions({ causes, remedy }) {
+/** The buttons of a failed group: its `remedy`, if it has one, and Discard. `isMainAction` draws them full size. */
+export default function FailureActions({ causes, remedy, isMainAction }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const [item] = causes;
-  const editItem = useQueueText().getEditor(item);
+  const { getEditor, getFieldDescriber } = useQueueText();
+  const editItem = getEditor(item);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const applyToCauses = method =>
-    Promise.all(causes.map(({ localId }) => workspace[method](localId)));
+  const applyToCauses = (method, argument) =>
+    Promise.all(
+      causes.map(({ localId }) => workspace[method](localId, argument)),
+    );
 
   async function discardGroup() {
     await workspace.drafts.remove(getDraftKey(item));
@@ -40,8 +43,10 @@ export default function FailureActions({ causes, remedy }) {
     }
     if (edits && listEditableFields(item).length > 0) {
       setOpenSheet('edit');
+    } else if (remedy === 'postAsNote') {
+      await applyToCauses(remedy, getFieldDescriber(item));
     } else {
-      await applyToCauses(remedy === 'postAsNote' ? remedy : 'resend');
+      await applyToCauses('resend');
     }
   });
 
@@ -49,7 +54,7 @@ export default function FailureActions({ causes, remedy }) {
     <>
       <Button
         grow
-        variant="pill"
+        variant={isMainAction ? 'secondary' : 'pill'}
         tone="red"
         icon="trash-outline"
         label={t('sync.discard')}
@@ -58,8 +63,7 @@ export default function FailureActions({ causes, remedy }) {
       {remedy && (
         <Button
           grow={2}
-          variant="pill"
-          tone="blue"
+          {...(!isMainAction && { variant: 'pill', tone: 'blue' })}
           icon={REMEDY_ICONS[remedy]}
           label={t(`sync.remedies.${remedy}`)}
           onPress={applyRemedy}

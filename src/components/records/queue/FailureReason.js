@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../ui/AppText.js';
+import ChangeList from '../../forms/ChangeList.js';
 import Note from '../../ui/Note.js';
 import { describeError, describeFieldError } from '../../../utils/errorText.js';
 import { useQueueText } from './useQueueText.js';
@@ -28,11 +28,7 @@ export default function FailureReason({ item, remedy }) {
           : 'sync.finalConflictReason',
       )}
     >
-      {listChanges(item).map(change => (
-        <AppText key={change.label} variant="label">
-          {t('sync.changedField', change)}
-        </AppText>
-      ))}
+      <ChangeList changes={listChanges(item)} />
     </Note>
   );
 }

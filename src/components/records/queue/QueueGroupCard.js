@@ -25,8 +25,12 @@ const STATUS_BADGES = {
   escalated: { tone: 'violet', icon: 'person-outline' },
 };
 
-/** One user action in the queue, with whatever it holds back. */
-export default function QueueGroupCard({ group }) {
+/** One user action in the queue, with the items that it holds. `isOnRecord` is for its record's own screen. */
+export default function QueueGroupCard({
+  group,
+  isOnRecord,
+  hasActions = true,
+}) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { timeZone } = useQueueText();
@@ -50,18 +54,24 @@ export default function QueueGroupCard({ group }) {
   return (
     <Card
       actions={
-        hasFailed(group) ? (
-          <FailureActions causes={causes} remedy={remedy} />
-        ) : (
-          dismissButton
-        )
+        hasFailed(group)
+          ? hasActions && (
+              <FailureActions
+                causes={causes}
+                remedy={remedy}
+                isMainAction={isOnRecord}
+              />
+            )
+          : dismissButton
       }
     >
       <Row isSpread>
         <Badge
           isUpperCase
           {...STATUS_BADGES[status]}
-          label={t(`sync.statuses.${status}`)}
+          label={t(
+            isOnRecord ? 'sync.sections.notSent' : `sync.statuses.${status}`,
+          )}
         />
         <AppText variant="caption">
           {formatRecentTime(occurredAt, timeZone, workspace.getNow())}
@@ -72,7 +82,7 @@ export default function QueueGroupCard({ group }) {
       {status === 'escalated' && (
         <Note tone="violet" text={t('sync.escalatedReason')} />
       )}
-      {record && getRecordScreen(entity) && (
+      {record && !isOnRecord && getRecordScreen(entity) && (
         <InfoRow
           icon="open-outline"
           text={t('sync.openRecord')}

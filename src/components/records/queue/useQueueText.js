@@ -2,6 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useContributions } from '../../../hooks/useContributions.js';
 import { useAppStore } from '../../../store/context.js';
 import { selectProject } from '../../../store/selectors.js';
+import {
+  formatLabelledTexts,
+  listRecordChanges,
+} from '../../../utils/recordChanges.js';
 
 /** The payload fields that hold typed text. Each has a label under `sync.fields`. */
 export const TEXT_FIELDS = [
@@ -46,22 +50,11 @@ export function useQueueText() {
       };
     },
 
-    /** Lists `{ label, before, after }` for what others changed since the user saw the item's record. */
-    listChanges(item) {
-      const describeRecord = findEntry(item)?.describeRecord;
-      const current = records[item.entity].get(item.recordId);
-      if (!describeRecord || !item.seenRecord || !current) {
-        return [];
-      }
-      const before = describeRecord(item.seenRecord, scope);
-      const after = describeRecord(current, scope);
-      return Object.keys({ ...before, ...after })
-        .map(label => ({
-          label,
-          before: before[label] || t('common.none'),
-          after: after[label] || t('common.none'),
-        }))
-        .filter(change => change.before !== change.after);
-    },
+    listChanges: item =>
+      listRecordChanges(findEntry(item)?.describeRecord, item, scope),
+
+    /** Returns `describeFields(fields)`, which formats fields of the item's record as lines of text. */
+    getFieldDescriber: item => fields =>
+      formatLabelledTexts(findEntry(item).describeRecord(fields, scope)),
   };
 }

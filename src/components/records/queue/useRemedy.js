@@ -4,8 +4,6 @@ import { hasFailed } from '../../../store/selectors.js';
 import { listEditableFields } from './EditItemSheet.js';
 import { useQueueText } from './useQueueText.js';
 
-const hasNote = ({ op, payload }) => commands[op].toNote?.(payload);
-
 /** The key under `sync.remedies` of the way in which a failed group can still be sent, or null. */
 export function useRemedy({ status, causes: [item], items }) {
   const workspace = useWorkspace();
@@ -16,7 +14,10 @@ export function useRemedy({ status, causes: [item], items }) {
     return null;
   }
   const isAllowed = workspace.canReapply(item);
-  if (!isAllowed && record && items.some(hasNote)) {
+  const hasNote = ({ op, payload }) =>
+    commands[op].toNote?.(payload, { target: record });
+  // The server may accept a note on a record that has left the cache, unless it has just rejected one.
+  if (!isAllowed && (record || item.version) && items.some(hasNote)) {
     return 'postAsNote';
   }
   if (status === 'conflict') {

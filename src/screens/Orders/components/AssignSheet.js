@@ -1,20 +1,17 @@
-import OptionSheet from '../../../components/sheets/OptionSheet.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
+import OptionFormSheet from '../../../components/sheets/OptionFormSheet.js';
 import { useAssigneeOptions } from '../../../hooks/forms/useAssigneeOptions.js';
 import { useOrderAssignees } from '../hooks/useOrderAssignees.js';
 
 export default function AssignSheet({ order, onSubmit, ...sheetProps }) {
-  const assignOrder = useAction(
-    assigneeId =>
-      assigneeId !== order.assigneeId &&
-      onSubmit({ kind: 'assign', assigneeId }),
-  );
   return (
-    <OptionSheet
+    <OptionFormSheet
       {...sheetProps}
       options={useAssigneeOptions(useOrderAssignees(order.type))}
       value={order.assigneeId}
-      onChange={assignOrder}
+      onSubmit={(assigneeId, reapplyOptions) =>
+        assigneeId !== order.assigneeId &&
+        onSubmit({ kind: 'assign', assigneeId }, reapplyOptions)
+      }
     />
   );
 }

@@ -1,6 +1,5 @@
 import { addOrderEvent } from '@estatecrew/domain/orders/commands.js';
-import { canAddEvent, EVENT_RULES } from '@estatecrew/domain/orders/rules.js';
-import { useState } from 'react';
+import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
 import DraftNote from '../../../components/forms/DraftNote.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
@@ -8,19 +7,10 @@ import Note from '../../../components/ui/Note.js';
 import PhotoField from '../../../components/photos/PhotoField.js';
 import TextField from '../../../components/forms/TextField.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
-import { useMember, useWorkspace } from '../../../store/context.js';
+import { useMember } from '../../../store/context.js';
+import OrphanedDraftNote, { getEventDraftKey } from './OrphanedDraftNote.js';
 
 const DESTRUCTIVE_KINDS = ['reject', 'cancel'];
-
-/** Each kind has its own draft. A note takes over the draft of a kind that is no longer allowed. */
-function getDraftKey(drafts, order, member, kind) {
-  const getKey = name => `orderEvent:${order.id}:${name}`;
-  const isUnreachable = name =>
-    drafts.get(getKey(name)) && !canAddEvent(order, member, { kind: name });
-  return getKey(
-    (kind === 'note' && Object.keys(EVENT_RULES).find(isUnreachable)) || kind,
-  );
-}
 
 /** Takes the text and photos of an event. If `order` stops allowing `kind`, they become a note. */
 export default function OrderEventSheet({
@@ -32,15 +22,17 @@ export default function OrderEventSheet({
 }) {
   const { t } = useTranslation();
   const member = useMember();
-  const { drafts } = useWorkspace();
-  const [draftKey] = useState(() => getDraftKey(drafts, order, member, kind));
   const isAllowed = canAddEvent(order, member, { kind });
   const form = useForm({
     schema: addOrderEvent.schema,
-    draftKey,
+    draftKey: getEventDraftKey(order, kind),
     initialValues: { text: '', photoKeys: [] },
-    toPayload: values => ({ ...values, kind: isAllowed ? kind : 'note' }),
-    onSubmit,
+    toPayload: values =>
+      isAllowed
+        ? { ...values, kind }
+        : { kind: 'note', ...addOrderEvent.toNote({ ...values, kind }) },
+    onSubmit: (payload, _values, reapplyOptions) =>
+      onSubmit(payload, reapplyOptions),
   });
   // While it is submitted, the event itself has already changed the order's status.
   const submittedKind = isAllowed || form.isSubmitting ? kind : 'note';
@@ -48,7 +40,7 @@ export default function OrderEventSheet({
     <FormSheet
       {...sheetProps}
       onClose={onClose}
-      form={form}
+      form={isAllowed ? form : { ...form, conflict: null }}
       submitLabel={t(`orders.submitLabels.${submittedKind}`)}
       isDestructive={DESTRUCTIVE_KINDS.includes(submittedKind)}
     >
@@ -56,6 +48,7 @@ export default function OrderEventSheet({
         <Note role="alert" text={t('orders.noLongerAllowed')} />
       )}
       <DraftNote form={form} />
+      {kind === 'note' && <OrphanedDraftNote order={order} form={form} />}
       <TextField
         form={form}
         name="text"

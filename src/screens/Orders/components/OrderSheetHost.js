@@ -23,11 +23,12 @@ export default function OrderSheetHost() {
   useEffect(() => closeOrderSheet, [workspace]);
   useEffect(() => navigationRef.addListener('state', closeOrderSheet), []);
 
-  async function submitEvent(payload) {
+  async function submitEvent(payload, reapplyOptions) {
     await workspace.dispatch(addOrderEvent, {
       recordId: order.id,
-      version: seenOrder.version,
+      seenFields: seenOrder,
       payload,
+      ...reapplyOptions,
     });
     closeOrderSheet();
     showToast(

@@ -1,11 +1,17 @@
 import { t } from 'i18next';
+import { formatDevice } from '../../../components/records/checks/checkText.js';
+import { findUnitLabel } from '../../../components/records/fees/feeText.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { openScreen } from '../../../utils/navigate.js';
+import { formatDateTime } from '../../../utils/dates.js';
+import { formatLabelledTexts } from '../../../utils/recordChanges.js';
 import { joinParts } from '../../../utils/text.js';
 
 /** Formats the fields that `order`, a record or a payload, has a value for. Returns the texts by label. */
-function describeRecord(order, { records }) {
-  const { type, priority, status, areaId, assigneeId } = order;
+function describeRecord(order, { records, project }) {
+  const { type, priority, status, areaId, unitId, assigneeId, completedAt } =
+    order;
+  const device = records.devices.get(order.deviceId);
   const texts = {
     status: status && t(`orders.statuses.${status}`),
     assignee: assigneeId && formatMemberName(records.members.get(assigneeId)),
@@ -14,9 +20,14 @@ function describeRecord(order, { records }) {
     priority: priority && t(`orders.priorities.${priority}`),
     locationText: order.locationText,
     areaId: records.areas.get(areaId)?.name,
+    unitId: unitId && findUnitLabel(records, unitId),
+    deviceId: device && formatDevice(device),
     description: order.description,
     residentName: order.residentName,
     residentPhone: order.residentPhone,
+    completedAt: completedAt && formatDateTime(completedAt, project.timeZone),
+    resultNote: order.resultNote,
+    rejectionCount: order.rejectionCount,
   };
   return Object.fromEntries(
     Object.entries(texts)
@@ -24,6 +35,9 @@ function describeRecord(order, { records }) {
       .map(([name, text]) => [t(`orders.fields.${name}`), text]),
   );
 }
+
+export const describeOrderFields = (fields, scope) =>
+  formatLabelledTexts(describeRecord(fields, scope));
 
 const FORM_SCREENS = { createOrder: 'NewOrder', editOrder: 'EditOrder' };
 
@@ -41,12 +55,7 @@ export const QUEUE_DESCRIPTIONS = [
       return {
         title: action && t(`orders.actions.${action}`),
         subtitle: joinParts(order?.number, title),
-        lines: [
-          text,
-          ...Object.entries(describeRecord(details, scope)).map(
-            ([label, value]) => t('orders.labelledValue', { label, value }),
-          ),
-        ].filter(Boolean),
+        lines: [text, ...describeOrderFields(details, scope)].filter(Boolean),
       };
     },
 

@@ -12,12 +12,13 @@ import { getDisplayName } from '../../../components/account/MemberSummary.js';
 import { useOpenWork } from '../hooks/useOpenWork.js';
 import { useServerEdit } from '../hooks/useServerEdit.js';
 
-export const renderOpenWork = ({ label, count }) => (
+export const renderOpenWork = ({ label, hint, countText }) => (
   <ListRow
     key={label}
     isFilled
     title={label}
-    accessory={<Badge tone="blue" label={count} />}
+    hint={hint}
+    accessory={<Badge tone="blue" label={countText} />}
   />
 );
 
@@ -44,7 +45,7 @@ export default function RemovalSheet({ member, onClose }) {
     >
       <AppText>{t(`staff.removalMessages.${status}`)}</AppText>
       {openWork.map(renderOpenWork)}
-      {openWork.length > 0 && (
+      {openWork.some(({ isTransferable }) => isTransferable) && (
         <SelectField
           isOptional
           form={form}
