@@ -85,3 +85,24 @@ test('the banner warns of stale records while the server fails to sync', async (
   await restoreSync();
   await expect(banner).toBeHidden();
 });
+
+test('an app that is older than its server asks to be updated', async ({
+  community,
+  openApp,
+}) => {
+  const page = await openApp(community.clerk);
+  await expect(page).toHaveTitle(/^Home/);
+  await page.route(
+    url => url.pathname === '/sync',
+    (route, request) =>
+      route.continue({
+        headers: { ...request.headers(), 'x-app-version': '1' },
+      }),
+  );
+  await page.reload();
+  await expect(getText(page, 'Update the app')).toBeVisible();
+  await getText(page, 'Update the app').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'Your unsent work stays on this device.',
+  );
+});
