@@ -1,4 +1,4 @@
-// Checks what can be checked of the phone builds without Apple's or Google's SDK.
+// Runs the checks of the phone builds that need neither Apple's nor Google's SDK.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import {
@@ -10,9 +10,15 @@ import {
   statSync,
 } from 'node:fs';
 import path from 'node:path';
+import {
+  findManifestConflicts,
+  readLibraryManifests,
+} from './manifestConflicts.js';
+import { listExternalDependencies } from './nativeDependencies.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = 'build/native';
+const REVIEWED_DEPENDENCIES_PATH = 'scripts/reviewedDependencies.json';
 const CLI_SCRIPT = 'node_modules/react-native/cli.js';
 const CODEGEN_SCRIPT =
   'node_modules/react-native/scripts/generate-codegen-artifacts.js';
@@ -117,12 +123,37 @@ function generateSpecifications(platform, packageNames) {
   return names;
 }
 
+function checkLibraries(packageNames) {
+  try {
+    assert.deepStrictEqual(
+      listExternalDependencies(packageNames),
+      readJson(REVIEWED_DEPENDENCIES_PATH),
+    );
+  } catch (error) {
+    assert.fail(
+      `the external dependencies differ from ${REVIEWED_DEPENDENCIES_PATH}; review them as docs/phone-builds.md describes\n${error.message}`,
+    );
+  }
+  const [, minSdkVersion] = readFileSync('android/build.gradle', 'utf8').match(
+    /minSdkVersion = (\d+)/,
+  );
+  assertEmpty(
+    findManifestConflicts(
+      readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8'),
+      readLibraryManifests(packageNames),
+      Number(minSdkVersion),
+    ),
+    'the Android manifests conflict',
+  );
+}
+
 process.chdir(ROOT_DIRECTORY);
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const { dependencies: linkedPackages } = JSON.parse(
   runScript(CLI_SCRIPT, 'config'),
 );
+checkLibraries(Object.keys(linkedPackages));
 
 for (const platform of ['android', 'ios']) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.jsbundle`;

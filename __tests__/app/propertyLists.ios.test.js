@@ -149,3 +149,14 @@ test('the privacy manifest is bundled, and declares the APIs and data in use wit
     });
   }
 });
+
+test('the patched geolocation library enables background updates on its first watch', () => {
+  const source = readText(
+    'node_modules/@react-native-community/geolocation/ios/RNCGeolocation.mm',
+  );
+  expect(source).toContain('options[@"enableBackgroundLocationUpdates"]');
+  const [method] = source.match(/^- \(void\)beginLocationUpdates.*?^}/ms);
+  expect(method).toMatch(
+    /\[CLLocationManager new\].*\[self enableBackgroundLocationUpdates\].*pausesLocationUpdatesAutomatically = NO/s,
+  );
+});

@@ -32,8 +32,10 @@
     android:icon="@mipmap/ic_launcher"
     android:allowBackup="false"
     android:dataExtractionRules="@xml/data_extraction_rules"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="${usesCleartextTraffic}">
+    android:usesCleartextTraffic="${usesCleartextTraffic}"
+    tools:replace="android:allowBackup,android:supportsRtl">
 
     <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsApiKey}" />
 
