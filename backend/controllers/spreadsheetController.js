@@ -31,6 +31,7 @@ const flagField = () =>
   yup.boolean().transform((value, input) => (input === '' ? undefined : value));
 
 export const importSchema = defineObjectField({
+  fileName: defineStringField(),
   sheetName: defineTextField(100),
   columnMapping: defineStringField(),
   dateOrder: defineEnumField(DATE_ORDERS),
@@ -68,9 +69,9 @@ function parseColumnMapping(entity, text) {
 function parseImportRequest(entity, { query, body, file, idempotencyKey }) {
   const options = parseInput(importSchema, { ...query, ...body });
   // A form sends the name in UTF-8, which the multipart parser reads as Latin-1.
-  const fileName = Buffer.from(file.originalname, 'latin1')
-    .toString()
-    .replace(/\p{Cc}/gu, '');
+  const fileName = (
+    options.fileName || Buffer.from(file.originalname, 'latin1').toString()
+  ).replace(/\p{Cc}/gu, '');
   return {
     ...options,
     entity,

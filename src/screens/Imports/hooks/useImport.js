@@ -55,6 +55,8 @@ export function useImport(entity) {
           ...options,
           ...fields,
           columnMapping: JSON.stringify(options.columnMapping ?? {}),
+          // React Native's FormData percent-encodes the name in the file part.
+          fileName: source.name,
           file: source.file,
         },
         {
