@@ -2,22 +2,15 @@ import { writeFileSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 import { documentPrinter } from '../../src/platform/documentPrinter.js';
 import { filePicker } from '../../src/platform/filePicker.js';
+import { getSharedUrl, NativeDocumentPicker } from './support/device.js';
 
 const { HtmlToPdf, ReactNativeFs, RNShare } = NativeModules;
-const { NativeDocumentPicker } = jest.requireMock(
-  '../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker',
-);
 const DOWNLOAD = {
   uri: 'http://127.0.0.1/exports/units',
   headers: {},
   fileName: 'units.xlsx',
 };
 const PAGE = { title: '收据 ../#12', html: '<p>Paid</p>' };
-
-function getSharedUrl() {
-  const [{ url, urls }] = RNShare.open.mock.lastCall;
-  return url ?? urls[0];
-}
 
 describe('filePicker', () => {
   test('gives a form part, also when the provider reports no type', async () => {
@@ -42,11 +35,16 @@ describe('filePicker', () => {
     });
   });
 
-  test('shares a download under its name', async () => {
-    ReactNativeFs.downloadFile.mockImplementationOnce(async ({ toFile }) => {
-      writeFileSync(toFile, 'rows');
-      return { statusCode: 200 };
-    });
+  test('shares a download under its name, also if its first byte takes 5 minutes', async () => {
+    ReactNativeFs.downloadFile.mockImplementationOnce(
+      async ({ toFile, readTimeout }) => {
+        if (readTimeout < 300_000) {
+          throw new Error('timeout');
+        }
+        writeFileSync(toFile, 'rows');
+        return { statusCode: 200 };
+      },
+    );
     await filePicker.saveDownload(DOWNLOAD);
     expect(getSharedUrl()).toMatch(/^file:\/\/\/.*\/caches\/.*\/units.xlsx$/);
   });

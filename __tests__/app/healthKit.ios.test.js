@@ -31,7 +31,7 @@ test('nothing is queried before authorization was requested, or while the phone 
   expect(QuantityTypeModule.queryQuantitySamples).not.toHaveBeenCalled();
 });
 
-test('a request asks to read steps only, and its answer stays unknown', async () => {
+test('a request asks to read steps only, and its result stays unknown', async () => {
   expect(await healthKit.request()).toBe('unknown');
   expect(CoreModule.requestAuthorization).toHaveBeenCalledWith({
     toRead: ['HKQuantityTypeIdentifierStepCount'],

@@ -1,13 +1,24 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
+import { NativeModules } from 'react-native';
 import '../../src/utils/i18n.js';
 import { createLocationProvider } from '../../src/platform/locationProvider.js';
+import { createNotifier } from '../../src/platform/notifier.js';
+import { readAccurateFix } from '../../src/screens/Patrol/utils/accurateFix.js';
+import { createPositionWatch } from '../../src/services/patrol/positionWatch.js';
 import {
-  emitPosition,
   flushPromises,
   isAndroid,
+  listScheduledIds,
   listShownNotifications,
   setPermissionResults,
 } from './support/device.js';
+import {
+  emitLocationError,
+  emitPosition,
+  receiver,
+  waitForRegistration,
+} from './support/nativeGeolocation.js';
+import { triggers } from './support/nativeStorage.js';
 import { setAppState } from './support/prepareRuntime.js';
 
 const { NotifeeApiModule, RNCGeolocation } = NativeModules;
@@ -16,28 +27,32 @@ const LOCATION_SERVICE_TYPE = 8;
 const provider = createLocationProvider();
 const watchers = [];
 
-const isObserving = () =>
-  RNCGeolocation.startObserving.mock.calls.length >
-  RNCGeolocation.stopObserving.mock.calls.length;
+const isObserving = () => receiver.registrations.size > 0;
 
 async function startWatcher(runsInBackground) {
   const watcher = { onFix: jest.fn(), onError: jest.fn(), runsInBackground };
   const stopWatch = provider.watchPosition(watcher);
   watcher.stop = () => {
     stopWatch();
-    return flushPromises();
+    return waitForRegistration();
   };
   watchers.push(watcher);
-  await flushPromises();
+  await waitForRegistration();
   return watcher;
 }
 
 function changeAppState(state) {
   setAppState(state);
-  return flushPromises();
+  return waitForRegistration();
 }
 
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }),
+);
+
 afterEach(async () => {
+  receiver.isSilent = false;
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
   await Promise.all(watchers.splice(0).map(({ stop }) => stop()));
   await changeAppState('active');
   setPermissionResults();
@@ -75,10 +90,7 @@ test.each([
   [3, 'location_unavailable'],
 ])('error code %d is %s', async (code, expectedCode) => {
   const { onError } = await startWatcher();
-  DeviceEventEmitter.emit('geolocationError', {
-    code,
-    message: 'No location provider available.',
-  });
+  emitLocationError(code);
   expect(onError.mock.lastCall[0].code).toBe(expectedCode);
 });
 
@@ -117,4 +129,80 @@ test('with "while using" tracking pauses in the background and resumes', async (
   await changeAppState('active');
   expect(isObserving()).toBe(true);
   expect(listShownNotifications()).toEqual([]);
+  expect(await listScheduledIds()).toEqual([]);
+});
+
+test.each([false, true])(
+  'a stop right after a start turns the receiver off (isSilent: %s)',
+  async isSilent => {
+    receiver.isSilent = isSilent;
+    const stopWatch = provider.watchPosition({ onFix() {} });
+    await flushPromises();
+    setAppState('active');
+    await flushPromises();
+    stopWatch();
+    await waitForRegistration();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(RNCGeolocation.startObserving).toHaveBeenCalled();
+    expect(isObserving()).toBe(false);
+  },
+);
+
+test('waitForFreshFix restarts a native watch that emits nothing', async () => {
+  receiver.isSilent = true;
+  const watch = createPositionWatch({ locationProvider: provider }, () => {});
+  watchers.push(watch);
+  watch.start();
+  await waitForRegistration();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  const pendingFix = watch.waitForFreshFix();
+  await waitForRegistration();
+  expect(RNCGeolocation.startObserving).toHaveBeenCalledTimes(2);
+  expect(receiver.registrations.size).toBe(1);
+  expect(NotifeeApiModule.stopForegroundService).not.toHaveBeenCalled();
+  emitPosition(GATE);
+  expect(await pendingFix).toMatchObject(GATE);
+});
+
+test.each([
+  [
+    { accuracyM: 5 },
+    () => [900, 5].forEach(accuracyM => emitPosition({ ...GATE, accuracyM })),
+  ],
+  [
+    { code: 'location_inaccurate' },
+    () => emitPosition({ ...GATE, accuracyM: 900 }),
+  ],
+  [{ code: 'location_unavailable' }, () => emitLocationError(3)],
+  [{ code: 'location_denied' }, () => emitLocationError(1)],
+])(
+  'readAccurateFix settles with %j after a transient error',
+  async (expected, emitEvents) => {
+    const result = readAccurateFix(provider).catch(error => error);
+    await waitForRegistration();
+    emitEvents();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(await result).toMatchObject(expected);
+    expect(isObserving()).toBe(false);
+  },
+);
+
+test('the watchdog notification stays in the future while the process tracks, and ends with tracking', async () => {
+  const getDelayMs = () =>
+    triggers.get('tracking-stopped').trigger.timestamp - Date.now();
+  const watcher = await startWatcher(true);
+  await changeAppState('background');
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  expect(getDelayMs()).toBe(3 * MINUTE_MS);
+
+  // Timers are suspended, and only fixes arrive.
+  jest.setSystemTime(Date.now() + 2 * MINUTE_MS);
+  emitPosition(GATE);
+  await flushPromises();
+  await createNotifier().replaceScheduled([]);
+  expect(getDelayMs()).toBe(3 * MINUTE_MS);
+
+  await watcher.stop();
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  expect(await listScheduledIds()).toEqual([]);
 });

@@ -1,14 +1,16 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { Modal, NativeModules } from 'react-native';
 import { hasGmsSync } from 'react-native-device-info';
 import NativeMap, { Marker } from 'react-native-maps';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import PlanView from '../../src/components/maps/PlanView.js';
+import Sheet from '../../src/components/sheets/Sheet.js';
 import '../../src/utils/i18n.js';
 import { createPhonePlatform } from '../../src/platform/index.js';
 import { MapsKeyContext } from '../../src/platform/MapView.js';
@@ -134,4 +136,24 @@ describe('DateInput', () => {
     }
     await waitFor(() => expect(onChange.mock.calls).toEqual([[expected]]));
   });
+});
+
+test('on iOS a nested sheet has no Modal of its own, and hides while the camera is open', async () => {
+  renderView(
+    <Sheet title="Outer">
+      <Sheet title="Inner" />
+    </Sheet>,
+  );
+  expect(screen.UNSAFE_getAllByType(Modal).length).toBe(isAndroid ? 2 : 1);
+  const countHiddenOverlays = () =>
+    screen.UNSAFE_queryAllByProps({
+      unstable_accessibilityContainerViewIsModal: false,
+    }).length;
+  await act(async () => {
+    platform.photoPicker.pickPhotos({ source: 'camera', limit: 1 });
+  });
+  expect(countHiddenOverlays()).toBe(isAndroid ? 0 : 1);
+  const [, respond] = NativeModules.ImagePicker.launchCamera.mock.lastCall;
+  await act(async () => respond({ didCancel: true }));
+  expect(screen.getByText('Inner')).toBeVisible();
 });

@@ -34,7 +34,7 @@ test("users' text stays text where the system renders HTML", async () => {
   ]);
 });
 
-test('a new schedule replaces future triggers and spares a late one', async () => {
+test('a new schedule replaces future triggers and keeps a delayed one', async () => {
   const notifier = createNotifier();
   await NotifeeApiModule.createTriggerNotification(
     { id: 'late' },

@@ -1,13 +1,20 @@
+import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { errorCodes, pick, types } from '@react-native-documents/picker';
 import { createLocalId } from '../utils/localIds.js';
 import { rethrowAs } from './adapterError.js';
 import { DOWNLOAD_DIRECTORY, downloadToPath, toSafeFileName } from './files.js';
 import { shareFile } from './shareFile.js';
+import { trackSystemScreen } from './systemScreens.js';
+
+// The server sends no byte of a workbook until it is complete. The default `readTimeout` is 15 s.
+const EXPORT_READ_TIMEOUT_MS = 10 * MINUTE_MS;
+
+const pickFiles = trackSystemScreen(pick);
 
 export const filePicker = {
   async pickSpreadsheet() {
     try {
-      const [{ uri, name, size, type }] = await pick({
+      const [{ uri, name, size, type }] = await pickFiles({
         type: [types.xlsx, types.xls, types.csv, types.plainText],
       });
       // A provider may report neither name nor type, and Android rejects a form part without a type.
@@ -25,7 +32,7 @@ export const filePicker = {
   },
   async saveDownload({ fileName, ...source }) {
     const path = `${DOWNLOAD_DIRECTORY}/${createLocalId()}/${toSafeFileName(fileName)}`;
-    await downloadToPath(source, path);
+    await downloadToPath(source, path, EXPORT_READ_TIMEOUT_MS);
     await shareFile(path, fileName);
   },
 };

@@ -8,10 +8,16 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { createDownloadError } from '../utils/downloadError.js';
 
+const REQUEST_TIMEOUT_MS = 15_000;
+
 export const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/downloads`;
 
 /** Downloads `uri` to `path`, which exists only once the file is complete. */
-export async function downloadToPath({ uri, headers }, path) {
+export async function downloadToPath(
+  { uri, headers },
+  path,
+  readTimeout = REQUEST_TIMEOUT_MS,
+) {
   const partialPath = `${path}.partial`;
   await mkdir(path.slice(0, path.lastIndexOf('/')));
   const { statusCode } = await downloadFile({
@@ -19,6 +25,8 @@ export async function downloadToPath({ uri, headers }, path) {
     headers,
     toFile: partialPath,
     cacheable: false,
+    connectionTimeout: REQUEST_TIMEOUT_MS,
+    readTimeout,
   }).promise.catch(() => ({ statusCode: 0 }));
   if (statusCode !== 200) {
     throw createDownloadError(statusCode);

@@ -1,15 +1,17 @@
 import { SERVER_URL } from '@env';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { createProcessCoordinator } from '../services/storage/processCoordinator.js';
 import { backgroundTasks } from './backgroundTasks.js';
 import DateInput from './DateInput.js';
 import { devicePermissions } from './devicePermissions.js';
+import { createDeviceStorage } from './deviceStorage.js';
 import { documentPrinter } from './documentPrinter.js';
 import { filePicker } from './filePicker.js';
 import Gradient from './Gradient.js';
-import { createLocationProvider } from './locationProvider.js';
+import { createLocationProvider, isAppVisible } from './locationProvider.js';
 import MapView from './MapView.js';
+import NestableModal from './NestableModal.js';
 import { network } from './network.js';
 import { createNotifier } from './notifier.js';
 import { photoPicker } from './photoPicker.js';
@@ -19,7 +21,7 @@ import { stepCounter } from './stepCounter.js';
 import { createTokenStore } from './tokenStore.js';
 
 export function createPhonePlatform() {
-  const storage = createAsyncStorage('estatecrew');
+  const storage = createDeviceStorage('estatecrew');
   return {
     serverUrl: (SERVER_URL ?? '').replace(/\/+$/, ''),
     canChangeServer: true,
@@ -28,6 +30,7 @@ export function createPhonePlatform() {
     coordinator: createProcessCoordinator(),
     connectSocket: io,
     network,
+    isAppVisible,
     photoPicker,
     photoStore,
     devicePermissions,
@@ -41,5 +44,6 @@ export function createPhonePlatform() {
     QrScanner,
     DateInput,
     Gradient,
+    Modal: Platform.select({ ios: NestableModal }),
   };
 }

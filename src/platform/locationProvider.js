@@ -3,11 +3,14 @@ import Geolocation from '@react-native-community/geolocation';
 import { AppState, Platform } from 'react-native';
 import { locationPermission } from './locationPermission.js';
 import {
+  canTrackInBackground,
   startTrackingService,
   stopTrackingService,
 } from './trackingService.js';
+import { createTrackingWatchdog } from './trackingWatchdog.js';
 
 const PERMISSION_DENIED = 1;
+const REGISTRATION_TIMEOUT_MS = 5000;
 // The defaults are low accuracy, one fix per 100 m, and cached fixes of any age.
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
@@ -15,6 +18,8 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
   interval: 1000,
 };
+
+export const isAppVisible = () => AppState.currentState !== 'background';
 
 const toFix = ({ coords, timestamp, mocked }) => ({
   lat: coords.latitude,
@@ -25,10 +30,44 @@ const toFix = ({ coords, timestamp, mocked }) => ({
   isMocked: Boolean(mocked),
 });
 
-/** All watchers share one native watch, because the library mixes up the ids of overlapping ones. */
+/**
+ * Play services registers a watch asynchronously, and a watch that is cleared before that can never
+ * be stopped. `isRegistered` is set, and `onRegistered` called, at its first event or after a timeout.
+ */
+function startNativeWatch({ onPosition, onError, onRegistered }) {
+  const watch = {
+    isRegistered: Platform.OS !== 'android',
+    needsRestart: false,
+  };
+  const timer = watch.isRegistered
+    ? null
+    : setTimeout(confirmRegistration, REGISTRATION_TIMEOUT_MS);
+
+  function confirmRegistration() {
+    if (!watch.isRegistered) {
+      clearTimeout(timer);
+      watch.isRegistered = true;
+      onRegistered();
+    }
+  }
+
+  const wrapListener = listener => event => {
+    confirmRegistration();
+    listener(event);
+  };
+  watch.id = Geolocation.watchPosition(
+    wrapListener(onPosition),
+    wrapListener(onError),
+    WATCH_OPTIONS,
+  );
+  return watch;
+}
+
+/** All watchers share one native watch, because the library can give overlapping watches the same id. */
 export function createLocationProvider() {
   const watchers = new Set();
-  let watchId = null;
+  const watchdog = createTrackingWatchdog();
+  let nativeWatch = null;
   let lastUpdate = Promise.resolve();
 
   // iOS reads `enableBackgroundLocationUpdates` only with the patch in patches/.
@@ -39,6 +78,7 @@ export function createLocationProvider() {
   });
 
   function reportPosition(position) {
+    watchdog.postpone();
     // iOS marks invalid coordinates with a negative accuracy.
     if (position.coords.accuracy >= 0) {
       watchers.forEach(({ onFix }) => onFix(toFix(position)));
@@ -53,27 +93,45 @@ export function createLocationProvider() {
     watchers.forEach(({ onError }) => onError?.(error));
   }
 
+  function updateNativeWatch(needsWatch, restartsWatch) {
+    if (nativeWatch) {
+      nativeWatch.needsRestart ||= restartsWatch;
+      if (
+        nativeWatch.isRegistered &&
+        (nativeWatch.needsRestart || !needsWatch)
+      ) {
+        Geolocation.clearWatch(nativeWatch.id);
+        nativeWatch = null;
+      }
+    }
+    if (needsWatch) {
+      nativeWatch ??= startNativeWatch({
+        onPosition: reportPosition,
+        onError: reportError,
+        onRegistered: requestUpdate,
+      });
+    }
+  }
+
   async function applyWatchers(restartsWatch) {
     const tracksInBackground =
       [...watchers].some(({ runsInBackground }) => runsInBackground) &&
       (await locationPermission.check()) === 'granted';
-    const isVisible = AppState.currentState !== 'background';
-    const needsWatch = watchers.size > 0 && (isVisible || tracksInBackground);
-    if (watchId !== null && (restartsWatch || !needsWatch)) {
-      Geolocation.clearWatch(watchId);
-      watchId = null;
-    }
-    if (needsWatch) {
-      watchId ??= Geolocation.watchPosition(
-        reportPosition,
-        reportError,
-        WATCH_OPTIONS,
-      );
-    }
+    const isVisible = isAppVisible();
+    updateNativeWatch(
+      watchers.size > 0 && (isVisible || tracksInBackground),
+      restartsWatch,
+    );
     if (!tracksInBackground) {
+      watchdog.stop();
       await stopTrackingService();
-    } else if (isVisible) {
+      return;
+    }
+    if (isVisible) {
       await startTrackingService();
+    }
+    if (canTrackInBackground()) {
+      watchdog.start();
     }
   }
 
@@ -83,7 +141,7 @@ export function createLocationProvider() {
       .catch(reportError);
   }
 
-  // A watch that began while location was off or forbidden stays silent, so the foreground restarts it.
+  // A watch that started while location was off or denied emits no fix, so it restarts in the foreground.
   AppState.addEventListener('change', state =>
     requestUpdate(state === 'active'),
   );
@@ -92,7 +150,8 @@ export function createLocationProvider() {
     watchPosition(options) {
       const watcher = { ...options };
       watchers.add(watcher);
-      requestUpdate();
+      // Updates are asynchronous, so the native watch of the previous watcher may still be running.
+      requestUpdate(watchers.size === 1);
       return () => {
         watchers.delete(watcher);
         requestUpdate();

@@ -1,21 +1,11 @@
-import notifee, {
-  AlarmType,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  EventType,
-  TriggerType,
-} from '@notifee/react-native';
+import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { buildNotification, ensureChannel } from './notifications.js';
-
-// Notifee rejects a trigger that is not in the future.
-const MIN_DELAY_MS = 2000;
-
-const ensureReminderChannel = () =>
-  ensureChannel('reminders', {
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
+import {
+  buildNotification,
+  ensureReminderChannel,
+  scheduleNotifications,
+} from './notifications.js';
+import { WATCHDOG_NOTIFICATION_ID } from './trackingWatchdog.js';
 
 async function showNotification(notification) {
   const channelId = await ensureReminderChannel();
@@ -25,37 +15,19 @@ async function showNotification(notification) {
 }
 
 async function replaceScheduled(notifications) {
-  // A trigger whose time has passed is only late, so it is left to fire.
+  // A trigger with a past `timestamp` is delayed by the system and still fires, so it is kept.
   for (const {
-    notification,
+    notification: { id },
     trigger,
   } of await notifee.getTriggerNotifications()) {
-    if (trigger.timestamp > Date.now()) {
-      await notifee.cancelTriggerNotification(notification.id);
+    if (trigger.timestamp > Date.now() && id !== WATCHDOG_NOTIFICATION_ID) {
+      await notifee.cancelTriggerNotification(id);
     }
   }
-  const channelId = await ensureReminderChannel();
-  const { android } = await notifee.getNotificationSettings();
-  // Notifee drops an exact alarm that the user has not allowed.
-  const alarmManager = {
-    type:
-      android.alarm === AndroidNotificationSetting.ENABLED
-        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
-  };
-  for (const { timestamp, ...notification } of notifications) {
-    await notifee.createTriggerNotification(
-      buildNotification(notification, { channelId }),
-      {
-        type: TriggerType.TIMESTAMP,
-        timestamp: Math.max(timestamp, Date.now() + MIN_DELAY_MS),
-        alarmManager,
-      },
-    );
-  }
+  await scheduleNotifications(notifications);
 }
 
-/** `handleEvent` takes notifee's events. A tap that has no subscriber yet waits for the first. */
+/** `handleEvent` takes notifee's events. A tap is buffered until the first `subscribe` call. */
 export function createNotifier() {
   const tappedIds = new Set();
   let listener = null;

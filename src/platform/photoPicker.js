@@ -3,6 +3,7 @@ import { PHOTO_LONG_SIDE_PX } from '@estatecrew/domain/core/media.js';
 import { Image } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { rethrowAs } from './adapterError.js';
+import { trackSystemScreen } from './systemScreens.js';
 
 const BOUNDS = { maxWidth: PHOTO_LONG_SIDE_PX, maxHeight: PHOTO_LONG_SIDE_PX };
 const ERROR_CODES = {
@@ -31,8 +32,9 @@ export const photoPicker = {
     if (limit < 1) {
       return [];
     }
-    const launchPicker =
-      source === 'camera' ? launchCamera : launchImageLibrary;
+    const launchPicker = trackSystemScreen(
+      source === 'camera' ? launchCamera : launchImageLibrary,
+    );
     const {
       assets = [],
       errorCode,

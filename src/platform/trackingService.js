@@ -11,12 +11,16 @@ let finishTask = null;
 
 /** The JavaScript task of Android's foreground service. Timers keep running until it resolves. */
 export const runTrackingTask = () =>
-  // Android restarts the service of a killed app, which then has nothing to track.
+  // The service starts asynchronously, so `stopTrackingService` may already have been called.
   isRunning
     ? new Promise(resolve => {
         finishTask = resolve;
       })
     : notifee.stopForegroundService();
+
+/** Whether the system delivers fixes in the background, given the permission. iOS needs no service. */
+export const canTrackInBackground = () =>
+  Platform.OS !== 'android' || isRunning;
 
 /** Lets an Android app receive positions in the background. Android rejects it unless the app is visible. */
 export async function startTrackingService() {

@@ -10,6 +10,7 @@ const NO_TRACKER = {
   trackedRunId: null,
   fix: null,
   steps: null,
+  interruption: null,
   locationError: null,
   storageError: null,
 };

@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import {
   act,
@@ -7,10 +8,16 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native/pure';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 import App from '../../../App.js';
 import { AREAS } from '../../../src/navigation/areas.js';
+import { createPhonePlatform } from '../../../src/platform/index.js';
+import { registerApp } from '../../../src/platform/registerApp.js';
 import { getAppStore } from '../../../src/store/appStore.js';
+import { SANDBOX_DIRECTORY } from './nativeFileSystem.js';
+import { waitForRegistration } from './nativeGeolocation.js';
+import { captureStoredState } from './nativeStorage.js';
+import { appStateListeners } from './prepareRuntime.js';
 import { startServer } from './server.js';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -21,7 +28,9 @@ configure({ asyncUtilTimeout: 30_000 });
  */
 export function setUpApp(loadEntry) {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  const registerHeadlessTask = jest
+    .spyOn(AppRegistry, 'registerHeadlessTask')
+    .mockImplementation(() => {});
   const loggers = ['error', 'warn'].map(level => jest.spyOn(console, level));
   let Root;
   const app = {
@@ -30,6 +39,23 @@ export function setUpApp(loadEntry) {
         unstable_validateStringsRenderedWithinText: true,
       });
       app.store = getAppStore(screen.UNSAFE_getByType(App).props.platform);
+    },
+    /** Replaces the process with one that has only the stored state, and no caches directory. It renders nothing until `launch`. */
+    async kill() {
+      const { Networking } = NativeModules;
+      const { isOnline } = Networking;
+      const restoreStoredState = captureStoredState();
+      // An offline sign-out stops the old store's timers and sockets, and its writes are then undone.
+      Networking.isOnline = false;
+      await signOut(app);
+      screen.unmount();
+      await waitForRegistration();
+      appStateListeners.clear();
+      restoreStoredState();
+      rmSync(`${SANDBOX_DIRECTORY}/caches`, { recursive: true, force: true });
+      Networking.isOnline = isOnline;
+      registerApp(createPhonePlatform());
+      readRegistrations();
     },
     async enterPasscode(email) {
       await typeText('E-mail or phone', email);
@@ -43,6 +69,15 @@ export function setUpApp(loadEntry) {
       await screen.findByText('Work areas');
     },
   };
+
+  function readRegistrations() {
+    Root = registerComponent.mock.lastCall[1]();
+    const runHeadlessTask = Object.fromEntries(
+      registerHeadlessTask.mock.calls,
+    ).BackgroundFetch();
+    app.runBackgroundFetch = () =>
+      runHeadlessTask({ taskId: 'fetch', timeout: false });
+  }
 
   beforeAll(async () => {
     app.server = await startServer();
@@ -58,12 +93,7 @@ export function setUpApp(loadEntry) {
         load?.(),
       ),
     );
-    Root = registerComponent.mock.lastCall[1]();
-    const runHeadlessTask = Object.fromEntries(
-      registerHeadlessTask.mock.calls,
-    ).BackgroundFetch();
-    app.runBackgroundFetch = () =>
-      runHeadlessTask({ taskId: 'fetch', timeout: false });
+    readRegistrations();
     // The server's responses update the screens at any time, not only inside `act`.
     global.IS_REACT_ACT_ENVIRONMENT = false;
   });
@@ -74,6 +104,7 @@ export function setUpApp(loadEntry) {
     await signOut(app);
     screen.unmount();
     await app.server.close();
+    NativeModules.Networking.isClosed = true;
   });
   return app;
 }
@@ -94,3 +125,12 @@ export const typeText = async (label, text) =>
 
 export const waitUntilAbsent = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+export async function scanLabel(text) {
+  const camera = await waitFor(() =>
+    screen.UNSAFE_getByProps({ scanBarcode: true }),
+  );
+  fireEvent(camera, 'readCode', {
+    nativeEvent: { codeStringValue: text, codeFormat: 'qr' },
+  });
+}

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { copyFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import * as permissions from 'react-native-permissions';
 import { SANDBOX_DIRECTORY } from './nativeFileSystem.js';
+import { healthStore } from './nativeHealthConnect.js';
 
-const { HealthConnect, ImagePicker, NotifeeApiModule, QuantityTypeModule } =
+const { ImagePicker, NotifeeApiModule, QuantityTypeModule, RNShare } =
   NativeModules;
 const PRESS_EVENT = 1;
 
+export const { NativeDocumentPicker } = jest.requireMock(
+  '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker',
+);
 export const IMAGE_PATH =
   'ios/EstateCrew/Images.xcassets/AppIcon.appiconset/AppIcon.png';
 export const isAndroid = Platform.OS === 'android';
@@ -17,8 +21,8 @@ export const flushPromises = () =>
   new Promise(resolve => setImmediate(resolve));
 
 export function createPickedAsset() {
-  const path = `${SANDBOX_DIRECTORY}/${randomUUID()}.png`;
-  copyFileSync(IMAGE_PATH, path);
+  const path = `${SANDBOX_DIRECTORY}/caches/${randomUUID()}.png`;
+  cpSync(IMAGE_PATH, path);
   return {
     uri: `file://${path}`,
     type: 'image/png',
@@ -36,35 +40,22 @@ export function setPickerResponse(response) {
   }
 }
 
-export const emitPosition = ({
-  lat,
-  lng,
-  accuracyM = 5,
-  timestamp = Date.now(),
-  mocked = false,
-}) =>
-  DeviceEventEmitter.emit('geolocationDidChange', {
-    coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
-    timestamp,
-    mocked,
-  });
+export function getSharedUrl() {
+  const [{ url, urls }] = RNShare.open.mock.lastCall;
+  return url ?? urls[0];
+}
 
 /** Fills both health stores with `samples` of `{ from, to, count, origin?, isManual? }`, which sum to `total` in a query. */
 export function setStepSamples(samples, total) {
-  HealthConnect.readRecords.mockResolvedValue({
-    records: samples.map(
-      ({ from, to, count, origin = 'android', isManual }) => ({
-        startTime: new Date(from).toISOString(),
-        endTime: new Date(to).toISOString(),
-        count,
-        metadata: { dataOrigin: origin, recordingMethod: isManual ? 3 : 2 },
-      }),
-    ),
-  });
-  HealthConnect.aggregateRecord.mockResolvedValue({
-    COUNT_TOTAL: total,
-    dataOrigins: ['android'],
-  });
+  healthStore.records = samples.map(
+    ({ from, to, count, origin = 'android', isManual }) => ({
+      startTime: new Date(from).toISOString(),
+      endTime: new Date(to).toISOString(),
+      count,
+      metadata: { dataOrigin: origin, recordingMethod: isManual ? 3 : 2 },
+    }),
+  );
+  healthStore.total = total;
   QuantityTypeModule.queryQuantitySamples.mockResolvedValue(
     samples.slice(-1).map(({ from, to, count }) => ({
       startDate: new Date(from),

@@ -1,12 +1,12 @@
-// A library's own Jest mock replaces it where there is one. The others, and notifee,
-// whose mock skips its validation of options, run their JavaScript on a mocked native module.
+// A library's own Jest mock replaces it where there is one. The others run their JavaScript on a
+// mocked native module, as do notifee and async-storage, whose own mocks omit their limits.
 import { NativeModules } from 'react-native';
 import { ReactNativeFs } from './nativeFileSystem.js';
+import { RNCGeolocation } from './nativeGeolocation.js';
+import { HealthConnect } from './nativeHealthConnect.js';
 import { Networking } from './nativeNetworking.js';
+import { keychain, RNAsyncStorage, triggers } from './nativeStorage.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
@@ -44,25 +44,19 @@ function mockModule(implementations = {}) {
   );
 }
 
-const keychain = new Map();
-const triggers = new Map();
+const DISPLAYED_NOTIFICATIONS = 1;
 
 Object.assign(NativeModules, {
   Networking,
   ReactNativeFs,
+  RNAsyncStorage,
   Compressor: mockModule({ image_compress: async uri => uri }),
   CoreModule: mockModule({
     isHealthDataAvailable: () => true,
     isProtectedDataAvailableAsync: async () => true,
     getRequestStatusForAuthorization: async () => 2,
   }),
-  HealthConnect: mockModule({
-    getSdkStatus: async () => 3,
-    getGrantedPermissions: async () => [
-      { accessType: 'read', recordType: 'Steps' },
-    ],
-    readRecords: async () => ({ records: [] }),
-  }),
+  HealthConnect: mockModule(HealthConnect),
   HtmlToPdf: mockModule(),
   ImagePicker: mockModule(),
   NotifeeApiModule: mockModule({
@@ -75,7 +69,9 @@ Object.assign(NativeModules, {
     createTriggerNotification: async (notification, trigger) =>
       triggers.set(notification.id, { notification, trigger }),
     cancelTriggerNotification: async id => triggers.delete(id),
-    cancelAllNotificationsWithIds: async ids =>
+    cancelNotification: async id => triggers.delete(id),
+    cancelAllNotificationsWithIds: async (ids, type) =>
+      type !== DISPLAYED_NOTIFICATIONS &&
       ids.forEach(id => triggers.delete(id)),
     cancelAllNotifications: async () => triggers.clear(),
   }),
@@ -83,7 +79,7 @@ Object.assign(NativeModules, {
   RNBackgroundFetch: mockModule({ configure: async () => 2 }),
   RNCameraKitModule: mockModule(),
   RNCDatePicker: mockModule(),
-  RNCGeolocation: mockModule(),
+  RNCGeolocation: mockModule(RNCGeolocation),
   RNCMaterialDatePicker: mockModule(),
   RNCMaterialTimePicker: mockModule(),
   RNCTimePicker: mockModule(),

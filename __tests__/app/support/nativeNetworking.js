@@ -24,6 +24,7 @@ async function encodeForm(parts) {
 
 async function sendRequest(requestId, { method, url, headers, data }) {
   const emitEvent = (name, ...values) =>
+    !Networking.isClosed &&
     DeviceEventEmitter.emit(name, [requestId, ...values]);
   try {
     const requestHeaders = new Headers(headers);
@@ -61,6 +62,8 @@ async function sendRequest(requestId, { method, url, headers, data }) {
 /** The native half of React Native's XMLHttpRequest. */
 export const Networking = {
   isOnline: true,
+  // An event after Jest's teardown would crash the worker.
+  isClosed: false,
   sendRequest: Platform.select({
     android: (method, url, requestId, headers, data) =>
       sendRequest(requestId, { method, url, headers, data }),

@@ -32,7 +32,7 @@ for (const name of [
 
 isLocationEnabled.mockResolvedValue(true);
 
-const appStateListeners = new Set();
+export const appStateListeners = new Set();
 AppState.currentState = 'active';
 AppState.addEventListener.mockImplementation((name, listener) => {
   if (name === 'change') {
@@ -46,4 +46,16 @@ export function setAppState(state) {
   appStateListeners.forEach(listener => listener(state));
 }
 
+const getRealTime = Date.now;
+let clockOffsetMs = 0;
+Date.now = () => getRealTime() + clockOffsetMs;
+
+/** Moves `Date.now` until the end of the test, without running timers. */
+export function advanceDeviceClock(durationMs) {
+  clockOffsetMs += durationMs;
+}
+
+afterEach(() => {
+  clockOffsetMs = 0;
+});
 afterAll(() => rmSync(SANDBOX_DIRECTORY, { recursive: true, force: true }));

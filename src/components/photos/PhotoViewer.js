@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, GAP } from '../../constants/theme.js';
+import AppModal from '../sheets/AppModal.js';
 import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 import FullPhoto from './FullPhoto.js';
 import Row from '../layout/Row.js';
-import TapShield from '../ui/TapShield.js';
 
 export default function PhotoViewer({
   photoKeys,
@@ -21,7 +21,7 @@ export default function PhotoViewer({
     total: photoKeys.length,
   });
   return (
-    <Modal aria-label={title} onRequestClose={onClose}>
+    <AppModal aria-label={title} onRequestClose={onClose}>
       <View
         style={[
           styles.viewer,
@@ -59,8 +59,7 @@ export default function PhotoViewer({
           />
         </Row>
       </View>
-      <TapShield />
-    </Modal>
+    </AppModal>
   );
 }
 

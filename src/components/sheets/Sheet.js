@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
@@ -10,18 +9,20 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, GAP, PAGE_PADDING, RADII } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import AppModal from './AppModal.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import FormError from '../forms/FormError.js';
 import IconButton from '../ui/IconButton.js';
 import Row from '../layout/Row.js';
+import { blockSecondTap } from '../ui/TapShield.js';
 
 function SheetFrame({ title, subtitle, onClose, footer, form, children }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <AppModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -39,7 +40,10 @@ function SheetFrame({ title, subtitle, onClose, footer, form, children }) {
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
+          onResponderRelease={event => {
+            blockSecondTap(event);
+            onClose();
+          }}
         />
         <View
           style={[
@@ -80,7 +84,7 @@ function SheetFrame({ title, subtitle, onClose, footer, form, children }) {
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

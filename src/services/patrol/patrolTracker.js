@@ -19,13 +19,16 @@ import { createRecording, loadRecordings } from './trackRecording.js';
 const MIN_POINT_INTERVAL_MS = 900;
 const BATCH_INTERVAL_MS = MINUTE_MS;
 const REFRESH_INTERVAL_MS = 5000;
+const STEP_READ_INTERVAL_MS = MINUTE_MS;
+const MIN_INTERRUPTION_MS = MINUTE_MS;
 const MAX_STEP_DELAY_MS = 30 * MINUTE_MS;
 const UNKNOWN_STEPS = { steps: null, isComplete: false };
 
 /**
  * Records the run that the user started on this device. `getRun(runId)` returns
  * the user's run, and `isStartQueued(runId)` whether its start awaits the server.
- * It reports `trackedRunId`, `fix`, `steps`, `locationError` and `storageError` to `onChange`.
+ * It reports `trackedRunId`, `fix`, `steps`, `locationError` and `storageError` to `onChange`,
+ * and an `interruption` (`{ from, to }`) when it resumes a run after the app was closed.
  *
  * A recording's details are its `createdAt`, and in device milliseconds `stepsFrom`
  * (absent if another device started the run) and `stepsTo` (while the count is due).
@@ -37,7 +40,13 @@ export function createPatrolTracker({
   isStartQueued,
   onChange,
 }) {
-  const { coordinator, stepCounter, getDeviceTime = Date.now } = platform;
+  const {
+    coordinator,
+    stepCounter,
+    getDeviceTime = Date.now,
+    isAppVisible = () => true,
+  } = platform;
+  const stepIntervalStarts = new WeakMap();
   let recordings = null;
   let tracked = null;
   let refreshTimer = null;
@@ -79,8 +88,27 @@ export function createPatrolTracker({
       ? stepCounter.readSteps({ from, to }).catch(() => UNKNOWN_STEPS)
       : { steps: null, isComplete: true };
 
+  /**
+   * Calls `readSteps` for `recording` at most once in each STEP_READ_INTERVAL_MS, and otherwise
+   * resolves to null. Health Connect has a call quota, and rejects reads in the background.
+   */
+  async function pollSteps(recording) {
+    const { stepsFrom, stepsTo } = recording.details;
+    const now = getDeviceTime();
+    const intervalStart =
+      now - ((now - (stepsTo ?? stepsFrom ?? 0)) % STEP_READ_INTERVAL_MS);
+    if (
+      !isAppVisible() ||
+      stepIntervalStarts.get(recording) === intervalStart
+    ) {
+      return null;
+    }
+    stepIntervalStarts.set(recording, intervalStart);
+    return readSteps(stepsFrom, recording === tracked ? now : stepsTo);
+  }
+
   /** A colleague's earlier start hides the run until the server has acknowledged this user's. */
-  function isUnderWay({ runId }) {
+  function isRunActive({ runId }) {
     const run = getRun(runId);
     return run
       ? run.status === 'active' &&
@@ -88,20 +116,33 @@ export function createPatrolTracker({
       : isStartQueued(runId);
   }
 
+  function getInterruption({ points, details }) {
+    const from = points.at(-1)?.at ?? details.createdAt;
+    const to = workspace.getNow();
+    return getElapsedMs(from, to) > MIN_INTERRUPTION_MS ? { from, to } : null;
+  }
+
   function updateTracking() {
-    const current = [...recordings.values()].find(isUnderWay) ?? null;
+    const current = [...recordings.values()].find(isRunActive) ?? null;
     if (current !== tracked && !isClosed) {
       tracked = current;
-      publishState({ trackedRunId: tracked?.runId ?? null, steps: null });
+      publishState({
+        trackedRunId: tracked?.runId ?? null,
+        steps: null,
+        interruption: tracked && getInterruption(tracked),
+      });
       positionWatch[tracked ? 'start' : 'stop']();
     }
     publishState({ isLoaded: true });
   }
 
   async function sendLateSteps(recording, run) {
-    const { stepsFrom, stepsTo } = recording.details;
-    const { steps, isComplete } = await readSteps(stepsFrom, stepsTo);
-    const delayMs = getDeviceTime() - stepsTo;
+    const reading = await pollSteps(recording);
+    if (!reading) {
+      return;
+    }
+    const { steps, isComplete } = reading;
+    const delayMs = getDeviceTime() - recording.details.stepsTo;
     // Steps are unreadable while the phone is locked, so a null count has a longer retry period.
     const maxDelayMs = steps === null ? MAX_RUN_MS : MAX_STEP_DELAY_MS;
     if (!isClosed && (isComplete || delayMs >= maxDelayMs)) {
@@ -117,7 +158,7 @@ export function createPatrolTracker({
 
   async function refreshRecording(recording) {
     const run = getRun(recording.runId);
-    const { createdAt, stepsFrom, stepsTo } = recording.details;
+    const { createdAt, stepsTo } = recording.details;
     const now = workspace.getNow();
     if (
       run &&
@@ -127,8 +168,12 @@ export function createPatrolTracker({
       await recording.queuePoints(run);
     }
     if (recording === tracked) {
-      const { steps } = await readSteps(stepsFrom, getDeviceTime());
-      publishState({ steps, fix: positionWatch.getFreshFix() });
+      // A skipped or failed read keeps the last count on screen.
+      const { steps } = (await pollSteps(recording)) ?? UNKNOWN_STEPS;
+      publishState({
+        ...(steps !== null && { steps }),
+        fix: positionWatch.getFreshFix(),
+      });
     } else if (run && stepsTo && isFinishedByGuard(run)) {
       await sendLateSteps(recording, run);
     } else if (
@@ -195,13 +240,14 @@ export function createPatrolTracker({
     getFreshFix: positionWatch.getFreshFix,
     waitForFreshFix: positionWatch.waitForFreshFix,
 
-    startRun: ({ id, routeVersion }) =>
+    /** Queues `earlierRequests` and the start in one write. */
+    startRun: ({ id, routeVersion }, earlierRequests = []) =>
       runExclusive(async () => {
         await addRecording(id, { stepsFrom: getDeviceTime(), stepsTo: null });
-        await workspace.dispatch(startPatrolRun, {
-          recordId: id,
-          payload: { routeVersion },
-        });
+        await workspace.dispatchAll([
+          ...earlierRequests,
+          { command: startPatrolRun, recordId: id, payload: { routeVersion } },
+        ]);
         updateTracking();
       }),
 

@@ -7,8 +7,8 @@ const getRootStorage = workspace => workspace.storage.getScope('tracks');
 const getPointKey = ({ at }) => `point:${at}`;
 
 /**
- * What this device holds of the run that it started as `runId`: its `details` and
- * `points`. A new point takes one storage key, until its batch is queued and takes one.
+ * The stored `details` and `points` of the run that this device started as `runId`.
+ * Each unqueued point has one storage key, and so has each queued batch.
  */
 export function createRecording(workspace, runId, storedValues = new Map()) {
   const storage = getRootStorage(workspace).getScope(runId);

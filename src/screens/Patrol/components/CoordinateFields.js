@@ -1,5 +1,3 @@
-import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { isAccurate } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Button from '../../../components/ui/Button.js';
@@ -9,36 +7,8 @@ import TextField from '../../../components/forms/TextField.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
 import { usePermissionGate } from '../../../hooks/usePermissionGate.js';
 import { usePlatform } from '../../../store/context.js';
+import { readAccurateFix } from '../utils/accurateFix.js';
 import { formatCoordinates, splitCoordinates } from '../utils/coordinates.js';
-
-const FIX_TIMEOUT_MS = 20_000;
-
-/** Resolves to the device's first fix that is accurate enough to place a checkpoint. */
-async function readAccurateFix(locationProvider) {
-  let stopWatch;
-  let timer;
-  try {
-    return await new Promise((resolve, reject) => {
-      timer = setTimeout(
-        () =>
-          reject(
-            new DomainError(
-              'location_inaccurate',
-              `no accurate fix arrived in ${FIX_TIMEOUT_MS} ms`,
-            ),
-          ),
-        FIX_TIMEOUT_MS,
-      );
-      stopWatch = locationProvider.watchPosition({
-        onFix: fix => isAccurate(fix) && resolve(fix),
-        onError: reject,
-      });
-    });
-  } finally {
-    clearTimeout(timer);
-    stopWatch?.();
-  }
-}
 
 /** Edits the texts `lat` and `lng` below the form path `prefix`. */
 export default function CoordinateFields({ form, prefix = '' }) {

@@ -7,16 +7,17 @@ import { useAction } from '../../../hooks/forms/useAction.js';
 import { useOnForeground } from '../../../hooks/useOnForeground.js';
 import { useIsTracked, usePatrolStore } from '../../../hooks/usePatrolStore.js';
 import { usePermissionGate } from '../../../hooks/usePermissionGate.js';
-import { usePlatform } from '../../../store/context.js';
+import { usePlatform, useProject } from '../../../store/context.js';
+import { formatTime } from '../../../utils/dates.js';
 import { describeError } from '../../../utils/errorText.js';
 
 /** Says what keeps the active `run` from being tracked in full, and offers the remedy. */
 export default function TrackingNotes({ run }) {
   const { t } = useTranslation();
   const { devicePermissions } = usePlatform();
-  const { tracker, isLoaded, locationError, storageError } = usePatrolStore(
-    state => state,
-  );
+  const { timeZone } = useProject();
+  const { tracker, isLoaded, interruption, locationError, storageError } =
+    usePatrolStore(state => state);
   const isTracked = useIsTracked(run);
   const { ensurePermission, permissionSheet } = usePermissionGate('location');
   const [permission, setPermission] = useState('granted');
@@ -79,6 +80,14 @@ export default function TrackingNotes({ run }) {
   return (
     <>
       {renderTrackingNote()}
+      {interruption && (
+        <Note
+          text={t('trackingStopped.note', {
+            from: formatTime(interruption.from, timeZone),
+            to: formatTime(interruption.to, timeZone),
+          })}
+        />
+      )}
       {storageError && (
         <Note role="alert" tone="red" text={describeError(storageError)} />
       )}
