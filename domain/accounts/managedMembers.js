@@ -2,9 +2,13 @@
 // so backend/routes/accountRoutes.js serves them instead of the registry.
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
-import { createFieldError, DomainError } from '../core/errors.js';
+import { DomainError } from '../core/errors.js';
 import { defineObjectField } from '../core/fields.js';
-import { insertMember, omitContactDetails } from '../projects/members.js';
+import {
+  assertPhoneIsUnused,
+  insertMember,
+  omitContactDetails,
+} from '../projects/members.js';
 import { normalizeRoles, defineRolesField } from '../projects/updateMember.js';
 import { parsePhone, definePhoneField } from './phones.js';
 import { definePersonNameField } from './signIn.js';
@@ -23,19 +27,9 @@ export function assertManaged(member) {
   }
 }
 
-function* parseUnusedPhone({ records, project }, text, memberId) {
-  const phone = parsePhone(text, project.country);
-  const [holder] = yield* records.find('members', {
-    filter: { phone, status: 'active', id: { ne: memberId } },
-  });
-  if (holder) {
-    throw createFieldError(
-      'phone_in_use',
-      'phone',
-      `phone belongs to member ${holder.id}`,
-      { name: holder.name },
-    );
-  }
+function* parseUnusedPhone(context, text, id) {
+  const phone = parsePhone(text, context.project.country);
+  yield* assertPhoneIsUnused(context, { id, phone }, 'phone');
   return phone;
 }
 

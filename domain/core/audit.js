@@ -33,6 +33,7 @@ export function addAuditEntry(
     id: createId(),
     createdAt: receivedAt ?? at,
     actorId: actor.id,
+    actorName: actor.name,
     action,
     details,
   });

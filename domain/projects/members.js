@@ -1,4 +1,4 @@
-import { createFieldError } from '../core/errors.js';
+import { createFieldError, DomainError } from '../core/errors.js';
 
 /** Adds `user` to the project: active with `roles`, or pending if there are none. */
 export const insertMember = ({ records, at }, user, roles) =>
@@ -28,6 +28,20 @@ export function* getActiveMember({ records }, userId, path) {
   return member;
 }
 
+/** Throws if an active member other than `id` has `phone`. `path` names the payload's field, if any. */
+export function* assertPhoneIsUnused({ records }, { id, phone }, path) {
+  const [holder] = yield* records.find('members', {
+    filter: { phone, status: 'active', id: { ne: id } },
+  });
+  if (holder) {
+    const message = `phone belongs to member ${holder.id}`;
+    const details = { name: holder.name };
+    throw path
+      ? createFieldError('phone_in_use', path, message, details)
+      : new DomainError('phone_in_use', message, { details });
+  }
+}
+
 /** Lists the ids of the active members who hold one of `roles`. */
 export function* findMemberIds({ records }, roles) {
   const holders = yield* records.find('members', {
@@ -49,5 +63,5 @@ export function* findSuccessorId({ records, payload }, isEligible) {
 /** False once the member has deleted their account, which erases both contact details. */
 export const hasAccount = ({ email, phone }) => Boolean(email ?? phone);
 
-/** A command's response is stored for ever, so it leaves out what account deletion must erase. */
+/** A command's response is stored, so it omits what account deletion must erase. */
 export const omitContactDetails = ({ email, phone, ...member }) => member;

@@ -97,6 +97,9 @@ export const updateProject = defineCommand({
         ([field, value]) => value !== null && value !== target[field],
       ),
     );
+    if (Object.keys(changes).length === 0) {
+      return target;
+    }
     addAuditEntry(context, 'projectSettingsChanged', { changes });
     return records.revise('projects', target, changes);
   },

@@ -9,6 +9,7 @@ import {
 } from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
 import {
+  assertPhoneIsUnused,
   findMemberIds,
   getActiveMember,
   hasAccount,
@@ -83,7 +84,9 @@ function getAuditAction(member, { status, roles }) {
     return String(roles) === String(member.roles) ? null : 'rolesChanged';
   }
   if (status === 'active') {
-    return 'memberApproved';
+    return member.status === 'removed' && member.joinedAt
+      ? 'memberRestored'
+      : 'memberApproved';
   }
   return member.status === 'pending' ? 'memberDeclined' : 'memberRemoved';
 }
@@ -103,6 +106,9 @@ export function* changeMembership(context, member, changes) {
       'account_deleted',
       `the account of member ${member.id} is deleted`,
     );
+  }
+  if (status !== member.status && status === 'active' && member.isManaged) {
+    yield* assertPhoneIsUnused(context, member);
   }
   const roles = normalizeRoles(member, status, changes.roles ?? member.roles);
   if (!roles.includes('manager') && (yield* isLastManager(context, member))) {
@@ -130,7 +136,7 @@ export const updateMember = defineCommand({
   schema: defineObjectField({
     roles: defineRolesField(),
     status: defineEnumField(MEMBER_STATUSES),
-    // Other modules' triggers hand a removed member's open work to this member.
+    // Other modules' triggers reassign a removed member's open work to this member.
     reassignToId: defineIdField(),
   }),
   *run(context) {

@@ -53,7 +53,9 @@ test('acceptance check 1: a new account creates a project, and is its manager', 
   await getInput(page, 'Name').fill('Chen Jing');
   await getButton(page, 'Continue').click();
 
-  await expect(getText(page, 'Asia/Shanghai · CNY · +86 (CN)')).toBeVisible();
+  await expect(
+    getText(page, 'Beijing, Shanghai (UTC+08:00) · CNY · +86 (CN)'),
+  ).toBeVisible();
   await getInput(page, 'Community name').fill('Maple Court');
   await getInput(page, 'Address').fill('2 Maple Road');
   await getButton(page, 'Create project').click();
@@ -218,6 +220,19 @@ test('a lock counts down on a new phone, and spares one that has signed in', asy
   await expect(getText(knownPhone, 'Your session has ended')).toBeVisible();
 });
 
+test('Sign-in shows its lock at the fifth wrong passcode', async ({
+  server,
+  openApp,
+}) => {
+  const email = createEmail();
+  const page = await openApp();
+  await requestPasscode(page, email);
+  await failSignIn(server, { email }, 4);
+  await submitPasscode(page, getWrongPasscode(readLastPasscode(server)));
+  await expect(page.getByRole('timer')).toHaveText(/Try again in 1\d:\d\d/);
+  await expect(getButton(page, 'Sign in')).toBeDisabled();
+});
+
 test('a manager changes settings, switches project and chooses Chinese', async ({
   community,
   openApp,
@@ -228,6 +243,14 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   await getButton(page, 'Save').click();
   await expect(getText(page, 'This is not valid.')).toBeVisible();
   await getInput(page, 'Days to keep walked tracks').fill('90');
+  await getButton(page, /^Time zone/).click();
+  for (const city of ['beijing', '北京']) {
+    await page.getByRole('searchbox').fill(city);
+    await expect(getSheet(page).getByRole('radio')).toHaveText([
+      /^Beijing, Shanghai/,
+    ]);
+  }
+  await getSheet(page).getByRole('radio').click();
   await getButton(page, 'Save').click();
   await expect(getHeading(page, 'Riverside Park')).toBeVisible();
 

@@ -29,21 +29,22 @@ export async function readAttemptCount(models, key, now) {
       ? Math.max(0, getElapsedMs(now, row.lockedUntil))
       : 0,
 
-    /** Counts an attempt. Every `limit` attempts start a lock twice as long as the last. */
-    addAttempt(limit) {
+    /** Counts an attempt, and resolves to the new `lockMs`. Every `limit` attempts start a lock twice as long as the last. */
+    async addAttempt(limit) {
       const count = (row?.count ?? 0) + 1;
-      const lockMs = Math.min(
-        MAX_LOCK_MS,
-        FIRST_LOCK_MS * 2 ** (count / limit - 1),
-      );
+      const lockMs =
+        count % limit === 0
+          ? Math.min(MAX_LOCK_MS, FIRST_LOCK_MS * 2 ** (count / limit - 1))
+          : 0;
       const fields = {
         count,
-        lockedUntil: count % limit === 0 ? addMilliseconds(now, lockMs) : null,
+        lockedUntil: lockMs > 0 ? addMilliseconds(now, lockMs) : null,
         expiresAt: addMilliseconds(now, RETENTION_MS),
       };
-      return row
+      await (row
         ? models.update('attemptCounts', { key }, fields)
-        : models.insert('attemptCounts', { key, ...fields });
+        : models.insert('attemptCounts', { key, ...fields }));
+      return lockMs;
     },
   };
 }

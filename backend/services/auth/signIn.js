@@ -39,7 +39,7 @@ export function createSignInService({ models, tokens, clock, config }) {
     return user ?? createUser({ models: lockedModels, clock }, fields);
   }
 
-  /** Tries `code` on each account that is not locked. Returns its user, or null after counting the failure. */
+  /** Tries `code` on each account that is not locked. Returns `{ user }`, or `{ lockMs }` after counting the failure. */
   async function tryPasscode(lockedModels, { code, deviceKeys, ...contact }) {
     const now = clock.getNow();
     const counts = [];
@@ -54,7 +54,7 @@ export function createSignInService({ models, tokens, clock, config }) {
         });
         if (usedPasscodes.length > 0) {
           await resetAttemptCounts(lockedModels, Object.values(keys));
-          return upsertUser(lockedModels, account);
+          return { user: await upsertUser(lockedModels, account) };
         }
       }
     }
@@ -62,14 +62,15 @@ export function createSignInService({ models, tokens, clock, config }) {
     if (waitMs > 0) {
       throw createRateLimitError('wrong passcodes', waitMs);
     }
-    for (const count of counts.filter(({ lockMs }) => lockMs === 0)) {
-      await count.addAttempt(MAX_FAILURE_COUNT);
+    const lockDurations = [];
+    for (const { lockMs, addAttempt } of counts) {
+      lockDurations.push(lockMs || (await addAttempt(MAX_FAILURE_COUNT)));
     }
-    return null;
+    return { lockMs: Math.min(...lockDurations) };
   }
 
   async function verifyPasscode(attempt) {
-    const user = await models.withLock(
+    const { user, lockMs } = await models.withLock(
       `signIn:${attempt.email ?? attempt.phone}`,
       lockedModels => tryPasscode(lockedModels, attempt),
     );
@@ -77,6 +78,12 @@ export function createSignInService({ models, tokens, clock, config }) {
       throw new DomainError(
         'passcode_invalid',
         'code is wrong, used or expired',
+        {
+          details:
+            lockMs > 0
+              ? { retryAfterSeconds: Math.ceil(lockMs / 1000) }
+              : undefined,
+        },
       );
     }
     return { accessToken: await tokens.issueToken(user.id), user };

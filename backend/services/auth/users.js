@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import {
+  createFieldError,
+  DomainError,
+} from '@estatecrew/domain/core/errors.js';
 import {
   assertCanLeave,
   eraseMembership,
@@ -37,6 +40,15 @@ export function createUserService({ models, transactions }) {
         'phone cannot change on an account without an e-mail address',
       );
     }
+    if (user.managedProjectId) {
+      if (name !== user.name) {
+        throw new DomainError(
+          'forbidden',
+          'name of a managed account can be changed only by a manager',
+        );
+      }
+      return user;
+    }
     const [updated] = await models.update(
       'users',
       { id: user.id },
@@ -48,10 +60,7 @@ export function createUserService({ models, transactions }) {
     );
     await runInEachProject(user.id, function* copyProfile({ records, actor }) {
       if (actor.status !== 'removed') {
-        records.update('members', actor, {
-          name,
-          phone: actor.isManaged ? actor.phone : phone,
-        });
+        records.update('members', actor, { name, phone });
       }
     });
     return updated;

@@ -2,25 +2,48 @@ import {
   COUNTRIES,
   formatCallingCode,
 } from '@estatecrew/domain/accounts/phones.js';
+import { includesFolded } from '@estatecrew/domain/core/text.js';
 import { CURRENCIES } from '@estatecrew/domain/projects/settings.js';
-import moment from 'moment-timezone';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  formatTimeZone,
+  getOffsetMinutes,
+  getZoneSearchText,
+  resolveZoneAlias,
+  TIME_ZONES,
+} from '../../utils/timeZoneNames.js';
 import SelectField from '../forms/SelectField.js';
-
-const formatTimeZone = name => name.replace(/_/g, ' ');
 
 const listOptions = (values, formatValue) =>
   values.map(value => ({ value, label: formatValue(value) }));
 
-const TIME_ZONE_OPTIONS = listOptions(moment.tz.names(), formatTimeZone);
 const COUNTRY_OPTIONS = listOptions(COUNTRIES, formatCallingCode);
 const CURRENCY_OPTIONS = listOptions(CURRENCIES, String);
+
+/** `selectedZone`, then the other zones by offset. */
+function listZoneOptions(selectedZone) {
+  const others = TIME_ZONES.filter(id => id !== resolveZoneAlias(selectedZone));
+  return listOptions(
+    [
+      selectedZone,
+      ...others.sort(
+        (first, second) => getOffsetMinutes(first) - getOffsetMinutes(second),
+      ),
+    ],
+    formatTimeZone,
+  );
+}
+
+const matchesZone = ({ value, label }, search) =>
+  includesFolded(`${label} ${getZoneSearchText(value)}`, search);
 
 export const describeRegion = ({ timeZone, currency, country }) =>
   [formatTimeZone(timeZone), currency, formatCallingCode(country)].join(' · ');
 
 export default function RegionFields({ form }) {
   const { t } = useTranslation();
+  const [zoneOptions] = useState(() => listZoneOptions(form.values.timeZone));
   return (
     <>
       <SelectField
@@ -28,7 +51,8 @@ export default function RegionFields({ form }) {
         name="timeZone"
         label={t('projects.timeZone')}
         hint={t('projects.timeZoneHint')}
-        options={TIME_ZONE_OPTIONS}
+        options={zoneOptions}
+        matchesSearch={matchesZone}
       />
       <SelectField
         form={form}

@@ -49,19 +49,22 @@ function LastSyncRow() {
 export default function ProfileScreen() {
   const { t } = useTranslation();
   const project = useProject();
+  const member = useMember();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Screen title={t('screens.Profile')} subtitle={project.name}>
       <Card>
         <MemberSummary
-          member={useMember()}
+          member={member}
           accessory={
-            <IconButton
-              variant="outlined"
-              icon="create-outline"
-              label={t('profile.edit')}
-              onPress={() => setIsEditing(true)}
-            />
+            !member.isManaged && (
+              <IconButton
+                variant="outlined"
+                icon="create-outline"
+                label={t('profile.edit')}
+                onPress={() => setIsEditing(true)}
+              />
+            )
           }
         />
       </Card>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import TintedIcon from '../../../components/ui/TintedIcon.js';
-import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useProject } from '../../../store/context.js';
 import { formatDateTime, formatShortMonth } from '../../../utils/dates.js';
 import { describeAuditDetails } from '../utils/auditText.js';
@@ -26,8 +25,7 @@ const TOPIC_ICONS = {
 export default function AuditEntryCard({ entry }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
-  const getMemberName = useMemberName();
-  const { action, details, actorId, createdAt } = entry;
+  const { action, details, actorId, actorName, createdAt } = entry;
   const topic = Object.keys(auditTopics).find(name =>
     auditTopics[name].includes(action),
   );
@@ -51,8 +49,9 @@ export default function AuditEntryCard({ entry }) {
         </AppText>
         {detailText ? <AppText variant="detail">{detailText}</AppText> : null}
         <AppText variant="caption">
-          {actorId ? getMemberName(actorId) : t('memberNames.system')} ·{' '}
-          {formatDateTime(createdAt, timeZone)}
+          {actorName ??
+            t(actorId ? 'memberNames.unknown' : 'memberNames.system')}{' '}
+          · {formatDateTime(createdAt, timeZone)}
         </AppText>
       </View>
     </Card>

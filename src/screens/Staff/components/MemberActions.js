@@ -27,20 +27,20 @@ export default function MemberActions({ member }) {
       {hasAccount(member) ? (
         <Card>
           {member.isManaged && member.status === 'active' && (
-            <>
-              <ListRow
-                icon="key"
-                tone="amber"
-                title={t('staff.issuePasscode')}
-                hint={t('staff.issuePasscodeHint')}
-                onPress={issuePasscode}
-              />
-              <ListRow
-                icon="create"
-                title={t('staff.editDetails')}
-                onPress={() => setSheet({ Component: ManagedMemberSheet })}
-              />
-            </>
+            <ListRow
+              icon="key"
+              tone="amber"
+              title={t('staff.issuePasscode')}
+              hint={t('staff.issuePasscodeHint')}
+              onPress={issuePasscode}
+            />
+          )}
+          {member.isManaged && (
+            <ListRow
+              icon="create"
+              title={t('staff.editDetails')}
+              onPress={() => setSheet({ Component: ManagedMemberSheet })}
+            />
           )}
           <ListRow
             icon="id-card"
