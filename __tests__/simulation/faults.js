@@ -16,8 +16,8 @@ export const isRemoved = ({ possibleRoles }) =>
   possibleRoles.at(-1).length === 0;
 
 /**
- * The faults that strike a phone or a server during a round, each with its `probability`
- * per round. `isPossible(user)` limits its victims. One that `interrupts` runs beside the round's work.
+ * The faults injected into a phone or a server during a round, each with its `probability`
+ * per round. `isPossible(user)` limits its targets. One that `interrupts` runs concurrently with the round's work.
  */
 export const ROUND_FAULTS = {
   signalLoss: {

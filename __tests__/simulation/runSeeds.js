@@ -57,7 +57,7 @@ async function synchronizePhones(world, synchronize = synchronizePhone) {
 
 async function clearFaults(world) {
   world.isHealthy = true;
-  // Outlasts every Retry-After.
+  // Exceeds every Retry-After.
   world.cluster.server.clock.advance(MINUTE_MS);
   for (const { phone } of world.users) {
     Object.assign(phone, {

@@ -5,6 +5,6 @@ import { definePersonNameField } from './signIn.js';
 export const profileSchema = defineObjectField({
   name: definePersonNameField().nonNullable(),
   phone: definePhoneField(),
-  // Where `phone` is, if it has no calling code.
+  // The country of `phone`, if it has no calling code.
   country: defineCountryField(),
 });

@@ -3,10 +3,10 @@ import { defineStringField, defineTextField } from '../core/fields.js';
 
 export const PASSCODE_LENGTH = 6;
 export const PASSCODE_LIFETIME_MINUTES = 10;
-/** How many accounts a shared phone remembers having signed in. */
+/** The maximum number of device keys that one device stores. */
 export const MAX_DEVICE_KEY_COUNT = 20;
 
-/** Undoes what keyboards and messages add to a code: full-width forms, spaces, hyphens and lower case. */
+/** Converts `text` to half-width upper case, without spaces or hyphens. */
 export const normalizeCode = text =>
   text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 
@@ -21,7 +21,7 @@ export const definePasscodeField = () => defineStringField(normalizeCode);
 
 export const definePersonNameField = () => defineTextField(60);
 
-/** Where a device is: the country of `timeZone`, with `locale` deciding among several. */
+/** The country of `timeZone`. The region of `locale` selects among several. */
 export function guessCountry(timeZone, locale = '') {
   const countries = moment.tz.zone(timeZone)?.countries() ?? [];
   const region = locale.match(/-([A-Z]{2})\b/)?.[1];

@@ -34,7 +34,7 @@ export const createArea = defineCommand({
   },
 });
 
-/** An archived area leaves the pickers, and stays on the records that name it. */
+/** An archived area is excluded from pickers, and records keep their `areaId`. */
 export const updateArea = defineCommand({
   name: 'updateArea',
   method: 'patch',

@@ -1,4 +1,4 @@
-// What users do to their own membership.
+// Operations on the actor's own membership.
 import { addAuditEntry } from '../core/audit.js';
 import { DomainError } from '../core/errors.js';
 import { findMemberIds, insertMember } from './members.js';
@@ -39,12 +39,12 @@ export function* assertCanLeave(context) {
   }
 }
 
-/** Removes the actor and erases their contact details. Their name stays on their work. */
+/** Removes the actor and erases their contact details. `name` is kept for the records that refer to them. */
 export function* eraseMembership(context) {
   const { records, actor } = context;
   yield* assertCanLeave(context);
   if (yield* isLastManager(context, actor)) {
-    // Nobody is left to answer the requests to join.
+    // No manager remains to approve the pending members.
     const applicants = yield* records.find('members', {
       filter: { status: 'pending' },
     });

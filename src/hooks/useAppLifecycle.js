@@ -14,7 +14,7 @@ export function useAppLifecycle() {
       'change',
       state => state === 'active' && synchronize(),
     );
-    // The network state is only a hint, so a sync attempt settles whether the server is reachable.
+    // The network state is only a hint, so a sync attempt determines whether the server is reachable.
     const unsubscribe = network.subscribe(
       () => store.getState().isStarted && synchronize(),
     );

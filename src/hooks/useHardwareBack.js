@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Gives Android's back button to `onBack`, if there is one, while the screen is in front. */
+/** Calls `onBack`, if given, for Android's back button while the screen is focused. */
 export function useHardwareBack(onBack) {
   const navigation = useContext(NavigationContext);
   useEffect(() => {

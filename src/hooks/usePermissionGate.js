@@ -4,8 +4,8 @@ import { isPermissionUsable, PERMISSIONS } from '../constants/permissions.js';
 import { usePlatform, useStoreApi } from '../store/context.js';
 
 /**
- * Asks for the permission `name` when it is first needed. Render `permissionSheet`.
- * `ensurePermission()` resolves to a usable status, or to null if the user goes without.
+ * Requests the permission `name` when it is first needed. Render `permissionSheet`.
+ * `ensurePermission()` resolves to a usable status, or to null if the user declines.
  * An optional permission is offered once, and after that only with `isUserRequest`.
  */
 export function usePermissionGate(name) {
@@ -13,7 +13,7 @@ export function usePermissionGate(name) {
   const store = useStoreApi();
   const [prompt, setPrompt] = useState(null);
 
-  // The caller continues only after the sheet is gone, because iOS presents one modal at a time.
+  // The caller continues only after the sheet has unmounted, because iOS presents one modal at a time.
   useEffect(() => {
     if (prompt?.isClosed) {
       prompt.resolve(prompt.status);

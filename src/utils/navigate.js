@@ -21,7 +21,7 @@ export function openScreen(name, params) {
   }
 }
 
-/** Like `openScreen`, but it closes no screen to reach a tab, so Back retraces the user's steps. */
+/** Like `openScreen`, but it closes no screen to reach a tab, so Back follows the navigation history. */
 export function pushScreen(name, params) {
   if (isTabScreen(name) && !isTabScreen(navigationRef.getCurrentRoute().name)) {
     navigationRef.dispatch(StackActions.push('Tabs', { screen: name, params }));

@@ -9,7 +9,7 @@ class Markup {
   }
 }
 
-/** Marks `text` as HTML of our own making, which `html` does not escape. */
+/** Marks `text` as trusted HTML, which `html` does not escape. */
 export const trustMarkup = text => new Markup(text);
 
 function renderValue(value) {
@@ -29,7 +29,7 @@ export const html = (parts, ...values) =>
     ),
   );
 
-/** `rows` are `[label, value]`. A row without a value is left out. */
+/** `rows` are `[label, value]`. A row without a value is omitted. */
 export const renderFacts = rows =>
   html`<dl>
     ${rows

@@ -1,6 +1,6 @@
 let screens = [];
 
-/** Gives the functions below the areas' `screens`, which only the navigation layer may import. */
+/** Registers the areas' `screens`, which only the navigation layer may import. */
 export function registerScreens(definitions) {
   screens = definitions;
 }

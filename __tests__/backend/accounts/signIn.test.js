@@ -176,7 +176,7 @@ describeBackends('sign-in', server => {
     );
   });
 
-  it('lets no stranger keep out a device that has signed in before', async () => {
+  it('does not lock a known device after failures from another', async () => {
     const email = createEmail();
     const client = await signInUser(server, { email });
     const deviceKeys = await client.get('/auth/device-key');
@@ -224,7 +224,7 @@ describeBackends('sign-in', server => {
 });
 
 describe('limits per network address', () => {
-  it('admits 100 staff who each mistype, and stops a flood', async context => {
+  it('admits 100 staff who each mistype, and rate-limits excess requests', async context => {
     const server = await startTestServer({ backend: 'memory' });
     context.after(() => server.close());
     for (let count = 0; count < 100; count++) {

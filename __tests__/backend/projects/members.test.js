@@ -106,7 +106,7 @@ describeBackends('members', server => {
     );
   });
 
-  it('rejects a change by another role, at a stale version, or with a leaver as successor', async () => {
+  it('rejects a change by another role, at a stale version, or with a removed member as successor', async () => {
     const { manager, clerk } = await server.createCommunity();
     const path = `/members/${clerk.id}`;
     for (const [client, body, rejection] of [
@@ -129,7 +129,7 @@ describeBackends('members', server => {
     });
   });
 
-  it('keeps the last manager, also when two step down at once', async () => {
+  it('keeps the last manager, also when two drop the role concurrently', async () => {
     const { manager, clerk } = await server.createCommunity();
     for (const changes of [{ status: 'removed' }, { roles: ['repair'] }]) {
       expect(

@@ -115,7 +115,7 @@ test('acceptance check 12: a removed member loses the project at their next sync
   await expect(getHeading(phone, 'Create or join a project')).toBeVisible();
 });
 
-test('a new colleague joins by invite code, and moves on once approved', async ({
+test('a new colleague joins by invite code, and enters the project once approved', async ({
   server,
   community,
   openApp,
@@ -153,7 +153,7 @@ test('a new colleague joins by invite code, and moves on once approved', async (
   await expect(getText(phone, /^Security guard · /)).toBeVisible();
 });
 
-test('an applicant is told when the request is declined', async ({
+test('an applicant sees when the request is declined', async ({
   server,
   community,
   openApp,
@@ -189,7 +189,7 @@ test("phone-only staff sign in with their manager's passcode", async ({
   await expect(getText(phone, /^Security guard · /)).toBeVisible();
 });
 
-test('a lock counts down on a new phone, and spares one that has signed in', async ({
+test('a lock counts down on a new phone, and does not apply to one that has signed in', async ({
   server,
   community,
   openApp,
@@ -275,7 +275,7 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   await expect(getText(page, '轨迹保留 90 天')).toBeVisible();
 });
 
-test('unsynced work is named at sign-out, and holds back account deletion', async ({
+test('unsynced work is reported at sign-out, and blocks account deletion', async ({
   community,
   openApp,
 }) => {

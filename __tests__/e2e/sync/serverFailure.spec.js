@@ -16,7 +16,7 @@ const createOldOrder = (server, community, title) =>
     occurredAt: addMilliseconds(server.clock.getNow(), -60 * DAY_MS),
   });
 
-/** Answers the requests for `pathname` with status 500. Resolves to a function that ends this. */
+/** Responds to the requests for `pathname` with status 500. Resolves to a function that ends this. */
 async function failRequests(page, pathname) {
   const matchesPath = url => url.pathname === pathname;
   await page.route(matchesPath, route =>
@@ -55,7 +55,7 @@ test('a record and a list that the server fails to deliver load on a retry', asy
   await expect(getText(page, 'Loose tile')).toBeVisible();
 });
 
-test('screens say what needs a connection, and older records load when it returns', async ({
+test('screens show what needs a connection, and older records load when it returns', async ({
   community,
   openApp,
   server,

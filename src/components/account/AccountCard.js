@@ -15,7 +15,7 @@ const SHEETS = {
   deletion: DeleteAccountSheet,
 };
 
-/** What every signed-in user can do, with or without a project. */
+/** The account actions of a signed-in user. It needs no open project. */
 export default function AccountCard({ onOpenPrivacy }) {
   const { t, i18n } = useTranslation();
   const user = useAppStore(state => state.session?.user);

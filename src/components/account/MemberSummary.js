@@ -17,11 +17,11 @@ const ROLE_TONES = {
   grounds: 'green',
 };
 
-/** A member who has given no name yet goes by their contact detail. */
+/** The member's `name`, or their contact detail while `name` is null. */
 export const getDisplayName = ({ name, email, phone }) =>
   name ?? email ?? phone ?? '—';
 
-/** A member's initial, name, roles and contact details, for the inside of a Card. */
+/** A member's initial, name, roles and contact details, as the content of a Card. */
 export default function MemberSummary({ member, accessory }) {
   const { t } = useTranslation();
   const name = getDisplayName(member);

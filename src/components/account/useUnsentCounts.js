@@ -4,7 +4,7 @@ import { countActions, hasFailed } from '../../store/selectors.js';
 
 /**
  * Counts the user's actions that the server lacks, or is null until the queues are read.
- * `totalCount` covers all projects. `sendableCount` leaves out what other projects have
+ * `totalCount` covers all projects. `sendableCount` excludes the items that other projects have
  * rejected, which a member who was removed from them can no longer open.
  */
 export function useUnsentCounts() {

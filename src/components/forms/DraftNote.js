@@ -8,7 +8,7 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Row from '../layout/Row.js';
 
-/** Says that a useForm `form` restored a draft, and offers to discard it with its photos. */
+/** The notice of a useForm `form` with a restored draft, whose button deletes the draft and its photos. */
 export default function DraftNote({ form }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();

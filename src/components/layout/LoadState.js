@@ -11,7 +11,7 @@ const ERROR_STATES = {
   not_found: { icon: 'eye-off-outline', titleKey: 'states.notFound' },
 };
 
-/** Stands in for content that is loading, or that failed to load with `error`. */
+/** The placeholder of content that is loading, or that failed to load with `error`. */
 export default function LoadState({ error, onRetry }) {
   const { t } = useTranslation();
   if (!error) {

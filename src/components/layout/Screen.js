@@ -34,7 +34,7 @@ export const UnsentWorkContext = createContext(null);
  * The frame of every screen: header, sync banner, safe areas and keyboard.
  *
  * - `actions`: header buttons, each `{ icon, label, onPress }`; `onBack: null` hides Back.
- * - `footer`: buttons in the bar under the thumb, with the error of `form` above them.
+ * - `footer`: buttons in the bottom bar, with the error of `form` above them.
  * - `addAction`: `{ label, onPress }` of the floating button, which a wide screen has in its header.
  * - `scrolls: false` is for content that scrolls by itself, such as RecordList.
  */

@@ -20,7 +20,7 @@ import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 
-// Work that is sent within this time shows no banner, which would move the screen under the user's thumb.
+// Work that is sent within this time shows no banner, which would shift the layout during a tap.
 const SEND_GRACE_MS = 2000;
 
 function useShownUnsyncedCount(hasSyncProblem) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../ui/AppText.js';
 import { COLORS, GAP } from '../../constants/theme.js';
 
-/** `facts` are `[label, value]`. One without a value is left out. */
+/** `facts` are `[label, value]`. One without a value is omitted. */
 export default function FactList({ facts }) {
   return facts
     .filter(([, value]) => value)

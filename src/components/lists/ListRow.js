@@ -5,7 +5,7 @@ import Icon from '../ui/Icon.js';
 import TintedIcon from '../ui/TintedIcon.js';
 import Touchable from '../ui/Touchable.js';
 
-/** A row of a card, menu or sheet. `accessory` replaces the chevron, and with `wraps` moves below texts that it would squeeze. */
+/** A row of a card, menu or sheet. `accessory` replaces the chevron, and with `wraps` moves below texts that it would otherwise shrink. */
 export default function ListRow({
   icon,
   tone,

@@ -21,8 +21,8 @@ import RecordTable from '../table/RecordTable.js';
  *
  * - `list` comes from useListState. `filters` are FilterSheet's, and `tabs` SegmentedTabs'.
  * - `exportProps` are ExportSheet's; its `parameters` default to the list's.
- * - Without `searchPlaceholder`, `tabs`, `filters` or `exportProps`, that control is left out.
- * - `header` stands above the controls, and `extraControls` after them.
+ * - Without `searchPlaceholder`, `tabs`, `filters` or `exportProps`, that control is omitted.
+ * - `header` is rendered above the controls, and `extraControls` after them.
  * - `cardListProps` go to RecordList.
  * - `noMatches` replaces `empty` while a search or filter is set.
  */

@@ -7,7 +7,7 @@ import HistoryFooter from './HistoryFooter.js';
 const PAGE_SIZE = 20;
 
 /**
- * A Card that reveals `rows` page by page, and loads older ones through `histories`, which
+ * A Card that renders `rows` page by page, and loads older ones through `histories`, which
  * come from useHistoryPages. Without `emptyText` it is hidden while it has no rows.
  */
 export default function PagedCard({

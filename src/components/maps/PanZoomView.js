@@ -10,7 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 
 const TAP_TOLERANCE_PX = 8;
-// A slow press picks a point too.
+// A long press also calls `onTap`.
 const MAX_TAP_DURATION_MS = 30_000;
 
 // A browser follows a touch with a click, which would reach a sheet that the tap has opened.

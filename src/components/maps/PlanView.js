@@ -119,7 +119,7 @@ export default function PlanView({
     ...checkpoints,
     ...(showsWholePlan ? sitePlan.anchors : []),
   ];
-  // A fix from another town would shrink the route to a dot.
+  // A distant fix is excluded, since fitting it would make the route illegible.
   const isNearRoute = location =>
     location &&
     getDistanceM(routeLocations[0] ?? location, location) <

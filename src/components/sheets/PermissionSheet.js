@@ -25,7 +25,7 @@ function getNextStep(status, hasSettings) {
   return stepByStatus[status] ?? (hasSettings ? 'settings' : 'check');
 }
 
-/** Explains the permission `name`, and leads to the next step until `onClose(usableStatus | null)`. */
+/** Explains the permission `name`, and offers the next request until `onClose(usableStatus | null)`. */
 export default function PermissionSheet({ name, initialStatus, onClose }) {
   const { t } = useTranslation();
   const { devicePermissions } = usePlatform();
@@ -44,7 +44,7 @@ export default function PermissionSheet({ name, initialStatus, onClose }) {
       check: checkStatus,
     }[nextStep],
   });
-  // The system's own dialog also returns the app to the foreground, and `request` reports its answer.
+  // The system's own dialog also returns the app to the foreground, and `request` reports its result.
   useOnForeground(() => nextStep !== 'request' && checkStatus());
 
   return (

@@ -6,7 +6,7 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Row from '../layout/Row.js';
 
-/** Says that the table lacks older records, and loads all the pages of `history` on request. */
+/** A notice that the table lacks older records, with a button that loads all pages of `history`. */
 export default function HistoryNote({
   history: { hasMore, isLoading, error, loadMore },
 }) {

@@ -15,7 +15,7 @@ const DEFAULT_MAX_COUNT = 200;
  * The row count or the selection's `actions`. An action is `{ label, icon, tone, maxCount,
  * isAllowed(record), requirement }`, with `run(records)` or `renderSheet({ records, onDone,
  * onClose })`. It receives the selected records that allow it; the others stay
- * selected, and `requirement` tells the user why.
+ * selected, and `requirement` is shown as the reason.
  */
 export default function SelectionBar({ rowCount, selection, actions }) {
   const { t } = useTranslation();

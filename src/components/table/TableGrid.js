@@ -187,7 +187,7 @@ export default function TableGrid({
         ]}
         scrollEventThrottle={1}
         onScroll={handleScroll}
-        // A screen under another one measures zero.
+        // A covered screen has a layout size of zero.
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && setSize(layout)
         }

@@ -21,7 +21,7 @@ function assignSlots(previousSlots, indexById) {
 
 /**
  * `slots` has a `{ key, index }` for each of the `indices` of `rows`. A record keeps its key
- * while it is rendered, and then passes it on, so that scrolling mounts nothing. The slots are
+ * while it is rendered, after which it is reused, so that scrolling mounts nothing. The slots are
  * in reading order, except shortly after `reportScroll()`, because moving a view is slow.
  */
 export function useRecycledRows(rows, indices) {

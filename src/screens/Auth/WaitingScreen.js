@@ -12,7 +12,7 @@ import AddProjectScreen from './AddProjectScreen.js';
 
 const POLL_INTERVAL_MS = 2000;
 
-/** Polls until a manager answers the request to join; the changed list of projects then ends this stage. */
+/** Polls until a manager approves or declines the request to join; the changed list of projects then ends this stage. */
 export default function WaitingScreen() {
   const { t } = useTranslation();
   const store = useStoreApi();

@@ -12,7 +12,7 @@ import { createRetryGate } from './retryGate.js';
 
 const MAX_PARALLEL_REQUEST_COUNT = 5;
 const RESPONSE_WRITE_INTERVAL_MS = 400;
-// After one of these the other items would fail too.
+// Error codes that apply to every item, and so end the pass.
 const INTERRUPTING_CODES = [
   'offline',
   'unauthenticated',

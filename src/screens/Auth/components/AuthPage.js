@@ -12,7 +12,7 @@ import BrandMark from '../../../components/ui/BrandMark.js';
 import Row from '../../../components/layout/Row.js';
 import { COLORS, PAGE_PADDING } from '../../../constants/theme.js';
 
-/** The white page of the steps before a project. `links` stand at its foot. */
+/** The white page of the steps before a project. `links` are rendered at its bottom. */
 export default function AuthPage({ title, hint, links, children }) {
   const { t } = useTranslation();
   return (

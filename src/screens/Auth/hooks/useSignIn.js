@@ -24,7 +24,7 @@ export const isPhoneText = text =>
   /^[^a-z@]*\d[^a-z@]*$/i.test(text.normalize('NFKC'));
 
 /**
- * The state of Sign-in. `delivery` is set once a passcode is on its way to the typed
+ * The state of Sign-in. `delivery` is set once a passcode has been requested for the typed
  * contact. `lock` is `{ path, endsAt }` while the server rejects that route for it.
  */
 export function useSignIn() {

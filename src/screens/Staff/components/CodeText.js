@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import { COLORS, GAP, RADII } from '../../../constants/theme.js';
 
-/** A code, large enough to read out or to show across a desk. */
+/** An invite code or a passcode in large type. */
 export default function CodeText({ code }) {
   return (
     <AppText selectable variant="figure" style={styles.code}>

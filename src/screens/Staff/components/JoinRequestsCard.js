@@ -4,7 +4,7 @@ import ListRow from '../../../components/lists/ListRow.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { openScreen } from '../../../utils/navigate.js';
 
-/** Leads a manager to Staff while someone waits for approval. */
+/** Links to Staff while a member is pending. */
 export default function JoinRequestsCard() {
   const { t } = useTranslation();
   const members = useRecords('members');

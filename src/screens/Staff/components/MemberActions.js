@@ -12,7 +12,7 @@ import RemovalSheet, { renderOpenWork } from './RemovalSheet.js';
 import RolesSheet from './RolesSheet.js';
 import { useOpenWork } from '../hooks/useOpenWork.js';
 
-/** What a manager sees of `member` and can do to them. */
+/** A manager's actions on `member`, and the member's open work. */
 export default function MemberActions({ member }) {
   const { t } = useTranslation();
   const { api } = useWorkspace();
