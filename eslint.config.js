@@ -76,6 +76,11 @@ const PROPERTIES_ABSENT_ON_PHONES = [
 const ITERATOR_HELPER_CALL =
   'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
   ':matches([object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0], [object.callee.property.name="matchAll"])';
+const NATIVE_MODAL_IMPORT = {
+  selector: 'ImportSpecifier[local.name="Modal"]',
+  message:
+    "Use AppModal: iOS cannot dismiss nested instances of React Native's Modal.",
+};
 const addPhoneMessage = restriction => ({
   ...restriction,
   message: 'Hermes does not provide it.',
@@ -126,6 +131,7 @@ export default [
       'no-restricted-syntax': [
         'error',
         addPhoneMessage({ selector: ITERATOR_HELPER_CALL }),
+        NATIVE_MODAL_IMPORT,
       ],
     },
   },

@@ -1,4 +1,4 @@
-/** A clock that runs at the normal rate from wherever it was last set. */
+/** A clock that runs at the normal rate from the instant of the last `setNow`. */
 export function createAdjustableClock() {
   let offsetMs = 0;
   let frozenAt = null;

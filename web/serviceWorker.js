@@ -43,7 +43,7 @@ export async function activateWaitingRelease() {
   });
 }
 
-/** Precaches the build, and tells the user when a newer release has been downloaded. */
+/** Precaches the build, and notifies the user when a newer release has been downloaded. */
 export async function registerServiceWorker() {
   const registration = await serviceWorker?.register(
     `${import.meta.env.BASE_URL}sw.js`,
@@ -60,6 +60,6 @@ export async function registerServiceWorker() {
   registration.addEventListener('updatefound', watchInstallation);
   watchInstallation();
   announceRelease();
-  // A check fails while offline, and the next one repeats it.
+  // `update()` rejects while offline, and is retried after UPDATE_INTERVAL_MS.
   setInterval(() => registration.update().catch(() => {}), UPDATE_INTERVAL_MS);
 }

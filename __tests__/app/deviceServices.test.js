@@ -23,7 +23,7 @@ describe('tokenStore', () => {
     expect(await tokenStore.read()).toBeNull();
   });
 
-  test('deletes a session that outlived a reinstall', async () => {
+  test('deletes a session that remains in the keychain after a reinstall', async () => {
     await storage.clear();
     expect(await tokenStore.read()).toBeNull();
     expect(RNKeychainManager.resetGenericPasswordForOptions).toHaveBeenCalled();

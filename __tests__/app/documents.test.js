@@ -13,7 +13,7 @@ const DOWNLOAD = {
 const PAGE = { title: '收据 ../#12', html: '<p>Paid</p>' };
 
 describe('filePicker', () => {
-  test('gives a form part, also when the provider reports no type', async () => {
+  test('returns a form part, also when the provider reports no type', async () => {
     const uri = 'content://downloads/7';
     NativeDocumentPicker.pick.mockResolvedValueOnce([
       { uri, name: 'units.csv', type: null, size: 120 },
@@ -25,7 +25,7 @@ describe('filePicker', () => {
     });
   });
 
-  test('tells cancelling from failing', async () => {
+  test('distinguishes cancellation from failure', async () => {
     NativeDocumentPicker.pick
       .mockRejectedValueOnce({ code: 'OPERATION_CANCELED' })
       .mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });

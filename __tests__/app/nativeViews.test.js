@@ -117,7 +117,7 @@ describe('DateInput', () => {
   test.each([
     ['2026-03-31', 'dateSetAction', 'Done'],
     [null, 'neutralButtonAction', 'Clear'],
-  ])('gives %s', async (expected, androidAction, iosButton) => {
+  ])('calls onChange with %s', async (expected, androidAction, iosButton) => {
     const onChange = jest.fn();
     NativeModules.RNCDatePicker.open.mockResolvedValue({
       action: androidAction,

@@ -33,7 +33,7 @@ describe('photoPicker', () => {
     });
   });
 
-  test('gives no photos when cancelled, and does not open for a limit of 0', async () => {
+  test('returns no photos when cancelled, and does not open for a limit of 0', async () => {
     setPickerResponse({ didCancel: true });
     expect(await pickPhotos()).toEqual([]);
     expect(await pickPhotos(0)).toEqual([]);
@@ -88,7 +88,7 @@ describe('photoStore', () => {
     ).rejects.toMatchObject({ code: 'storage_failed' });
   });
 
-  test('downloads a photo once with the token, after a rejection and a failure gave none', async () => {
+  test('downloads a photo once with the token, after a rejection and a failure returned null', async () => {
     const getSource = () => photoStore.getSource('remote', REMOTE_SOURCE);
     ReactNativeFs.downloadFile
       .mockResolvedValueOnce({ statusCode: 404 })

@@ -5,7 +5,7 @@ import { selectActiveRun } from '../../src/store/patrolSelectors.js';
 
 const ignoreError = () => {};
 
-/** Adds a button to `QrScanner` for each label of the active run, which stands in for scanning it. */
+/** Adds a button to `QrScanner` for each label of the active run, which simulates scanning it. */
 export const createLabelScanner = QrScanner =>
   function LabelScanner(props) {
     const getApi = useAppStore(state => state.getApi);

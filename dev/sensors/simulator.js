@@ -8,7 +8,7 @@ const STEP_LENGTH_M = 0.7;
 const MAX_WALKING_SPEED = 3;
 const MAX_REPLAY_PAUSE_S = 90;
 
-/** Turns GPX `points` into one entry for each second, moved to begin at `origin`. Seconds without a point are null. */
+/** Resamples GPX `points` to one entry per second, translated to start at `origin`. Seconds without a point are null. */
 function buildReplay(points, origin) {
   const [source, destination] = [points[0], origin].map(createPlane);
   return points.flatMap((point, index) => {
@@ -33,7 +33,7 @@ export function createSimulator(store) {
     store.setState({ isMoving: false });
   }
 
-  /** Plays `positions`, `pace` of them each second, and counts steps where the speed is a walker's. */
+  /** Plays `positions`, `pace` of them each second, and counts steps at speeds up to MAX_WALKING_SPEED. */
   function startPlayback(positions) {
     stopPlayback();
     const { stepRecords } = store.getState();
@@ -82,9 +82,9 @@ export function createSimulator(store) {
     stop: stopPlayback,
     travel: (waypoints, speed) => startPlayback(followPath(waypoints, speed)),
     replay: (points, origin) => startPlayback(buildReplay(points, origin)),
-    /** Stands `distanceM` from `checkpoint`, in the direction that is furthest from the `others`. */
+    /** Sets the position `distanceM` from `checkpoint`, in the direction that is furthest from the `others`. */
     jump(checkpoint, distanceM, others) {
-      const getClearance = position =>
+      const getMinDistanceM = position =>
         Math.min(...others.map(other => getDistanceM(other, position)));
       const [position] = [
         [-1, 0],
@@ -98,7 +98,9 @@ export function createSimulator(store) {
             y: y * distanceM,
           }),
         )
-        .sort((first, second) => getClearance(second) - getClearance(first));
+        .sort(
+          (first, second) => getMinDistanceM(second) - getMinDistanceM(first),
+        );
       stopPlayback();
       store.setState({ position });
     },
@@ -121,11 +123,11 @@ export function createSimulator(store) {
     stepCounter: {
       async readSteps({ from, to }) {
         const { stepRecords, permissions } = store.getState();
-        const getShare = record =>
+        const getOverlapFraction = record =>
           Math.max(0, Math.min(to, record.to) - Math.max(from, record.from)) /
           (record.to - record.from);
         const steps = stepRecords.reduce(
-          (sum, record) => sum + record.steps * getShare(record),
+          (sum, record) => sum + record.steps * getOverlapFraction(record),
           0,
         );
         return {

@@ -8,7 +8,7 @@ import {
 export const WALKING_SPEED = 1.4;
 export const DRIVING_SPEED = 30 / 3.6;
 
-/** Lists the coordinates of a journey through `waypoints` at `speed` m/s, one for each second. */
+/** Lists the coordinates of a path through `waypoints` at `speed` m/s, one for each second. */
 export function followPath(waypoints, speed) {
   const plane = createPlane(waypoints[0]);
   const points = waypoints.map(plane.toPoint);
@@ -21,7 +21,7 @@ export function followPath(waypoints, speed) {
   return [points[0], ...legs].map(plane.toCoordinates);
 }
 
-/** The Park-Miller generator: numbers between 0 and 1 that follow from `seed`. */
+/** The Park-Miller generator: pseudorandom numbers between 0 and 1, determined by `seed`. */
 function createRandom(seed) {
   const modulus = 2 ** 31 - 1;
   let state = ((seed + 1) * 2_654_435_761) % modulus;
@@ -34,7 +34,7 @@ function createRandom(seed) {
 /**
  * The track points that a receiver reports along `positions` (one for each second).
  * Its error drifts with a standard deviation of `errorM` on each axis and a
- * correlation time of `driftSeconds`, and a share `jumpRate` of fixes is 30 to 150 m off.
+ * correlation time of `driftSeconds`, and the fraction `jumpRate` of fixes has an error of 30 to 150 m.
  */
 export function recordTrack(
   positions,
@@ -51,13 +51,14 @@ export function recordTrack(
   const getAngle = () => 2 * Math.PI * getRandom();
   const getError = () =>
     errorM * Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(getAngle());
-  const retained = Math.exp(-intervalSeconds / driftSeconds);
+  const correlation = Math.exp(-intervalSeconds / driftSeconds);
   let errors = [getError(), getError()];
   return positions
     .filter((_position, seconds) => seconds % intervalSeconds === 0)
     .map((position, index) => {
       errors = errors.map(
-        error => retained * error + Math.sqrt(1 - retained ** 2) * getError(),
+        error =>
+          correlation * error + Math.sqrt(1 - correlation ** 2) * getError(),
       );
       const jumpM = getRandom() < jumpRate ? 30 + 120 * getRandom() : 0;
       const angle = getAngle();

@@ -42,7 +42,7 @@ export default function DateInput({
 
   function openPicker() {
     const preferredDate = value ?? fromPickerDate(new Date());
-    // iOS shows the nearest allowed day without reporting it.
+    // iOS clamps `value` to the limits without calling `onValueChange`.
     const initialDate = toPickerDate(
       getEarliest(
         getLatest(preferredDate, minimumDate ?? ''),

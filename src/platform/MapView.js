@@ -4,7 +4,7 @@ import { hasGmsSync } from 'react-native-device-info';
 import PlanView from '../components/maps/PlanView.js';
 import StreetMap from './StreetMap.js';
 
-/** Whether the Android build has a Google Maps key. MainActivity reports it, so it cannot disagree with the manifest. */
+/** Whether the Android build has a Google Maps key. MainActivity reports it, so it always matches the manifest. */
 export const MapsKeyContext = createContext(false);
 
 export default function MapView(props) {

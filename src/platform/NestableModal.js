@@ -1,5 +1,5 @@
 import { createContext, useContext, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal as NativeModal, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useSystemScreenCount } from './systemScreens.js';
 
@@ -33,7 +33,7 @@ export default function NestableModal(props) {
     <WindowOverlay {...props} />
   ) : (
     <IsNestedContext value>
-      <Modal {...props} />
+      <NativeModal {...props} />
     </IsNestedContext>
   );
 }

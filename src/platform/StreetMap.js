@@ -90,7 +90,7 @@ export default function StreetMap({
   return (
     <View style={[styles.frame, style]}>
       <NativeMap
-        // The map reads `initialRegion` once, so it mounts again when it first has something to show.
+        // The map reads `initialRegion` once, so it remounts when `hasContent` changes.
         key={hasContent}
         initialRegion={hasContent ? fitRegion(coordinates) : undefined}
         accessibilityLabel={label}

@@ -56,7 +56,7 @@ async function checkPermission() {
 
 /** Sums `measuredRecords`, of which Health Connect counts only one where several sources overlap. */
 async function sumSteps(measuredRecords, manualRecords) {
-  // The range covers whole records, because aggregation would prorate one that it cuts.
+  // The range covers whole records, because aggregation prorates a partly covered record.
   const from = Math.min(
     ...measuredRecords.map(({ startTime }) => Date.parse(startTime)),
   );
@@ -90,7 +90,7 @@ export const healthConnect = {
     const granted = await requestPermission([
       { accessType: 'read', recordType: 'Steps' },
     ]);
-    // After a second rejection Health Connect rejects without asking, so its settings are the next step.
+    // After a second denial Health Connect denies without prompting, so its settings are the next step.
     return includesSteps(granted) ? 'granted' : 'blocked';
   },
   openSettings: async () =>
@@ -106,7 +106,7 @@ export const healthConnect = {
       ascendingOrder: false,
       pageSize: MAX_PAGE_SIZE,
     });
-    // Samsung Health writes one record for the whole day, which says nothing about a patrol.
+    // Samsung Health writes one record for the whole day, which cannot be attributed to a run's time range.
     const coarseOrigins = listOrigins(
       records.filter(
         record =>

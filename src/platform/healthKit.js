@@ -23,7 +23,7 @@ const filterMeasured = date => ({
   },
 });
 
-// HealthKit tells only whether the user was asked. A rejection looks like an empty store.
+// HealthKit reports only whether authorization was requested. After a denial, queries return no samples.
 async function checkPermission() {
   if (!isHealthDataAvailable()) {
     return 'unavailable';

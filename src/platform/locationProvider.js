@@ -25,7 +25,7 @@ const toFix = ({ coords, timestamp, mocked }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
   accuracyM: coords.accuracy,
-  // Android stamps a GPS fix with the satellites' time, which a wrongly set phone does not share.
+  // On Android `timestamp` is GPS time, which can differ from the device clock.
   timestamp: Platform.OS === 'android' ? Date.now() : Math.round(timestamp),
   isMocked: Boolean(mocked),
 });

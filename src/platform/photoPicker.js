@@ -40,7 +40,7 @@ export const photoPicker = {
       errorCode,
       errorMessage,
     } = await launchPicker({
-      // The compressor returns its input if that has fewer bytes, so the input must fit too.
+      // The compressor returns its input if that has fewer bytes, so BOUNDS must apply to the input too.
       ...BOUNDS,
       mediaType: 'photo',
       selectionLimit: limit,

@@ -11,7 +11,7 @@ const ENTRY = { service: 'com.estatecrew.app.session' };
 const MARKER_KEY = 'hasKeychainSession';
 const rethrow = rethrowAs('storage_failed', 'keychain access');
 
-/** The iOS keychain outlives the app, so an entry counts only with its marker in `storage`, which does not. */
+/** An uninstall clears `storage` but not the iOS keychain, so an entry is valid only with MARKER_KEY. */
 export function createTokenStore(storage) {
   async function clearSession() {
     await storage.removeItem(MARKER_KEY);

@@ -12,8 +12,8 @@ import { formatDate } from '../../src/utils/dates.js';
 const MAX_DATE = '9999-12-31';
 
 /**
- * A browser formats its date input in its own language. The input therefore lies
- * transparent over the app's text, and shows only while it is used by keyboard.
+ * A browser formats its date input in its own language. The input is therefore a
+ * transparent overlay on the app's text, and is visible only during keyboard input.
  */
 export default function DateInput({
   label,

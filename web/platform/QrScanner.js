@@ -48,7 +48,7 @@ export default function QrScanner({ onScan, onError, style }) {
 
   useEffect(() => {
     const video = videoRef.current;
-    const opening = navigator.mediaDevices
+    const tracksPromise = navigator.mediaDevices
       .getUserMedia({ video: { facingMode: 'environment' } })
       .then(
         stream => {
@@ -63,7 +63,7 @@ export default function QrScanner({ onScan, onError, style }) {
     const timer = setInterval(() => scanFrame(video), SCAN_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      opening.then(tracks => tracks.forEach(track => track.stop()));
+      tracksPromise.then(tracks => tracks.forEach(track => track.stop()));
     };
   }, []);
 

@@ -1,4 +1,4 @@
-/** Opens the browser's file dialog, configured by the input's `attributes`. Cancelling gives no files. */
+/** Opens the browser's file dialog, configured by the input's `attributes`. Resolves to [] on cancellation. */
 export const chooseFiles = attributes =>
   new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {

@@ -19,7 +19,7 @@ const PERMISSIONS = {
       const status = await queryStatus('geolocation');
       return status === 'granted' ? 'while-using' : status;
     },
-    // `timeout` starts once the prompt is answered. With 0, Chromium times out without asking.
+    // `timeout` starts when the prompt closes. With 0, Chromium times out without prompting.
     request: () =>
       new Promise(resolve =>
         navigator.geolocation.getCurrentPosition(

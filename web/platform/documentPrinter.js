@@ -4,7 +4,7 @@ let frame = null;
 
 export const documentPrinter = {
   async printDocument({ title, html }) {
-    // The frame stays until the next document, because `print()` returns early in some browsers.
+    // The iframe is removed only by the next call, because `print()` returns early in some browsers.
     frame?.remove();
     frame = Object.assign(document.createElement('iframe'), {
       title,

@@ -9,7 +9,7 @@ function throwOfflineError() {
 
 export const filePicker = {
   async pickSpreadsheet() {
-    // An .xls file can be chosen, so that the server can say how to convert it.
+    // `accept` includes .xls, so that the server's error can explain the conversion.
     const [file] = await chooseFiles({ accept: '.xlsx,.xls,.csv,.tsv,.txt' });
     return file ? { name: file.name, size: file.size, file } : null;
   },

@@ -1,4 +1,4 @@
-// setTimeout runs its callback at once when given a longer delay.
+// setTimeout runs its callback immediately for a delay above this value.
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
 const cancelTimers = timers =>
@@ -25,7 +25,7 @@ export function createNotifier() {
   }
 
   async function replaceScheduled(notifications) {
-    // A timer whose time has passed is only late, as in a hidden tab, so it is left to fire.
+    // A timer with a past `timestamp` is throttled, as in a hidden tab, so it is not cleared.
     cancelTimers(timers.filter(({ timestamp }) => timestamp > Date.now()));
     timers = notifications
       .filter(({ timestamp }) => timestamp - Date.now() <= MAX_DELAY_MS)

@@ -121,7 +121,7 @@ export function DiscardSheet({ onDiscard, onClose }) {
 
 /**
  * A bottom sheet, or a dialog on a wide screen. It is open while it is mounted.
- * Dismissing it asks first if `form` has unsaved input.
+ * Dismissal needs a confirmation if `form.hasUnsavedInput` is set.
  * iOS presents a second sheet only if it is rendered inside the first.
  */
 export default function Sheet({ onClose, children, ...props }) {

@@ -42,7 +42,7 @@ export function createPositionWatch(
     stop: stopUpdates,
     getFreshFix,
 
-    /** Resolves to a fresh fix, or null. `locationProvider` may emit no fix while stationary, so it is restarted. */
+    /** Resolves to a fresh fix, or null. `locationProvider` may emit no fix while stationary, so the watch is restarted. */
     async waitForFreshFix() {
       if (stopWatch && !getFreshFix()) {
         await new Promise(resolve => {
