@@ -139,6 +139,29 @@ describe('conflicts and rejections of queued order work', () => {
     });
   }
 
+  it('skips a satisfied step in the middle of a chain', async () => {
+    const { manager, clerk } = suite;
+    const order = await clerk.post('/orders', LEAK);
+    const phone = await suite.openPhone(clerk);
+    await phone.dispatch(editOrder, {
+      recordId: order.id,
+      payload: { title: 'Flood' },
+    });
+    await queueEvent(phone, order, 'assign', { assigneeId: clerk.id });
+    await queueRepair(phone, order);
+    await postEvent(
+      clerk,
+      await postEvent(manager, order, 'assign', { assigneeId: clerk.id }),
+      'accept',
+    );
+    await phone.synchronize();
+    await resolveFirstGroup(phone, 'resend');
+    expect(await getOrder(order)).toMatchObject({
+      title: 'Flood',
+      status: 'Completed',
+    });
+  });
+
   it('changes nothing by reapplying an assignment to whoever has started the order', async () => {
     const { manager, clerk, technician } = suite;
     const assignment = { assigneeId: technician.id };

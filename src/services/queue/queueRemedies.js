@@ -1,7 +1,7 @@
 import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { commands } from '@estatecrew/domain/registry.js';
-import { runLocally, tryLocally } from '../sync/localView.js';
+import { replayItems, runLocally, tryLocally } from '../sync/localView.js';
 import {
   findVersionedItem,
   getNextPosition,
@@ -77,29 +77,28 @@ function editPayload(scope, item, editedPayload) {
  */
 export function planResend(items, scope, localId, editedPayload) {
   const chain = getChain(items, localId);
+  const otherItems = items.filter(item => !chain.includes(item));
   const save = [];
-  const resentRecordIds = new Set();
+  let { records } = scope;
   for (const item of chain) {
-    const isFirstOnRecord = !resentRecordIds.has(item.recordId);
     const edited =
       editedPayload && item.localId === localId
         ? editPayload(scope, item, editedPayload)
         : item;
-    if (isFirstOnRecord && isSatisfied(scope, edited)) {
-      save.push(...convertToNotes(scope, edited));
+    if (isSatisfied({ ...scope, records }, edited)) {
+      save.push(...convertToNotes({ ...scope, records }, edited));
       continue;
     }
-    resentRecordIds.add(item.recordId);
-    save.push({
-      ...edited,
-      ...(isFirstOnRecord && {
-        predecessorId:
-          item.version && findVersionedItem(items, item.recordId)?.localId,
-      }),
-      version: item.version && getServerVersion(items, scope, item),
-      status: 'pending',
-      error: undefined,
-    });
+    const resent = { ...edited, status: 'pending', error: undefined };
+    if (item.version) {
+      resent.version = getServerVersion(items, scope, item);
+      resent.predecessorId = findVersionedItem(
+        [...otherItems, ...save],
+        item.recordId,
+      )?.localId;
+    }
+    save.push(resent);
+    records = replayItems(records, scope.identity, [resent]);
   }
   return { save: moveToEnd(items, save) };
 }
