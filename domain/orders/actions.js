@@ -1,4 +1,10 @@
-import { canAddEvent, canClaimOrder, canEditOrder } from './rules.js';
+import {
+  canAddEvent,
+  canClaimOrder,
+  canEditOrder,
+  canMergeOrder,
+  isOrderOpen,
+} from './rules.js';
 
 /** The actions that move an order to its next status. */
 export const STEP_ACTIONS = [
@@ -8,6 +14,7 @@ export const STEP_ACTIONS = [
   'verify',
   'assign',
   'claim',
+  'confirm-charge',
 ];
 
 /** Names what `member` may do with `order`, the most likely action first. */
@@ -21,13 +28,24 @@ export function listOrderActions(order, member, assignee) {
     reject: canAdd('reject'),
     assign: canAdd('assign') && !order.assigneeId,
     claim: canClaimOrder(order, member),
+    'confirm-charge': canAdd('confirm-charge'),
+    rate: canAdd('rate') && order.callBackStatus,
     callResident: order.residentPhone,
     note: canAdd('note'),
+    schedule: canAdd('schedule') && !order.visitFrom,
+    reschedule: canAdd('schedule') && order.visitFrom,
+    'nobody-home': canAdd('nobody-home') && order.visitFrom,
+    hold: canAdd('hold'),
+    resume: canAdd('resume') && order.holdUntil,
     supervise: canAdd('supervise'),
     reassign: canAdd('assign') && order.assigneeId,
     callAssignee: assignee?.phone && assignee.id !== member.id,
+    'add-caller': isOrderOpen(order) && canAdd('add-caller'),
+    merge: canMergeOrder(order, member),
+    repeat: !isOrderOpen(order) && !order.mergedIntoId,
     edit: canEditOrder(order, member),
     print: true,
+    'waive-charge': canAdd('waive-charge'),
     cancel: canAdd('cancel'),
   };
   return Object.keys(isAllowed).filter(name => isAllowed[name]);

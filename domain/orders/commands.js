@@ -5,23 +5,37 @@ import {
   defineBooleanField,
   defineEnumField,
   defineIdField,
+  defineInstantField,
+  defineIntegerField,
   defineObjectField,
   definePhotoKeysField,
   defineTextField,
 } from '../core/fields.js';
 import { takeDailySerial } from '../core/sequences.js';
-import { getDeadlineFields } from './deadlines.js';
+import { COST_FIELDS } from './costs.js';
+import { deriveSchedule } from './deadlines.js';
 import { applyOrderEdit, remindOfUrgency } from './edits.js';
 import { orders } from './entity.js';
-import { applyOrderEvent, createEvent } from './events.js';
+import { applyOrderEvent } from './events.js';
 import { dropLink, unlinkedField, unlinkOrder } from './links.js';
+import { findDefaultAreaId } from './locations.js';
 import {
   convertEditToNotes,
+  convertEventToNote,
   isEditSatisfied,
   isEventSatisfied,
 } from './remedies.js';
-import { canAddEvent, EVENT_RULES, ORDER_TYPES, PRIORITIES } from './rules.js';
-import { getPhoneDigits } from './search.js';
+import {
+  canAddEvent,
+  DUE_HOURS,
+  EVENT_RULES,
+  getDueAt,
+  HOLD_REASONS,
+  ORDER_TYPES,
+  PRIORITIES,
+  SCORES,
+} from './rules.js';
+import { createEvent } from './timeline.js';
 
 const detailsSchema = defineObjectField({
   type: defineEnumField(ORDER_TYPES).required(),
@@ -79,6 +93,16 @@ function* assignNewOrder(context, order, assigneeId) {
     : yield* applyOrderEvent(context, order, event);
 }
 
+function* resolveAreaId({ records }, { areaId, deviceId, unitId }) {
+  if (areaId) {
+    return (yield* records.getReferenced('areas', areaId, 'areaId')).id;
+  }
+  const device = deviceId && (yield* records.get('devices', deviceId));
+  const unit = unitId && (yield* records.get('units', unitId));
+  const areas = unit && !unit.areaId ? yield* records.find('areas') : [];
+  return findDefaultAreaId({ device, unit }, areas);
+}
+
 /** Creates the order `id` from a `createOrder` payload. Other modules raise orders through it. */
 export function* insertOrder(
   context,
@@ -86,19 +110,25 @@ export function* insertOrder(
   { assigneeId, photoKeys = [], ...details },
 ) {
   const { records, project, actor, at } = context;
-  if (details.areaId) {
-    yield* records.getReferenced('areas', details.areaId, 'areaId');
-  }
+  const areaId = yield* resolveAreaId(context, details);
+  const timing = {
+    createdAt: at,
+    priority: details.priority,
+    dueHours: project.dueHours ?? DUE_HOURS,
+  };
+  const originalDueAt = getDueAt(timing);
   const serial = yield* takeDailySerial(context, 'order');
   const event = createEvent(context, id, { kind: 'create', photoKeys });
   const order = records.insert('orders', {
     creatorId: actor.id,
     ...INITIAL_FIELDS,
     ...details,
-    ...getDeadlineFields(at, details.priority),
+    ...timing,
+    ...deriveSchedule({ ...timing, originalDueAt, events: [] }),
     id,
+    areaId,
+    originalDueAt,
     number: serial && project.orderPrefix + serial,
-    residentPhoneDigits: getPhoneDigits(details.residentPhone),
     statusChangedAt: at,
     photoKeys: event.photoKeys,
     events: [event],
@@ -123,6 +153,7 @@ export const createOrder = defineCommand({
     sourceItemId: defineIdField(),
     sourceRunId: defineIdField(),
     sourceCheckpointId: defineIdField(),
+    repeatOfId: defineIdField(),
     unlinked: unlinkedField,
   }),
   dropLink,
@@ -169,14 +200,19 @@ export const addOrderEvent = defineCommand({
     photoKeys: definePhotoKeysField(),
     // Marks a note that holds a completion which could not be applied.
     isFinishedWork: defineBooleanField(),
+    visitFrom: defineInstantField(),
+    visitTo: defineInstantField(),
+    holdUntil: defineInstantField(),
+    holdReason: defineEnumField(HOLD_REASONS),
+    ...detailsSchema.pick(['residentName', 'residentPhone', 'unitId']).fields,
+    callerId: defineIdField(),
+    score: defineIntegerField(SCORES[0], SCORES.at(-1)),
+    ...COST_FIELDS,
   }),
   checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
   checksVisibility: false,
   isSatisfied: isEventSatisfied,
-  toNote: ({ kind, text, photoKeys, isFinishedWork = kind === 'complete' }) =>
-    text || photoKeys?.length
-      ? { kind: 'note', text, photoKeys, isFinishedWork }
-      : null,
+  toNote: convertEventToNote,
   run(context) {
     assertVisibility(context);
     return applyOrderEvent(context, context.target, context.payload);

@@ -1,17 +1,18 @@
 import { DomainError } from '../core/errors.js';
 import { findMemberIds } from '../projects/members.js';
-import { getDeadlineFields } from './deadlines.js';
-import { appendEvent } from './events.js';
+import { getResidentFields } from './callers.js';
+import { updateSchedule } from './deadlines.js';
 import { remindOfOrder } from './reminders.js';
 import {
   canChangePriority,
   canEditOrder,
   DISPATCHER_ROLES,
-  getDeadlineState,
+  getDueAt,
   isOrderOpen,
 } from './rules.js';
-import { getPhoneDigits } from './search.js';
+import { appendEvent } from './timeline.js';
 
+const RESIDENT_FIELDS = ['residentName', 'residentPhone', 'unitId'];
 const LOCATION_FIELDS = ['locationText', 'areaId', 'unitId', 'deviceId'];
 
 /** Reminds the assignee of an urgent order, or those who dispatch it if it has none. */
@@ -45,20 +46,15 @@ function assertCanEdit(order, actor, { priority = order.priority }) {
   }
 }
 
-function* recordPriority(context, order) {
+/** Records that `order` has just got its priority, and replays its deadline. */
+export function* recordPriority(context, order) {
   const { priority } = order;
-  const deadline = getDeadlineFields(order.createdAt, priority);
-  const state = getDeadlineState({ ...order, ...deadline }, context.at);
   if (priority === 'urgent') {
     yield* remindOfUrgency(context, order);
   }
-  return appendEvent(
+  return updateSchedule(
     context,
-    context.records.update('orders', order, {
-      ...deadline,
-      remindedState: state === order.remindedState ? state : null,
-    }),
-    { kind: 'priority', priority },
+    appendEvent(context, order, { kind: 'priority', priority }),
   );
 }
 
@@ -69,13 +65,11 @@ export function* applyOrderEdit(context, previous, edits) {
   if (edits.areaId) {
     yield* records.getReferenced('areas', edits.areaId, 'areaId');
   }
-  let order = records.revise('orders', previous, {
-    ...edits,
-    residentPhoneDigits: getPhoneDigits(
-      { ...previous, ...edits }.residentPhone,
-    ),
-  });
+  let order = records.revise('orders', previous, edits);
   const isChanged = field => order[field] !== previous[field];
+  if (RESIDENT_FIELDS.some(isChanged)) {
+    order = records.update('orders', order, getResidentFields(order));
+  }
   if (isChanged('type')) {
     order = appendEvent(context, order, {
       kind: 'retype',
@@ -84,7 +78,10 @@ export function* applyOrderEdit(context, previous, edits) {
     });
   }
   if (isChanged('priority')) {
-    order = yield* recordPriority(context, order);
+    order = yield* recordPriority(
+      context,
+      records.update('orders', order, { originalDueAt: getDueAt(order) }),
+    );
   }
   if (LOCATION_FIELDS.some(isChanged)) {
     order = appendEvent(context, order, {

@@ -9,20 +9,61 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { getDayEnd, getDayStart } from '../core/time.js';
+import { getResidentFields } from './callers.js';
+import { redactOrder } from './redaction.js';
 import {
-  buildNearDueFilter,
   buildOverdueFilter,
+  buildSupervisionFilter,
+  buildWaitingFilter,
   canReadAllResidents,
+  DUE_HOURS,
+  isUnbilled,
   OPEN_STATUSES,
   ORDER_TYPES,
   STATUS_GROUPS,
 } from './rules.js';
-import { buildSearchFilters, listSearchTerms } from './search.js';
+import {
+  buildSearchFilters,
+  getOrderWords,
+  listSearchTerms,
+} from './search.js';
 
 const DEADLINE_FILTERS = {
   overdue: buildOverdueFilter,
-  supervision: buildNearDueFilter,
+  supervision: buildSupervisionFilter,
+  waiting: buildWaitingFilter,
 };
+
+const DEFAULTS = {
+  unlinked: [],
+  dueHours: DUE_HOURS,
+  visitFrom: null,
+  visitTo: null,
+  isVisitReminded: false,
+  holdUntil: null,
+  holdReason: null,
+  silencedUntil: null,
+  callBackStatus: null,
+  mergedIntoId: null,
+  repeatOfId: null,
+  repeatCount: 0,
+  costLines: [],
+  costCents: 0,
+  isChargeable: false,
+  residentId: null,
+  signature: null,
+  billId: null,
+};
+
+const getDefaults = order =>
+  order.labelWords
+    ? DEFAULTS
+    : {
+        ...getResidentFields({ ...order, callers: [] }),
+        ...DEFAULTS,
+        originalDueAt: order.dueAt,
+        labelWords: getOrderWords(order),
+      };
 
 const READER_ROLES = {
   repair: ['repair'],
@@ -43,19 +84,13 @@ export const orders = defineEntity({
     ...order.holderIds,
   ],
   largeFields: ['events'],
-  defaults: { unlinked: [] },
+  defaults: getDefaults,
   canReadAllFields: canReadAllResidents,
-  redact: (order, member, { creatorId, assigneeId }) =>
-    creatorId === member.id || assigneeId === member.id
-      ? order
-      : {
-          ...order,
-          residentName: null,
-          residentPhone: null,
-          residentPhoneDigits: null,
-        },
-  getClosedAt: ({ status, statusChangedAt }) =>
-    status === 'Verified' || status === 'Cancelled' ? statusChangedAt : null,
+  redact: redactOrder,
+  getClosedAt: order =>
+    ['Verified', 'Cancelled'].includes(order.status) && !isUnbilled(order)
+      ? order.statusChangedAt
+      : null,
   getMediaKeys: order => collectPhotoKeys([order.events, order.source]),
   listSchema: defineObjectField({
     statusGroup: defineEnumField([
@@ -70,6 +105,7 @@ export const orders = defineEntity({
     unitId: defineIdField(),
     sourceTaskId: defineIdField(),
     sourceRunId: defineIdField(),
+    callBackStatus: defineEnumField(['due', 'unreached', 'done']),
     createdBefore: defineInstantField(),
     from: defineDateField(),
     to: defineDateField(),
@@ -102,7 +138,9 @@ export const orders = defineEntity({
         ...filter,
         closedAt: null,
         status: { in: STATUS_GROUPS[statusGroup] ?? OPEN_STATUSES },
-        ...DEADLINE_FILTERS[statusGroup]?.(now),
+        and: DEADLINE_FILTERS[statusGroup] && [
+          DEADLINE_FILTERS[statusGroup](now),
+        ],
       },
       searchTerms,
       sort: ['dueAt', 'id'],

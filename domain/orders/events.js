@@ -1,45 +1,29 @@
 import { createFieldError, DomainError } from '../core/errors.js';
+import { isManager } from '../core/roles.js';
 import { getLatest } from '../core/time.js';
 import { findMemberIds, getActiveMember } from '../projects/members.js';
+import { addCaller, addScore, getCallBackResetFields } from './callers.js';
+import { resolveCosts, waiveCharge } from './costs.js';
+import { assertEndTime, updateSchedule } from './deadlines.js';
 import { remindOfOrder } from './reminders.js';
-import { EVENT_RULES } from './rules.js';
+import { canAddEvent, EVENT_RULES, isInState } from './rules.js';
+import { createEvent, getOrderAt, insertEvent } from './timeline.js';
 
 export const MAX_NOTE_COUNT = 1000;
 
-export const createEvent = (
-  { createId, actor, at, receivedAt },
-  orderId,
-  { photoKeys, ...fields },
-) => ({
-  id: createId(),
-  orderId,
-  actorId: actor?.id ?? null,
-  text: null,
-  photoKeys: [...new Set(photoKeys)],
-  at,
-  receivedAt,
-  ...fields,
-});
+const ASSIGNEE_REMINDER_KINDS = [
+  'assign',
+  'note',
+  'supervise',
+  'reject',
+  'cancel',
+  'schedule',
+  'hold',
+  'resume',
+];
 
-/** Returns the order's events, oldest first, with `event` at the position of its time. */
-function insertEvent({ events }, event) {
-  if (events.some(({ id }) => id === event.id)) {
-    throw new DomainError('duplicate', `event ${event.id} is already recorded`);
-  }
-  return [
-    ...events.filter(({ at }) => at <= event.at),
-    event,
-    ...events.filter(({ at }) => at > event.at),
-  ];
-}
-
-/** Adds an event that changes no status and reminds nobody, and returns the order. */
-export const appendEvent = (context, order, eventFields) =>
-  context.records.update('orders', order, {
-    events: insertEvent(order, createEvent(context, order.id, eventFields)),
-  });
-
-function assertEventContent({ kind, text, photoKeys, assigneeId }) {
+function assertEventContent(payload) {
+  const { kind, text, photoKeys } = payload;
   if (kind === 'complete' && photoKeys.length === 0) {
     throw new DomainError(
       'photo_required',
@@ -52,29 +36,56 @@ function assertEventContent({ kind, text, photoKeys, assigneeId }) {
       },
     );
   }
-  if (
-    !text &&
-    (EVENT_RULES[kind].needsText || (kind === 'note' && photoKeys.length === 0))
-  ) {
-    throw createFieldError('required', 'text', `kind ${kind} needs text`);
-  }
-  if (kind === 'assign' && !assigneeId) {
+  const requiredFields =
+    kind === 'note' && photoKeys.length === 0
+      ? ['text']
+      : EVENT_RULES[kind].requiredFields;
+  const missingField = requiredFields?.find(field => !payload[field]);
+  if (missingField) {
     throw createFieldError(
       'required',
-      'assigneeId',
-      'kind assign needs assigneeId',
+      missingField,
+      `kind ${kind} needs ${missingField}`,
     );
   }
 }
 
-/** Bounds an order's size. A change of status is always accepted, so that the order can be closed. */
-function assertNoteCount({ id, events }) {
-  const isNote = ({ kind }) => EVENT_RULES[kind] && !EVENT_RULES[kind].to;
-  if (events.filter(isNote).length >= MAX_NOTE_COUNT) {
+/** Bounds an order's size. The events that close it are always accepted. */
+function assertNoteCount({ id, events }, { kind }) {
+  const isBounded = name =>
+    EVENT_RULES[name] && !EVENT_RULES[name].to && !EVENT_RULES[name].isPending;
+  if (
+    isBounded(kind) &&
+    events.filter(event => isBounded(event.kind)).length >= MAX_NOTE_COUNT
+  ) {
     throw new DomainError(
       'too_many_notes',
       `order ${id} already has ${MAX_NOTE_COUNT} notes`,
       { details: { max: MAX_NOTE_COUNT } },
+    );
+  }
+}
+
+function assertEventAllowed({ actor, at }, order, payload) {
+  const { kind } = payload;
+  const rule = EVENT_RULES[kind];
+  if (
+    rule.acceptsLateArrival &&
+    at >= order.createdAt &&
+    canAddEvent(getOrderAt(order, at), actor, payload)
+  ) {
+    return;
+  }
+  if (!rule.isPermitted(order, actor, payload)) {
+    throw new DomainError(
+      'forbidden',
+      `member ${actor.id} may not ${kind} order ${order.id}`,
+    );
+  }
+  if (!isInState(order, rule)) {
+    throw new DomainError(
+      'invalid_transition',
+      `kind ${kind} is not allowed in status ${order.status}`,
     );
   }
 }
@@ -90,9 +101,7 @@ function* findRecipientIds(context, order, kind) {
   if (kind === 'supervise' && !order.assigneeId) {
     return yield* findMemberIds(context, ['service']);
   }
-  return ['assign', 'note', 'supervise', 'reject', 'cancel'].includes(kind)
-    ? [order.assigneeId]
-    : [];
+  return ASSIGNEE_REMINDER_KINDS.includes(kind) ? [order.assigneeId] : [];
 }
 
 // By event kind: the order's fields that it sets besides the status.
@@ -100,11 +109,17 @@ const EVENT_EFFECTS = {
   assign: (order, { assigneeId }) => ({
     assigneeId,
     holderIds: [...new Set([...order.holderIds, assigneeId])],
+    isVisitReminded: false,
   }),
   unassign: () => ({ assigneeId: null }),
   accept: (order, { at }) => ({ acceptedAt: order.acceptedAt ?? at }),
-  complete: (_order, { at, text }) => ({ completedAt: at, resultNote: text }),
+  complete: (order, { at, text }) => ({
+    ...getCallBackResetFields({ ...order, completedAt: at }),
+    completedAt: at,
+    resultNote: text,
+  }),
   reject: order => ({
+    ...getCallBackResetFields({ ...order, completedAt: null }),
     completedAt: null,
     resultNote: null,
     rejectionCount: order.rejectionCount + 1,
@@ -115,7 +130,7 @@ const EVENT_EFFECTS = {
 export function* recordOrderEvent(context, order, eventFields, status) {
   const { records } = context;
   const at = status ? getLatest(context.at, order.statusChangedAt) : context.at;
-  const event = createEvent(context, order.id, { ...eventFields, at });
+  const event = createEvent(context, order.id, { at, ...eventFields });
   const events = insertEvent(order, event);
   const changed = status
     ? records.revise('orders', order, {
@@ -128,7 +143,100 @@ export function* recordOrderEvent(context, order, eventFields, status) {
   const kind = event.isFinishedWork ? 'finished-work' : event.kind;
   const recipientIds = yield* findRecipientIds(context, changed, kind);
   remindOfOrder(context, recipientIds, kind, changed, event.text);
-  return changed;
+  return updateSchedule(context, changed);
+}
+
+/** Records the kind, text and photos of `payload`, with further `fields`. */
+const recordPayload = (context, order, { kind, text, photoKeys }, fields) =>
+  recordOrderEvent(
+    context,
+    order,
+    { kind, text, photoKeys, ...fields },
+    EVENT_RULES[kind].to,
+  );
+
+// By event kind, where `recordPayload` alone is not enough. Each returns the changed order.
+const EVENT_HANDLERS = {
+  *assign(context, order, payload) {
+    const { assigneeId } = payload;
+    if (assigneeId === order.assigneeId) {
+      return order;
+    }
+    yield* getActiveMember(context, assigneeId, 'assigneeId');
+    remindOfOrder(context, [order.assigneeId], 'reassign', order);
+    return yield* recordPayload(context, order, payload, { assigneeId });
+  },
+
+  note: (context, order, payload) =>
+    recordPayload(
+      context,
+      order,
+      payload,
+      payload.isFinishedWork && {
+        isFinishedWork: true,
+        costLines: payload.costLines ?? [],
+      },
+    ),
+
+  *complete(context, order, payload) {
+    const costs = yield* resolveCosts(context, order, payload);
+    return yield* recordPayload(
+      context,
+      context.records.update('orders', order, costs),
+      payload,
+      { costLines: costs.costLines },
+    );
+  },
+
+  *reject(context, order, payload) {
+    const rejected = yield* recordPayload(context, order, payload);
+    const assignee = yield* context.records.get('members', order.assigneeId);
+    return assignee?.status === 'removed'
+      ? yield* unassignOrder(context, rejected)
+      : rejected;
+  },
+
+  schedule(context, order, payload) {
+    const { visitFrom, visitTo } = payload;
+    assertEndTime(context, payload, 'visitTo', visitFrom);
+    return recordPayload(context, order, payload, {
+      visitFrom,
+      visitTo,
+      isByManager: isManager(context.actor),
+    });
+  },
+
+  hold(context, order, payload) {
+    const { holdUntil, holdReason } = payload;
+    assertEndTime(context, payload, 'holdUntil');
+    return recordPayload(context, order, payload, {
+      holdUntil,
+      holdReason,
+      isByManager: isManager(context.actor),
+    });
+  },
+
+  *'add-caller'(context, order, payload) {
+    if (payload.unitId) {
+      yield* context.records.getReferenced('units', payload.unitId, 'unitId');
+    }
+    const survivor = yield* getSurvivingOrder(context, order);
+    addCaller(context, survivor, { ...payload, callerId: undefined });
+    return yield* context.records.get('orders', order.id);
+  },
+
+  rate: addScore,
+
+  'waive-charge': (context, order, payload) =>
+    recordPayload(context, waiveCharge(context, order), payload),
+};
+
+/** Follows `mergedIntoId` to the order that holds the callers of `order`. */
+export function* getSurvivingOrder(context, order) {
+  const target =
+    order.mergedIntoId &&
+    (yield* context.records.get('orders', order.mergedIntoId));
+  return target ? yield* getSurvivingOrder(context, target) : order;
 }
 
 /** Makes the order of a removed assignee New, so that it is dispatched again. */
@@ -141,48 +249,18 @@ export const unassignOrder = (context, order) =>
   );
 
 /** Checks and applies one event of the actor's, and returns the changed order. */
-export function* applyOrderEvent(
+export function applyOrderEvent(
   context,
   order,
-  { kind, text = null, photoKeys = [], assigneeId, isFinishedWork },
+  { text = null, photoKeys = [], ...fields },
 ) {
-  const { actor } = context;
-  const rule = EVENT_RULES[kind];
-  if (!rule.isPermitted(order, actor, { assigneeId })) {
-    throw new DomainError(
-      'forbidden',
-      `member ${actor.id} may not ${kind} order ${order.id}`,
-    );
-  }
-  if (!rule.from.includes(order.status)) {
-    throw new DomainError(
-      'invalid_transition',
-      `kind ${kind} is not allowed in status ${order.status}`,
-    );
-  }
-  assertEventContent({ kind, text, photoKeys, assigneeId });
-  if (!rule.to) {
-    assertNoteCount(order);
-  }
-
-  const eventFields = { kind, text, photoKeys };
-  if (kind === 'note' && isFinishedWork) {
-    eventFields.isFinishedWork = true;
-  }
-  if (kind === 'assign') {
-    if (assigneeId === order.assigneeId) {
-      return order;
-    }
-    yield* getActiveMember(context, assigneeId, 'assigneeId');
-    eventFields.assigneeId = assigneeId;
-    remindOfOrder(context, [order.assigneeId], 'reassign', order);
-  }
-  const changed = yield* recordOrderEvent(context, order, eventFields, rule.to);
-  const assignee =
-    kind === 'reject'
-      ? yield* context.records.get('members', order.assigneeId)
-      : null;
-  return assignee?.status === 'removed'
-    ? yield* unassignOrder(context, changed)
-    : changed;
+  const payload = { ...fields, text, photoKeys };
+  assertEventAllowed(context, order, payload);
+  assertEventContent(payload);
+  assertNoteCount(order, payload);
+  return (EVENT_HANDLERS[payload.kind] ?? recordPayload)(
+    context,
+    order,
+    payload,
+  );
 }

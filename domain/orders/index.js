@@ -1,13 +1,20 @@
 import { addOrderEvent, createOrder, editOrder } from './commands.js';
 import { orders } from './entity.js';
-import { reassignOrders } from './memberRemoval.js';
-import { remindOfDeadlines } from './reminders.js';
+import { remindOfDeadlines } from './jobs.js';
+import { mergeOrder } from './merge.js';
+import {
+  indexOrderWords,
+  linkRepeat,
+  reassignOrders,
+  reindexUnitOrders,
+} from './triggers.js';
 
 export default {
   entities: [orders],
-  commands: [createOrder, editOrder, addOrderEvent],
-  triggers: [reassignOrders],
+  commands: [createOrder, editOrder, addOrderEvent, mergeOrder],
+  triggers: [reassignOrders, linkRepeat, indexOrderWords, reindexUnitOrders],
   jobs: [remindOfDeadlines],
+  auditActions: { fees: ['orderChargeWaived'], other: ['orderMerged'] },
   reminderKinds: [
     'urgent',
     'assign',
@@ -23,5 +30,11 @@ export default {
     'move',
     'note',
     'finished-work',
+    'schedule',
+    'visit',
+    'hold',
+    'resume',
+    'hold-end',
+    'low-score',
   ],
 };

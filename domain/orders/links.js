@@ -22,6 +22,7 @@ const LINKS = {
   deviceId: { entity: 'devices', labelFields: ['code', 'name'] },
   unitId: { entity: 'units', labelFields: ['building', 'entrance', 'room'] },
   areaId: { entity: 'areas', labelFields: ['name'] },
+  repeatOfId: { entity: 'orders', labelFields: ['number'] },
   assigneeId: { entity: 'members', labelFields: ['name'] },
 };
 const LINK_FIELDS = Object.keys(LINKS);

@@ -1,3 +1,7 @@
+import { addMilliseconds, WORKING_SET_MS } from '../core/time.js';
+import { getBuildingKey, getLabelWords } from '../units/unitSearch.js';
+import { isOrderOpen } from './rules.js';
+
 // A token is a number, one Chinese character, or a word.
 const TOKEN_PATTERN = /\d+|[\u4e00-\u9fff]|[a-z\u00c0-\u1fff]+/g;
 
@@ -31,3 +35,62 @@ export function isSameLocation(first, second) {
     ? numbers[0].join() === numbers[1].join()
     : isSubset(tokens[0], tokens[1]) || isSubset(tokens[1], tokens[0]);
 }
+
+/** The area of a device or a unit. A unit without one has the area that is named like its building. */
+export const findDefaultAreaId = ({ device, unit }, areas) =>
+  device?.areaId ??
+  unit?.areaId ??
+  (unit &&
+    areas.find(
+      ({ name, archivedAt }) =>
+        !archivedAt && getBuildingKey(name) === getBuildingKey(unit.building),
+    )?.id) ??
+  null;
+
+const RELATIONS = ['same', 'building', 'recent'];
+
+function getRelation(order, draft, units, recentSince) {
+  const unit = units.get(draft.unitId);
+  if (!isOrderOpen(order)) {
+    const isRecent =
+      unit &&
+      order.unitId === unit.id &&
+      !order.mergedIntoId &&
+      order.statusChangedAt >= recentSince;
+    return isRecent ? 'recent' : null;
+  }
+  if (isSameLocation(order, draft)) {
+    return 'same';
+  }
+  const otherUnit = units.get(order.unitId);
+  const isInBuilding =
+    unit &&
+    (otherUnit
+      ? otherUnit.building === unit.building
+      : (order.areaId && order.areaId === draft.areaId) ||
+        order.labelWords.startsWith(
+          getLabelWords({ building: unit.building }),
+        ));
+  return isInBuilding ? 'building' : null;
+}
+
+/**
+ * The `{ order, relation }` that a new order's `draft` may duplicate or repeat: open orders at the `same`
+ * location, then those in its `building`, shared parts first, then the unit's `recent` closed ones.
+ */
+export const listRelatedOrders = (orders, draft, { units, now }) => {
+  const recentSince = addMilliseconds(now, -WORKING_SET_MS);
+  return orders
+    .map(order => ({
+      order,
+      relation: getRelation(order, draft, units, recentSince),
+    }))
+    .filter(({ relation }) => relation)
+    .sort(
+      (first, second) =>
+        RELATIONS.indexOf(first.relation) -
+          RELATIONS.indexOf(second.relation) ||
+        Boolean(first.order.unitId) - Boolean(second.order.unitId) ||
+        second.order.createdAt.localeCompare(first.order.createdAt),
+    );
+};

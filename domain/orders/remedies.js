@@ -3,6 +3,7 @@
 const NOTE_PART_PATTERN = /[^]{1,1000}/gu;
 // A note is read by members who may not read the resident's details.
 const RESIDENT_FIELDS = ['residentName', 'residentPhone'];
+const CALLER_KINDS = ['add-caller', 'rate'];
 const MASKED_TEXT = '•••';
 
 // By event kind: the statuses in which its step lies behind the order.
@@ -25,9 +26,24 @@ export function isEventSatisfied({ kind, assigneeId }, order, actor) {
       return order.status === 'Verified';
     case 'cancel':
       return order.status === 'Cancelled';
+    case 'confirm-charge':
+      return Boolean(order.billId);
     default:
       return false;
   }
+}
+
+/** The note that keeps an event's text, photos and costs. A caller's words are not for every reader. */
+export function convertEventToNote({
+  kind,
+  text,
+  photoKeys,
+  costLines,
+  isFinishedWork = kind === 'complete',
+}) {
+  return (text || photoKeys?.length) && !CALLER_KINDS.includes(kind)
+    ? { kind: 'note', text, photoKeys, costLines, isFinishedWork }
+    : null;
 }
 
 const listUnappliedEntries = (payload, order) =>

@@ -1,32 +1,67 @@
 import { buildContainsFilters, extractDigits } from '../core/text.js';
+import { buildLabelFilter, splitWords } from '../units/unitSearch.js';
 import { canReadAllResidents } from './rules.js';
 
 const PHONE_SEARCH_PATTERN = /^[\d\s+()-]{5,}$/;
+// Fewer digits in several groups, as in 3-1204, are a unit's label.
+const MIN_GROUPED_PHONE_DIGIT_COUNT = 7;
 
 /** A phone number is stored as typed, and searched by these digits. */
 export const getPhoneDigits = phoneText =>
   extractDigits(phoneText ?? '') || null;
 
-const getSearchedDigits = search =>
-  PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) && getPhoneDigits(search);
+/** The words of the order's `unit`, location and title, in the form of a unit's `labelWords`. */
+export const getOrderWords = ({ locationText, title }, unit) =>
+  ` ${splitWords([unit?.labelWords, locationText, title].join(' ')).join(' ')} `;
 
-export const listSearchTerms = search => [
-  ...new Set([search, getSearchedDigits(search) || search]),
-];
+function getSearchedDigits(search) {
+  const digits =
+    PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) &&
+    getPhoneDigits(search);
+  return digits &&
+    (splitWords(search).length === 1 ||
+      digits.length >= MIN_GROUPED_PHONE_DIGIT_COUNT)
+    ? digits
+    : null;
+}
 
-/** Lists the filters of which a match satisfies one. A resident matches only for those who may read them. */
-export function buildSearchFilters(search, member) {
-  const digits = getSearchedDigits(search);
-  const residentFilter = {
-    or: digits
-      ? [{ residentPhoneDigits: { contains: digits } }]
-      : buildContainsFilters(['residentName', 'residentPhone'], search),
-    and: canReadAllResidents(member)
-      ? undefined
-      : [{ or: [{ creatorId: member.id }, { assigneeId: member.id }] }],
+export function listSearchTerms(search) {
+  const [longestWord] = splitWords(search).sort(
+    (first, second) => second.length - first.length,
+  );
+  const terms = [search.toLowerCase(), getSearchedDigits(search), longestWord];
+  return [...new Set(terms)].filter(Boolean);
+}
+
+const buildCallerFilter = (text, member) => ({
+  callerText: { contains: text },
+  or: canReadAllResidents(member)
+    ? undefined
+    : [{ creatorId: member.id }, { assigneeId: member.id }],
+});
+
+/** Numbers match as in a unit's label, and each other word anywhere. */
+function buildWordFilter(words, member) {
+  const numbers = words.filter(word => /^\d/.test(word));
+  const textFilters = words
+    .filter(word => !numbers.includes(word))
+    .map(word => ({
+      or: [{ labelWords: { contains: word } }, buildCallerFilter(word, member)],
+    }));
+  return {
+    and:
+      numbers.length > 0
+        ? [buildLabelFilter(numbers.join(' ')), ...textFilters]
+        : textFilters,
   };
+}
+
+/** Lists the filters of which a match satisfies one. A caller matches only for those who may read them. */
+export function buildSearchFilters(search, member) {
+  const words = splitWords(search);
   return [
     ...buildContainsFilters(['number', 'title', 'locationText'], search),
-    residentFilter,
+    buildCallerFilter(getSearchedDigits(search) ?? search, member),
+    ...(words.length > 0 ? [buildWordFilter(words, member)] : []),
   ];
 }

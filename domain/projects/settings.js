@@ -11,11 +11,25 @@ import {
   defineStringField,
   defineTextField,
 } from '../core/fields.js';
+import { DUE_HOURS, PRIORITIES } from '../orders/rules.js';
 
 export const INVITE_CODE_LENGTH = 6;
 export const CURRENCIES = [...new Set(Object.values(countryToCurrency))].sort();
 
 const DEFAULT_TRACK_RETENTION_DAYS = 365;
+
+const MAX_DUE_HOURS = 365 * 24;
+
+const dueHoursField = defineObjectField(
+  Object.fromEntries(
+    PRIORITIES.map(name => [
+      name,
+      defineIntegerField(1, MAX_DUE_HOURS).required(),
+    ]),
+  ),
+)
+  .nullable()
+  .default(undefined);
 
 export const projectSchema = defineObjectField({
   name: defineTextField(80).required(),
@@ -31,6 +45,7 @@ export const projectSchema = defineObjectField({
   ),
   trackRetentionDays: defineIntegerField(1, 3650),
   usesGcj02: defineBooleanField(),
+  dueHours: dueHoursField,
 });
 
 export const inviteSchema = defineObjectField({
@@ -76,9 +91,15 @@ export function completeSettings(given) {
     orderPrefix: given.orderPrefix ?? deriveOrderPrefix(given.name),
     trackRetentionDays:
       given.trackRetentionDays ?? DEFAULT_TRACK_RETENTION_DAYS,
+    dueHours: given.dueHours ?? DUE_HOURS,
     usesGcj02: given.usesGcj02 ?? region.country === 'CN',
   };
 }
+
+const isSameSetting = (value, stored) =>
+  typeof value === 'object'
+    ? Object.keys(value).every(key => value[key] === stored?.[key])
+    : value === stored;
 
 /** Served by backend/routes/accountRoutes.js, which keeps the country data out of the registry. */
 export const updateProject = defineCommand({
@@ -94,7 +115,8 @@ export const updateProject = defineCommand({
     const { records, target, payload } = context;
     const changes = Object.fromEntries(
       Object.entries(payload).filter(
-        ([field, value]) => value !== null && value !== target[field],
+        ([field, value]) =>
+          value !== null && !isSameSetting(value, target[field]),
       ),
     );
     if (Object.keys(changes).length === 0) {

@@ -47,8 +47,8 @@ const addComponents = area =>
  * - `imports`: `{ entity, listScreen, icon }`, the tabs of Import.
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
- *   A field with `precedesLocation` stands above the location, and the others under Details.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
+ *   One with `isInformational` needs no action, and is counted neither on Home nor in the badge.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
  *   `commands.<name>`), and opens it for editing (false asks for the general editor).

@@ -40,17 +40,51 @@ test('orders on one device share a location, whatever their text', () => {
 
 for (const [role, status, assigneeId, expected] of [
   ['repair', 'New', null, ['claim', 'note', 'print']],
-  ['repair', 'Assigned', 'self', ['accept', 'note', 'print']],
+  [
+    'repair',
+    'Assigned',
+    'self',
+    ['accept', 'note', 'schedule', 'hold', 'add-caller', 'print'],
+  ],
   ['repair', 'InProgress', 'colleague', ['note', 'print']],
-  ['service', 'New', null, ['assign', 'note', 'edit', 'print', 'cancel']],
-  ['service', 'Completed', 'colleague', ['note', 'print']],
+  [
+    'service',
+    'New',
+    null,
+    [
+      'assign',
+      'note',
+      'schedule',
+      'hold',
+      'add-caller',
+      'merge',
+      'edit',
+      'print',
+      'cancel',
+    ],
+  ],
+  ['service', 'Completed', 'colleague', ['note', 'repeat', 'print']],
   [
     'manager',
     'InProgress',
     'colleague',
-    ['note', 'supervise', 'reassign', 'edit', 'print'],
+    [
+      'note',
+      'schedule',
+      'hold',
+      'supervise',
+      'reassign',
+      'add-caller',
+      'edit',
+      'print',
+    ],
   ],
-  ['manager', 'Completed', 'colleague', ['verify', 'reject', 'note', 'print']],
+  [
+    'manager',
+    'Completed',
+    'colleague',
+    ['verify', 'reject', 'note', 'repeat', 'print'],
+  ],
 ]) {
   test(`role ${role} is offered ${expected.join(', ')} in status ${status}`, () => {
     const order = {

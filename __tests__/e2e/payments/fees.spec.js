@@ -248,10 +248,8 @@ test('a clerk records a promise, prints a demand notice and raises an order for 
 
   const guardPage = await openApp(guard, { path: 'orders/new' });
   await getField(guardPage, /^Title/).fill('Door left open');
-  await getButton(guardPage, /^Unit:/).click();
-  await guardPage
-    .getByRole('radio', { name: 'Tower 3 · 1204', exact: true })
-    .click();
+  await getField(guardPage, /^Unit/).fill('3-1204');
+  await getButton(guardPage, 'Tower 3 · 1204').click();
   await getButton(guardPage, 'Save').click();
   await expect
     .poll(() => manager.get('/orders'))

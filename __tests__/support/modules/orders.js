@@ -28,6 +28,13 @@ export const postEvent = (client, order, kind, fields) =>
     ...fields,
   });
 
+export const completeOrder = async (client, order, fields) =>
+  postEvent(client, order, 'complete', {
+    text: 'Fixed',
+    photoKeys: [await client.uploadPhoto()],
+    ...fields,
+  });
+
 /** Has the clerk create an order, and the technician and the manager bring it to `status`. */
 export async function createOrderInStatus(
   { manager, clerk, technician },

@@ -171,6 +171,38 @@ export const ORDER_CASES = [
       body: { kind, text: 'Checked' },
     })),
   ),
+  ...['schedule', 'nobody-home', 'hold', 'resume'].map(kind =>
+    defineCase(`${EVENTS} to ${kind}`, [...CLERKS, 'repair'], async fixture => {
+      const target = await createHeldOrder(fixture, []);
+      const { createdAt: visitFrom, dueAt } = target;
+      return {
+        target,
+        body: {
+          kind,
+          visitFrom,
+          visitTo: dueAt,
+          holdUntil: dueAt,
+          holdReason: 'part',
+        },
+      };
+    }),
+  ),
+  defineOrderCase(
+    `${EVENTS} to add a caller`,
+    [...CLERKS, 'security'],
+    async ({ create }) => ({
+      kind: 'add-caller',
+      residentName: 'Mrs Adams',
+      unitId: (await create('/units')).id,
+    }),
+  ),
+  defineCase(`${EVENTS} to rate`, CLERKS, async fixture => ({
+    target: await createHeldOrder(fixture, WORK_KINDS),
+    body: { kind: 'rate', score: 4 },
+  })),
+  defineOrderCase('POST /orders/:id/merge', CLERKS, async ({ guard }) => ({
+    targetOrderId: (await guard.post('/orders', ORDER)).id,
+  })),
   defineCase(
     'POST /reminders/read',
     MEMBERS,

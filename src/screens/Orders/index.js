@@ -1,9 +1,13 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
 import { listDeadlines } from './utils/deadlines.js';
-import OrderCounter from './components/OrderCounter.js';
+import { LaterTodayCard, NextJobCard } from './cards/DayCards.js';
+import { TodaysVisitsCard, WaitingCard } from './cards/OfficeCards.js';
+import OrderCounter from './cards/OrderCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
-import WaitingOrdersCard from './components/WaitingOrdersCard.js';
+import PendingStepsCard from './cards/PendingStepsCard.js';
+import { useLowScores } from './hooks/useLowScores.js';
+import { useWaitingOrders } from './hooks/useWaitingOrders.js';
 import { useOrderCount } from './hooks/useOrderView.js';
 
 const useBadgeCount = () => useOrderCount('unassigned');
@@ -25,6 +29,28 @@ export default {
       load: () => import('./OrderListScreen.js'),
     },
     {
+      name: 'Visits',
+      path: 'orders/visits',
+      roles: ['service'],
+      page: { group: 'orders', position: 20 },
+      pane: 'OrderDetail',
+      load: () => import('./VisitsScreen.js'),
+    },
+    {
+      name: 'CallBacks',
+      path: 'orders/call-backs',
+      roles: ['service'],
+      page: { group: 'orders', position: 30 },
+      pane: 'OrderDetail',
+      load: () => import('./CallBacksScreen.js'),
+    },
+    {
+      name: 'MyDay',
+      path: 'orders/my-day',
+      pane: 'OrderDetail',
+      load: () => import('./MyDayScreen.js'),
+    },
+    {
       name: 'NewOrder',
       path: 'orders/new',
       load: () => import('./NewOrderScreen.js'),
@@ -32,6 +58,7 @@ export default {
     {
       name: 'OrderView',
       path: 'orders/views/:view',
+      pane: 'OrderDetail',
       load: () => import('./OrderViewScreen.js'),
     },
     {
@@ -71,12 +98,47 @@ export default {
     },
   ],
   homeCards: [
-    { name: 'waitingOrders', position: 90, Component: WaitingOrdersCard },
+    { name: 'nextJob', position: 12, Component: NextJobCard },
+    { name: 'laterToday', position: 13, Component: LaterTodayCard },
+    { name: 'pendingOrders', position: 90, Component: PendingStepsCard },
+    {
+      name: 'todaysVisits',
+      position: 96,
+      roles: ['service'],
+      Component: TodaysVisitsCard,
+    },
+    {
+      name: 'waitingOrders',
+      position: 97,
+      roles: ['service'],
+      Component: WaitingCard,
+    },
+  ],
+  supervisionSections: [
+    {
+      name: 'lowScores',
+      position: 80,
+      titleKey: 'orders.lowScores',
+      useItems: useLowScores,
+      load: () => import('./cards/LowScoreCard.js'),
+    },
+    {
+      name: 'waitingOrders',
+      position: 200,
+      titleKey: 'orders.waitingOrders',
+      isInformational: true,
+      useItems: useWaitingOrders,
+      load: () => import('./cards/WaitingOrderCard.js'),
+    },
   ],
   effects: [
     {
+      name: 'orderNumber',
+      load: () => import('./components/OrderNumberBanner.js'),
+    },
+    {
       name: 'orderSheets',
-      load: () => import('./components/OrderSheetHost.js'),
+      load: () => import('./sheets/OrderSheetHost.js'),
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,

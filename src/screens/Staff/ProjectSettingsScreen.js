@@ -1,8 +1,12 @@
+import { DUE_HOURS, PRIORITIES } from '@estatecrew/domain/orders/rules.js';
 import { updateProject } from '@estatecrew/domain/projects/settings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import Card from '../../components/ui/Card.js';
 import ChipField from '../../components/forms/ChipField.js';
+import Field from '../../components/forms/Field.js';
+import FieldRow from '../../components/forms/FieldRow.js';
 import ConnectionNote from '../../components/layout/ConnectionNote.js';
 import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
 import TextField from '../../components/forms/TextField.js';
@@ -14,14 +18,21 @@ import CommunityFields from '../../components/account/CommunityFields.js';
 import RegionFields from '../../components/account/RegionFields.js';
 import { useServerEdit } from './hooks/useServerEdit.js';
 
+const parseInteger = text => Number(text.normalize('NFKC'));
+
+const mapDueHours = ({ dueHours = DUE_HOURS }, convert) =>
+  Object.fromEntries(PRIORITIES.map(name => [name, convert(dueHours[name])]));
+
 /** The settings that the user has changed, so that saving after a conflict keeps the other manager's changes. */
 function listChanges(project, values) {
-  const trackRetentionDays = Number(
-    values.trackRetentionDays.normalize('NFKC'),
-  );
+  const settings = {
+    ...values,
+    trackRetentionDays: parseInteger(values.trackRetentionDays),
+    dueHours: mapDueHours(values, parseInteger),
+  };
   return Object.fromEntries(
-    Object.entries({ ...values, trackRetentionDays }).filter(
-      ([field, value]) => value !== project[field],
+    Object.entries(settings).filter(
+      ([field, value]) => !shallow(value, project[field]),
     ),
   );
 }
@@ -34,6 +45,7 @@ export default function ProjectSettingsScreen() {
     initialValues: {
       ...project,
       trackRetentionDays: String(project.trackRetentionDays),
+      dueHours: mapDueHours(project, String),
     },
     async onSubmit(values) {
       await saveEdit(listChanges(project, values));
@@ -61,6 +73,23 @@ export default function ProjectSettingsScreen() {
       </Card>
       <Card title={t('projects.region')} icon="globe">
         <RegionFields form={form} />
+      </Card>
+      <Card title={t('orders.dueHours.title')} icon="alarm">
+        <Field hint={t('orders.dueHours.hint')}>
+          <FieldRow>
+            {[...PRIORITIES].reverse().map(name => (
+              <TextField
+                key={name}
+                form={form}
+                name={`dueHours.${name}`}
+                label={t('orders.dueHours.label', {
+                  priority: t(`orders.priorities.${name}`),
+                })}
+                inputMode="numeric"
+              />
+            ))}
+          </FieldRow>
+        </Field>
       </Card>
       <Card title={t('projects.patrols')} icon="walk">
         <TextField

@@ -11,7 +11,8 @@ function useBadgeCount() {
     buildViewQuery('overdue', { now: useDeadlineTime() }),
   );
   return useSupervisionSections(now).reduce(
-    (sum, { items }) => sum + items.length,
+    (sum, { items, isInformational }) =>
+      sum + (isInformational ? 0 : items.length),
     overdueOrders.length,
   );
 }

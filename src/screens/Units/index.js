@@ -43,13 +43,6 @@ export default {
       roles: FINANCE_ROLES,
     },
   ],
-  orderFields: [
-    {
-      name: 'unit',
-      precedesLocation: true,
-      load: () => import('./components/OrderUnitField.js'),
-    },
-  ],
   orderLinks: [
     { name: 'unit', load: () => import('./components/OrderUnitLink.js') },
   ],

@@ -19,19 +19,19 @@ import OrderCountdown from './OrderCountdown.js';
 import OrderPriorityBadge from './OrderPriorityBadge.js';
 import { openOrderSheet } from './orderSheetStore.js';
 import OrderStatusBadge from './OrderStatusBadge.js';
-import { formatLocation } from './orderText.js';
+import { formatCallerCount, formatLocation } from './orderText.js';
 import { useAssigneeText } from './useAssigneeText.js';
 import { useOrderActions } from './useOrderActions.js';
 
-/** With `isSupervised`, its buttons are the manager's instead of the order's next step and the call. */
-function OrderCard({ order, isSupervised }) {
+/** Its buttons are the first allowed of `actionNames` and the call or, with `isSupervised`, the manager's. */
+function OrderCard({ order, isSupervised, actionNames = STEP_ACTIONS }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const area = useRecord('areas', order.areaId);
   const actions = useOrderActions(order);
   const findAction = names => actions.find(({ name }) => names.includes(name));
   const mainAction =
-    findAction(isSupervised ? ['supervise'] : STEP_ACTIONS) ??
+    findAction(isSupervised ? ['supervise'] : actionNames) ??
     (!order.closedAt && findAction(['note']));
   const iconAction =
     !order.closedAt &&
@@ -49,6 +49,7 @@ function OrderCard({ order, isSupervised }) {
         </AppText>
         <AppText variant="detail" numberOfLines={1}>
           {joinParts(
+            formatCallerCount(order),
             formatLocation(order, area),
             t(`orders.types.${order.type}`),
           )}
@@ -64,7 +65,7 @@ function OrderCard({ order, isSupervised }) {
             <OrderPriorityBadge priority={order.priority} />
           </Row>
           {isOrderOpen(order) ? (
-            <OrderCountdown order={order} />
+            <OrderCountdown order={order} showsPlan />
           ) : (
             <AppText variant="detail">
               {formatDateTime(order.statusChangedAt, timeZone)}

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import { COLORS, TONES } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { formatDuration } from '../../../utils/dates.js';
+import { useProject } from '../../../store/context.js';
+import { formatDuration, formatRecentTime } from '../../../utils/dates.js';
+import { formatVisit } from './orderText.js';
 
 export const TICK_INTERVAL_MS = 10_000;
 const STATE_COLORS = {
@@ -14,11 +16,30 @@ const STATE_COLORS = {
   overdue: COLORS.danger,
 };
 
-/** The time left for an open order. It owns its timer, so a tick redraws nothing else. */
-export default function OrderCountdown({ order }) {
+/**
+ * The time left for an open order or, with `showsPlan`, its visit or hold unless it is overdue.
+ * It owns its timer, so a tick renders nothing else.
+ */
+export default function OrderCountdown({ order, showsPlan }) {
   const { t } = useTranslation();
   const now = useNow(TICK_INTERVAL_MS);
   const state = getDeadlineState(order, now);
+  const { timeZone } = useProject();
+  if (
+    showsPlan &&
+    state !== 'overdue' &&
+    (order.visitFrom || order.holdUntil > now)
+  ) {
+    return (
+      <AppText variant="detail">
+        {order.visitFrom
+          ? t('orders.visit', { visit: formatVisit(order, timeZone, now) })
+          : t('orders.waitingUntil', {
+              time: formatRecentTime(order.holdUntil, timeZone, now),
+            })}
+      </AppText>
+    );
+  }
   const duration = formatDuration(Math.abs(getElapsedMs(now, order.dueAt)));
   return (
     <AppText

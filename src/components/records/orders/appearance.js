@@ -1,11 +1,3 @@
-export const TYPE_APPEARANCE = {
-  repair: { icon: 'construct-outline', tone: 'blue' },
-  complaint: { icon: 'chatbubble-ellipses-outline', tone: 'amber' },
-  'public-area': { icon: 'leaf-outline', tone: 'cyan' },
-  'equipment-repair': { icon: 'hardware-chip-outline', tone: 'violet' },
-  'quality-rectify': { icon: 'ribbon-outline', tone: 'green' },
-};
-
 export const STATUS_APPEARANCE = {
   New: { icon: 'ellipse-outline', tone: 'grey' },
   Assigned: { icon: 'time-outline', tone: 'violet' },
@@ -18,6 +10,12 @@ export const STATUS_APPEARANCE = {
 
 export const PRIORITY_TONES = { low: 'grey', urgent: 'red' };
 
+export const HOLD_ICONS = {
+  resident: 'person-outline',
+  part: 'cube-outline',
+  contractor: 'construct-outline',
+};
+
 export const ACTION_APPEARANCE = {
   accept: { icon: 'checkmark', tone: 'green' },
   start: { icon: 'play-outline', tone: 'blue' },
@@ -29,6 +27,17 @@ export const ACTION_APPEARANCE = {
   reassign: { icon: 'swap-horizontal', tone: 'blue' },
   supervise: { icon: 'notifications-outline', tone: 'amber' },
   note: { icon: 'create-outline', tone: 'blue' },
+  schedule: { icon: 'calendar-outline', tone: 'blue' },
+  reschedule: { icon: 'calendar-outline', tone: 'blue' },
+  'nobody-home': { icon: 'home-outline', tone: 'amber' },
+  hold: { icon: 'pause-outline', tone: 'grey' },
+  resume: { icon: 'play-outline', tone: 'green' },
+  'add-caller': { icon: 'people-outline', tone: 'cyan' },
+  merge: { icon: 'git-merge-outline', tone: 'violet' },
+  repeat: { icon: 'repeat', tone: 'amber' },
+  rate: { icon: 'star-outline', tone: 'amber' },
+  'confirm-charge': { icon: 'receipt-outline', tone: 'green' },
+  'waive-charge': { icon: 'remove-circle-outline', tone: 'red' },
   callResident: { icon: 'call-outline', tone: 'blue' },
   callAssignee: { icon: 'call-outline', tone: 'green' },
   edit: { icon: 'pencil-outline', tone: 'cyan' },

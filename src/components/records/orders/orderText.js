@@ -1,6 +1,7 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { t } from 'i18next';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
+import { formatDateTime, formatRecentTime } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 
 /** The location text, after the area's name unless it already holds that name. */
@@ -23,17 +24,47 @@ function formatEventLocation(event, records) {
   );
 }
 
-function getEventName({ kind, actorId, assigneeId, isFinishedWork }) {
-  if (kind === 'assign' && assigneeId === actorId) {
-    return 'claim';
-  }
-  return isFinishedWork ? 'finished-work' : kind;
+/** A visit's window. With `now`, its date takes the shortest unambiguous form. */
+export function formatVisit({ visitFrom, visitTo }, timeZone, now) {
+  const start = now
+    ? formatRecentTime(visitFrom, timeZone, now)
+    : formatDateTime(visitFrom, timeZone);
+  return `${start}–${formatRecentTime(visitTo, timeZone, visitFrom)}`;
+}
+
+export const describeHold = ({ holdReason, holdUntil }, timeZone, now) =>
+  t(`orders.holds.${holdReason}`, {
+    time: now
+      ? formatRecentTime(holdUntil, timeZone, now)
+      : formatDateTime(holdUntil, timeZone),
+  });
+
+export const formatCallerCount = ({ callerCount }) =>
+  callerCount > 1 && t('orders.callerCount', { count: callerCount });
+
+function getEventName(event) {
+  const { kind, actorId, assigneeId, isFinishedWork, linkedOrderId, score } =
+    event;
+  const variants = {
+    assign: assigneeId === actorId && 'claim',
+    note: isFinishedWork && 'finished-work',
+    cancel: linkedOrderId && 'merge-into',
+    rate: !score && 'unreached',
+  };
+  return variants[kind] || kind;
 }
 
 /** What a timeline event did, such as "Assigned to Wei Zhang". `records` are the store's. */
 export function describeEvent(event, records) {
   const { kind, assigneeId, priority, type } = event;
+  const [{ timeZone }] = records.projects.values();
+  if (kind === 'hold') {
+    return describeHold(event, timeZone);
+  }
   return t(`orders.events.${getEventName(event)}`, {
+    number: event.number ?? '',
+    score: event.score,
+    visit: event.visitFrom && formatVisit(event, timeZone),
     name: assigneeId && formatMemberName(records.members.get(assigneeId)),
     priority: priority && t(`orders.priorities.${priority}`),
     type: type && t(`orders.types.${type}`),

@@ -6,7 +6,7 @@ import { useWorkspace } from '../../../store/context.js';
 
 const CHECK_INTERVAL_MS = 1000;
 const OPEN_QUERY = { filter: { status: { in: OPEN_STATUSES } } };
-const TIME_FIELDS = ['nearDueAt', 'dueAt'];
+const TIME_FIELDS = ['nearDueAt', 'dueAt', 'holdUntil'];
 const EPOCH = new Date(0).toISOString();
 
 function subscribeToClock(listener) {

@@ -37,6 +37,12 @@ export function useOrderActions(order) {
     start: addEvent,
     verify: addEvent,
     claim: name => addEvent(name, { kind: 'assign', assigneeId: member.id }),
+    resume: addEvent,
+    async 'nobody-home'(name) {
+      await addEvent(name);
+      openOrderSheet('reschedule', order);
+    },
+    repeat: () => openScreen('NewOrder', { repeatOfId: order.id }),
     callResident: () => callPhone(order.residentPhone),
     callAssignee: () => callPhone(assignee.phone),
     edit: () => openScreen('EditOrder', { id: order.id }),

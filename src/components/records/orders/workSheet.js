@@ -1,8 +1,10 @@
+import { SIGNATURE_SIZE } from '@estatecrew/domain/orders/costs.js';
 import { t } from 'i18next';
 import { COLORS } from '../../../constants/theme.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { selectProject } from '../../../store/selectors.js';
 import { formatDateTime } from '../../../utils/dates.js';
+import { formatAmount } from '../../../utils/money.js';
 import { formatOrderNumber } from '../../../utils/orderNumber.js';
 import {
   createPrintablePage,
@@ -20,6 +22,7 @@ import {
   describeEvent,
   describeUnlinked,
   formatLocation,
+  formatVisit,
 } from './orderText.js';
 
 const SIGNERS = ['assignee', 'resident', 'verifier'];
@@ -30,8 +33,47 @@ const SHEET_STYLE = `
   ${PHOTO_STYLE}
   .photos img { max-width: 58mm; max-height: 44mm; }
   figure { display: inline-block; margin: 0 2mm 3mm 0; vertical-align: top; break-inside: avoid; }
+  .signature { display: block; width: 70mm; border-bottom: 1px solid ${COLORS.detail}; fill: none; stroke: ${COLORS.title}; stroke-width: 4; stroke-linecap: round; stroke-linejoin: round; }
+  .costs { break-inside: avoid; }
+  .costs td:first-child { white-space: normal; }
+  .costs tr:last-child td { font-weight: 700; }
   figcaption { font-size: 11px; color: ${COLORS.detail}; }
 `;
+
+const renderSignature = ({ signature }) =>
+  html`<figure>
+    <svg
+      class="signature"
+      viewBox="0 0 ${SIGNATURE_SIZE.width} ${SIGNATURE_SIZE.height}"
+    >
+      <path d="${signature}" />
+    </svg>
+    <figcaption>${t('orders.workSheet.signatures.resident')}</figcaption>
+  </figure>`;
+
+function renderCosts(order, project) {
+  const totalLabel = order.isChargeable
+    ? t('orders.costs.chargedTotal')
+    : t('orders.costs.total');
+  const lines = [
+    ...order.costLines,
+    { label: totalLabel, amountCents: order.costCents },
+  ];
+  return html`<section class="costs">
+    <h2>${t('orders.costs.title')}</h2>
+    ${renderTable(
+      [
+        { label: t('orders.costs.label') },
+        { label: t('orders.costs.amount'), isNumeric: true },
+      ],
+      lines.map(({ label, amountCents }) => [
+        label,
+        formatAmount(amountCents, project),
+      ]),
+    )}
+    ${order.signature && renderSignature(order)}
+  </section>`;
+}
 
 function createWorkSheet(order, { project, records, renderPhotos }) {
   const getName = id => id && formatMemberName(records.members.get(id));
@@ -47,6 +89,7 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
     residentName: order.residentName,
     residentPhone: order.residentPhone,
     assignee: getName(order.assigneeId),
+    visit: order.visitFrom && formatVisit(order, project.timeZone),
     dueAt: formatInstant(order.dueAt),
     description: joinParts(order.description, ...describeUnlinked(order)),
     resultNote: order.resultNote,
@@ -66,12 +109,16 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
           ${renderPhotos(event.photoKeys)}
         </figure>`,
     );
+  const signers = SIGNERS.filter(
+    name => name !== 'resident' || !order.signature,
+  );
   return createPrintablePage({
     project,
     title: t('orders.workSheet.title', { number: formatOrderNumber(order) }),
     subtitle: order.title,
     style: SHEET_STYLE,
     body: html`${renderFacts(Object.entries(facts).map(([name, value]) => [t(`orders.fields.${name}`), value]))}
+      ${order.costLines.length > 0 && renderCosts(order, project)}
       <h2>${t('orders.timeline')}</h2>
       ${renderTable(
         ['time', 'step', 'actor', 'text'].map(name => ({
@@ -85,7 +132,7 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
         ]),
       )}
       ${photos.length > 0 && html`<h2>${t('photos.label')}</h2>`} ${photos}
-      ${renderSignatures(SIGNERS.map(name => t(`orders.workSheet.signatures.${name}`)))}`,
+      ${renderSignatures(signers.map(name => t(`orders.workSheet.signatures.${name}`)))}`,
   });
 }
 

@@ -22,7 +22,7 @@ import { showToast } from '../../../store/toasts.js';
 import { pickChangedFields } from '../../../utils/changedFields.js';
 import { formatOrderNumber } from '../../../utils/orderNumber.js';
 import { describeOrderFields } from '../utils/queueDescriptions.js';
-import OrderFields from './OrderFields.js';
+import OrderFields from '../fields/OrderFields.js';
 
 const FIELD_NAMES = Object.keys(editOrder.schema.fields);
 
@@ -101,7 +101,11 @@ export default function EditOrderForm({ order, localId }) {
       canSubmit={isEditable || listNotes(toPayload(form.values)).length > 0}
     >
       {!isEditable && <Note role="alert" text={t('orders.notEditable')} />}
-      <OrderFields form={form} hasPriority={canChangePriority(member)} />
+      <OrderFields
+        form={form}
+        dueHours={order.dueHours}
+        hasPriority={canChangePriority(member)}
+      />
     </RecordFormScreen>
   );
 }

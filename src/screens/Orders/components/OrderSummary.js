@@ -10,25 +10,33 @@ import PhotoGrid from '../../../components/photos/PhotoGrid.js';
 import Row from '../../../components/layout/Row.js';
 import { TONES } from '../../../constants/theme.js';
 import { useContributions } from '../../../hooks/useContributions.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { useProject, useRecord } from '../../../store/context.js';
 import { formatDateTime, formatDuration } from '../../../utils/dates.js';
-import { callPhone } from '../../../utils/phoneCalls.js';
-import { joinParts } from '../../../utils/text.js';
+import ActionPills from './ActionPills.js';
+import OrderLink from './OrderLink.js';
 import DeadlineBar from './DeadlineBar.js';
 import OrderCountdown from '../../../components/records/orders/OrderCountdown.js';
 import OrderPriorityBadge from '../../../components/records/orders/OrderPriorityBadge.js';
 import OrderStatusBadge from '../../../components/records/orders/OrderStatusBadge.js';
 import {
+  describeHold,
   describeUnlinked,
   formatLocation,
+  formatVisit,
 } from '../../../components/records/orders/orderText.js';
 import { useAssigneeText } from '../../../components/records/orders/useAssigneeText.js';
+
+// A phone's header may truncate a longer title.
+const MAX_HEADLINE_LENGTH = 32;
+const VISIT_ACTIONS = ['schedule', 'reschedule', 'nobody-home'];
 
 export default function OrderSummary({ order }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const area = useRecord('areas', order.areaId);
-  const { residentName, residentPhone, completedAt, dueAt } = order;
+  const { completedAt, dueAt } = order;
+  const isOnHold = order.holdUntil > useNow();
   const isLate = completedAt > dueAt;
   return (
     <Card>
@@ -51,9 +59,11 @@ export default function OrderSummary({ order }) {
           </AppText>
         )}
       </Row>
-      <AppText variant="title" headingLevel={2} selectable>
-        {order.title}
-      </AppText>
+      {order.title.length > MAX_HEADLINE_LENGTH && (
+        <AppText variant="strong" selectable>
+          {order.title}
+        </AppText>
+      )}
       {isOrderOpen(order) && <DeadlineBar order={order} />}
       {order.description && !repeatsSource(order) && (
         <AppText selectable>{order.description}</AppText>
@@ -66,25 +76,40 @@ export default function OrderSummary({ order }) {
             icon="alarm-outline"
             text={t('orders.dueAt', { time: formatDateTime(dueAt, timeZone) })}
           />
+          <InfoRow
+            icon="calendar-outline"
+            text={
+              order.visitFrom &&
+              t('orders.visit', { visit: formatVisit(order, timeZone) })
+            }
+          />
+          <InfoRow
+            icon="pause-outline"
+            text={isOnHold && describeHold(order, timeZone)}
+          />
           {describeUnlinked(order).map(text => (
             <InfoRow key={text} icon="unlink-outline" text={text} />
           ))}
-          {!residentPhone && (
-            <InfoRow icon="home-outline" text={residentName} />
-          )}
         </View>
-        {residentPhone && (
-          <InfoRow
-            icon="call-outline"
-            text={joinParts(residentName, residentPhone)}
-            onPress={() => callPhone(residentPhone)}
-          />
-        )}
+        <OrderLink
+          id={order.mergedIntoId}
+          icon="git-merge-outline"
+          label={t('orders.mergedInto')}
+        />
+        <OrderLink
+          id={order.repeatOfId}
+          icon="repeat"
+          label={t('orders.repeatOf')}
+        />
         {useContributions('orderLinks').map(({ name, Component }) => (
           <Component key={name} order={order} />
         ))}
       </View>
       <PhotoGrid photoKeys={order.photoKeys} />
+      <ActionPills
+        order={order}
+        names={[...VISIT_ACTIONS, isOnHold ? 'resume' : 'hold', 'repeat']}
+      />
     </Card>
   );
 }

@@ -18,7 +18,10 @@ import {
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useAppStore, useProject } from '../../../store/context.js';
 import { formatRecentTime } from '../../../utils/dates.js';
+import { joinParts } from '../../../utils/text.js';
 import { describeEvent } from '../../../components/records/orders/orderText.js';
+import CostLines from './CostLines.js';
+import OrderLink from './OrderLink.js';
 
 const DOT_COLORS = {
   assign: TONES.violet.text,
@@ -53,16 +56,26 @@ function TimelineEvent({ event, isOldest }) {
       <View style={[styles.content, !isOldest && styles.spaced]}>
         <Row isSpread wraps gap={4}>
           <AppText variant="label">
-            {description} · {getMemberName(event.actorId)}
+            {joinParts(
+              description,
+              event.actorId && getMemberName(event.actorId),
+            )}
           </AppText>
           <RecentTime instant={at} />
         </Row>
+        <InfoRow icon="person-outline" text={event.residentName} />
         {text &&
           (NOTE_TONES[kind] ? (
             <Note tone={NOTE_TONES[kind]} text={text} />
           ) : (
             <AppText selectable>{text}</AppText>
           ))}
+        {event.isFinishedWork && event.costLines?.length > 0 && (
+          <CostLines costLines={event.costLines} />
+        )}
+        {kind === 'repeat' && (
+          <OrderLink id={event.linkedOrderId} icon="repeat" />
+        )}
         {kind !== 'create' && <PhotoGrid photoKeys={event.photoKeys} />}
         {!receivedAt && (
           <InfoRow

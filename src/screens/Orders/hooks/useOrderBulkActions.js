@@ -8,7 +8,7 @@ import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useMember } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { ACTION_APPEARANCE } from '../../../components/records/orders/appearance.js';
-import AssignSheet from '../components/AssignSheet.js';
+import AssignSheet from '../sheets/AssignSheet.js';
 
 export function useOrderBulkActions() {
   const { t } = useTranslation();

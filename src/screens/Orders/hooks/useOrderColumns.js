@@ -1,3 +1,4 @@
+import { listCallersToCall } from '@estatecrew/domain/orders/callers.js';
 import {
   isOrderOpen,
   PRIORITIES,
@@ -13,11 +14,15 @@ import { joinParts } from '../../../utils/text.js';
 import OrderCountdown from '../../../components/records/orders/OrderCountdown.js';
 import OrderPriorityBadge from '../../../components/records/orders/OrderPriorityBadge.js';
 import OrderStatusBadge from '../../../components/records/orders/OrderStatusBadge.js';
-import { formatLocation } from '../../../components/records/orders/orderText.js';
+import {
+  formatCallerCount,
+  formatLocation,
+} from '../../../components/records/orders/orderText.js';
 
 const STATUSES = Object.values(STATUS_GROUPS).flat();
 
-export function useOrderColumns() {
+/** With `isCallBack`, the next caller and the completion replace the priority and the deadline. */
+export function useOrderColumns({ isCallBack } = {}) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const members = useRecordMap('members');
@@ -33,6 +38,7 @@ export function useOrderColumns() {
         getText: order => order.title,
         getHint: order =>
           joinParts(
+            formatCallerCount(order),
             t(`orders.types.${order.type}`),
             formatLocation(order, areas.get(order.areaId)),
           ),
@@ -45,13 +51,22 @@ export function useOrderColumns() {
         getHint: order => formatDateTime(order.createdAt, timeZone),
         getSortValue: order => Date.parse(order.createdAt),
       },
-      {
-        name: 'priority',
-        label: t('orders.fields.priority'),
-        width: 100,
-        getSortValue: order => PRIORITIES.indexOf(order.priority),
-        render: order => <OrderPriorityBadge priority={order.priority} />,
-      },
+      isCallBack
+        ? {
+            name: 'caller',
+            label: t('orders.fields.caller'),
+            width: 160,
+            priority: 3,
+            getText: order => listCallersToCall(order)[0]?.residentName,
+            getHint: order => listCallersToCall(order)[0]?.residentPhone,
+          }
+        : {
+            name: 'priority',
+            label: t('orders.fields.priority'),
+            width: 100,
+            getSortValue: order => PRIORITIES.indexOf(order.priority),
+            render: order => <OrderPriorityBadge priority={order.priority} />,
+          },
       {
         name: 'assignee',
         label: t('orders.fields.assignee'),
@@ -68,16 +83,28 @@ export function useOrderColumns() {
         getSortValue: order => STATUSES.indexOf(order.status),
         render: order => <OrderStatusBadge status={order.status} />,
       },
-      {
-        name: 'due',
-        label: t('orders.fields.dueAt'),
-        width: 150,
-        priority: 2,
-        getSortValue: order =>
-          isOrderOpen(order) ? Date.parse(order.dueAt) : null,
-        render: order => isOrderOpen(order) && <OrderCountdown order={order} />,
-      },
+      isCallBack
+        ? {
+            name: 'completed',
+            label: t('columns.completedAt'),
+            width: 150,
+            priority: 2,
+            getText: order => formatDateTime(order.completedAt, timeZone),
+            getSortValue: order => Date.parse(order.completedAt),
+          }
+        : {
+            name: 'due',
+            label: t('orders.fields.dueAt'),
+            width: 170,
+            priority: 2,
+            getSortValue: order =>
+              isOrderOpen(order)
+                ? Date.parse(order.visitFrom ?? order.dueAt)
+                : null,
+            render: order =>
+              isOrderOpen(order) && <OrderCountdown order={order} showsPlan />,
+          },
     ],
-    [t, timeZone, members, areas],
+    [t, timeZone, members, areas, isCallBack],
   );
 }

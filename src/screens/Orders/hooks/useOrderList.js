@@ -31,7 +31,9 @@ export function useOrderList() {
     filterNames: ['assigneeId', 'type', 'areaId', 'from', 'to'],
     tabs: TABS,
   });
-  const { tab, filterValues } = list;
+  const { filterValues } = list;
+  // A search covers every tab, and choosing another tab ends it.
+  const tab = list.parameters.search ? 'all' : list.tab;
   // The cache holds every order created since then, so history pages start there.
   const [createdBefore] = useState(() =>
     addMilliseconds(workspace.getNow(), DAY_MS - WORKING_SET_MS),
@@ -48,6 +50,13 @@ export function useOrderList() {
   ).length;
   return {
     ...list,
+    tab,
+    setTab(value) {
+      list.setTab(value);
+      if (value !== 'all' && list.search) {
+        list.setSearch('');
+      }
+    },
     parameters,
     orders: useRecords('orders', buildQuery()),
     history: useHistoryPages(

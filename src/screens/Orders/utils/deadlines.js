@@ -1,15 +1,33 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
+import { addMilliseconds } from '@estatecrew/domain/core/time.js';
+import { VISIT_REMINDER_LEAD_MS } from '@estatecrew/domain/orders/rules.js';
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
 import { t } from 'i18next';
 
-/** The coming near-due and overdue times of the member's open orders. */
+function getReminderTimes({
+  nearDueAt,
+  dueAt,
+  silencedUntil,
+  holdUntil,
+  visitFrom,
+}) {
+  const omitSilenced = instant => (instant <= silencedUntil ? null : instant);
+  return {
+    'near-due': omitSilenced(nearDueAt),
+    overdue: omitSilenced(dueAt),
+    'hold-end': holdUntil,
+    visit: visitFrom && addMilliseconds(visitFrom, -VISIT_REMINDER_LEAD_MS),
+  };
+}
+
+/** The coming reminder times of the member's open orders. */
 export function listDeadlines({ records, member, now }) {
   const titles = {};
   return runQuery(
     records.orders.values(),
     buildViewQuery('mine', { member }),
   ).flatMap(order =>
-    Object.entries({ 'near-due': order.nearDueAt, overdue: order.dueAt })
+    Object.entries(getReminderTimes(order))
       .filter(([, at]) => at > now)
       .map(([kind, at]) => ({
         kind,

@@ -1,9 +1,15 @@
+import { sumCostLines } from '@estatecrew/domain/orders/costs.js';
 import { t } from 'i18next';
 import { formatDevice } from '../../../components/records/checks/checkText.js';
 import { findUnitLabel } from '../../../components/records/fees/feeText.js';
+import {
+  describeHold,
+  formatVisit,
+} from '../../../components/records/orders/orderText.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatDateTime } from '../../../utils/dates.js';
+import { formatAmount } from '../../../utils/money.js';
 import { formatLabelledTexts } from '../../../utils/recordChanges.js';
 import { joinParts } from '../../../utils/text.js';
 
@@ -28,6 +34,14 @@ function describeRecord(order, { records, project }) {
     completedAt: completedAt && formatDateTime(completedAt, project.timeZone),
     resultNote: order.resultNote,
     rejectionCount: order.rejectionCount,
+    visit: order.visitFrom && formatVisit(order, project.timeZone),
+    hold: order.holdUntil && describeHold(order, project.timeZone),
+    score: order.score,
+    costs:
+      order.costLines?.length &&
+      formatAmount(sumCostLines(order.costLines), project),
+    targetOrderId: records.orders.get(order.targetOrderId ?? order.mergedIntoId)
+      ?.title,
   };
   return Object.fromEntries(
     Object.entries(texts)

@@ -10,7 +10,9 @@ import { useSupervisionSections } from '../hooks/useSupervisionSections.js';
 export default function SupervisionCard() {
   const { t } = useTranslation();
   const rows = useSupervisionSections(useNow())
-    .filter(({ items }) => items.length > 0)
+    .filter(
+      ({ items, isInformational }) => items.length > 0 && !isInformational,
+    )
     .map(({ name, titleKey, items }) => (
       <ListRow
         key={name}

@@ -7,10 +7,15 @@ import Note from '../../../components/ui/Note.js';
 import PhotoField from '../../../components/photos/PhotoField.js';
 import TextField from '../../../components/forms/TextField.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
-import { useMember } from '../../../store/context.js';
+import { useMember, useProject } from '../../../store/context.js';
+import CostFields, {
+  getCostValues,
+  toCostFields,
+} from '../fields/CostFields.js';
 import OrphanedDraftNote, { getEventDraftKey } from './OrphanedDraftNote.js';
 
-const DESTRUCTIVE_KINDS = ['reject', 'cancel'];
+const DESTRUCTIVE_KINDS = ['reject', 'cancel', 'waive-charge'];
+const PHOTO_KINDS = ['complete', 'reject', 'note'];
 
 /** Takes the text and photos of an event. If `order` stops allowing `kind`, they become a note. */
 export default function OrderEventSheet({
@@ -23,14 +28,28 @@ export default function OrderEventSheet({
   const { t } = useTranslation();
   const member = useMember();
   const isAllowed = canAddEvent(order, member, { kind });
+  const project = useProject();
+  const hasCosts = kind === 'complete';
   const form = useForm({
     schema: addOrderEvent.schema,
     draftKey: getEventDraftKey(order, kind),
-    initialValues: { text: '', photoKeys: [] },
-    toPayload: values =>
-      isAllowed
-        ? { ...values, kind }
-        : { kind: 'note', ...addOrderEvent.toNote({ ...values, kind }) },
+    initialValues: {
+      text: '',
+      photoKeys: [],
+      ...(hasCosts && getCostValues(order, project)),
+    },
+    toPayload(values) {
+      const costs =
+        hasCosts &&
+        toCostFields(
+          { ...values, isChargeable: isAllowed && values.isChargeable },
+          project,
+        );
+      const event = { ...values, ...costs, kind };
+      return isAllowed
+        ? event
+        : { kind: 'note', ...addOrderEvent.toNote(event) };
+    },
     onSubmit: (payload, _values, reapplyOptions) =>
       onSubmit(payload, reapplyOptions),
   });
@@ -57,9 +76,10 @@ export default function OrderEventSheet({
         label={t(`orders.textLabels.${kind}`)}
         placeholder={t(`orders.textPlaceholders.${kind}`)}
       />
-      {kind !== 'supervise' && kind !== 'cancel' && (
+      {PHOTO_KINDS.includes(kind) && (
         <PhotoField form={form} isOptional={kind !== 'complete'} />
       )}
+      {hasCosts && <CostFields form={form} order={order} />}
     </FormSheet>
   );
 }

@@ -1,8 +1,10 @@
 import {
+  canReadAllResidents,
   DUE_HOURS,
   ORDER_TYPES,
   PRIORITIES,
 } from '@estatecrew/domain/orders/rules.js';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/ui/Card.js';
 import ChipField from '../../../components/forms/ChipField.js';
@@ -11,24 +13,54 @@ import SelectField from '../../../components/forms/SelectField.js';
 import TextField from '../../../components/forms/TextField.js';
 import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
 import { useContributions } from '../../../hooks/useContributions.js';
+import { useMember, useStoreApi } from '../../../store/context.js';
+import { getLinkedValues, replaceFilledValues } from '../utils/linkedValues.js';
+import CallerField from './CallerField.js';
+import ResidentFields from './ResidentFields.js';
 
-/** The fields that New Order and Edit share. `children` end the first card, and `locationNote` follows the location. */
+/**
+ * The fields that New Order and Edit share. `renderRelated(anchor)` follows the unit for the anchor
+ * 'unit', and the device and location for 'location'. `children` follow the priority.
+ */
 export default function OrderFields({
   form,
+  dueHours = DUE_HOURS,
   hasPriority = true,
-  locationNote,
+  focusesCaller,
+  renderRelated,
   children,
 }) {
   const { t } = useTranslation();
+  const store = useStoreApi();
+  const titleRef = useRef(null);
+  const isOffice = canReadAllResidents(useMember());
   const areaOptions = useAreaOptions(form.values.areaId);
   const bindField = name => ({ form, name, label: t(`orders.fields.${name}`) });
-  const addedFields = useContributions('orderFields');
-  const renderField = ({ name, Component }) => (
-    <Component key={name} form={form} />
-  );
+
+  function setLink(name, id) {
+    const [previous, next] = [form.values, { ...form.values, [name]: id }].map(
+      values => getLinkedValues(store.getState(), values),
+    );
+    replaceFilledValues(form, previous, { areaId: next.areaId });
+    form.setValue(name, id);
+  }
+
   return (
     <>
       <Card>
+        <CallerField
+          form={form}
+          autoFocus={focusesCaller && isOffice}
+          onSelect={() =>
+            form.values.title || titleRef.current.focus({ preventScroll: true })
+          }
+        />
+        {renderRelated?.('unit')}
+        <TextField
+          {...bindField('title')}
+          ref={titleRef}
+          placeholder={t('orders.titlePlaceholder')}
+        />
         <PickerField
           {...bindField('type')}
           options={ORDER_TYPES.map(value => ({
@@ -36,22 +68,21 @@ export default function OrderFields({
             label: t(`orders.types.${value}`),
           }))}
         />
-        <TextField
-          {...bindField('title')}
-          placeholder={t('orders.titlePlaceholder')}
-        />
-        {addedFields.filter(field => field.precedesLocation).map(renderField)}
+        {useContributions('orderFields').map(({ name, Component }) => (
+          <Component key={name} form={{ ...form, setValue: setLink }} />
+        ))}
         <TextField
           {...bindField('locationText')}
           isOptional
           placeholder={t('orders.locationPlaceholder')}
         />
-        {locationNote}
+        {renderRelated?.('location')}
+        {isOffice && <ResidentFields form={form} />}
         {hasPriority && (
           <ChipField
             {...bindField('priority')}
             hint={t('orders.priorityHint', {
-              hours: DUE_HOURS[form.values.priority],
+              count: dueHours[form.values.priority],
             })}
             options={PRIORITIES.map(value => ({
               value,
@@ -70,19 +101,7 @@ export default function OrderFields({
             options={areaOptions}
           />
         )}
-        {addedFields.filter(field => !field.precedesLocation).map(renderField)}
-        <TextField
-          {...bindField('residentName')}
-          isOptional
-          autoCapitalize="words"
-          autoComplete="off"
-        />
-        <TextField
-          {...bindField('residentPhone')}
-          isOptional
-          inputMode="tel"
-          autoComplete="off"
-        />
+        {!isOffice && <ResidentFields form={form} />}
       </Card>
     </>
   );

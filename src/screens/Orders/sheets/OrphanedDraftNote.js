@@ -1,4 +1,5 @@
 import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
+import { convertEventToNote } from '@estatecrew/domain/orders/remedies.js';
 import { canAddEvent, EVENT_RULES } from '@estatecrew/domain/orders/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +20,10 @@ export default function OrphanedDraftNote({ order, form }) {
   const findOrphanedKind = () =>
     Object.keys(EVENT_RULES).find(
       name =>
-        drafts.get(getEventDraftKey(order, name)) &&
-        !canAddEvent(order, member, { kind: name }),
+        convertEventToNote({
+          ...drafts.get(getEventDraftKey(order, name)),
+          kind: name,
+        }) && !canAddEvent(order, member, { kind: name }),
     );
   const [kind, setKind] = useState(findOrphanedKind);
 

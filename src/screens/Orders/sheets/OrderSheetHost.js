@@ -5,13 +5,30 @@ import { useMemberName } from '../../../hooks/useMemberName.js';
 import { navigationRef } from '../../../utils/navigate.js';
 import { useRecord, useWorkspace } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
+import AddCallerSheet from './AddCallerSheet.js';
 import AssignSheet from './AssignSheet.js';
+import CallBackSheet from './CallBackSheet.js';
+import ChargeSheet from './ChargeSheet.js';
+import HoldSheet from './HoldSheet.js';
+import MergeSheet from './MergeSheet.js';
 import OrderEventSheet from './OrderEventSheet.js';
 import OrderMenuSheet from './OrderMenuSheet.js';
+import VisitSheet from './VisitSheet.js';
 import {
   closeOrderSheet,
   useOrderSheetStore,
 } from '../../../components/records/orders/orderSheetStore.js';
+
+// By action name: the sheets that queue their command themselves.
+const SHEETS = {
+  schedule: VisitSheet,
+  reschedule: VisitSheet,
+  hold: HoldSheet,
+  'add-caller': AddCallerSheet,
+  merge: MergeSheet,
+  rate: CallBackSheet,
+  'confirm-charge': ChargeSheet,
+};
 
 /** Shows the sheet that `openOrderSheet` asked for, until it closes or the screen changes. */
 export default function OrderSheetHost() {
@@ -48,12 +65,15 @@ export default function OrderSheetHost() {
     order,
     title: t(`orders.actions.${name}`),
     subtitle: order.title,
-    onSubmit: submitEvent,
     onClose: closeOrderSheet,
   };
+  const Sheet = SHEETS[name];
+  if (Sheet) {
+    return <Sheet {...sheetProps} />;
+  }
   return name === 'assign' || name === 'reassign' ? (
-    <AssignSheet {...sheetProps} />
+    <AssignSheet {...sheetProps} onSubmit={submitEvent} />
   ) : (
-    <OrderEventSheet {...sheetProps} kind={name} />
+    <OrderEventSheet {...sheetProps} kind={name} onSubmit={submitEvent} />
   );
 }

@@ -1,0 +1,30 @@
+import { canReadFees } from '@estatecrew/domain/billing/rules.js';
+import { useTranslation } from 'react-i18next';
+import Card from '../../../components/ui/Card.js';
+import InfoRow from '../../../components/ui/InfoRow.js';
+import { useMember } from '../../../store/context.js';
+import { openRecord } from '../../../utils/navigate.js';
+import CostLines from './CostLines.js';
+
+export default function CostsCard({ order }) {
+  const { t } = useTranslation();
+  const canOpenBill = canReadFees(useMember()) && order.billId;
+  return (
+    <Card title={t('orders.costs.title')} icon="receipt">
+      <CostLines {...order} />
+      {order.isChargeable && (
+        <InfoRow
+          icon="receipt-outline"
+          text={
+            order.billId
+              ? t('orders.costs.billed')
+              : t('orders.costs.notBilled')
+          }
+          onPress={
+            canOpenBill ? () => openRecord('bills', order.billId) : undefined
+          }
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { findDefaultAreaId } from '@estatecrew/domain/orders/locations.js';
+import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
+import { selectMember } from '../../../store/selectors.js';
+
+/** The values that an order's unit and device fill in. Only the office gets the resident. */
+export function getLinkedValues(state, { unitId, deviceId }) {
+  const { units, devices, areas } = state.records;
+  const unit = units.get(unitId);
+  const device = devices.get(deviceId);
+  const owner = canReadAllResidents(selectMember(state)) ? unit : null;
+  return {
+    locationText: unit ? formatUnitLabel(unit) : null,
+    areaId: findDefaultAreaId({ device, unit }, [...areas.values()]),
+    residentName: owner?.ownerName ?? null,
+    residentPhone: owner?.ownerPhone ?? null,
+  };
+}
+
+/** Replaces the `previousValues` that were filled in, and keeps what the user typed. */
+export function replaceFilledValues(form, previousValues, nextValues) {
+  for (const [name, value] of Object.entries(nextValues)) {
+    if (!form.values[name] || form.values[name] === previousValues[name]) {
+      form.setValue(name, value);
+    }
+  }
+}
