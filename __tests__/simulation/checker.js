@@ -9,6 +9,7 @@ const TABLES = [
   'media',
   'patrolRuns',
   'trackBatches',
+  'checkSchedules',
   'checkTasks',
   'bills',
   'payments',

@@ -36,7 +36,10 @@ const READ_RULES = {
   visits: isCollector,
   templates: doesKind,
   checkTasks: (member, task) =>
-    doesKind(member, task) || task.assigneeId === member.id,
+    doesKind(member, task) ||
+    [task.assigneeId, task.doneById].includes(member.id),
+  checkRounds: (member, round) =>
+    doesKind(member, round) || round.assigneeIds.includes(member.id),
   routes: ({ id }, { guardIds }) => guardIds.includes(id),
   patrolRuns: ({ id }, { guardId, guardIds }) =>
     guardId ? guardId === id : guardIds.includes(id),

@@ -63,6 +63,23 @@ export const SCREEN_VISITS = {
     createRecordVisit('checkTasks', { closedAt: null }, 'checks/:id'),
     createRecordVisit('checkTasks', { status: 'done' }, 'checks/:id'),
   ],
+  CheckRounds: [createVisit('rounds')],
+  CheckRound: [
+    createRecordVisit(
+      'checkRounds',
+      { taskCount: { gt: 2 } },
+      'rounds/:id',
+      'checks.assign',
+    ),
+  ],
+  RoundWalk: [
+    createRecordVisit(
+      'checkRounds',
+      { taskCount: { gt: 2 } },
+      'rounds/:id/walk',
+      'checks.obstacles.missing',
+    ),
+  ],
   Templates: [createVisit('checklists')],
   TemplateForm: [createVisit('checklists/edit')],
   Schedules: [createVisit('schedules')],

@@ -4,7 +4,7 @@ import {
   editDevice,
 } from '@estatecrew/domain/checks/deviceCommands.js';
 import { buildItemOrder } from '@estatecrew/domain/checks/itemOrders.js';
-import { createMaintenanceTasks } from '@estatecrew/domain/checks/jobs.js';
+import { createMaintenanceTasks } from '@estatecrew/domain/checks/maintenance.js';
 import { createCheckSchedule } from '@estatecrew/domain/checks/schedules.js';
 import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import {
@@ -15,6 +15,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { drawPicture } from './pictures.js';
+import { seedRound } from './round.js';
 
 // Code, name, category, location, interval in days, and days since the last maintenance.
 const DEVICES = [
@@ -104,7 +105,13 @@ function createSeeder(demo, templates) {
   };
 }
 
-async function seedDevices({ runCommand, getDate, getInstant, users }) {
+async function seedDevices({
+  runCommand,
+  getDate,
+  getInstant,
+  users,
+  areaIds,
+}) {
   const devices = {};
   for (const [
     code,
@@ -123,6 +130,9 @@ async function seedDevices({ runCommand, getDate, getInstant, users }) {
         name,
         category,
         locationText,
+        areaId: Object.entries(areaIds).find(([areaName]) =>
+          locationText.startsWith(areaName),
+        )[1],
         maintIntervalDays,
         maintAssigneeId: category === 'Lift' ? users.secondTechnician.id : null,
       },
@@ -294,5 +304,6 @@ export async function seedChecks(demo) {
   await seedEquipmentChecks(seeder, devices);
   await seedMaintenance(seeder, devices);
   await seedQualityChecks(seeder);
+  await seedRound(seeder);
   await seedSchedules(seeder, devices);
 }

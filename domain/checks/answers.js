@@ -1,7 +1,8 @@
 import { DomainError } from '../core/errors.js';
-import { parseDecimal } from './decimals.js';
+import { formatPlainNumber, parseDecimal } from './decimals.js';
 
 const MAX_STORED_READING_COUNT = 50;
+const NOT_APPLICABLE = { isNotApplicable: true, value: null, pass: null };
 
 export const isWithinLimits = ({ min, max }, reading) =>
   reading >= (min ?? -Infinity) && reading <= (max ?? Infinity);
@@ -45,6 +46,9 @@ export function gradeAnswers(items, givenAnswers) {
   const answers = items.map(item => {
     const given = answersByItemId.get(item.id) ?? {};
     const { note = null, photoKeys = [] } = given;
+    if (given.isNotApplicable) {
+      return { itemId: item.id, ...NOT_APPLICABLE, note, photoKeys };
+    }
     const { errorCode, value, pass } = gradeValue(item, given.value);
     if (errorCode) {
       fields[getAnswerPath(item.id, 'value')] = { code: errorCode };
@@ -66,28 +70,38 @@ export const findAnswer = (task, itemId) =>
   task.answers.find(answer => answer.itemId === itemId);
 
 /** Identifies a measured quantity across templates and their edits. */
-export const getReadingKey = ({ label, unit }) => JSON.stringify([label, unit]);
+export const getReadingKey = ({ label, unit, ordinal = 1 }) =>
+  JSON.stringify([label, unit, ordinal]);
+
+/** The numeric `items`. `ordinal` numbers those that share a label and a unit, from 1. */
+export const listQuantities = items =>
+  items
+    .filter(({ answer }) => answer === 'number')
+    .map((item, index, quantities) => ({
+      ...item,
+      ordinal: quantities
+        .slice(0, index + 1)
+        .filter(({ label, unit }) => label === item.label && unit === item.unit)
+        .length,
+    }));
 
 /** The numeric answers of a done task, each with its item's label, unit and limits. */
 export const listReadings = task =>
-  task.items
-    .filter(({ answer }) => answer === 'number')
-    .map(({ id, label, unit, min, max }) => ({
-      label,
-      unit,
-      min,
-      max,
+  listQuantities(task.items)
+    .map(({ id, answer, ...quantity }) => ({
+      ...quantity,
       value: findAnswer(task, id).value,
       at: task.doneAt,
-    }));
+    }))
+    .filter(({ value }) => value !== null);
 
 /** The latest of `readings` for each quantity, newest first. An absent `min` or `max` becomes null. */
 export function keepLatestReadings(readings) {
   const latest = new Map();
-  for (const { label, unit, min = null, max = null, value, at } of readings) {
-    const key = getReadingKey({ label, unit });
-    if (!latest.has(key) || latest.get(key).at <= at) {
-      latest.set(key, { label, unit, min, max, value, at });
+  for (const reading of readings) {
+    const key = getReadingKey(reading);
+    if (!latest.has(key) || latest.get(key).at <= reading.at) {
+      latest.set(key, { min: null, max: null, ...reading });
     }
   }
   return [...latest.values()]
@@ -98,8 +112,17 @@ export function keepLatestReadings(readings) {
 export const formatReading = (value, unit) =>
   unit ? `${value} ${unit}` : value;
 
+export const getLimitTexts = ({ min, max }) => ({
+  min: min === null ? null : formatPlainNumber(min),
+  max: max === null ? null : formatPlainNumber(max),
+});
+
+export const listFailedItems = task =>
+  task.items.filter(({ id }) => findAnswer(task, id)?.pass === false);
+
 /** An item's limits in symbols that need no translation, or null if it has none. */
-export function formatLimits({ min, max }) {
+export function formatLimits(item) {
+  const { min, max } = getLimitTexts(item);
   if (min === null) {
     return max === null ? null : `≤ ${max}`;
   }

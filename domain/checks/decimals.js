@@ -35,3 +35,12 @@ export function parseDecimal(input) {
   const text = isNegative ? `-${magnitude}` : magnitude;
   return { value: Number(text), text };
 }
+
+/** The text of `number` without an exponent, which `parseDecimal` rejects. */
+export function formatPlainNumber(number) {
+  const [significand, exponent] = String(number).split('e-');
+  const [, fraction = ''] = significand.split('.');
+  return exponent
+    ? number.toFixed(Math.min(100, Number(exponent) + fraction.length))
+    : significand;
+}

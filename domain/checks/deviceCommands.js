@@ -25,6 +25,11 @@ export const deviceSchema = defineObjectField({
   name: defineTextField(120).required(),
   category: defineTextField(60),
   locationText: defineTextField(120),
+  areaId: defineIdField(),
+  make: defineTextField(60),
+  model: defineTextField(60),
+  serialNo: defineTextField(60),
+  warrantyEndsOn: defineDateField(),
   status: defineEnumField(DEVICE_STATUSES),
   maintIntervalDays: defineIntegerField(1, MAX_INTERVAL_DAYS),
   // An instant, or a date in the project's calendar.
@@ -52,6 +57,9 @@ function* checkReferences(context) {
         { name: other.name },
       );
     }
+  }
+  if (isChanged('areaId')) {
+    yield* records.getReferenced('areas', payload.areaId, 'areaId');
   }
   if (isChanged('maintTemplateId')) {
     yield* getUsableTemplate(

@@ -14,9 +14,16 @@ import {
   isMaintenanceDue,
   toMatchKey,
 } from './rules.js';
-import { findOpenTasks, withdrawTask } from './tasks.js';
+import {
+  buildDeviceSubjects,
+  closeTask,
+  findOpenTasks,
+  reassignTasks,
+} from './tasks.js';
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+const SUBJECT_FIELDS = ['code', 'name', 'locationText', 'areaId'];
 
 const INITIAL_FIELDS = {
   category: null,
@@ -112,49 +119,96 @@ export function* deriveDeviceStatuses({ records }, devices) {
   }
 }
 
-function* settleOpenTasks(context, devices) {
-  const { records } = context;
+/** Maps the id of each device that this operation has edited in one of `fields` to its change. */
+const indexEdits = ({ records }, fields) =>
+  new Map(
+    records
+      .listChanges()
+      .filter(
+        ({ entity, record, previous }) =>
+          entity === 'devices' &&
+          previous &&
+          fields.some(field => record[field] !== previous[field]),
+      )
+      .map(change => [change.record.id, change]),
+  );
+
+function* findTasksOfEdits(context, edits) {
+  return edits.size > 0
+    ? yield* findOpenTasks(context, { deviceId: { in: [...edits.keys()] } })
+    : [];
+}
+
+function* rescheduleTasks(context) {
   const today = getToday(context);
-  const devicesById = new Map(devices.map(device => [device.id, device]));
-  const tasks = yield* findOpenTasks(context, {
-    deviceId: { in: [...devicesById.keys()] },
-  });
-  for (const task of tasks) {
-    const device = devicesById.get(task.deviceId);
-    if (task.origin === 'interval' && isMaintenanceDue(device, today)) {
-      records.update('checkTasks', task, {
+  const edits = indexEdits(context, ['status', 'nextMaintDate']);
+  for (const task of yield* findTasksOfEdits(context, edits)) {
+    const { record: device, previous } = edits.get(task.deviceId);
+    if (device.status === 'retired') {
+      closeTask(context, task);
+    } else if (task.origin === 'interval' && isMaintenanceDue(device, today)) {
+      context.records.update('checkTasks', task, {
         dueDate: device.nextMaintDate,
         status: getOpenStatus(device.nextMaintDate, today),
       });
-    } else if (task.origin === 'interval' || device.status === 'retired') {
-      withdrawTask(context, task);
-      if (task.kind === 'maintenance') {
-        records.update('devices', device, { hasMaintTask: false });
-      }
+    } else if (task.origin === 'interval') {
+      const wasMaintained =
+        device.lastMaintAt && device.lastMaintAt !== previous.lastMaintAt;
+      closeTask(context, task, wasMaintained ? device.lastMaintAt : context.at);
     }
   }
 }
 
-/** Brings open tasks and fault statuses in line with this operation's device edits. */
-export function* settleDeviceEdits(context) {
-  const listEdited = isSelected =>
-    context.records
-      .listChanges()
-      .filter(({ entity, previous }) => entity === 'devices' && previous)
-      .filter(({ record, previous }) => isSelected(record, previous))
-      .map(({ record }) => record);
-  const rescheduled = listEdited(
-    (device, previous) =>
-      device.status !== previous.status ||
-      device.nextMaintDate !== previous.nextMaintDate,
-  );
-  if (rescheduled.length > 0) {
-    yield* settleOpenTasks(context, rescheduled);
+/** A task keeps an area that was chosen for it, and otherwise follows its device's. */
+function* updateTaskSubjects(context) {
+  const edits = indexEdits(context, SUBJECT_FIELDS);
+  const tasks = yield* findTasksOfEdits(context, edits);
+  if (tasks.length === 0) {
+    return;
   }
+  const subjects = yield* buildDeviceSubjects(
+    context,
+    tasks.map(({ deviceId }) => edits.get(deviceId).record),
+  );
+  tasks.forEach((task, index) => {
+    const { areaId, areaName, deviceId } = task;
+    const hasOwnArea = areaId !== edits.get(deviceId).previous.areaId;
+    context.records.update('checkTasks', task, {
+      ...subjects[index],
+      ...(hasOwnArea && { areaId, areaName }),
+    });
+  });
+}
+
+/** An interval task follows `maintAssigneeId`, unless someone else has been given it or has claimed it. */
+function* reassignIntervalTasks(context) {
+  const edits = indexEdits(context, ['maintAssigneeId']);
+  if (edits.size > 0) {
+    yield* reassignTasks(
+      context,
+      { deviceId: { in: [...edits.keys()] }, origin: 'interval' },
+      ({ deviceId, assigneeId }) => {
+        const { record, previous } = edits.get(deviceId);
+        return !assigneeId || assigneeId === previous.maintAssigneeId
+          ? record.maintAssigneeId
+          : assigneeId;
+      },
+    );
+  }
+}
+
+/** Updates open tasks and fault statuses for this operation's device edits. */
+export function* settleDeviceEdits(context) {
+  yield* rescheduleTasks(context);
+  yield* updateTaskSubjects(context);
   yield* deriveDeviceStatuses(
     context,
-    listEdited((_device, previous) => previous.status === 'retired'),
+    [...indexEdits(context, ['status']).values()]
+      .filter(({ previous }) => previous.status === 'retired')
+      .map(({ record }) => record),
   );
+  // It may flush the edits, so it runs last.
+  yield* reassignIntervalTasks(context);
 }
 
 /** Stored maintenance dates are in the project's calendar, so they follow its time zone. */
@@ -164,12 +218,15 @@ export const rescheduleMaintenance = {
     if (!previous || project.timeZone === previous.timeZone) {
       return;
     }
-    for (const device of yield* context.records.find('devices')) {
-      const nextMaintDate = getNextMaintDate(device, project.timeZone);
-      if (nextMaintDate !== device.nextMaintDate) {
-        context.records.update('devices', device, { nextMaintDate });
+    const { records } = context;
+    yield* records.forEachBatch('devices', {}, function* updateBatch(devices) {
+      for (const device of devices) {
+        const nextMaintDate = getNextMaintDate(device, project.timeZone);
+        if (nextMaintDate !== device.nextMaintDate) {
+          records.update('devices', device, { nextMaintDate });
+        }
       }
-    }
-    yield* settleDeviceEdits({ ...context, project });
+      yield* settleDeviceEdits({ ...context, project });
+    });
   },
 };

@@ -1,7 +1,6 @@
 import { collectPhotoKeys } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import {
-  defineDateField,
   defineEnumField,
   defineIdField,
   defineObjectField,
@@ -14,9 +13,9 @@ import {
   CHECK_KINDS,
   DEVICE_STATUSES,
   KIND_ROLES,
-  TASK_STATUSES,
   toMatchKey,
 } from './rules.js';
+import { buildTaskListQuery, taskListSchema } from './taskList.js';
 
 export const devices = defineEntity({
   name: 'devices',
@@ -25,24 +24,35 @@ export const devices = defineEntity({
   // Readings come from equipment checks, so they have those checks' readers.
   redact: (device, member) =>
     hasAnyRole(member, ['repair']) ? device : { ...device, lastReadings: [] },
+  defaults: {
+    areaId: null,
+    make: null,
+    model: null,
+    serialNo: null,
+    warrantyEndsOn: null,
+    // The latest maintenance, if all its pass/fail items failed and no manager has reviewed it.
+    failedMaintTaskId: null,
+  },
   listSchema: defineObjectField({
+    areaId: defineIdField(),
     category: defineTextField(60),
     status: defineEnumField(DEVICE_STATUSES),
     maintenance: defineEnumField(['due']),
     search: defineTextField(100),
   }),
   buildListQuery: (
-    { category, status, maintenance, search },
+    { areaId, category, status, maintenance, search },
     { project, now },
   ) => ({
     filter: {
+      areaId,
       status,
       categoryKey: category && toMatchKey(category),
       nextMaintDate: maintenance && { lte: toLocalDate(now, project.timeZone) },
       or:
         search &&
         buildContainsFilters(
-          ['code', 'name', 'category', 'locationText'],
+          ['code', 'name', 'category', 'locationText', 'serialNo'],
           search,
         ),
     },
@@ -78,6 +88,7 @@ export const checkSchedules = defineEntity({
   getAudience: () => ['manager'],
   getClosedAt: ({ status, updatedAt }) =>
     status === 'deleted' ? updatedAt : null,
+  defaults: { month: null, windowDays: 1 },
   buildListQuery: () => ({
     filter: { closedAt: null },
     sort: ['createdAt', 'id'],
@@ -87,33 +98,31 @@ export const checkSchedules = defineEntity({
 export const checkTasks = defineEntity({
   name: 'checkTasks',
   path: '/check-tasks',
-  getAudience: ({ kind, assigneeId }) => [
+  getAudience: ({ kind, assigneeId, doneById }) => [
     'manager',
     KIND_ROLES[kind],
     assigneeId,
+    doneById,
   ],
-  getClosedAt: ({ doneAt, withdrawnAt }) => doneAt ?? withdrawnAt,
-  getMediaKeys: ({ answers, photoKeys }) =>
-    collectPhotoKeys({ answers, photoKeys }),
-  listSchema: defineObjectField({
-    // `pending` is open or overdue.
-    status: defineEnumField([...TASK_STATUSES, 'pending']),
-    kind: defineEnumField(CHECK_KINDS),
-    deviceId: defineIdField(),
-    areaId: defineIdField(),
-    assigneeId: defineIdField(),
-    from: defineDateField(),
-    to: defineDateField(),
-  }),
-  buildListQuery: ({ status, from, to, ...fields }) => ({
-    filter: {
-      ...fields,
-      ...(status === 'pending'
-        ? { closedAt: null }
-        : { status: status ?? { ne: 'withdrawn' } }),
-      dueDate: { gte: from, lte: to },
-    },
-    sort: ['dueDate', 'id'],
-    isDescending: status !== 'pending',
-  }),
+  getClosedAt: ({ doneAt, missedAt, withdrawnAt }) =>
+    doneAt ?? missedAt ?? withdrawnAt,
+  getMediaKeys: ({ answers, attempts, photoKeys }) =>
+    collectPhotoKeys({ answers, attempts, photoKeys }),
+  defaults: {
+    roundId: null,
+    // Set on a second check: the task that a colleague had completed first.
+    originalTaskId: null,
+    formerAssigneeIds: [],
+    wasUnassigned: false,
+    deviceCode: null,
+    deviceName: null,
+    areaName: null,
+    locationText: null,
+    attempts: [],
+    obstacle: null,
+    isLabelScanned: false,
+    missedAt: null,
+  },
+  listSchema: taskListSchema,
+  buildListQuery: buildTaskListQuery,
 });

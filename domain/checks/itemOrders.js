@@ -1,8 +1,10 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
+import { resolveOrderLink, unlinkOrder } from '../orders/links.js';
 import { findAnswer, formatLimits, formatReading } from './answers.js';
 import { deriveDeviceStatuses } from './devices.js';
 import { checkTasks } from './entities.js';
+import { wasEntitledToTask } from './rules.js';
 
 function truncateText(text, maxLength) {
   const characters = [...text];
@@ -51,7 +53,7 @@ export function buildItemOrder(task, item, answer, device) {
     priority: 'normal',
     deviceId: task.deviceId,
     areaId: task.areaId,
-    locationText: device?.locationText ?? null,
+    locationText: device?.locationText ?? task.locationText,
     photoKeys: answer.photoKeys,
     sourceTaskId: task.id,
     sourceItemId: item.id,
@@ -66,9 +68,19 @@ export const buildOrderSource = (task, itemId) => ({
   answer: findAnswer(task, itemId) ?? null,
 });
 
-function assertSourceIsFree({ actor }, order, task) {
+/** The checks that were stored apart because `task` was already done. */
+export function* findSecondChecks({ records }, { id, doneAt }) {
+  return doneAt
+    ? yield* records.find('checkTasks', { filter: { originalTaskId: id } })
+    : [];
+}
+
+function assertSourceExists({ actor }, order, task) {
   const { sourceTaskId, sourceItemId } = order;
-  if (!task || !canRead(checkTasks, task, actor)) {
+  if (
+    !task ||
+    !(canRead(checkTasks, task, actor) || wasEntitledToTask(task, actor))
+  ) {
     throw createFieldError(
       'reference_not_found',
       'sourceTaskId',
@@ -82,14 +94,28 @@ function assertSourceIsFree({ actor }, order, task) {
       `sourceItemId ${sourceItemId} is not an item of task ${task.id}`,
     );
   }
+}
+
+/** Copies the finding to the new `order`, and returns whether it became its item's order. */
+function* attachOrder(context, order, [task, ...secondChecks]) {
+  const { records, actor } = context;
+  const { sourceItemId } = order;
+  const ownCheck = secondChecks.find(({ doneById }) => doneById === actor.id);
+  const source = buildOrderSource(ownCheck ?? task, sourceItemId);
+  records.update('orders', order, { source });
   const link = findItemOrder(task, sourceItemId);
-  if (link && link.orderId !== order.id) {
+  if (!link || link.orderId === order.id) {
+    return true;
+  }
+  if ((yield* records.get('orders', link.orderId))?.creatorId === actor.id) {
     throw createFieldError(
       'item_has_order',
       'sourceItemId',
       `sourceItemId ${sourceItemId} already has order ${link.orderId}`,
     );
   }
+  unlinkOrder(context, order, 'sourceItemId', source.item);
+  return false;
 }
 
 /** Links a new order to its check item, and keeps the task's copy of its status current. */
@@ -107,18 +133,19 @@ export const linkOrderToTask = {
       return;
     }
     if (!previous) {
-      assertSourceIsFree(context, order, task);
-      records.update('orders', order, {
-        source: buildOrderSource(task, itemId),
-      });
+      assertSourceExists(context, order, task);
     }
-    if (itemId) {
-      records.update('checkTasks', task, {
-        itemOrders: [
-          ...task.itemOrders.filter(link => link.itemId !== itemId),
-          { itemId, orderId: order.id, number, status },
-        ],
-      });
+    const checks = [task, ...(yield* findSecondChecks(context, task))];
+    const isLinked = previous || (yield* attachOrder(context, order, checks));
+    for (const check of isLinked && itemId ? checks : []) {
+      if ((findItemOrder(check, itemId)?.orderId ?? order.id) === order.id) {
+        records.update('checkTasks', check, {
+          itemOrders: [
+            ...check.itemOrders.filter(link => link.itemId !== itemId),
+            { itemId, orderId: order.id, number, status },
+          ],
+        });
+      }
     }
   },
 };
@@ -132,7 +159,7 @@ export const linkOrderToDevice = {
   *run(context, order, previous) {
     const { records } = context;
     if (order.deviceId && order.deviceId !== previous?.deviceId) {
-      yield* records.getReferenced('devices', order.deviceId, 'deviceId');
+      yield* resolveOrderLink(context, { order, previous }, 'deviceId');
     }
     const deviceIds = [order, previous].map(getFaultyDeviceId);
     if (deviceIds[0] !== deviceIds[1]) {

@@ -1,6 +1,6 @@
 import { findSuccessorId } from '../projects/members.js';
 import { canDoKind, CHECK_KINDS } from './rules.js';
-import { findOpenTasks, remindOfTasks } from './tasks.js';
+import { reassignTasks } from './tasks.js';
 
 /**
  * Reassigns a removed member's tasks, devices and schedules to `payload.reassignToId`. What
@@ -20,15 +20,10 @@ export const reassignChecks = {
       );
     }
 
-    const tasks = yield* findOpenTasks(context, { assigneeId: member.id });
-    remindOfTasks(
+    yield* reassignTasks(
       context,
-      'check-assign',
-      tasks.map(task =>
-        records.revise('checkTasks', task, {
-          assigneeId: successorIds[task.kind],
-        }),
-      ),
+      { assigneeId: member.id },
+      ({ kind }) => successorIds[kind],
     );
 
     const devices = yield* records.find('devices', {

@@ -9,6 +9,8 @@ export default {
       onTime: COUNT,
       late: COUNT,
       pending: COUNT,
+      missed: COUNT,
+      obstructed: COUNT,
       rated: COUNT,
       failed: COUNT,
       passedItems: COUNT,

@@ -10,7 +10,7 @@ export const KIND_ROLES = {
 export const CHECK_KINDS = Object.keys(KIND_ROLES);
 export const ANSWER_TYPES = ['passfail', 'number', 'text'];
 export const DEVICE_STATUSES = ['normal', 'faulty', 'retired'];
-export const TASK_STATUSES = ['open', 'overdue', 'done', 'withdrawn'];
+export const TASK_STATUSES = ['open', 'overdue', 'done', 'missed', 'withdrawn'];
 
 /** The project's calendar date when the operation is processed. */
 export const getToday = ({ project, receivedAt, at }) =>
@@ -52,6 +52,26 @@ export const canCompleteTask = (task, member) =>
   isManager(member) ||
   task.assigneeId === member.id ||
   canClaimTask(task, member);
+
+/** `member` with the roles that they have lost since `instant` too. */
+export const includeFormerRoles = (member, instant) => ({
+  ...member,
+  roles: member.roles.concat(
+    Object.keys(member.formerRoles).filter(
+      role => member.formerRoles[role] >= instant,
+    ),
+  ),
+});
+
+/** Whether `canCompleteTask` has held at any time, and so may still hold on an offline phone. */
+export function wasEntitledToTask(task, member) {
+  const holder = includeFormerRoles(member, task.createdAt);
+  return (
+    canCompleteTask(task, holder) ||
+    task.formerAssigneeIds.includes(member.id) ||
+    (task.wasUnassigned && canDoKind(holder, task.kind))
+  );
+}
 
 /** A task that the interval made would be made again at once, so only a device edit withdraws it. */
 export const canWithdrawTask = (task, member) =>

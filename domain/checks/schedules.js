@@ -8,18 +8,30 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
+import { createPredicate } from '../core/query.js';
+import { SYSTEM_ACTOR } from '../core/roles.js';
 import { addDays } from '../core/time.js';
-import { getActiveMember } from '../projects/members.js';
+import { findMemberIds, getActiveMember } from '../projects/members.js';
+import { addReminders } from '../reminders/reminders.js';
 import { FREQUENCIES, getNextOccurrence } from './recurrence.js';
-import { getToday } from './rules.js';
+import { getToday, toMatchKey } from './rules.js';
+import { reassignTasks } from './tasks.js';
 import { getUsableTemplate } from './templates.js';
 
 /** Maintenance follows each device's interval instead. */
 export const SCHEDULED_KINDS = ['equipment-inspection', 'quality'];
 const MAX_DEVICE_COUNT = 500;
+const MAX_WINDOW_DAYS = 366;
 
-// The field that each frequency and each scope requires.
-const FREQUENCY_FIELDS = { weekly: 'weekday', monthly: 'dayOfMonth' };
+/** The fields that each frequency requires. */
+export const FREQUENCY_FIELDS = {
+  daily: [],
+  weekly: ['weekday'],
+  monthly: ['dayOfMonth'],
+  quarterly: ['month', 'dayOfMonth'],
+  'half-yearly': ['month', 'dayOfMonth'],
+  yearly: ['month', 'dayOfMonth'],
+};
 const SCOPE_FIELDS = {
   devices: 'deviceIds',
   category: 'category',
@@ -32,6 +44,9 @@ const scheduleSchema = defineObjectField({
   frequency: defineEnumField(FREQUENCIES).required(),
   weekday: defineIntegerField(1, 7),
   dayOfMonth: defineIntegerField(1, 31),
+  month: defineIntegerField(1, 12),
+  // The days that a round may take, including its first.
+  windowDays: defineIntegerField(1, MAX_WINDOW_DAYS),
   scope: defineEnumField(SCOPES).required(),
   deviceIds: defineArrayField(defineIdField().required(), MAX_DEVICE_COUNT),
   category: defineTextField(60),
@@ -42,6 +57,7 @@ const scheduleSchema = defineObjectField({
 const INITIAL_FIELDS = {
   weekday: null,
   dayOfMonth: null,
+  month: null,
   deviceIds: [],
   category: null,
   areaId: null,
@@ -49,6 +65,83 @@ const INITIAL_FIELDS = {
   status: 'active',
   lastRunDate: null,
 };
+
+/** The filter of the devices that a schedule with the scope `devices` or `category` covers. */
+export const buildDeviceFilter = ({ scope, category, deviceIds }) => ({
+  status: { ne: 'retired' },
+  ...(scope === 'category'
+    ? { categoryKey: toMatchKey(category) }
+    : { id: { in: deviceIds } }),
+});
+
+/** The `entity` and `filter` of the records that a round of `schedule` checks. */
+export const buildSubjectQuery = schedule =>
+  schedule.scope === 'area'
+    ? { entity: 'areas', filter: { id: schedule.areaId, archivedAt: null } }
+    : { entity: 'devices', filter: buildDeviceFilter(schedule) };
+
+export function* hasSubjects({ records }, schedule) {
+  const { entity, filter } = buildSubjectQuery(schedule);
+  return (yield* records.find(entity, { filter, limit: 1 })).length > 0;
+}
+
+/** Reminds as the system, so that a manager whose edit emptied `schedule` is reminded too. */
+export function* remindOfEmptySchedule(context, schedule) {
+  const { name } = yield* context.records.get('templates', schedule.templateId);
+  addReminders(
+    { ...context, actor: SYSTEM_ACTOR },
+    yield* findMemberIds(context, ['manager']),
+    {
+      kind: 'schedule-empty',
+      entity: 'checkSchedules',
+      recordId: schedule.id,
+      text: name,
+    },
+  );
+}
+
+/** Reminds the managers when a change of `fields` leaves an active schedule with no record of `entity`. */
+const defineEmptinessTrigger = (entity, fields) => ({
+  entity,
+  *runBatch(context, changes) {
+    const previousStates = changes
+      .filter(
+        ({ record, previous }) =>
+          previous && fields.some(field => record[field] !== previous[field]),
+      )
+      .map(({ previous }) => previous);
+    if (previousStates.length === 0 || !context.receivedAt) {
+      return;
+    }
+    const schedules = yield* context.records.find('checkSchedules', {
+      filter: { nextRunDate: { ne: null } },
+    });
+    for (const schedule of schedules) {
+      const query = buildSubjectQuery(schedule);
+      if (
+        query.entity === entity &&
+        previousStates.some(createPredicate(query.filter)) &&
+        !(yield* hasSubjects(context, schedule))
+      ) {
+        yield* remindOfEmptySchedule(context, schedule);
+      }
+    }
+  },
+});
+
+export const emptyScheduleTriggers = [
+  defineEmptinessTrigger('devices', ['categoryKey', 'status']),
+  defineEmptinessTrigger('areas', ['archivedAt']),
+];
+
+/** The first occurrence from `today` that has not run. */
+export function getNextRunDate(schedule, today) {
+  const { lastRunDate } = schedule;
+  return getNextOccurrence(
+    schedule,
+    lastRunDate && lastRunDate >= today ? addDays(lastRunDate, 1) : today,
+  );
+}
 
 function* checkReferences(context, schedule) {
   const { records, payload } = context;
@@ -83,8 +176,8 @@ function* checkReferences(context, schedule) {
 /** Checks the payload against `stored`, and returns the fields to store. */
 function* resolveScheduleFields(context, stored) {
   const schedule = { ...stored, ...context.payload };
-  const { frequency, scope, status, lastRunDate } = schedule;
-  for (const field of [FREQUENCY_FIELDS[frequency], SCOPE_FIELDS[scope]]) {
+  const { frequency, scope, status, windowDays } = schedule;
+  for (const field of [...FREQUENCY_FIELDS[frequency], SCOPE_FIELDS[scope]]) {
     if (field && (schedule[field] === null || schedule[field].length === 0)) {
       throw createFieldError(
         'required',
@@ -94,13 +187,11 @@ function* resolveScheduleFields(context, stored) {
     }
   }
   yield* checkReferences(context, schedule);
-  const today = getToday(context);
-  const firstDate =
-    lastRunDate && lastRunDate >= today ? addDays(lastRunDate, 1) : today;
   return {
     ...context.payload,
+    windowDays: windowDays ?? 1,
     nextRunDate:
-      status === 'active' ? getNextOccurrence(schedule, firstDate) : null,
+      status === 'active' ? getNextRunDate(schedule, getToday(context)) : null,
   };
 }
 
@@ -133,6 +224,19 @@ export const editCheckSchedule = defineCommand({
   *run(context) {
     const { records, target } = context;
     const fields = yield* resolveScheduleFields(context, target);
-    return records.revise('checkSchedules', target, fields);
+    const schedule = records.revise('checkSchedules', target, fields);
+    if (schedule.assigneeId !== target.assigneeId) {
+      // An overdue task stays with the member who had it.
+      yield* reassignTasks(
+        context,
+        {
+          scheduleId: target.id,
+          assigneeId: target.assigneeId,
+          dueDate: { gte: getToday(context) },
+        },
+        () => schedule.assigneeId,
+      );
+    }
+    return schedule;
   },
 });

@@ -1,20 +1,17 @@
 import {
-  AREA,
+  BOOLEAN,
   DATE,
   defineEnumColumn,
-  DEVICE,
   MEMBER,
   NUMBER,
   TEXT,
   TIME,
 } from '../spreadsheets/exportColumns.js';
+import { listFailedItems } from './answers.js';
 import { deviceImporter } from './deviceImporter.js';
 
-const listFailedItems = ({ items, answers }) =>
-  items
-    .filter(({ id }) =>
-      answers.some(({ itemId, pass }) => itemId === id && !pass),
-    )
+const formatFailedItems = task =>
+  listFailedItems(task)
     .map(({ label }) => label)
     .join('; ');
 
@@ -38,8 +35,12 @@ export default [
     exportColumns: {
       checklist: { ...TEXT, getValue: ({ name }) => name },
       kind: defineEnumColumn('checks.kinds'),
-      deviceId: DEVICE,
-      areaId: AREA,
+      deviceId: {
+        ...TEXT,
+        getValue: ({ deviceCode, deviceName }) =>
+          deviceCode && `${deviceCode} · ${deviceName}`,
+      },
+      areaId: { ...TEXT, getValue: ({ areaName }) => areaName },
       assigneeId: MEMBER,
       dueDate: DATE,
       status: defineEnumColumn('checks.statuses'),
@@ -47,8 +48,14 @@ export default [
       doneById: MEMBER,
       passCount: NUMBER,
       failCount: NUMBER,
-      failedItems: { ...TEXT, getValue: listFailedItems },
+      failedItems: { ...TEXT, getValue: formatFailedItems },
       note: TEXT,
+      locationText: TEXT,
+      obstacle: {
+        ...defineEnumColumn('checks.obstacles'),
+        titleKey: 'checks.obstructedSection',
+      },
+      isLabelScanned: { ...BOOLEAN, titleKey: 'checks.labelScanned' },
     },
   },
 ];

@@ -1,32 +1,67 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
+import { canRead } from '../core/entity.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
   defineDateField,
   defineIdField,
   defineIntegerField,
   defineObjectField,
+  defineTextField,
 } from '../core/fields.js';
 import { isManager } from '../core/roles.js';
-import { getLatest } from '../core/time.js';
+import {
+  addMilliseconds,
+  getLatest,
+  toLocalDate,
+  WORKING_SET_MS,
+} from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
+import { checkTasks } from './entities.js';
 import {
   canClaimTask,
   canDoKind,
   canWithdrawTask,
   CHECK_KINDS,
-  getToday,
+  includeFormerRoles,
   isTaskOpen,
+  wasEntitledToTask,
 } from './rules.js';
 import {
+  assignTask,
+  buildSubject,
+  closeTask,
   findOpenTasks,
   insertTask,
   remindOfTasks,
-  withdrawTask,
 } from './tasks.js';
 import { getUsableTemplate } from './templates.js';
 
-export function assertTaskIsOpen(task) {
+/** The access check of a command that records work on `target`, which the actor may no longer see. */
+export function assertWasEntitled({ target, actor }) {
+  if (!wasEntitledToTask(target, actor)) {
+    throw new DomainError(
+      canRead(checkTasks, target, actor) ? 'forbidden' : 'not_found',
+      `task ${target.id} is not among those that member ${actor.id} may complete`,
+    );
+  }
+}
+
+/** The form's rule. The released API requires no subject. */
+export function assertHasSubject(kind, { deviceId, areaId, locationText }) {
+  if (kind === 'maintenance' && !deviceId) {
+    throw createFieldError('required', 'deviceId', 'deviceId is required');
+  }
+  if (kind && !deviceId && !areaId && !locationText?.trim()) {
+    throw createFieldError(
+      'place_required',
+      'locationText',
+      'one of deviceId, areaId and locationText is required',
+    );
+  }
+}
+
+function assertTaskIsOpen(task) {
   if (!isTaskOpen(task)) {
     throw new DomainError(
       'task_closed',
@@ -35,60 +70,41 @@ export function assertTaskIsOpen(task) {
   }
 }
 
-export const getChangeTime = ({ at, target }) =>
-  getLatest(at, target.userChangedAt ?? at);
-
-/**
- * Withdraws the device's interval task in favour of one that its own assignee started on
- * a phone, which may not have received the interval task. Returns whether it did.
- */
-function* supersedeIntervalTask(context, deviceId, assigneeId) {
-  const { payload, actor, receivedAt } = context;
-  if (!receivedAt || !payload.templateVersion || assigneeId !== actor.id) {
-    return false;
-  }
-  const [task] = yield* findOpenTasks(context, {
-    deviceId,
-    origin: 'interval',
-  });
-  if (task) {
-    // With `receivedAt` as `withdrawnAt`, a completion made while the task was open still counts.
-    withdrawTask({ ...context, at: receivedAt }, task);
-  }
-  return Boolean(task);
-}
-
-function* reserveDevice(context, deviceId, kind, assigneeId) {
-  const { records } = context;
-  const device = yield* records.getReferenced('devices', deviceId, 'deviceId');
-  if (device.status === 'retired') {
+function* assertDeviceIsAvailable(context, { id, status }, kind) {
+  if (status === 'retired') {
     throw createFieldError(
       'device_retired',
       'deviceId',
-      `deviceId ${deviceId} is retired`,
+      `deviceId ${id} is retired`,
     );
   }
-  if (kind !== 'maintenance') {
-    return;
-  }
   if (
-    device.hasMaintTask &&
-    !(yield* supersedeIntervalTask(context, deviceId, assigneeId))
+    kind === 'maintenance' &&
+    (yield* findOpenTasks(context, { deviceId: id, kind }, 1)).length > 0
   ) {
     throw createFieldError(
       'maintenance_task_exists',
       'deviceId',
-      `deviceId ${deviceId} already has an open maintenance task`,
+      `deviceId ${id} already has an open maintenance task`,
     );
   }
-  records.update('devices', device, { hasMaintTask: true });
+}
+
+function* resolveSubject({ records, payload }) {
+  const device =
+    payload.deviceId &&
+    (yield* records.getReferenced('devices', payload.deviceId, 'deviceId'));
+  const areaId = payload.areaId ?? device?.areaId;
+  const area =
+    areaId && (yield* records.getReferenced('areas', areaId, 'areaId'));
+  const locationText = device?.locationText ?? payload.locationText ?? null;
+  return { device, subject: { ...buildSubject(device, area), locationText } };
 }
 
 export const createCheckTask = defineCommand({
   name: 'createCheckTask',
   path: '/check-tasks',
   entity: 'checkTasks',
-  roles: ['repair', 'quality'],
   schema: defineObjectField({
     templateId: defineIdField().required(),
     // The version that the user saw, so that their queued answers fit the task's items.
@@ -97,17 +113,19 @@ export const createCheckTask = defineCommand({
     assigneeId: defineIdField(),
     deviceId: defineIdField(),
     areaId: defineIdField(),
+    locationText: defineTextField(120),
   }),
   *run(context) {
-    const { records, payload, actor, recordId, at } = context;
-    const {
-      templateId,
-      templateVersion,
-      deviceId = null,
-      areaId = null,
-    } = payload;
+    const { project, payload, actor, recordId, at, receivedAt } = context;
+    const { templateId, templateVersion } = payload;
     const assigneeId =
       payload.assigneeId ?? (isManager(actor) ? null : actor.id);
+    // A check that its author started from a cache is evidence: no later change refuses it.
+    const isEvidence =
+      assigneeId === actor.id && Boolean(templateVersion || at < receivedAt);
+    const author = isEvidence
+      ? includeFormerRoles(actor, addMilliseconds(at, -WORKING_SET_MS))
+      : actor;
     const template = yield* getUsableTemplate(
       context,
       templateId,
@@ -116,7 +134,7 @@ export const createCheckTask = defineCommand({
       templateVersion,
     );
     if (
-      !canDoKind(actor, template.kind) ||
+      !canDoKind(author, template.kind) ||
       (!isManager(actor) && assigneeId !== actor.id)
     ) {
       throw new DomainError(
@@ -127,23 +145,21 @@ export const createCheckTask = defineCommand({
     if (assigneeId && assigneeId !== actor.id) {
       yield* getActiveMember(context, assigneeId, 'assigneeId');
     }
-    if (areaId) {
-      yield* records.getReferenced('areas', areaId, 'areaId');
-    }
-    if (deviceId) {
-      yield* reserveDevice(context, deviceId, template.kind, assigneeId);
+    const { device, subject } = yield* resolveSubject(context);
+    if (device && !isEvidence) {
+      yield* assertDeviceIsAvailable(context, device, template.kind);
     }
     const task = insertTask(context, template, {
+      ...subject,
       id: recordId,
       origin: 'manual',
-      deviceId,
-      areaId,
       assigneeId,
-      dueDate: payload.dueDate ?? getToday(context),
+      dueDate: payload.dueDate ?? toLocalDate(at, project.timeZone),
       userChangedAt: at,
     });
     remindOfTasks(context, 'check-assign', [task]);
-    return task;
+    // A retired device has no open task. The completion that follows still counts.
+    return device?.status === 'retired' ? closeTask(context, task) : task;
   },
 });
 
@@ -154,8 +170,9 @@ export const assignCheckTask = defineCommand({
   entity: 'checkTasks',
   schema: defineObjectField({ assigneeId: defineIdField() }),
   checksVersion: () => true,
+  isSatisfied: ({ assigneeId = null }, task) => task.assigneeId === assigneeId,
   *run(context) {
-    const { records, target, actor } = context;
+    const { target, actor, at } = context;
     const { assigneeId = null } = context.payload;
     const isClaim = assigneeId === actor.id && canClaimTask(target, actor);
     if (!isClaim && !isManager(actor)) {
@@ -168,9 +185,8 @@ export const assignCheckTask = defineCommand({
     if (assigneeId) {
       yield* getActiveMember(context, assigneeId, 'assigneeId');
     }
-    const task = records.revise('checkTasks', target, {
-      assigneeId,
-      userChangedAt: getChangeTime(context),
+    const task = assignTask(context, target, assigneeId, {
+      userChangedAt: getLatest(at, target.userChangedAt ?? at),
     });
     remindOfTasks(context, 'check-assign', [task]);
     return task;
@@ -182,6 +198,7 @@ export const withdrawCheckTask = defineCommand({
   path: '/check-tasks/:id/withdraw',
   entity: 'checkTasks',
   checksVersion: () => true,
+  isSatisfied: (_payload, task) => !isTaskOpen(task) && !task.doneAt,
   *run(context) {
     const { records, target, actor } = context;
     if (!canWithdrawTask(target, actor)) {
@@ -191,17 +208,9 @@ export const withdrawCheckTask = defineCommand({
       );
     }
     assertTaskIsOpen(target);
-    if (target.kind === 'maintenance' && target.deviceId) {
-      const device = yield* records.getReferenced(
-        'devices',
-        target.deviceId,
-        'deviceId',
-      );
-      records.update('devices', device, { hasMaintTask: false });
-    }
     if (target.creatorId !== actor.id) {
       addAuditEntry(context, 'checkWithdrawn', { name: target.name });
     }
-    return withdrawTask(context, records.revise('checkTasks', target, {}));
+    return closeTask(context, records.revise('checkTasks', target, {}));
   },
 });

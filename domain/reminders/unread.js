@@ -31,6 +31,8 @@ const PENDING_PREDICATES = {
   'patrol-due': ({ startedAt }) => !startedAt,
   'check-assign': isTaskOpen,
   'check-overdue': isTaskOpen,
+  'round-assign': ({ closedAt }) => !closedAt,
+  'round-overdue': ({ closedAt }) => !closedAt,
   'payment-exception': ({ status }) => status === 'open',
 };
 

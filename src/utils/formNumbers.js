@@ -1,7 +1,10 @@
-import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
+import {
+  formatPlainNumber,
+  parseDecimal,
+} from '@estatecrew/domain/checks/decimals.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
 
-export const toNumberText = number => String(number ?? '');
+export const toNumberText = number => formatPlainNumber(number ?? '');
 
 /** The number typed in the form field at `path`, or null if it is blank. */
 export function parseNumberText(text, path) {

@@ -114,7 +114,7 @@ describe('the wire contract of checks, patrols and fees', () => {
       answers: [{ itemId, value: '0.9', pass: false }, { pass: true }],
     });
     expect(await getStatus(manager, 'POST', path, buildBody('Too high'))).toBe(
-      409,
+      201,
     );
     expect(await quality.get('/orders?type=quality-rectify')).toMatchObject([
       { sourceTaskId: task.id, sourceItemId: itemId },

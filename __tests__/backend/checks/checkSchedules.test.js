@@ -2,7 +2,7 @@ import { it } from 'node:test';
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { expect } from 'expect';
 import {
-  createTemplate,
+  createSchedule,
   editRecord,
   PUMP,
 } from '../../support/modules/checks.js';
@@ -12,17 +12,6 @@ const listDueDates = async manager =>
   (await manager.get('/check-tasks?status=pending')).map(
     ({ dueDate }) => dueDate,
   );
-
-async function createSchedule(manager, fields) {
-  const template = await createTemplate(manager);
-  return manager.post('/check-schedules', {
-    templateId: template.id,
-    frequency: 'daily',
-    scope: 'category',
-    category: 'water PUMP',
-    ...fields,
-  });
-}
 
 describeContract(
   'check schedules',
@@ -69,7 +58,7 @@ describeContract(
       const { changes } = await technician.get('/sync');
       expect(changes.checkTasks).toHaveLength(4);
       expect(changes.reminders).toMatchObject([
-        { kind: 'check-assign-batch', details: { taskCount: 4 } },
+        { kind: 'round-assign', recordId: changes.checkRounds[0].id },
       ]);
       expect(changes.checkSchedules).toBeUndefined();
     });
@@ -110,6 +99,9 @@ describeContract(
       await expect(
         createSchedule(manager, { frequency: 'weekly' }),
       ).rejects.toThrow('needs weekday');
+      await expect(
+        createSchedule(manager, { frequency: 'yearly', dayOfMonth: 1 }),
+      ).rejects.toThrow('needs month');
       await expect(
         createSchedule(manager, { scope: 'devices' }),
       ).rejects.toThrow('needs deviceIds');

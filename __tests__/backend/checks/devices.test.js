@@ -136,7 +136,7 @@ describeContract(
       ]);
     });
 
-    it('withdraws the open tasks of a retired device, keeps its history, and resumes on its return', async () => {
+    it('closes the open tasks of a retired device, keeps its history, and resumes on its return', async () => {
       const { manager, technician } = fixture;
       const device = await createPump(manager, 31);
       const doneTask = await createTask(manager, { deviceId: device.id });
@@ -149,10 +149,10 @@ describeContract(
       });
       expect(
         await manager.get(`/check-tasks?deviceId=${device.id}`),
-      ).toMatchObject([{ id: doneTask.id }]);
-      expect(
-        (await requestCompletion(technician, openTask)).body.error.code,
-      ).toBe('task_closed');
+      ).toMatchObject([{ id: doneTask.id }, { status: 'missed' }]);
+      expect(await manager.get('/check-tasks?status=withdrawn')).toMatchObject([
+        { id: openTask.id },
+      ]);
       await expect(
         createTask(manager, { deviceId: device.id }),
       ).rejects.toThrow('device_retired');
@@ -175,6 +175,69 @@ describeContract(
       expect(await manager.get('/check-tasks')).toMatchObject([
         { dueDate: '2027-03-12' },
       ]);
+    });
+
+    it('makes the task that is due although another is booked for June', async () => {
+      const { manager, technician } = fixture;
+      const { id: deviceId } = await createPump(manager, 29);
+      await createTask(manager, {
+        kind: 'maintenance',
+        deviceId,
+        dueDate: '2027-06-15',
+      });
+      fixture.server.clock.advance(DAY_MS);
+      const tasks = await manager.get('/check-tasks?status=pending');
+      expect(tasks).toMatchObject([
+        { dueDate: '2027-03-11' },
+        { dueDate: '2027-06-15' },
+      ]);
+      await requestCompletion(technician, tasks[0]);
+      expect(await manager.get('/check-tasks?status=pending')).toEqual([
+        tasks[1],
+      ]);
+    });
+
+    it('gives the open task to a new maintAssigneeId, unless a colleague holds it', async () => {
+      const { manager, technician, secondTechnician } = fixture;
+      let device = await createPump(manager, 30);
+      const [{ id }] = await manager.get('/check-tasks');
+      device = await editRecord(manager, '/devices', device, {
+        maintAssigneeId: technician.id,
+      });
+      expect(await manager.get('/check-tasks')).toMatchObject([
+        { assigneeId: technician.id },
+      ]);
+      expect(await technician.get('/reminders')).toMatchObject([
+        { kind: 'check-assign' },
+      ]);
+      await manager.post(`/check-tasks/${id}/assign`, {
+        version: 2,
+        assigneeId: secondTechnician.id,
+      });
+      await editRecord(manager, '/devices', device, { maintAssigneeId: null });
+      expect(await manager.get('/check-tasks')).toMatchObject([
+        { assigneeId: secondTechnician.id },
+      ]);
+    });
+
+    it('flags a maintenance whose pass/fail items all failed until a manager reviews it', async () => {
+      const { manager, technician } = fixture;
+      const device = await createPump(manager, 30);
+      const [task] = await manager.get('/check-tasks');
+      await requestCompletion(
+        technician,
+        task,
+        Array(5).fill({ value: 'fail', note: 'No power' }),
+      );
+      expect(await manager.get('/devices')).toMatchObject([
+        { failedMaintTaskId: task.id },
+      ]);
+      expect(await manager.get('/reminders')).toMatchObject([
+        { kind: 'maintenance-failed' },
+      ]);
+      expect(
+        await manager.post(`/devices/${device.id}/review-maintenance`),
+      ).toMatchObject({ failedMaintTaskId: null });
     });
 
     it('rejects bad input at its field', async () => {

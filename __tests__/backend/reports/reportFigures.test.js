@@ -294,6 +294,8 @@ describe('report figures', () => {
       onTime: 3,
       late: 2,
       pending: 0,
+      missed: 0,
+      obstructed: 0,
       rated: 5,
       onTimeRate: 3 / 5,
       failed: 2,

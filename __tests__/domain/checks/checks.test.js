@@ -1,10 +1,16 @@
 import { describe, it } from 'node:test';
-import { gradeValue } from '@estatecrew/domain/checks/answers.js';
+import {
+  formatLimits,
+  gradeValue,
+  keepLatestReadings,
+  listReadings,
+} from '@estatecrew/domain/checks/answers.js';
 import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
 import {
   getLatestOccurrence,
   getNextOccurrence,
 } from '@estatecrew/domain/checks/recurrence.js';
+import { sortInWalkingOrder } from '@estatecrew/domain/checks/rounds/progress.js';
 import { expect } from 'expect';
 import fc from 'fast-check';
 
@@ -122,4 +128,43 @@ describe('recurrence', () => {
       ),
     ).toEqual(['2027-01-11', '2027-01-07', '2027-01-10']);
   });
+});
+
+it('keeps two readings with one label apart', () => {
+  const ids = ['inlet', 'outlet'];
+  const task = {
+    doneAt: '2027-03-10T08:00:00.000Z',
+    items: ids.map(id => ({
+      id,
+      answer: 'number',
+      label: 'Pressure',
+      unit: 'MPa',
+    })),
+    answers: ids.map((itemId, index) => ({ itemId, value: String(index) })),
+  };
+  expect(keepLatestReadings([task, task].flatMap(listReadings))).toMatchObject([
+    { value: '0' },
+    { value: '1' },
+  ]);
+});
+
+it('formats a small limit without an exponent', () => {
+  expect(formatLimits({ min: -0.000000125, max: 0.0000001 })).toBe(
+    '-0.000000125 ~ 0.0000001',
+  );
+});
+
+it('sorts a round by area, location and code, with numbers in numeric order', () => {
+  const tasks = [
+    ['Tower 2', 'floor 9', 'EXT-9'],
+    ['Tower 2', 'Floor 9', 'EXT-10'],
+    ['Tower 2', 'Floor 10', 'EXT-1'],
+    ['Tower 10', 'Floor 1', 'EXT-2'],
+    [null, 'Gate', 'EXT-3'],
+  ].map(([areaName, locationText, deviceCode]) => ({
+    areaName,
+    locationText,
+    deviceCode,
+  }));
+  expect(sortInWalkingOrder(tasks.toReversed())).toEqual(tasks);
 });

@@ -14,6 +14,7 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
+import { showToCamera } from '../support/camera.js';
 
 const getGroup = (page, name) => page.getByRole('group', { name });
 const getTextbox = (scope, name) => scope.getByRole('textbox', { name });
@@ -25,25 +26,6 @@ async function passItems(page, numbers) {
     await chooseOption(getGroup(page, new RegExp(`^${number}\\. `)), 'Pass');
   }
 }
-
-/** Replaces the camera with a video of the image `svg`. */
-const showToCamera = (page, svg) =>
-  page.evaluate(async source => {
-    const image = new Image();
-    image.src = `data:image/svg+xml,${encodeURIComponent(source)}`;
-    await image.decode();
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width: 480,
-      height: 480,
-    });
-    const context = canvas.getContext('2d');
-    context.fillStyle = 'white';
-    setInterval(() => {
-      context.fillRect(0, 0, 480, 480);
-      context.drawImage(image, 55, 55, 370, 370);
-    }, 50);
-    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
-  }, svg);
 
 test('acceptance check 8: a device last maintained 31 days ago has a maintenance task', async ({
   server,
@@ -98,6 +80,9 @@ test('acceptance check 9: a failed quality item raises a rectify order that link
   await getButton(page, 'New check').click();
   await getButton(page, /^Checklist:/).click();
   await chooseOption(page, /Cleaning quality check/);
+  await getButton(page, 'Start').click();
+  await expect(getText(page, 'or name the place')).toBeVisible();
+  await getTextbox(page, 'Place').fill('Rear lobby');
   await getButton(page, 'Start').click();
   await passItems(page, [1, 2, 3]);
   const failedItem = getGroup(page, '4. Bins are emptied and closed');
@@ -200,31 +185,38 @@ test('a technician scans a printed label offline, fails a reading and raises the
   ).toBeVisible();
 });
 
-test('people whose task a colleague completed first can still read their answers', async ({
-  community,
+test('answers stay within reach when a colleague completes or reassigns their task', async ({
+  community: { manager, technician, guard, secondGuard },
   openApp,
 }) => {
-  const task = await createTask(community.manager);
-  const page = await openApp(community.secondTechnician, {
-    path: `checks/${task.id}`,
-  });
+  const task = await createTask(manager);
+  const page = await openApp(technician, { path: `checks/${task.id}` });
   await passItems(page, [1]);
-  await setOffline(page, true);
+  await getButton(page, 'Back').click();
+  await requestCompletion(manager, task);
+  await expect(getText(page, 'Your answers, not sent')).toBeVisible();
+  await getButton(page, /^Short check/).click();
   await getTextbox(page, 'Pressure').fill('0.44');
   await getButton(page, 'Submit inspection').click();
-  const managerPage = await openApp(community.manager, {
-    path: `checks/${task.id}`,
-  });
-  await getTextbox(managerPage, 'Pressure').fill('0.55');
-  await requestCompletion(community.technician, task);
-  await expect(getText(managerPage, 'Your answers, not sent')).toBeVisible();
-  await expect(getText(managerPage, 'Pressure: 0.55 MPa')).toBeVisible();
+  await expect(getText(page, 'Checked more than once')).toBeVisible();
+  await expect(getText(page, '0.44 MPa')).toBeVisible();
+  await expect.poll(() => manager.get('/check-tasks')).toHaveLength(2);
 
-  await setOffline(page, false);
-  await getButton(page, /1 not sent/).click();
-  await expect(getText(page, 'Short check')).toBeVisible();
-  await expect(getText(page, 'No leaks: Pass')).toBeVisible();
-  await expect(getText(page, 'Pressure: 0.44 MPa')).toBeVisible();
+  const { id } = await createTask(manager, { assigneeId: guard.id });
+  const guardPage = await openApp(guard, { path: `checks/${id}` });
+  await getTextbox(guardPage, 'Pressure').fill('0.55');
+  await getButton(guardPage, 'Back').click();
+  await manager.post(`/check-tasks/${id}/assign`, {
+    version: 1,
+    assigneeId: secondGuard.id,
+  });
+  await getButton(guardPage, /^Short check/).click();
+  await expect(getText(guardPage, 'Pressure: 0.55 MPa')).toBeVisible();
+  await getButton(guardPage, 'Discard my answers').click();
+  await getButton(guardPage.getByRole('dialog'), /^Discard/).click();
+  await getButton(guardPage, 'Back').click();
+  await expect(getButton(guardPage, 'New order')).toBeVisible();
+  await expect(getText(guardPage, 'Your answers, not sent')).toBeHidden();
 });
 
 test('a manager copies a checklist, schedules it and assigns its task', async ({

@@ -1,25 +1,83 @@
+import { recordCheckAttempt } from '@estatecrew/domain/checks/attempts.js';
 import { completeCheckTask } from '@estatecrew/domain/checks/completion.js';
 import { editDevice } from '@estatecrew/domain/checks/deviceCommands.js';
+import {
+  buildItemOrder,
+  findItemOrder,
+} from '@estatecrew/domain/checks/itemOrders.js';
 import {
   canClaimTask,
   canCompleteTask,
   isTaskOpen,
 } from '@estatecrew/domain/checks/rules.js';
+import { createCheckSchedule } from '@estatecrew/domain/checks/schedules.js';
 import {
   assignCheckTask,
   createCheckTask,
 } from '@estatecrew/domain/checks/taskCommands.js';
+import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { buildAnswers } from '../../support/modules/checks.js';
 import { defineEdit } from './edits.js';
 
+const pickOwnTask = ({ pickRecord, member }) =>
+  pickRecord(
+    'checkTasks',
+    task => isTaskOpen(task) && canCompleteTask(task, member),
+  );
+
+const listAssignments = (revisions, task, member) =>
+  revisions.filter(
+    ({ before, after }) =>
+      after.id === task.id &&
+      before.assignee_id !== member.id &&
+      after.assignee_id === member.id &&
+      after.status !== 'done',
+  );
+
 export const CHECK_WORK = {
   editDevice: defineEdit({ manager: 1 }, editDevice, 'locationText'),
+  toggleRetirement: {
+    weights: { manager: 1 },
+    plan(context) {
+      const request = CHECK_WORK.editDevice.plan(context);
+      const { status } = context.pickRecord(
+        'devices',
+        ({ id }) => id === request.recordId,
+      );
+      request.payload.status = status === 'retired' ? 'normal' : 'retired';
+      return request;
+    },
+  },
+  createSchedule: {
+    weights: { manager: 1 },
+    plan: ({ pickRecord, listRecords, newId, isFirstAttempt }) =>
+      isFirstAttempt('schedule') && {
+        command: createCheckSchedule,
+        recordId: newId,
+        payload: {
+          templateId: pickRecord(
+            'templates',
+            ({ kind }) => kind === 'equipment-inspection',
+          ).id,
+          frequency: 'daily',
+          scope: 'devices',
+          deviceIds: listRecords('devices').map(({ id }) => id),
+        },
+        findEffects: ({ checkSchedules }) =>
+          checkSchedules.filter(({ id }) => id === newId),
+      },
+  },
   createTask: {
-    weights: { manager: 2, repair: 1, quality: 4 },
-    plan({ pickRecord, newId }) {
+    weights: { manager: 2, repair: 2, quality: 4 },
+    plan({ pickRecord, newId, random }) {
+      const isMaintenance = random.drawBoolean(0.3);
       const template = pickRecord(
         'templates',
-        ({ kind }) => kind !== 'maintenance',
+        ({ kind }) => (kind === 'maintenance') === isMaintenance,
+      );
+      const device = pickRecord(
+        'devices',
+        ({ status }) => status !== 'retired',
       );
       return (
         template && {
@@ -27,13 +85,78 @@ export const CHECK_WORK = {
           recordId: newId,
           payload: {
             templateId: template.id,
-            deviceId:
-              template.kind === 'quality' ? null : pickRecord('devices').id,
+            templateVersion: template.version,
+            deviceId: template.kind === 'quality' ? null : device?.id,
           },
           findEffects: ({ checkTasks }) =>
             checkTasks
               .filter(({ id }) => id === newId)
               .map(task => ({ actorId: task.creatorId, at: task.createdAt })),
+        }
+      );
+    },
+  },
+  // A guard cannot claim a task, so only this command makes one its assignee.
+  reassignTask: {
+    weights: { manager: 2 },
+    plan({ pickRecord, isFirstAttempt }) {
+      const guard = pickRecord(
+        'members',
+        ({ roles }) => roles.join() === 'security',
+      );
+      const task = pickRecord('checkTasks', isTaskOpen);
+      return (
+        task &&
+        guard &&
+        isFirstAttempt(task.id) && {
+          command: assignCheckTask,
+          recordId: task.id,
+          payload: { assigneeId: guard.id },
+          findEffects: ({ revisions }) =>
+            listAssignments(revisions, task, guard),
+        }
+      );
+    },
+  },
+  raiseItemOrder: {
+    weights: { repair: 1, quality: 1 },
+    plan(context) {
+      const { newId, tag } = context;
+      const task = pickOwnTask(context);
+      const item = task?.items.find(
+        ({ id, answer }) => answer === 'passfail' && !findItemOrder(task, id),
+      );
+      return (
+        item && {
+          command: createOrder,
+          recordId: newId,
+          payload: buildItemOrder(task, item, { note: tag }),
+          findEffects: ({ orders }) =>
+            orders
+              .filter(({ id }) => id === newId)
+              .map(order => ({ actorId: order.creatorId })),
+        }
+      );
+    },
+  },
+  recordAttempt: {
+    weights: { repair: 1 },
+    plan(context) {
+      const { tag, takePhotos } = context;
+      const task = pickOwnTask(context);
+      return (
+        task && {
+          command: recordCheckAttempt,
+          recordId: task.id,
+          payload: {
+            obstacle: 'no-access',
+            note: tag,
+            photoKeys: takePhotos(0.2),
+          },
+          findEffects: ({ checkTasks }) =>
+            checkTasks
+              .flatMap(({ attempts }) => attempts)
+              .filter(({ note }) => note === tag),
         }
       );
     },
@@ -52,23 +175,16 @@ export const CHECK_WORK = {
           recordId: task.id,
           payload: { assigneeId: member.id },
           findEffects: ({ revisions }) =>
-            revisions.filter(
-              ({ after }) =>
-                after.id === task.id &&
-                after.assignee_id === member.id &&
-                after.status !== 'done',
-            ),
+            listAssignments(revisions, task, member),
         }
       );
     },
   },
   completeTask: {
-    weights: { repair: 2, quality: 5 },
-    plan({ pickRecord, member, random, tag, takePhotos }) {
-      const task = pickRecord(
-        'checkTasks',
-        each => isTaskOpen(each) && canCompleteTask(each, member),
-      );
+    weights: { repair: 3, quality: 5, security: 1 },
+    plan(context) {
+      const { random, tag, takePhotos } = context;
+      const task = pickOwnTask(context);
       if (!task) {
         return null;
       }

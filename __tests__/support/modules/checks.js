@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
+import { createTestClient } from '../apiClient.js';
 
 export const PUMP = {
   code: 'PUMP-002',
@@ -44,3 +45,34 @@ export const requestCompletion = (client, task, overrides, fields) =>
 
 export const editRecord = (client, path, { id, version }, fields) =>
   client.patch(`${path}/${id}`, { version, ...fields });
+
+/** Creates pumps with the codes PUMP-1 to PUMP-`count`. */
+export const createDevices = (manager, count, fields) =>
+  Promise.all(
+    Array.from({ length: count }, (_value, index) =>
+      manager.post('/devices', {
+        ...PUMP,
+        code: `PUMP-${index + 1}`,
+        ...fields,
+      }),
+    ),
+  );
+
+/** Creates a daily schedule for the category of PUMP. */
+export async function createSchedule(manager, fields) {
+  const template = await createTemplate(manager);
+  return manager.post('/check-schedules', {
+    templateId: template.id,
+    frequency: 'daily',
+    scope: 'category',
+    category: 'water PUMP',
+    ...fields,
+  });
+}
+
+/** Sets the clock to `now`, and returns `client` with a token that is valid then. */
+export async function signInAt({ server, manager }, now, client = manager) {
+  server.clock.setNow(now, { isFrozen: true });
+  const accessToken = await server.services.tokens.issueToken(client.id);
+  return createTestClient({ ...client, accessToken });
+}

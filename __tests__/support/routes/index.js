@@ -3,6 +3,7 @@ import { createTestClient } from '../apiClient.js';
 import { startTestServer } from '../server.js';
 import { ACCOUNT_CASES } from './accountCases.js';
 import { FEE_CASES } from './feeCases.js';
+import { EQUIPMENT_CASES } from './equipmentCases.js';
 import { FIELD_WORK_CASES } from './fieldWorkCases.js';
 import { createRouteFixture, NOW } from './fixture.js';
 import { MANAGER_CASES } from './managerCases.js';
@@ -16,6 +17,7 @@ export const ROUTE_CASES = [
   ...ACCOUNT_CASES,
   ...ORDER_CASES,
   ...FIELD_WORK_CASES,
+  ...EQUIPMENT_CASES,
   ...FEE_CASES,
   ...MANAGER_CASES,
 ];

@@ -1,5 +1,8 @@
 import { CHECK_KINDS } from '@estatecrew/domain/checks/rules.js';
-import { createCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
+import {
+  assertHasSubject,
+  createCheckTask,
+} from '@estatecrew/domain/checks/taskCommands.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/ui/Card.js';
@@ -7,6 +10,7 @@ import DateField from '../../components/forms/DateField.js';
 import Screen from '../../components/layout/Screen.js';
 import SelectField from '../../components/forms/SelectField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
+import TextField from '../../components/forms/TextField.js';
 import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useForm } from '../../hooks/forms/useForm.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -36,9 +40,10 @@ export default function NewCheckScreen({ route: { params = {} } }) {
       dueDate: today,
     },
     async onSubmit(values) {
-      const templateVersion = templates.get(values.templateId)?.version;
+      const template = templates.get(values.templateId);
+      assertHasSubject(template?.kind, values);
       const { id } = await workspace.dispatch(createCheckTask, {
-        payload: { ...values, templateVersion },
+        payload: { ...values, templateVersion: template?.version },
       });
       if (canAssign) {
         showToast(t('checks.created'));
@@ -49,6 +54,7 @@ export default function NewCheckScreen({ route: { params = {} } }) {
     },
   });
   const bindField = name => ({ form, name, label: t(`checks.fields.${name}`) });
+  const kind = templates.get(form.values.templateId)?.kind;
   return (
     <Screen
       title={t('screens.NewCheck')}
@@ -63,7 +69,7 @@ export default function NewCheckScreen({ route: { params = {} } }) {
     >
       <Card>
         <SelectField {...bindField('templateId')} options={templateOptions} />
-        <DeviceField form={form} />
+        <DeviceField form={form} isOptional={kind !== 'maintenance'} />
         {areaOptions.length > 0 && (
           <SelectField
             {...bindField('areaId')}
@@ -71,12 +77,15 @@ export default function NewCheckScreen({ route: { params = {} } }) {
             options={areaOptions}
           />
         )}
+        {kind !== 'maintenance' && !form.values.deviceId && (
+          <TextField
+            {...bindField('locationText')}
+            isOptional={Boolean(form.values.areaId)}
+          />
+        )}
         {canAssign && (
           <>
-            <CheckAssigneeField
-              form={form}
-              kind={templates.get(form.values.templateId)?.kind}
-            />
+            <CheckAssigneeField form={form} kind={kind} />
             <DateField {...bindField('dueDate')} minimumDate={today} />
           </>
         )}

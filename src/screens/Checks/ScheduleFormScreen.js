@@ -2,6 +2,7 @@ import { FREQUENCIES } from '@estatecrew/domain/checks/recurrence.js';
 import {
   createCheckSchedule,
   editCheckSchedule,
+  FREQUENCY_FIELDS,
   SCHEDULED_KINDS,
   SCOPES,
 } from '@estatecrew/domain/checks/schedules.js';
@@ -13,17 +14,24 @@ import SelectField from '../../components/forms/SelectField.js';
 import TextField from '../../components/forms/TextField.js';
 import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
+import Note from '../../components/ui/Note.js';
+import { useEmptySchedules } from './hooks/useEmptySchedules.js';
 import { useRecordMap } from '../../store/context.js';
 import {
   useCategoryOptions,
   useDeviceOptions,
 } from '../../components/records/checks/deviceOptions.js';
 import CheckAssigneeField from '../../components/records/checks/CheckAssigneeField.js';
-import { formatWeekday } from '../../components/records/checks/checkText.js';
+import {
+  formatMonthName,
+  formatRecurrence,
+  formatWeekday,
+} from '../../components/records/checks/checkText.js';
 import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
 import { useTemplateOptions } from '../../components/records/checks/useTemplateOptions.js';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const MONTHS = Array.from({ length: 12 }, (_value, index) => index + 1);
 
 const toValues = schedule => ({
   frequency: 'weekly',
@@ -32,16 +40,22 @@ const toValues = schedule => ({
   ...schedule,
   weekday: schedule.weekday ?? 1,
   dayOfMonth: toNumberText(schedule.dayOfMonth ?? 1),
+  month: schedule.month ?? 1,
+  windowDays: toNumberText(schedule.windowDays ?? 1),
 });
 
-const toPayload = values => ({
-  ...values,
-  weekday: values.frequency === 'weekly' ? values.weekday : null,
-  dayOfMonth:
-    values.frequency === 'monthly'
+function toPayload(values) {
+  const isUsed = name => FREQUENCY_FIELDS[values.frequency].includes(name);
+  return {
+    ...values,
+    weekday: isUsed('weekday') ? values.weekday : null,
+    month: isUsed('month') ? values.month : null,
+    dayOfMonth: isUsed('dayOfMonth')
       ? parseNumberText(values.dayOfMonth, 'dayOfMonth')
       : null,
-});
+    windowDays: parseNumberText(values.windowDays, 'windowDays'),
+  };
+}
 
 export default function ScheduleFormScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
@@ -74,6 +88,7 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
     area: { ...bindField('areaId'), options: useAreaOptions(areaId) },
   };
   const scopeField = scopeFields[scope];
+  const [emptySchedule] = useEmptySchedules({ id: params.id ?? null });
 
   function setDefaultScope(selectedId) {
     if (deviceIds.length === 0 && !category && !areaId) {
@@ -87,6 +102,12 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
       form={form}
       title={form.record ? t('schedules.edit') : t('schedules.new')}
     >
+      {emptySchedule && (
+        <Note
+          tone="red"
+          text={t(`schedules.emptyScopes.${emptySchedule.scope}`)}
+        />
+      )}
       <Card>
         <SelectField
           form={form}
@@ -114,6 +135,7 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
         <CheckAssigneeField
           form={form}
           kind={templates.get(templateId)?.kind}
+          hint={t('schedules.assigneeHint')}
         />
       </Card>
       <Card>
@@ -133,13 +155,28 @@ export default function ScheduleFormScreen({ route: { params = {} } }) {
             }))}
           />
         )}
-        {frequency === 'monthly' && (
+        {FREQUENCY_FIELDS[frequency].includes('month') && (
+          <ChipField
+            {...bindField('month')}
+            hint={formatRecurrence(form.values)}
+            options={MONTHS.map(value => ({
+              value,
+              label: formatMonthName(value),
+            }))}
+          />
+        )}
+        {FREQUENCY_FIELDS[frequency].includes('dayOfMonth') && (
           <TextField
             {...bindField('dayOfMonth')}
             inputMode="numeric"
             hint={t('schedules.dayOfMonthHint')}
           />
         )}
+        <TextField
+          {...bindField('windowDays')}
+          inputMode="numeric"
+          hint={t('schedules.windowHint')}
+        />
       </Card>
     </RecordFormScreen>
   );

@@ -4,9 +4,9 @@ import RecordList from '../../components/lists/RecordList.js';
 import Screen from '../../components/layout/Screen.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../utils/navigate.js';
-import ScheduleCard from './components/ScheduleCard.js';
+import ScheduleCard from './components/setup/ScheduleCard.js';
 
-const renderSchedule = ({ item }) => <ScheduleCard schedule={item} />;
+const renderSchedule = ({ item }) => <ScheduleCard item={item} />;
 
 export default function ScheduleListScreen() {
   const { t } = useTranslation();

@@ -3,19 +3,27 @@ import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
-import Note from '../../components/ui/Note.js';
 import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
-import { useAssigneeOptions } from '../../hooks/forms/useAssigneeOptions.js';
+import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { SCREEN_KINDS } from '../../components/records/checks/appearance.js';
-import TaskCard from '../../components/records/checks/TaskCard.js';
+import CheckCard from '../../components/records/checks/CheckCard.js';
+import { useCheckTable } from './hooks/useCheckTable.js';
 import { TASK_TABS, useTaskList } from './hooks/useTaskList.js';
 
-const TAB_STATUSES = { todo: 'pending', overdue: 'overdue', done: 'done' };
+const COLUMN_NAMES = [
+  'name',
+  'subject',
+  'person',
+  'dueDate',
+  'passRate',
+  'status',
+];
 
-const renderTask = ({ item }) => <TaskCard item={item} />;
+const renderTask = ({ item }) => <CheckCard item={item} />;
 
 /** Lists the kind that the screen's name stands for, or every kind. */
 export default function TaskListScreen({ route }) {
@@ -28,17 +36,17 @@ export default function TaskListScreen({ route }) {
     filterNames: ['assigneeId', 'areaId'],
     tabs: TASK_TABS,
   });
-  const { tab, search, filterValues } = list;
-  const { tasks, counts, history } = useTaskList(
-    tab,
-    { ...filterValues, kind },
-    search,
-  );
+  const isWide = useIsWide();
+  const { tab } = list;
+  const { entries, parameters, counts, history } = useTaskList(tab, {
+    ...list.parameters,
+    kind,
+  });
   const filters = [
     {
       name: 'assigneeId',
       label: t('checks.fields.assigneeId'),
-      options: useAssigneeOptions(),
+      options: useStaffFilterOptions(),
     },
     {
       name: 'areaId',
@@ -57,14 +65,17 @@ export default function TaskListScreen({ route }) {
         label: `${t(`checks.tabs.${value}`)} ${counts[value] || ''}`.trim(),
       }))}
       searchPlaceholder={t('checks.search')}
-      exportProps={{
-        entity: 'checkTasks',
-        parameters: { ...filterValues, kind, status: TAB_STATUSES[tab] },
-        children: list.parameters.search && (
-          <Note text={t('desk.exportIgnoresSearch')} />
-        ),
-      }}
-      data={tasks}
+      exportProps={{ entity: 'checkTasks', parameters }}
+      actions={[
+        !isWide &&
+          kind !== 'maintenance' && {
+            icon: 'repeat',
+            label: t('screens.CheckRounds'),
+            onPress: () => openScreen('CheckRounds'),
+          },
+      ]}
+      table={useCheckTable(t(`screens.${route.name}`), COLUMN_NAMES)}
+      data={entries}
       history={history}
       renderItem={renderTask}
       empty={

@@ -14,7 +14,7 @@ import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useRecord } from '../../store/context.js';
 import { createLocalId } from '../../utils/localIds.js';
 import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
-import TemplateItemCard from './components/TemplateItemCard.js';
+import TemplateItemCard from './components/setup/TemplateItemCard.js';
 
 const createItem = () => ({
   id: createLocalId(),

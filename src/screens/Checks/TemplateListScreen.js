@@ -5,7 +5,7 @@ import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
-import TemplateCard from './components/TemplateCard.js';
+import TemplateCard from './components/setup/TemplateCard.js';
 
 const TABS = ['active', 'archived'];
 

@@ -1,12 +1,17 @@
 import { isTaskOpen, KIND_ROLES } from '@estatecrew/domain/checks/rules.js';
-import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useProject } from '../../store/context.js';
+import {
+  useGroupedTasks,
+  useListedTasks,
+} from '../../components/records/checks/useTasksToDo.js';
 import {
   KIND_APPEARANCE,
   SCREEN_KINDS,
 } from '../../components/records/checks/appearance.js';
 import CheckCounter from './components/CheckCounter.js';
+import OpenRoundsCard from './components/rounds/OpenRoundsCard.js';
+import UnsubmittedChecksCard from './components/UnsubmittedChecksCard.js';
+import { useEmptySchedules } from './hooks/useEmptySchedules.js';
 import { listDeadlines } from './utils/deadlines.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
@@ -14,24 +19,50 @@ const loadTaskList = () => import('./TaskListScreen.js');
 
 const getGroup = ({ kind }) => (kind === 'quality' ? 'quality' : 'equipment');
 
-function useOverdueTasks(now) {
-  const today = toLocalDate(now, useProject().timeZone);
-  return useRecords('checkTasks', {
-    filter: { closedAt: null, dueDate: { lt: today } },
+const loadCheckCard = () =>
+  import('../../components/records/checks/CheckCard.js');
+
+const useOverdueChecks = () =>
+  useGroupedTasks(useListedTasks({ status: 'overdue', scope: 'mine' }));
+
+const useObstructedTasks = () =>
+  useRecords('checkTasks', {
+    filter: { closedAt: null, obstacle: { ne: null } },
     sort: ['dueDate', 'id'],
   });
-}
+
+const useAllEmptySchedules = () => useEmptySchedules();
 
 export default {
   screens: [
-    { name: 'Checks', path: 'checks', load: loadTaskList },
+    { name: 'Checks', path: 'checks', pane: 'CheckTask', load: loadTaskList },
     ...Object.entries(SCREEN_KINDS).map(([name, kind], index) => ({
       name,
       path: name.toLowerCase(),
       page: { group: getGroup({ kind }), position: 20 + index },
       roles: [KIND_ROLES[kind]],
+      pane: 'CheckTask',
       load: loadTaskList,
     })),
+    {
+      name: 'CheckRounds',
+      path: 'rounds',
+      page: { group: 'equipment', position: 30, roles: ['repair', 'quality'] },
+      pane: 'CheckRound',
+      load: () => import('./RoundListScreen.js'),
+    },
+    {
+      name: 'CheckRound',
+      path: 'rounds/:id',
+      detailOf: 'checkRounds',
+      getGroup,
+      load: () => import('./RoundScreen.js'),
+    },
+    {
+      name: 'RoundWalk',
+      path: 'rounds/:id/walk',
+      load: () => import('./RoundWalkScreen.js'),
+    },
     {
       name: 'NewCheck',
       path: 'checks/new',
@@ -68,6 +99,7 @@ export default {
     {
       name: 'ScheduleForm',
       path: 'schedules/edit',
+      detailOf: 'checkSchedules',
       roles: ['manager'],
       load: () => import('./ScheduleFormScreen.js'),
     },
@@ -101,13 +133,35 @@ export default {
     },
   ],
   counters: [{ name: 'checks', Component: CheckCounter, position: 40 }],
+  homeCards: [
+    { name: 'openRounds', Component: OpenRoundsCard, position: 30 },
+    {
+      name: 'unsubmittedChecks',
+      Component: UnsubmittedChecksCard,
+      position: 31,
+    },
+  ],
   supervisionSections: [
     {
       name: 'overdueChecks',
       titleKey: 'checks.overdueSection',
       position: 40,
-      useItems: useOverdueTasks,
-      load: () => import('../../components/records/checks/TaskCard.js'),
+      useItems: useOverdueChecks,
+      load: loadCheckCard,
+    },
+    {
+      name: 'obstructedChecks',
+      titleKey: 'checks.obstructedSection',
+      position: 42,
+      useItems: useObstructedTasks,
+      load: loadCheckCard,
+    },
+    {
+      name: 'emptySchedules',
+      titleKey: 'schedules.emptySection',
+      position: 43,
+      useItems: useAllEmptySchedules,
+      load: () => import('./components/setup/ScheduleCard.js'),
     },
   ],
   orderLinks: [

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button.js';
 import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
-import { openRecord, openScreen } from '../../utils/navigate.js';
+import { useToday } from '../../hooks/useToday.js';
+import { openRecord } from '../../utils/navigate.js';
 import { useMember } from '../../store/context.js';
 import { useTasksToDo } from '../../components/records/checks/useTasksToDo.js';
 import DeviceHistory from './components/DeviceHistory.js';
@@ -13,13 +14,7 @@ import DeviceReadings from './components/DeviceReadings.js';
 import DeviceSummary from './components/DeviceSummary.js';
 import InspectSheet from './components/InspectSheet.js';
 import RetireSheet from './components/RetireSheet.js';
-
-const openFaultReport = ({ id, locationText }) =>
-  openScreen('NewOrder', {
-    type: 'equipment-repair',
-    deviceId: id,
-    ...(locationText && { locationText }),
-  });
+import { openFaultReport } from './utils/openFaultReport.js';
 
 function DeviceDetail({ device }) {
   const { t } = useTranslation();
@@ -29,9 +24,14 @@ function DeviceDetail({ device }) {
   const canInspect =
     tasksToDo.length > 0 || hasAnyRole(member, ['repair', 'quality']);
   const sheetProps = { device, onClose: () => setOpenSheet(null) };
+  const today = useToday();
+  // A task that is booked for a later day opens only when it is chosen.
+  const dueTasks = tasksToDo.filter(
+    ({ origin, dueDate }) => origin !== 'manual' || dueDate <= today,
+  );
   const inspectDevice = () =>
-    tasksToDo.length === 1 && tasksToDo[0].kind !== 'maintenance'
-      ? openRecord('checkTasks', tasksToDo[0].id)
+    dueTasks.length === 1 && dueTasks[0].kind !== 'maintenance'
+      ? openRecord('checkTasks', dueTasks[0].id)
       : setOpenSheet('inspect');
 
   return (

@@ -10,6 +10,7 @@ import DateField from '../../components/forms/DateField.js';
 import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
 import SelectField from '../../components/forms/SelectField.js';
 import TextField from '../../components/forms/TextField.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useProject } from '../../store/context.js';
@@ -24,6 +25,11 @@ const PLAIN_FIELDS = [
   'name',
   'category',
   'locationText',
+  'areaId',
+  'make',
+  'model',
+  'serialNo',
+  'warrantyEndsOn',
   'maintTemplateId',
   'maintAssigneeId',
 ];
@@ -62,6 +68,7 @@ export default function DeviceFormScreen({ route: { params = {} } }) {
     toValues: device => toValues(device, timeZone),
     toPayload,
   });
+  const areaOptions = useAreaOptions(form.values.areaId);
   const bindField = name => ({
     form,
     name,
@@ -89,6 +96,13 @@ export default function DeviceFormScreen({ route: { params = {} } }) {
             onChange={category => form.setValue('category', category)}
           />
         )}
+        {areaOptions.length > 0 && (
+          <SelectField
+            {...bindField('areaId')}
+            isOptional
+            options={areaOptions}
+          />
+        )}
         <TextField {...bindField('locationText')} isOptional />
       </Card>
       <Card title={t('checks.kinds.maintenance')} icon="build">
@@ -114,6 +128,17 @@ export default function DeviceFormScreen({ route: { params = {} } }) {
           {...bindField('maintAssigneeId')}
           kind="maintenance"
         />
+      </Card>
+      <Card title={t('devices.nameplate')} icon="pricetag">
+        <TextField {...bindField('make')} isOptional />
+        <TextField {...bindField('model')} isOptional />
+        <TextField
+          {...bindField('serialNo')}
+          isOptional
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <DateField {...bindField('warrantyEndsOn')} isOptional />
       </Card>
     </RecordFormScreen>
   );

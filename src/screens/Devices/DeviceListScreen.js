@@ -4,6 +4,7 @@ import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -23,6 +24,11 @@ function useDeviceFilters() {
       name: 'category',
       label: t('devices.fields.category'),
       options: useCategoryOptions(),
+    },
+    {
+      name: 'areaId',
+      label: t('devices.fields.areaId'),
+      options: useAreaOptions(),
     },
     {
       name: 'status',
@@ -46,7 +52,7 @@ export default function DeviceListScreen() {
   const printLabels = usePrintLabels();
   const list = useListState({
     entity: deviceEntity,
-    filterNames: ['category', 'status', 'maintenance'],
+    filterNames: ['category', 'areaId', 'status', 'maintenance'],
   });
   const devices = useRecords(
     'devices',

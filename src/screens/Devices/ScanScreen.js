@@ -22,7 +22,8 @@ import { useAppStore, useRecordMap } from '../../store/context.js';
 import { selectActiveRun } from '../../store/patrolSelectors.js';
 import { describeError } from '../../utils/errorText.js';
 import { useRecordCheckIn } from '../../hooks/useRecordCheckIn.js';
-import Viewfinder from './components/Viewfinder.js';
+import { setScannedDevice } from '../../components/records/checks/labelScans.js';
+import Viewfinder from '../../components/records/checks/Viewfinder.js';
 
 const codeSchema = defineObjectField({ code: defineStringField().required() });
 
@@ -38,7 +39,7 @@ function LabelReader({ openDevice }) {
         () => openRecord('patrolRuns', run.id),
         error => setErrorText(describeError(error)),
       );
-    } else if (!openDevice(text)) {
+    } else if (!openDevice(text, { isScanned: true })) {
       setErrorText(t('scan.unknownLabel'));
     }
   });
@@ -56,11 +57,12 @@ export default function ScanScreen() {
   const devices = useRecordMap('devices');
 
   /** Returns whether `text` is the label or the code of a device. */
-  function openDevice(text) {
+  function openDevice(text, { isScanned } = {}) {
     const [device] = runQuery(devices.values(), {
       filter: buildLabelFilter(text),
     });
     if (device) {
+      setScannedDevice(isScanned ? device.id : null);
       openRecord('devices', device.id);
     }
     return Boolean(device);

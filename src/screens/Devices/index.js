@@ -1,4 +1,11 @@
+import { useRecords } from '../../hooks/useRecords.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+
+const useFailedMaintenance = () =>
+  useRecords('devices', {
+    filter: { failedMaintTaskId: { ne: null }, status: { ne: 'retired' } },
+    sort: ['codeKey'],
+  });
 
 export default {
   screens: [
@@ -45,6 +52,15 @@ export default {
       tone: 'cyan',
       section: 'work',
       position: 40,
+    },
+  ],
+  supervisionSections: [
+    {
+      name: 'failedMaintenance',
+      titleKey: 'devices.failedMaintenance',
+      position: 41,
+      useItems: useFailedMaintenance,
+      load: () => import('./components/FailedMaintenanceCard.js'),
     },
   ],
   orderFields: [

@@ -6,6 +6,7 @@ export function createDrafts(storage) {
       drafts = await storage.readAll();
     },
     get: key => drafts.get(key),
+    listKeys: () => [...drafts.keys()],
     listValues: () => [...drafts.values()],
     save(key, value) {
       drafts.set(key, value);

@@ -3,22 +3,27 @@ import SelectField from '../../forms/SelectField.js';
 import { useRecordMap } from '../../../store/context.js';
 import { useDeviceOptions } from './deviceOptions.js';
 
-/** Picks the form's optional `deviceId`, whose location fills an empty `locationText`. */
-export default function DeviceField({ form }) {
+/** Picks the form's `deviceId`, which fills an empty `areaId` and `locationText`. */
+export default function DeviceField({ form, isOptional = true }) {
   const { t } = useTranslation();
   const devices = useRecordMap('devices');
   const options = useDeviceOptions([form.values.deviceId]);
-  const fillLocation = deviceId =>
-    deviceId &&
-    !form.values.locationText &&
-    form.setValue('locationText', devices.get(deviceId).locationText);
+
+  function fillLocation(deviceId) {
+    for (const name of ['areaId', 'locationText']) {
+      if (deviceId && !form.values[name]) {
+        form.setValue(name, devices.get(deviceId)[name]);
+      }
+    }
+  }
+
   return (
-    options.length > 0 && (
+    (options.length > 0 || !isOptional) && (
       <SelectField
         form={form}
         name="deviceId"
         label={t('checks.fields.deviceId')}
-        isOptional
+        isOptional={isOptional}
         options={options}
         onSelect={fillLocation}
       />

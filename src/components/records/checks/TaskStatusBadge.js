@@ -1,12 +1,33 @@
-import { getTaskStatus } from '@estatecrew/domain/checks/rules.js';
+import { getTaskStatus, isTaskOpen } from '@estatecrew/domain/checks/rules.js';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../ui/Badge.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { RESULT_APPEARANCE, STATUS_APPEARANCE } from './appearance.js';
 
+export function StatusBadge({ status }) {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      isUpperCase
+      label={t(`checks.statuses.${status}`)}
+      {...STATUS_APPEARANCE[status]}
+    />
+  );
+}
+
 export default function TaskStatusBadge({ task }) {
   const { t } = useTranslation();
   const status = getTaskStatus(task, useToday());
+  if (task.obstacle && isTaskOpen(task)) {
+    return (
+      <Badge
+        isUpperCase
+        label={t(`checks.obstacles.${task.obstacle}`)}
+        icon="alert-circle-outline"
+        tone="amber"
+      />
+    );
+  }
   return task.failCount > 0 ? (
     <Badge
       isUpperCase
@@ -14,10 +35,6 @@ export default function TaskStatusBadge({ task }) {
       {...RESULT_APPEARANCE.fail}
     />
   ) : (
-    <Badge
-      isUpperCase
-      label={t(`checks.statuses.${status}`)}
-      {...STATUS_APPEARANCE[status]}
-    />
+    <StatusBadge status={status} />
   );
 }

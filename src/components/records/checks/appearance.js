@@ -8,6 +8,7 @@ export const STATUS_APPEARANCE = {
   open: { icon: 'ellipse-outline', tone: 'blue' },
   overdue: { icon: 'alarm-outline', tone: 'red' },
   done: { icon: 'checkmark', tone: 'green' },
+  missed: { icon: 'close-circle-outline', tone: 'red' },
   withdrawn: { icon: 'close-circle-outline', tone: 'grey' },
 };
 

@@ -1,9 +1,13 @@
-import { formatReading } from '@estatecrew/domain/checks/answers.js';
+import {
+  formatReading,
+  getLimitTexts,
+} from '@estatecrew/domain/checks/answers.js';
+import { listMonths } from '@estatecrew/domain/checks/recurrence.js';
 import { getPassRate } from '@estatecrew/domain/checks/rules.js';
 import { DAY_MS, getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
 import { formatDate } from '../../../utils/dates.js';
-import { joinParts } from '../../../utils/text.js';
+import { formatList, joinParts } from '../../../utils/text.js';
 
 export const formatDevice = device =>
   device && joinParts(device.code, device.name);
@@ -11,6 +15,15 @@ export const formatDevice = device =>
 /** The device or area of a task, or of the payload that creates one. */
 export const formatSubject = ({ deviceId, areaId }, { devices, areas }) =>
   joinParts(formatDevice(devices.get(deviceId)), areas.get(areaId)?.name);
+
+/** A location that starts with its area's name stands alone. */
+export const formatPlace = ({ areaName, locationText }) =>
+  joinParts(
+    !locationText?.startsWith(`${areaName},`) &&
+      locationText !== areaName &&
+      areaName,
+    locationText,
+  );
 
 export function formatDueDate(dueDate, today) {
   if (dueDate < today) {
@@ -23,7 +36,8 @@ export function formatDueDate(dueDate, today) {
     : t('checks.dueOn', { date: formatDate(dueDate) });
 }
 
-export function describeLimits({ min, max }) {
+export function describeLimits(item) {
+  const { min, max } = getLimitTexts(item);
   if (min === null) {
     return max === null ? null : t('checks.limits.max', { max });
   }
@@ -40,9 +54,14 @@ export const formatAnswerValue = (item, value) =>
 /** One line for each of `answers` that has a value or a note. */
 export const listAnswerLines = (items, answers) =>
   items.flatMap(item => {
-    const { value, note } =
+    const { value, note, isNotApplicable } =
       answers.find(({ itemId }) => itemId === item.id) ?? {};
-    const answer = joinParts(value && formatAnswerValue(item, value), note);
+    const answer = joinParts(
+      isNotApplicable
+        ? t('checks.notApplicable')
+        : value && formatAnswerValue(item, value),
+      note,
+    );
     return answer
       ? [t('checks.answerLine', { label: item.label, answer })]
       : [];
@@ -56,8 +75,22 @@ export function formatPassRate(task) {
 export const formatWeekday = weekday =>
   t('dates.weekdayNames').split(',')[weekday % 7];
 
-export const formatRecurrence = ({ frequency, weekday, dayOfMonth }) =>
+export const formatMonthName = month => t('dates.months').split(',')[month - 1];
+
+export const formatRecurrence = ({ frequency, weekday, dayOfMonth, month }) =>
   t(`schedules.recurrences.${frequency}`, {
     weekday: formatWeekday(weekday),
     day: dayOfMonth,
+    months: formatList(listMonths({ frequency, month }).map(formatMonthName)),
   });
+
+/** What a schedule checks. */
+export const formatScope = (
+  { scope, deviceIds, category, areaId },
+  { devices, areas },
+) =>
+  ({
+    devices: formatList(deviceIds.map(id => devices.get(id)?.code)),
+    category: t('schedules.wholeCategory', { category }),
+    area: areas.get(areaId)?.name,
+  })[scope];

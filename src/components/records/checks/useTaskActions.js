@@ -1,6 +1,7 @@
 import {
   canClaimTask,
   canWithdrawTask,
+  getTaskStatus,
   isTaskOpen,
 } from '@estatecrew/domain/checks/rules.js';
 import {
@@ -12,6 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../sheets/ConfirmSheet.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useWorkspace } from '../../../store/context.js';
 import AssignTaskSheet from './AssignTaskSheet.js';
 
@@ -20,6 +22,7 @@ export function useTaskActions(task) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const member = useMember();
+  const today = useToday();
   // The sheet keeps its own task, because a list may recycle the row for another.
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -62,7 +65,12 @@ export function useTaskActions(task) {
         <ConfirmSheet
           isDestructive
           title={t('checks.withdrawTitle')}
-          message={t('checks.withdrawMessage', { name: openSheet.task.name })}
+          message={t(
+            getTaskStatus(openSheet.task, today) === 'overdue'
+              ? 'checks.withdrawOverdueMessage'
+              : 'checks.withdrawMessage',
+            { name: openSheet.task.name },
+          )}
           confirmLabel={t('checks.withdraw')}
           onConfirm={() =>
             workspace.dispatch(withdrawCheckTask, {

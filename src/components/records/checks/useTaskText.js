@@ -5,7 +5,7 @@ import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useProject, useRecord } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
-import { formatDevice, formatDueDate } from './checkText.js';
+import { formatDevice, formatDueDate, formatPlace } from './checkText.js';
 
 /** What, where, who and when of a task, as lines of text. */
 export function useTaskText(task) {
@@ -30,8 +30,9 @@ export function useTaskText(task) {
   }
 
   return {
-    device: formatDevice(device),
-    location: joinParts(area?.name, device?.locationText),
+    // A task in a cache of storage format 1 has no copy of its device and area.
+    device: joinParts(task.deviceCode, task.deviceName) || formatDevice(device),
+    location: formatPlace(task) || joinParts(area?.name, device?.locationText),
     person: describePerson(),
     time: isTaskOpen(task)
       ? formatDueDate(task.dueDate, today)

@@ -17,11 +17,13 @@ export default function AnswerDetails({ label, item, answer }) {
         <AppText variant="strong" style={styles.label}>
           {label}
         </AppText>
-        {answer && item.answer !== 'text' && <ResultBadge pass={answer.pass} />}
+        {answer && (item.answer !== 'text' || answer.isNotApplicable) && (
+          <ResultBadge pass={answer.pass} />
+        )}
       </Row>
-      {item.answer === 'number' && (answer || limits) && (
+      {item.answer === 'number' && (answer?.value || limits) && (
         <Row wraps>
-          {answer && (
+          {answer?.value && (
             <AppText variant="heading" color={!answer.pass && COLORS.danger}>
               {formatReading(answer.value, item.unit)}
             </AppText>
@@ -29,7 +31,7 @@ export default function AnswerDetails({ label, item, answer }) {
           <AppText variant="detail">{limits}</AppText>
         </Row>
       )}
-      {answer && item.answer === 'text' && (
+      {answer?.value && item.answer === 'text' && (
         <AppText selectable>{answer.value}</AppText>
       )}
       {answer?.note && <Note text={answer.note} />}

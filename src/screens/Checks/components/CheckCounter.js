@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import CounterCard from '../../../components/ui/CounterCard.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useMember } from '../../../store/context.js';
-import { useTasksToDo } from '../../../components/records/checks/useTasksToDo.js';
+import {
+  useGroupedTasks,
+  useTasksToDo,
+} from '../../../components/records/checks/useTasksToDo.js';
 
-/** Clerks and guards have this counter only while a check is assigned to them. */
+/** A round counts once. Clerks and guards have this counter only while a check is assigned to them. */
 export default function CheckCounter() {
   const { t } = useTranslation();
   const member = useMember();
-  const taskCount = useTasksToDo().length;
+  const taskCount = useGroupedTasks(useTasksToDo()).length;
   return (
     (taskCount > 0 || hasAnyRole(member, ['repair', 'quality'])) && (
       <CounterCard

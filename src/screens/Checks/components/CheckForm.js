@@ -1,8 +1,4 @@
-import {
-  getAnswerPath,
-  gradeValue,
-} from '@estatecrew/domain/checks/answers.js';
-import { completeCheckTask } from '@estatecrew/domain/checks/completion.js';
+import { gradeValue } from '@estatecrew/domain/checks/answers.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/ui/Card.js';
 import PhotoField from '../../../components/photos/PhotoField.js';
@@ -10,46 +6,33 @@ import ProgressBar from '../../../components/ui/ProgressBar.js';
 import Screen from '../../../components/layout/Screen.js';
 import SubmitButton from '../../../components/forms/SubmitButton.js';
 import TextField from '../../../components/forms/TextField.js';
-import { useForm } from '../../../hooks/forms/useForm.js';
-import { useRecord, useWorkspace } from '../../../store/context.js';
+import { useRecord } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { joinParts } from '../../../utils/text.js';
-import { getDraftKey, listDraftAnswers } from '../utils/answerDraft.js';
+import { useCheckForm } from '../hooks/useCheckForm.js';
 import CheckItemCard from './CheckItemCard.js';
+import DiscardAnswersNote from './DiscardAnswersNote.js';
+import ObstacleButtons from './ObstacleButtons.js';
 import TaskSummary from './TaskSummary.js';
 
-/** The form's error, naming the rejected items, which may be out of view in a long checklist. */
-function summarizeError({ items }, form) {
-  const numbers = items.flatMap(({ id }, index) =>
-    ['value', 'note'].some(field => form.getError(getAnswerPath(id, field)))
-      ? [index + 1]
-      : [],
-  );
-  return numbers.length > 0
-    ? { code: 'items_incomplete', details: { numbers: numbers.join(', ') } }
-    : form.error;
-}
-
-export default function CheckForm({ task }) {
+/** `onDiscard` is given for a draft whose task is no longer the member's to do. */
+export default function CheckForm({ task, onDiscard, onDone }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const device = useRecord('devices', task.deviceId);
   const area = useRecord('areas', task.areaId);
-  const form = useForm({
-    draftKey: getDraftKey(task),
-    initialValues: { answers: {}, note: null, photoKeys: [] },
-    async onSubmit(values) {
-      await workspace.dispatch(completeCheckTask, {
-        recordId: task.id,
-        payload: { ...values, answers: listDraftAnswers(task, values) },
-      });
-      showToast(t('checks.submitted'));
+  const form = useCheckForm(task, {
+    onDone(result) {
+      showToast(
+        result.doneAt ? t('checks.submitted') : t('checks.attemptRecorded'),
+      );
+      onDone(result);
     },
   });
   const itemCount = task.items.length;
-  const answeredCount = task.items.filter(
-    item => !gradeValue(item, form.values.answers[item.id]?.value).errorCode,
-  ).length;
+  const answeredCount = task.items.filter(item => {
+    const { value, isNotApplicable } = form.values.answers[item.id] ?? {};
+    return isNotApplicable || !gradeValue(item, value).errorCode;
+  }).length;
   return (
     <Screen
       title={task.name}
@@ -57,7 +40,7 @@ export default function CheckForm({ task }) {
         device?.code ?? area?.name,
         t('checks.progress', { answeredCount, itemCount }),
       )}
-      form={{ error: summarizeError(task, form) }}
+      form={{ error: form.errorSummary }}
       footer={
         <SubmitButton
           form={form}
@@ -66,6 +49,12 @@ export default function CheckForm({ task }) {
         />
       }
     >
+      {onDiscard && (
+        <DiscardAnswersNote
+          text={t('checks.unsubmitted.canSubmit')}
+          onDiscard={onDiscard}
+        />
+      )}
       <ProgressBar fraction={answeredCount / itemCount} />
       {task.items.map((item, index) => (
         <CheckItemCard
@@ -86,6 +75,7 @@ export default function CheckForm({ task }) {
         />
         <PhotoField form={form} isOptional />
       </Card>
+      {!onDiscard && <ObstacleButtons task={task} />}
       <TaskSummary task={task} />
     </Screen>
   );

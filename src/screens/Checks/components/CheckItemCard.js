@@ -5,7 +5,7 @@ import {
 import { MAX_ANSWER_LENGTH } from '@estatecrew/domain/checks/completion.js';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import IconButton from '../../../components/ui/IconButton.js';
@@ -14,6 +14,7 @@ import Row from '../../../components/layout/Row.js';
 import TextField from '../../../components/forms/TextField.js';
 import { COLORS } from '../../../constants/theme.js';
 import ItemOrder from './ItemOrder.js';
+import ItemToggle from './ItemToggle.js';
 import PassFailField from './PassFailField.js';
 import ReadingField from './ReadingField.js';
 import ResultBadge from './ResultBadge.js';
@@ -30,9 +31,15 @@ function useDebouncedValue(value, delayMs) {
   return debouncedValue;
 }
 
-function CheckItemCard({ form, task, item, number }) {
+/** With `isInRound` it is a row of the device's card, and a pass/fail item has only a Fail toggle. */
+function CheckItemCard({ form, task, item, number, isInRound }) {
   const { t } = useTranslation();
-  const { value, note, photoKeys = [] } = form.values.answers[item.id] ?? {};
+  const {
+    value,
+    note,
+    photoKeys = [],
+    isNotApplicable,
+  } = form.values.answers[item.id] ?? {};
   const [isExpanded, setIsExpanded] = useState(false);
   const grade = gradeValue(item, value);
   const debouncedGrade = gradeValue(
@@ -40,6 +47,7 @@ function CheckItemCard({ form, task, item, number }) {
     useDebouncedValue(value, READING_DEBOUNCE_MS),
   );
   const isFailed =
+    !isNotApplicable &&
     grade.pass === false &&
     (item.answer !== 'number' || debouncedGrade.pass === false);
   const hasEvidenceFields =
@@ -47,9 +55,10 @@ function CheckItemCard({ form, task, item, number }) {
   const label = item.unit ? `${item.label} (${item.unit})` : item.label;
   const itemForm = {
     ...form,
-    // A photo or a passing value also resolves the error that is shown at the note.
+    // One field can resolve another's error, as a photo does that of the note.
     setValue(path, fieldValue) {
       form.clearError(getAnswerPath(item.id, 'note'));
+      form.clearError(getAnswerPath(item.id, 'value'));
       form.setValue(path, fieldValue);
     },
   };
@@ -57,32 +66,49 @@ function CheckItemCard({ form, task, item, number }) {
     form: itemForm,
     name: getAnswerPath(item.id, field),
   });
+  const Container = isInRound ? View : Card;
+  const answerType = !isNotApplicable && item.answer;
 
   return (
-    <Card
+    <Container
       role="group"
       aria-label={`${number}. ${label}`}
-      style={[styles.card, isFailed && styles.failed]}
+      style={isInRound ? styles.row : [styles.card, isFailed && styles.failed]}
     >
-      <Row style={styles.heading}>
+      <Row gap={6}>
         <AppText variant="strong" style={styles.label}>
           {number}. {label}
         </AppText>
-        {isFailed && <ResultBadge pass={false} />}
-        {!hasEvidenceFields && (
+        {isFailed && answerType === 'number' && <ResultBadge pass={false} />}
+        {!hasEvidenceFields && !isInRound && (
           <IconButton
             icon="create-outline"
             label={t('checks.addEvidence')}
             color={COLORS.action}
             onPress={() => setIsExpanded(true)}
-            style={styles.evidenceButton}
+          />
+        )}
+        <ItemToggle
+          {...bindField('isNotApplicable')}
+          value
+          label={t('checks.notApplicableShort')}
+          icon="checkmark"
+          tone="grey"
+        />
+        {isInRound && answerType === 'passfail' && (
+          <ItemToggle
+            {...bindField('value')}
+            value="fail"
+            label={t('checks.answers.fail')}
+            icon="close"
+            tone="red"
           />
         )}
       </Row>
-      {item.answer === 'passfail' && (
+      {!isInRound && answerType === 'passfail' && (
         <PassFailField {...bindField('value')} label={label} />
       )}
-      {item.answer === 'number' && (
+      {answerType === 'number' && (
         <ReadingField
           {...bindField('value')}
           label={label}
@@ -95,7 +121,7 @@ function CheckItemCard({ form, task, item, number }) {
           }
         />
       )}
-      {item.answer === 'text' && (
+      {answerType === 'text' && (
         <TextField
           {...bindField('value')}
           aria-label={label}
@@ -124,7 +150,7 @@ function CheckItemCard({ form, task, item, number }) {
         item={item}
         failedAnswer={isFailed && { value: grade.value, note, photoKeys }}
       />
-    </Card>
+    </Container>
   );
 }
 
@@ -139,7 +165,6 @@ export default memo(CheckItemCard, hasSameContent);
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: COLORS.surface },
   failed: { borderColor: COLORS.danger },
-  heading: { minHeight: 26 },
+  row: { gap: 8 },
   label: { flex: 1, fontWeight: '700' },
-  evidenceButton: { marginVertical: -9, marginRight: -9 },
 });

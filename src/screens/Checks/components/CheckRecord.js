@@ -11,22 +11,26 @@ import ProgressBar from '../../../components/ui/ProgressBar.js';
 import Row from '../../../components/layout/Row.js';
 import Screen from '../../../components/layout/Screen.js';
 import { TONES } from '../../../constants/theme.js';
-import { useMember, useProject } from '../../../store/context.js';
+import { useProject } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
 import AnswerCard from './AnswerCard.js';
 import { formatPassRate } from '../../../components/records/checks/checkText.js';
 import TaskSummary from './TaskSummary.js';
-import UnsubmittedAnswers from './UnsubmittedAnswers.js';
+import TaskRow from '../../../components/records/checks/TaskRow.js';
+import { useRecords } from '../../../hooks/useRecords.js';
 import { usePrintCheckRecord } from '../hooks/usePrintCheckRecord.js';
 
-/** A task that the member only reads: done, withdrawn, or held by someone else. */
+/** A task that the member only reads: done, missed, withdrawn, or held by someone else. */
 export default function CheckRecord({ task }) {
   const { t } = useTranslation();
-  const member = useMember();
   const { timeZone } = useProject();
   const printRecord = usePrintCheckRecord(task);
   const { passCount, failCount, doneAt, receivedAt } = task;
   const passRate = getPassRate(task);
+  const otherChecks = useRecords('checkTasks', {
+    filter: { or: [{ originalTaskId: task.id }, { id: task.originalTaskId }] },
+    sort: ['createdAt', 'id'],
+  });
   return (
     <Screen
       title={task.name}
@@ -39,7 +43,14 @@ export default function CheckRecord({ task }) {
         },
       ]}
     >
-      {task.doneById !== member.id && <UnsubmittedAnswers task={task} />}
+      {otherChecks.length > 0 && (
+        <Card title={t('checks.checkedTwice')} icon="copy">
+          <AppText variant="detail">{t('checks.checkedTwiceHint')}</AppText>
+          {otherChecks.map(check => (
+            <TaskRow key={check.id} task={check} />
+          ))}
+        </Card>
+      )}
       {passRate !== null && (
         <Card>
           <Row isSpread wraps>
@@ -59,6 +70,16 @@ export default function CheckRecord({ task }) {
         </Card>
       )}
       <TaskSummary task={task}>
+        {doneAt && task.deviceId && (
+          <InfoRow
+            icon="qr-code-outline"
+            text={
+              task.isLabelScanned
+                ? t('checks.labelScanned')
+                : t('checks.labelNotScanned')
+            }
+          />
+        )}
         {wasReceivedLate(doneAt, receivedAt) && (
           <InfoRow
             icon="cloud-upload-outline"

@@ -2,6 +2,7 @@ import {
   formatReading,
   getReadingKey,
   keepLatestReadings,
+  listQuantities,
   listReadings,
 } from '@estatecrew/domain/checks/answers.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
@@ -16,7 +17,10 @@ import { describeLimits } from '../../../components/records/checks/checkText.js'
 import DecimalField from './DecimalField.js';
 
 /** A device carries its latest readings, since the task that took one may have left the cache. */
-function usePreviousReading({ deviceId, areaId }, item) {
+function usePreviousReading({ deviceId, areaId, items }, item) {
+  const key = getReadingKey(
+    listQuantities(items).find(({ id }) => id === item.id),
+  );
   const storedReadings = useRecord('devices', deviceId)?.lastReadings;
   const doneTasks = useRecords('checkTasks', {
     filter: { deviceId, areaId: deviceId ? undefined : areaId, status: 'done' },
@@ -26,8 +30,8 @@ function usePreviousReading({ deviceId, areaId }, item) {
       keepLatestReadings([
         ...(storedReadings ?? []),
         ...doneTasks.flatMap(listReadings),
-      ]).find(reading => getReadingKey(reading) === getReadingKey(item)),
-    [storedReadings, doneTasks, item],
+      ]).find(reading => getReadingKey(reading) === key),
+    [storedReadings, doneTasks, key],
   );
 }
 

@@ -40,12 +40,12 @@ function renderItemRow(task, item, number, renderPhotos) {
   const orderNumber = findItemOrder(task, item.id)?.number;
   return [
     `${number}. ${item.label}`,
-    item.answer !== 'passfail' && [
-      formatAnswerValue(item, value),
-      limits && ` (${limits})`,
-    ],
-    item.answer !== 'text' &&
-      html`<span class="${result}">${t(`checks.results.${result}`)}</span>`,
+    item.answer !== 'passfail' &&
+      value && [formatAnswerValue(item, value), limits && ` (${limits})`],
+    pass === null
+      ? t('checks.notApplicable')
+      : item.answer !== 'text' &&
+        html`<span class="${result}">${t(`checks.results.${result}`)}</span>`,
     html`${note}
       <div>
         ${orderNumber && t('checks.orderNumber', { number: orderNumber })}
@@ -71,6 +71,13 @@ export function usePrintCheckRecord(task) {
         [t('checks.fields.dueDate'), formatDate(task.dueDate)],
         [t('checks.fields.doneAt'), text.time],
         [t('checks.fields.doneById'), text.person],
+        [
+          t('checks.label'),
+          task.deviceId &&
+            (task.isLabelScanned
+              ? t('checks.labelScanned')
+              : t('checks.labelNotScanned')),
+        ],
         [t('checks.passRate'), formatPassRate(task)],
         [t('checks.fields.note'), task.note],
       ]),

@@ -1,56 +1,43 @@
-import { includesFolded } from '@estatecrew/domain/core/text.js';
-import { useMemo } from 'react';
+import {
+  TO_DO_PARAMETERS,
+  useGroupedTasks,
+  useListedTasks,
+} from '../../../components/records/checks/useTasksToDo.js';
 import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
-import { useRecords } from '../../../hooks/useRecords.js';
-import { useToday } from '../../../hooks/useToday.js';
-import { useRecordMap } from '../../../store/context.js';
-import { joinParts } from '../../../utils/text.js';
-import { formatSubject } from '../../../components/records/checks/checkText.js';
-import { useTasksToDo } from '../../../components/records/checks/useTasksToDo.js';
 
-export const TASK_TABS = ['todo', 'overdue', 'done', 'all'];
+const TAB_PARAMETERS = {
+  todo: TO_DO_PARAMETERS,
+  overdue: { ...TO_DO_PARAMETERS, status: 'overdue' },
+  done: { status: 'done' },
+  missed: { status: 'missed' },
+  all: {},
+};
 
-/** The tasks of a list's `tab`, the `counts` of its tabs of open tasks, and the `history` of the others. */
-export function useTaskList(tab, filter, search) {
-  const today = useToday();
-  const devices = useRecordMap('devices');
-  const areas = useRecordMap('areas');
-  const todo = useTasksToDo(filter);
-  const overdue = useMemo(
-    () => todo.filter(({ dueDate }) => dueDate < today),
-    [todo, today],
-  );
-  const openTasks = { todo, overdue }[tab];
-  const status = tab === 'done' ? 'done' : undefined;
-  const history = useHistoryPages(
-    'checkTasks',
-    { ...filter, status },
-    !openTasks,
-  );
-  const recentTasks = useRecords('checkTasks', {
-    filter: { ...filter, status: status ?? { ne: 'withdrawn' } },
-    sort: [status ? 'doneAt' : 'dueDate', 'id'],
-    isDescending: true,
+export const TASK_TABS = Object.keys(TAB_PARAMETERS);
+
+/** A search lists the matching devices of a round, not the round. */
+function useOpenEntries(parameters) {
+  const tasks = useListedTasks(parameters);
+  const entries = useGroupedTasks(tasks);
+  return parameters.search ? tasks : entries;
+}
+
+/** The `entries` of a list's `tab`, their `parameters`, the `counts` of the tabs of open tasks, and the `history` of the others. */
+export function useTaskList(tab, listParameters) {
+  const getParameters = name => ({
+    ...listParameters,
+    ...TAB_PARAMETERS[name],
   });
-
-  const tabTasks = openTasks ?? recentTasks;
-  const searchText = search.trim();
-  const tasks = useMemo(() => {
-    const matchesSearch = task =>
-      includesFolded(
-        joinParts(
-          task.name,
-          formatSubject(task, { devices, areas }),
-          devices.get(task.deviceId)?.locationText,
-        ),
-        searchText,
-      );
-    return searchText ? tabTasks.filter(matchesSearch) : tabTasks;
-  }, [tabTasks, searchText, devices, areas]);
-
+  const parameters = getParameters(tab);
+  const todo = useOpenEntries(getParameters('todo'));
+  const overdue = useOpenEntries(getParameters('overdue'));
+  const openEntries = { todo, overdue }[tab];
+  const tasks = useListedTasks(parameters);
+  const history = useHistoryPages('checkTasks', parameters, !openEntries);
   return {
-    tasks,
+    entries: openEntries ?? tasks,
+    parameters,
     counts: { todo: todo.length, overdue: overdue.length },
-    history: openTasks ? undefined : history,
+    history: openEntries ? undefined : history,
   };
 }

@@ -1,3 +1,7 @@
+import {
+  groupByRound,
+  isRound,
+} from '@estatecrew/domain/checks/rounds/progress.js';
 import { isTaskOpen } from '@estatecrew/domain/checks/rules.js';
 import { fromLocalTime } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
@@ -8,8 +12,11 @@ const NOTIFICATION_TIME = '15:00';
 
 /** One notification on the afternoon of each date on which the member has checks due. */
 export function listDeadlines({ records, member, project, now }) {
-  const tasks = [...records.checkTasks.values()].filter(
-    task => task.assigneeId === member.id && isTaskOpen(task),
+  const tasks = groupByRound(
+    [...records.checkTasks.values()].filter(
+      task => task.assigneeId === member.id && isTaskOpen(task),
+    ),
+    records.checkRounds,
   );
   return [...new Set(tasks.map(({ dueDate }) => dueDate))]
     .map(date => {
@@ -20,7 +27,7 @@ export function listDeadlines({ records, member, project, now }) {
         at: fromLocalTime(date, NOTIFICATION_TIME, project.timeZone),
         title: t('checks.dueNotification', { count: dueTasks.length }),
         body: joinParts(task.name, formatSubject(task, records)),
-        entity: 'checkTasks',
+        entity: isRound(task) ? 'checkRounds' : 'checkTasks',
         recordId: task.id,
       };
     })

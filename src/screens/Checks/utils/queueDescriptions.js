@@ -5,6 +5,7 @@ import { joinParts } from '../../../utils/text.js';
 import {
   describeLimits,
   formatRecurrence,
+  formatScope,
   formatSubject,
   listAnswerLines,
 } from '../../../components/records/checks/checkText.js';
@@ -27,12 +28,23 @@ export const QUEUE_DESCRIPTIONS = [
       ),
       lines: payload.answers
         ? [...listAnswerLines(seenRecord.items, payload.answers), payload.note]
-        : [records.members.get(payload.assigneeId)?.name],
+        : [
+            records.members.get(payload.assigneeId)?.name,
+            payload.obstacle && t(`checks.obstacles.${payload.obstacle}`),
+            payload.note,
+          ],
     }),
     describeRecord: (task, { records }) => ({
       [t('checks.fields.status')]: t(`checks.statuses.${task.status}`),
       [t('checks.fields.assigneeId')]: formatMember(records, task.assigneeId),
       [t('checks.fields.doneById')]: formatMember(records, task.doneById),
+    }),
+  },
+  {
+    entity: 'checkRounds',
+    describeItem: ({ payload, seenRecord }, { records }) => ({
+      subtitle: seenRecord.name,
+      lines: [formatMember(records, payload.assigneeId)],
     }),
   },
   {
@@ -67,6 +79,8 @@ export const QUEUE_DESCRIPTIONS = [
         schedule.templateId,
       )?.name,
       [t('schedules.fields.frequency')]: formatRecurrence(schedule),
+      [t('schedules.fields.windowDays')]: String(schedule.windowDays),
+      [t('schedules.fields.scope')]: formatScope(schedule, records),
       [t('checks.fields.assigneeId')]: formatMember(
         records,
         schedule.assigneeId,

@@ -9,7 +9,9 @@ const STATUS_APPEARANCE = {
   retired: { icon: 'archive-outline', tone: 'grey' },
 };
 
-export default function DeviceBadges({ device: { category, status } }) {
+export default function DeviceBadges({
+  device: { category, status, failedMaintTaskId },
+}) {
   const { t } = useTranslation();
   return (
     <Row gap={6} wraps style={styles.badges}>
@@ -21,6 +23,13 @@ export default function DeviceBadges({ device: { category, status } }) {
         label={t(`devices.statuses.${status}`)}
         {...STATUS_APPEARANCE[status]}
       />
+      {failedMaintTaskId && status !== 'retired' && (
+        <Badge
+          label={t('devices.failedMaintenance')}
+          icon="build-outline"
+          tone="red"
+        />
+      )}
     </Row>
   );
 }

@@ -4,7 +4,9 @@ import Card from '../../../components/ui/Card.js';
 import InfoRow from '../../../components/ui/InfoRow.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useProject } from '../../../store/context.js';
+import FactList from '../../../components/lists/FactList.js';
+import { formatPlace } from '../../../components/records/checks/checkText.js';
+import { useProject, useRecord } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 import TaskRow from '../../../components/records/checks/TaskRow.js';
@@ -17,6 +19,7 @@ export default function DeviceSummary({ device }) {
   const { timeZone } = useProject();
   const getMemberName = useMemberName();
   const { maintIntervalDays, maintAssigneeId, lastMaintAt } = device;
+  const areaName = useRecord('areas', device.areaId)?.name;
   const openTasks = useRecords('checkTasks', {
     filter: { deviceId: device.id, closedAt: null },
     sort: ['dueDate', 'id'],
@@ -25,7 +28,10 @@ export default function DeviceSummary({ device }) {
     <>
       <Card>
         <DeviceBadges device={device} />
-        <InfoRow icon="location-outline" text={device.locationText} />
+        <InfoRow
+          icon="location-outline"
+          text={formatPlace({ ...device, areaName })}
+        />
         <InfoRow
           icon="repeat"
           text={
@@ -47,6 +53,18 @@ export default function DeviceSummary({ device }) {
           }
         />
         <NextMaintenance device={device} />
+        <FactList
+          facts={[
+            ...['make', 'model', 'serialNo'].map(name => [
+              t(`devices.fields.${name}`),
+              device[name],
+            ]),
+            [
+              t('devices.fields.warrantyEndsOn'),
+              device.warrantyEndsOn && formatDate(device.warrantyEndsOn),
+            ],
+          ]}
+        />
       </Card>
       {openTasks.length > 0 && (
         <Card title={t('devices.openTasks')} icon="checkbox">

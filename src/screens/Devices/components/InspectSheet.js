@@ -13,8 +13,12 @@ import { formatDevice } from '../../../components/records/checks/checkText.js';
 import TaskRow from '../../../components/records/checks/TaskRow.js';
 
 /** The templates that can start a check of `device`: first those used on it or named for its category. */
-function useDeviceTemplates({ id, categoryKey, hasMaintTask }) {
+function useDeviceTemplates({ id, categoryKey }, today) {
   const tasks = useRecords('checkTasks', { filter: { deviceId: id } });
+  const hasMaintTask = tasks.some(
+    ({ kind, closedAt, dueDate }) =>
+      kind === 'maintenance' && !closedAt && dueDate <= today,
+  );
   const templates = useRecords('templates', {
     filter: {
       archivedAt: null,
@@ -37,7 +41,7 @@ export default function InspectSheet({ device, openTasks, onClose }) {
   const workspace = useWorkspace();
   const member = useMember();
   const dueDate = useToday();
-  const templates = useDeviceTemplates(device);
+  const templates = useDeviceTemplates(device, dueDate);
 
   function openTask({ id }) {
     onClose();

@@ -1,5 +1,6 @@
 import {
   formatReading,
+  getLimitTexts,
   isWithinLimits,
 } from '@estatecrew/domain/checks/answers.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
@@ -24,14 +25,16 @@ export default function ReadingChart({ readings }) {
     reading: formatReading(latest.value, latest.unit),
   });
   const result = isWithinLimits(latest, Number(latest.value)) ? 'pass' : 'fail';
+  const title =
+    latest.ordinal > 1 ? `${latest.label} (${latest.ordinal})` : latest.label;
   return (
     <View>
       <Row isSpread wraps>
-        <AppText variant="strong">{latest.label}</AppText>
+        <AppText variant="strong">{title}</AppText>
         <Badge label={latestText} {...RESULT_APPEARANCE[result]} />
       </Row>
       <TrendChart
-        label={joinParts(latest.label, latestText, describeLimits(latest))}
+        label={joinParts(title, latestText, describeLimits(latest))}
         points={readings.map(({ value, at }) => ({
           value: Number(value),
           label: formatDayAndMonth(toLocalDate(at, timeZone)),
@@ -40,7 +43,7 @@ export default function ReadingChart({ readings }) {
           .filter(bound => latest[bound] !== null)
           .map(bound => ({
             value: latest[bound],
-            label: `${t(`templates.fields.${bound}`)} ${latest[bound]}`,
+            label: `${t(`templates.fields.${bound}`)} ${getLimitTexts(latest)[bound]}`,
           }))}
       />
     </View>

@@ -35,10 +35,12 @@ function useDeviceColumns() {
       createColumn('name', 170, { priority: 3, grow: 4 }),
       createColumn('category', 130),
       createColumn('locationText', 170, { priority: 1, grow: 4 }),
-      createColumn('status', 110, {
+      createColumn('status', 130, {
         priority: 2,
         getSortValue: ({ status }) => DEVICE_STATUSES.indexOf(status),
         render: ({ status }) => <DeviceBadges device={{ status }} />,
+        getHint: device =>
+          device.failedMaintTaskId && t('devices.failedMaintenance'),
       }),
       {
         name: 'nextMaintenance',

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { formatDate } from '../../../utils/dates.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatDevice } from '../../../components/records/checks/checkText.js';
 
@@ -7,6 +8,9 @@ const PLAIN_FIELDS = [
   'name',
   'category',
   'locationText',
+  'make',
+  'model',
+  'serialNo',
   'maintIntervalDays',
 ];
 
@@ -30,6 +34,9 @@ export const QUEUE_DESCRIPTIONS = [
           String(device[field] ?? ''),
         ]),
       ),
+      [t('devices.fields.areaId')]: records.areas.get(device.areaId)?.name,
+      [t('devices.fields.warrantyEndsOn')]:
+        device.warrantyEndsOn && formatDate(device.warrantyEndsOn),
       [t('devices.fields.status')]: t(`devices.statuses.${device.status}`),
       [t('devices.fields.maintTemplateId')]: records.templates.get(
         device.maintTemplateId,

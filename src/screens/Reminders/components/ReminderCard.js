@@ -31,6 +31,8 @@ const KIND_ICONS = {
 const ENTITY_ICONS = {
   orders: { name: 'clipboard', tone: 'blue' },
   checkTasks: { name: 'checkbox', tone: 'amber' },
+  checkRounds: { name: 'checkbox', tone: 'amber' },
+  checkSchedules: { name: 'calendar', tone: 'red' },
   patrolRuns: { name: 'walk', tone: 'violet' },
   units: { name: 'wallet', tone: 'green' },
   paymentExceptions: { name: 'wallet', tone: 'red' },
@@ -45,6 +47,10 @@ export default function ReminderCard({ reminder }) {
   const isUnread = useAppStore(state => selectIsUnread(state, reminder));
   // A schedule's tasks share one name, and differ only in their device or area.
   const subject = useAppStore(({ records }) => {
+    const round = records.checkRounds.get(reminder.recordId);
+    if (round) {
+      return t('rounds.progress', { replace: round });
+    }
     const task =
       !details.taskCount && records.checkTasks.get(reminder.recordId);
     return task ? formatSubject(task, records) : details.title;

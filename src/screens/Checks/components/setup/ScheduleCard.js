@@ -1,32 +1,39 @@
 import { editCheckSchedule } from '@estatecrew/domain/checks/schedules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/ui/AppText.js';
-import Badge from '../../../components/ui/Badge.js';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import InfoRow from '../../../components/ui/InfoRow.js';
-import Row from '../../../components/layout/Row.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
-import { useMemberName } from '../../../hooks/useMemberName.js';
-import { openScreen } from '../../../utils/navigate.js';
+import AppText from '../../../../components/ui/AppText.js';
+import Badge from '../../../../components/ui/Badge.js';
+import Button from '../../../../components/ui/Button.js';
+import Card from '../../../../components/ui/Card.js';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet.js';
+import InfoRow from '../../../../components/ui/InfoRow.js';
+import Row from '../../../../components/layout/Row.js';
+import { useAction } from '../../../../hooks/forms/useAction.js';
+import { useMemberName } from '../../../../hooks/useMemberName.js';
+import { openScreen } from '../../../../utils/navigate.js';
 import {
   useRecord,
   useRecordMap,
   useWorkspace,
-} from '../../../store/context.js';
-import { formatDate } from '../../../utils/dates.js';
-import { formatRecurrence } from '../../../components/records/checks/checkText.js';
-import KindBadge from '../../../components/records/checks/KindBadge.js';
+} from '../../../../store/context.js';
+import { formatDate } from '../../../../utils/dates.js';
+import { useEmptySchedules } from '../../hooks/useEmptySchedules.js';
+import Note from '../../../../components/ui/Note.js';
+import { joinParts } from '../../../../utils/text.js';
+import {
+  formatRecurrence,
+  formatScope,
+} from '../../../../components/records/checks/checkText.js';
+import KindBadge from '../../../../components/records/checks/KindBadge.js';
 
-export default function ScheduleCard({ schedule }) {
+export default function ScheduleCard({ item: schedule }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const getMemberName = useMemberName();
-  const { id, scope, category, deviceIds, assigneeId, nextRunDate } = schedule;
+  const { id, scope, assigneeId, windowDays, nextRunDate } = schedule;
   const template = useRecord('templates', schedule.templateId);
-  const area = useRecord('areas', schedule.areaId);
+  const isEmpty = useEmptySchedules({ id }).length > 0;
+  const areas = useRecordMap('areas');
   const devices = useRecordMap('devices');
   const [idToDelete, setIdToDelete] = useState(null);
   const isActive = schedule.status === 'active';
@@ -35,13 +42,6 @@ export default function ScheduleCard({ schedule }) {
   const togglePaused = useAction(() =>
     setStatus(id, isActive ? 'paused' : 'active'),
   );
-  const scopeTexts = {
-    devices: deviceIds
-      .map(deviceId => devices.get(deviceId)?.code)
-      .join(t('common.listSeparator')),
-    category: t('schedules.wholeCategory', { category }),
-    area: area?.name,
-  };
   return (
     <Card
       role="group"
@@ -80,11 +80,20 @@ export default function ScheduleCard({ schedule }) {
     >
       <Row isSpread wraps>
         {template && <KindBadge kind={template.kind} />}
-        {isActive ? (
+        {isEmpty && (
+          <Badge
+            isUpperCase
+            tone="red"
+            icon="warning-outline"
+            label={t('schedules.nothingToCheck')}
+          />
+        )}
+        {isActive && !isEmpty && (
           <AppText variant="caption">
             {t('schedules.nextRun', { date: formatDate(nextRunDate) })}
           </AppText>
-        ) : (
+        )}
+        {!isActive && (
           <Badge
             isUpperCase
             icon="pause"
@@ -93,16 +102,25 @@ export default function ScheduleCard({ schedule }) {
         )}
       </Row>
       <AppText variant="title">{template?.name}</AppText>
-      <InfoRow icon="repeat" text={formatRecurrence(schedule)} />
+      <InfoRow
+        icon="repeat"
+        text={joinParts(
+          formatRecurrence(schedule),
+          windowDays > 1 && t('schedules.window', { count: windowDays }),
+        )}
+      />
       <InfoRow
         icon={scope === 'area' ? 'location-outline' : 'hardware-chip-outline'}
-        text={scopeTexts[scope]}
+        text={formatScope(schedule, { devices, areas })}
         numberOfLines={2}
       />
       <InfoRow
         icon="person-outline"
         text={assigneeId ? getMemberName(assigneeId) : t('checks.unassigned')}
       />
+      {isEmpty && (
+        <Note tone="red" text={t(`schedules.emptyScopes.${scope}`)} />
+      )}
     </Card>
   );
 }

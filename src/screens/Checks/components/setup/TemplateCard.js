@@ -1,15 +1,15 @@
 import { editTemplate } from '@estatecrew/domain/checks/templates.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/ui/AppText.js';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import Row from '../../../components/layout/Row.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
-import { openScreen } from '../../../utils/navigate.js';
-import { useWorkspace } from '../../../store/context.js';
-import { showToast } from '../../../store/toasts.js';
-import { joinParts } from '../../../utils/text.js';
-import KindBadge from '../../../components/records/checks/KindBadge.js';
+import AppText from '../../../../components/ui/AppText.js';
+import Button from '../../../../components/ui/Button.js';
+import Card from '../../../../components/ui/Card.js';
+import Row from '../../../../components/layout/Row.js';
+import { useAction } from '../../../../hooks/forms/useAction.js';
+import { openScreen } from '../../../../utils/navigate.js';
+import { useWorkspace } from '../../../../store/context.js';
+import { showToast } from '../../../../store/toasts.js';
+import { joinParts } from '../../../../utils/text.js';
+import KindBadge from '../../../../components/records/checks/KindBadge.js';
 
 export default function TemplateCard({
   template: { id, kind, name, items, archivedAt },

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import EmptyState from '../../../components/lists/EmptyState.js';
-import Icon from '../../../components/ui/Icon.js';
+import Button from '../../ui/Button.js';
+import Card from '../../ui/Card.js';
+import EmptyState from '../../lists/EmptyState.js';
+import Icon from '../../ui/Icon.js';
 import { isPermissionUsable } from '../../../constants/permissions.js';
 import { COLORS, RADII } from '../../../constants/theme.js';
 import { useAction } from '../../../hooks/forms/useAction.js';

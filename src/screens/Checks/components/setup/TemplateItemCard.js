@@ -1,15 +1,15 @@
 import { ANSWER_TYPES } from '@estatecrew/domain/checks/rules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Card from '../../../components/ui/Card.js';
-import ChipField from '../../../components/forms/ChipField.js';
-import FieldRow from '../../../components/forms/FieldRow.js';
-import IconButton from '../../../components/ui/IconButton.js';
-import Row from '../../../components/layout/Row.js';
-import TextField from '../../../components/forms/TextField.js';
-import { COLORS } from '../../../constants/theme.js';
-import { moveItem } from '../../../utils/lists.js';
-import DecimalField from './DecimalField.js';
+import Card from '../../../../components/ui/Card.js';
+import ChipField from '../../../../components/forms/ChipField.js';
+import FieldRow from '../../../../components/forms/FieldRow.js';
+import IconButton from '../../../../components/ui/IconButton.js';
+import Row from '../../../../components/layout/Row.js';
+import TextField from '../../../../components/forms/TextField.js';
+import { COLORS } from '../../../../constants/theme.js';
+import { moveItem } from '../../../../utils/lists.js';
+import DecimalField from '../DecimalField.js';
 
 export default function TemplateItemCard({ form, index }) {
   const { t } = useTranslation();

@@ -1,0 +1,8 @@
+import { isRound } from '@estatecrew/domain/checks/rounds/progress.js';
+import RoundCard from './RoundCard.js';
+import TaskCard from './TaskCard.js';
+
+/** The card of an entry of `groupByRound`. */
+export default function CheckCard({ item }) {
+  return isRound(item) ? <RoundCard item={item} /> : <TaskCard item={item} />;
+}
