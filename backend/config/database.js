@@ -1,9 +1,13 @@
+import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
 import pg from 'pg';
 import { SettingError } from './settings.js';
 
 const { builtins } = pg.types;
+const MIGRATION_DIRECTORY = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 
@@ -67,6 +71,19 @@ export async function queryPool(pool, statement) {
   }
 }
 
+async function assertKnownMigrations(knex) {
+  const [unknownName] = (await knex.schema.hasTable('knex_migrations'))
+    ? await knex('knex_migrations')
+        .whereNotIn('name', await readdir(MIGRATION_DIRECTORY))
+        .pluck('name')
+    : [];
+  if (unknownName) {
+    throw new SettingError(
+      `DATABASE_URL names a database that a newer version of EstateCrew has migrated (${unknownName}): run that version, or restore a backup from before the upgrade`,
+    );
+  }
+}
+
 /** Applies pending migrations. The advisory lock serializes concurrent starts. */
 export async function migrateDatabase(databaseUrl) {
   const lockClient = new pg.Client({
@@ -83,9 +100,8 @@ export async function migrateDatabase(databaseUrl) {
     await lockClient.query(
       "SELECT pg_advisory_lock(hashtextextended('migrations', 0))",
     );
-    await knex.migrate.latest({
-      directory: fileURLToPath(new URL('../migrations', import.meta.url)),
-    });
+    await assertKnownMigrations(knex);
+    await knex.migrate.latest({ directory: MIGRATION_DIRECTORY });
   } finally {
     await Promise.all([knex.destroy(), lockClient.end()]);
   }

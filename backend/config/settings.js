@@ -3,6 +3,7 @@ import { createSecureContext } from 'node:tls';
 import express from 'express';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const LOOPBACK_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const LOG_LEVELS = ['info', 'warn', 'error'];
 const PROXY_COUNTS_BY_WORD = { false: 0, true: 1 };
 
@@ -27,7 +28,22 @@ function parseOrigin(text) {
     : undefined;
 }
 
+const isLoopbackUrl = url => LOOPBACK_PATTERN.test(new URL(url).hostname);
+
+/** A password must not cross a network in clear text, so the result requires STARTTLS for one. */
+function parseSmtpUrl(text) {
+  const url = new URL(text);
+  if (url.password && !isLoopbackUrl(url)) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return /^smtps?:$/.test(url.protocol) && url.hostname ? url.href : undefined;
+}
+
+/** Returns null for `*`, which allows anyone. */
 function parseEmailList(text) {
+  if (text === '*') {
+    return null;
+  }
   const emails = text.toLowerCase().match(/[^\s,;]+/g);
   return emails.every(email => /^[^@<>]+@[^@<>]+$/.test(email))
     ? emails
@@ -98,7 +114,16 @@ export function readSettings(environment) {
       `HOST ${host} needs TLS_CERT_FILE with TLS_KEY_FILE, or TRUST_PROXY`,
     );
   }
+  const publicUrl = readSetting(
+    'PUBLIC_URL',
+    'the http:// or https:// address that staff use, without a path',
+    parseOrigin,
+    tls || trustProxy ? undefined : null,
+  );
+  const isExposed =
+    tls || trustProxy || (publicUrl && !isLoopbackUrl(publicUrl));
   return {
+    publicUrl,
     host,
     tls,
     trustProxy,
@@ -117,7 +142,7 @@ export function readSettings(environment) {
     smtpUrl: readSetting(
       'SMTP_URL',
       'an smtp:// or smtps:// address',
-      acceptIf(text => /^smtps?:\/\//.test(text) && new URL(text).hostname),
+      parseSmtpUrl,
     ),
     mailFrom: readSetting(
       'MAIL_FROM',
@@ -129,17 +154,11 @@ export function readSettings(environment) {
       'a writable directory',
       prepareDirectory,
     ),
-    publicUrl: readSetting(
-      'PUBLIC_URL',
-      'the http:// or https:// address that staff use, without a path',
-      parseOrigin,
-      tls || trustProxy ? undefined : null,
-    ),
     projectCreatorEmails: readSetting(
       'PROJECT_CREATOR_EMAILS',
-      'comma-separated e-mail addresses',
+      'the comma-separated e-mail addresses that may create projects, or * for anyone',
       parseEmailList,
-      null,
+      isExposed ? undefined : null,
     ),
     dailyUploadQuota: readSetting(
       'DAILY_UPLOAD_QUOTA',

@@ -52,10 +52,11 @@ function parseContact(schema, body) {
   return input;
 }
 
-export async function sendPasscode({ services, body }, response) {
-  const delivery = await services.passcodes.sendPasscode(
-    parseContact(sendSchema, body),
-  );
+export async function sendPasscode({ services, body, ip }, response) {
+  const delivery = await services.passcodes.sendPasscode({
+    ...parseContact(sendSchema, body),
+    ip,
+  });
   response.json({ data: { delivery } });
 }
 

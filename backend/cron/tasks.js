@@ -25,6 +25,7 @@ export const deleteExpiredData = ({ models, media, clock }, signal) =>
     const now = clock.getNow();
     await models.delete('passcodes', { expiresAt: { lt: now } });
     await models.delete('attemptCounts', { expiresAt: { lt: now } });
+    await models.delete('rateLimits', { expire: { lt: Date.now() } });
     await models.delete('tokens', {
       lastUsedAt: { lt: addMilliseconds(now, -TOKEN_IDLE_TIMEOUT_MS) },
     });

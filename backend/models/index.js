@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncLock from 'async-lock';
 import pLimit from 'p-limit';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { queryClient, queryPool } from '../config/database.js';
 import { createAccessReader } from './access.js';
 import { compileCommit } from './commit.js';
@@ -118,6 +119,17 @@ export async function createModels(pool) {
     dataVersion: await readDataVersion(pool),
     schema,
     withProjectLock,
+    createRateLimiter: options =>
+      new RateLimiterPostgres({
+        ...options,
+        storeClient: {
+          query: statement => queryPool(pool, statement).catch(throwTranslated),
+        },
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+      }),
     /**
      * A transaction that excludes others with the same `key`, across server processes.
      * Callers wait in this process first, so that one key holds one connection of the pool.

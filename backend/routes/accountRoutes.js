@@ -2,6 +2,7 @@ import {
   addManagedMember,
   editManagedMember,
 } from '@estatecrew/domain/accounts/managedMembers.js';
+import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { updateProject } from '@estatecrew/domain/projects/settings.js';
 import { Router } from 'express';
 import {
@@ -21,16 +22,24 @@ import {
 } from '../controllers/projectController.js';
 import { runCommand } from '../controllers/recordController.js';
 import { authenticateRequest, requireMember } from '../middlewares/access.js';
+import { limitAddress } from '../middlewares/rateLimit.js';
 import { rotateInviteCode } from '../services/projects/invites.js';
 
-const limitAddress = name => (request, response, next) =>
-  request.services.addressLimits[name](request, response, next);
+// Ten requests for each of 100 staff behind one office router.
+export const MAX_REQUESTS_PER_ADDRESS = 1000;
+
+const limitRequests = action =>
+  limitAddress({
+    subject: `${action} requests from this address`,
+    maxCount: MAX_REQUESTS_PER_ADDRESS,
+    windowMs: 10 * MINUTE_MS,
+  });
 
 const requireManager = requireMember(['manager']);
 
 const router = Router()
-  .post('/auth/code', limitAddress('sendPasscode'), sendPasscode)
-  .post('/auth/verify', limitAddress('verifyPasscode'), verifyPasscode)
+  .post('/auth/code', limitRequests('sendPasscode'), sendPasscode)
+  .post('/auth/verify', limitRequests('verifyPasscode'), verifyPasscode)
   .get('/auth/device-key', authenticateRequest, listDeviceKeys)
   .post('/auth/sign-out', authenticateRequest, signOut)
   .get('/me', authenticateRequest, showProfile)
@@ -40,7 +49,7 @@ const router = Router()
   .post('/projects', authenticateRequest, createProject)
   .post(
     '/projects/join',
-    limitAddress('joinProject'),
+    limitRequests('joinProject'),
     authenticateRequest,
     joinProject,
   )

@@ -1,11 +1,11 @@
 import { EventEmitter } from 'node:events';
-import { createAddressLimits } from './auth/addressLimits.js';
 import { createCommandService } from './commands/commands.js';
 import { createInviteService } from './projects/invites.js';
 import { createJobService } from './commands/jobs.js';
 import { createMediaService } from './media/media.js';
 import { createPasscodeService } from './auth/passcodes.js';
 import { createProjectService } from './projects/projects.js';
+import { createRateLimitService } from './auth/rateLimits.js';
 import { createRecentChanges } from './sync/recentChanges.js';
 import { createSignInService } from './auth/signIn.js';
 import { createTokenService } from './auth/tokens.js';
@@ -20,12 +20,12 @@ export function createServices(dependencies) {
   services.commands = createCommandService(services);
   services.jobs = createJobService(services);
   services.media = createMediaService(services);
+  services.rateLimits = createRateLimitService(services);
   services.tokens = createTokenService(services);
   services.passcodes = createPasscodeService(services);
   services.signIn = createSignInService(services);
   services.projects = createProjectService(services);
   services.invites = createInviteService(services);
   services.users = createUserService(services);
-  services.addressLimits = createAddressLimits();
   return services;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import AsyncLock from 'async-lock';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 const copyRow = row => JSON.parse(JSON.stringify(row));
 const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
@@ -142,6 +143,8 @@ export function createMemoryModels() {
         ),
       });
     },
+
+    createRateLimiter: options => new RateLimiterMemory(options),
 
     withLock: (key, work) => lock.acquire(key, () => work(models)),
     withProjectLock: (projectId, work) => models.withLock(projectId, work),

@@ -1,7 +1,7 @@
 import { before, describe, it } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { expect } from 'expect';
-import { MAX_REQUESTS_PER_ADDRESS } from '../../../backend/services/auth/addressLimits.js';
+import { MAX_REQUESTS_PER_ADDRESS } from '../../../backend/routes/accountRoutes.js';
 import { MAX_UNUSED_PASSCODE_COUNT } from '../../../backend/services/auth/passcodes.js';
 import {
   createEmail,

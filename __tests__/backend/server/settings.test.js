@@ -6,7 +6,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
 import { expect } from 'expect';
+import { createMailer } from '../../../backend/config/mailer.js';
 import { readSettings } from '../../../backend/config/settings.js';
+import { startMailbox } from '../../support/mailbox.js';
 import { startProductionServer } from '../../support/productionServer.js';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'estatecrew-settings-'));
@@ -18,6 +20,7 @@ const REQUIRED_SETTINGS = {
   MEDIA_DIRECTORY: path.join(directory, 'media'),
 };
 const PUBLIC_URL = 'https://crew.example.com';
+const LOCAL_URL = 'http://localhost:3000';
 
 const readWith = overrides =>
   readSettings({ ...REQUIRED_SETTINGS, ...overrides });
@@ -45,6 +48,45 @@ describe('settings', () => {
       trustProxy: false,
       projectCreatorEmails: null,
     });
+  });
+
+  it('lets anyone create a project with a loopback PUBLIC_URL, or with *', () => {
+    for (const settings of [
+      { PUBLIC_URL: LOCAL_URL },
+      { PUBLIC_URL, PROJECT_CREATOR_EMAILS: ' * ' },
+    ]) {
+      expect(readWith(settings).projectCreatorEmails).toBeNull();
+    }
+  });
+
+  it('requires TLS for an SMTP password unless the host is loopback', () => {
+    for (const [SMTP_URL, expectedQuery] of [
+      ['smtp://ana:p%40ss@mail.example.com:587', '?requireTLS=true'],
+      [
+        'smtp://ana:p%40ss@mail.example.com?requireTLS=false',
+        '?requireTLS=true',
+      ],
+      ['smtp://ana:p%40ss@127.0.0.1.example.com', '?requireTLS=true'],
+      ['smtp://ana:p%40ss@127.0.0.1:25', ''],
+      ['smtp://ana:p%40ss@[::1]:25', ''],
+      ['smtp://mail.example.com:25', ''],
+    ]) {
+      expect(readWith({ SMTP_URL }).smtpUrl).toBe(
+        SMTP_URL.split('?')[0] + expectedQuery,
+      );
+    }
+  });
+
+  it('sends no mail with requireTLS to a server without STARTTLS', async t => {
+    const mailbox = await startMailbox();
+    t.after(mailbox.close);
+    const mailer = createMailer(
+      readWith({ SMTP_URL: `${mailbox.url}?requireTLS=true` }),
+    );
+    await expect(
+      mailer.sendMail({ to: 'ana@example.com', text: 'Hello' }),
+    ).rejects.toThrow('ETLS');
+    expect(mailbox.messages).toEqual([]);
   });
 
   it('normalizes values as operators type them', () => {
@@ -82,6 +124,8 @@ describe('settings', () => {
     ['HOST', '::', { TRUST_PROXY: 'false' }],
     ['TRUST_PROXY', 'nginx'],
     ['TLS_CERT_FILE', '/dev/null/crew.crt'],
+    ['PROJECT_CREATOR_EMAILS', undefined, { PUBLIC_URL }],
+    ['PROJECT_CREATOR_EMAILS', '', { TRUST_PROXY: '1', PUBLIC_URL: LOCAL_URL }],
     ['PROJECT_CREATOR_EMAILS', 'ana'],
     ['PROJECT_CREATOR_EMAILS', ','],
     ['DAILY_UPLOAD_QUOTA', '0'],
@@ -95,9 +139,13 @@ describe('settings', () => {
     });
   }
 
-  it('serves TLS, and exits with one line for a bad key, database or port', async t => {
+  it('serves TLS, and exits with one line for a bad setting or a newer database', async t => {
     const certificate = createCertificate('first');
-    const server = await startProductionServer({ ...certificate, PUBLIC_URL });
+    const server = await startProductionServer({
+      ...certificate,
+      PUBLIC_URL: LOCAL_URL,
+      PROJECT_CREATOR_EMAILS: '*',
+    });
     t.after(server.close);
     const [response] = await once(
       https.get(`${server.url}/health`, {
@@ -112,10 +160,18 @@ describe('settings', () => {
       TLS_KEY_FILE: createCertificate('second').TLS_KEY_FILE,
       DATABASE_URL: server.databaseUrl.replace('_test_', '_absent_'),
       PORT: new URL(server.url).port,
+      PROJECT_CREATOR_EMAILS: '',
     })) {
       await expect(server.addProcess({ [name]: value })).rejects.toThrow(
         new RegExp(`^server exited with code 1: .*${name} .*\n$`),
       );
     }
+
+    await server.services.models.execute({
+      text: "INSERT INTO knex_migrations (name) VALUES ('999_future.js')",
+    });
+    await expect(server.addProcess()).rejects.toThrow(
+      /^server exited with code 1: .* newer version .*999_future.*\n$/,
+    );
   });
 });

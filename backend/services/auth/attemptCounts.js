@@ -46,6 +46,14 @@ export async function readAttemptCount(models, key, now) {
         : models.insert('attemptCounts', { key, ...fields }));
       return lockMs;
     },
+
+    /** Takes back an attempt, and the lock that it may have started. */
+    removeAttempt: () =>
+      models.update(
+        'attemptCounts',
+        { key, count: { gt: 0 } },
+        { count: (row?.count ?? 1) - 1, lockedUntil: null },
+      ),
   };
 }
 
