@@ -3,6 +3,7 @@ import checks from './checks/index.js';
 import { defineAuditEntries } from './core/audit.js';
 import { counters } from './core/sequences.js';
 import { media } from './core/media.js';
+import ledger from './ledger/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
 import payments from './payments/index.js';
@@ -34,6 +35,7 @@ const modules = [
   units,
   billing,
   payments,
+  ledger,
   { auditActions: { files: ['recordsImported', 'recordsExported'] } },
 ];
 

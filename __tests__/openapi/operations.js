@@ -4,6 +4,7 @@ import {
   editManagedMember,
 } from '@estatecrew/domain/accounts/managedMembers.js';
 import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
+import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import {
   defineEnumField,
   defineIdField,
@@ -12,6 +13,8 @@ import {
   defineObjectField,
   defineStringField,
 } from '@estatecrew/domain/core/fields.js';
+import { ENTRY_KINDS } from '@estatecrew/domain/ledger/entries.js';
+import { statementSchema } from '@estatecrew/domain/ledger/statement.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import {
   inviteSchema,
@@ -313,16 +316,36 @@ const PROJECT_OPERATIONS = [
     fileTypes: ['image/jpeg'],
   },
   {
+    route: 'GET /residents/:id/statement',
+    name: 'getStatement',
+    roles: FEE_ROLES,
+    query: statementSchema,
+    response: describeData(
+      describeObject({
+        openingCents: INTEGER,
+        lines: describeArray(
+          describeObject({
+            date: STRING,
+            kind: { enum: ENTRY_KINDS },
+            amountCents: INTEGER,
+            balanceCents: INTEGER,
+          }),
+        ),
+        closingCents: INTEGER,
+      }),
+    ),
+  },
+  {
     route: 'GET /reports/:report',
     name: 'getReport',
-    roles: MANAGER,
+    roles: FINANCE_ROLES,
     query: periodSchema,
     response: describeData(OBJECT),
   },
   {
     route: 'GET /reports/:report/records',
     name: 'listReportRecords',
-    roles: MANAGER,
+    roles: FINANCE_ROLES,
     query: periodSchema.concat(selectionSchema).concat(pageSchema),
     response: describePage(OBJECT),
   },

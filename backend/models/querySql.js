@@ -18,7 +18,13 @@ const OPERATORS = {
     term.toLowerCase() === term.toUpperCase()
       ? `strpos(${column}, ${operand}) > 0`
       : `strpos(lower(${column}), lower(${operand})) > 0`,
+  // Doubled spaces give each word its own on both sides.
+  hasWords: (column, operand) =>
+    `replace(${column}, ' ', '  ') LIKE ${operand}`,
 };
+
+const toWordPattern = words =>
+  `% ${words.map(word => word.replace(/[\\%_]/g, '\\$&')).join(' % ')}%`;
 
 const RANGE_OPERATORS = ['lt', 'lte', 'gt', 'gte'];
 
@@ -46,7 +52,8 @@ export function compileFilter(table, filter, bind) {
     if (operand === null) {
       return `${column} IS ${operator === 'ne' ? 'NOT ' : ''}NULL`;
     }
-    return OPERATORS[operator](column, bind(operand), operand);
+    const value = operator === 'hasWords' ? toWordPattern(operand) : operand;
+    return OPERATORS[operator](column, bind(value), operand);
   });
   return `(${clauses.join(' AND ') || true})`;
 }

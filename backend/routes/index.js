@@ -4,11 +4,13 @@ import mediaRoutes from './mediaRoutes.js';
 import recordRoutes from './recordRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
+import statementRoutes from './statementRoutes.js';
 
 export const routers = [
   recordRoutes,
   mediaRoutes,
   reportRoutes,
+  statementRoutes,
   accountRoutes,
   spreadsheetRoutes,
   healthRoutes,

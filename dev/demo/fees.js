@@ -8,9 +8,14 @@ import {
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
-import { planPayments } from '@estatecrew/domain/payments/recordPayment.js';
-import { getBalanceCents } from '@estatecrew/domain/billing/rules.js';
+import { formatTemporaryNumber } from '@estatecrew/domain/payments/queuedMoney.js';
+import { planReceipt } from '@estatecrew/domain/payments/recordReceipt.js';
+import {
+  formatUnitLabel,
+  getBalanceCents,
+} from '@estatecrew/domain/billing/rules.js';
 import { commands } from '@estatecrew/domain/registry.js';
+import { seedResidents } from './unitResidents.js';
 
 const COLLECTORS = {
   'Tower 1': 'secondClerk',
@@ -38,7 +43,7 @@ function getPeriod(date, monthOffset) {
   return month.toISOString().slice(0, 7);
 }
 
-async function createUnits({ runCommand, users }, at) {
+async function createUnits({ runCommand, users, areaIds }, at) {
   const units = [];
   for (const [building, staffKey] of Object.entries(COLLECTORS)) {
     for (const room of ROOMS) {
@@ -49,6 +54,8 @@ async function createUnits({ runCommand, users }, at) {
           room,
           ownerName: `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${FAMILY_NAMES[index % FAMILY_NAMES.length]}`,
           ownerPhone: `(202) 555-0${120 + index}`,
+          ownerEmail: index % 4 === 3 ? null : `owner${index + 1}@example.com`,
+          areaId: areaIds[building],
           floorAreaM2: FLOOR_AREAS_M2[index % FLOOR_AREAS_M2.length],
         }),
       );
@@ -71,36 +78,28 @@ export async function seedFees(demo) {
       fromLocalTime(addDays(`${period}-01`, day - 1), time, project.timeZone),
       getPastInstant(6),
     );
-  const findOpenBills = unit =>
-    listRecords('bills', {
-      filter: { unitId: unit.id, closedAt: null },
-      sort: ['period', 'item'],
+  /** Takes what the owner of `unit`, or `residentId`, owes. `fields` override the receipt's. */
+  async function collectBalance(unit, at, fields, residentId = unit.ownerId) {
+    const [resident] = await listRecords('residents', {
+      filter: { id: residentId },
     });
-
-  async function collectBalance(unit, at, fields) {
-    const bills = await findOpenBills(unit);
-    const payment = {
-      amountCents: sumCents(bills, getBalanceCents),
-      method: 'cash',
-      ...fields,
-    };
-    const results = [];
-    for (const { recordId, payload } of planPayments(
-      bills,
+    const bills = await listRecords('bills', {
+      filter: { residentId, closedAt: null },
+    });
+    const { recordId, payload } = planReceipt(
       randomUUID(),
-      payment,
-    )) {
-      results.push(
-        await runCommand(
-          COLLECTORS[unit.building],
-          at,
-          commands.recordPayment,
-          payload,
-          { id: recordId },
-        ),
-      );
-    }
-    return results;
+      { unitLabel: formatUnitLabel(unit), resident, bills },
+      {
+        amountCents:
+          sumCents(bills, getBalanceCents) + (fields?.advanceCents ?? 0),
+        method: 'cash',
+        ...fields,
+      },
+    );
+    return runCommand(COLLECTORS[unit.building], at, commands.recordReceipt, {
+      id: recordId,
+      ...payload,
+    });
   }
 
   const units = await createUnits(
@@ -130,7 +129,7 @@ export async function seedFees(demo) {
         method: 'bank-transfer',
         reference: `TRF${48210 + age * 977 + index}`,
       };
-      payments.push(...(await collectBalance(unit, at, transfer)));
+      payments.push(await collectBalance(unit, at, transfer));
     }
     for (const staffKey of ['clerk', 'secondClerk']) {
       const collectorId = users[staffKey].id;
@@ -179,24 +178,29 @@ export async function seedFees(demo) {
     'secondClerk',
     getPastInstant(3.5),
     commands.recordPayment,
-    planPayments([parkingBill], randomUUID(), {
+    {
       amountCents: 12000,
       method: 'cash',
-    })[0].payload,
+      temporaryReceiptNo: formatTemporaryNumber(randomUUID()),
+    },
     parkingBill,
   );
   await collectBalance(units[35], getPastInstant(3), { amountCents: 70000 });
-  const [reversedPayment] = await collectBalance(
-    units[14],
-    getPastInstant(2.5),
-  );
+  const reversedReceipt = await collectBalance(units[14], getPastInstant(2.5));
   await runCommand(
     'manager',
     getPastInstant(2),
-    commands.reversePayment,
+    commands.reverseReceipt,
     { reason: 'Recorded on the wrong unit.' },
-    reversedPayment,
+    reversedReceipt,
   );
+
+  await collectBalance(units[4], getPastInstant(2), {
+    advanceCents: 6 * 16440,
+    method: 'bank-transfer',
+    reference: 'TRF52007',
+  });
+  await seedResidents(demo, units, getPastInstant(1.5));
 
   for (const [unit, visit] of [
     [
@@ -208,6 +212,7 @@ export async function seedFees(demo) {
       },
     ],
     [units[21], { outcome: 'not-home' }],
+    [units[28], { outcome: 'promised', promisedOn: today }],
     [
       units[10],
       { outcome: 'disputed', note: 'Wants the balcony leak repaired first.' },

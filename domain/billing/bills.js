@@ -1,15 +1,18 @@
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
-import { createFieldError, DomainError } from '../core/errors.js';
+import { DomainError } from '../core/errors.js';
 import {
+  defineDateField,
   defineEnumField,
   defineIdField,
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
+import { getCompanionId } from '../core/ids.js';
 import { foldText } from '../core/text.js';
 import { getLatest } from '../core/time.js';
+import { getEntryDate, getToday, postBillEntry } from '../ledger/entries.js';
 import { assertCollector } from './collectors.js';
 import { defineAmountField, formatNeutralMoney } from '../money/money.js';
 import {
@@ -17,10 +20,12 @@ import {
   FEE_ROLES,
   FINANCE_ROLES,
   formatUnitLabel,
+  getPeriodEnd,
   isBillOpen,
   definePeriodField,
 } from './rules.js';
 import { assertUnitIsActive } from '../units/archiving.js';
+import { getFirstOwnerId, getUnitResident } from '../units/residents.js';
 import { buildLabelFilter } from '../units/unitSearch.js';
 
 export const billSchema = defineObjectField({
@@ -29,12 +34,34 @@ export const billSchema = defineObjectField({
   item: defineTextField(100).required(),
   amountCents: defineAmountField().required(),
   collectorId: defineIdField(),
+  residentId: defineIdField(),
+  dueDate: defineDateField(),
 });
 
 export const reasonSchema = defineObjectField({
   reason: defineTextField(500).required(),
 });
 
+const BILL_DEFAULTS = {
+  // The part of `paidCents` that came from credit.
+  creditCents: 0,
+  adjustments: [],
+  // The seller's partly paid bill whose balance this one took over.
+  sourceBillId: null,
+  // The reversed receipt whose refunded or transferred money this one recovers.
+  sourceReceiptId: null,
+};
+
+const getFormat1Defaults = ({ unitId, period, createdAt }) => ({
+  ...BILL_DEFAULTS,
+  residentId: getFirstOwnerId(unitId),
+  debtorName: null,
+  dueDate: getPeriodEnd(period),
+  issuedOn: createdAt.slice(0, 10),
+  postedOn: createdAt.slice(0, 10),
+});
+
+/** A debt on the account `residentId`. `postedOn` is the date of its latest entry. */
 export const bills = defineEntity({
   name: 'bills',
   path: '/bills',
@@ -45,9 +72,12 @@ export const bills = defineEntity({
     isBillOpen(bill)
       ? null
       : getLatest(bill.updatedAt, `${bill.period}-05T00:00:00.000Z`),
+  defaults: bill =>
+    bill.residentId ? BILL_DEFAULTS : getFormat1Defaults(bill),
   listSchema: defineObjectField({
     status: defineEnumField([...BILL_STATUSES, 'open']),
     unitId: defineIdField(),
+    residentId: defineIdField(),
     building: defineTextField(60),
     period: definePeriodField(),
     collectorId: defineIdField(),
@@ -83,27 +113,44 @@ export const getUnitCopy = ({ building, labelWords, sortKey }, period) => ({
 export const getBillKey = ({ unitId, period, item }) =>
   `${unitId} ${period} ${foldText(item)}`;
 
-/** Creates a bill of `unit` from parsed `fields`. It reads nothing. */
-export const insertBill = (
-  { records },
-  id,
-  unit,
-  { period, item, amountCents, collectorId = unit.collectorId },
-) =>
-  records.insert('bills', {
+/**
+ * Creates a bill of `unit` from parsed `fields`, with its entry, on the account of `resident` or else of the
+ * current owner. `extraFields` are stored with it. It reads nothing: a trigger then applies the account's credit.
+ */
+export function insertBill(context, id, unit, fields, extraFields) {
+  const { period, item, amountCents, resident } = fields;
+  const { collectorId = unit.collectorId, entryKind = 'bill' } = fields;
+  const issuedOn = getToday(context);
+  const bill = context.records.insert('bills', {
     id,
     unitId: unit.id,
+    residentId: resident ? resident.id : unit.ownerId,
+    debtorName: resident ? resident.name : unit.ownerName,
     period,
     item,
     amountCents,
     paidCents: 0,
     status: 'unpaid',
+    dueDate: fields.dueDate ?? getPeriodEnd(period),
+    issuedOn,
+    postedOn: getEntryDate(context, issuedOn, `${period}-01`),
     collectorId,
     voidReason: null,
+    ...BILL_DEFAULTS,
     ...getUnitCopy(unit, period),
+    ...extraFields,
   });
+  if (entryKind) {
+    postBillEntry(context, bill, {
+      id: getCompanionId(id),
+      kind: entryKind,
+      amountCents,
+    });
+  }
+  return bill;
+}
 
-function assertUnpaid({ id, status, paidCents }) {
+export function assertUnpaid({ id, status, paidCents }) {
   if (status !== 'unpaid') {
     throw new DomainError(
       status === 'void' ? 'bill_void' : 'bill_has_payments',
@@ -112,19 +159,63 @@ function assertUnpaid({ id, status, paidCents }) {
   }
 }
 
-const describeBill = ({ project }, unit, { period, item, amountCents }) => ({
+export const describeBill = (
+  { project },
+  unit,
+  { period, item, amountCents },
+) => ({
   unit: formatUnitLabel(unit),
   period,
   item,
   amount: formatNeutralMoney(amountCents, project.currency),
 });
 
+/** Posts the entries that turn `bill` into `edited`, and returns the date of the last. */
+function postEdit(context, bill, edited) {
+  const today = getToday(context);
+  const date = getEntryDate(context, today, bill.postedOn);
+  const kind = 'edit';
+  if (edited.period !== bill.period) {
+    const newDate = getEntryDate(
+      context,
+      today,
+      bill.issuedOn,
+      `${edited.period}-01`,
+    );
+    postBillEntry(context, bill, {
+      kind,
+      date,
+      amountCents: -bill.amountCents,
+    });
+    postBillEntry(context, edited, {
+      kind,
+      date: newDate,
+      amountCents: edited.amountCents,
+    });
+    return newDate;
+  }
+  const amountCents = edited.amountCents - bill.amountCents;
+  if (amountCents === 0) {
+    return bill.postedOn;
+  }
+  postBillEntry(context, edited, { kind, date, amountCents });
+  return date;
+}
+
 /** Applies parsed `fields` to an unpaid `bill` of `unit`, and audits a new amount. It reads nothing. */
 export function reviseBill(context, bill, unit, fields) {
   assertUnpaid(bill);
+  const edited = { ...bill, ...fields };
+  // A due date that was the period's last day follows the period.
+  const hasDefaultDueDate =
+    !edited.dueDate ||
+    (edited.dueDate === bill.dueDate &&
+      bill.dueDate === getPeriodEnd(bill.period));
   const revised = context.records.revise('bills', bill, {
     ...fields,
-    ...getUnitCopy(unit, fields.period ?? bill.period),
+    dueDate: hasDefaultDueDate ? getPeriodEnd(edited.period) : edited.dueDate,
+    postedOn: postEdit(context, bill, edited),
+    ...getUnitCopy(unit, edited.period),
   });
   if (revised.amountCents !== bill.amountCents) {
     addAuditEntry(context, 'billAmountChanged', {
@@ -153,7 +244,8 @@ export const createBill = defineCommand({
     );
     assertUnitIsActive(unit, 'unitId');
     yield* assertCollector(context, payload.collectorId);
-    return insertBill(context, recordId, unit, payload);
+    const resident = yield* getUnitResident(context, unit, payload.residentId);
+    return insertBill(context, recordId, unit, { ...payload, resident });
   },
 });
 
@@ -163,7 +255,7 @@ export const editBill = defineCommand({
   path: '/bills/:id',
   entity: 'bills',
   roles: FINANCE_ROLES,
-  schema: billSchema.omit(['unitId']).partial(),
+  schema: billSchema.omit(['unitId', 'residentId']).partial(),
   *run(context) {
     const { records, target, payload } = context;
     const unit = yield* records.getReferenced('units', target.unitId, 'unitId');
@@ -171,42 +263,3 @@ export const editBill = defineCommand({
     return reviseBill(context, target, unit, payload);
   },
 });
-
-export const voidBill = defineCommand({
-  name: 'voidBill',
-  path: '/bills/:id/void',
-  entity: 'bills',
-  roles: FINANCE_ROLES,
-  schema: reasonSchema,
-  checksVersion: () => true,
-  *run(context) {
-    const { records, target, payload } = context;
-    assertUnpaid(target);
-    const unit = yield* records.getReferenced('units', target.unitId, 'unitId');
-    addAuditEntry(context, 'billVoided', {
-      ...describeBill(context, unit, target),
-      reason: payload.reason,
-    });
-    return records.revise('bills', target, {
-      status: 'void',
-      voidReason: payload.reason,
-    });
-  },
-});
-
-export const lockCurrency = {
-  entity: 'projects',
-  *run({ records }, { currency }, previous) {
-    if (
-      previous &&
-      currency !== previous.currency &&
-      (yield* records.find('bills', { limit: 1 })).length > 0
-    ) {
-      throw createFieldError(
-        'currency_in_use',
-        'currency',
-        `currency cannot change to ${currency}: bills exist in ${previous.currency}`,
-      );
-    }
-  },
-};

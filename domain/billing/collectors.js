@@ -15,15 +15,15 @@ export const defineBuildingsField = () =>
   defineArrayField(defineTextField(60).required(), 1000).min(1);
 
 /** Throws unless `collectorId` is absent or names a member who may collect. */
-export function* assertCollector(context, collectorId) {
+export function* assertCollector(context, collectorId, path = 'collectorId') {
   if (
     collectorId &&
-    !canCollect(yield* getActiveMember(context, collectorId, 'collectorId'))
+    !canCollect(yield* getActiveMember(context, collectorId, path))
   ) {
     throw createFieldError(
       'member_cannot_collect',
-      'collectorId',
-      `collectorId ${collectorId} has none of FEE_ROLES`,
+      path,
+      `${path} ${collectorId} has none of FEE_ROLES`,
     );
   }
 }
@@ -43,6 +43,20 @@ function* assignUnits({ records }, filter, collectorId) {
     filter: { collectorId: { ne: collectorId }, ...filter },
   });
   units.forEach(unit => records.update('units', unit, { collectorId }));
+}
+
+/** Makes `collectorId` the collector of the units that are later added to `buildings`. */
+function* assignBuildings({ records, project }, buildings, collectorId) {
+  const current = yield* records.get('projects', project.id);
+  records.update('projects', current, {
+    buildingCollectors: current.buildingCollectors
+      .filter(({ building }) => !buildings.includes(building))
+      .concat(
+        collectorId
+          ? buildings.map(building => ({ building, collectorId }))
+          : [],
+      ),
+  });
 }
 
 export const assignCollector = defineCommand({
@@ -74,6 +88,9 @@ export const assignCollector = defineCommand({
     if (!billIds) {
       yield* assignUnits(context, { id: unitId, building }, collectorId);
     }
+    if (!billIds && !unitIds) {
+      yield* assignBuildings(context, [...new Set(buildings)], collectorId);
+    }
     const filter = { id: { in: billIds ?? undefined }, unitId, building };
     return { billCount: yield* assignBills(context, filter, collectorId) };
   },
@@ -86,6 +103,12 @@ export const reassignBills = {
       return;
     }
     const collectorId = yield* findSuccessorId(context, canCollect);
+    const buildings = context.project.buildingCollectors
+      .filter(assignment => assignment.collectorId === member.id)
+      .map(({ building }) => building);
+    if (buildings.length > 0) {
+      yield* assignBuildings(context, buildings, collectorId);
+    }
     yield* assignUnits(context, { collectorId: member.id }, collectorId);
     yield* assignBills(context, { collectorId: member.id }, collectorId);
   },

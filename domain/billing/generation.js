@@ -10,6 +10,7 @@ import {
   sumCents,
 } from '../money/money.js';
 import { FINANCE_ROLES } from './rules.js';
+import { loadPeriodOwners } from '../units/residents.js';
 import { defineHundredthsField } from '../units/units.js';
 
 export const MAX_RATE_CENTS_PER_M2 = 1_000_000;
@@ -57,7 +58,7 @@ export const generateBills = defineCommand({
   entity: 'bills',
   resultEntity: null,
   roles: FINANCE_ROLES,
-  schema: billSchema.omit(['unitId']).shape({
+  schema: billSchema.omit(['unitId', 'residentId']).shape({
     rateCentsPerM2: defineHundredthsField(MAX_RATE_CENTS_PER_M2),
     amountCents: defineAmountField().when('rateCentsPerM2', ([rate], schema) =>
       rate ? schema.oneOf([null]) : schema.required(),
@@ -67,7 +68,7 @@ export const generateBills = defineCommand({
   }),
   *run(context) {
     const { records, payload, project, createId } = context;
-    const { period, item, collectorId, dryRun } = payload;
+    const { period, item, collectorId, dueDate, dryRun } = payload;
     yield* assertCollector(context, collectorId);
     const createBillId = createIdSequence(createId());
     const summary = {
@@ -89,9 +90,16 @@ export const generateBills = defineCommand({
         summary.totalCents += sumCents(charges);
         summary.alreadyBilledCount += counts.alreadyBilledCount;
         summary.missingAreaCount += counts.missingAreaCount;
+        const getOwner = yield* loadPeriodOwners(context, units);
         for (const { unit, amountCents } of dryRun ? [] : charges) {
-          const fields = { period, item, amountCents, collectorId };
-          insertBill(context, createBillId(), unit, fields);
+          insertBill(context, createBillId(), unit, {
+            period,
+            item,
+            amountCents,
+            collectorId,
+            dueDate,
+            resident: getOwner(unit, period),
+          });
         }
       },
     );

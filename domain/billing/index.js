@@ -1,16 +1,20 @@
-import {
-  bills,
-  createBill,
-  editBill,
-  lockCurrency,
-  voidBill,
-} from './bills.js';
+import { bills, createBill, editBill } from './bills.js';
 import { assignCollector, reassignBills } from './collectors.js';
+import { adjustBill, voidBill } from './corrections.js';
 import { generateBills } from './generation.js';
 
 export default {
   entities: [bills],
-  commands: [createBill, editBill, voidBill, generateBills, assignCollector],
-  triggers: [lockCurrency, reassignBills],
-  auditActions: { fees: ['billsGenerated', 'billAmountChanged', 'billVoided'] },
+  commands: [
+    createBill,
+    editBill,
+    adjustBill,
+    voidBill,
+    generateBills,
+    assignCollector,
+  ],
+  triggers: [reassignBills],
+  auditActions: {
+    fees: ['billsGenerated', 'billAmountChanged', 'billAdjusted', 'billVoided'],
+  },
 };

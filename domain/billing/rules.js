@@ -1,6 +1,7 @@
 import { defineStringField } from '../core/fields.js';
 import { createComparator } from '../core/query.js';
 import { hasAnyRole } from '../core/roles.js';
+import { sumCents } from '../money/money.js';
 
 /** The roles that read owners, bills and payments, and collect. */
 export const FEE_ROLES = ['manager', 'service', 'finance'];
@@ -26,15 +27,40 @@ export const isBillOpen = ({ status }) =>
 export const getBalanceCents = bill =>
   isBillOpen(bill) ? bill.amountCents - bill.paidCents : 0;
 
-/** The part of a payment exception that is neither applied nor refunded. */
-export const getUnresolvedCents = exception =>
-  exception.amountCents - exception.appliedCents - exception.refundedCents;
+export function getBillStatus(amountCents, paidCents) {
+  if (paidCents === 0) {
+    return amountCents === 0 ? 'void' : 'unpaid';
+  }
+  return paidCents === amountCents ? 'paid' : 'partial';
+}
 
-export const BILL_AGE_SORT = ['period', 'createdAt', 'id'];
+/** Whether nothing but credit has paid `bill`, and it is not void yet. */
+export const canVoidBill = ({ status, paidCents, creditCents }) =>
+  status !== 'void' && paidCents === creditCents;
+
+/** The amount of `bill` before its adjustments. */
+export const getGrossCents = ({ amountCents, adjustments }) =>
+  amountCents - sumCents(adjustments);
+
+/** The last day (YYYY-MM-DD) of the month `period`. */
+export const getPeriodEnd = period =>
+  `${period}-${new Date(Date.UTC(period.slice(0, 4), period.slice(5), 0)).getUTCDate()}`;
+
+export const isBillOverdue = (bill, today) =>
+  isBillOpen(bill) && bill.dueDate < today;
+
+/** The part of a payment exception that is still held. */
+export const getUnresolvedCents = exception =>
+  exception.amountCents -
+  exception.appliedCents -
+  exception.refundedCents -
+  exception.reversedCents;
+
+export const BILL_AGE_SORT = ['dueDate', 'period', 'createdAt', 'item', 'id'];
 
 export const compareBillsByAge = createComparator({ sort: BILL_AGE_SORT });
 
-/** Splits `amountCents` over `bills`, oldest first, into `{ bill, amountCents }` shares. */
+/** Splits `amountCents` over `bills`, by due date, into `{ bill, amountCents }` shares. */
 export function allocatePayment(bills, amountCents) {
   let remainingCents = amountCents;
   return [...bills].sort(compareBillsByAge).flatMap(bill => {

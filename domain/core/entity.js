@@ -1,5 +1,6 @@
 import { defineObjectField } from './fields.js';
 import { getMemberTags } from './roles.js';
+import { WORKING_SET_MS } from './time.js';
 
 /**
  * Defines a kind of record. Its table is `name` in snake case.
@@ -16,6 +17,7 @@ import { getMemberTags } from './roles.js';
  * - `defaults`, or `defaults(record)`: values for absent fields. They complete an
  *   insert, a stored response and a record that an earlier release cached.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
+ * - `workingSetMs`: how long a closed record stays in a member's cache.
  * - `getMediaKeys(record)`: the media that its readers may read.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
  * - `path`: serves `GET path` and `GET path/:id`, to `readRoles` if given.
@@ -27,6 +29,7 @@ export const defineEntity = definition => ({
   largeFields: [],
   growingFields: definition.largeFields ?? [],
   getClosedAt: () => null,
+  workingSetMs: WORKING_SET_MS,
   getMediaKeys: () => [],
   listSchema: defineObjectField({}),
   buildListQuery: () => ({ sort: ['createdAt', 'id'], isDescending: true }),

@@ -12,6 +12,9 @@ export const deriveId = (...parts) => v5(parts.join(':'), NAMESPACE);
 /** Whether the UUID `id` has the version that `deriveId` gives. */
 export const isDerivedId = id => id[14] === '5';
 
+/** The id of a record that exists once for the record `id`: the same UUID with version 8. It needs no hash. */
+export const getCompanionId = id => `${id.slice(0, 14)}8${id.slice(15)}`;
+
 /**
  * Returns a function that gives ascending ids with the first 96 bits of `baseId`.
  * In a bulk insert they need no hash each, and fill adjacent index pages.

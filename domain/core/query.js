@@ -21,6 +21,23 @@ const OPERATORS = {
     const text = operand.toLowerCase();
     return value => value !== null && value.toLowerCase().includes(text);
   },
+  // The value's words are each between spaces. The last of `words` may be incomplete.
+  hasWords(words) {
+    const parts = words.map((word, index) =>
+      index < words.length - 1 ? ` ${word} ` : ` ${word}`,
+    );
+    return value => {
+      let offset = 0;
+      for (const part of parts) {
+        const index = value?.indexOf(part, offset) ?? -1;
+        if (index < 0) {
+          return false;
+        }
+        offset = index + part.length - 1;
+      }
+      return true;
+    };
+  },
 };
 
 /** Flattens `filter` to `[field, operator, operand]` triples. */

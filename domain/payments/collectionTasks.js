@@ -1,52 +1,69 @@
+import { getPeriodEnd, isBillOpen } from '../billing/rules.js';
 import { createPredicate } from '../core/query.js';
-import {
-  compareBillsByAge,
-  getBalanceCents,
-  isBillOpen,
-} from '../billing/rules.js';
-import { buildLabelFilter, buildUnitFilter } from '../units/unitSearch.js';
+import { createAccountReader } from '../ledger/accounts.js';
+import { compareTenures } from '../units/payers.js';
+import { createAccountMatcher, sortByLabelMatch } from '../units/unitSearch.js';
 
-/** Lists `{ id, unit, bills, balanceCents, lastVisit }` for each of `units` that has open bills. */
-export function listCollectionTasks(units, bills, visits) {
-  const tasks = new Map(
-    units.map(unit => [
-      unit.id,
-      { id: unit.id, unit, bills: [], balanceCents: 0, lastVisit: null },
-    ]),
-  );
-  for (const bill of bills) {
-    const task = tasks.get(bill.unitId);
-    if (task && isBillOpen(bill)) {
-      task.bills.push(bill);
-      task.balanceCents += getBalanceCents(bill);
-    }
-  }
-  for (const visit of visits) {
-    const task = tasks.get(visit.unitId);
-    if (task && visit.createdAt > (task.lastVisit?.createdAt ?? '')) {
-      task.lastVisit = visit;
-    }
-  }
-  tasks.forEach(task => task.bills.sort(compareBillsByAge));
-  return [...tasks.values()].filter(task => task.bills.length > 0);
+/** Returns whether a bill is open and, by the end of the month of `today`, has begun or is due. */
+export function createCollectablePredicate(today) {
+  const period = today.slice(0, 7);
+  const monthEnd = getPeriodEnd(period);
+  return bill =>
+    isBillOpen(bill) && (bill.period <= period || bill.dueDate <= monthEnd);
 }
 
-/**
- * Selects the tasks of `scope`: `mine`, `unassigned` or `all`. A `search` covers
- * every scope, and lists matches of the unit's label before those of its owner.
- */
-export function selectTasks(tasks, member, { scope, search }) {
-  if (search?.trim()) {
-    const matchesUnit = createPredicate(buildUnitFilter(search, member));
-    const matchesLabel = createPredicate(buildLabelFilter(search));
-    const matches = tasks.filter(({ unit }) => matchesUnit(unit));
-    return [
-      ...matches.filter(({ unit }) => matchesLabel(unit)),
-      ...matches.filter(({ unit }) => !matchesLabel(unit)),
-    ];
+function compareTasks(first, second) {
+  if (first.unit === second.unit) {
+    return compareTenures(second.resident, first.resident);
   }
+  return first.unit.sortKey < second.unit.sortKey ? -1 : 1;
+}
+
+/** Lists each account with open bills, with its `unit`, in the units' order. `records` holds a Map for each entity. */
+export function listCollectionTasks({ units, residents, ...records }, today) {
+  const getAccount = createAccountReader(
+    Object.fromEntries(
+      Object.entries(records).map(([entity, map]) => [entity, map.values()]),
+    ),
+    today,
+  );
+  const debtorIds = new Set();
+  records.bills.forEach(
+    bill => isBillOpen(bill) && debtorIds.add(bill.residentId),
+  );
+  return Array.from(debtorIds, id => residents.get(id))
+    .filter(resident => units.has(resident?.unitId))
+    .map(resident =>
+      Object.assign(getAccount(resident), { unit: units.get(resident.unitId) }),
+    )
+    .sort(compareTasks);
+}
+
+export const TASK_STATES = {
+  overdue: ({ overdueCents }) => overdueCents > 0,
+  promised: ({ resident }) => Boolean(resident.promise),
+  disputed: ({ resident }) => Boolean(resident.dispute),
+};
+
+/**
+ * Selects the tasks of `scope` (`mine`, `unassigned` or `all`) that can be collected on `today`, and match
+ * any `state`, `building` and `collectorId`. A `search` covers every task, and lists the best match first.
+ */
+export function selectTasks(tasks, member, today, selection) {
+  const { scope, search, state, building, collectorId } = selection;
+  if (search?.trim()) {
+    const matches = tasks.filter(createAccountMatcher(search, member));
+    return sortByLabelMatch(matches, search, ({ unit }) => unit);
+  }
+  const isCollectable = createCollectablePredicate(today);
   const isInScope = createPredicate({
+    building,
     collectorId: { mine: member.id, unassigned: null }[scope],
+    and: [{ collectorId }],
   });
-  return tasks.filter(({ bills }) => bills.some(isInScope));
+  return tasks.filter(
+    task =>
+      (!state || TASK_STATES[state](task)) &&
+      task.bills.some(bill => isCollectable(bill) && isInScope(bill)),
+  );
 }

@@ -1,3 +1,4 @@
+import { FEE_ROLES } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
@@ -8,10 +9,11 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
-import { formatNeutralMoney, sumCents } from '../money/money.js';
-import { FEE_ROLES, PAYMENT_METHODS } from '../billing/rules.js';
+import { findByValues } from '../ledger/lookups.js';
+import { formatNeutralMoney } from '../money/money.js';
+import { HELD_CASH_FILTER } from './cashBalances.js';
 
-// A total is negative when refunds and reversals exceed the payments.
+// A total is negative when refunds and reversals exceed the receipts.
 const defineTotalField = () => defineIntegerField(-1e15, 1e15);
 
 export const handovers = defineEntity({
@@ -28,52 +30,51 @@ export const handovers = defineEntity({
   }),
 });
 
-/**
- * Lists the movements of money that no handover has counted. An entry's `field` is
- * where its `record` keeps the handover's id. A payment made from an exception
- * is no movement, because the exception already counts that money.
- */
-export function listHandoverEntries(payments, exceptions) {
-  const createEntry = (entity, record, field, amountCents) => ({
-    entity,
-    record,
-    field,
-    amountCents,
-  });
-  return [
-    ...payments
-      .filter(payment => !payment.exceptionId)
-      .map(payment =>
-        createEntry('payments', payment, 'handoverId', payment.amountCents),
-      ),
-    ...exceptions.flatMap(exception => [
-      createEntry(
-        'paymentExceptions',
-        exception,
-        'handoverId',
-        exception.amountCents,
-      ),
-      createEntry(
-        'paymentExceptions',
-        exception,
-        'refundHandoverId',
-        -exception.refundedCents,
-      ),
-    ]),
-  ].filter(({ record, field, amountCents }) => amountCents && !record[field]);
+/** Stores `handoverId` on `receipts`, and on their payments and exceptions. */
+function* markHandedOver(context, receipts, handoverId) {
+  const { records } = context;
+  function* markRecords(entity, keyField, keys, field) {
+    const found = yield* findByValues(context, entity, keyField, keys);
+    found.forEach(each =>
+      records.update(entity, each, { [field]: handoverId }),
+    );
+  }
+  const ids = receipts.map(({ id }) => id);
+  const refundedIds = receipts.flatMap(({ exceptionId }) => exceptionId ?? []);
+  receipts.forEach(each => records.update('receipts', each, { handoverId }));
+  yield* markRecords('payments', 'receiptId', ids, 'handoverId');
+  yield* markRecords('paymentExceptions', 'id', ids, 'handoverId');
+  yield* markRecords(
+    'paymentExceptions',
+    'id',
+    refundedIds,
+    'refundHandoverId',
+  );
 }
 
-export const sumByMethod = entries =>
-  Object.fromEntries(
-    PAYMENT_METHODS.map(method => [
-      method,
-      sumCents(entries.filter(({ record }) => record.method === method)),
-    ]),
-  );
+function assertUnchanged({ collectorId, ...payload }, balance) {
+  if (!balance?.entryCount) {
+    throw new DomainError(
+      'handover_empty',
+      `collectorId ${collectorId} has no cash entry since the last handover`,
+    );
+  }
+  for (const [field, value] of [
+    ['expectedCents', balance.cashCents],
+    ['expectedEntryCount', balance.entryCount],
+  ]) {
+    if ((payload[field] ?? value) !== value) {
+      throw new DomainError(
+        'handover_changed',
+        `${field} ${payload[field]} differs from the current ${value}`,
+      );
+    }
+  }
+}
 
 /**
- * Closes all that the collector holds. `expectedCents` and `expectedEntryCount`, if given,
- * are the cash total and the length of `listHandoverEntries` that the manager saw.
+ * Closes all the cash that the collector holds. `expectedCents` and `expectedEntryCount`,
+ * if given, are the collector's cash balance as the manager saw it.
  */
 export const recordHandover = defineCommand({
   name: 'recordHandover',
@@ -89,60 +90,37 @@ export const recordHandover = defineCommand({
   }),
   *run(context) {
     const { records, recordId, payload, project, actor } = context;
-    const {
-      collectorId,
-      countedCents,
-      expectedCents,
-      expectedEntryCount,
-      note = null,
-    } = payload;
+    const { collectorId, countedCents, note = null } = payload;
     const collector = yield* records.getReferenced(
       'members',
       collectorId,
       'collectorId',
     );
-    const query = { filter: { collectorId, closedAt: null } };
-    const entries = listHandoverEntries(
-      yield* records.find('payments', query),
-      yield* records.find('paymentExceptions', query),
-    );
-    const totals = sumByMethod(entries);
-    if (entries.length === 0) {
-      throw new DomainError(
-        'handover_empty',
-        `collectorId ${collectorId} has no payment since the last handover`,
-      );
-    }
-    if ((expectedCents ?? totals.cash) !== totals.cash) {
-      throw new DomainError(
-        'handover_changed',
-        `expectedCents ${expectedCents} differs from the cash total ${totals.cash}`,
-      );
-    }
-    if ((expectedEntryCount ?? entries.length) !== entries.length) {
-      throw new DomainError(
-        'handover_changed',
-        `expectedEntryCount ${expectedEntryCount} differs from the entry count ${entries.length}`,
-      );
-    }
-    for (const { entity, record, field } of entries) {
-      records.update(entity, record, { [field]: recordId });
-    }
-    const differenceCents = countedCents - totals.cash;
+    const balance = yield* records.get('cashBalances', collectorId);
+    assertUnchanged(payload, balance);
+    const differenceCents = countedCents - balance.cashCents;
+    const handover = records.insert('handovers', {
+      id: recordId,
+      collectorId,
+      managerId: actor.id,
+      // A handover of format 1 also closed the other methods.
+      totals: { cash: balance.cashCents, 'bank-transfer': 0, other: 0 },
+      entryCount: balance.entryCount,
+      countedCents,
+      differenceCents,
+      note,
+    });
+    records.update('cashBalances', balance, { cashCents: 0, entryCount: 0 });
     addAuditEntry(context, 'handoverRecorded', {
       name: collector.name,
       amount: formatNeutralMoney(countedCents, project.currency),
       difference: formatNeutralMoney(differenceCents, project.currency),
     });
-    return records.insert('handovers', {
-      id: recordId,
-      collectorId,
-      managerId: actor.id,
-      totals,
-      entryCount: entries.length,
-      countedCents,
-      differenceCents,
-      note,
-    });
+    yield* records.forEachBatch(
+      'receipts',
+      { filter: { collectorId, ...HELD_CASH_FILTER } },
+      receipts => markHandedOver(context, receipts, recordId),
+    );
+    return handover;
   },
 });

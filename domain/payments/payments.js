@@ -1,7 +1,5 @@
-import { addAuditEntry } from '../core/audit.js';
-import { defineCommand } from '../core/command.js';
+import { FEE_ROLES, getBillStatus, PAYMENT_METHODS } from '../billing/rules.js';
 import { defineEntity } from '../core/entity.js';
-import { createFieldError, DomainError } from '../core/errors.js';
 import {
   defineDateField,
   defineEnumField,
@@ -9,29 +7,33 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
-import { takeSerial } from '../core/sequences.js';
-import { getLatest, toLocalDate } from '../core/time.js';
-import { reasonSchema } from '../billing/bills.js';
-import { formatNeutralMoney, sumCents } from '../money/money.js';
-import {
-  FEE_ROLES,
-  getBalanceCents,
-  PAYMENT_METHODS,
-} from '../billing/rules.js';
+import { createComparator } from '../core/query.js';
+import { buildContainsFilters } from '../core/text.js';
+import { DAY_MS } from '../core/time.js';
+import { getFirstOwnerId } from '../units/residents.js';
 
-const REJECTION_CODES = { void: 'bill_void', paid: 'bill_paid' };
-
+/**
+ * An immutable share of a receipt in one bill. A negative one takes a share back. `fundId` is
+ * the id of the receipt, or of the transferred credit, whose money it is.
+ */
 export const payments = defineEntity({
   name: 'payments',
   path: '/payments',
   readRoles: FEE_ROLES,
   getAudience: () => FEE_ROLES,
-  // A payment is open until it is handed over, so a cache holds all that a handover counts.
-  getClosedAt: ({ handoverId, exceptionId, updatedAt }) =>
-    handoverId || exceptionId ? updatedAt : null,
+  getClosedAt: ({ createdAt }) => createdAt,
+  // A receipt repeats its shares, so the app needs these only for a bill's history.
+  workingSetMs: 3 * DAY_MS,
+  defaults: ({ id, unitId, reversedPaymentId }) => ({
+    receiptId: id,
+    fundId: reversedPaymentId ?? id,
+    residentId: getFirstOwnerId(unitId),
+    isCredit: false,
+  }),
   listSchema: defineObjectField({
     billId: defineIdField(),
     unitId: defineIdField(),
+    receiptId: defineIdField(),
     groupId: defineIdField(),
     handoverId: defineIdField(),
     exceptionId: defineIdField(),
@@ -46,9 +48,10 @@ export const payments = defineEntity({
       ...fields,
       paidOn: { gte: from, lte: to },
       or: search
-        ? ['receiptNo', 'temporaryReceiptNo', 'reference'].map(field => ({
-            [field]: { contains: search },
-          }))
+        ? buildContainsFilters(
+            ['receiptNo', 'temporaryReceiptNo', 'reference'],
+            search,
+          )
         : undefined,
     },
     searchTerms: search ? [search] : undefined,
@@ -57,107 +60,70 @@ export const payments = defineEntity({
   }),
 });
 
-function getBillStatus({ amountCents }, paidCents) {
-  if (paidCents === 0) {
-    return 'unpaid';
-  }
-  return paidCents === amountCents ? 'paid' : 'partial';
-}
+/** The fields that a payment or a credit copies from the `source` of its money. */
+export const describeFund = source => ({
+  residentId: source.residentId,
+  unitId: source.unitId,
+  receiptId: source.receiptId ?? source.id,
+  receiptNo: source.receiptNo,
+  method: source.method,
+  collectorId: source.collectorId,
+  paidOn: source.paidOn,
+});
 
-/** Rejects more than the balance of `bills`. The error's `balance` is worded by `formatCents`. */
-export function assertWithinBalance(bills, amountCents, formatCents) {
-  const balanceCents = sumCents(bills, getBalanceCents);
-  if (amountCents > balanceCents) {
-    throw createFieldError(
-      REJECTION_CODES[bills[0]?.status] ?? 'amount_exceeds_balance',
-      'amountCents',
-      `amountCents ${amountCents} exceeds the balance of ${balanceCents}`,
-      { balanceCents, balance: formatCents(balanceCents) },
-    );
-  }
-}
-
-function addPaidCents({ records }, bill, amountCents) {
-  const paidCents = bill.paidCents + amountCents;
-  records.update('bills', bill, {
+/**
+ * Stores a payment of the signed `fields.amountCents` from `source`, which is a receipt, a credit or
+ * an earlier payment, and adds it to `bill`. The caller keeps it within the bill. It reads nothing.
+ */
+export function insertPayment(context, bill, source, fields) {
+  const { records, actor, at, receivedAt, createId } = context;
+  const { amountCents, isCredit = false } = fields;
+  const current = records.getChange('bills', bill.id)?.record ?? bill;
+  const paidCents = current.paidCents + amountCents;
+  records.update('bills', current, {
     paidCents,
-    status: getBillStatus(bill, paidCents),
+    creditCents: current.creditCents + (isCredit ? amountCents : 0),
+    status: getBillStatus(current.amountCents, paidCents),
   });
-}
-
-function* insertReceipt(context, { unitId, period, item }, fields) {
-  const { records, project, actor, at, receivedAt } = context;
-  const serial = yield* takeSerial(context, 'receipt', 6);
+  const id = fields.id ?? createId();
   return records.insert('payments', {
-    unitId,
-    period,
-    item,
-    receiptNo: serial && `R${serial}`,
+    ...describeFund(source),
+    fundId: source.fundId ?? source.id,
+    isCredit,
+    billId: bill.id,
+    period: bill.period,
+    item: bill.item,
+    groupId: id,
     temporaryReceiptNo: null,
-    // The payments of one group share a printed receipt.
-    groupId: fields.id,
     reference: null,
     recorderId: actor.id,
     at,
     receivedAt,
-    paidOn: toLocalDate(at, project.timeZone),
     exceptionId: null,
     reversedPaymentId: null,
     reason: null,
     reversalId: null,
     handoverId: null,
     ...fields,
+    id,
   });
 }
 
-/** Stores a payment of `bill`, or rejects an amount above its balance. */
-export function* insertPayment(context, bill, fields) {
-  assertWithinBalance([bill], fields.amountCents, cents =>
-    formatNeutralMoney(cents, context.project.currency),
-  );
-  addPaidCents(context, bill, fields.amountCents);
-  return yield* insertReceipt(context, bill, { ...fields, billId: bill.id });
+const compareTimes = createComparator({ sort: ['at', 'receiptNo', 'id'] });
+
+/**
+ * Nets the payments that match `filter` by bill, fund and `isCredit`. Lists `{ payment, amountCents }`
+ * for each positive sum, with its first positive payment, oldest first.
+ */
+export function* findNetShares({ records }, filter) {
+  const shares = new Map();
+  const found = yield* records.find('payments', { filter });
+  for (const payment of [...found].sort(compareTimes)) {
+    const key = `${payment.billId} ${payment.fundId} ${payment.isCredit}`;
+    const share = shares.get(key) ?? { amountCents: 0 };
+    share.amountCents += payment.amountCents;
+    share.payment ??= payment.amountCents > 0 ? payment : undefined;
+    shares.set(key, share);
+  }
+  return [...shares.values()].filter(({ amountCents }) => amountCents > 0);
 }
-
-export const canReverse = payment =>
-  payment.amountCents > 0 && !payment.reversalId;
-
-export const reversePayment = defineCommand({
-  name: 'reversePayment',
-  path: '/payments/:id/reverse',
-  entity: 'payments',
-  roles: ['manager'],
-  schema: reasonSchema,
-  *run(context) {
-    const { records, target, payload, project, at, createId } = context;
-    if (!canReverse(target)) {
-      throw new DomainError(
-        'payment_not_reversible',
-        `payment ${target.id} is a reversal or has one`,
-      );
-    }
-    // A phone's cache may have dropped a bill that was paid long ago.
-    const bill = yield* records.get('bills', target.billId);
-    if (bill) {
-      addPaidCents(context, bill, -target.amountCents);
-    }
-    const reversal = yield* insertReceipt(context, target, {
-      id: createId(),
-      billId: target.billId,
-      amountCents: -target.amountCents,
-      method: target.method,
-      reference: target.receiptNo,
-      collectorId: target.collectorId,
-      at: getLatest(at, target.at),
-      reversedPaymentId: target.id,
-      reason: payload.reason,
-    });
-    records.update('payments', target, { reversalId: reversal.id });
-    addAuditEntry(context, 'paymentReversed', {
-      receiptNo: target.receiptNo,
-      amount: formatNeutralMoney(target.amountCents, project.currency),
-      reason: payload.reason,
-    });
-    return reversal;
-  },
-});

@@ -1,150 +1,36 @@
+import { FEE_ROLES } from '../billing/rules.js';
 import { defineCommand } from '../core/command.js';
-import { createFieldError, DomainError } from '../core/errors.js';
-import {
-  defineDateField,
-  defineEnumField,
-  defineIdField,
-  defineObjectField,
-  defineTextField,
-} from '../core/fields.js';
+import { defineBooleanField, defineIdField } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
+import { formatNeutralMoney } from '../money/money.js';
+import { holdMoney } from './exceptions.js';
 import {
-  DAY_MS,
-  getEarliest,
-  getElapsedMs,
-  toLocalDate,
-} from '../core/time.js';
-import { insertException } from './exceptions.js';
-import { defineAmountField } from '../money/money.js';
-import { insertPayment } from './payments.js';
-import {
-  allocatePayment,
-  canCollect,
-  FEE_ROLES,
-  PAYMENT_METHODS,
-} from '../billing/rules.js';
+  assertNothingHeld,
+  createNumberTakenError,
+  defineEscalation,
+  describeMoney,
+  findRepeat,
+  findRepeatedReceiptNo,
+  moneySchema,
+} from './queuedMoney.js';
+import { assertWithinBalance, postReceipt } from './receipts.js';
 
-const FORMER_ROLE_GRACE_MS = 30 * DAY_MS;
+const getMoneyId = ({ payload: { id, temporaryReceiptNo }, createId }) =>
+  id ??
+  (temporaryReceiptNo ? deriveId('payment', temporaryReceiptNo) : createId());
 
-// The exception's `reason` for each rejection after which the money is still real.
-const EXCEPTION_REASONS = {
-  amount_exceeds_balance: 'exceeds-balance',
-  bill_paid: 'bill-paid',
-  bill_void: 'bill-void',
-  member_removed: 'collector-removed',
-  member_pending: 'collector-removed',
-  forbidden: 'collector-removed',
-  not_found: 'bill-missing',
-};
-
-/** The id of the payment or exception that a request without `id` creates under `temporaryReceiptNo`. */
-const derivePaymentId = temporaryReceiptNo =>
-  deriveId('payment', temporaryReceiptNo);
-
-/**
- * Splits one amount over `bills` into `recordPayment` options, one for each bill
- * that gets a share. Their temporary numbers follow from the random UUID `groupId`.
- */
-export function planPayments(bills, groupId, { amountCents, ...fields }) {
-  const blocks = groupId.slice(-12).toUpperCase().match(/.{4}/g);
-  const number = ['T', ...blocks].join('-');
-  return allocatePayment(bills, amountCents).map((share, index, shares) => ({
-    recordId: share.bill.id,
-    payload: {
-      ...fields,
-      amountCents: share.amountCents,
-      groupId,
-      temporaryReceiptNo: shares.length > 1 ? `${number}-${index + 1}` : number,
-    },
-  }));
-}
-
-/** The fields that describe the money, whether it becomes a payment or an exception. */
-function describeMoney({ payload, project, actor, at, createId }) {
-  const {
-    amountCents,
-    method,
-    reference = null,
-    temporaryReceiptNo = null,
-  } = payload;
-  const id =
-    payload.id ??
-    (temporaryReceiptNo ? derivePaymentId(temporaryReceiptNo) : createId());
-  const today = toLocalDate(at, project.timeZone);
-  return {
-    id,
-    groupId: payload.groupId ?? id,
-    amountCents,
-    method,
-    reference,
-    temporaryReceiptNo,
-    collectorId: actor.id,
-    paidOn: getEarliest(payload.paidOn ?? today, today),
-  };
-}
-
-/** Returns the `entity` record that already holds `money`. Throws if other money has its id or number. */
-function* findRepeat(
-  { records, recordId, payload, receivedAt },
-  entity,
-  money,
-) {
-  const { id, temporaryReceiptNo } = money;
-  if (!payload.id && !temporaryReceiptNo) {
+function* holdPayment(context, money, reason) {
+  const { records, recordId, payload, epoch } = context;
+  const bill = yield* records.get('bills', recordId);
+  // Only a restore takes away a bill that a phone received.
+  if (!bill && !payload.isUnlinked && !epoch?.restoredAt) {
     return null;
   }
-  // The app's ids follow from its numbers, so it need not scan its cache for the number.
-  const [existing] =
-    temporaryReceiptNo && receivedAt
-      ? yield* records.find(entity, {
-          filter: { or: [{ id }, { temporaryReceiptNo }] },
-        })
-      : [yield* records.get(entity, id)];
-  if (
-    existing &&
-    ((existing.billId ?? recordId) !== recordId ||
-      existing.amountCents !== money.amountCents ||
-      existing.collectorId !== money.collectorId)
-  ) {
-    throw new DomainError(
-      'receipt_number_taken',
-      `id ${id} or temporaryReceiptNo ${temporaryReceiptNo} belongs to another payment`,
-    );
-  }
-  return existing;
-}
-
-const mayCauseException = ({ actor, at, receivedAt }) =>
-  canCollect(actor) ||
-  FEE_ROLES.some(
-    role =>
-      actor.formerRoles[role] &&
-      getElapsedMs(actor.formerRoles[role], receivedAt ?? at) <=
-        FORMER_ROLE_GRACE_MS,
-  );
-
-function* escalatePayment(context, error) {
-  const { records, recordId, payload, epoch } = context;
-  if (!payload.temporaryReceiptNo || !mayCauseException(context)) {
-    throw error;
-  }
-  const money = describeMoney(context);
-  const exception = yield* findRepeat(context, 'paymentExceptions', money);
-  if (exception) {
-    return exception;
-  }
-  const reason = EXCEPTION_REASONS[error.code];
-  const bill = yield* records.get('bills', recordId);
-  // Only a restore can take away a bill that a phone has seen.
-  const isBillPlausible = Boolean(bill || epoch?.restoredAt);
-  if (
-    !reason ||
-    !isBillPlausible ||
-    (yield* findRepeat(context, 'payments', money))
-  ) {
-    throw error;
-  }
-  return yield* insertException(context, bill, { ...money, reason });
+  return yield* holdMoney(context, money, {
+    bill,
+    resident: bill && (yield* records.get('residents', bill.residentId)),
+    reason: !bill && payload.isUnlinked ? 'record-refused' : reason,
+  });
 }
 
 function omitUnusedDate(payload) {
@@ -155,6 +41,7 @@ function omitUnusedDate(payload) {
   return otherFields;
 }
 
+/** Records a receipt for one bill, and responds with its only payment, which has the receipt's id. */
 export const recordPayment = defineCommand({
   name: 'recordPayment',
   path: '/bills/:id/payments',
@@ -162,39 +49,43 @@ export const recordPayment = defineCommand({
   resultEntity: 'payments',
   isResentAfterRestore: true,
   roles: FEE_ROLES,
-  schema: defineObjectField({
-    id: defineIdField(),
-    groupId: defineIdField(),
-    amountCents: defineAmountField().required(),
-    method: defineEnumField(PAYMENT_METHODS).required(),
-    reference: defineTextField(100),
-    temporaryReceiptNo: defineTextField(100),
-    // The date on which a bank transfer arrived.
-    paidOn: defineDateField(),
-  }).transform(omitUnusedDate),
+  schema: moneySchema
+    .shape({
+      id: defineIdField(),
+      // The receipts of one group print together.
+      groupId: defineIdField(),
+      isUnlinked: defineBooleanField(),
+    })
+    .transform(omitUnusedDate),
   *run(context) {
-    const { target, payload, receivedAt } = context;
-    const money = describeMoney(context);
-    const payment = yield* findRepeat(context, 'payments', money);
-    if (payment) {
-      return payment;
+    const { records, target, project } = context;
+    const money = describeMoney(context, getMoneyId(context));
+    const repeat = yield* findRepeat(context, money);
+    if (repeat) {
+      const entity = repeat.heldCents > 0 ? 'paymentExceptions' : 'payments';
+      const record = yield* records.get(entity, repeat.id);
+      if (!record || (record.billId ?? target.id) !== target.id) {
+        throw createNumberTakenError(money);
+      }
+      assertNothingHeld(repeat);
+      return record;
     }
-    if (yield* findRepeat(context, 'paymentExceptions', money)) {
-      throw new DomainError(
-        'payment_escalated',
-        `payment ${money.id} is already a payment exception`,
-      );
-    }
-    // A queued payment passed this check by the phone's clock, so the server only clamps its date.
-    const wasQueued = receivedAt && money.temporaryReceiptNo;
-    if (payload.paidOn > money.paidOn && !wasQueued) {
-      throw createFieldError(
-        'paid_in_future',
-        'paidOn',
-        `paidOn ${payload.paidOn} is after ${money.paidOn}`,
-      );
-    }
-    return yield* insertPayment(context, target, money);
+    assertWithinBalance([target], money.amountCents, cents =>
+      formatNeutralMoney(cents, project.currency),
+    );
+    const repeatedReceiptNo = yield* findRepeatedReceiptNo(context, money);
+    yield* postReceipt(
+      context,
+      yield* records.getReferenced('residents', target.residentId, 'id'),
+      { ...money, repeatedReceiptNo },
+      [target],
+    );
+    return yield* records.get('payments', money.id);
   },
-  rejection: { resultEntity: 'paymentExceptions', run: escalatePayment },
+  rejection: defineEscalation(getMoneyId, holdPayment),
+  dropLink: (payload, { period, item }) => ({
+    ...payload,
+    isUnlinked: true,
+    description: item && `${period} ${item}`,
+  }),
 });

@@ -1,10 +1,14 @@
 import { FINANCE_ROLES } from '../billing/rules.js';
-import { AMOUNT } from '../reports/figures.js';
 
 export default {
   payments: {
-    entity: 'payments',
+    entity: 'receipts',
     roles: FINANCE_ROLES,
-    figures: { receivedCents: AMOUNT },
+    figures: {
+      receivedCents: {
+        format: 'money',
+        getCents: ({ postedCents }) => postedCents,
+      },
+    },
   },
 };

@@ -4,6 +4,12 @@ import { isManager, ROLES } from '../core/roles.js';
 export const projects = defineEntity({
   name: 'projects',
   getAudience: () => ROLES,
+  defaults: {
+    closedThroughPeriod: null,
+    paymentInstructions: null,
+    // `{ building, collectorId }`, which a new unit's collector follows.
+    buildingCollectors: [],
+  },
   redact(project, member) {
     const { inviteCode, ...shared } = project;
     return isManager(member) ? project : shared;

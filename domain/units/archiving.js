@@ -2,6 +2,11 @@ import { formatUnitLabel } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 
+const OPEN_MONEY_FILTERS = {
+  credits: { closedAt: null },
+  paymentExceptions: { status: 'open' },
+};
+
 /** Throws an error for the field at `path` if `unit` is archived. */
 export function assertUnitIsActive(unit, path) {
   if (unit.archivedAt) {
@@ -31,6 +36,18 @@ export function* resolveArchiving(context, unit, isArchived) {
       'unit_has_open_bills',
       `unit ${unit.id} has the open bill ${openBill.id}`,
     );
+  }
+  for (const entity of isArchived ? Object.keys(OPEN_MONEY_FILTERS) : []) {
+    const [money] = yield* context.records.find(entity, {
+      filter: { unitId: unit.id, ...OPEN_MONEY_FILTERS[entity] },
+      limit: 1,
+    });
+    if (money) {
+      throw new DomainError(
+        'unit_has_credit',
+        `unit ${unit.id} has money in ${entity} ${money.id}`,
+      );
+    }
   }
   addAuditEntry(context, isArchived ? 'unitArchived' : 'unitRestored', {
     unit: formatUnitLabel(unit),

@@ -1,4 +1,5 @@
-import { extractDigits, foldText } from '../core/text.js';
+import { createPredicate } from '../core/query.js';
+import { buildContainsFilters, extractDigits, foldText } from '../core/text.js';
 import { canReadFees } from '../billing/rules.js';
 
 const WORD_PATTERN = /\d+|[^\d\s\-‐–—_/.,#·]+/g;
@@ -53,30 +54,68 @@ export const buildBuildingFilter = building => ({
   ],
 });
 
-/** Matches the `labelWords` that hold each word of `search`; the last may be incomplete. */
+/** Matches the `labelWords` that hold the words of `search` in order; the last may be incomplete. */
 export function buildLabelFilter(search) {
   const words = splitWords(search);
-  const conditions = words.map((word, index) => ({
-    labelWords: {
-      contains: index < words.length - 1 ? ` ${word} ` : ` ${word}`,
-    },
-  }));
-  return conditions.length > 0 ? { and: conditions } : { or: [] };
+  return words.length > 0 ? { labelWords: { hasWords: words } } : { or: [] };
 }
 
-/** Matches units by label and, if `member` may read owners, by owner name or phone. */
+/**
+ * Sorts `items` by how well their unit matches `search`, and otherwise keeps their order: the whole
+ * label, the label's end, whole words, an incomplete last word, and last any other match.
+ */
+export function sortByLabelMatch(items, search, getUnit = item => item) {
+  const words = splitWords(search);
+  const label = ` ${words.join(' ')} `;
+  const tests = [
+    ({ labelWords }) => labelWords === label,
+    ({ labelWords }) => labelWords.replace(/^\D+ /, ' ') === label,
+    ({ labelWords }) => labelWords.endsWith(label),
+    createPredicate({ labelWords: { hasWords: [...words, ''] } }),
+    createPredicate(buildLabelFilter(search)),
+    () => true,
+  ];
+  const groups = tests.map(() => []);
+  for (const item of items) {
+    groups[tests.findIndex(test => test(getUnit(item)))].push(item);
+  }
+  return groups.flat();
+}
+
+/** Matches units by label and, if `member` may read residents, by a resident's name or phone. */
 export function buildUnitFilter(search, member) {
   const branches = [buildLabelFilter(search)];
   if (canReadFees(member)) {
     branches.push({ ownerName: { contains: search.trim() } });
+    if (!PHONE_PATTERN.test(foldText(search))) {
+      branches.push({ residentsText: { contains: search.trim() } });
+    }
     const digits = extractDigits(search);
     if (
       PHONE_PATTERN.test(foldText(search)) &&
       digits.length >= MIN_PHONE_DIGIT_COUNT
     ) {
       // The last nine digits match with or without a country code or trunk prefix.
-      branches.push({ ownerPhoneDigits: { contains: digits.slice(-9) } });
+      branches.push(
+        ...buildContainsFilters(
+          ['ownerPhoneDigits', 'residentsText'],
+          digits.slice(-9),
+        ),
+      );
     }
   }
   return { or: branches };
+}
+
+/** Returns whether `{ unit, resident }` matches `search` by label, or by that resident's name, phone or payment reference. */
+export function createAccountMatcher(search, member) {
+  const isMatch = createPredicate(buildUnitFilter(search, member));
+  const reference = foldText(search).toUpperCase();
+  return ({ unit, resident: { name, phone, paymentReference } }) =>
+    paymentReference === reference ||
+    isMatch({
+      labelWords: unit.labelWords,
+      ownerName: name,
+      ownerPhoneDigits: phone && extractDigits(phone),
+    });
 }

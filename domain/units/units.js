@@ -4,6 +4,7 @@ import { createFieldError } from '../core/errors.js';
 import {
   defineBooleanField,
   defineEnumField,
+  defineIdField,
   defineNumberField,
   defineObjectField,
   defineTextField,
@@ -18,6 +19,11 @@ import {
 } from '../billing/rules.js';
 import { assertUnitIsActive, resolveArchiving } from './archiving.js';
 import {
+  defineResidentEmailField,
+  describeFirstOwner,
+  getFirstOwnerId,
+} from './residents.js';
+import {
   buildBuildingFilter,
   buildUnitFilter,
   getBuildingKey,
@@ -28,9 +34,17 @@ import {
 const MAX_FLOOR_AREA_M2 = 100_000;
 
 const EMPTY_PRIVATE_FIELDS = {
+  // The current owner among the unit's residents, and copies of their details.
+  ownerId: null,
   ownerName: null,
   ownerPhone: null,
   ownerPhoneDigits: null,
+  ownerEmail: null,
+  // The date on which a recorded buyer becomes the owner.
+  ownerChangesOn: null,
+  // The names and phone digits of the other residents, for search.
+  residentsText: null,
+  note: null,
   floorAreaM2: null,
   // The collector that the unit's new bills start with.
   collectorId: null,
@@ -50,7 +64,10 @@ export const unitSchema = defineObjectField({
   room: defineTextField(40).required(),
   ownerName: defineTextField(120),
   ownerPhone: defineTextField(60),
+  ownerEmail: defineResidentEmailField(),
   floorAreaM2: defineHundredthsField(MAX_FLOOR_AREA_M2),
+  areaId: defineIdField(),
+  note: defineTextField(1000),
 });
 
 export const units = defineEntity({
@@ -59,7 +76,12 @@ export const units = defineEntity({
   getAudience: () => ROLES,
   redact: (unit, member) =>
     canReadFees(member) ? unit : { ...unit, ...EMPTY_PRIVATE_FIELDS },
-  defaults: { archivedAt: null },
+  defaults: ({ id }) => ({
+    ...EMPTY_PRIVATE_FIELDS,
+    ownerId: getFirstOwnerId(id),
+    areaId: null,
+    archivedAt: null,
+  }),
   listSchema: defineObjectField({
     status: defineEnumField(['archived']),
     building: defineTextField(60),
@@ -81,15 +103,24 @@ const deriveFields = unit => ({
   ownerPhoneDigits: unit.ownerPhone ? extractDigits(unit.ownerPhone) : null,
 });
 
-/** Creates a unit from parsed `fields`. It reads nothing: the caller checks that its `getUnitKey` is free. */
-export const insertUnit = ({ records }, id, fields) =>
-  records.insert('units', {
+const getBuildingCollectorId = ({ project }, building) =>
+  project.buildingCollectors.find(each => each.building === building)
+    ?.collectorId ?? null;
+
+/** Creates a unit and its owner from parsed `fields`. It reads nothing: the caller checks that its `getUnitKey` is free. */
+export function insertUnit(context, id, fields) {
+  const unit = context.records.insert('units', {
     id,
     entrance: null,
     ...EMPTY_PRIVATE_FIELDS,
+    ownerId: getFirstOwnerId(id),
+    collectorId: getBuildingCollectorId(context, fields.building),
     ...fields,
     ...deriveFields(fields),
   });
+  context.records.insert('residents', describeFirstOwner(unit));
+  return unit;
+}
 
 function* assertKeyIsFree({ records }, unit) {
   const [existing] = yield* records.find('units', {
@@ -128,6 +159,10 @@ export function* reviseUnit(context, unit, fields) {
   const { records } = context;
   const edited = { ...unit, ...fields };
   const changes = { ...fields, ...deriveFields(edited) };
+  if (edited.building !== unit.building) {
+    changes.collectorId =
+      getBuildingCollectorId(context, edited.building) ?? unit.collectorId;
+  }
   if (
     changes.sortKey !== unit.sortKey ||
     changes.labelWords !== unit.labelWords ||
@@ -145,6 +180,12 @@ export function* reviseUnit(context, unit, fields) {
   return records.revise('units', unit, changes);
 }
 
+function* assertArea({ records, payload }) {
+  if (payload.areaId) {
+    yield* records.getReferenced('areas', payload.areaId, 'areaId');
+  }
+}
+
 export const createUnit = defineCommand({
   name: 'createUnit',
   path: '/units',
@@ -152,6 +193,7 @@ export const createUnit = defineCommand({
   roles: FINANCE_ROLES,
   schema: unitSchema,
   *run(context) {
+    yield* assertArea(context);
     const fields = yield* adoptBuildingSpelling(context);
     yield* assertKeyIsFree(context, fields);
     return insertUnit(context, context.recordId, fields);
@@ -163,9 +205,10 @@ export const editUnit = defineCommand({
   method: 'patch',
   path: '/units/:id',
   entity: 'units',
-  roles: ['manager'],
+  roles: FINANCE_ROLES,
   schema: unitSchema.partial().shape({ isArchived: defineBooleanField() }),
   *run(context) {
+    yield* assertArea(context);
     const { isArchived, ...fields } = yield* adoptBuildingSpelling(context);
     return yield* reviseUnit(context, context.target, {
       ...fields,

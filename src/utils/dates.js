@@ -6,6 +6,7 @@ import {
   toLocalDate,
   toLocalDateTime,
 } from '@estatecrew/domain/core/time.js';
+import { formatLocalText as formatText } from '@estatecrew/domain/printing/formats.js';
 import i18next, { t } from 'i18next';
 
 const nameLists = {};
@@ -16,20 +17,8 @@ const getName = (listKey, index) =>
     ',',
   ))[index];
 
-/** `localText` is YYYY-MM, YYYY-MM-DD or YYYY-MM-DD HH:mm. */
-function formatLocalText(localText, patternKey) {
-  const [date, time] = localText.split(' ');
-  const value = new Date(date);
-  return t(`dates.${patternKey}`, {
-    year: value.getUTCFullYear(),
-    month: getName('months', value.getUTCMonth()),
-    monthName: getName('monthNames', value.getUTCMonth()),
-    day: value.getUTCDate(),
-    weekday: getName('weekdays', value.getUTCDay()),
-    weekdayName: getName('weekdayNames', value.getUTCDay()),
-    time,
-  });
-}
+const formatLocalText = (localText, patternKey) =>
+  formatText(t, localText, patternKey, getName);
 
 /** Formats a calendar date (YYYY-MM-DD). */
 export const formatDate = date => formatLocalText(date, 'date');

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
-/** Joins the non-empty `parts` of one line. */
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+export { joinParts } from '@estatecrew/domain/printing/formats.js';
 
 /** Joins `items` with the language's list separator. */
 export const formatList = items => items.join(t('common.listSeparator'));

@@ -1,112 +1,230 @@
-import { createBill, voidBill } from '@estatecrew/domain/billing/bills.js';
-import { applyException } from '@estatecrew/domain/payments/exceptions.js';
+import { createBill } from '@estatecrew/domain/billing/bills.js';
 import {
-  canReverse,
-  reversePayment,
-} from '@estatecrew/domain/payments/payments.js';
+  adjustBill,
+  voidBill,
+} from '@estatecrew/domain/billing/corrections.js';
 import {
-  planPayments,
-  recordPayment,
-} from '@estatecrew/domain/payments/recordPayment.js';
-import {
+  canVoidBill,
   getBalanceCents,
   isBillOpen,
 } from '@estatecrew/domain/billing/rules.js';
-import { editUnit } from '@estatecrew/domain/units/units.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
+import {
+  applyException,
+  creditException,
+  refundException,
+} from '@estatecrew/domain/payments/exceptions.js';
+import {
+  planReceipt,
+  recordReceipt,
+} from '@estatecrew/domain/payments/recordReceipt.js';
+import { refundCredit } from '@estatecrew/domain/payments/refunds.js';
+import {
+  canReverse,
+  reverseReceipt,
+} from '@estatecrew/domain/payments/reversals.js';
 import { recordVisit } from '@estatecrew/domain/payments/visits.js';
+import { changeOwner } from '@estatecrew/domain/units/ownerChanges.js';
+import {
+  createResident,
+  editResident,
+} from '@estatecrew/domain/units/residentCommands.js';
+import { editUnit } from '@estatecrew/domain/units/units.js';
 import { defineEdit } from './edits.js';
 
+/** Work that runs `command` on a record that matches `isTarget`. `buildRequest(record, context)` completes the request. */
+const defineRecordWork = (weights, command, isTarget, buildRequest) => ({
+  weights,
+  plan(context) {
+    const record = context.pickRecord(command.entity, isTarget);
+    const request = record && buildRequest(record, context);
+    return request && { command, recordId: record.id, ...request };
+  },
+});
+
+const findByReason =
+  tag =>
+  ({ receipts }) =>
+    receipts.filter(({ reason }) => reason === tag);
+
+const isOpen = ({ status }) => status === 'open';
+
+const defineApplication = (weight, command) =>
+  defineRecordWork(
+    { manager: weight },
+    command,
+    isOpen,
+    ({ id }, { pickRecord, isFirstAttempt }) =>
+      isFirstAttempt(id) && {
+        payload: { billId: pickRecord('bills', isBillOpen)?.id },
+        findEffects: ({ receipts }) =>
+          receipts.filter(
+            ({ exceptionId, kind }) => exceptionId === id && kind === 'receipt',
+          ),
+      },
+  );
+
+const findByEmail =
+  email =>
+  ({ residents }) =>
+    residents.filter(resident => resident.email === email);
+
 export const FEE_WORK = {
-  editUnit: defineEdit({ manager: 1 }, editUnit, 'ownerName'),
+  editUnit: defineEdit({ manager: 1, finance: 1 }, editUnit, 'note'),
+  editResident: defineEdit({ service: 1, finance: 1 }, editResident, 'phone'),
   voidBill: defineEdit(
-    { manager: 1 },
+    { manager: 1, finance: 1 },
     voidBill,
     'reason',
-    ({ status }) => status === 'unpaid',
+    canVoidBill,
   ),
-  createBill: {
-    weights: { manager: 3 },
-    plan: ({ pickRecord, random, tag }) => ({
-      command: createBill,
+  addTenant: {
+    weights: { finance: 1 },
+    plan: ({ pickRecord, tag, serial }) => ({
+      command: createResident,
       payload: {
         unitId: pickRecord('units').id,
-        period: '2027-03',
-        item: tag,
-        amountCents: random.drawInteger(1, 50000),
+        role: 'tenant',
+        name: tag,
+        email: `${serial}@example.com`,
       },
-      findEffects: ({ bills }) => bills.filter(({ item }) => item === tag),
+      findEffects: findByEmail(`${serial}@example.com`),
     }),
   },
-  takeCash: {
-    weights: { service: 6, manager: 1 },
-    plan({ pickRecord, listRecords, random, newId }) {
-      const unitId = pickRecord('bills', isBillOpen)?.unitId;
-      const bills = listRecords('bills').filter(bill => bill.unitId === unitId);
-      const balanceCents = bills.reduce(
-        (sum, bill) => sum + getBalanceCents(bill),
-        0,
-      );
-      const amountCents = Math.min(balanceCents, random.drawInteger(1, 60000));
-      return planPayments(bills, newId, { amountCents, method: 'cash' }).map(
-        request => ({
-          ...request,
-          command: recordPayment,
-          cashCents: request.payload.amountCents,
-          findEffects: ({ payments, paymentExceptions }) =>
-            [...payments, ...paymentExceptions]
-              .filter(
-                ({ temporaryReceiptNo }) =>
-                  temporaryReceiptNo === request.payload.temporaryReceiptNo,
-              )
-              .map(({ collectorId, at }) => ({ actorId: collectorId, at })),
-        }),
-      );
-    },
-  },
-  reversePayment: {
-    weights: { manager: 1 },
-    plan({ pickRecord, tag }) {
-      const payment = pickRecord('payments', canReverse);
+  changeOwner: defineRecordWork(
+    { manager: 1, finance: 2 },
+    changeOwner,
+    undefined,
+    (_unit, { random, tag, serial, now }) => ({
+      payload: {
+        name: tag,
+        email: `${serial}@example.com`,
+        fromDate: now.slice(0, 10),
+        transfersBalance: random.drawBoolean(0.5),
+      },
+      findEffects: findByEmail(`${serial}@example.com`),
+    }),
+  ),
+  createBill: {
+    weights: { manager: 3, finance: 6 },
+    plan({ pickRecord, random, tag }) {
+      const resident = pickRecord('residents');
       return (
-        payment && {
-          command: reversePayment,
-          recordId: payment.id,
-          payload: { reason: tag },
-          findEffects: ({ payments }) =>
-            payments.filter(({ reason }) => reason === tag),
-        }
-      );
-    },
-  },
-  applyException: {
-    weights: { manager: 3 },
-    plan({ pickRecord, isFirstAttempt }) {
-      const exception = pickRecord(
-        'paymentExceptions',
-        ({ status }) => status === 'open',
-      );
-      return (
-        exception &&
-        isFirstAttempt(exception.id) && {
-          command: applyException,
-          recordId: exception.id,
-          payload: { billId: pickRecord('bills', isBillOpen)?.id },
-          findEffects: ({ payments }) =>
-            payments.filter(
-              ({ exceptionId, amountCents }) =>
-                exceptionId === exception.id && amountCents > 0,
+        resident && {
+          command: createBill,
+          payload: {
+            unitId: resident.unitId,
+            residentId: resident.id,
+            period: '2027-03',
+            item: tag,
+            amountCents: random.drawInteger(1, 50000),
+          },
+          findEffects: ({ bills }) =>
+            bills.filter(
+              ({ item, sourceBillId }) => item === tag && !sourceBillId,
             ),
         }
       );
     },
   },
+  adjustBill: defineRecordWork(
+    { manager: 1, finance: 2 },
+    adjustBill,
+    isBillOpen,
+    (bill, { random, tag }) => ({
+      payload: {
+        amountCents: -random.drawInteger(1, getBalanceCents(bill)),
+        reason: tag,
+      },
+      findEffects: ({ ledgerEntries }) =>
+        ledgerEntries.filter(({ note }) => note === tag),
+    }),
+  ),
+  takeCash: {
+    weights: { service: 6, manager: 1, finance: 2 },
+    plan({ pickRecord, listRecords, random, newId }) {
+      const debtorId = pickRecord('bills', isBillOpen)?.residentId;
+      const resident = pickRecord(
+        'residents',
+        ({ id }) => id === (debtorId ?? id),
+      );
+      if (!resident) {
+        return null;
+      }
+      const bills = listRecords('bills').filter(
+        bill => bill.residentId === resident.id && isBillOpen(bill),
+      );
+      const advanceCents = random.drawBoolean(0.25)
+        ? random.drawInteger(1, 30000)
+        : 0;
+      const amountCents =
+        advanceCents +
+        Math.min(
+          sumCents(bills, getBalanceCents),
+          random.drawInteger(1, 60000),
+        );
+      const money = { amountCents, advanceCents, method: 'cash' };
+      return (
+        amountCents > 0 && {
+          ...planReceipt(newId, { resident, bills }, money),
+          command: recordReceipt,
+          cashCents: amountCents,
+          findEffects: ({ receipts }) =>
+            receipts
+              .filter(({ id }) => id === newId)
+              .map(({ collectorId, at }) => ({ actorId: collectorId, at })),
+        }
+      );
+    },
+  },
+  reverseReceipt: defineRecordWork(
+    { manager: 2 },
+    reverseReceipt,
+    receipt => canReverse(receipt) && !receipt.isUnsynced,
+    ({ id }, { tag }) => ({
+      payload: { reason: tag },
+      findEffects: database =>
+        findByReason(tag)(database).filter(
+          ({ reversedReceiptId }) => reversedReceiptId === id,
+        ),
+    }),
+  ),
+  refundCredit: {
+    weights: { manager: 2 },
+    plan({ pickRecord, random, tag }) {
+      const credit = pickRecord('credits', ({ closedAt }) => !closedAt);
+      return (
+        credit && {
+          command: refundCredit,
+          recordId: credit.residentId,
+          payload: {
+            amountCents: random.drawInteger(1, credit.remainingCents),
+            method: 'cash',
+            reason: tag,
+          },
+          findEffects: findByReason(tag),
+        }
+      );
+    },
+  },
+  applyException: defineApplication(2, applyException),
+  creditException: defineApplication(1, creditException),
+  refundException: defineRecordWork(
+    { manager: 1 },
+    refundException,
+    isOpen,
+    (_exception, { tag }) => ({
+      payload: { note: tag },
+      findEffects: findByReason(tag),
+    }),
+  ),
   recordVisit: {
     weights: { service: 1 },
-    plan: ({ pickRecord, tag }) => ({
+    plan: ({ pickRecord, random, tag }) => ({
       command: recordVisit,
       payload: {
         unitId: pickRecord('units').id,
-        outcome: 'not-home',
+        outcome: random.pickItem(['not-home', 'disputed']),
         note: tag,
       },
       findEffects: ({ visits }) =>

@@ -16,7 +16,7 @@ export const MEMBERS = [
 export const SIGNED_IN = [...MEMBERS, 'pending', 'removed', 'foreignManager'];
 export const EVERYONE = [...SIGNED_IN, 'nobody'];
 
-const FINANCE_SHEETS = ['units', 'bills', 'payments', 'arrears'];
+const FINANCE_SHEETS = ['units', 'bills', 'receipts', 'payments', 'arrears'];
 
 /** The callers of the import, export or report with this `name`. */
 export const getSheetCallers = name =>

@@ -31,6 +31,10 @@ describe('a community and its five phones as release 1.0.0 stored them', () => {
       const current = await fetchAllRecords(createClient('manager'), listPath);
       const currentById = new Map(current.map(record => [record.id, record]));
       for (const { changeSeq, ...record } of records) {
+        // A payment no longer waits for a handover to leave the working set.
+        if (listPath === '/payments') {
+          record.closedAt ??= record.createdAt;
+        }
         expect(currentById.get(record.id)).toMatchObject(record);
       }
     });

@@ -25,11 +25,11 @@ const bills = {
 
 const arrears = {
   ...BILL_TABLE,
-  scope: `period <= least($toMonth, $currentMonth) AND ${BALANCE.condition}`,
+  scope: `(period <= least($toMonth, $currentMonth) OR due_date < least($to::date, $today::date)) AND ${BALANCE.condition}`,
   figures: { unpaid: {}, arrearsCents: { value: BALANCE.value } },
   dimensions: {
     age: {
-      key: '($ageNames::text[])[width_bucket(period, $ageMonths::text[]) + 1]',
+      key: '($ageNames::text[])[width_bucket(due_date, $ageDates::date[]) + 1]',
     },
   },
 };

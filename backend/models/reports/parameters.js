@@ -3,10 +3,12 @@ import {
   getDayStart,
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
-import { ARREARS_AGES } from '@estatecrew/domain/billing/reports.js';
+import {
+  ARREARS_AGES,
+  listAgeThresholds,
+} from '@estatecrew/domain/billing/reports.js';
 import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import {
-  getCalendarPeriod,
   listDates,
   listIntervals,
 } from '@estatecrew/domain/reports/periods.js';
@@ -34,13 +36,10 @@ const PARAMETERS = {
     listIntervals(period).map(({ from }) =>
       getDayStart(from, project.timeZone),
     ),
-  // Oldest group first, each with the month that follows its latest one.
+  today: getToday,
+  // Oldest group first. Each later group has the earliest due date of its bills.
   ageNames: () => Object.keys(ARREARS_AGES).reverse(),
-  ageMonths: request =>
-    Object.values(ARREARS_AGES)
-      .reverse()
-      .map(monthCount => ({ unit: 'month', offset: 1 - monthCount }))
-      .map(month => toMonth(getCalendarPeriod(getToday(request), month).from)),
+  ageDates: request => listAgeThresholds(getToday(request)),
 };
 
 function compileParameter(request, name, bind) {

@@ -1,10 +1,7 @@
 import { encodeColumns } from '@estatecrew/domain/core/columns.js';
 import { canRead, redactRecord } from '@estatecrew/domain/core/entity.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
-import {
-  addMilliseconds,
-  WORKING_SET_MS,
-} from '@estatecrew/domain/core/time.js';
+import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
 import { findRecords } from './reads.js';
@@ -49,7 +46,7 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
         audience: { overlaps: getMemberTags(member) },
         closedAt: isOpen
           ? null
-          : { gte: addMilliseconds(now, -WORKING_SET_MS) },
+          : { gte: addMilliseconds(now, -entity.workingSetMs) },
         id: isOpen ? { gt: lastId } : undefined,
       },
       sort: ['closedAt', 'id'],

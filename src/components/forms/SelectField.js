@@ -31,6 +31,7 @@ export default function SelectField({
   name,
   options: availableOptions,
   matchesSearch,
+  sortMatches,
   placeholder,
   onSelect,
   ...fieldProps
@@ -71,6 +72,7 @@ export default function SelectField({
               : options
           }
           matchesSearch={matchesSearch}
+          sortMatches={sortMatches}
           value={value}
           onChange={selected => {
             form.setValue(name, selected);

@@ -23,6 +23,7 @@ export default function OptionSheet({
   onChange,
   onClose,
   matchesSearch = matchesLabel,
+  sortMatches = matches => matches,
   closesOnChange = !Array.isArray(value),
   ...sheetProps
 }) {
@@ -31,7 +32,10 @@ export default function OptionSheet({
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const isMultiple = Array.isArray(value);
   const matches = search.trim()
-    ? options.filter(option => matchesSearch(option, search.trim()))
+    ? sortMatches(
+        options.filter(option => matchesSearch(option, search.trim())),
+        search,
+      )
     : options;
 
   function selectOption(option) {

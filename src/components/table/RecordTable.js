@@ -15,6 +15,7 @@ import { useSelection } from './useSelection.js';
  *   functions of a record: `getText` or `render`, `getHint`, and `getSortValue`, which
  *   defaults to `getText`. The first column's text names the row.
  * - `bulkActions` are SelectionBar's, and `history` comes from useHistoryPages.
+ * - `formatTotal(rows)` is the text that ends the table, for the selected rows or else for all.
  * - `onOpen(record)` opens a row. `openId` is the one shown beside the table until `onClose`.
  */
 export default function RecordTable({
@@ -22,6 +23,7 @@ export default function RecordTable({
   history,
   empty,
   bulkActions,
+  formatTotal,
   ...gridProps
 }) {
   const { columns, sort } = gridProps;
@@ -58,6 +60,12 @@ export default function RecordTable({
       {history && <HistoryNote history={history} />}
       <SelectionBar
         rowCount={rows.length}
+        total={
+          rows.length > 0 &&
+          formatTotal?.(
+            selection.selectedRows.length > 0 ? selection.selectedRows : rows,
+          )
+        }
         selection={selection}
         actions={bulkActions}
       />

@@ -17,7 +17,7 @@ const DEFAULT_MAX_COUNT = 200;
  * onClose })`. It receives the selected records that allow it; the others stay
  * selected, and `requirement` is shown as the reason.
  */
-export default function SelectionBar({ rowCount, selection, actions }) {
+export default function SelectionBar({ rowCount, total, selection, actions }) {
   const { t } = useTranslation();
   const { selectedRows, selectOnly } = selection;
   const [request, setRequest] = useState(null);
@@ -72,6 +72,7 @@ export default function SelectionBar({ rowCount, selection, actions }) {
               })
             : t('desk.table.rows', { count: rowCount })}
         </AppText>
+        {total ? <AppText variant="strong">{total}</AppText> : null}
         {hasSelection && (
           <>
             {actions.filter(Boolean).map(action => (

@@ -1,10 +1,13 @@
-import { voidBill } from '@estatecrew/domain/billing/bills.js';
+import { voidBill } from '@estatecrew/domain/billing/corrections.js';
 import {
   canManageFees,
+  canVoidBill,
   formatUnitLabel,
   getBalanceCents,
   isBillOpen,
 } from '@estatecrew/domain/billing/rules.js';
+import { listBillLines } from '@estatecrew/domain/ledger/descriptions.js';
+import { renderBillPages } from '@estatecrew/domain/ledger/printedPages.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,25 +22,45 @@ import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import { TONES } from '../../constants/theme.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
-import { openScreen } from '../../utils/navigate.js';
-import { useMember, useProject, useRecord } from '../../store/context.js';
+import { openRecord, openScreen } from '../../utils/navigate.js';
+import {
+  useMember,
+  usePlatform,
+  useProject,
+  useRecord,
+} from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
 import AssignCollectorSheet from '../../components/records/fees/AssignCollectorSheet.js';
 import BillStatusBadge from '../../components/records/fees/BillStatusBadge.js';
 import FactList from '../../components/lists/FactList.js';
 import { formatCharge } from '../../components/records/fees/feeText.js';
-import PaymentsCard from '../../components/records/fees/PaymentsCard.js';
+import AmountRow from '../../components/records/fees/AmountRow.js';
+import { useFormats } from '../../components/records/fees/useFormats.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
 import ReasonSheet from '../../components/sheets/ReasonSheet.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
+import InfoRow from '../../components/ui/InfoRow.js';
+import { useAction } from '../../hooks/forms/useAction.js';
+import AdjustBillSheet from './components/AdjustBillSheet.js';
+import BillPaymentsCard from './components/BillPaymentsCard.js';
 
 function BillDetail({ bill }) {
   const { t } = useTranslation();
   const project = useProject();
   const unit = useRecord('units', bill.unitId);
   const getMemberName = useMemberName();
-  const canManage = canManageFees(useMember()) && isBillOpen(bill);
+  const canManage = canManageFees(useMember()) && bill.status !== 'void';
+  const resident = useRecord('residents', bill.residentId);
+  const { documentPrinter } = usePlatform();
+  const formats = useFormats();
+  // The last line is the balance, which heads the card.
+  const lines = listBillLines(formats, bill).slice(0, -1);
+  const printBill = useAction(() =>
+    documentPrinter.printDocument(
+      renderBillPages(formats, [{ bill, unit, resident }]),
+    ),
+  );
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const isUnpaid = bill.status === 'unpaid';
@@ -45,9 +68,9 @@ function BillDetail({ bill }) {
   return (
     <Screen
       title={formatCharge(bill)}
-      subtitle={unit && joinParts(formatUnitLabel(unit), unit.ownerName)}
+      subtitle={unit && joinParts(formatUnitLabel(unit), bill.debtorName)}
       actions={[
-        canManage && {
+        {
           icon: 'ellipsis-vertical',
           label: t('common.moreActions'),
           onPress: () => setSheet('menu'),
@@ -67,22 +90,28 @@ function BillDetail({ bill }) {
     >
       <Card>
         <View>
-          <Row isSpread>
+          <Row isSpread wraps>
             <AppText variant="overline">{t('fees.fields.balance')}</AppText>
-            <BillStatusBadge status={bill.status} />
+            <BillStatusBadge status={bill.status} dueDate={bill.dueDate} />
           </Row>
           <AppText variant="figure">
             {formatAmount(getBalanceCents(bill), project)}
           </AppText>
         </View>
         <ProgressBar
-          fraction={bill.paidCents / bill.amountCents}
+          fraction={bill.amountCents && bill.paidCents / bill.amountCents}
           color={TONES.green.text}
         />
+        {lines.map(({ label, amountCents }, index) => (
+          <AmountRow
+            key={index}
+            label={label}
+            value={formatAmount(amountCents, project)}
+          />
+        ))}
         <FactList
           facts={[
-            [t('fees.fields.billed'), formatAmount(bill.amountCents, project)],
-            [t('fees.fields.received'), formatAmount(bill.paidCents, project)],
+            [t('fees.fields.dueDate'), formats.formatDate(bill.dueDate)],
             [
               t('fees.fields.collector'),
               bill.collectorId
@@ -99,9 +128,19 @@ function BillDetail({ bill }) {
             text={t('fees.bills.voidReason', { reason: bill.voidReason })}
           />
         )}
-        <UnitLink unitId={bill.unitId} />
+        <View>
+          <UnitLink unitId={bill.unitId} />
+          <InfoRow
+            icon="person-outline"
+            text={joinParts(t('screens.Account'), bill.debtorName)}
+            onPress={() => openRecord('residents', bill.residentId)}
+          />
+        </View>
       </Card>
-      <PaymentsCard filter={{ billId: bill.id }} />
+      <BillPaymentsCard bill={bill} />
+      {sheet === 'adjust' && (
+        <AdjustBillSheet bill={bill} onClose={closeSheet} />
+      )}
       {sheet === 'payment' && (
         <PaymentSheet unit={unit} bill={bill} onClose={closeSheet} />
       )}
@@ -120,27 +159,45 @@ function BillDetail({ bill }) {
       {sheet === 'menu' && (
         <ActionSheet
           subtitle={
-            isUnpaid ? formatCharge(bill) : t('errors.bill_has_payments')
+            canManage && !canVoidBill(bill)
+              ? t('errors.bill_has_payments')
+              : formatCharge(bill)
           }
           onClose={closeSheet}
           actions={[
-            isUnpaid && {
-              icon: 'create',
-              title: t('commands.editBill'),
-              onPress: () => openScreen('BillForm', { id: bill.id }),
-            },
             {
-              icon: 'person-add',
-              tone: 'violet',
-              title: t('commands.assignCollector'),
-              onPress: () => setSheet('collector'),
+              icon: 'print',
+              tone: 'amber',
+              title: t('fees.receipt.print'),
+              onPress: printBill,
             },
-            isUnpaid && {
-              icon: 'ban',
-              tone: 'red',
-              title: t('commands.voidBill'),
-              onPress: () => setSheet('void'),
+            canManage && {
+              icon: 'options',
+              tone: 'green',
+              title: t('commands.adjustBill'),
+              hint: t('fees.bills.adjustHint'),
+              onPress: () => setSheet('adjust'),
             },
+            canManage &&
+              isUnpaid && {
+                icon: 'create',
+                title: t('commands.editBill'),
+                onPress: () => openScreen('BillForm', { id: bill.id }),
+              },
+            canManage &&
+              isBillOpen(bill) && {
+                icon: 'person-add',
+                tone: 'violet',
+                title: t('commands.assignCollector'),
+                onPress: () => setSheet('collector'),
+              },
+            canManage &&
+              canVoidBill(bill) && {
+                icon: 'ban',
+                tone: 'red',
+                title: t('commands.voidBill'),
+                onPress: () => setSheet('void'),
+              },
           ]}
         />
       )}

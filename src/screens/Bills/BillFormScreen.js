@@ -17,10 +17,12 @@ import AmountField from '../../components/forms/AmountField.js';
 import ChargeFields from './components/ChargeFields.js';
 import CollectorField from './components/CollectorField.js';
 import { findUnitLabel } from '../../components/records/fees/feeText.js';
+import PayerField from '../../components/records/fees/PayerField.js';
+import { useUnitAccounts } from '../../components/records/fees/useUnitAccounts.js';
 import UnitField from '../../components/records/units/UnitField.js';
 import { useInitialCharge } from './hooks/useInitialCharge.js';
 
-function BillForm({ billId, unitId, localId }) {
+function BillForm({ billId, unitId, residentId, localId }) {
   const { t } = useTranslation();
   const project = useProject();
   const units = useRecordMap('units');
@@ -30,7 +32,7 @@ function BillForm({ billId, unitId, localId }) {
     editCommand: editBill,
     id: billId,
     localId,
-    draftId: billId ?? unitId,
+    draftId: billId ?? residentId ?? unitId,
     toValues: fields =>
       fields.amountCents
         ? {
@@ -39,6 +41,7 @@ function BillForm({ billId, unitId, localId }) {
           }
         : {
             unitId,
+            residentId: residentId ?? units.get(unitId)?.ownerId,
             ...initialCharge,
             collectorId: units.get(unitId)?.collectorId,
           },
@@ -51,6 +54,7 @@ function BillForm({ billId, unitId, localId }) {
     savedMessage: t('fees.bills.saved'),
   });
   const { values, record: bill } = form;
+  const accounts = useUnitAccounts(values.unitId);
   const command = bill ? editBill : createBill;
   const billKey = getBillKey({
     ...values,
@@ -74,11 +78,13 @@ function BillForm({ billId, unitId, localId }) {
         {!bill && (
           <UnitField
             form={form}
-            onSelect={id =>
-              form.setValue('collectorId', units.get(id).collectorId)
-            }
+            onSelect={id => {
+              form.setValue('collectorId', units.get(id).collectorId);
+              form.setValue('residentId', units.get(id).ownerId);
+            }}
           />
         )}
+        {!bill && <PayerField form={form} accounts={accounts} />}
         <ChargeFields form={form} />
         {isRepeat && !form.isSubmitting && (
           <Note text={t('fees.bills.repeatWarning')} />
@@ -98,6 +104,7 @@ export default function BillFormScreen({ route: { params } }) {
         <BillForm
           billId={bill?.id}
           unitId={params?.unitId}
+          residentId={params?.residentId}
           localId={params?.localId}
         />
       )}

@@ -1,6 +1,7 @@
 import { bills as billEntity } from '@estatecrew/domain/billing/bills.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import {
+  FINANCE_ROLES,
   getBalanceCents,
   isBillOpen,
 } from '@estatecrew/domain/billing/rules.js';
@@ -104,7 +105,7 @@ export default function BillsScreen() {
       list={list}
       filters={useBillFilters()}
       searchPlaceholder={t('fees.bills.search')}
-      exportProps={{ entity: 'bills' }}
+      exportProps={{ entity: 'bills', roles: FINANCE_ROLES }}
       table={useBillTable()}
       data={selectedIds ? bills.filter(isBillOpen) : bills}
       history={selectedIds ? undefined : history}

@@ -55,6 +55,7 @@ export default function GenerateBillsScreen() {
     toPayload: values => ({
       period: values.period,
       item: values.item,
+      dueDate: values.dueDate,
       buildings: values.buildings.length > 0 ? values.buildings : undefined,
       collectorId: values.collectorId ?? undefined,
       ...parsePrice(values, project),

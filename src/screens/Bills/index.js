@@ -7,6 +7,7 @@ export default {
       name: 'Bills',
       path: 'bills',
       page: { group: 'fees', position: 20 },
+      pane: 'BillDetail',
       roles: FINANCE_ROLES,
       load: () => import('./BillsScreen.js'),
     },

@@ -1,23 +1,34 @@
-import { canManageFees } from '@estatecrew/domain/billing/rules.js';
+import { canManageFees, FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import {
-  listCollectionTasks,
-  selectTasks,
-} from '@estatecrew/domain/payments/collectionTasks.js';
+  defineEnumField,
+  defineIdField,
+  defineObjectField,
+  defineTextField,
+} from '@estatecrew/domain/core/fields.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
+import {
+  selectTasks,
+  TASK_STATES,
+} from '@estatecrew/domain/payments/collectionTasks.js';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionSheet from '../../components/sheets/ActionSheet.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import NoMatches from '../../components/lists/NoMatches.js';
-import { useListState } from '../../hooks/lists/useListState.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { openScreen } from '../../utils/navigate.js';
-import { useMember, useProject, useRecordMap } from '../../store/context.js';
-import { formatAmount } from '../../utils/money.js';
-import CollectionTaskCard from './components/CollectionTaskCard.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
+import { useBuildingOptions } from '../../components/records/units/useBuildingOptions.js';
+import ActionSheet from '../../components/sheets/ActionSheet.js';
+import { useListState } from '../../hooks/lists/useListState.js';
+import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useMember, useProject } from '../../store/context.js';
+import { formatAmount } from '../../utils/money.js';
+import { openScreen } from '../../utils/navigate.js';
+import CollectionTaskCard from './components/CollectionTaskCard.js';
+import InstructionsSheet from './components/InstructionsSheet.js';
+import { useCollectionTable } from './hooks/useCollectionTable.js';
 
 const SCOPES = ['mine', 'unassigned', 'all'];
 const SHORTCUTS = [
@@ -25,35 +36,69 @@ const SHORTCUTS = [
   { screen: 'Handover', icon: 'cash', tone: 'green' },
   { screen: 'Units', icon: 'business', tone: 'cyan' },
 ];
+const listSchema = defineObjectField({
+  state: defineEnumField(Object.keys(TASK_STATES)),
+  building: defineTextField(60),
+  collectorId: defineIdField(),
+});
+
+function useFilters() {
+  const { t } = useTranslation();
+  return [
+    {
+      name: 'state',
+      label: t('fees.fields.status'),
+      options: Object.keys(TASK_STATES).map(value => ({
+        value,
+        label: t(`fees.collection.states.${value}`),
+      })),
+    },
+    {
+      name: 'building',
+      label: t('fees.fields.building'),
+      options: useBuildingOptions(),
+    },
+    {
+      name: 'collectorId',
+      label: t('fees.fields.collector'),
+      options: useStaffFilterOptions({ roles: FEE_ROLES }),
+    },
+  ];
+}
 
 // It is not rendered again when a sheet opens or closes.
 const TaskList = memo(function TaskList({ onOpenSheet }) {
   const { t } = useTranslation();
   const member = useMember();
   const project = useProject();
-  const units = useRecords('units', { sort: ['sortKey'] });
-  const bills = useRecordMap('bills');
-  const visits = useRecordMap('visits');
-  const allTasks = useMemo(
-    () => listCollectionTasks(units, bills.values(), visits.values()),
-    [units, bills, visits],
-  );
+  const today = useToday();
+  const allTasks = useCollectionTasks();
   const [defaultTab] = useState(() =>
     canManageFees(member) ||
-    selectTasks(allTasks, member, { scope: 'mine' }).length === 0
+    selectTasks(allTasks, member, today, { scope: 'mine' }).length === 0
       ? 'all'
       : 'mine',
   );
-  const list = useListState({ tabs: SCOPES, defaultTab });
-  const { tab: scope, search } = list;
+  const list = useListState({
+    entity: { listSchema },
+    filterNames: Object.keys(listSchema.fields),
+    tabs: SCOPES,
+    defaultTab,
+  });
+  const selectionText = JSON.stringify({ scope: list.tab, ...list.parameters });
   const tasks = useMemo(
-    () => selectTasks(allTasks, member, { scope, search }),
-    [allTasks, member, scope, search],
+    () => selectTasks(allTasks, member, today, JSON.parse(selectionText)),
+    [allTasks, member, today, selectionText],
   );
   const renderTask = useCallback(
-    ({ item }) => <CollectionTaskCard task={item} onOpenSheet={onOpenSheet} />,
-    [onOpenSheet],
+    ({ item }) => (
+      <CollectionTaskCard task={item} today={today} onOpenSheet={onOpenSheet} />
+    ),
+    [today, onOpenSheet],
   );
+  const filters = useFilters();
+  // A search covers every scope and filter.
+  const isSearching = Boolean(list.parameters.search);
 
   return (
     <ListScreen
@@ -74,15 +119,16 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
       ]}
       list={list}
       searchPlaceholder={t('fees.units.search')}
-      // A search covers every scope.
+      filters={isSearching ? undefined : filters}
       tabs={
-        !list.parameters.search &&
+        !isSearching &&
         SCOPES.map(value => ({
           value,
           label: t(`fees.collection.scopes.${value}`),
         }))
       }
       data={tasks}
+      table={useCollectionTable()}
       noMatches={<NoMatches hint={t('fees.collection.noMatchesHint')} />}
       empty={
         <EmptyState
@@ -98,26 +144,35 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
 
 export default function CollectionScreen() {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
+  const canManage = canManageFees(useMember());
+  const [{ name, ...sheetProps }, setSheet] = useState({});
+  const closeSheet = () => setSheet({});
   return (
     <>
       <TaskList onOpenSheet={setSheet} />
-      {sheet?.name === 'payment' && (
-        <PaymentSheet unit={sheet.unit} onClose={closeSheet} />
+      {name === 'payment' && (
+        <PaymentSheet {...sheetProps} onClose={closeSheet} />
       )}
-      {sheet?.name === 'visit' && (
-        <VisitSheet unit={sheet.unit} onClose={closeSheet} />
-      )}
-      {sheet?.name === 'menu' && (
+      {name === 'visit' && <VisitSheet {...sheetProps} onClose={closeSheet} />}
+      {name === 'instructions' && <InstructionsSheet onClose={closeSheet} />}
+      {name === 'menu' && (
         <ActionSheet
           onClose={closeSheet}
-          actions={SHORTCUTS.map(({ screen, ...action }) => ({
-            ...action,
-            title: t(`screens.${screen}`),
-            hint: t(`fees.collection.shortcutHints.${screen}`),
-            onPress: () => openScreen(screen),
-          }))}
+          actions={[
+            ...SHORTCUTS.map(({ screen, ...action }) => ({
+              ...action,
+              title: t(`screens.${screen}`),
+              hint: t(`fees.collection.shortcutHints.${screen}`),
+              onPress: () => openScreen(screen),
+            })),
+            canManage && {
+              icon: 'card',
+              tone: 'violet',
+              title: t('commands.setPaymentInstructions'),
+              hint: t('fees.notice.instructionsHint'),
+              onPress: () => setSheet({ name: 'instructions' }),
+            },
+          ]}
         />
       )}
     </>

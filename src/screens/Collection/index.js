@@ -1,28 +1,24 @@
-import { FEE_ROLES, isBillOpen } from '@estatecrew/domain/billing/rules.js';
+import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { t } from 'i18next';
 import { findUnitLabel } from '../../components/records/fees/feeText.js';
-import CollectionCard from './components/CollectionCard.js';
+import CollectionCounter from './components/CollectionCounter.js';
+import MonthFeesCard from './components/MonthFeesCard.js';
+import PromisesCard from './components/PromisesCard.js';
 
 const listDeadlines = ({ records, member }) =>
   runQuery(records.visits.values(), {
     filter: { collectorId: member.id, remindAt: { ne: null } },
-  })
-    .filter(({ unitId }) =>
-      [...records.bills.values()].some(
-        bill => bill.unitId === unitId && isBillOpen(bill),
-      ),
-    )
-    .map(({ unitId, remindAt, note }) => ({
-      kind: 'payment-promise',
-      at: remindAt,
-      title: t('reminderKinds.payment-promise', {
-        unit: findUnitLabel(records, unitId),
-      }),
-      body: note ?? '',
-      entity: 'units',
-      recordId: unitId,
-    }));
+  }).map(({ unitId, remindAt, note }) => ({
+    kind: 'payment-promise',
+    at: remindAt,
+    title: t('reminderKinds.payment-promise', {
+      unit: findUnitLabel(records, unitId),
+    }),
+    body: note ?? '',
+    entity: 'units',
+    recordId: unitId,
+  }));
 
 export default {
   screens: [
@@ -31,7 +27,21 @@ export default {
       path: 'collection',
       page: { group: 'fees', position: 10, labelKey: 'fees.tiles.Collection' },
       roles: FEE_ROLES,
+      pane: 'Account',
       load: () => import('./CollectionScreen.js'),
+    },
+    {
+      name: 'Account',
+      path: 'accounts/:id',
+      detailOf: 'residents',
+      roles: FEE_ROLES,
+      load: () => import('./AccountScreen.js'),
+    },
+    {
+      name: 'Statement',
+      path: 'accounts/:id/statement',
+      roles: FEE_ROLES,
+      load: () => import('./StatementScreen.js'),
     },
   ],
   tiles: [
@@ -45,10 +55,24 @@ export default {
       roles: FEE_ROLES,
     },
   ],
-  homeCards: [
+  counters: [
     {
       name: 'collection',
-      Component: CollectionCard,
+      Component: CollectionCounter,
+      roles: FEE_ROLES,
+      position: 50,
+    },
+  ],
+  homeCards: [
+    {
+      name: 'promises',
+      Component: PromisesCard,
+      roles: FEE_ROLES,
+      position: 45,
+    },
+    {
+      name: 'monthFees',
+      Component: MonthFeesCard,
       roles: FEE_ROLES,
       position: 50,
     },

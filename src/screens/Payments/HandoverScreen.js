@@ -1,62 +1,39 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
-import { listHandoverEntries } from '@estatecrew/domain/payments/handovers.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Badge from '../../components/ui/Badge.js';
-import EmptyState from '../../components/lists/EmptyState.js';
-import Note from '../../components/ui/Note.js';
 import Screen from '../../components/layout/Screen.js';
+import EmptyState from '../../components/lists/EmptyState.js';
+import HistoryCard from '../../components/lists/HistoryCard.js';
+import { describeDifference } from '../../components/records/fees/feeText.js';
+import MoneyRow from '../../components/records/fees/MoneyRow.js';
+import Badge from '../../components/ui/Badge.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
-import CollectorTotalsCard from './components/CollectorTotalsCard.js';
-import { describeDifference } from '../../components/records/fees/feeText.js';
-import HistoryCard from '../../components/lists/HistoryCard.js';
-import MoneyRow from '../../components/records/fees/MoneyRow.js';
+import { openRecord } from '../../utils/navigate.js';
+import CollectorCashCard from './components/CollectorCashCard.js';
 
-function groupByCollector(entries) {
-  const groups = {};
-  entries.forEach(entry =>
-    (groups[entry.record.collectorId] ??= []).push(entry),
-  );
-  return Object.keys(groups)
-    .sort()
-    .map(collectorId => [collectorId, groups[collectorId]]);
-}
-
-/** A manager sees every collector; a clerk sees their own money. */
+/** A manager sees every collector's cash, and anyone else their own. */
 export default function HandoverScreen() {
   const { t } = useTranslation();
   const member = useMember();
   const project = useProject();
   const getMemberName = useMemberName();
-  const filter = { collectorId: isManager(member) ? undefined : member.id };
-  const query = {
-    filter: { ...filter, closedAt: null },
-    sort: ['at', 'id'],
-    isDescending: true,
-  };
-  const groups = groupByCollector(
-    listHandoverEntries(
-      useRecords('payments', query),
-      useRecords('paymentExceptions', query),
-    ),
-  );
+  const collectorId = isManager(member) ? undefined : member.id;
+  const balances = useRecords('cashBalances', {
+    filter: { id: collectorId, entryCount: { gt: 0 } },
+    sort: ['id'],
+  });
 
   return (
     <Screen
       title={t('screens.Handover')}
       subtitle={t('fees.handover.subtitle')}
     >
-      {groups.map(([collectorId, entries]) => (
-        <CollectorTotalsCard
-          key={collectorId}
-          collectorId={collectorId}
-          entries={entries}
-        />
+      {balances.map(balance => (
+        <CollectorCashCard key={balance.id} balance={balance} />
       ))}
-      {groups.length === 0 && (
+      {balances.length === 0 && (
         <EmptyState
           icon="cash-outline"
           title={t('fees.handover.empty')}
@@ -65,28 +42,22 @@ export default function HandoverScreen() {
       )}
       <HistoryCard
         entity="handovers"
-        filter={filter}
+        filter={{ collectorId }}
         title={t('fees.handover.history')}
         icon="time"
         renderRow={handover => (
-          <View key={handover.id}>
-            <MoneyRow
-              title={getMemberName(handover.collectorId)}
-              hint={[
-                formatDateTime(handover.createdAt, project.timeZone),
-                t('fees.handover.countedBy', {
-                  name: getMemberName(handover.managerId),
-                }),
-              ].join('\n')}
-              amountCents={handover.countedCents}
-              badge={
-                <Badge
-                  {...describeDifference(handover.differenceCents, project)}
-                />
-              }
-            />
-            {handover.note && <Note text={handover.note} />}
-          </View>
+          <MoneyRow
+            key={handover.id}
+            title={getMemberName(handover.collectorId)}
+            hint={formatDateTime(handover.createdAt, project.timeZone)}
+            amountCents={handover.countedCents}
+            badge={
+              <Badge
+                {...describeDifference(handover.differenceCents, project)}
+              />
+            }
+            onPress={() => openRecord('handovers', handover.id)}
+          />
         )}
       />
     </Screen>

@@ -1,5 +1,4 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
-import { refundException } from '@estatecrew/domain/payments/exceptions.js';
 import { getUnresolvedCents } from '@estatecrew/domain/billing/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,20 +14,22 @@ import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { openRecord } from '../../utils/navigate.js';
-import { useMember, useProject } from '../../store/context.js';
+import { useMember, useProject, useRecord } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import ApplyExceptionSheet from './components/ApplyExceptionSheet.js';
 import FactList from '../../components/lists/FactList.js';
 import { formatMethod } from '../../components/records/fees/feeText.js';
-import PaymentsCard from '../../components/records/fees/PaymentsCard.js';
-import ReasonSheet from '../../components/sheets/ReasonSheet.js';
+import ReceiptsCard from '../../components/records/fees/ReceiptsCard.js';
+import CreditExceptionSheet from './components/CreditExceptionSheet.js';
+import RefundExceptionSheet from './components/RefundExceptionSheet.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
 
 function PaymentException({ exception }) {
   const { t } = useTranslation();
   const project = useProject();
   const getMemberName = useMemberName();
+  const payer = useRecord('residents', exception.residentId);
   const isOpen = exception.status === 'open';
   const canResolve = isManager(useMember()) && isOpen;
   const [sheet, setSheet] = useState(null);
@@ -75,6 +76,8 @@ function PaymentException({ exception }) {
         <Note text={t(`fees.exceptions.reasons.${exception.reason}`)} />
         <FactList
           facts={[
+            [t('fees.fields.payer'), payer?.name],
+            [t('fees.fields.meantFor'), exception.description],
             [t('fees.fields.collector'), getMemberName(exception.collectorId)],
             [t('fees.fields.method'), formatMethod(exception)],
             [t('fees.fields.reference'), exception.reference],
@@ -84,6 +87,10 @@ function PaymentException({ exception }) {
             ],
             [t('fees.fields.applied'), formatPart(exception.appliedCents)],
             [t('fees.fields.refunded'), formatPart(exception.refundedCents)],
+            [
+              t('fees.receipt.heldParts.cancelled'),
+              formatPart(exception.reversedCents),
+            ],
             [t('fees.fields.note'), exception.refundNote],
             [
               t('fees.fields.unresolved'),
@@ -91,33 +98,38 @@ function PaymentException({ exception }) {
             ],
           ]}
         />
-        {exception.billId && (
-          <View>
-            <UnitLink unitId={exception.unitId} />
-            <InfoRow
-              icon="receipt-outline"
-              text={t('fees.exceptions.openBill')}
-              onPress={() => openRecord('bills', exception.billId)}
-            />
-          </View>
+        <View>
+          <UnitLink unitId={exception.unitId} />
+          <InfoRow
+            icon="receipt-outline"
+            text={exception.billId && t('fees.exceptions.openBill')}
+            onPress={() => openRecord('bills', exception.billId)}
+          />
+          <InfoRow
+            icon="cash-outline"
+            text={t('fees.exceptions.openReceipt')}
+            onPress={() => openRecord('receipts', exception.id)}
+          />
+        </View>
+        {canResolve && (
+          <Button
+            variant="pill"
+            tone="green"
+            icon="wallet-outline"
+            label={t('commands.creditException')}
+            onPress={() => setSheet('credit')}
+          />
         )}
       </Card>
-      {exception.appliedCents > 0 && (
-        <PaymentsCard filter={{ exceptionId: exception.id }} />
-      )}
+      <ReceiptsCard filter={{ exceptionId: exception.id }} />
       {sheet === 'apply' && (
         <ApplyExceptionSheet exception={exception} onClose={closeSheet} />
       )}
       {sheet === 'refund' && (
-        <ReasonSheet
-          command={refundException}
-          record={exception}
-          subtitle={unresolvedAmount}
-          message={t('fees.exceptions.refundMessage', {
-            name: getMemberName(exception.collectorId),
-          })}
-          onClose={closeSheet}
-        />
+        <RefundExceptionSheet exception={exception} onClose={closeSheet} />
+      )}
+      {sheet === 'credit' && (
+        <CreditExceptionSheet exception={exception} onClose={closeSheet} />
       )}
     </Screen>
   );

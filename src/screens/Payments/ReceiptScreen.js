@@ -1,77 +1,62 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
+import { describeReceipt } from '@estatecrew/domain/ledger/descriptions.js';
+import { renderReceiptPages } from '@estatecrew/domain/ledger/printedPages.js';
 import {
   canReverse,
-  reversePayment,
-} from '@estatecrew/domain/payments/payments.js';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+  reverseReceipt,
+} from '@estatecrew/domain/payments/reversals.js';
+import { useContext, useState } from 'react';
 import { View } from 'react-native';
-import ActionSheet from '../../components/sheets/ActionSheet.js';
+import { PaneContext } from '../../components/layout/Pane.js';
+import RecordLoader from '../../components/layout/RecordLoader.js';
+import Screen from '../../components/layout/Screen.js';
+import FactList from '../../components/lists/FactList.js';
+import AmountRow from '../../components/records/fees/AmountRow.js';
+import { formatReceiptNumber } from '../../components/records/fees/feeText.js';
+import MoneyRow from '../../components/records/fees/MoneyRow.js';
+import { useFormats } from '../../components/records/fees/useFormats.js';
+import ReasonSheet from '../../components/sheets/ReasonSheet.js';
 import AppText from '../../components/ui/AppText.js';
+import Badge from '../../components/ui/Badge.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import Note from '../../components/ui/Note.js';
-import RecordLoader from '../../components/layout/RecordLoader.js';
-import Screen from '../../components/layout/Screen.js';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { useAction } from '../../hooks/forms/useAction.js';
+import { useMember, usePlatform } from '../../store/context.js';
 import { goBack, openRecord } from '../../utils/navigate.js';
-import {
-  useMember,
-  usePlatform,
-  useProject,
-  useRecord,
-} from '../../store/context.js';
-import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
-import AmountRow from '../../components/records/fees/AmountRow.js';
-import FactList from '../../components/lists/FactList.js';
-import MoneyRow from '../../components/records/fees/MoneyRow.js';
-import PaymentBadge, {
-  getPaymentState,
-} from '../../components/records/fees/PaymentBadge.js';
-import { createReceiptPage } from '../../components/records/fees/printedPages.js';
-import ReasonSheet from '../../components/sheets/ReasonSheet.js';
-import { useReceipt } from './hooks/useReceipt.js';
+import { useReceiptGroup } from './hooks/useReceiptGroup.js';
 
-function openShare(share) {
-  if (getPaymentState(share) === 'exception') {
-    openRecord('paymentExceptions', share.id);
-  } else {
-    openRecord('bills', share.billId);
+function getTotalColor({ isCancelled, totalCents }) {
+  if (isCancelled) {
+    return COLORS.detail;
   }
+  return totalCents < 0 ? COLORS.danger : TONES.green.text;
 }
 
-function Receipt({ record }) {
-  const { t } = useTranslation();
+function getReversalCase({ kind, exceptionId }) {
+  return kind === 'receipt' && exceptionId ? 'applied' : kind;
+}
+
+function Receipt({ receipt }) {
+  const formats = useFormats();
+  const { t, formatAmount } = formats;
   const { documentPrinter } = usePlatform();
-  const project = useProject();
-  const receipt = useReceipt(record);
-  const reversibleLines = isManager(useMember())
-    ? receipt.lines.filter(({ share }) => share.receiptNo && canReverse(share))
-    : [];
-  const [isChoosingLine, setIsChoosingLine] = useState(false);
-  const [reversedLine, setReversedLine] = useState(null);
+  const closePane = useContext(PaneContext);
+  const group = useReceiptGroup(receipt);
+  const texts = describeReceipt(formats, group);
+  const isReversible =
+    isManager(useMember()) && canReverse(receipt) && !texts.isTemporary;
+  const [isReversing, setIsReversing] = useState(false);
   const printReceipt = useAction(() =>
-    documentPrinter.printDocument(createReceiptPage(project, receipt)),
+    documentPrinter.printDocument(renderReceiptPages(formats, [group])),
   );
-  const describeShare = ({ receiptNo, amountCents }) =>
-    joinParts(receiptNo, formatAmount(amountCents, project));
 
   return (
     <Screen
-      title={receipt.title}
-      subtitle={project.name}
-      actions={[
-        reversibleLines.length > 0 && {
-          icon: 'arrow-undo-outline',
-          label: t('commands.reversePayment'),
-          onPress: () =>
-            reversibleLines.length > 1
-              ? setIsChoosingLine(true)
-              : setReversedLine(reversibleLines[0]),
-        },
-      ]}
+      title={texts.title}
+      subtitle={formats.project.name}
       footer={
         <>
           <Button
@@ -85,80 +70,85 @@ function Receipt({ record }) {
             grow
             icon="checkmark"
             label={t('common.done')}
-            onPress={goBack}
+            onPress={() => (closePane ?? goBack)()}
           />
         </>
       }
     >
       <Card>
+        {texts.isCancelled && (
+          <Note tone="red" text={t('fees.receipt.cancelledNote')} />
+        )}
         <View>
-          <AppText variant="overline">
-            {record.reversedPaymentId
-              ? t('fees.receipt.states.reversed')
-              : t('fees.fields.received')}
-          </AppText>
-          <AppText
-            variant="figure"
-            color={record.reversedPaymentId ? COLORS.danger : TONES.green.text}
-          >
-            {receipt.total}
+          <AppText variant="overline">{texts.totalLabel}</AppText>
+          <AppText variant="figure" color={getTotalColor(texts)}>
+            {formatAmount(texts.totalCents)}
           </AppText>
         </View>
-        {receipt.lines.map(({ share, label }) => (
+        {texts.lines.map(({ label, amountCents, isCancelled, link }, index) => (
           <MoneyRow
-            key={share.id}
+            key={index}
             isFilled
             title={label}
-            amountCents={share.amountCents}
-            badge={<PaymentBadge payment={share} />}
-            onPress={() => openShare(share)}
+            amountCents={amountCents}
+            badge={
+              isCancelled && (
+                <Badge isUpperCase label={t('fees.receipt.states.reversed')} />
+              )
+            }
+            onPress={() => openRecord(...link)}
           />
         ))}
-        {receipt.balance && (
-          <AmountRow label={receipt.balance[0]} value={receipt.balance[1]} />
+        {texts.balanceCents !== null && (
+          <AmountRow
+            label={t('fees.receipt.balanceAfter')}
+            value={formatAmount(texts.balanceCents)}
+          />
+        )}
+        {receipt.repeatedReceiptNo && !receipt.reversalId && (
+          <Note
+            text={t('fees.payment.repeatedReference', {
+              receipt: receipt.repeatedReceiptNo,
+            })}
+          />
         )}
       </Card>
       <Card>
-        <FactList facts={receipt.facts} />
-        {receipt.isTemporary && <Note text={t('fees.receipt.temporaryNote')} />}
+        <FactList facts={texts.facts} />
+        {texts.isTemporary && <Note text={t('fees.receipt.temporaryNote')} />}
+        {isReversible && (
+          <Button
+            variant="pill"
+            tone="red"
+            icon="close-circle-outline"
+            label={t('commands.reverseReceipt')}
+            onPress={() => setIsReversing(true)}
+          />
+        )}
       </Card>
-      {isChoosingLine && (
-        <ActionSheet
-          title={t('commands.reversePayment')}
-          actions={reversibleLines.map(line => ({
-            icon: 'arrow-undo',
-            tone: 'red',
-            title: describeShare(line.share),
-            hint: line.label,
-            onPress: () => setReversedLine(line),
-          }))}
-          onClose={() => setIsChoosingLine(false)}
-        />
-      )}
-      {reversedLine && (
+      {isReversing && (
         <ReasonSheet
-          command={reversePayment}
-          record={reversedLine.share}
-          subtitle={describeShare(reversedLine.share)}
-          message={t('fees.receipt.reverseMessage')}
-          onClose={() => setReversedLine(null)}
+          command={reverseReceipt}
+          record={receipt}
+          subtitle={joinParts(
+            formatReceiptNumber(receipt),
+            formatAmount(receipt.amountCents),
+          )}
+          message={t(
+            `fees.receipt.reverseMessages.${getReversalCase(receipt)}`,
+          )}
+          onClose={() => setIsReversing(false)}
         />
       )}
     </Screen>
   );
 }
 
-/** `id` names a payment, or the payment exception that the payment became. */
 export default function ReceiptScreen({ route: { params } }) {
-  const { t } = useTranslation();
-  const exception = useRecord('paymentExceptions', params.id);
+  const { t } = useFormats();
   return (
-    <RecordLoader
-      entity={exception ? 'paymentExceptions' : 'payments'}
-      id={params.id}
-      title={t('screens.Receipt')}
-    >
-      {record => <Receipt record={record} />}
+    <RecordLoader entity="receipts" id={params.id} title={t('screens.Receipt')}>
+      {receipt => <Receipt receipt={receipt} />}
     </RecordLoader>
   );
 }

@@ -1,5 +1,6 @@
 import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { formatAmount } from '../../utils/money.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const useOpenExceptions = () =>
@@ -14,13 +15,14 @@ export default {
       name: 'Receipts',
       path: 'receipts',
       page: { group: 'fees', position: 30 },
+      pane: 'Receipt',
       roles: FEE_ROLES,
       load: () => import('./ReceiptsScreen.js'),
     },
     {
       name: 'Receipt',
       path: 'receipts/:id',
-      detailOf: 'payments',
+      detailOf: 'receipts',
       roles: FEE_ROLES,
       load: () => import('./ReceiptScreen.js'),
     },
@@ -30,6 +32,13 @@ export default {
       page: { group: 'fees', position: 40 },
       roles: FEE_ROLES,
       load: () => import('./HandoverScreen.js'),
+    },
+    {
+      name: 'HandoverDetail',
+      path: 'handovers/:id',
+      detailOf: 'handovers',
+      roles: FEE_ROLES,
+      load: () => import('./HandoverDetailScreen.js'),
     },
     {
       name: 'PaymentException',
@@ -57,6 +66,16 @@ export default {
       useItems: useOpenExceptions,
       load: () => import('./components/ExceptionCard.js'),
       position: 60,
+    },
+  ],
+  openWork: [
+    {
+      labelKey: 'fees.handover.openWork',
+      hintKey: 'fees.handover.openWorkHint',
+      isTransferable: false,
+      countOpenWork: (records, userId) =>
+        records.cashBalances.get(userId)?.cashCents ?? 0,
+      formatCount: formatAmount,
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,

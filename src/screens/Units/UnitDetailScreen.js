@@ -1,60 +1,94 @@
-import { sumCents } from '@estatecrew/domain/money/money.js';
 import {
   BILL_AGE_SORT,
+  canManageFees,
   formatUnitLabel,
-  getBalanceCents,
 } from '@estatecrew/domain/billing/rules.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
+import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import RecordLoader from '../../components/layout/RecordLoader.js';
+import Screen from '../../components/layout/Screen.js';
+import HistoryCard from '../../components/lists/HistoryCard.js';
+import AccountNotes from '../../components/records/fees/AccountNotes.js';
+import AmountRow from '../../components/records/fees/AmountRow.js';
+import BillRow from '../../components/records/fees/BillRow.js';
+import CollectBar from '../../components/records/fees/CollectBar.js';
+import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import ReceiptsCard from '../../components/records/fees/ReceiptsCard.js';
+import { useUnitAccounts } from '../../components/records/fees/useUnitAccounts.js';
+import VisitsCard from '../../components/records/fees/VisitsCard.js';
+import VisitSheet from '../../components/records/fees/VisitSheet.js';
+import OrderRow from '../../components/records/orders/OrderRow.js';
+import ResidentRow from '../../components/records/units/ResidentRow.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import InfoRow from '../../components/ui/InfoRow.js';
-import ListRow from '../../components/lists/ListRow.js';
 import Note from '../../components/ui/Note.js';
-import RecordLoader from '../../components/layout/RecordLoader.js';
-import Screen from '../../components/layout/Screen.js';
-import { useMemberName } from '../../hooks/useMemberName.js';
-import { openRecord } from '../../utils/navigate.js';
-import { useProject } from '../../store/context.js';
-import { formatDateTime, formatMonth } from '../../utils/dates.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useMember, useProject, useRecord } from '../../store/context.js';
 import { formatAmount, formatNumberInput } from '../../utils/money.js';
-import { callPhone } from '../../utils/phoneCalls.js';
-import { joinParts } from '../../utils/text.js';
-import OrderRow from '../../components/records/orders/OrderRow.js';
-import BillStatusBadge from '../../components/records/fees/BillStatusBadge.js';
-import { formatVisit } from '../../components/records/fees/feeText.js';
-import HistoryCard from '../../components/lists/HistoryCard.js';
-import MoneyRow from '../../components/records/fees/MoneyRow.js';
-import OpenExceptionNote from '../../components/records/fees/OpenExceptionNote.js';
-import PaymentsCard from '../../components/records/fees/PaymentsCard.js';
-import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import { openRecord, openScreen } from '../../utils/navigate.js';
 import ArchiveUnitSheet from './components/ArchiveUnitSheet.js';
+import ChangeOwnerSheet from './components/ChangeOwnerSheet.js';
 import UnitActionSheet from './components/UnitActionSheet.js';
-import { useOpenBills } from '../../components/records/fees/useOpenBills.js';
-import VisitSheet from '../../components/records/fees/VisitSheet.js';
-
-const renderBill = bill => (
-  <MoneyRow
-    key={bill.id}
-    title={bill.item}
-    hint={formatMonth(bill.period)}
-    amountCents={getBalanceCents(bill) || bill.amountCents}
-    badge={<BillStatusBadge status={bill.status} />}
-    onPress={() => openRecord('bills', bill.id)}
-  />
-);
+import { describeBalance } from './utils/accountText.js';
 
 const renderOrder = order => <OrderRow key={order.id} order={order} />;
+
+function UnitSummary({ unit, accounts }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const today = useToday();
+  const area = useRecord('areas', unit.areaId);
+  const sumBalances = isFormer =>
+    sumCents(accounts, ({ resident, balanceCents }) =>
+      hasMovedOut(resident, today) === isFormer ? balanceCents : 0,
+    );
+  return (
+    <Card>
+      <View>
+        <AppText variant="overline">{t('fees.fields.balance')}</AppText>
+        <AppText variant="figure">
+          {formatAmount(sumBalances(false), project)}
+        </AppText>
+      </View>
+      {sumBalances(true) > 0 && (
+        <AmountRow
+          label={t('unitResidents.formerDebt')}
+          value={formatAmount(sumBalances(true), project)}
+        />
+      )}
+      {unit.archivedAt && <Note text={t('unitArchive.note')} />}
+      {accounts.map(account => (
+        <AccountNotes key={account.id} account={account} />
+      ))}
+      <InfoRow
+        icon="resize-outline"
+        text={
+          unit.floorAreaM2 &&
+          t('fees.units.floorArea', {
+            area: formatNumberInput(unit.floorAreaM2),
+          })
+        }
+      />
+      <InfoRow icon="map-outline" text={area?.name} />
+      <InfoRow icon="document-text-outline" text={unit.note} />
+    </Card>
+  );
+}
 
 function UnitDetail({ unit }) {
   const { t } = useTranslation();
   const project = useProject();
-  const getMemberName = useMemberName();
-  const balanceCents = sumCents(useOpenBills(unit.id), getBalanceCents);
+  const canManage = canManageFees(useMember());
+  const accounts = useUnitAccounts(unit.id);
+  const payer = accounts.find(each => each.balanceCents > 0) ?? accounts[0];
   const [sheet, setSheet] = useState(null);
-  const closeSheet = () => setSheet(null);
+  const onClose = () => setSheet(null);
+  const sheetProps = { unit, residentId: payer?.id, onClose };
   const filter = { unitId: unit.id };
 
   return (
@@ -69,49 +103,33 @@ function UnitDetail({ unit }) {
         },
       ]}
       footer={
-        balanceCents > 0 && (
-          <>
-            <Button
-              grow
-              variant="secondary"
-              icon="walk-outline"
-              label={t('fees.collection.visit')}
-              onPress={() => setSheet('visit')}
-            />
-            <Button
-              grow={2}
-              icon="cash-outline"
-              label={t('commands.recordPayment')}
-              onPress={() => setSheet('payment')}
-            />
-          </>
+        payer && (
+          <CollectBar
+            account={payer}
+            label={t('commands.recordReceipt')}
+            onOpenSheet={setSheet}
+          />
         )
       }
     >
-      <Card>
-        <View>
-          <AppText variant="overline">{t('fees.fields.balance')}</AppText>
-          <AppText variant="figure">
-            {formatAmount(balanceCents, project)}
-          </AppText>
-        </View>
-        {unit.archivedAt && <Note text={t('unitArchive.note')} />}
-        <OpenExceptionNote unitId={unit.id} />
-        <InfoRow icon="person-outline" text={unit.ownerName} />
-        <InfoRow
-          icon="resize-outline"
-          text={
-            unit.floorAreaM2 &&
-            t('fees.units.floorArea', {
-              area: formatNumberInput(unit.floorAreaM2),
-            })
-          }
-        />
-        <InfoRow
-          icon="call-outline"
-          text={unit.ownerPhone}
-          onPress={() => callPhone(unit.ownerPhone)}
-        />
+      <UnitSummary unit={unit} accounts={accounts} />
+      <Card title={t('unitResidents.title')} icon="people">
+        {accounts.map(account => (
+          <ResidentRow
+            key={account.id}
+            resident={account.resident}
+            detail={describeBalance(account, project)}
+            onPress={() => openRecord('residents', account.id)}
+          />
+        ))}
+        {canManage && (
+          <Button
+            variant="pill"
+            icon="person-add-outline"
+            label={t('commands.createResident')}
+            onPress={() => openScreen('ResidentForm', filter)}
+          />
+        )}
       </Card>
       <HistoryCard
         entity="bills"
@@ -120,27 +138,16 @@ function UnitDetail({ unit }) {
         title={t('screens.Bills')}
         icon="receipt"
         emptyText={t('fees.bills.empty')}
-        renderRow={renderBill}
-      />
-      <PaymentsCard filter={filter} />
-      <HistoryCard
-        entity="visits"
-        filter={filter}
-        title={t('fees.visit.listTitle')}
-        icon="walk"
-        renderRow={visit => (
-          <View key={visit.id}>
-            <ListRow
-              title={formatVisit(visit)}
-              hint={joinParts(
-                getMemberName(visit.collectorId),
-                formatDateTime(visit.createdAt, project.timeZone),
-              )}
-            />
-            {visit.note && <Note text={visit.note} />}
-          </View>
+        renderRow={bill => (
+          <BillRow
+            key={bill.id}
+            bill={bill}
+            showsDebtor={accounts.length > 1}
+          />
         )}
       />
+      <ReceiptsCard filter={filter} emptyText={t('fees.payment.empty')} />
+      <VisitsCard filter={filter} />
       <HistoryCard
         entity="orders"
         filter={filter}
@@ -149,17 +156,19 @@ function UnitDetail({ unit }) {
         emptyText={t('fees.units.noOrders')}
         renderRow={renderOrder}
       />
-      {sheet === 'payment' && <PaymentSheet unit={unit} onClose={closeSheet} />}
-      {sheet === 'visit' && <VisitSheet unit={unit} onClose={closeSheet} />}
+      {sheet === 'payment' && <PaymentSheet {...sheetProps} />}
+      {sheet === 'visit' && <VisitSheet {...sheetProps} />}
+      {sheet === 'owner' && <ChangeOwnerSheet unit={unit} onClose={onClose} />}
+      {sheet === 'archive' && (
+        <ArchiveUnitSheet unit={unit} onClose={onClose} />
+      )}
       {sheet === 'menu' && (
         <UnitActionSheet
           unit={unit}
-          onArchive={() => setSheet('archive')}
-          onClose={closeSheet}
+          accounts={accounts}
+          onOpenSheet={setSheet}
+          onClose={onClose}
         />
-      )}
-      {sheet === 'archive' && (
-        <ArchiveUnitSheet unit={unit} onClose={closeSheet} />
       )}
     </Screen>
   );

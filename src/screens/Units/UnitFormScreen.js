@@ -3,10 +3,22 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/ui/Card.js';
 import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
 import RecordLoader from '../../components/layout/RecordLoader.js';
+import SelectField from '../../components/forms/SelectField.js';
 import TextField from '../../components/forms/TextField.js';
+import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { formatNumberInput, parseAmountField } from '../../utils/money.js';
+import ContactFields from './components/ContactFields.js';
+import OwnerEditQuestion, {
+  assertOwnerEditChosen,
+} from './components/OwnerEditQuestion.js';
 import SimilarUnitNote from './components/SimilarUnitNote.js';
+
+const OWNER_FIELDS = {
+  name: 'ownerName',
+  phone: 'ownerPhone',
+  email: 'ownerEmail',
+};
 
 const parseFloorArea = values =>
   values.floorAreaM2.trim()
@@ -24,9 +36,13 @@ function UnitForm({ unit, localId }) {
       ...fields,
       floorAreaM2: formatNumberInput(fields.floorAreaM2),
     }),
-    toPayload: values => ({ ...values, floorAreaM2: parseFloorArea(values) }),
+    toPayload(values) {
+      assertOwnerEditChosen(values, 'ownerName');
+      return { ...values, floorAreaM2: parseFloorArea(values) };
+    },
     savedMessage: t('fees.units.saved'),
   });
+  const areaOptions = useAreaOptions(form.values.areaId);
   const command = form.record ? editUnit : createUnit;
   const getFieldProps = name => ({
     form,
@@ -46,6 +62,16 @@ function UnitForm({ unit, localId }) {
           inputMode="decimal"
           hint={t('fees.units.floorAreaHint')}
         />
+        {areaOptions.length > 0 && (
+          <SelectField
+            form={form}
+            name="areaId"
+            label={t('fees.fields.area')}
+            options={areaOptions}
+            isOptional
+          />
+        )}
+        <TextField {...getFieldProps('note')} isOptional multiline />
       </Card>
       <Card>
         <TextField
@@ -53,10 +79,15 @@ function UnitForm({ unit, localId }) {
           isOptional
           autoCapitalize="words"
         />
-        <TextField
-          {...getFieldProps('ownerPhone')}
-          isOptional
-          inputMode="tel"
+        <OwnerEditQuestion
+          form={form}
+          unit={form.record}
+          fields={OWNER_FIELDS}
+        />
+        <ContactFields
+          form={form}
+          phoneField="ownerPhone"
+          emailField="ownerEmail"
         />
       </Card>
     </RecordFormScreen>

@@ -1,8 +1,11 @@
-import { listCollectionTasks } from '@estatecrew/domain/payments/collectionTasks.js';
 import {
   canManageFees,
+  FINANCE_ROLES,
   formatUnitLabel,
 } from '@estatecrew/domain/billing/rules.js';
+import { groupByField } from '@estatecrew/domain/ledger/lookups.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
+import { sortByLabelMatch } from '@estatecrew/domain/units/unitSearch.js';
 import { units as unitEntity } from '@estatecrew/domain/units/units.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +17,11 @@ import ListScreen from '../../components/lists/ListScreen.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../utils/navigate.js';
-import { useMember, useProject, useRecordMap } from '../../store/context.js';
+import { useMember, useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
 import AmountRow from '../../components/records/fees/AmountRow.js';
+import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import { useBuildingOptions } from '../../components/records/units/useBuildingOptions.js';
 import { useUnitTable } from './hooks/useUnitTable.js';
 
@@ -29,20 +33,26 @@ export default function UnitsScreen() {
     entity: unitEntity,
     filterNames: ['building', 'status'],
   });
-  const units = useRecords(
+  const matches = useRecords(
     'units',
     unitEntity.buildListQuery(list.parameters, { member }),
   );
-  const bills = useRecordMap('bills');
+  const { search } = list.parameters;
+  const units = useMemo(
+    () => (search ? sortByLabelMatch(matches, search) : matches),
+    [matches, search],
+  );
+  const tasks = useCollectionTasks();
+  const tasksByUnit = useMemo(() => groupByField(tasks, 'unitId'), [tasks]);
   const balances = useMemo(
     () =>
       new Map(
-        listCollectionTasks(units, bills.values(), []).map(task => [
-          task.id,
-          task.balanceCents,
+        Array.from(tasksByUnit, ([id, unitTasks]) => [
+          id,
+          sumCents(unitTasks, task => task.balanceCents),
         ]),
       ),
-    [units, bills],
+    [tasksByUnit],
   );
   return (
     <ListScreen
@@ -68,9 +78,9 @@ export default function UnitsScreen() {
         },
       ]}
       searchPlaceholder={t('fees.units.search')}
-      exportProps={{ entity: 'units' }}
+      exportProps={{ entity: 'units', roles: FINANCE_ROLES }}
       data={units}
-      table={useUnitTable(balances)}
+      table={useUnitTable(balances, tasksByUnit)}
       empty={
         <EmptyState
           icon="business-outline"

@@ -6,6 +6,7 @@ export default {
       name: 'Units',
       path: 'units',
       page: { group: 'units', position: 10 },
+      pane: 'UnitDetail',
       roles: FEE_ROLES,
       load: () => import('./UnitsScreen.js'),
     },
@@ -14,6 +15,12 @@ export default {
       path: 'units/edit',
       roles: FINANCE_ROLES,
       load: () => import('./UnitFormScreen.js'),
+    },
+    {
+      name: 'ResidentForm',
+      path: 'units/resident',
+      roles: FEE_ROLES,
+      load: () => import('./ResidentFormScreen.js'),
     },
     {
       name: 'UnitDetail',

@@ -1,12 +1,11 @@
 import { applyDefaults } from '@estatecrew/domain/core/entity.js';
-import {
-  addMilliseconds,
-  HOUR_MS,
-  WORKING_SET_MS,
-} from '@estatecrew/domain/core/time.js';
+import { addMilliseconds, HOUR_MS } from '@estatecrew/domain/core/time.js';
+import { deriveLedgerRecords } from '@estatecrew/domain/ledger/format1Cache.js';
 import { entities } from '@estatecrew/domain/registry.js';
 
 const CHUNK_SIZE = 40;
+// A stored state without `format` is of format 1.
+const FORMAT = 2;
 const STATE_KEY = 'state';
 const EMPTY_STATE = {
   cursor: null,
@@ -68,6 +67,11 @@ export function createRecordCache(storage) {
         chunksByRecord[entity].set(record.id, chunk);
       }
     }
+    // These are in no chunk. The next sync resets the cache.
+    const derived = storedState.format ? {} : deriveLedgerRecords(records);
+    for (const [entity, items] of Object.entries(derived)) {
+      items.forEach(record => records[entity].set(record.id, record));
+    }
   }
 
   /** Yields the chunk for each further record of `entity`, in one pass over the chunks. */
@@ -114,7 +118,9 @@ export function createRecordCache(storage) {
     for (const [entity, entityRecords] of Object.entries(records)) {
       applyEdits(
         entity,
-        [...entityRecords.values()].filter(matches).map(({ id }) => [id, null]),
+        [...entityRecords.values()]
+          .filter(record => matches(entity, record))
+          .map(({ id }) => [id, null]),
       );
     }
   }
@@ -132,12 +138,21 @@ export function createRecordCache(storage) {
     if (resetRequired) {
       removeRecords(() => true);
     }
-    const oldestClosedAt = addMilliseconds(serverTime, -WORKING_SET_MS);
-    const isExpired = ({ closedAt }) => closedAt && closedAt < oldestClosedAt;
+    const oldestClosedAt = Object.fromEntries(
+      Object.values(entities).map(({ name, workingSetMs }) => [
+        name,
+        addMilliseconds(serverTime, -workingSetMs),
+      ]),
+    );
+    const isExpired = (entity, { closedAt }) =>
+      closedAt && closedAt < oldestClosedAt[entity];
     Object.entries(changes).forEach(([entity, items]) =>
       applyEdits(
         entity,
-        items.map(record => [record.id, isExpired(record) ? null : record]),
+        items.map(record => [
+          record.id,
+          isExpired(entity, record) ? null : record,
+        ]),
       ),
     );
     Object.entries(removedIds).forEach(([entity, ids]) =>
@@ -159,7 +174,9 @@ export function createRecordCache(storage) {
   }
 
   async function saveCache() {
-    const values = { [STATE_KEY]: { ...state, chunkCount: chunks.length } };
+    const values = {
+      [STATE_KEY]: { ...state, format: FORMAT, chunkCount: chunks.length },
+    };
     for (const { index, entity, ids } of unsavedChunks) {
       values[index] = {
         entity,

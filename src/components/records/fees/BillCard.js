@@ -36,7 +36,13 @@ export default function BillCard({
         title={unit ? formatUnitLabel(unit) : bill.building}
         hint={`${formatCharge(bill)}\n${collectorName}`}
         amountCents={amountCents}
-        badge={<BillStatusBadge status={bill.status} />}
+        badge={
+          <BillStatusBadge
+            isShort
+            status={bill.status}
+            dueDate={bill.dueDate}
+          />
+        }
         onPress={onPress}
       />
     </Card>

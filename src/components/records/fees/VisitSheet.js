@@ -11,17 +11,20 @@ import FormSheet from '../../sheets/FormSheet.js';
 import TextField from '../../forms/TextField.js';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { useRecord } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { joinParts } from '../../../utils/text.js';
 import { formatVisit } from './feeText.js';
 
-export default function VisitSheet({ unit, onClose }) {
+export default function VisitSheet({ unit, residentId, onClose }) {
   const { t } = useTranslation();
+  const resident = useRecord('residents', residentId);
   const today = useToday();
   const form = useCommandForm(recordVisit, {
-    draftKey: `visit:${unit.id}`,
+    draftKey: `visit:${residentId}`,
     initialValues: {
       unitId: unit.id,
+      residentId,
       outcome: 'not-home',
       promisedOn: addDays(today, 1),
     },
@@ -33,7 +36,7 @@ export default function VisitSheet({ unit, onClose }) {
   return (
     <FormSheet
       title={t('commands.recordVisit')}
-      subtitle={joinParts(formatUnitLabel(unit), unit.ownerName)}
+      subtitle={joinParts(formatUnitLabel(unit), resident?.name)}
       form={form}
       onClose={onClose}
     >

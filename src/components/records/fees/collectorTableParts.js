@@ -11,15 +11,15 @@ export const createCollectorColumn = members => ({
     collectorId && formatMemberName(members.get(collectorId)),
 });
 
-/** The bulk action that assigns a collector. `idsProp` is `billIds` or `unitIds`. */
-export const createAssignAction = idsProp => ({
+/** The bulk action that assigns a collector. `idsProp` is `billIds` or `unitIds`, and `getId(row)` gives one of them. */
+export const createAssignAction = (idsProp, getId = ({ id }) => id) => ({
   label: t('commands.assignCollector'),
   icon: 'person-add-outline',
   tone: 'violet',
   maxCount: MAX_SELECTED_COUNT,
   renderSheet: ({ records, onDone, onClose }) => (
     <AssignCollectorSheet
-      {...{ [idsProp]: records.map(({ id }) => id) }}
+      {...{ [idsProp]: [...new Set(records.map(getId))] }}
       onAssigned={onDone}
       onClose={onClose}
     />

@@ -1,13 +1,17 @@
 import {
   formatUnitLabel,
+  isBillOverdue,
   PAYMENT_METHODS,
 } from '@estatecrew/domain/billing/rules.js';
+import { describeCharge } from '@estatecrew/domain/ledger/descriptions.js';
+import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { t } from 'i18next';
 import { formatDate, formatShortMonth } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
+import { joinParts } from '../../../utils/text.js';
 
-export const formatCharge = ({ period, item }) =>
-  `${formatShortMonth(period)} ${item}`;
+export const formatCharge = bill =>
+  describeCharge({ t, formatMonth: formatShortMonth }, bill);
 
 export const formatMethod = ({ method }) => t(`fees.methods.${method}`);
 
@@ -16,9 +20,16 @@ export function findUnitLabel(records, unitId) {
   return unit && formatUnitLabel(unit);
 }
 
-/** The server's number, or else the one that the phone gave. */
-export const formatReceiptNumber = ({ receiptNo, temporaryReceiptNo }) =>
-  receiptNo ?? temporaryReceiptNo ?? t('fees.receipt.numberPending');
+/** The server's number, or else the temporary one. An exception's refund has that as its `reference`. */
+export const formatReceiptNumber = ({
+  receiptNo,
+  temporaryReceiptNo,
+  postedCents,
+  reference,
+}) =>
+  receiptNo ??
+  temporaryReceiptNo ??
+  (postedCents === 0 ? reference : t('fees.receipt.numberPending'));
 
 export const formatVisit = ({ outcome, promisedOn }) =>
   promisedOn
@@ -41,3 +52,22 @@ export function describeDifference(differenceCents, project) {
     ? { label: t('fees.handover.short', { amount }), tone: 'red' }
     : { label: t('fees.handover.over', { amount }), tone: 'amber' };
 }
+
+export const formatDueDate = (bill, today) =>
+  t(isBillOverdue(bill, today) ? 'fees.bills.wasDue' : 'fees.bills.dueOn', {
+    date: formatDate(bill.dueDate),
+  });
+
+/** The resident's role on `today`, as in "Former owner". */
+export function formatResidentRole(resident, today) {
+  const role =
+    resident.role === 'owner' && !resident.isPrimary
+      ? 'coOwner'
+      : resident.role;
+  return hasMovedOut(resident, today)
+    ? t(`unitResidents.formerRoles.${resident.role}`)
+    : t(`unitResidents.roles.${role}`);
+}
+
+export const formatResident = (resident, today) =>
+  joinParts(resident.name, formatResidentRole(resident, today));

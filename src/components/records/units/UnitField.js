@@ -1,6 +1,9 @@
 import { createPredicate } from '@estatecrew/domain/core/query.js';
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
-import { buildUnitFilter } from '@estatecrew/domain/units/unitSearch.js';
+import {
+  buildUnitFilter,
+  sortByLabelMatch,
+} from '@estatecrew/domain/units/unitSearch.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectField from '../../forms/SelectField.js';
@@ -35,6 +38,9 @@ export default function UnitField(props) {
       label={t('fees.fields.unit')}
       options={options}
       matchesSearch={createUnitMatcher(useMember())}
+      sortMatches={(matches, search) =>
+        sortByLabelMatch(matches, search, ({ unit }) => unit)
+      }
       {...props}
     />
   );

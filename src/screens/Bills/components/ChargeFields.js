@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import DateField from '../../../components/forms/DateField.js';
 import TextField from '../../../components/forms/TextField.js';
 import { useToday } from '../../../hooks/useToday.js';
 
-/** The period and item of a bill. */
+/** The period, item and due date of a bill. */
 export default function ChargeFields({ form }) {
   const { t } = useTranslation();
   return (
@@ -15,6 +16,13 @@ export default function ChargeFields({ form }) {
         keyboardType="numbers-and-punctuation"
       />
       <TextField form={form} name="item" label={t('fees.fields.item')} />
+      <DateField
+        form={form}
+        name="dueDate"
+        label={t('fees.fields.dueDate')}
+        hint={t('fees.bills.dueDateHint')}
+        isOptional
+      />
     </>
   );
 }

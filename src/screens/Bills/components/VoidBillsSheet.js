@@ -1,6 +1,5 @@
-import { voidBill } from '@estatecrew/domain/billing/bills.js';
+import { voidBill } from '@estatecrew/domain/billing/corrections.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
-import { getBalanceCents } from '@estatecrew/domain/billing/rules.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/ui/AppText.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
@@ -15,7 +14,7 @@ import { formatAmount } from '../../../utils/money.js';
 export default function VoidBillsSheet({ bills, onDone, onClose }) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
-  const amount = formatAmount(sumCents(bills, getBalanceCents), useProject());
+  const amount = formatAmount(sumCents(bills), useProject());
   const form = useForm({
     async onSubmit(payload) {
       await dispatchEach(voidBill, bills, payload);

@@ -2,7 +2,7 @@ import { addDays } from '@estatecrew/domain/core/time.js';
 import { BILL_STATUSES, FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssigneeOptions } from '../../../hooks/forms/useAssigneeOptions.js';
+import { useStaffFilterOptions } from '../../../hooks/lists/useStaffFilterOptions.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useRecordMap } from '../../../store/context.js';
 import { formatShortMonth } from '../../../utils/dates.js';
@@ -48,7 +48,7 @@ export function useBillFilters() {
     {
       name: 'collectorId',
       label: t('fees.fields.collector'),
-      options: useAssigneeOptions({ roles: FEE_ROLES }),
+      options: useStaffFilterOptions({ roles: FEE_ROLES }),
     },
   ];
 }

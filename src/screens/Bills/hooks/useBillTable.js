@@ -1,13 +1,14 @@
 import {
   BILL_STATUSES,
+  canVoidBill,
   getBalanceCents,
   isBillOpen,
 } from '@estatecrew/domain/billing/rules.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openRecord } from '../../../utils/navigate.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
-import { formatShortMonth } from '../../../utils/dates.js';
+import { formatDate, formatShortMonth } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
 import {
   createAssignAction,
@@ -38,6 +39,7 @@ function useBillColumns() {
         grow: 3,
         priority: 3,
         getText: bill => findUnitLabel({ units }, bill.unitId) ?? bill.building,
+        getHint: bill => bill.debtorName,
       },
       {
         name: 'period',
@@ -53,13 +55,25 @@ function useBillColumns() {
         priority: 1,
         getText: bill => bill.item,
       },
+      {
+        name: 'dueDate',
+        width: 110,
+        getText: bill => formatDate(bill.dueDate),
+        getSortValue: bill => bill.dueDate,
+      },
       createCollectorColumn(members),
       {
         name: 'status',
         width: 110,
         priority: 2,
         getSortValue: bill => BILL_STATUSES.indexOf(bill.status),
-        render: bill => <BillStatusBadge status={bill.status} />,
+        render: bill => (
+          <BillStatusBadge
+            isShort
+            status={bill.status}
+            dueDate={bill.dueDate}
+          />
+        ),
       },
       createAmountColumn('amount', bill => bill.amountCents, 0),
       createAmountColumn('balance', getBalanceCents, 2),
@@ -70,10 +84,12 @@ function useBillColumns() {
 /** The bill list's RecordTable props. */
 export function useBillTable() {
   const { t } = useTranslation();
+  const project = useProject();
   return {
     label: t('screens.Bills'),
     columns: useBillColumns(),
-    onOpen: ({ id }) => openRecord('bills', id),
+    formatTotal: bills =>
+      formatAmount(sumCents(bills, getBalanceCents), project),
     bulkActions: [
       {
         ...createAssignAction('billIds'),
@@ -84,7 +100,7 @@ export function useBillTable() {
         label: t('desk.bills.void'),
         icon: 'ban-outline',
         tone: 'red',
-        isAllowed: ({ status }) => status === 'unpaid',
+        isAllowed: canVoidBill,
         requirement: t('desk.bills.voidRequirement'),
         renderSheet: ({ records, ...props }) => (
           <VoidBillsSheet bills={records} {...props} />

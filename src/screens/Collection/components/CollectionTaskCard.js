@@ -8,44 +8,47 @@ import { shallow } from 'zustand/shallow';
 import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
-import IconButton from '../../../components/ui/IconButton.js';
 import InfoRow from '../../../components/ui/InfoRow.js';
-import { COLORS } from '../../../constants/theme.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { useProject } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
-import { callPhone } from '../../../utils/phoneCalls.js';
 import { joinParts } from '../../../utils/text.js';
+import CallButton from '../../../components/records/units/CallButton.js';
+import AccountNotes from '../../../components/records/fees/AccountNotes.js';
 import AmountRow from '../../../components/records/fees/AmountRow.js';
 import BillStatusBadge from '../../../components/records/fees/BillStatusBadge.js';
 import {
   formatCharge,
+  formatResident,
   formatVisit,
 } from '../../../components/records/fees/feeText.js';
 
 const MAX_BILL_LINE_COUNT = 3;
 
 // Most units owe the same charges, so a recycled card keeps most of its lines.
-const BillLine = memo(function BillLine({ period, item, status, balance }) {
+const BillLine = memo(function BillLine({
+  status,
+  dueDate,
+  balance,
+  ...charge
+}) {
   // The month's name follows the language.
   useTranslation();
   return (
-    <AmountRow label={formatCharge({ period, item })} value={balance}>
-      <BillStatusBadge status={status} />
+    <AmountRow label={formatCharge(charge)} value={balance}>
+      <BillStatusBadge isShort status={status} dueDate={dueDate} />
     </AmountRow>
   );
 });
 
-function CollectionTaskCard({
-  task: { unit, bills, balanceCents, lastVisit },
-  onOpenSheet,
-}) {
+function CollectionTaskCard({ task, today, onOpenSheet }) {
+  const { id, unit, resident, bills, balanceCents, lastVisit } = task;
   const { t } = useTranslation();
   const project = useProject();
   return (
     <Card
-      onPress={() => openRecord('units', unit.id)}
+      onPress={() => openRecord('residents', id)}
       actions={
         <>
           <Button
@@ -54,7 +57,9 @@ function CollectionTaskCard({
             tone="green"
             icon="cash-outline"
             label={t('fees.collection.collect')}
-            onPress={() => onOpenSheet({ name: 'payment', unit })}
+            onPress={() =>
+              onOpenSheet({ name: 'payment', unit, residentId: id })
+            }
           />
           <Button
             grow
@@ -62,19 +67,9 @@ function CollectionTaskCard({
             tone="amber"
             icon="walk-outline"
             label={t('fees.collection.visit')}
-            onPress={() => onOpenSheet({ name: 'visit', unit })}
+            onPress={() => onOpenSheet({ name: 'visit', unit, residentId: id })}
           />
-          {unit.ownerPhone && (
-            <IconButton
-              variant="outlined"
-              icon="call-outline"
-              color={COLORS.action}
-              label={t('fees.units.call', {
-                name: unit.ownerName ?? unit.ownerPhone,
-              })}
-              onPress={() => callPhone(unit.ownerPhone)}
-            />
-          )}
+          <CallButton resident={resident} />
         </>
       }
     >
@@ -83,13 +78,21 @@ function CollectionTaskCard({
         label={formatUnitLabel(unit)}
         value={formatAmount(balanceCents, project)}
       />
-      <InfoRow icon="person-outline" text={unit.ownerName} numberOfLines={1} />
+      <InfoRow
+        icon="person-outline"
+        text={
+          id === unit.ownerId ? resident.name : formatResident(resident, today)
+        }
+        numberOfLines={1}
+      />
       {bills.slice(0, MAX_BILL_LINE_COUNT).map((bill, index) => (
         <BillLine
           key={index}
           period={bill.period}
           item={bill.item}
+          sourceReceiptId={bill.sourceReceiptId}
           status={bill.status}
+          dueDate={bill.dueDate}
           balance={formatAmount(getBalanceCents(bill), project)}
         />
       ))}
@@ -100,13 +103,13 @@ function CollectionTaskCard({
           })}
         </AppText>
       )}
-      {lastVisit && (
+      <AccountNotes account={task} />
+      {lastVisit?.outcome === 'not-home' && (
         <InfoRow
           icon="walk-outline"
           text={joinParts(
             formatVisit(lastVisit),
-            !lastVisit.promisedOn &&
-              formatDateTime(lastVisit.createdAt, project.timeZone),
+            formatDateTime(lastVisit.createdAt, project.timeZone),
           )}
         />
       )}
@@ -115,9 +118,12 @@ function CollectionTaskCard({
 }
 
 // Any change to a bill or visit builds all tasks anew.
-const hasSameTask = ({ task: previous }, { task }) =>
-  task.unit === previous.unit &&
-  task.lastVisit === previous.lastVisit &&
+const hasSameTask = (
+  { task: previous, today: previousDate },
+  { task, today },
+) =>
+  today === previousDate &&
+  shallow({ ...task, bills: null }, { ...previous, bills: null }) &&
   shallow(task.bills, previous.bills);
 
 export default memo(CollectionTaskCard, hasSameTask);

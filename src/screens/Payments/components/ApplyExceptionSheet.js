@@ -13,12 +13,14 @@ import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 import { formatCharge } from '../../../components/records/fees/feeText.js';
 import UnitField from '../../../components/records/units/UnitField.js';
-import { useOpenBills } from '../../../components/records/fees/useOpenBills.js';
+import { useOpenBills } from '../hooks/useOpenBills.js';
 
 export default function ApplyExceptionSheet({ exception, onClose }) {
   const { t } = useTranslation();
   const project = useProject();
-  const [oldestBill] = useOpenBills(exception.unitId);
+  const oldestBill = useOpenBills(exception.unitId).find(
+    ({ residentId }) => residentId === exception.residentId,
+  );
   const form = useCommandForm(applyException, {
     recordId: exception.id,
     initialValues: { unitId: exception.unitId, billId: oldestBill?.id },
@@ -45,6 +47,7 @@ export default function ApplyExceptionSheet({ exception, onClose }) {
             value: bill.id,
             label: joinParts(
               formatCharge(bill),
+              bill.residentId !== exception.residentId && bill.debtorName,
               formatAmount(getBalanceCents(bill), project),
             ),
           }))}

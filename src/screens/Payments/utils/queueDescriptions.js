@@ -1,5 +1,6 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { t } from 'i18next';
+import { formatDate } from '../../../utils/dates.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatAmount, formatNumberInput } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
@@ -13,6 +14,8 @@ import {
 const FORM_SCREENS = {
   createUnit: 'UnitForm',
   editUnit: 'UnitForm',
+  createResident: 'ResidentForm',
+  editResident: 'ResidentForm',
   createBill: 'BillForm',
   editBill: 'BillForm',
 };
@@ -38,7 +41,10 @@ function describeItem({ payload, seenRecord }, { records, project }) {
         fields.receiptNo ?? fields.temporaryReceiptNo,
       ),
       payload.outcome && formatVisit(payload),
-      joinParts(payload.ownerName, payload.ownerPhone),
+      joinParts(payload.ownerName, payload.ownerPhone, payload.ownerEmail),
+      joinParts(payload.name, payload.phone, payload.email),
+      payload.description,
+      payload.paymentInstructions,
       joinParts(
         records.members.get(payload.collectorId)?.name,
         ...(payload.buildings ?? []),
@@ -63,11 +69,14 @@ export const QUEUE_DESCRIPTIONS = [
     entity: 'units',
     describeItem,
     editItem,
-    describeRecord: unit =>
+    describeRecord: (unit, { records }) =>
       labelFields({
         unit: formatUnitLabel(unit),
         ownerName: unit.ownerName,
         ownerPhone: unit.ownerPhone,
+        ownerEmail: unit.ownerEmail,
+        area: records.areas.get(unit.areaId)?.name,
+        note: unit.note,
         floorAreaM2: formatNumberInput(unit.floorAreaM2),
       }),
   },
@@ -79,6 +88,8 @@ export const QUEUE_DESCRIPTIONS = [
       labelFields({
         item: formatCharge(bill),
         amount: formatAmount(bill.amountCents, project),
+        payer: bill.debtorName,
+        dueDate: formatDate(bill.dueDate),
         status: t(`fees.statuses.${bill.status}`),
         collector: records.members.get(bill.collectorId)?.name,
       }),
@@ -92,6 +103,26 @@ export const QUEUE_DESCRIPTIONS = [
         refunded: formatAmount(exception.refundedCents, project),
       }),
   },
+  {
+    entity: 'residents',
+    describeItem,
+    editItem,
+    describeRecord: ({ name, role, phone, email, fromDate, toDate }) =>
+      labelFields({
+        payer: joinParts(name, t(`unitResidents.roles.${role}`)),
+        ownerPhone: phone,
+        ownerEmail: email,
+        from: fromDate && formatDate(fromDate),
+        to: toDate && formatDate(toDate),
+      }),
+  },
+  {
+    entity: 'projects',
+    describeItem,
+    describeRecord: ({ paymentInstructions }) =>
+      labelFields({ paymentInstructions }),
+  },
+  { entity: 'receipts', describeItem },
   { entity: 'payments', describeItem },
   { entity: 'visits', describeItem },
 ];

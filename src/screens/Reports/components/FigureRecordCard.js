@@ -22,8 +22,8 @@ export default function FigureRecordCard({
       return <RunCard item={record} />;
     case 'checkTasks':
       return <TaskCard item={record} />;
-    case 'payments':
-      return <ReceiptCard item={record} />;
+    case 'receipts':
+      return <ReceiptCard item={record} amountCents={record.postedCents} />;
     default:
       return (
         <BillCard

@@ -7,21 +7,24 @@ import ActionSheet from '../../../components/sheets/ActionSheet.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useMember } from '../../../store/context.js';
-import { useOpenBills } from '../../../components/records/fees/useOpenBills.js';
-import { usePrintNotices } from '../hooks/usePrintNotices.js';
+import { usePrintNotices } from '../../../components/records/fees/usePrintNotices.js';
 
-export default function UnitActionSheet({ unit, onArchive, onClose }) {
+export default function UnitActionSheet({
+  unit,
+  accounts,
+  onOpenSheet,
+  onClose,
+}) {
   const { t } = useTranslation();
   const canEdit = canManageFees(useMember());
-  const bills = useOpenBills(unit.id);
-  const printNotices = usePrintNotices();
-  const printNotice = useAction(() => printNotices([unit]));
+  const { hasDemand, printNotices } = usePrintNotices();
+  const printNotice = useAction(() => printNotices(accounts));
   return (
     <ActionSheet
       subtitle={formatUnitLabel(unit)}
       onClose={onClose}
       actions={[
-        bills.length > 0 && {
+        accounts.some(hasDemand) && {
           icon: 'print',
           tone: 'amber',
           title: t('fees.notice.print'),
@@ -47,6 +50,13 @@ export default function UnitActionSheet({ unit, onArchive, onClose }) {
           onPress: () => openScreen('UnitForm', { id: unit.id }),
         },
         canEdit && {
+          icon: 'swap-horizontal',
+          tone: 'cyan',
+          title: t('commands.changeOwner'),
+          hint: t('unitResidents.changeOwnerHint'),
+          onPress: () => onOpenSheet('owner'),
+        },
+        canEdit && {
           icon: 'archive',
           tone: 'grey',
           title: t(
@@ -54,7 +64,7 @@ export default function UnitActionSheet({ unit, onArchive, onClose }) {
               ? 'unitArchive.restore.action'
               : 'unitArchive.archive.action',
           ),
-          onPress: onArchive,
+          onPress: () => onOpenSheet('archive'),
         },
       ]}
     />

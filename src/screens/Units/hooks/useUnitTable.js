@@ -2,18 +2,16 @@ import {
   canManageFees,
   formatUnitLabel,
 } from '@estatecrew/domain/billing/rules.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openRecord } from '../../../utils/navigate.js';
 import { useMember, useProject, useRecordMap } from '../../../store/context.js';
 import { formatAmount, formatNumberInput } from '../../../utils/money.js';
 import {
   createAssignAction,
   createCollectorColumn,
 } from '../../../components/records/fees/collectorTableParts.js';
-import { usePrintNotices } from './usePrintNotices.js';
-
-const MAX_NOTICE_COUNT = 500;
+import { useNoticeAction } from '../../../components/records/fees/usePrintNotices.js';
 
 function useUnitColumns(balances) {
   const { t } = useTranslation();
@@ -63,23 +61,20 @@ function useUnitColumns(balances) {
   );
 }
 
-/** The unit list's RecordTable props. `balances` holds the cents of each unit that owes any. */
-export function useUnitTable(balances) {
+/** The unit list's RecordTable props. `balances` holds the cents of each unit that owes any, and `tasksByUnit` its accounts. */
+export function useUnitTable(balances, tasksByUnit) {
   const { t } = useTranslation();
+  const project = useProject();
   return {
     label: t('screens.Units'),
     columns: useUnitColumns(balances),
-    onOpen: ({ id }) => openRecord('units', id),
+    formatTotal: units =>
+      formatAmount(
+        sumCents(units, ({ id }) => balances.get(id) ?? 0),
+        project,
+      ),
     bulkActions: [
-      {
-        label: t('desk.units.printNotices'),
-        icon: 'print-outline',
-        tone: 'amber',
-        maxCount: MAX_NOTICE_COUNT,
-        isAllowed: ({ id }) => balances.has(id),
-        requirement: t('desk.units.noticeRequirement'),
-        run: usePrintNotices(),
-      },
+      useNoticeAction(({ id }) => tasksByUnit.get(id) ?? []),
       canManageFees(useMember()) && createAssignAction('unitIds'),
     ],
   };

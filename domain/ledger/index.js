@@ -1,0 +1,9 @@
+import { ledgerEntries } from './entries.js';
+import { lockCurrency, setPaymentInstructions } from './settings.js';
+
+export default {
+  entities: [ledgerEntries],
+  commands: [setPaymentInstructions],
+  triggers: [lockCurrency],
+  auditActions: { fees: ['paymentInstructionsChanged'] },
+};

@@ -1,0 +1,93 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import { receipts as receiptEntity } from '@estatecrew/domain/payments/receipts.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import PagedCard from '../../../components/lists/PagedCard.js';
+import AmountRow from '../../../components/records/fees/AmountRow.js';
+import ReceiptRow from '../../../components/records/fees/ReceiptRow.js';
+import Button from '../../../components/ui/Button.js';
+import Card from '../../../components/ui/Card.js';
+import Note from '../../../components/ui/Note.js';
+import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useMemberName } from '../../../hooks/useMemberName.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useMember, useProject } from '../../../store/context.js';
+import { formatAmount } from '../../../utils/money.js';
+import HandoverSheet from './HandoverSheet.js';
+
+const renderEntry = receipt => (
+  <ReceiptRow key={receipt.id} receipt={receipt} />
+);
+
+/** `balance` is a record of `cashBalances`. */
+export default function CollectorCashCard({ balance }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const canCount = isManager(useMember());
+  const name = useMemberName()(balance.id);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isCounting, setIsCounting] = useState(false);
+  const parameters = { collectorId: balance.id, cash: 'held' };
+  const history = useHistoryPages('receipts', parameters, isExpanded);
+  const entries = useRecords(
+    'receipts',
+    receiptEntity.buildListQuery(parameters),
+  );
+
+  return (
+    <>
+      <Card
+        role="group"
+        aria-label={name}
+        title={name}
+        icon="person"
+        actions={
+          <>
+            <Button
+              grow
+              variant="pill"
+              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+              aria-expanded={isExpanded}
+              label={t('fees.handover.entries', { count: balance.entryCount })}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+            {canCount && (
+              <Button
+                grow
+                variant="pill"
+                tone="green"
+                icon="cash-outline"
+                label={t('fees.handover.count')}
+                onPress={() => setIsCounting(true)}
+              />
+            )}
+          </>
+        }
+      >
+        <AmountRow
+          isHeading
+          label={t('fees.methods.cash')}
+          value={formatAmount(balance.cashCents, project)}
+        />
+        {balance.isUnsynced && <Note text={t('fees.handover.unsynced')} />}
+      </Card>
+      {isExpanded && (
+        <PagedCard
+          rows={entries}
+          histories={[history]}
+          emptyText={t('fees.handover.entriesUnavailable')}
+          renderRow={renderEntry}
+        />
+      )}
+      {isCounting && (
+        <HandoverSheet
+          collectorId={balance.id}
+          name={name}
+          expectedCents={balance.cashCents}
+          expectedEntryCount={balance.entryCount}
+          onClose={() => setIsCounting(false)}
+        />
+      )}
+    </>
+  );
+}
