@@ -167,6 +167,7 @@ export async function buildDocument(models) {
           createdCount: INTEGER,
           updatedCount: INTEGER,
           unchangedCount: INTEGER,
+          skippedCount: INTEGER,
           errors: describeArray(
             describeObject({
               rowNumber: INTEGER,

@@ -5,69 +5,37 @@ import {
   defineEnumField,
   defineObjectField,
   parseInput,
-  defineStringField,
-  defineTextField,
 } from '@estatecrew/domain/core/fields.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
-import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
 import { LANGUAGES } from '@estatecrew/domain/locales/translators.js';
-import * as yup from 'yup';
 import { FILE_WRITERS } from '../services/spreadsheets/exportFiles.js';
 import {
   createRecordTable,
   createTemplateTable,
+  readListPages,
 } from '../services/spreadsheets/exportTables.js';
 import {
   importFile,
   previewFile,
 } from '../services/spreadsheets/importFile.js';
+import { parseImportOptions } from '../services/spreadsheets/importOptions.js';
 import { parseListParameters } from './recordController.js';
 
+export { importSchema } from '../services/spreadsheets/importOptions.js';
+
 const MAX_FILE_NAME_LENGTH = 120;
-
-/** A form's `true`, `false`, `1` or `0`. An empty field is absent. */
-const flagField = () =>
-  yup.boolean().transform((value, input) => (input === '' ? undefined : value));
-
-export const importSchema = defineObjectField({
-  fileName: defineStringField(),
-  sheetName: defineTextField(100),
-  columnMapping: defineStringField(),
-  dateOrder: defineEnumField(DATE_ORDERS),
-  dryRun: flagField(),
-  skipRefusedRows: flagField(),
-});
 
 export const fileSchema = defineObjectField({
   format: defineEnumField(Object.keys(FILE_WRITERS)),
   language: defineEnumField(LANGUAGES),
 });
 
-/** Parses JSON that maps a field to a header, or to null to leave it out. `amount` is `amountCents`. */
-function parseColumnMapping(entity, text) {
-  const fields = entitySheets[entity].importer.columns.map(
-    ({ field }) => field,
-  );
-  const schema = yup
-    .object(
-      Object.fromEntries(fields.map(field => [field, defineTextField(200)])),
-    )
-    .json()
-    .from('amount', 'amountCents')
-    .noUnknown();
-  try {
-    return schema.validateSync(text ?? {}, { stripUnknown: false });
-  } catch {
-    throw new DomainError(
-      'malformed_request',
-      `columnMapping must be a JSON object from [${fields}] to a header or null`,
-    );
-  }
-}
-
 function parseImportRequest(entity, { query, body, file, idempotencyKey }) {
-  const options = parseInput(importSchema, { ...query, ...body });
+  const options = parseImportOptions(entitySheets[entity].importer, {
+    ...query,
+    ...body,
+  });
   // A form sends the name in UTF-8, which the multipart parser reads as Latin-1.
   const fileName = (
     options.fileName || Buffer.from(file.originalname, 'latin1').toString()
@@ -76,7 +44,6 @@ function parseImportRequest(entity, { query, body, file, idempotencyKey }) {
     ...options,
     entity,
     idempotencyKey,
-    columnMapping: parseColumnMapping(entity, options.columnMapping),
     bytes: file.buffer,
     fileName: [...fileName].slice(0, MAX_FILE_NAME_LENGTH).join(''),
   };
@@ -129,13 +96,17 @@ export const sendTemplate = entity => async (request, response) => {
   );
 };
 
-export const exportRecords = entity => async (request, response) => {
+/** Audits an export, and responds with the file of the `entity` records in `recordPages`. */
+export async function sendExport(
+  request,
+  response,
+  { entity, recordPages, isFiltered },
+) {
   const { services, access } = request;
   const { project, user } = access;
   const { format, language } = parseFileOptions(request);
-  const parameters = parseListParameters(entity, request.query);
   const chunks = await FILE_WRITERS[format](
-    createRecordTable(services, access, { entity, parameters, language }),
+    createRecordTable(services, access, { entity, recordPages, language }),
   );
   // The entry precedes the first byte. It omits the filter's values, since a search may be a resident's phone.
   await services.transactions.runOperation(
@@ -144,10 +115,20 @@ export const exportRecords = entity => async (request, response) => {
       addAuditEntry(context, 'recordsExported', {
         entity: entity.name,
         format: format.toUpperCase(),
-        isFiltered: Object.keys(parameters).length > 0,
+        isFiltered,
       });
     },
   );
   const date = toLocalDate(services.clock.getNow(), project.timeZone);
   await sendFile(response, `${entity.path.slice(1)}-${date}.${format}`, chunks);
+}
+
+export const exportRecords = entity => (request, response) => {
+  const { services, access, query } = request;
+  const parameters = parseListParameters(entity, query);
+  return sendExport(request, response, {
+    entity,
+    recordPages: readListPages(services, access, entity, parameters),
+    isFiltered: Object.keys(parameters).length > 0,
+  });
 };

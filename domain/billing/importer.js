@@ -1,108 +1,154 @@
-import { billSchema, getBillKey, insertBill, reviseBill } from './bills.js';
-import { formatUnitLabel } from './rules.js';
-import { getLabelWords, getUnitKey } from '../units/unitSearch.js';
-import { unitSchema } from '../units/units.js';
-import { createTermParser } from '../imports/cells.js';
+import { isBlankCell, isFigure } from '../imports/cells.js';
 import {
   groupByKey,
   loadByField,
   pickChanges,
   rejectRow,
 } from '../imports/changes.js';
+import { addChargeColumns } from '../imports/chargeColumns.js';
 import { defineColumns } from '../imports/columns.js';
 import { createPeriodParser } from '../imports/dates.js';
-import { createAmountParser } from '../imports/numbers.js';
-import { ADDRESS_COLUMNS, completeAddress } from '../units/importer.js';
+import {
+  computeOutstandingCents,
+  LEDGER_AMOUNT,
+  PAYMENT_COLUMNS,
+} from '../imports/feeLedger.js';
+import { formatNeutralMoney } from '../money/money.js';
+import { assertUnitIsActive } from '../units/archiving.js';
+import {
+  ADDRESS_COLUMNS,
+  completeAddress,
+  rejectUnknownUnit,
+} from '../units/importer.js';
+import { getMatchKey, loadUnitDirectory } from '../units/unitDirectory.js';
+import { unitSchema } from '../units/units.js';
+import { billSchema, getBillKey, insertBill, reviseBill } from './bills.js';
+import { formatUnitLabel, getBalanceCents } from './rules.js';
 
-const STATUS_ALIASES = {
-  unpaid:
-    'Open|Due|Overdue|Outstanding|Pending|欠费|未缴费|待缴|待缴费|未交|未收',
-  partial: 'Partly paid|Partially paid|部分缴费',
-  paid: 'Settled|已缴|已缴费|已交|已收|已结清',
-  void: 'Cancelled|Canceled|作废',
-};
+const columns = defineColumns(billSchema.concat(unitSchema), {
+  ...ADDRESS_COLUMNS,
+  period: {
+    aliases:
+      'billing period|billing month|bill month|month|账单月份|费用月份|计费月份|计费周期|费用期间|所属期|期间|月份|年月|bill date|billing date|账单日期|计费开始时间|开始时间|date|日期',
+    excludedHeader: /paid|received/i,
+    createParser: createPeriodParser,
+    isKey: true,
+  },
+  item: {
+    aliases:
+      'fee item|fee type|fee name|charge item|charge type|费用项目|费用名称|费用类型|费用项|费项|项目|description|fee|charge',
+    acceptsCells: (cells, header) =>
+      !/^(?:fee|charge)\b(?! ?[a-z])/i.test(header) || !cells.every(isFigure),
+    isKey: true,
+  },
+  amountCents: {
+    ...LEDGER_AMOUNT,
+    aliases:
+      'bill amount|amount billed|billed|charged|invoiced|fee amount|receivable|payable|应收金额|应缴金额|应交金额|账单金额|费用金额|应收|应缴|应交|total|费用|fee|charge|amount due|due',
+    excludedHeader: /[万千]元|thousand|paid|received|[实已][收缴交]/i,
+    acceptsCells: (cells, header) =>
+      !/^(?:fee|charge|due)$/i.test(header) || cells.some(isFigure),
+    isKey: true,
+  },
+  ...PAYMENT_COLUMNS,
+});
 
-/** Returns the units that each of `rows` may name: the exact one, or else those such as `1栋 101` for `1 0101`. */
-function* loadCandidateUnits(context, rows) {
-  const keys = rows.map(getUnitKey);
-  const exactUnits = yield* loadByField(context, 'units', 'sortKey', keys);
-  const otherLabels = rows
-    .filter((_row, index) => !exactUnits.has(keys[index]))
-    .map(getLabelWords);
-  const similarUnits = groupByKey(
-    otherLabels.length > 0
-      ? yield* context.records.find('units', {
-          filter: { labelWords: { in: otherLabels } },
-        })
-      : [],
-    unit => unit.labelWords,
-  );
-  return new Map(
-    rows.map((row, index) => [
-      row,
-      exactUnits.has(keys[index])
-        ? [exactUnits.get(keys[index])]
-        : (similarUnits.get(getLabelWords(row)) ?? []),
-    ]),
+const AMOUNT_FIELDS = ['amountCents', 'balanceCents'];
+
+/** A row that charges nothing is skipped, whatever its other cells hold. */
+const skipEmptyCharge = row =>
+  AMOUNT_FIELDS.some(field => row.values[field]) ||
+  row.errors.some(({ field }) => !field || AMOUNT_FIELDS.includes(field))
+    ? row
+    : { ...row, skipReason: 'noAmount' };
+
+function adaptTable(matchedTable, options) {
+  const indexes = new Map(matchedTable.indexes);
+  const balanceIndex = indexes.get('balanceCents');
+  if (
+    matchedTable.rows.every(({ cells }) => isBlankCell(cells[balanceIndex]))
+  ) {
+    indexes.delete('balanceCents');
+  }
+  const table = options.columnMapping?.balanceCents
+    ? matchedTable
+    : { ...matchedTable, indexes };
+  return (
+    addChargeColumns(table, options) ?? {
+      ...table,
+      // A list of arrears has only balances.
+      columns: columns.map(column =>
+        column.field === 'amountCents' && table.indexes.has('balanceCents')
+          ? { ...column, isKey: false }
+          : column,
+      ),
+      layout: { chargeColumns: [] },
+      finishRow: skipEmptyCharge,
+    }
   );
 }
 
 /** A void bill matches only its own amount: the same file does not bill it again, and a corrected one does. */
-function chooseBill(bills, { amountCents }) {
-  const sameBill = bills.find(bill => bill.amountCents === amountCents);
-  const validBills = bills.filter(({ status }) => status !== 'void');
-  if (!sameBill && validBills.length > 1) {
+function chooseBill(bills, { amountCents, outstandingCents, status }) {
+  const isVoid = bill => bill.status === 'void';
+  const sameBills = bills.filter(bill =>
+    [amountCents, outstandingCents].includes(bill.amountCents),
+  );
+  const validBills = bills.filter(bill => !isVoid(bill));
+  if (sameBills.length === 0 && validBills.length > 1) {
     rejectRow('bill_ambiguous', 'item');
   }
-  return sameBill ?? validBills[0];
+  return (
+    sameBills.find(bill => isVoid(bill) === (status === 'void')) ??
+    sameBills[0] ??
+    validBills[0]
+  );
+}
+
+/** The field in which a row says what is paid of its charge, if it does. */
+function findPaymentField(values, bill) {
+  const { outstandingCents, status } = values;
+  if (values.hasBalance || outstandingCents === 0) {
+    return (
+      ['balanceCents', 'paidCents', 'paidOn', 'status'].find(
+        field => (values[field] ?? null) !== null,
+      ) ?? 'amountCents'
+    );
+  }
+  return status && bill.status === 'paid' ? 'status' : undefined;
 }
 
 const listDistinct = values => [...new Set(values)];
 
 export const billImporter = {
-  columns: defineColumns(billSchema.concat(unitSchema), {
-    ...ADDRESS_COLUMNS,
-    period: {
-      aliases:
-        'billing period|billing month|bill month|month|账单月份|费用月份|计费月份|计费周期|费用期间|所属期|期间|月份|年月|bill date|billing date|账单日期|计费开始时间|开始时间|date|日期',
-      createParser: createPeriodParser,
-      isKey: true,
-    },
-    item: {
-      aliases:
-        'fee item|fee type|fee name|charge item|charge type|费用项目|费用名称|费用类型|费用项|费项|项目|description|fee|charge',
-      isKey: true,
-    },
-    amountCents: {
-      aliases:
-        'bill amount|billed|amount due|fee amount|应收金额|应缴金额|账单金额|费用金额|应收|total|费用|fee|charge',
-      excludedHeader: /[万千]元|thousand/i,
-      createParser: createAmountParser,
-      isKey: true,
-    },
-    status: {
-      aliases: 'payment status|缴费状态',
-      createParser: () =>
-        createTermParser(
-          'fees.statuses',
-          STATUS_ALIASES,
-          'bill_status_unknown',
-        ),
-    },
-  }),
+  columns,
   keyField: 'item',
-  completeValues: completeAddress,
+  previewFields: ['period', 'item', 'amountCents', 'status'],
+  adaptTable,
+  completeValues: values => ({
+    ...completeAddress(values),
+    outstandingCents: computeOutstandingCents(values),
+    hasBalance: 'paidCents' in values || 'balanceCents' in values,
+  }),
   formatLabel: formatUnitLabel,
+  getNote: ({ amountCents, outstandingCents }, bill) =>
+    amountCents > outstandingCents && bill.amountCents === outstandingCents
+      ? 'outstandingOnly'
+      : undefined,
 
-  *loadMatcher(context, parsedRows) {
-    const rows = parsedRows.map(({ values }) => values);
-    const unitsByRow = yield* loadCandidateUnits(context, rows);
+  loadState: loadUnitDirectory,
+  *loadMatcher(context, rows, directory) {
+    const billedRows = rows.filter(({ isSummary }) => !isSummary);
     const bills = yield* context.records.find('bills', {
       filter: {
         unitId: {
-          in: listDistinct([...unitsByRow.values()].flat().map(({ id }) => id)),
+          in: listDistinct(
+            billedRows.flatMap(directory.listUnits).map(({ id }) => id),
+          ),
         },
-        period: { in: listDistinct(rows.map(({ period }) => period)) },
+        period: {
+          in: listDistinct(billedRows.map(({ values }) => values.period)),
+        },
       },
     });
     const payments = yield* loadByField(
@@ -112,33 +158,51 @@ export const billImporter = {
       bills.map(({ id }) => id),
     );
     const billsByKey = groupByKey(bills, getBillKey);
-    return ({ values }) => {
-      const [unit, otherUnit] = unitsByRow.get(values);
-      if (!unit || otherUnit) {
-        rejectRow(unit ? 'unit_ambiguous' : 'unit_not_found', 'room', {
-          label: formatUnitLabel(values),
-        });
+    return row => {
+      if (row.isSummary) {
+        return {};
       }
-      const key = getBillKey({ ...values, unitId: unit.id });
+      const { values } = row;
+      const isSettled = values.outstandingCents === 0;
+      const unit = directory.findUnit(row);
+      if (!unit && !isSettled) {
+        rejectUnknownUnit(values);
+      }
+      const unitId = unit?.id ?? getMatchKey(values);
+      const key = getBillKey({ ...values, unitId });
       const record = chooseBill(billsByKey.get(key) ?? [], values);
+      const settledReason = values.status === 'void' ? 'void' : 'settled';
       return {
-        // An export lists a void bill beside its replacement.
-        key: record?.status === 'void' ? record.id : key,
+        key: record?.id ?? key,
         record,
         unit,
+        label: formatUnitLabel(unit ?? values),
+        skipReason: isSettled && !record ? settledReason : undefined,
         hasPayments: payments.has(record?.id),
       };
     };
   },
-  createRecord(context, values, { unit }) {
-    // Billing it as unpaid would ask the owner for the money again.
-    if (values.status && values.status !== 'unpaid') {
-      rejectRow('bill_not_unpaid', 'status');
-    }
-    insertBill(context, context.createId(), unit, values);
+  createRecord(context, { period, item, outstandingCents }, { unit }) {
+    assertUnitIsActive(unit, 'room');
+    const fields = { period, item, amountCents: outstandingCents };
+    return insertBill(context, context.createId(), unit, fields);
   },
-  listChanges: (_context, values, { record }) =>
-    pickChanges(record, values, ['amountCents']),
+  listChanges({ project }, values, { record }) {
+    if (record.status === 'void') {
+      return {};
+    }
+    const paymentField = findPaymentField(values, record);
+    if (!paymentField) {
+      return pickChanges(record, values, ['amountCents']);
+    }
+    // An import records no payment, so it cannot make the two balances agree.
+    if (values.outstandingCents !== getBalanceCents(record)) {
+      rejectRow('bill_balance_differs', paymentField, {
+        balance: formatNeutralMoney(getBalanceCents(record), project.currency),
+      });
+    }
+    return {};
+  },
   *updateRecord(context, changes, { record, unit, hasPayments }) {
     if (hasPayments) {
       rejectRow('bill_has_payments', 'amountCents');

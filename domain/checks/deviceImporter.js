@@ -7,9 +7,9 @@ import {
 } from './devices.js';
 import { toMatchKey } from './rules.js';
 import { toLocalDate } from '../core/time.js';
-import { createTermParser, parseIdentifier } from '../imports/cells.js';
+import { parseIdentifier } from '../imports/cells.js';
 import { createKeyMatcher, pickChanges } from '../imports/changes.js';
-import { defineColumns } from '../imports/columns.js';
+import { defineColumns, defineTerms } from '../imports/columns.js';
 import { createDateParser } from '../imports/dates.js';
 import { createDayCountParser } from '../imports/numbers.js';
 
@@ -41,10 +41,12 @@ export const deviceImporter = {
         'device code|asset tag|asset code|asset no|asset number|asset id|equipment code|equipment no|equipment id|device no|device id|tag|设备编号|设备编码|资产编号|资产编码|编码|barcode',
       createParser: () => parseIdentifier,
       isKey: true,
+      isIdentifier: true,
     },
     name: {
       aliases:
         'device name|asset name|equipment name|item name|device|equipment|asset|设备名称|资产名称|设备',
+      isName: true,
     },
     category: {
       aliases:
@@ -67,16 +69,18 @@ export const deviceImporter = {
     },
     status: {
       aliases: 'device status|设备状态|使用状态',
-      createParser: () =>
-        createTermParser(
-          'devices.statuses',
-          STATUS_ALIASES,
-          'device_status_unknown',
-        ),
+      ...defineTerms(
+        'devices.statuses',
+        STATUS_ALIASES,
+        'device_status_unknown',
+      ),
+      isInTemplate: false,
     },
   }),
   keyField: 'code',
   formatLabel: ({ code }) => code,
+  getNote: ({ status }, device) =>
+    status && status !== device.status ? 'faultyByOrder' : undefined,
 
   loadMatcher: createKeyMatcher('devices', 'codeKey', ({ code }) =>
     toMatchKey(code),

@@ -1,45 +1,31 @@
 import { formatCell } from './cells.js';
-import { rejectRow } from './changes.js';
+import { listFieldErrors, rejectRow } from './changes.js';
+import { addRowResult, createImportReport } from './report.js';
 
-const MAX_SAMPLE_COUNT = 50;
-const MAX_ERROR_COUNT = 10_000;
+const BATCH_ROW_COUNT = 500;
 
-/** What the batches of one import have found so far. */
-export const createImportSummary = () => ({
-  counts: { created: 0, updated: 0, unchanged: 0, refused: 0 },
-  samples: { created: [], updated: [], unchanged: [] },
-  errors: [],
-  rowNumbersByKey: new Map(),
-});
-
-function listFieldErrors(error) {
-  if (!error.fields) {
-    throw error;
-  }
-  return Object.entries(error.fields).map(([field, { code, ...details }]) => ({
-    field,
-    code,
-    details,
-  }));
-}
-
-/** Completes `row.values`, or sets it to null. A rejected text takes part in the match, in case it is a stored record's own. */
+/**
+ * Returns a copy of `row` whose `values` are complete, or null. A rejected text takes part
+ * in the match, in case it is a stored record's own.
+ */
 function prepareRow({ columns, completeValues = values => values }, row) {
-  const { values } = row;
-  const isMatchable = row.errors.every(({ field }) => {
-    values[field] = row.spellings?.[field];
-    return (
-      values[field] &&
-      columns
-        .find(column => column.field === field)
-        .schema?.isValidSync(values[field])
-    );
-  });
+  const values = { ...row.values };
+  const isMatchable =
+    (!row.skipReason || row.isSummary) &&
+    row.errors.every(({ field }) => {
+      values[field] = row.spellings?.[field];
+      return (
+        values[field] &&
+        columns
+          .find(column => column.field === field)
+          ?.schema?.isValidSync(values[field])
+      );
+    });
   try {
-    row.values = isMatchable ? completeValues(values) : null;
+    return { ...row, values: isMatchable ? completeValues(values) : null };
   } catch (error) {
-    row.values = null;
-    row.errors.push(...listFieldErrors(error));
+    const errors = [...row.errors, ...listFieldErrors(error)];
+    return { ...row, values: null, errors };
   }
 }
 
@@ -56,16 +42,45 @@ function keepStoredSpellings(row, record) {
   }
 }
 
-/** Returns `{ outcome, values, previous? }`, or `{ errors }`. */
-function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
-  const match = matchRow(row);
-  const { key, record } = match;
+/** Rejects the row if a required field is empty or, for a new record, has no column. */
+function assertRequiredValues({ columns }, values, isNew) {
+  for (const { field, isRequired } of columns) {
+    if (isRequired && values[field] === null) {
+      rejectRow('required', field);
+    }
+    if (isRequired && isNew && values[field] === undefined) {
+      rejectRow('column_missing', field);
+    }
+  }
+}
+
+const omitEmptyValues = values =>
+  Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== null),
+  );
+
+const pickFields = (record, fields) =>
+  Object.fromEntries(fields.map(field => [field, record[field]]));
+
+/** Returns `{ outcome, record?, previous?, label?, note? }`, or nothing if the row is not applied. */
+function* applyRow(context, run, row, match) {
+  const { importer, options, rowNumbersByKey, report } = run;
+  const { key, record, label, skipReason } = match;
   if (record && row.spellings) {
     keepStoredSpellings(row, record);
   }
-  const { values, errors } = row;
-  if (errors.length > 0) {
-    return { errors };
+  if (row.errors.length > 0) {
+    return undefined;
+  }
+  const values =
+    record && !options.clearsEmptyCells
+      ? omitEmptyValues(row.values)
+      : row.values;
+  const changes = record && importer.listChanges(context, values, match);
+  const isUnchanged = record && Object.keys(changes).length === 0;
+  // A stored record may be named like a total, and its export still imports unchanged.
+  if (row.isSummary && !isUnchanged) {
+    return undefined;
   }
   if (rowNumbersByKey.has(key)) {
     rejectRow('duplicate_row', importer.keyField, {
@@ -74,69 +89,128 @@ function* applyRow(context, importer, matchRow, row, rowNumbersByKey) {
   }
   rowNumbersByKey.set(key, row.rowNumber);
 
-  if (!record) {
-    importer.columns
-      .filter(
-        ({ field, isRequired }) => isRequired && values[field] === undefined,
-      )
-      .forEach(({ field }) => rejectRow('column_missing', field));
-    importer.createRecord(context, values, match);
-    return { outcome: 'created', values };
+  if (skipReason) {
+    return { outcome: 'skipped', label, note: skipReason };
   }
-  const changes = importer.listChanges(context, values, match);
-  const fields = Object.keys(changes);
-  if (fields.length === 0) {
-    return { outcome: 'unchanged', values };
+  assertRequiredValues(importer, values, !record);
+  if (!record) {
+    const created = importer.createRecord(context, values, match);
+    return { outcome: 'created', label, record: created };
+  }
+  if (
+    Object.values(row.values).includes(null) &&
+    Object.values(importer.listChanges(context, row.values, match)).includes(
+      null,
+    )
+  ) {
+    report.clearableCount++;
+  }
+  if (isUnchanged) {
+    return { outcome: 'unchanged', label, record };
   }
   yield* importer.updateRecord(context, changes, match);
   return {
     outcome: 'updated',
-    values: { ...values, ...changes },
-    previous: Object.fromEntries(fields.map(field => [field, record[field]])),
+    label,
+    record: { ...record, ...changes },
+    previous: pickFields(record, Object.keys(changes)),
   };
 }
 
-/** Applies a batch of the rows of `parseSheets`, and adds what became of each to `importSummary`. */
-export function* importBatch(context, importer, rows, importSummary) {
-  rows.forEach(row => prepareRow(importer, row));
+/** Describes an applied row by its record as the import leaves it, so that the preview equals the result. */
+function describeAppliedRow({ records }, { importer, entity }, row, result) {
+  const { outcome, record = row.values, previous } = result;
+  const saved = records.getChange(entity, record.id)?.record ?? record;
+  const values = {};
+  for (const field of importer.previewFields ?? Object.keys(row.values)) {
+    values[field] = field in saved ? saved[field] : row.values[field];
+  }
+  return {
+    rowNumber: row.rowNumber,
+    outcome,
+    label: result.label ?? importer.formatLabel(saved),
+    note: result.note ?? importer.getNote?.(row.values, saved),
+    values,
+    previous,
+  };
+}
+
+function describeUnappliedRow({ headersByField }, row) {
+  const { rowNumber, label, skipReason } = row;
+  if (skipReason) {
+    return { rowNumber, outcome: 'skipped', label, note: skipReason };
+  }
+  const getColumnName = field =>
+    row.headers?.[field] ?? headersByField.get(field) ?? field;
+  return {
+    rowNumber,
+    outcome: 'refused',
+    label,
+    errors: row.errors.map(error => ({
+      columnName: getColumnName(error.field),
+      ...error,
+    })),
+  };
+}
+
+/** Applies a batch of rows, and returns the result of each. */
+function* applyBatch(context, run, parsedRows) {
+  const { importer } = run;
+  const rows = parsedRows.map(row => prepareRow(importer, row));
   const matchRow = yield* importer.loadMatcher(
     context,
     rows.filter(({ values }) => values),
+    run.state,
   );
-  for (const row of rows) {
-    const { rowNumber } = row;
-    let result = { errors: row.errors };
+  const results = new Map();
+  for (const row of rows.filter(({ values }) => values)) {
     try {
-      if (row.values) {
-        result = yield* applyRow(
-          context,
-          importer,
-          matchRow,
-          row,
-          importSummary.rowNumbersByKey,
-        );
-      }
+      results.set(row, yield* applyRow(context, run, row, matchRow(row)));
     } catch (error) {
       const errors = listFieldErrors(error);
-      result = { errors: row.errors.length > 0 ? row.errors : errors };
-    }
-    const { outcome = 'refused', errors = [], ...sample } = result;
-    importSummary.counts[outcome]++;
-    if (importSummary.samples[outcome]?.length < MAX_SAMPLE_COUNT) {
-      importSummary.samples[outcome].push({
-        rowNumber,
-        label: importer.formatLabel(row.values),
-        ...sample,
-      });
-    }
-    for (const error of errors.slice(
-      0,
-      MAX_ERROR_COUNT - importSummary.errors.length,
-    )) {
-      importSummary.errors.push({ rowNumber, ...error });
+      row.errors = row.errors.length > 0 ? row.errors : errors;
     }
   }
   if (importer.finishBatch) {
-    yield* importer.finishBatch(context);
+    yield* importer.finishBatch(context, run.state);
   }
+  return rows.map(row =>
+    results.get(row)
+      ? describeAppliedRow(context, run, row, results.get(row))
+      : describeUnappliedRow(run, row),
+  );
+}
+
+/**
+ * Applies the result of `parseSheets` in batches, and returns the report of report.js.
+ * `options` are `{ clearsEmptyCells, offset }`. It leaves `parsed` as it is, so it can run again.
+ */
+export function* applyRows(context, { entity, importer }, parsed, options) {
+  const { layout, columnErrors, rows } = parsed;
+  const report = createImportReport(options.offset);
+  report.errors.push(...columnErrors);
+  const run = {
+    entity,
+    importer,
+    options,
+    report,
+    rowNumbersByKey: new Map(),
+    headersByField: new Map(
+      layout.fields.map(({ field, header }) => [field, header]),
+    ),
+    state:
+      rows.length > 0 && importer.loadState
+        ? yield* importer.loadState(context, parsed, options)
+        : null,
+  };
+  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
+    if (index > 0) {
+      yield* context.records.flush();
+    }
+    const batch = rows.slice(index, index + BATCH_ROW_COUNT);
+    for (const result of yield* applyBatch(context, run, batch)) {
+      addRowResult(report, result);
+    }
+  }
+  return report;
 }

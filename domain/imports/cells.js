@@ -17,6 +17,12 @@ const NATIONAL_ID_PATTERN =
   /(?:^|\D)(?:[1-8]\d{5} ?(?:19|20)\d\d(?:0[1-9]|1[0-2])[0-3]\d ?\d{3}[\dX]|\d{3}-\d\d-\d{4})(?!\d)/i;
 // A spreadsheet keeps 15 significant digits.
 const MAX_EXACT_NUMBER = 1e15 - 1;
+// A number with a currency or a unit of measure, such as `$1,200`, `2 devices` or `110㎡`.
+const FIGURE_PATTERN =
+  /^(?:[A-Z]{3} |[A-Z]{0,2}\p{Sc} ?)?[-+(]?\d[\d.,' ]*\)?(?: ?(?:\p{Sc}|[A-Z]{3}|m2|sq ?(?:m|ft)|[元户套间台件人]|平方米)| [a-z]+s)?$/u;
+
+// Longer than any field. It bounds the work on one cell.
+export const MAX_CELL_LENGTH = 1000;
 
 export const isBlankCell = cell =>
   cell === null ||
@@ -40,6 +46,12 @@ export function formatCell(cell) {
 /** Whether `cell` says that there is no value, as `N/A` does. */
 export const isPlaceholder = cell =>
   PLACEHOLDER_PATTERN.test(formatCell(cell) || '-');
+
+export const isFigure = cell =>
+  typeof cell === 'number' ||
+  (typeof cell === 'string' &&
+    cell.length <= MAX_CELL_LENGTH &&
+    FIGURE_PATTERN.test(formatCell(cell).normalize('NFKC')));
 
 export const hasNationalId = text =>
   NATIONAL_ID_PATTERN.test(text.normalize('NFKC'));
@@ -104,7 +116,7 @@ export function createTermParser(labelPrefix, aliases, code) {
     ),
   );
   return cell => {
-    const value = values.get(toWordKey(formatCell(cell)));
+    const value = values.get(toWordKey(formatCell(cell)) || null);
     return value ? { value } : { code };
   };
 }

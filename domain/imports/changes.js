@@ -15,6 +15,18 @@ export function rejectRow(code, field, details) {
   throw createFieldError(code, field, `${field} is refused: ${code}`, details);
 }
 
+/** The `{ field, code, details }` of a row's rejection. Any other `error` is rethrown. */
+export function listFieldErrors(error) {
+  if (!error.fields) {
+    throw error;
+  }
+  return Object.entries(error.fields).map(([field, { code, ...details }]) => ({
+    field,
+    code,
+    details,
+  }));
+}
+
 /** Reads the records of `entity` whose `field` is among `keys`, into a Map by that field. */
 export function* loadByField({ records }, entity, field, keys) {
   const found = yield* records.find(entity, {
@@ -47,7 +59,11 @@ export const createKeyMatcher = (entity, field, getKey) =>
 export function groupByKey(records, getKey) {
   const groups = new Map();
   for (const record of records) {
-    groups.set(getKey(record), [...(groups.get(getKey(record)) ?? []), record]);
+    const key = getKey(record);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(record);
   }
   return groups;
 }

@@ -31,6 +31,14 @@ const FORMATS_BY_ORDER = {
   'day-first': withShortYears(['DD MM YYYY']),
   'month-first': withShortYears(['MM DD YYYY']),
 };
+const ANY_FORMATS = [
+  ...UNAMBIGUOUS_FORMATS,
+  ...Object.values(FORMATS_BY_ORDER).flat(),
+  'DD MM',
+  'MM DD',
+  'DD MMM',
+  'MMM DD',
+];
 const MONTH_FORMATS = [
   'YYYY MM',
   'YYYYMM',
@@ -80,6 +88,15 @@ function inferDateOrder(cells) {
     return null;
   }
   return isDayFirst ? 'day-first' : 'month-first';
+}
+
+/** Whether `cell` is a date in either order of day and month, with or without its year. */
+export function isDateCell(cell) {
+  const text = formatCell(cell);
+  return (
+    SERIAL_PATTERN.test(text) ||
+    formatParts(splitParts(text), ANY_FORMATS, 'YYYY') !== null
+  );
 }
 
 /** Reads calendar dates. `01/02/2027` takes `dateOrder`, or else the order that the column's other `cells` prove. */

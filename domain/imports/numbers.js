@@ -49,14 +49,15 @@ function createNumberParser({ cells, project }, parse) {
   };
 }
 
-/** Reads minor units. Cells are in major units, unless the header says cents. */
-export const createAmountParser = column =>
+/** Reads minor units. Cells are in major units, unless the header says cents. `options` are those of `parseMoney`. */
+export const createAmountParser = (column, options) =>
   createNumberParser(column, (text, locale) =>
     MINOR_UNIT_PATTERN.test(column.header)
-      ? parseScaledNumber(text, { decimalCount: 0, locale })
+      ? parseScaledNumber(text, { decimalCount: 0, locale, ...options })
       : parseMoney(text.replace(CURRENCY_PREFIX_PATTERN, ''), {
           currency: column.project.currency,
           locale,
+          ...options,
         }),
   );
 

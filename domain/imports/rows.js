@@ -1,189 +1,115 @@
+import { isBlankCell } from './cells.js';
+import { parseColumn, readFixedValue } from './columnValues.js';
+import { formatColumnLetters } from './headers.js';
 import {
-  formatCell,
-  hasNationalId,
-  isBlankCell,
-  isPlaceholder,
-  toWordKey,
-} from './cells.js';
-import { findTable, formatColumnLetters } from './table.js';
+  describeLayout,
+  listColumnErrors,
+  quoteCell,
+  quoteRow,
+} from './layout.js';
+import { createSummaryDetector } from './summaryRows.js';
+import { findTable } from './table.js';
 
-const TOTAL_PATTERN = /^(?:(?:grand|sub)?totals?|sum|合计|总计|小计)$/;
-const NATIONAL_ID_HEADER_PATTERN =
-  /身份证|证件号|护照|nationalid|idcard|identity|passport|socialsecurity|^ssn$/;
-const MAX_SHOWN_LENGTH = 60;
-// Longer than any field. It bounds the work on one cell.
-const MAX_CELL_LENGTH = 1000;
-const MAX_SAMPLED_ROW_COUNT = 50;
-
-const isNationalIdHeader = header =>
-  NATIONAL_ID_HEADER_PATTERN.test(toWordKey(header));
-
-/** The start of a cell's text for the preview, or null if it holds a national id. */
-function quoteCell(cell) {
-  const text = formatCell(
-    typeof cell === 'string' ? cell.slice(0, MAX_CELL_LENGTH) : cell,
-  );
-  return hasNationalId(text) ? null : text.slice(0, MAX_SHOWN_LENGTH);
-}
-
-function listColumnErrors(
-  columns,
-  { headerRow, headers, indexes },
-  columnMapping,
-) {
-  return columns.flatMap(({ field, isKey }) => {
-    const error = { rowNumber: headerRow.rowNumber, field };
-    const header = headers[indexes.get(field)];
-    if (header) {
-      return isNationalIdHeader(header)
-        ? { ...error, columnName: header, code: 'national_id' }
-        : [];
-    }
-    return isKey || columnMapping[field]
-      ? {
-          ...error,
-          columnName: columnMapping[field] || field,
-          code: 'column_missing',
-        }
-      : [];
-  });
-}
-
-/** Leaves out rows that hold only help text beside the table, a repeated title or header, or a total. */
-function selectDataRows({ rows, leadingRows, indexes }, requiredIndexes) {
-  const columnIndexes = [...indexes.values()];
+/**
+ * Returns the table's rows without help text beside it and repeated titles or headers.
+ * Totals and notes get a `summaryKind`.
+ */
+function selectRows(table) {
+  const columnIndexes = [...table.indexes.values()];
+  const getSummaryKind = createSummaryDetector(table);
   const isCopy = (cells, leadingRow) =>
     columnIndexes.every(
       index => (cells[index] || '') === (leadingRow.cells[index] || ''),
     );
-  const isTotalLabel = cell =>
-    typeof cell === 'string' &&
-    cell.length < 20 &&
-    TOTAL_PATTERN.test(toWordKey(cell));
-  const isTotal = cells =>
-    (requiredIndexes.length === 1 ||
-      requiredIndexes.some(index => isBlankCell(cells[index]))) &&
-    isTotalLabel(cells.find(cell => !isBlankCell(cell)));
-  return rows.filter(
-    ({ cells }) =>
-      columnIndexes.some(index => !isBlankCell(cells[index])) &&
-      !leadingRows.some(leadingRow => isCopy(cells, leadingRow)) &&
-      !isTotal(cells),
-  );
-}
-
-function readCell({ schema, isRequired }, parseCell, cell) {
-  if (cell?.length > MAX_CELL_LENGTH) {
-    return { code: 'too_long', details: { max: MAX_CELL_LENGTH } };
-  }
-  if (isBlankCell(cell) || isPlaceholder(cell)) {
-    return isRequired ? { code: 'required' } : { value: null };
-  }
-  const result = parseCell(cell);
-  if (result.code || !schema) {
-    return result;
-  }
-  try {
-    return {
-      value: schema.validateSync(result.value, { disableStackTrace: true }),
-    };
-  } catch ({ errors: [{ code, ...details }] }) {
-    return { code, details };
-  }
-}
-
-/** Adds the column's value, or its error, to each of `parsedRows`. Equal cells are parsed once. */
-function parseColumn(column, { index, header }, rows, parsedRows, options) {
-  const { field } = column;
-  const cells = [...new Set(rows.map(row => row.cells[index]))];
-  const parseCell = column.createParser({ ...options, header, cells });
-  const results = new Map(
-    cells.map(cell => [cell, readCell(column, parseCell, cell)]),
-  );
-  rows.forEach((row, rowIndex) => {
-    const cell = row.cells[index];
-    const parsedRow = parsedRows[rowIndex];
-    const { value, code, details } = results.get(cell);
-    if (code) {
-      parsedRow.errors.push({ field, code, details, text: quoteCell(cell) });
-    } else {
-      parsedRow.values[field] = value;
-    }
+  return table.rows.flatMap((row, rowIndex) => {
+    const { cells, summaryKind = getSummaryKind(rowIndex) } = row;
+    const isInTable = columnIndexes.some(index => !isBlankCell(cells[index]));
     if (
-      typeof cell === 'string' &&
-      cell !== value &&
-      cell &&
-      cell.length <= MAX_CELL_LENGTH
+      isInTable &&
+      table.leadingRows.some(leadingRow => isCopy(cells, leadingRow))
     ) {
-      parsedRow.spellings = { ...parsedRow.spellings, [field]: cell };
+      return [];
     }
+    if (summaryKind) {
+      return { ...row, summaryKind };
+    }
+    return isInTable ? row : [];
   });
 }
 
-function parseRows(columns, table, options) {
-  const { headers, headerRow, indexes } = table;
-  const requiredIndexes = columns
-    .filter(({ field, isRequired }) => isRequired && indexes.has(field))
-    .map(({ field }) => indexes.get(field));
-  const rows = selectDataRows(table, requiredIndexes);
-  const width = headerRow.cells.length;
-  const parsedRows = rows.map(({ rowNumber, cells }) => ({
+/** Returns the `values` of the fields in `options.fixedValues`, and the `errors` of invalid ones. */
+function parseFixedValues({ columns, headerRow }, options) {
+  const fixed = { values: {}, errors: [] };
+  for (const column of columns) {
+    const { field } = column;
+    const text = options.fixedValues?.[field];
+    const { value, ...rejection } = text
+      ? readFixedValue(column, text, options)
+      : {};
+    if (rejection.code) {
+      fixed.errors.push({
+        rowNumber: headerRow.rowNumber,
+        field,
+        columnName: field,
+        text: quoteCell(text),
+        ...rejection,
+      });
+    } else if (text) {
+      fixed.values[field] = value;
+    }
+  }
+  return fixed;
+}
+
+function parseRows(table, fixedValues, options) {
+  const { columns, headers, indexes, rows, finishRow = row => row } = table;
+  const width = table.headerRow.cells.length;
+  const parsedRows = rows.map(({ rowNumber, cells, summaryKind }) => ({
     rowNumber,
-    values: {},
+    values: { ...fixedValues },
     // An unquoted delimiter, as in `1,200.00`, pushes a line's last value past the header.
     errors: isBlankCell(cells[width])
       ? []
       : [{ columnName: formatColumnLetters(width), code: 'row_too_wide' }],
+    ...(summaryKind && { isSummary: true, skipReason: summaryKind }),
   }));
-  for (const column of columns.filter(({ field }) => indexes.has(field))) {
-    const index = indexes.get(column.field);
-    parseColumn(
-      column,
-      { index, header: headers[index] },
-      rows,
-      parsedRows,
-      options,
-    );
-  }
-  return parsedRows;
-}
-
-/** What the manager needs to check and correct the match of columns. */
-function describeLayout(columns, { sheet, headerRow, headers, indexes, rows }) {
-  const sampledRows = rows.slice(0, MAX_SAMPLED_ROW_COUNT);
+  const unknownValues = columns
+    .filter(({ field }) => indexes.has(field))
+    .flatMap(column => parseColumn(column, table, parsedRows, options));
+  const labelSkippedRow = (row, rowIndex) =>
+    row.skipReason ? { label: quoteRow(rows[rowIndex], headers), ...row } : row;
   return {
-    sheetName: sheet.name,
-    headerRowNumber: headerRow.rowNumber,
-    headers: headers.flatMap((name, index) => {
-      const cell = sampledRows.find(({ cells }) => !isBlankCell(cells[index]))
-        ?.cells[index];
-      return isBlankCell(cell) && isBlankCell(headerRow.cells[index])
-        ? []
-        : { name, sample: isNationalIdHeader(name) ? null : quoteCell(cell) };
-    }),
-    fields: columns.map(({ field, isRequired }) => ({
-      field,
-      isRequired,
-      header: headers[indexes.get(field)] ?? null,
-    })),
+    unknownValues,
+    rows: parsedRows.flatMap((parsedRow, rowIndex) =>
+      [parsedRow.skipReason ? parsedRow : finishRow(parsedRow)]
+        .flat()
+        .map(row => labelSkippedRow(row, rowIndex)),
+    ),
   };
 }
 
 /**
- * Parses the table of `importer` in `sheets`, given `{ project, columnMapping, dateOrder }`.
- * Returns `{ layout, columnErrors, rows }`. A row is `{ rowNumber, values, errors, spellings? }`:
- * `values` lacks the fields of absent columns, and `spellings` holds texts that parsing changed.
+ * Parses the table of `importer` in `sheets`, given `project` and the request's options. Returns
+ * `{ layout, columnErrors, rows }`. A row is `{ rowNumber, values, errors }`, where `values` lacks the
+ * fields of absent columns. It may have `spellings`, the texts that parsing changed, and a
+ * `skipReason` with a `label`.
  */
-export function parseSheets(
-  { columns },
-  sheets,
-  { columnMapping = {}, ...options },
-) {
-  const table = findTable(columns, sheets, columnMapping);
-  const columnErrors = listColumnErrors(columns, table, columnMapping);
+export function parseSheets(importer, sheets, options) {
+  const { adaptTable = table => table } = importer;
+  const table = adaptTable(findTable(importer, sheets, options), options);
+  const fixed = parseFixedValues(table, options);
+  const columnErrors = [
+    ...listColumnErrors(table, options),
+    ...(table.errors ?? []),
+    ...fixed.errors,
+  ];
+  const { rows = [], unknownValues = [] } =
+    columnErrors.length > 0
+      ? {}
+      : parseRows({ ...table, rows: selectRows(table) }, fixed.values, options);
   return {
-    layout: describeLayout(columns, table),
+    layout: { ...describeLayout(importer.columns, table), unknownValues },
     columnErrors,
-    rows: columnErrors.length > 0 ? [] : parseRows(columns, table, options),
+    rows,
   };
 }

@@ -8,6 +8,21 @@ export const MEGABYTE = 1024 * 1024;
 
 export const DATE_ORDERS = ['day-first', 'month-first'];
 
+/** What becomes of a row. */
+export const OUTCOMES = [
+  'created',
+  'updated',
+  'unchanged',
+  'skipped',
+  'refused',
+];
+
+/** The number of rows of each outcome in one preview. */
+export const PREVIEW_ROW_COUNT = 1000;
+
+/** The meaning, in `valueMapping`, that skips the rows with that text. */
+export const SKIPPED_VALUE = 'skip';
+
 /** `filledRowCount` counts a sheet's rows that are not empty, of which one is the header. */
 export function assertRowCount(filledRowCount) {
   if (filledRowCount > MAX_ROW_COUNT + 1) {

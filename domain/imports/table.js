@@ -1,111 +1,104 @@
-// Finds the table in a file. A sheet is `{ name, rows }`, and a row `{ rowNumber, cells }`.
-// Sheets hold no blank rows.
+// Finds the table in a file. A sheet is `{ name, rows }`, and holds no blank rows. A row is
+// `{ rowNumber, cells, shownCells? }`, where `shownCells` has the numbers that their format rounds.
 import { DomainError } from '../core/errors.js';
-import { formatCell, isBlankCell, toWordKey } from './cells.js';
+import { formatCell, isBlankCell, isPlaceholder } from './cells.js';
+import { matchColumns, nameColumns } from './headers.js';
 
-const MAX_HEADER_INDEX = 30;
-const MAX_COLUMN_COUNT = 256;
-const MAX_HEADER_LENGTH = 100;
-const NOTE_PATTERN = /[([（【].*/;
-const HAN_PATTERN = /\p{Script=Han}/gu;
+export const MAX_HEADER_INDEX = 30;
+const MAX_SAMPLED_CELL_COUNT = 200;
+// The column that identifies records outweighs the labels of a title such as `Period, May`.
+const IDENTIFIER_WEIGHT = 10;
+const LABEL_PATTERN = /[:：]\s*$/;
 
-/** A column's letters, as a spreadsheet shows them. */
-export const formatColumnLetters = index =>
-  (index >= 26 ? formatColumnLetters(Math.floor(index / 26) - 1) : '') +
-  String.fromCharCode(65 + (index % 26));
-
-/** Names each column by its header. An empty or repeated one also gets its letters. */
-function nameColumns(cells) {
-  const headers = cells
-    .slice(0, MAX_COLUMN_COUNT)
-    .map(cell => formatCell(cell).slice(0, MAX_HEADER_LENGTH));
-  return headers.map((header, index) =>
-    header && headers.indexOf(header) === index
-      ? header
-      : `${header} [${formatColumnLetters(index)}]`.trim(),
-  );
-}
-
-/** The keys of a header: whole, without a note in brackets, and in each of its two languages. */
-function listHeaderKeys(header) {
-  const key = toWordKey(header.replace(NOTE_PATTERN, ''));
+/** Returns the criteria of a header, most significant first. */
+function scoreHeaderRow(columns, { cells }, nextRow, options) {
+  const texts = cells.filter(cell => !isBlankCell(cell)).map(formatCell);
+  const labelCount = texts.filter(text => LABEL_PATTERN.test(text)).length;
+  const hasLabelledValues = labelCount > 0 && labelCount * 2 === texts.length;
+  const indexes = matchColumns(columns, nameColumns(cells), options);
+  const weight = columns
+    .filter(({ field }) => indexes.has(field))
+    .reduce(
+      (total, { isKey, isIdentifier }) =>
+        total + (isKey && isIdentifier ? IDENTIFIER_WEIGHT : 1),
+      0,
+    );
+  const wordCount = texts.filter(text => /\p{L}/u.test(text)).length;
   return [
-    toWordKey(header),
-    key,
-    key.replace(HAN_PATTERN, ''),
-    key.match(HAN_PATTERN)?.join(''),
+    hasLabelledValues ? weight / 2 : weight,
+    Math.min(wordCount, (nextRow?.cells ?? cells).length),
+    Number(Boolean(nextRow)),
   ];
 }
 
-function findHeaderIndex(headers, header) {
-  const text = formatCell(header);
-  return headers.includes(text)
-    ? headers.indexOf(text)
-    : headers.findIndex(each => toWordKey(each) === toWordKey(text));
-}
+const isHigherScore = (score, otherScore) =>
+  score.map((value, index) => value - otherScore[index]).find(Boolean) > 0;
 
-/** Returns the index in `headers` by field: as `columnMapping` says, and otherwise by the best alias. */
-function matchColumns(columns, headers, columnMapping) {
-  const indexes = new Map();
-  for (const [field, header] of Object.entries(columnMapping)) {
-    const index = header ? findHeaderIndex(headers, header) : -1;
-    if (index >= 0) {
-      indexes.set(field, index);
-    }
-  }
-  const keysByIndex = headers.map(listHeaderKeys);
-  const candidates = columns
-    .filter(({ field }) => columnMapping[field] === undefined)
-    .flatMap(({ field, headerKeys, excludedHeader, isKey }) =>
-      keysByIndex.flatMap((keys, index) => {
-        const rank = headerKeys.findIndex(key => keys.includes(key));
-        return rank < 0 || excludedHeader?.test(headers[index])
-          ? []
-          : { field, index, rank, priority: isKey ? 0 : 1 };
-      }),
-    )
-    .sort(
-      (first, second) =>
-        first.priority - second.priority || first.rank - second.rank,
-    );
-  for (const { field, index } of candidates) {
-    if (!indexes.has(field) && ![...indexes.values()].includes(index)) {
-      indexes.set(field, index);
-    }
-  }
-  return indexes;
-}
-
-/**
- * Chooses the sheet and the header row that match the most columns, and of equals the
- * first. Returns `{ sheet, headerRow, headers, indexes, leadingRows, rows }`.
- */
-export function findTable(columns, sheets, columnMapping = {}) {
+/** Chooses the sheet and the header row that match the most columns, and of equals the first. */
+export function findHeaderRow({ columns }, sheets, options) {
+  const { headerRowNumber } = options;
   let bestHeaderMatch;
   for (const sheet of sheets) {
-    sheet.rows.slice(0, MAX_HEADER_INDEX).forEach(({ cells }, rowIndex) => {
-      const { size } = matchColumns(columns, nameColumns(cells), columnMapping);
-      // Without any match, a row with several cells is a likelier header than a title.
-      const isWide = cells.filter(cell => !isBlankCell(cell)).length > 1;
-      const hasData = rowIndex < sheet.rows.length - 1;
-      const score = size * 4 + Number(isWide) * 2 + Number(hasData);
-      if (!bestHeaderMatch || score > bestHeaderMatch.score) {
+    const { rows } = sheet;
+    const candidates = headerRowNumber
+      ? rows.filter(({ rowNumber }) => rowNumber === headerRowNumber)
+      : rows.slice(0, MAX_HEADER_INDEX);
+    for (const row of candidates) {
+      const rowIndex = rows.indexOf(row);
+      const score = scoreHeaderRow(columns, row, rows[rowIndex + 1], options);
+      if (!bestHeaderMatch || isHigherScore(score, bestHeaderMatch.score)) {
         bestHeaderMatch = { sheet, rowIndex, score };
       }
-    });
+    }
   }
   if (!bestHeaderMatch) {
-    throw new DomainError('file_empty', 'file has no cell with a value');
+    throw headerRowNumber
+      ? new DomainError(
+          'header_row_empty',
+          `headerRowNumber ${headerRowNumber} names an empty row`,
+        )
+      : new DomainError('file_empty', 'file has no cell with a value');
   }
-  const { sheet, rowIndex } = bestHeaderMatch;
-  const headerRow = sheet.rows[rowIndex];
+  return bestHeaderMatch;
+}
+
+/** The first cells of the column `index` that hold a value. */
+export function sampleCells(rows, index) {
+  const cells = [];
+  for (const row of rows) {
+    const cell = row.cells[index];
+    if (
+      !isBlankCell(cell) &&
+      !isPlaceholder(cell) &&
+      cells.push(cell) === MAX_SAMPLED_CELL_COUNT
+    ) {
+      break;
+    }
+  }
+  return cells;
+}
+
+const createBlankHeaderRow = rows => ({
+  rowNumber: 0,
+  cells: Array(
+    rows.reduce((width, { cells }) => Math.max(width, cells.length), 0),
+  ).fill(null),
+});
+
+/**
+ * Returns `{ sheet, columns, headerRow, headers, indexes, leadingRows, rows }`, where `indexes`
+ * maps a field to its column. A `headerRowNumber` of 0 in `options` says that there is no header.
+ */
+export function findTable(importer, sheets, options) {
+  const { columns } = importer;
+  const { sheet, rowIndex } = findHeaderRow(importer, sheets, options);
+  const leadingCount = options.headerRowNumber === 0 ? 0 : rowIndex + 1;
+  const leadingRows = sheet.rows.slice(0, leadingCount);
+  const rows = sheet.rows.slice(leadingCount);
+  const headerRow = leadingRows.at(-1) ?? createBlankHeaderRow(rows);
   const headers = nameColumns(headerRow.cells);
-  return {
-    sheet,
-    headerRow,
-    headers,
-    indexes: matchColumns(columns, headers, columnMapping),
-    leadingRows: sheet.rows.slice(0, rowIndex + 1),
-    rows: sheet.rows.slice(rowIndex + 1),
-  };
+  const indexes = matchColumns(columns, headers, options, index =>
+    sampleCells(rows, index),
+  );
+  return { sheet, columns, headerRow, headers, indexes, leadingRows, rows };
 }

@@ -5,9 +5,10 @@ import { definePersonNameField } from '../accounts/signIn.js';
 import { defineObjectField } from '../core/fields.js';
 import { ROLES } from '../core/roles.js';
 import { changeMembership, defineRolesField } from './updateMember.js';
-import { createTermParser, parsePersonalText } from '../imports/cells.js';
+import { parsePersonalText } from '../imports/cells.js';
 import { groupByKey, pickChanges, rejectRow } from '../imports/changes.js';
-import { defineColumns } from '../imports/columns.js';
+import { defineColumns, defineTerms } from '../imports/columns.js';
+import { joinNameParts, NAME_PART_COLUMNS } from '../imports/names.js';
 
 const ROLE_ALIASES = {
   manager: '经理',
@@ -28,7 +29,8 @@ const memberSchema = defineObjectField({
   roles: defineRolesField().required(),
 });
 
-const parseRole = createTermParser('roles', ROLE_ALIASES, 'role_unknown');
+const ROLE_TERMS = defineTerms('roles', ROLE_ALIASES, 'role_unknown');
+const parseRole = ROLE_TERMS.createParser();
 
 function parseRoles(cell) {
   const results = String(cell)
@@ -69,19 +71,27 @@ export const memberImporter = {
       aliases:
         'full name|staff name|employee name|member name|employee|staff|员工姓名|员工名称|员工|名字|名称',
       createParser: () => parsePersonalText,
+      isName: true,
     },
+    ...NAME_PART_COLUMNS,
     phone: {
       aliases:
         'mobile|mobile phone|mobile no|mobile number|phone no|phone number|telephone|tel|手机|手机号码|联系电话|电话|电话号码|联系方式',
       createParser: createPhoneParser,
       isKey: true,
+      isIdentifier: true,
     },
     roles: {
       aliases: 'role|position|job|job title|角色|职位|职务|工种',
+      choices: {
+        ...ROLE_TERMS.choices,
+        values: ROLES.filter(role => role !== 'manager'),
+      },
       createParser: () => parseRoles,
     },
   }),
   keyField: 'phone',
+  completeValues: values => joinNameParts(values, 'name'),
   formatLabel: ({ name, phone }) => name ?? phone,
 
   *loadMatcher({ records }, rows) {

@@ -14,11 +14,16 @@ import units from '../units/spreadsheet.js';
  * row by throwing a field error, before they write.
  *
  * - `columns`: see imports/columns.js. `keyField` is the column reported for a repeated row.
- * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview.
- * - `*loadMatcher(context, rows)`: does a batch's reads, and returns a function from
- *   a row to its match: `{ key, record }`, where `record` is the stored one, if any.
- * - `createRecord(context, values, match)`
- * - `listChanges(context, values, match)`: the fields that differ from the record's.
+ * - `adaptTable(table, options)`, optional: changes the result of `findTable`. It may add `errors`,
+ *   `layout` fields, and `finishRow(row)`, which returns the row or rows to import for a parsed one.
+ * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview, which
+ *   shows the saved record's `previewFields` and the text `imports.notes.<getNote(values, record)>`.
+ * - `*loadState(context, parsed, options)`, optional: does the reads that all batches share.
+ * - `*loadMatcher(context, rows, state)`: does a batch's reads, and returns a function from a row to
+ *   its match: `{ key, record, label?, skipReason? }`, where `record` is the stored one, if any.
+ * - `createRecord(context, values, match)`: returns the new record.
+ * - `listChanges(context, values, match)`: the fields that differ from the record's. `values`
+ *   lacks those of empty cells, unless they are to be cleared.
  * - `*updateRecord(context, changes, match)`; `*finishBatch(context)`, optional.
  */
 const modules = [projects, orders, patrol, checks, units, billing, payments];

@@ -89,7 +89,7 @@ describe(
       ],
     ];
     for (const [outcome, description, createContent] of FILES) {
-      it(`answers ${outcome} to ${description}`, async () => {
+      it(`responds ${outcome} to ${description}`, async () => {
         expect(
           getOutcome(
             await requestImport(manager, 'units', await createContent()),

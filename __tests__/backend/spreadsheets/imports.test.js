@@ -53,18 +53,31 @@ describe('imports', () => {
     expect(await manager.get('/audit-log?topic=staff')).toEqual([]);
   });
 
-  it('keeps the fields of absent columns, and clears those of empty cells', async () => {
+  it('keeps the fields of absent columns, and of empty cells without clearsEmptyCells', async () => {
     await importText('units', UNITS);
-    expect(
-      await importText(
-        'units',
-        'building,room,ownerName\n1,0101,Zhao Min\n1,0102,',
-      ),
-    ).toEqual(createResult(0, 2, 0));
+    const text = 'building,room,ownerName,area\n1,0101,N/A,95\n1,0102,,';
+    expect(await importText('units/preview', text)).toMatchObject({
+      clearableCount: 2,
+    });
+    expect(await importText('units', text)).toEqual(createResult(0, 1, 1));
     expect(await manager.get('/units')).toMatchObject([
-      { ownerName: 'Zhao Min', ownerPhone: '555-0101', version: 2 },
+      { ownerName: 'Li Na', floorAreaM2: 95 },
+      { ownerName: 'Wu Lei' },
+    ]);
+    expect(await importText('units', text, { clearsEmptyCells: true })).toEqual(
+      createResult(0, 2, 0),
+    );
+    expect(await manager.get('/units')).toMatchObject([
+      { ownerName: null, ownerPhone: '555-0101' },
       { ownerName: null, ownerPhone: '555-0102' },
     ]);
+
+    await importText('devices', 'Code,Name\nP-1,Pump');
+    expect(
+      await importText('devices', 'Code,Name,Location\nP-1,,Roof\nP-2,,Roof', {
+        skipRefusedRows: true,
+      }),
+    ).toEqual(createResult(0, 1, 0, [3, 'Name', 'required']));
   });
 
   it('writes nothing in a dry run', async () => {
@@ -91,7 +104,7 @@ describe('imports', () => {
     );
   });
 
-  it('answers a repeated Idempotency-Key with the first result', async () => {
+  it('responds to a repeated Idempotency-Key with the first result', async () => {
     const sendRequest = entity =>
       requestImport(
         manager,
@@ -272,7 +285,7 @@ describe('imports', () => {
     }
   });
 
-  it('is for managers only', async () => {
+  it('rejects a clerk, and an entity without an importer', async () => {
     for (const path of ['units', 'units/preview']) {
       expect(getOutcome(await requestImport(clerk, path, UNITS))).toBe(
         '403 forbidden',

@@ -94,6 +94,53 @@ test('a manager corrects the sheet, a column and the date order, and skips a dam
   await expect(getText(page, 'Booster pump')).toBeVisible();
 });
 
+test('a manager names the building, finds the last row, explains a status and archives a unit', async ({
+  community: { manager },
+  openApp,
+}) => {
+  const lines = Array.from(
+    { length: 1001 },
+    (_line, index) => `${index + 1},Owner ${index + 1}`,
+  );
+  const page = await openApp(manager, { path: 'import' });
+  await chooseSpreadsheet(
+    page,
+    'flats.csv',
+    ['Flat,Owner', ...lines, 'Total,1001'].join('\n'),
+  );
+  await getButton(page, 'Building: Choose').click();
+  await page.getByRole('radio', { name: /^Same for every row/ }).click();
+  await page.getByRole('textbox', { name: 'Building' }).fill('Elm Court');
+  await getButton(page, 'Done').click();
+  await expect(getOutcomeTab(page, 'New', '1,001')).toBeVisible();
+  await getButton(page, 'Last page').click();
+  await expect(getText(page, 'Elm Court · 1001')).toBeVisible();
+  await getOutcomeTab(page, 'Skipped', 1).click();
+  await expect(getText(page, 'A total, not a record.')).toBeVisible();
+
+  await getButton(page, 'Remove this file').click();
+  await page.getByRole('tab', { name: 'Devices' }).click();
+  await chooseSpreadsheet(
+    page,
+    'plant.csv',
+    'Code,Name,Status\nP-1,Pump,Sold\nP-2,Fan,Sold',
+  );
+  await getButton(page, 'Sold (2 rows): Choose').click();
+  await page.getByRole('radio', { name: 'Retired' }).click();
+  await expect(getText(page, 'Fan · Retired')).toBeVisible();
+
+  const unit = await createTestUnit(manager);
+  await page.goto(`units/${unit.id}`);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Archive unit').click();
+  await page
+    .getByRole('dialog', { name: /^Archive Tower 3/ })
+    .getByRole('button', { name: 'Archive unit' })
+    .click();
+  await expect(getText(page, /^This unit is archived/)).toBeVisible();
+  await expect.poll(() => manager.get('/units')).toEqual([]);
+});
+
 test('the audit log words staff changes, voids, reversals and exports', async ({
   community: { manager, guard, clerk },
   openApp,

@@ -16,9 +16,11 @@ export const parseContent = async (entity, content, options) =>
     ...options,
   });
 
-/** Each row's values, or the code of its first error. */
+/** The values of each row that is not skipped, or the code of its first error. */
 export async function readRows(...parseArguments) {
   const { rows, columnErrors } = await parseContent(...parseArguments);
   expect(columnErrors).toEqual([]);
-  return rows.map(({ values, errors }) => errors[0]?.code ?? values);
+  return rows
+    .filter(({ skipReason }) => !skipReason)
+    .map(({ values, errors }) => errors[0]?.code ?? values);
 }

@@ -51,7 +51,9 @@ export function requestImport(
 export async function postImport(...requestArguments) {
   const { status, body } = await requestImport(...requestArguments);
   if (status !== 200) {
-    throw new Error(`import answered ${status}: ${JSON.stringify(body)}`);
+    throw new Error(
+      `import failed with status ${status}: ${JSON.stringify(body)}`,
+    );
   }
   return body.data;
 }

@@ -7,7 +7,7 @@ import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { getTranslator } from '@estatecrew/domain/locales/translators.js';
 import { findRecords } from '../sync/reads.js';
 
-const PAGE_ROW_COUNT = 500;
+export const PAGE_ROW_COUNT = 500;
 
 const FORMATTERS = {
   text: text => text,
@@ -26,7 +26,7 @@ async function loadReferences(models, projectId, columns, records) {
   )) {
     const ids = (idsByEntity[reference.entity] ??= new Set());
     records
-      .map(getValue)
+      .flatMap(getValue)
       .filter(Boolean)
       .forEach(id => ids.add(id));
   }
@@ -42,11 +42,42 @@ async function loadReferences(models, projectId, columns, records) {
   return references;
 }
 
-/** The table of the records that the entity's list shows `member` for `parameters`. */
-export function createRecordTable(
+/** Yields, a page at a time, the records that the entity's list shows `member` for `parameters`. */
+export async function* readListPages(
   { models, clock },
   { member, project },
-  { entity, parameters, language },
+  entity,
+  parameters,
+) {
+  // An index search would find every match again for each page.
+  const { searchTerms, ...query } = entity.buildListQuery(parameters, {
+    member,
+    project,
+    now: clock.getNow(),
+  });
+  const filter = {
+    ...query.filter,
+    audience: { overlaps: getMemberTags(member) },
+  };
+  let after;
+  do {
+    const records = await findRecords(models, project.id, entity.name, {
+      ...query,
+      filter,
+      after,
+      limit: PAGE_ROW_COUNT,
+    });
+    const lastRecord = records[PAGE_ROW_COUNT - 1];
+    after = lastRecord && query.sort.map(field => lastRecord[field]);
+    yield records;
+  } while (after);
+}
+
+/** The table of the records of `entity` in `recordPages`, an iterable of lists. */
+export function createRecordTable(
+  { models },
+  { project },
+  { entity, recordPages, language },
 ) {
   const t = getTranslator(language);
   const columns = Object.entries(entitySheets[entity.name].exportColumns).map(
@@ -58,16 +89,6 @@ export function createRecordTable(
       ...column,
     }),
   );
-  // An index search would find every match again for each page.
-  const { searchTerms, ...query } = entity.buildListQuery(parameters, {
-    member,
-    project,
-    now: clock.getNow(),
-  });
-  const filter = {
-    ...query.filter,
-    audience: { overlaps: getMemberTags(member) },
-  };
 
   function formatCell(
     { type, getValue, labels, reference },
@@ -79,9 +100,12 @@ export function createRecordTable(
       return null;
     }
     if (reference) {
-      return reference.formatRecord(
-        references.get(`${reference.entity}:${value}`),
-      );
+      return [value]
+        .flat()
+        .map(id =>
+          reference.formatRecord(references.get(`${reference.entity}:${id}`)),
+        )
+        .join(', ');
     }
     return labels
       ? (labels[value] ?? String(value))
@@ -89,26 +113,17 @@ export function createRecordTable(
   }
 
   async function* readPages() {
-    let after;
-    do {
-      const records = await findRecords(models, project.id, entity.name, {
-        ...query,
-        filter,
-        after,
-        limit: PAGE_ROW_COUNT,
-      });
+    for await (const records of recordPages) {
       const references = await loadReferences(
         models,
         project.id,
         columns,
         records,
       );
-      const lastRecord = records[PAGE_ROW_COUNT - 1];
-      after = lastRecord && query.sort.map(field => lastRecord[field]);
       yield records.map(record =>
         columns.map(column => formatCell(column, record, references)),
       );
-    } while (after);
+    }
   }
 
   return {
@@ -124,9 +139,10 @@ export const createTemplateTable = ({ currency }, entity, language) => ({
   name: getTranslator(language)(`sheets.${entity}`),
   currency,
   columns: entitySheets[entity].importer.columns
-    .filter(({ field }) => field !== 'status')
-    .map(({ field, titleKey, isRequired }) => ({
-      title: getTranslator(language)(titleKey) + (isRequired ? ' *' : ''),
+    .filter(({ isInTemplate }) => isInTemplate)
+    .map(({ field, titleKey, isRequired, isKey }) => ({
+      title:
+        getTranslator(language)(titleKey) + (isRequired || isKey ? ' *' : ''),
       type: entitySheets[entity].exportColumns?.[field]?.type ?? 'text',
     })),
   pages: [],

@@ -1,69 +1,30 @@
 import { hash } from 'node:crypto';
 import { addAuditEntry } from '@estatecrew/domain/core/audit.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
-import {
-  createImportSummary,
-  importBatch,
-} from '@estatecrew/domain/imports/batch.js';
+import { applyRows } from '@estatecrew/domain/imports/batch.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { hashRequest, runIdempotentWrite } from '../commands/idempotency.js';
 import { assertMembership } from '../projects/membership.js';
 import { runSpreadsheetTask } from './spreadsheetWorker.js';
 
-const BATCH_ROW_COUNT = 500;
 const PARSER_URL = new URL('./parseFile.js', import.meta.url);
 
 /** Rolls back an import that has rejected rows. */
 class RejectedRowsError extends Error {}
 
-function parseUpload(
-  { country, currency, timeZone },
-  { entity, bytes, sheetName, columnMapping, dateOrder },
-) {
+function parseUpload({ country, currency, timeZone }, request) {
   const locale = String(new Intl.Locale('und', { region: country }).maximize());
   return runSpreadsheetTask(PARSER_URL, {
-    entity,
-    bytes,
-    sheetName,
-    columnMapping,
-    dateOrder,
+    ...request,
     project: { country, currency, timeZone, locale },
   });
-}
-
-/** Applies the parsed rows in batches, and returns `{ layout, counts, samples, errors }`. */
-function* applyRows(context, { entity }, { layout, columnErrors, rows }) {
-  const importSummary = createImportSummary();
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    yield* context.records.flush();
-    // `importBatch` changes its rows, and the pipeline may run this generator again.
-    const batch = structuredClone(rows.slice(index, index + BATCH_ROW_COUNT));
-    yield* importBatch(
-      context,
-      entitySheets[entity].importer,
-      batch,
-      importSummary,
-    );
-  }
-  const headers = new Map(
-    layout.fields.map(({ field, header }) => [field, header]),
-  );
-  const rowErrors = importSummary.errors.map(error => ({
-    columnName: headers.get(error.field) ?? error.field,
-    ...error,
-  }));
-  return {
-    layout,
-    counts: importSummary.counts,
-    samples: importSummary.samples,
-    errors: [...columnErrors, ...rowErrors],
-  };
 }
 
 const summarizeReport = ({ counts, errors }, isRejected) => ({
   createdCount: isRejected ? 0 : counts.created,
   updatedCount: isRejected ? 0 : counts.updated,
   unchangedCount: counts.unchanged,
+  ...(counts.skipped > 0 && { skippedCount: counts.skipped }),
   errors: errors.map(({ rowNumber, columnName, code }) => ({
     rowNumber,
     columnName,
@@ -77,7 +38,7 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
 
   function* writeRows(context) {
     assertMembership(context.actor, entitySheets[entity].roles);
-    report = yield* applyRows(context, request, parsed);
+    report = yield* applyRows(context, entitySheets[entity], parsed, request);
     if (report.errors.length > 0 && !options.skipRefusedRows) {
       throw new RejectedRowsError();
     }
@@ -113,19 +74,21 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
   }
 }
 
-/** Reports what importing `{ entity, bytes, sheetName, columnMapping, dateOrder }` would do. */
+/** Reports what importing `{ entity, bytes }` would do, under the options of `parseImportOptions`. */
 export async function previewFile({ transactions }, access, request) {
   const { project, user } = access;
   const parsed = await parseUpload(project, request);
-  return transactions.previewOperation(
+  const report = await transactions.previewOperation(
     { projectId: project.id, userId: user.id, knownAccess: access },
-    context => applyRows(context, request, parsed),
+    context =>
+      applyRows(context, entitySheets[request.entity], parsed, request),
   );
+  return { layout: parsed.layout, ...report };
 }
 
 /**
  * Imports a file in one transaction, and returns the counts and errors. `request` is that
- * of `previewFile`, with `{ fileName, idempotencyKey, dryRun, skipRefusedRows }`.
+ * of `previewFile`, with `{ fileName, idempotencyKey }`.
  */
 export const importFile = async (services, access, request) =>
   request.dryRun

@@ -2,7 +2,7 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { parseSheets } from '@estatecrew/domain/imports/rows.js';
-import { findTable } from '@estatecrew/domain/imports/table.js';
+import { findHeaderRow } from '@estatecrew/domain/imports/table.js';
 
 const ZIP_SIGNATURE = '504b0304';
 // An .xls file, or a workbook with a password.
@@ -42,8 +42,7 @@ export default async function parseFile({
   const importer = entitySheets[entity].importer;
   const allSheets = await readSheets(
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-    candidates =>
-      findTable(importer.columns, candidates, options.columnMapping).sheet,
+    candidates => findHeaderRow(importer, candidates, options).sheet,
   );
   const sheets = allSheets.filter(
     ({ name }) => !sheetName || name === null || name.trim() === sheetName,

@@ -7,7 +7,7 @@ import {
 } from '@estatecrew/domain/imports/rules.js';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { applyLayout, scanWorkbook } from './workbookLayout.js';
+import { applyLayout, listShownCells, scanWorkbook } from './workbookLayout.js';
 
 // Deflate expands about a thousand times at most, so one chunk unpacks to 4 MB.
 const CHUNK_BYTES = 4096;
@@ -61,10 +61,13 @@ export default async function readWorkbook(bytes) {
     return (await readExcelFile(archive)).map(
       ({ sheet, data = [] }, sheetIndex) => {
         applyLayout(data, layouts[sheetIndex]);
+        const shownCells = listShownCells(data, layouts[sheetIndex]);
         return {
           name: sheet,
           rows: data.flatMap((cells, index) =>
-            cells.every(isBlankCell) ? [] : { rowNumber: index + 1, cells },
+            cells.every(isBlankCell)
+              ? []
+              : { rowNumber: index + 1, cells, shownCells: shownCells[index] },
           ),
         };
       },

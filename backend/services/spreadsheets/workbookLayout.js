@@ -7,6 +7,13 @@ import {
 } from '@estatecrew/domain/imports/rules.js';
 import { Parser } from 'saxen';
 
+// The number and currency formats that ECMA-376 predefines, by the digits that they show.
+const BUILT_IN_FORMAT_IDS = {
+  '#,##0': [1, 3, 5, 6, 37, 38, 41, 42],
+  '#,##0.00': [2, 4, 7, 8, 39, 40, 43, 44],
+};
+const MAX_FORMAT_LENGTH = 100;
+
 /** Calls `handlers[localName](getAttributes)` for each element of an XML part. */
 function visitElements(bytes = Buffer.alloc(0), handlers) {
   const handlersByName = new Map(Object.entries(handlers));
@@ -52,30 +59,50 @@ function listSheetParts(parts) {
   return sheetParts;
 }
 
-/** By style index, the digit count of a format such as `0000`, which shows 101 as 0101. */
-function listPaddedLengths(parts) {
-  const lengthsByFormatId = new Map();
-  let lengths = [];
+/** The `decimalCount` that a number format shows, and the `paddedLength` of one such as `0000`, which shows 101 as 0101. */
+function parseNumberFormat(formatCode) {
+  const [positiveFormat] = formatCode
+    .replace(/&quot;.*?&quot;|"[^"]*"|\[[^\]]*\]|[\\_*]./g, '')
+    .split(';');
+  const digits = /^[^%eE/]*?[#,0]*0(?:\.([0#]+))?[^%eE/,0#.]*$/.exec(
+    positiveFormat,
+  );
+  return (
+    digits && {
+      decimalCount: digits[1]?.length ?? 0,
+      paddedLength: /^00{1,19}$/.exec(formatCode)?.[0].length,
+    }
+  );
+}
+
+/** By style index, the result of `parseNumberFormat`. */
+function listNumberFormats(parts) {
+  const formatsById = new Map(
+    Object.entries(BUILT_IN_FORMAT_IDS).flatMap(([formatCode, ids]) =>
+      ids.map(id => [String(id), parseNumberFormat(formatCode)]),
+    ),
+  );
+  let formats = [];
   visitElements(parts.get('xl/styles.xml'), {
     numFmt(getAttributes) {
-      const { numFmtId, formatCode } = getAttributes();
-      lengthsByFormatId.set(
+      const { numFmtId, formatCode = '' } = getAttributes();
+      formatsById.set(
         numFmtId,
-        /^00{1,19}$/.exec(formatCode)?.[0].length,
+        parseNumberFormat(formatCode.slice(0, MAX_FORMAT_LENGTH)),
       );
     },
     // Cells' styles follow the named styles, which have `xf` elements too.
     cellXfs() {
-      lengths = [];
+      formats = [];
     },
     xf: getAttributes =>
-      lengths.push(lengthsByFormatId.get(getAttributes().numFmtId)),
+      formats.push(formatsById.get(getAttributes().numFmtId)),
   });
-  return lengths;
+  return formats;
 }
 
-function scanSheet(bytes, paddedLengths) {
-  const layout = { paddedCells: [], errorCells: [], mergedRanges: [] };
+function scanSheet(bytes, numberFormats) {
+  const layout = { formattedCells: [], errorCells: [], mergedRanges: [] };
   const filledRowIndexes = new Set();
   let [height, filledHeight, filledWidth] = [0, 0, 0];
   let mergedCellCount = 0;
@@ -87,11 +114,11 @@ function scanSheet(bytes, paddedLengths) {
     assertRowCount(filledRowIndexes.add(rowIndex).size);
     if (cell.t === 'e') {
       layout.errorCells.push({ rowIndex, columnIndex });
-    } else if (paddedLengths[cell.s]) {
-      layout.paddedCells.push({
+    } else if (numberFormats[cell.s]) {
+      layout.formattedCells.push({
         rowIndex,
         columnIndex,
-        length: paddedLengths[cell.s],
+        format: numberFormats[cell.s],
       });
     }
   }
@@ -122,12 +149,12 @@ function scanSheet(bytes, paddedLengths) {
   };
 }
 
-/** Returns `{ paddedCells, errorCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
+/** Returns `{ formattedCells, errorCells, mergedRanges }` for each sheet in `parts`, or throws if they exceed a limit. */
 export function scanWorkbook(parts) {
-  const paddedLengths = listPaddedLengths(parts);
+  const numberFormats = listNumberFormats(parts);
   let cellCount = 0;
   return listSheetParts(parts).map(bytes => {
-    const layout = scanSheet(bytes, paddedLengths);
+    const layout = scanSheet(bytes, numberFormats);
     cellCount += layout.cellCount;
     if (cellCount > MAX_CELL_COUNT) {
       throw createSheetSizeError();
@@ -137,15 +164,21 @@ export function scanWorkbook(parts) {
 }
 
 /** Changes `data` to what the sheet shows: leading zeros, errors, and a merged cell's value in each of its rows. */
-export function applyLayout(data, { paddedCells, errorCells, mergedRanges }) {
-  for (const { rowIndex, columnIndex, length } of paddedCells) {
+export function applyLayout(
+  data,
+  { formattedCells, errorCells, mergedRanges },
+) {
+  for (const { rowIndex, columnIndex, format } of formattedCells) {
     const value = data[rowIndex]?.[columnIndex];
     if (
       Number.isSafeInteger(value) &&
       value >= 0 &&
-      String(value).length < length
+      String(value).length < format.paddedLength
     ) {
-      data[rowIndex][columnIndex] = String(value).padStart(length, '0');
+      data[rowIndex][columnIndex] = String(value).padStart(
+        format.paddedLength,
+        '0',
+      );
     }
   }
   for (const { rowIndex, columnIndex } of errorCells) {
@@ -158,4 +191,22 @@ export function applyLayout(data, { paddedCells, errorCells, mergedRanges }) {
       cells[columnIndex] = data[rowIndex][columnIndex];
     }
   }
+}
+
+/** By row index and column index, the numbers of `data` as their formats round them, where that differs. */
+export function listShownCells(data, { formattedCells }) {
+  const shownCells = [];
+  for (const { rowIndex, columnIndex, format } of formattedCells) {
+    const value = data[rowIndex]?.[columnIndex];
+    if (typeof value === 'number') {
+      const scale = 10 ** format.decimalCount;
+      // A spreadsheet rounds its 15 significant digits half away from zero.
+      const scaled = Number((Math.abs(value) * scale).toPrecision(15));
+      const shown = (Math.sign(value) * Math.round(scaled)) / scale;
+      if (shown !== value) {
+        (shownCells[rowIndex] ??= {})[columnIndex] = shown;
+      }
+    }
+  }
+  return shownCells;
 }

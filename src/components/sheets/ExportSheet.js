@@ -15,8 +15,15 @@ const FORMATS = [
   { format: 'csv', icon: 'document-text-outline', tone: 'blue' },
 ];
 
-/** Saves the records of `entity` that match `parameters`, which are those of its list route. */
-export default function ExportSheet({ entity, parameters, onClose, children }) {
+/** Saves the records of `entity` that match `parameters`, which are those of its list route, or else of the route `path`. */
+export default function ExportSheet({
+  entity,
+  path = `/exports${entities[entity].path}`,
+  parameters,
+  subtitle,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const downloadFile = useDownload();
   const today = useToday();
@@ -29,7 +36,7 @@ export default function ExportSheet({ entity, parameters, onClose, children }) {
     setError(null);
     try {
       await downloadFile(
-        `/exports${entities[entity].path}`,
+        path,
         { ...parameters, format },
         `${name} ${today}.${format}`,
       );
@@ -43,7 +50,7 @@ export default function ExportSheet({ entity, parameters, onClose, children }) {
   return (
     <Sheet
       title={t('exports.title', { name })}
-      subtitle={t('exports.subtitle')}
+      subtitle={subtitle ?? t('exports.subtitle')}
       onClose={onClose}
     >
       {children}

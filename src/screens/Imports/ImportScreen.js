@@ -11,6 +11,7 @@ import ImportActions from './components/ImportActions.js';
 import ImportIntroduction from './components/ImportIntroduction.js';
 import ImportResult from './components/ImportResult.js';
 import PreviewCard from './components/PreviewCard.js';
+import UnknownValuesCard from './components/UnknownValuesCard.js';
 import { useImport } from './hooks/useImport.js';
 
 export default function ImportScreen({ route, navigation }) {
@@ -46,11 +47,21 @@ export default function ImportScreen({ route, navigation }) {
         <View style={[styles.panes, isSplit && styles.split]}>
           <View style={[styles.panes, isSplit && styles.pane]}>
             <FileCard importState={importState} />
+            {preview?.layout.fields.map(column => (
+              <UnknownValuesCard
+                key={column.field}
+                column={column}
+                importState={importState}
+              />
+            ))}
             {preview && <ColumnsCard importState={importState} />}
           </View>
           {preview && (
             <View style={isSplit && styles.pane}>
-              <PreviewCard key={preview.idempotencyKey} preview={preview} />
+              <PreviewCard
+                key={preview.idempotencyKey}
+                importState={importState}
+              />
             </View>
           )}
         </View>

@@ -1,25 +1,93 @@
+import { DATE_ORDERS } from '@estatecrew/domain/imports/rules.js';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/ui/Card.js';
-import ChipGroup from '../../../components/ui/ChipGroup.js';
 import Field from '../../../components/forms/Field.js';
 import FormError from '../../../components/forms/FormError.js';
-import IconButton from '../../../components/ui/IconButton.js';
+import SelectField from '../../../components/forms/SelectField.js';
 import ListRow from '../../../components/lists/ListRow.js';
+import Card from '../../../components/ui/Card.js';
+import ChipGroup from '../../../components/ui/ChipGroup.js';
+import IconButton from '../../../components/ui/IconButton.js';
+import Note from '../../../components/ui/Note.js';
 import { COLORS } from '../../../constants/theme.js';
+
+function FileOptions({ importState }) {
+  const { t } = useTranslation();
+  const { preview, options, changeOptions, selectTable } = importState;
+  const { sheetName, sheetNames, headerRowNumber, firstRows } = preview.layout;
+  const needsDateOrder =
+    options.dateOrder ||
+    preview.layout.dateOrder ||
+    preview.errors.some(({ code }) => code === 'date_order_ambiguous');
+  return (
+    <>
+      {sheetNames.length > 1 && (
+        <Field label={t('imports.sheet')}>
+          <ChipGroup
+            label={t('imports.sheet')}
+            options={sheetNames.map(name => ({ value: name, label: name }))}
+            value={sheetName}
+            onChange={name => selectTable({ sheetName: name })}
+          />
+        </Field>
+      )}
+      <SelectField
+        form={{
+          getValue: () => headerRowNumber,
+          getError: () => undefined,
+          setValue: (_name, rowNumber) =>
+            selectTable({ sheetName, headerRowNumber: rowNumber }),
+        }}
+        label={t('imports.headerRow')}
+        options={[
+          ...firstRows.map(({ rowNumber, text }) => ({
+            value: rowNumber,
+            label: t('imports.row', { rowNumber }),
+            hint: text,
+          })),
+          { value: 0, label: t('imports.noHeaderRow') },
+        ]}
+      />
+      {preview.clearableCount > 0 && (
+        <Field
+          label={t('imports.emptyCells.label')}
+          hint={t('imports.emptyCells.hint', { count: preview.clearableCount })}
+        >
+          <ChipGroup
+            label={t('imports.emptyCells.label')}
+            options={[
+              { value: false, label: t('imports.emptyCells.keep') },
+              { value: true, label: t('imports.emptyCells.clear') },
+            ]}
+            value={options.clearsEmptyCells ?? false}
+            onChange={clearsEmptyCells => changeOptions({ clearsEmptyCells })}
+          />
+        </Field>
+      )}
+      {needsDateOrder && (
+        <Note text={t('imports.dateOrderQuestion')}>
+          <ChipGroup
+            label={t('imports.dateOrder')}
+            options={DATE_ORDERS.map(value => ({
+              value,
+              label: t(`imports.dateOrders.${value}`),
+            }))}
+            value={options.dateOrder ?? preview.layout.dateOrder}
+            onChange={dateOrder => changeOptions({ dateOrder })}
+          />
+        </Note>
+      )}
+    </>
+  );
+}
 
 export default function FileCard({ importState }) {
   const { t } = useTranslation();
-  const layout = importState.preview?.layout;
   return (
     <Card>
       <ListRow
         icon="document-text"
         tone="green"
         title={importState.source.name}
-        hint={
-          layout &&
-          t('imports.headerRow', { rowNumber: layout.headerRowNumber })
-        }
         accessory={
           <IconButton
             icon="close"
@@ -30,20 +98,11 @@ export default function FileCard({ importState }) {
           />
         }
       />
-      {layout?.sheetNames.length > 1 && (
-        <Field label={t('imports.sheet')}>
-          <ChipGroup
-            label={t('imports.sheet')}
-            options={layout.sheetNames.map(name => ({
-              value: name,
-              label: name,
-            }))}
-            value={layout.sheetName}
-            onChange={importState.selectSheet}
-          />
-        </Field>
+      {importState.preview ? (
+        <FileOptions importState={importState} />
+      ) : (
+        <FormError form={importState} />
       )}
-      {!layout && <FormError form={importState} />}
     </Card>
   );
 }

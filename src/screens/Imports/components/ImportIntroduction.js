@@ -2,6 +2,7 @@ import {
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
 } from '@estatecrew/domain/imports/rules.js';
+import { entities } from '@estatecrew/domain/registry.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
@@ -17,7 +18,7 @@ export default function ImportIntroduction({ target: { entity, icon } }) {
   const name = t(`sheets.${entity}`);
   const downloadTemplate = useAction(() =>
     downloadFile(
-      `/imports/${entity}/template`,
+      `/imports${entities[entity].path}/template`,
       { format: 'xlsx' },
       `${t('imports.templateFile', { name })}.xlsx`,
     ),

@@ -13,6 +13,7 @@ export default function ImportResult({ fileName, preview, result }) {
     created: result.createdCount,
     updated: result.updatedCount,
     unchanged: result.unchangedCount,
+    skipped: result.skippedCount ?? 0,
   };
   counts.refused = sumCounts(preview.counts) - sumCounts(counts);
   return (

@@ -47,7 +47,7 @@ export default function OutcomeCounts({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
+    minWidth: '30%',
     paddingHorizontal: GAP,
     paddingVertical: 8,
     borderRadius: RADII.control,

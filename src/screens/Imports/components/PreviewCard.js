@@ -1,20 +1,48 @@
+import { PREVIEW_ROW_COUNT } from '@estatecrew/domain/imports/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AmountRow from '../../../components/records/fees/AmountRow.js';
 import AppText from '../../../components/ui/AppText.js';
-import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
+import { useProject } from '../../../store/context.js';
+import { formatAmount } from '../../../utils/money.js';
 import OutcomeCounts from './OutcomeCounts.js';
+import Pager from './Pager.js';
 import PreviewRow from './PreviewRow.js';
 
-const PAGE_SIZE = 10;
-const OUTCOMES_BY_URGENCY = ['refused', 'updated', 'created', 'unchanged'];
+// It divides PREVIEW_ROW_COUNT, so a page comes from one response.
+const PAGE_SIZE = 20;
+const OUTCOMES_BY_URGENCY = [
+  'refused',
+  'updated',
+  'created',
+  'skipped',
+  'unchanged',
+];
 
-export default function PreviewCard({ preview: { counts, samples, errors } }) {
+function OutcomeTotal({ preview: { totalCents, previousCents }, outcome }) {
   const { t } = useTranslation();
-  const [outcome, setOutcome] = useState(
-    OUTCOMES_BY_URGENCY.find(each => counts[each] > 0),
+  const project = useProject();
+  const amounts =
+    outcome === 'updated'
+      ? [previousCents, totalCents.updated]
+      : [totalCents[outcome]];
+  return (
+    <AmountRow
+      isHeading
+      label={t('imports.total')}
+      value={amounts.map(cents => formatAmount(cents, project)).join(' → ')}
+    />
   );
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+}
+
+export default function PreviewCard({ importState: { preview, loadRows } }) {
+  const { t } = useTranslation();
+  const { counts, samples, errors, layout } = preview;
+  const [{ outcome, offset }, setPage] = useState({
+    outcome: OUTCOMES_BY_URGENCY.find(each => counts[each] > 0),
+    offset: 0,
+  });
   if (!outcome) {
     return (
       <Card title={t('imports.preview')} icon="eye">
@@ -24,36 +52,45 @@ export default function PreviewCard({ preview: { counts, samples, errors } }) {
       </Card>
     );
   }
-  const rows = outcome === 'refused' ? errors : samples[outcome];
-  const unlistedCount =
-    counts[outcome] - new Set(rows.map(({ rowNumber }) => rowNumber)).size;
-  const hasMore = rows.length > shownCount;
+
+  async function showPage(page) {
+    const loadOffset = page.offset - (page.offset % PREVIEW_ROW_COUNT);
+    if (loadOffset === preview.offset || (await loadRows(loadOffset))) {
+      setPage(page);
+    }
+  }
+
+  const start = offset % PREVIEW_ROW_COUNT;
   return (
     <Card title={t('imports.preview')} icon="eye">
       <OutcomeCounts
         counts={counts}
         getLabel={each => t(`imports.outcomes.${each}`)}
         selectedOutcome={outcome}
-        onSelect={setOutcome}
+        onSelect={each => showPage({ outcome: each, offset: 0 })}
       />
-      {outcome === 'refused' && rows.length > 0 && (
+      {preview.totalCents[outcome] > 0 && (
+        <OutcomeTotal preview={preview} outcome={outcome} />
+      )}
+      {outcome === 'refused' && counts.refused > 0 && (
         <AppText variant="detail">{t('imports.refusedHint')}</AppText>
       )}
-      {rows.slice(0, shownCount).map((row, index) => (
-        <PreviewRow key={index} row={row} outcome={outcome} />
-      ))}
-      {hasMore && (
-        <Button
-          variant="link"
-          label={t('common.showMore')}
-          onPress={() => setShownCount(shownCount + 4 * PAGE_SIZE)}
+      {counts[outcome] > PAGE_SIZE && (
+        <Pager
+          offset={offset}
+          pageSize={PAGE_SIZE}
+          rowCount={counts[outcome]}
+          onChange={each => showPage({ outcome, offset: each })}
         />
       )}
-      {!hasMore && unlistedCount > 0 && (
-        <AppText variant="detail">
-          {t('imports.moreRows', { count: unlistedCount })}
-        </AppText>
-      )}
+      {samples[outcome].slice(start, start + PAGE_SIZE).map((row, index) => (
+        <PreviewRow
+          key={index}
+          row={row}
+          outcome={outcome}
+          fields={layout.fields}
+        />
+      ))}
     </Card>
   );
 }

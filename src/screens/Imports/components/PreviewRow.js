@@ -1,63 +1,68 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Row from '../../../components/layout/Row.js';
 import { COLORS, GAP } from '../../../constants/theme.js';
 import { useProject } from '../../../store/context.js';
+import { joinParts } from '../../../utils/text.js';
 import { OUTCOME_TONES } from '../utils/appearance.js';
-import {
-  describeRowError,
-  formatFieldValue,
-  getFieldLabel,
-} from '../utils/importText.js';
+import { describeRowError, formatFieldValue } from '../utils/importText.js';
 
 const ADDRESS_FIELDS = ['building', 'entrance', 'room'];
 
-function describeRejection(error) {
-  const { field, columnName, text } = error;
-  const column = columnName === field ? getFieldLabel(field) : columnName;
+function describeRejection({ errors, label }, getColumn) {
+  const describeCell = ({ field, columnName, text }) => {
+    const column =
+      columnName === field ? t(getColumn(field).titleKey) : columnName;
+    return text ? `${column}: ${text}` : column;
+  };
   return {
-    title: text ? `${column}: ${text}` : column,
-    lines: [describeRowError(error)],
+    title: joinParts(...errors.map(describeCell), label),
+    lines: errors.map(describeRowError),
   };
 }
 
-function describeSample({ label, values, previous }, project) {
+function describeRow(
+  { label, values = {}, previous, note },
+  getColumn,
+  project,
+) {
   const formatValue = (field, record) =>
-    formatFieldValue(field, record[field], project);
+    formatFieldValue(getColumn(field), record[field], project);
+  const describeChange = field =>
+    `${t(getColumn(field).titleKey)}: ${formatValue(field, previous)} → ${formatValue(field, values)}`;
+  const shownFields = Object.keys(values).filter(
+    field =>
+      (values[field] ?? null) !== null &&
+      values[field] !== label &&
+      !ADDRESS_FIELDS.includes(field),
+  );
   const lines = previous
-    ? Object.keys(previous).map(
-        field =>
-          `${getFieldLabel(field)}: ${formatValue(field, previous)} → ${formatValue(field, values)}`,
-      )
-    : [
-        Object.keys(values)
-          .filter(
-            field =>
-              values[field] !== null &&
-              values[field] !== label &&
-              !ADDRESS_FIELDS.includes(field),
-          )
-          .map(field => formatValue(field, values))
-          .join(' · '),
-      ];
-  return { title: label, lines: lines.filter(Boolean) };
+    ? Object.keys(previous).map(describeChange)
+    : [joinParts(...shownFields.map(field => formatValue(field, values)))];
+  return {
+    title: label,
+    lines: [...lines, note && t(`imports.notes.${note}`)],
+  };
 }
 
-/** `row` is an error of the preview if `outcome` is `refused`, and otherwise one of its samples. */
-export default function PreviewRow({ row, outcome }) {
-  const { t } = useTranslation();
+/** `row` is one of the preview's `samples` of `outcome`, and `fields` are those of its layout. */
+export default function PreviewRow({ row, outcome, fields }) {
   const project = useProject();
-  const { title, lines } =
-    outcome === 'refused'
-      ? describeRejection(row)
-      : describeSample(row, project);
+  const getColumn = field =>
+    fields.find(each => each.field === field) ?? {
+      field,
+      titleKey: `columns.${field}`,
+    };
+  const { title, lines } = row.errors
+    ? describeRejection(row, getColumn)
+    : describeRow(row, getColumn, project);
   return (
     <Row gap={GAP} style={styles.row}>
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
-        {lines.map(line => (
+        {[...new Set(lines.filter(Boolean))].map(line => (
           <AppText key={line} variant="detail">
             {line}
           </AppText>

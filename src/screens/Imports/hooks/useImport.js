@@ -2,6 +2,7 @@ import {
   MAX_FILE_MEGABYTES,
   MEGABYTE,
 } from '@estatecrew/domain/imports/rules.js';
+import { entities } from '@estatecrew/domain/registry.js';
 import { useRef, useState } from 'react';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { usePlatform, useWorkspace } from '../../../store/context.js';
@@ -14,14 +15,24 @@ const SIZE_ERROR = {
 
 const INITIAL_STATE = {
   source: null,
-  // `{ sheetName, columnMapping, dateOrder }`, as far as the manager has chosen them.
+  // The options of the import route that the manager has chosen.
   options: {},
   preview: null,
-  // `{ isSaving, sentFraction }` while a request is under way.
+  // `{ isSaving, sentFraction }` while a request is in flight.
   progress: null,
   error: null,
   result: null,
 };
+
+const toFormFields = options =>
+  Object.fromEntries(
+    Object.entries(options)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([name, value]) => [
+        name,
+        typeof value === 'string' ? value : JSON.stringify(value),
+      ]),
+  );
 
 /** The steps of importing a file of `entity`: pick it, preview it under each choice, and confirm. */
 export function useImport(entity) {
@@ -30,7 +41,10 @@ export function useImport(entity) {
   const [state, setState] = useState(INITIAL_STATE);
   const latestRequest = useRef(null);
 
-  /** Uploads the file, and merges `getChanges(data)` into the state unless a later request has replaced this one. */
+  /**
+   * Uploads the file, and merges `getChanges(data)` into the state unless a later request has
+   * replaced this one. Resolves to whether it did.
+   */
   async function uploadFile(
     { source, options },
     { idempotencyKey, ...fields },
@@ -50,11 +64,9 @@ export function useImport(entity) {
     });
     try {
       const { data } = await workspace.api.upload(
-        `/imports/${entity}${isSaving ? '' : '/preview'}`,
+        `/imports${entities[entity].path}${isSaving ? '' : '/preview'}`,
         {
-          ...options,
-          ...fields,
-          columnMapping: JSON.stringify(options.columnMapping ?? {}),
+          ...toFormFields({ ...options, ...fields }),
           // React Native's FormData percent-encodes the name in the file part.
           fileName: source.name,
           file: source.file,
@@ -67,15 +79,18 @@ export function useImport(entity) {
         },
       );
       updateState({ ...getChanges(data), progress: null });
+      return latestRequest.current === request;
     } catch (error) {
-      // A failed save keeps its preview and key, so that it can be repeated.
+      // A failed save or page keeps its preview and key, so that it can be repeated.
       updateState({
         error,
         progress: null,
-        ...(!isSaving && { preview: null }),
+        ...(!isSaving && !('offset' in fields) && { preview: null }),
       });
+      return false;
+    } finally {
+      request.hasEnded = true;
     }
-    request.hasEnded = true;
   }
 
   // A choice made during a save is ignored, since its preview would hide the result.
@@ -95,7 +110,14 @@ export function useImport(entity) {
     resetImport,
     changeOptions: changes =>
       previewFile(state.source, { ...state.options, ...changes }),
-    selectSheet: sheetName => previewFile(state.source, { sheetName }),
+    /** `options` are `{ sheetName, headerRowNumber }`. Other choices referred to the previous table. */
+    selectTable: options => previewFile(state.source, options),
+    /** Replaces the preview's samples with those from `offset` on. */
+    loadRows: offset =>
+      !state.progress &&
+      uploadFile(state, { offset }, data => ({
+        preview: { ...state.preview, ...data },
+      })),
 
     pickFile: useAction(async () => {
       const source = await filePicker.pickSpreadsheet();
@@ -113,13 +135,10 @@ export function useImport(entity) {
     confirmImport: useAction(async () => {
       const { counts, idempotencyKey } = state.preview;
       const skipRefusedRows = counts.refused > 0;
-      await uploadFile(
-        state,
-        { idempotencyKey, skipRefusedRows: String(skipRefusedRows) },
-        result =>
-          result.errors.length > 0 && !skipRefusedRows
-            ? { preview: null, error: { code: 'preview_outdated' } }
-            : { result },
+      await uploadFile(state, { idempotencyKey, skipRefusedRows }, result =>
+        result.errors.length > 0 && !skipRefusedRows
+          ? { preview: null, error: { code: 'preview_outdated' } }
+          : { result },
       );
       workspace.synchronize();
     }),

@@ -3,5 +3,6 @@ export const OUTCOME_TONES = {
   created: 'green',
   updated: 'blue',
   unchanged: 'grey',
+  skipped: 'amber',
   refused: 'red',
 };

@@ -27,7 +27,10 @@ const DESCRIBERS = {
     `${formatRoles(previousRoles)} → ${formatRoles(roles)}`,
   projectSettingsChanged: ({ changes }) =>
     Object.entries(changes).map(describeSetting).join('\n'),
-  recordsImported: details => t('audit.importCounts', { replace: details }),
+  recordsImported: ({ refused, skipped = 0, ...details }) =>
+    t('audit.importCounts', {
+      replace: { ...details, refused: refused + skipped },
+    }),
   recordsExported: ({ isFiltered }) =>
     isFiltered ? t('audit.filteredList') : t('audit.wholeList'),
 };

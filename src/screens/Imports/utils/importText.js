@@ -7,24 +7,35 @@ import { formatRoles } from '../../../utils/roleNames.js';
 const FORMATTERS = {
   floorAreaM2: area => t('imports.squareMetres', { area }),
   period: formatMonth,
+  date: date => formatDate(date),
   amountCents: formatAmount,
   maintIntervalDays: count => t('imports.everyDays', { count }),
   lastMaintAt: (value, { timeZone }) =>
     formatDate(value.includes('T') ? toLocalDate(value, timeZone) : value),
-  status: status =>
-    t([`devices.statuses.${status}`, `fees.statuses.${status}`]),
   roles: formatRoles,
 };
 
 /** The name of an entity's records inside a sentence. */
 export const formatSheetName = entity => t(`sheets.${entity}`).toLowerCase();
 
-export const getFieldLabel = field => t(`columns.${field}`);
+/** Formats a `value` of `column`, which is a field of a preview's layout. */
+export function formatFieldValue({ field, choices }, value, project) {
+  if (value === null || value === undefined) {
+    return t('imports.emptyValue');
+  }
+  return (
+    FORMATTERS[field]?.(value, project) ?? formatFixedValue(value, choices)
+  );
+}
 
-export const formatFieldValue = (field, value, project) =>
-  value === null
-    ? t('imports.emptyValue')
-    : (FORMATTERS[field]?.(value, project) ?? value);
+export const formatFixedValue = (value, choices) =>
+  value && choices ? t(`${choices.labelPrefix}.${value}`) : value;
+
+export const listChoiceOptions = choices =>
+  choices.values.map(value => ({
+    value,
+    label: formatFixedValue(value, choices),
+  }));
 
 /** The cause of a rejected row. A form's wording serves where a spreadsheet needs no other. */
 export const describeRowError = ({ code, details }) =>

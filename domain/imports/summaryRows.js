@@ -1,0 +1,152 @@
+// Recognizes the rows of a list that are no records: totals, signatures and notes.
+import { formatCell, isBlankCell, isFigure } from './cells.js';
+
+const MAX_LABEL_LENGTH = 80;
+const COUNT =
+  '\\d[\\d,.]* ?(?:units|flats|apartments|homes|houses|rooms|owners|devices|assets|items|bills|staff|people|rows|records)';
+const TOTAL = '(?:(?:grand|sub|page|overall)[ -]?)?totals?';
+const HAN_TOTAL = '合计|总计|小计|共计|累计|汇总|总数|合計|總計|小計';
+
+const createPattern = (...alternatives) =>
+  new RegExp(alternatives.join('|'), 'i');
+
+// The whole cell is a total's label, perhaps with its figure: `Total`, `合计(元)`, `Total: 60`.
+const EXACT_TOTAL_PATTERN = createPattern(
+  `^(?:${TOTAL}|sum|average|count|${HAN_TOTAL}|平均值?)(?: ?[:(=].*| ${COUNT}|\\.)?$`,
+  '^共 ?\\d+ ?[户套间台件人条项笔]',
+  `^${COUNT}$`,
+);
+// `Block B total`, `Subtotal B`, `3栋小计`: no record is named so.
+const GROUP_TOTAL_PATTERN = createPattern(
+  `[ -]${TOTAL}(?: ?[:(].*)?$`,
+  `^(?:(?:grand|sub)[ -]?totals?|totals? (?:for|of)) `,
+  '(?:carried|brought) forward',
+  HAN_TOTAL,
+);
+// `Total Block B`, but also `Total Care Ltd`.
+const LEADING_TOTAL_PATTERN = /^totals? |^总(?:面积|户数|金额)/i;
+const AMBIGUOUS_NAME_PATTERN = /^(?:total|sum|count)(?: ?\(.*)?$/i;
+const SIGNATURE_PATTERN = createPattern(
+  '^(?:prepared|checked|approved|reviewed|verified|signed|authori[sz]ed|compiled|audited|printed|issued|certified|submitted|generated|exported|updated)(?: (?:by|on|at)\\b| ?:|$)',
+  '^signatures?(?: of\\b| ?[:_]|$)',
+  '^(?:制表|填表|编制|审核|复核|审批|批准|核对|经办|负责|打印)(?:人|日期|时间| ?:|$)',
+  '(?:签字|签名|签章|盖章)\\)? ?(?::|$)',
+  '^page \\d|^第 ?\\d+ ?页|^end of (?:list|report|statement)',
+);
+const NOTE_PATTERN =
+  /^(?:date|notes?|n\.?b\.?|remarks?|source|(?:\w+ )?manager|treasurer|accountant|cashier|secretary|chair\w*|日期|备注|注|说明|会计|出纳|财务|.{0,2}经理|主管) ?:/i;
+const ANY_LABEL_PATTERN = createPattern(
+  ...[
+    EXACT_TOTAL_PATTERN,
+    GROUP_TOTAL_PATTERN,
+    LEADING_TOTAL_PATTERN,
+    SIGNATURE_PATTERN,
+    NOTE_PATTERN,
+  ].map(({ source }) => source),
+);
+
+/** The start of a cell's text, without decoration or the spaces of `合 计`. */
+const toLabel = cell =>
+  typeof cell === 'string' && /[^\d\s.,]/.test(cell)
+    ? formatCell(cell.trim().slice(0, MAX_LABEL_LENGTH))
+        .normalize('NFKC')
+        .replace(/^[\s*=[【—-]+|[\s*=\]】—-]+$/g, '')
+        .replace(/(\p{Script=Han}) (?=\p{Script=Han})/gu, '$1')
+    : '';
+
+function isTotalLabel(label, column, row) {
+  const isExact = EXACT_TOTAL_PATTERN.test(label);
+  const isGroup = GROUP_TOTAL_PATTERN.test(label);
+  const isLeading = LEADING_TOTAL_PATTERN.test(label);
+  if (!isExact && !isGroup && !isLeading) {
+    return false;
+  }
+  if (column?.isIdentifier) {
+    return (
+      isExact || isGroup || (isLeading && !row.hasName && !row.isLabelRepeated)
+    );
+  }
+  if (column?.isName) {
+    const isPlainTotal =
+      !AMBIGUOUS_NAME_PATTERN.test(label) ||
+      (row.isFirstCell && row.hasOnlyFigures);
+    return (
+      (isExact && isPlainTotal) ||
+      ((isExact || isGroup) && row.isIncomplete) ||
+      (isLeading && !row.hasIdentifier)
+    );
+  }
+  return (
+    (isExact && Boolean(column) && !row.hasName) ||
+    (!column && row.isFirstCell && row.isInSerialColumn) ||
+    row.isIncomplete
+  );
+}
+
+/**
+ * Returns `getSummaryKind(rowIndex)`, which gives `total` or `note` for such a row of the
+ * table, and otherwise undefined. A label counts by the column that it stands in.
+ */
+export function createSummaryDetector({ columns, indexes, rows }) {
+  const columnsByIndex = new Map(
+    columns
+      .filter(({ field }) => indexes.has(field))
+      .map(column => [indexes.get(column.field), column]),
+  );
+  const listIndexes = isSelected =>
+    [...columnsByIndex.keys()].filter(index =>
+      isSelected(columnsByIndex.get(index)),
+    );
+  const nameIndexes = listIndexes(({ isName }) => isName);
+  const identifierIndexes = listIndexes(
+    ({ isIdentifier, isRequired }) => isIdentifier && isRequired,
+  );
+
+  return rowIndex => {
+    const { cells } = rows[rowIndex];
+    const isFilled = index => !isBlankCell(cells[index]);
+    const isText = index => isFilled(index) && !isFigure(cells[index]);
+    const hasIdentifier = identifierIndexes.some(isFilled);
+    const isIncomplete = !identifierIndexes.every(isFilled);
+    for (const [index, cell] of cells.entries()) {
+      const label = toLabel(cell);
+      if (!label || !ANY_LABEL_PATTERN.test(label)) {
+        continue;
+      }
+      const column = columnsByIndex.get(index);
+      const isFirstCell = cells.slice(0, index).every(isBlankCell);
+      const isOtherText = each => each !== index && isText(each);
+      if (
+        isTotalLabel(label, column, {
+          hasIdentifier,
+          isIncomplete,
+          isFirstCell,
+          isInSerialColumn:
+            isFigure(rows[0].cells[index]) || isBlankCell(rows[0].cells[index]),
+          hasName: nameIndexes.some(isOtherText),
+          hasOnlyFigures: ![...cells.keys()].some(isOtherText),
+          isLabelRepeated: [rowIndex - 1, rowIndex + 1].some(
+            each => rows[each]?.cells[index] === cell,
+          ),
+        })
+      ) {
+        return 'total';
+      }
+      const isOutsideRecord = isIncomplete || column?.isIdentifier;
+      if (
+        SIGNATURE_PATTERN.test(label)
+          ? isOutsideRecord || (isFirstCell && /[: ]/.test(label))
+          : isOutsideRecord && NOTE_PATTERN.test(label)
+      ) {
+        return 'note';
+      }
+    }
+    const isUnlabelledTotal =
+      rowIndex > 0 &&
+      rowIndex === rows.length - 1 &&
+      isIncomplete &&
+      !hasIdentifier &&
+      ![...cells.keys()].some(isText);
+    return isUnlabelledTotal ? 'total' : undefined;
+  };
+}
