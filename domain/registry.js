@@ -9,6 +9,7 @@ import patrol from './patrol/index.js';
 import payments from './payments/index.js';
 import projects from './projects/index.js';
 import reminders from './reminders/index.js';
+import shifts from './shifts/index.js';
 import units from './units/index.js';
 
 /**
@@ -30,6 +31,7 @@ const modules = [
   projects,
   reminders,
   orders,
+  shifts,
   patrol,
   checks,
   units,

@@ -24,6 +24,7 @@ import {
 import { commands, entities } from '@estatecrew/domain/registry.js';
 import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { periodSchema } from '@estatecrew/domain/reports/periods.js';
+import { dutySchema } from '@estatecrew/domain/shifts/duty.js';
 import {
   sendSchema,
   verifySchema,
@@ -334,6 +335,12 @@ const PROJECT_OPERATIONS = [
         closingCents: INTEGER,
       }),
     ),
+  },
+  {
+    route: 'GET /duty',
+    name: 'listMembersOnDuty',
+    query: dutySchema,
+    response: describePage(describeObject({ memberId: UUID, shiftId: UUID })),
   },
   {
     route: 'GET /reports/:report',

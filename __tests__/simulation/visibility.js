@@ -40,9 +40,16 @@ const READ_RULES = {
     [task.assigneeId, task.doneById].includes(member.id),
   checkRounds: (member, round) =>
     doesKind(member, round) || round.assigneeIds.includes(member.id),
-  routes: ({ id }, { guardIds }) => guardIds.includes(id),
-  patrolRuns: ({ id }, { guardId, guardIds }) =>
-    guardId ? guardId === id : guardIds.includes(id),
+  routes: ({ id }, { guardIds, coverGuardIds }) =>
+    [...guardIds, ...coverGuardIds].includes(id),
+  patrolRuns: ({ id }, { status, guardId, guardIds, rosteredGuardIds }) =>
+    guardId
+      ? guardId === id
+      : rosteredGuardIds.includes(id) ||
+        (status === 'scheduled' && guardIds.includes(id)),
+  shifts: isAnyMember,
+  rotas: isAnyMember,
+  rotaOverrides: ({ id }, { memberId, isSick }) => memberId === id || !isSick,
 };
 
 /** Whether `member`, as `{ id, roles }`, may receive `record` with the fields that it has. A removed member has no roles. */

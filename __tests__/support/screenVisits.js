@@ -34,7 +34,10 @@ export const SCREEN_VISITS = {
     createRecordVisit('orders', { status: 'New' }, 'orders/:id/edit'),
   ],
   Supervision: [createVisit('supervision', 'common.moreActions')],
-  Patrol: [createVisit('patrols', 'patrol.addExtra')],
+  Patrol: [
+    createVisit('patrols', 'patrol.addExtra'),
+    createVisit('patrols?tab=history', 'common.filters'),
+  ],
   PatrolRun: [
     createRecordVisit('patrolRuns', { flagged: true }, 'patrols/:id'),
   ],
@@ -43,6 +46,17 @@ export const SCREEN_VISITS = {
     createRecordVisit('routes', {}, 'route-editor/:id', 'routes.addCheckpoint'),
   ],
   SitePlan: [createVisit('site-plan')],
+  Rota: [createVisit('rota')],
+  RotaChange: [createRecordVisit('rotaOverrides', {}, 'rota/changes/:id')],
+  RotaCycle: [
+    createRecordVisit(
+      'members',
+      { name: 'Daniel Okafor' },
+      'rota/cycles/:id',
+      'commands.endRota',
+    ),
+  ],
+  Shifts: [createVisit('shifts', 'commands.createShift')],
   Scan: [createVisit('scan')],
   Devices: [createVisit('devices')],
   DeviceForm: [createVisit('devices/edit')],

@@ -1,4 +1,5 @@
 import accountRoutes from './accountRoutes.js';
+import dutyRoutes from './dutyRoutes.js';
 import healthRoutes from './healthRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import recordRoutes from './recordRoutes.js';
@@ -13,5 +14,6 @@ export const routers = [
   statementRoutes,
   accountRoutes,
   spreadsheetRoutes,
+  dutyRoutes,
   healthRoutes,
 ];

@@ -10,6 +10,7 @@ import { seedChecks } from './checks.js';
 import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
 import { refreshFees, seedFees } from './fees.js';
+import { seedShifts } from './shifts.js';
 import { DEMO_STAFF } from './staff.js';
 
 const AREA_NAMES = [
@@ -23,7 +24,14 @@ const AREA_NAMES = [
 const COMMUNITY_AGE_MS = 200 * DAY_MS;
 
 // Each takes the result of `createDemo`.
-const SEEDERS = [seedFees, seedChecks, seedPatrols, seedOrders, seedAccounts];
+const SEEDERS = [
+  seedFees,
+  seedChecks,
+  seedPatrols,
+  seedOrders,
+  seedAccounts,
+  seedShifts,
+];
 const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];
 
 async function createDemo(dependencies, getCommunity) {

@@ -6,6 +6,7 @@ import {
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { addCheckIn } from '@estatecrew/domain/patrol/checkIns.js';
 import { schedulePatrolRuns } from '@estatecrew/domain/patrol/jobs.js';
+import { assignPatrolRun } from '@estatecrew/domain/patrol/managerCommands.js';
 import { createRoute } from '@estatecrew/domain/patrol/routeCommands.js';
 import {
   getDistanceM,
@@ -201,8 +202,15 @@ export async function refreshPatrols(demo) {
     routes.length > 0 &&
     !runs.some(run => getStartState(run, now) === 'open')
   ) {
-    await runCommand('manager', now, createPatrolRun, {
+    const run = await runCommand('manager', now, createPatrolRun, {
       routeId: routes[0].id,
     });
+    await runCommand(
+      'manager',
+      now,
+      assignPatrolRun,
+      { guardId: demo.users.guard.id },
+      run,
+    );
   }
 }

@@ -7,6 +7,7 @@ import {
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
 import {
+  canReviewRun,
   getCoveragePct,
   getExpectedSteps,
 } from '@estatecrew/domain/patrol/rules.js';
@@ -57,7 +58,11 @@ function buildOutcome({ id, scheduledAt, guardIds, checkpoints }, seed) {
 }
 
 /** Gives an outcome to each run of `routes` before `endAt` that is absent or still scheduled, in one write. */
-export const fillPatrolHistory = ({ services, project }, routes, endAt) =>
+export const fillPatrolHistory = (
+  { services, project, users },
+  routes,
+  endAt,
+) =>
   services.transactions.runOperation(
     { projectId: project.id },
     function* insertOutcomes(context) {
@@ -81,10 +86,19 @@ export const fillPatrolHistory = ({ services, project }, routes, endAt) =>
       });
       for (const [index, run] of runs.entries()) {
         const stored = storedRuns.find(({ id }) => id === run.id);
+        const outcome = buildOutcome(stored ?? run, index);
+        if (canReviewRun(outcome)) {
+          outcome.review = {
+            actorId: users.manager.id,
+            at: run.scheduledAt,
+            note: null,
+            dismissesFlag: false,
+          };
+        }
         if (!stored) {
-          insertRun(context, { ...run, ...buildOutcome(run, index) });
+          insertRun(context, { ...run, ...outcome });
         } else if (stored.status === 'scheduled') {
-          records.update('patrolRuns', stored, buildOutcome(stored, index));
+          records.update('patrolRuns', stored, outcome);
         }
       }
     },

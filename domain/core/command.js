@@ -1,4 +1,6 @@
+import { DomainError } from './errors.js';
 import { defineObjectField } from './fields.js';
+import { hasAnyRole } from './roles.js';
 
 /**
  * Defines a write that the app, the server and the in-memory fake all run.
@@ -6,7 +8,8 @@ import { defineObjectField } from './fields.js';
  * - `method`, `path`: its route. With `:id` in the path the command acts on the
  *   `entity` record with that id, which must be visible to the actor unless
  *   `checksVisibility` is false. Otherwise `recordId` is the id to create.
- * - `roles`: who may run it besides managers. Omitted, any member may.
+ * - `roles`: who may run it besides managers. Omitted, any member may. With
+ *   `acceptsFormerRoles`, so may one who held such a role, since their queued evidence counts.
  * - `schema`: the payload.
  * - `checksVersion(payload)`: whether the request must carry the target's version.
  * - `run(context)`: a generator that returns the `resultEntity` record of the
@@ -38,6 +41,18 @@ export const defineCommand = definition => ({
   resultEntity: definition.entity,
   ...definition,
 });
+
+export function assertCommandRole({ name, roles, acceptsFormerRoles }, actor) {
+  const heldRoles = acceptsFormerRoles
+    ? [...actor.roles, ...Object.keys(actor.formerRoles)]
+    : actor.roles;
+  if (roles && !hasAnyRole({ roles: heldRoles }, roles)) {
+    throw new DomainError(
+      'forbidden',
+      `roles [${actor.roles}] may not run ${name}`,
+    );
+  }
+}
 
 /** Collects the values of every `photoKey` and `photoKeys` property in `value`. */
 export function collectPhotoKeys(value) {

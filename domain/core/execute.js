@@ -1,8 +1,8 @@
 import * as registry from '../registry.js';
+import { assertCommandRole } from './command.js';
 import { canRead } from './entity.js';
 import { DomainError } from './errors.js';
 import { deriveId } from './ids.js';
-import { hasAnyRole } from './roles.js';
 import { createTriggerRunner } from './triggers.js';
 import { createUnitOfWork } from './unitOfWork.js';
 
@@ -80,12 +80,7 @@ export const executeCommand = (command, input) =>
   executeOperation(
     input,
     function* runCommand(context) {
-      if (command.roles && !hasAnyRole(context.actor, command.roles)) {
-        throw new DomainError(
-          'forbidden',
-          `roles [${context.actor.roles}] may not run ${command.name}`,
-        );
-      }
+      assertCommandRole(command, context.actor);
       const target = command.hasTarget
         ? yield* loadTarget(command, context)
         : null;

@@ -15,9 +15,10 @@ import {
   defineLongitudeField,
 } from './fields.js';
 import { hashLabelToken } from './labels.js';
+import { requestMeasurement } from './measurement.js';
 import { findCheckIn, getCoveragePct, isAccurate, isInRange } from './rules.js';
 import { defineGuardCommand } from './runCommands.js';
-import { getOwnRun, isDuringRun, remeasureRun } from './runs.js';
+import { getOwnRun, isDuringRun } from './runs.js';
 
 const MAX_CHECK_IN_COUNT = 500;
 const FIX_FIELDS = ['lat', 'lng', 'accuracyM'];
@@ -155,7 +156,7 @@ export const addCheckIn = defineGuardCommand({
       checkIns,
       coveragePct: getCoveragePct({ ...run, checkIns }),
     });
-    return yield* remeasureRun(context, updated);
+    return yield* requestMeasurement(context, updated);
   },
 });
 

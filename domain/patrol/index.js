@@ -1,10 +1,18 @@
 import { addCheckIn, addCheckInPhoto } from './checkIns.js';
-import { patrolRuns, routes, sitePlans, trackBatches } from './entities.js';
+import {
+  patrolRuns,
+  routeRevisions,
+  routes,
+  sitePlans,
+  trackBatches,
+} from './entities.js';
 import {
   advancePatrolRuns,
   expirePatrolTracks,
+  measurePatrolRuns,
   schedulePatrolRuns,
 } from './jobs.js';
+import { assignPatrolRun, reviewPatrolRun } from './managerCommands.js';
 import {
   createRoute,
   editRoute,
@@ -15,14 +23,13 @@ import {
   createPatrolRun,
   finishPatrolRun,
   reportPatrolSteps,
-  reviewPatrolRun,
   startPatrolRun,
 } from './runCommands.js';
 import { createSitePlan, removeSitePlan } from './sitePlans.js';
-import { linkOrderToRun, reassignRoutes } from './triggers.js';
+import { linkOrderToRun, reassignPatrols, rosterRuns } from './triggers.js';
 
 export default {
-  entities: [routes, patrolRuns, trackBatches, sitePlans],
+  entities: [routes, routeRevisions, patrolRuns, trackBatches, sitePlans],
   commands: [
     createRoute,
     editRoute,
@@ -34,14 +41,21 @@ export default {
     addTrackPoints,
     finishPatrolRun,
     reportPatrolSteps,
+    assignPatrolRun,
     reviewPatrolRun,
     createSitePlan,
     removeSitePlan,
   ],
-  triggers: [linkOrderToRun, reassignRoutes],
-  jobs: [schedulePatrolRuns, advancePatrolRuns, expirePatrolTracks],
+  triggers: [linkOrderToRun, reassignPatrols, rosterRuns],
+  jobs: [
+    schedulePatrolRuns,
+    advancePatrolRuns,
+    measurePatrolRuns,
+    expirePatrolTracks,
+  ],
   auditActions: {
+    rota: ['patrolRunAssigned'],
     other: ['routeArchived', 'checkpointLabelReplaced', 'patrolFlagDismissed'],
   },
-  reminderKinds: ['patrol-due'],
+  reminderKinds: ['patrol-due', 'patrol-assign'],
 };

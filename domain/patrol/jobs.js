@@ -1,7 +1,8 @@
 import { addMilliseconds, DAY_MS } from '../core/time.js';
-import { getStartState, MAX_RUN_MS, REMINDER_LEAD_MS } from './rules.js';
-import { remeasureRun } from './runs.js';
-import { remindOfRun, scheduleRuns } from './schedule.js';
+import { remeasureRun } from './measurement.js';
+import { getRunStatus, MAX_RUN_MS, REMINDER_LEAD_MS } from './rules.js';
+import { closeRun } from './runs.js';
+import { remindOfRun, scheduleAllRuns } from './schedule.js';
 
 // Bounds the memory of one execution; the rest follows in the next minutes.
 const MAX_EXPIRED_RUN_COUNT = 20;
@@ -9,17 +10,10 @@ const MAX_EXPIRED_RUN_COUNT = 20;
 export const schedulePatrolRuns = {
   name: 'schedulePatrolRuns',
   watches: ['projects'],
-  *run(context) {
-    const routes = yield* context.records.find('routes', {
-      filter: { archivedAt: null },
-    });
-    if (routes.length > 0) {
-      yield* scheduleRuns(context, ...routes);
-    }
-  },
+  run: scheduleAllRuns,
 };
 
-/** Reminds guards of a run, marks it missed, or closes it once it has been active for 12 hours. */
+/** Reminds guards of a run, ends it unstarted, or closes it once it has been active for 12 hours. */
 export const advancePatrolRuns = {
   name: 'advancePatrolRuns',
   watches: ['routes'],
@@ -33,23 +27,33 @@ export const advancePatrolRuns = {
       },
     });
     for (const run of dueRuns) {
-      if (run.status === 'active') {
+      const status = getRunStatus(run, at);
+      if (status === 'active') {
         if (addMilliseconds(run.startedAt, MAX_RUN_MS) <= at) {
-          yield* remeasureRun(
-            context,
-            records.update('patrolRuns', run, {
-              status: 'done',
-              isClosedByServer: true,
-            }),
-          );
+          yield* closeRun(context, run);
         }
-      } else if (getStartState(run, at) === 'late') {
-        records.update('patrolRuns', run, { status: 'missed' });
+      } else if (status !== run.status) {
+        records.update('patrolRuns', run, { status });
       } else if (!run.isReminded) {
         remindOfRun(context, run);
         records.update('patrolRuns', run, { isReminded: true });
       }
     }
+  },
+};
+
+/** It has no `watches`, so reads during a backlog of batches cause one measurement a minute. */
+export const measurePatrolRuns = {
+  name: 'measurePatrolRuns',
+  *run(context) {
+    const [run, nextRun] = yield* context.records.find('patrolRuns', {
+      filter: { isMeasurementDue: true },
+      limit: 2,
+    });
+    if (run) {
+      yield* remeasureRun(context, run);
+    }
+    return { hasMore: Boolean(nextRun) };
   },
 };
 

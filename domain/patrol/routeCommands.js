@@ -8,11 +8,15 @@ import {
   defineIntegerField,
   defineObjectField,
   defineTextField,
+  parseInput,
 } from '../core/fields.js';
+import { addMilliseconds } from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
 import { COORDINATE_FIELDS, defineTimeOfDayField } from './fields.js';
 import { hashLabelToken } from './labels.js';
-import { canPatrol, DEFAULT_RADIUS_M } from './rules.js';
+import { insertRevision } from './revisions.js';
+import { LIST_FIELDS, mergeRouteEdit } from './routeMerge.js';
+import { canPatrol, DEFAULT_RADIUS_M, START_WINDOW_MS } from './rules.js';
 import { scheduleRuns } from './schedule.js';
 
 const NO_LABEL = { qrToken: null, qrTokenHash: null };
@@ -31,6 +35,7 @@ const routeSchema = defineObjectField({
     .min(1)
     .required(),
   times: defineArrayField(defineTimeOfDayField().required(), 48),
+  weekdays: defineArrayField(defineIntegerField(1, 7).required(), 7).min(1),
   guardIds: defineArrayField(defineIdField().required(), 100),
 });
 
@@ -68,46 +73,49 @@ function buildCheckpoints(context, inputs) {
   });
 }
 
-function* buildRouteFields(context) {
-  const { name, checkpoints, times, guardIds } = context.payload;
+/** Returns the active guard or manager that the payload field at `path` refers to. */
+export function* getGuard(context, guardId, path) {
+  const member = yield* getActiveMember(context, guardId, path);
+  if (!canPatrol(member)) {
+    throw createFieldError(
+      'not_a_guard',
+      path,
+      `member ${guardId} does not have the role security`,
+    );
+  }
+  return member;
+}
+
+function* buildRouteFields(context, input) {
+  const { name, checkpoints, times, weekdays, guardIds } = input;
   for (const guardId of guardIds ?? []) {
-    if (!canPatrol(yield* getActiveMember(context, guardId, 'guardIds'))) {
-      throw createFieldError(
-        'not_a_guard',
-        'guardIds',
-        `member ${guardId} does not have the role security`,
-      );
-    }
+    yield* getGuard(context, guardId, 'guardIds');
   }
   return {
     ...(name && { name }),
     ...(checkpoints && { checkpoints: buildCheckpoints(context, checkpoints) }),
     ...(times && { times: [...new Set(times)].sort() }),
+    ...(weekdays && { weekdays: [...new Set(weekdays)].sort() }),
     ...(guardIds && { guardIds: [...new Set(guardIds)] }),
   };
 }
 
-/** Stores an edit of `route`, and on the server carries it to the unstarted runs. */
+/** Stores an edit of `route`, and on the server applies it to the runs whose time is still to come. */
 export function* reviseRoute(context, route, fields) {
   const { records, receivedAt } = context;
-  const revised = records.revise('routes', route, fields);
   if (!receivedAt) {
-    return revised;
+    return records.revise('routes', route, fields);
   }
+  // Runs that fell due while the server was down follow the route of their time.
+  if (route.scheduledThrough < receivedAt) {
+    yield* scheduleRuns(context, route);
+  }
+  insertRevision(context, route);
+  const revised = records.revise('routes', route, {
+    ...fields,
+    scheduledThrough: null,
+  });
   yield* scheduleRuns(context, revised);
-  if (revised.guardIds.join() !== route.guardIds.join()) {
-    const unstarted = yield* records.find('patrolRuns', {
-      filter: { routeId: route.id, guardId: null },
-    });
-    unstarted.forEach(run =>
-      records.update('patrolRuns', run, {
-        guardIds: revised.guardIds,
-        ...(run.status === 'scheduled' && {
-          rosteredGuardIds: revised.guardIds,
-        }),
-      }),
-    );
-  }
   return revised;
 }
 
@@ -118,14 +126,18 @@ export const createRoute = defineCommand({
   roles: ['manager'],
   schema: routeSchema,
   *run(context) {
-    const route = context.records.insert('routes', {
-      id: context.recordId,
+    const { records, recordId, payload, receivedAt } = context;
+    const route = records.insert('routes', {
+      id: recordId,
       times: [],
       guardIds: [],
       archivedAt: null,
-      ...(yield* buildRouteFields(context)),
+      // A new route also gets the runs that can still be started.
+      scheduledThrough:
+        receivedAt && addMilliseconds(receivedAt, -START_WINDOW_MS),
+      ...(yield* buildRouteFields(context, payload)),
     });
-    if (context.receivedAt) {
+    if (receivedAt) {
       yield* scheduleRuns(context, route);
     }
     return route;
@@ -138,15 +150,23 @@ export const editRoute = defineCommand({
   path: '/routes/:id',
   entity: 'routes',
   roles: ['manager'],
-  schema: routeSchema.partial().shape({ isArchived: defineBooleanField() }),
+  schema: routeSchema.partial().shape({
+    isArchived: defineBooleanField(),
+    base: routeSchema.pick(LIST_FIELDS).partial().nullable().default(undefined),
+  }),
   *run(context) {
     const { target, payload, at } = context;
     const isArchived = payload.isArchived ?? Boolean(target.archivedAt);
     if (isArchived && !target.archivedAt) {
       addAuditEntry(context, 'routeArchived', { name: target.name });
     }
+    // A merged list may be empty or over its limit.
+    const merged = parseInput(
+      routeSchema.partial(),
+      mergeRouteEdit(target, payload),
+    );
     return yield* reviseRoute(context, target, {
-      ...(yield* buildRouteFields(context)),
+      ...(yield* buildRouteFields(context, merged)),
       archivedAt: isArchived ? (target.archivedAt ?? at) : null,
     });
   },

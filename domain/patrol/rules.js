@@ -1,12 +1,6 @@
 import { getDistance } from 'geolib';
 import { hasAnyRole, isManager } from '../core/roles.js';
-import {
-  DAY_MS,
-  getElapsedMs,
-  HOUR_MS,
-  MINUTE_MS,
-  toLocalDate,
-} from '../core/time.js';
+import { getElapsedMs, HOUR_MS, MINUTE_MS } from '../core/time.js';
 
 export const RUN_STATUSES = ['scheduled', 'active', 'done', 'missed'];
 export const START_WINDOW_MS = 30 * MINUTE_MS;
@@ -18,7 +12,10 @@ export const MAX_BATCH_POINT_COUNT = 500;
 const STEP_LENGTH_CM = 70;
 const MIN_STEP_PERCENT = 30;
 const MIN_FLAGGED_DISTANCE_M = 100;
-const REVIEW_PERIOD_MS = 3 * DAY_MS;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** The weekday of a calendar `date`, from 1 (Monday) to 7. */
+export const getWeekday = date => new Date(date).getUTCDay() || 7;
 
 export const getDistanceM = (from, to) => getDistance(from, to, 0.01);
 
@@ -72,9 +69,22 @@ export const hasTooFewSteps = ({ distanceM, steps }) =>
 export const canPatrol = member =>
   member.status === 'active' && hasAnyRole(member, ['security']);
 
-/** Whether `member` may start runs of a route, given the route or one of its runs. */
-export const canStartRun = ({ guardIds }, member) =>
-  isManager(member) || guardIds.includes(member.id);
+/** The guards who may start a run: those of its route, and any who holds it by hand or as cover. */
+export const listEntitledGuardIds = ({ guardIds, rosteredGuardIds = [] }) => [
+  ...guardIds,
+  ...rosteredGuardIds,
+];
+
+/** Whether `member` may start a run, or given a route, an extra run of it. */
+export const canStartRun = (runOrRoute, member) =>
+  isManager(member) || listEntitledGuardIds(runOrRoute).includes(member.id);
+
+export const wasEntitledToRun = (run, member) =>
+  canStartRun(run, member) || run.formerGuardIds.includes(member.id);
+
+/** The guard who walked `run`, or else those for whom it counts as due or missed. */
+export const listResponsibleGuardIds = ({ guardId, rosteredGuardIds }) =>
+  guardId ? [guardId] : rosteredGuardIds;
 
 /** Where `at` lies in the run's start window: 'early', 'open' or 'late'. */
 export function getStartState({ scheduledAt }, at) {
@@ -85,27 +95,19 @@ export function getStartState({ scheduledAt }, at) {
   return delayMs < 0 ? 'early' : 'late';
 }
 
-/** The status at `now`, which a phone without the server has not been told. */
-export const getRunStatus = (run, now) =>
-  run.status === 'scheduled' && getStartState(run, now) === 'late'
-    ? 'missed'
-    : run.status;
+/** Derives `status` at `now` without a sync. A voluntary run is no duty, so it cannot be missed. */
+export function getRunStatus(run, now) {
+  if (run.status !== 'scheduled' || getStartState(run, now) !== 'late') {
+    return run.status;
+  }
+  return run.isVoluntary ? 'cancelled' : 'missed';
+}
 
 export const isRunOpen = (run, now) =>
   ['scheduled', 'active'].includes(getRunStatus(run, now));
 
-/** Today's runs include those of another date that are under way or can be started. */
-export function isTodaysRun(run, now, timeZone) {
-  const isToday = at =>
-    Math.abs(getElapsedMs(at, now)) < 2 * DAY_MS &&
-    toLocalDate(at, timeZone) === toLocalDate(now, timeZone);
-  return (
-    run.status === 'active' ||
-    getStartState(run, now) === 'open' ||
-    isToday(run.scheduledAt) ||
-    isToday(run.finishedAt)
-  );
-}
+export const canAssignRun = (run, now) =>
+  getRunStatus(run, now) === 'scheduled' && !run.isVoluntary;
 
 export const isRunIncomplete = ({ status, coveragePct }) =>
   status === 'done' && coveragePct < 100;
@@ -113,11 +115,7 @@ export const isRunIncomplete = ({ status, coveragePct }) =>
 export const hasMockedPositions = ({ hasMockedPoints, checkIns }) =>
   hasMockedPoints || checkIns.some(({ isMocked }) => isMocked);
 
+/** Whether `run` is on the Supervision board, which it leaves only by a review. */
 export const canReviewRun = run =>
   run.flagged ||
   (!run.review && (run.status === 'missed' || isRunIncomplete(run)));
-
-/** Whether the run belongs on the Supervision board. A flag stays until it is dismissed. */
-export const needsSupervision = (run, now) =>
-  canReviewRun(run) &&
-  (run.flagged || getElapsedMs(run.scheduledAt, now) < REVIEW_PERIOD_MS);

@@ -1,6 +1,5 @@
-import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
-import { createFieldError, DomainError } from '../core/errors.js';
+import { DomainError } from '../core/errors.js';
 import {
   defineArrayField,
   defineBooleanField,
@@ -8,16 +7,19 @@ import {
   defineInstantField,
   defineIntegerField,
   defineObjectField,
-  defineTextField,
 } from '../core/fields.js';
 import { isDerivedId } from '../core/ids.js';
 import { addMilliseconds, getLatest, MINUTE_MS } from '../core/time.js';
+import { loadShiftCalendar } from '../shifts/duty.js';
 import { defineAccuracyField, COORDINATE_FIELDS } from './fields.js';
+import { remeasureRun, requestMeasurement, shouldFlag } from './measurement.js';
+import { isQueued, listKnownRevisions, pickRevision } from './revisions.js';
+import { listRosteredGuardIds } from './roster.js';
 import {
-  canReviewRun,
   canStartRun,
   getStartState,
   MAX_BATCH_POINT_COUNT,
+  wasEntitledToRun,
 } from './rules.js';
 import {
   createRunNotFoundError,
@@ -26,13 +28,13 @@ import {
   getSecondRunId,
   isDuringRun,
   isFinishedByGuard,
-  remeasureRun,
-  shouldFlag,
 } from './runs.js';
-import { copyRoute, insertRun, remindOfRun } from './schedule.js';
+import { insertRun, remindOfRun } from './schedule.js';
 
 // The error that may remain in a phone's corrected clock.
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+const defineVersionField = () => defineIntegerField(1, 2 ** 31 - 1);
 
 const defineStepsField = () => defineIntegerField(0, 1_000_000);
 
@@ -41,88 +43,137 @@ export const defineGuardCommand = definition =>
   defineCommand({
     entity: 'patrolRuns',
     roles: ['security'],
+    acceptsFormerRoles: true,
     checksVisibility: false,
     getSubstituteId: getSecondRunId,
     ...definition,
   });
 
+const pickRouteCopy = ({ routeId, routeName, routeVersion, checkpoints }) => ({
+  routeId,
+  routeName,
+  routeVersion,
+  checkpoints,
+});
+
+function insertOwnRun(context, fields) {
+  const guardIds = [context.actor.id];
+  return insertRun(context, {
+    ...fields,
+    guardIds,
+    rosteredGuardIds: guardIds,
+  });
+}
+
+/** The revision of `route` on which the actor may add an extra run. */
+function* getExtraRunRevision(context, route) {
+  const { payload, actor } = context;
+  const revisions = route ? yield* listKnownRevisions(context, route) : [];
+  const revision = pickRevision(
+    context,
+    revisions.filter(candidate => canStartRun(candidate, actor)),
+  );
+  if (revision) {
+    return revision;
+  }
+  throw route && canStartRun(route, actor)
+    ? new DomainError('route_archived', `route ${route.id} is archived`)
+    : new DomainError(
+        'not_found',
+        `routes has no visible record ${payload.routeId}`,
+      );
+}
+
+/**
+ * Adds an extra run that is due now. It is the actor's alone if they are a guard of the route
+ * or send `isVoluntary`, and otherwise goes to its guards. `routeVersion` is that on their phone.
+ */
 export const createPatrolRun = defineCommand({
   name: 'createPatrolRun',
   path: '/patrol-runs',
   entity: 'patrolRuns',
   roles: ['security'],
+  acceptsFormerRoles: true,
   schema: defineObjectField({
     // Scheduled and second runs have predictable ids, which an extra run must not take first.
     id: defineIdField().test('notDerived', id => !id || !isDerivedId(id)),
     routeId: defineIdField().required(),
+    routeVersion: defineVersionField(),
+    isVoluntary: defineBooleanField(),
   }),
   *run(context) {
     const { records, payload, actor, recordId, at } = context;
     const route = yield* records.get('routes', payload.routeId);
-    if (!route || !canStartRun(route, actor)) {
-      throw new DomainError(
-        'not_found',
-        `routes has no visible record ${payload.routeId}`,
-      );
-    }
-    if (route.archivedAt && route.archivedAt <= at) {
-      throw new DomainError('route_archived', `route ${route.id} is archived`);
-    }
-    const isForActor = route.guardIds.includes(actor.id);
-    const run = insertRun(context, {
-      ...copyRoute(route),
-      ...(isForActor && { rosteredGuardIds: [actor.id] }),
+    const revision = yield* getExtraRunRevision(context, route);
+    const fields = {
+      ...pickRouteCopy(revision),
       id: recordId,
       scheduledAt: at,
       isExtra: true,
       isReminded: true,
-    });
-    if (!isForActor) {
-      remindOfRun(context, run);
+    };
+    if (
+      payload.isVoluntary ||
+      revision.guardIds.includes(actor.id) ||
+      route.archivedAt
+    ) {
+      return insertOwnRun(context, { ...fields, isVoluntary: true });
     }
+    const calendar = yield* loadShiftCalendar(context, at);
+    const run = insertRun(context, {
+      ...fields,
+      guardIds: route.guardIds,
+      rosteredGuardIds: listRosteredGuardIds(calendar, route, at),
+    });
+    remindOfRun(context, run);
     return run;
   },
 });
 
-function insertSecondRun(context) {
+/** A queued start counts although the run was cancelled, or taken from the actor, meanwhile. */
+function assertEntitled(context) {
   const { target, actor } = context;
-  const { routeId, routeName, routeVersion, guardIds, checkpoints } = target;
-  return insertRun(context, {
-    id: getSecondRunId(target.id, actor.id),
-    originalRunId: target.id,
-    scheduledAt: target.scheduledAt,
-    isExtra: true,
-    routeId,
-    routeName,
-    routeVersion,
-    guardIds,
-    rosteredGuardIds: [actor.id],
-    checkpoints,
-  });
+  const isEntitled = isQueued(context)
+    ? wasEntitledToRun(target, actor)
+    : canStartRun(target, actor) && target.status !== 'cancelled';
+  if (!isEntitled || target.originalRunId) {
+    throw createRunNotFoundError(target);
+  }
+}
+
+/** The copy of the route that the actor's phone had in `target`. */
+function* findKnownRouteCopy(context) {
+  const { records, target, payload } = context;
+  if (!isQueued(context) || payload.routeVersion === target.routeVersion) {
+    return pickRouteCopy(target);
+  }
+  const revisions = yield* listKnownRevisions(
+    context,
+    yield* records.get('routes', target.routeId),
+    target.isExtra ? null : target.createdAt,
+  );
+  const revision = pickRevision(context, revisions);
+  // An edit after the run's time never reached the run.
+  const isKnown =
+    revision &&
+    revision.routeVersion <= (payload.routeVersion ?? target.routeVersion);
+  return pickRouteCopy(isKnown ? revision : target);
 }
 
 /** `routeVersion` is that of the run on the guard's phone, whose checkpoints then count. */
 export const startPatrolRun = defineGuardCommand({
   name: 'startPatrolRun',
   path: '/patrol-runs/:id/start',
-  schema: defineObjectField({
-    routeVersion: defineIntegerField(1, 2 ** 31 - 1),
-  }),
+  schema: defineObjectField({ routeVersion: defineVersionField() }),
   *run(context) {
-    const { records, target, payload, actor, at, receivedAt } = context;
+    const { records, target, actor, at, receivedAt } = context;
     if (yield* findOwnRun(context, target)) {
       throw new DomainError(
         'run_already_started',
         `member ${actor.id} has already started run ${target.id}`,
       );
     }
-    if (
-      !canStartRun(target, actor) ||
-      target.originalRunId ||
-      (target.status === 'cancelled' && !payload.routeVersion)
-    ) {
-      throw createRunNotFoundError(target);
-    }
+    assertEntitled(context);
     const startState = getStartState(target, at);
     if (startState !== 'open') {
       const message = `${at} is over 30 minutes from scheduledAt ${target.scheduledAt}`;
@@ -130,20 +181,24 @@ export const startPatrolRun = defineGuardCommand({
         ? new DomainError('run_too_early', message)
         : new DomainError('run_missed', message);
     }
-    return records.revise(
-      'patrolRuns',
-      target.guardId ? insertSecondRun(context) : target,
-      {
-        ...target.formerCheckpoints?.find(
-          ({ routeVersion }) => routeVersion === payload.routeVersion,
-        ),
-        status: 'active',
-        guardId: actor.id,
-        startedAt: at,
-        startReceivedAt: receivedAt,
-        review: null,
-      },
-    );
+    const routeCopy = yield* findKnownRouteCopy(context);
+    const run = target.guardId
+      ? insertOwnRun(context, {
+          ...routeCopy,
+          id: getSecondRunId(target.id, actor.id),
+          originalRunId: target.id,
+          scheduledAt: target.scheduledAt,
+          isExtra: true,
+        })
+      : target;
+    return records.revise('patrolRuns', run, {
+      ...routeCopy,
+      status: 'active',
+      guardId: actor.id,
+      startedAt: at,
+      startReceivedAt: receivedAt,
+      review: null,
+    });
   },
 });
 
@@ -180,7 +235,7 @@ export const addTrackPoints = defineGuardCommand({
         guardId: run.guardId,
         points,
       });
-      yield* remeasureRun(context, run);
+      yield* requestMeasurement(context, run);
     }
     return { storedCount: points.length };
   },
@@ -217,39 +272,6 @@ export const reportPatrolSteps = defineGuardCommand({
     return context.records.update('patrolRuns', run, {
       steps,
       flagged: shouldFlag({ ...run, steps }),
-    });
-  },
-});
-
-/** Takes a run off the Supervision board. It dismisses a flag, which needs a `note`. */
-export const reviewPatrolRun = defineCommand({
-  name: 'reviewPatrolRun',
-  path: '/patrol-runs/:id/review',
-  entity: 'patrolRuns',
-  roles: ['manager'],
-  schema: defineObjectField({ note: defineTextField(1000) }),
-  checksVersion: () => true,
-  *run(context) {
-    const { records, target, payload, actor, at } = context;
-    const { note = null } = payload;
-    if (!canReviewRun(target)) {
-      throw new DomainError(
-        'run_not_reviewable',
-        `run ${target.id} is reviewed, or is not flagged, missed or incomplete`,
-      );
-    }
-    if (target.flagged) {
-      if (!note) {
-        throw createFieldError('required', 'note', 'a flagged run needs note');
-      }
-      addAuditEntry(context, 'patrolFlagDismissed', {
-        routeName: target.routeName,
-        note,
-      });
-    }
-    return records.revise('patrolRuns', target, {
-      flagged: false,
-      review: { actorId: actor.id, at, note, dismissesFlag: target.flagged },
     });
   },
 });

@@ -1,10 +1,8 @@
 import { canRead } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
 import { deriveId } from '../core/ids.js';
-import { getLatest } from '../core/time.js';
 import { patrolRuns } from './entities.js';
-import { hasTooFewSteps } from './rules.js';
-import { measureTrack } from './track.js';
+import { remeasureRun } from './measurement.js';
 
 /** The id of the run that `guardId` gets when another guard started `runId` first. */
 export const getSecondRunId = (runId, guardId) =>
@@ -42,36 +40,12 @@ export function* getOwnRun(context) {
     : new DomainError('run_not_started', `run ${target.id} is not started`);
 }
 
-export const shouldFlag = run =>
-  run.status === 'done' && !run.review?.dismissesFlag && hasTooFewSteps(run);
-
-/**
- * Stores what its track says about `run`, if that is done. Only the server has the
- * track. A run that the server closed ends with the last thing that it recorded.
- */
-export function* remeasureRun({ records, receivedAt }, run) {
-  if (!receivedAt || run.status !== 'done' || run.isTrackExpired) {
-    return run;
-  }
-  const batches = yield* records.find('trackBatches', {
-    filter: { runId: run.id },
-  });
-  const points = batches.flatMap(batch => batch.points);
-  const finishedAt = run.isClosedByServer
-    ? [...points, ...run.checkIns].reduce(
-        (latest, { at }) => getLatest(latest, at),
-        run.startedAt,
-      )
-    : run.finishedAt;
-  const { distanceM, gaps, hasMockedPoints } = measureTrack(points, {
-    from: run.startedAt,
-    to: finishedAt,
-  });
-  return records.update('patrolRuns', run, {
-    finishedAt,
-    distanceM,
-    gaps,
-    hasMockedPoints,
-    flagged: shouldFlag({ ...run, distanceM }),
-  });
-}
+/** Ends the active `run` in place of its guard, whose late commands still count. */
+export const closeRun = (context, run) =>
+  remeasureRun(
+    context,
+    context.records.update('patrolRuns', run, {
+      status: 'done',
+      isClosedByServer: true,
+    }),
+  );

@@ -1,33 +1,44 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
+import { unlinkOrder } from '../orders/links.js';
 import { findSuccessorId } from '../projects/members.js';
 import { updateCheckIn } from './checkIns.js';
 import { patrolRuns } from './entities.js';
 import { reviseRoute } from './routeCommands.js';
-import { canPatrol, findCheckIn } from './rules.js';
-import { findOwnRun } from './runs.js';
+import { canPatrol, findCheckIn, wasEntitledToRun } from './rules.js';
+import { closeRun, findOwnRun } from './runs.js';
+import { scheduleAllRuns } from './schedule.js';
+
+/** The actor's run of `runId`, or else that run itself. The server refuses one that the actor was never entitled to. */
+function* findSourceRun(context, runId) {
+  const { records, actor, receivedAt } = context;
+  const run = yield* records.get('patrolRuns', runId);
+  const ownRun = run && (yield* findOwnRun(context, run));
+  if (receivedAt && !ownRun && !(run && wasEntitledToRun(run, actor))) {
+    throw createFieldError(
+      'reference_not_found',
+      'sourceRunId',
+      `sourceRunId ${runId} is not a visible run`,
+    );
+  }
+  return ownRun ?? run;
+}
 
 /** Links a new order to the run, and the check-in, at which it was reported. */
 export const linkOrderToRun = {
   entity: 'orders',
   *run(context, order, previous) {
-    const { records, actor, receivedAt } = context;
+    const { records, actor } = context;
     if (previous || !(order.sourceRunId || order.sourceCheckpointId)) {
       return;
     }
-    const referencedRun = yield* records.get('patrolRuns', order.sourceRunId);
-    const run =
-      referencedRun &&
-      ((yield* findOwnRun(context, referencedRun)) ?? referencedRun);
-    if (!run || !canRead(patrolRuns, run, actor)) {
-      if (!receivedAt) {
-        return;
-      }
-      throw createFieldError(
-        'reference_not_found',
-        'sourceRunId',
-        `sourceRunId ${order.sourceRunId} is not a visible run`,
-      );
+    const run = yield* findSourceRun(context, order.sourceRunId);
+    if (!run) {
+      return;
+    }
+    if (run.guardId !== actor.id && !canRead(patrolRuns, run, actor)) {
+      unlinkOrder(context, order, 'sourceRunId', run);
+      return;
     }
     const checkpoint = run.checkpoints.find(
       ({ id }) => id === order.sourceCheckpointId,
@@ -50,24 +61,57 @@ export const linkOrderToRun = {
   },
 };
 
-/** Takes a member who can no longer patrol off their routes, and lists their successor. */
-export const reassignRoutes = {
+/**
+ * Closes the active run of a member who can no longer patrol, and gives their routes and
+ * their future runs to their successor, if there is one.
+ */
+export const reassignPatrols = {
   entity: 'members',
   *run(context, member, previous) {
-    if (!previous || !canPatrol(previous) || canPatrol(member)) {
+    const { records, receivedAt } = context;
+    if (!receivedAt || !previous || !canPatrol(previous) || canPatrol(member)) {
       return;
     }
+    const activeRuns = yield* records.find('patrolRuns', {
+      filter: { guardId: member.id, status: 'active' },
+    });
+    for (const run of activeRuns) {
+      yield* closeRun(context, run);
+    }
     const successorId = yield* findSuccessorId(context, canPatrol);
-    const routes = yield* context.records.find('routes', {
+    const assignedRuns = yield* records.find('patrolRuns', {
+      filter: {
+        assignedGuardId: member.id,
+        guardId: null,
+        scheduledAt: { gt: receivedAt },
+      },
+    });
+    assignedRuns.forEach(run =>
+      records.revise('patrolRuns', run, { assignedGuardId: successorId }),
+    );
+    const routes = yield* records.find('routes', {
       filter: { guardIds: { overlaps: [member.id] } },
     });
     for (const route of routes) {
-      const guardIds = new Set(route.guardIds);
-      guardIds.delete(member.id);
-      if (successorId) {
-        guardIds.add(successorId);
-      }
-      yield* reviseRoute(context, route, { guardIds: [...guardIds] });
+      const guardIds = [...new Set([...route.guardIds, successorId])].filter(
+        id => id && id !== member.id,
+      );
+      yield* reviseRoute(context, route, { guardIds });
+    }
+    yield* scheduleAllRuns(context);
+  },
+};
+
+const ROTA_ENTITIES = ['shifts', 'rotas', 'rotaOverrides'];
+
+/** Applies a change of the rota to the future runs, in the same write. */
+export const rosterRuns = {
+  *runBatch(context, changes) {
+    if (
+      context.receivedAt &&
+      changes.some(({ entity }) => ROTA_ENTITIES.includes(entity))
+    ) {
+      yield* scheduleAllRuns(context);
     }
   },
 };

@@ -18,6 +18,9 @@ const requireDeadline =
 const requireAssignment = (order, { userId }) =>
   isOrderOpen(order) && order.assigneeId === userId;
 
+const requireRosteredRun = ({ startedAt, rosteredGuardIds }, { userId }) =>
+  !startedAt && rosteredGuardIds.includes(userId);
+
 // By reminder kind: whether the record still needs the action that the reminder asks for.
 const PENDING_PREDICATES = {
   urgent: requireStatus('New'),
@@ -28,7 +31,8 @@ const PENDING_PREDICATES = {
   overdue: requireDeadline('dueAt'),
   escalate: requireAssignment,
   move: requireAssignment,
-  'patrol-due': ({ startedAt }) => !startedAt,
+  'patrol-due': requireRosteredRun,
+  'patrol-assign': requireRosteredRun,
   'check-assign': isTaskOpen,
   'check-overdue': isTaskOpen,
   'round-assign': ({ closedAt }) => !closedAt,

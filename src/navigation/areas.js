@@ -12,6 +12,7 @@ import permissions from '../screens/Permissions/index.js';
 import profile from '../screens/Profile/index.js';
 import reminders from '../screens/Reminders/index.js';
 import reports from '../screens/Reports/index.js';
+import shifts from '../screens/Shifts/index.js';
 import staff from '../screens/Staff/index.js';
 import supervision from '../screens/Supervision/index.js';
 import sync from '../screens/Sync/index.js';
@@ -48,6 +49,7 @@ const addComponents = area =>
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
+ *   Its optional `Action` stands beside the heading, given all `items`.
  *   One with `isInformational` needs no action, and is counted neither on Home nor in the badge.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
@@ -65,6 +67,7 @@ export const AREAS = [
   orders,
   supervision,
   patrol,
+  shifts,
   devices,
   checks,
   collection,

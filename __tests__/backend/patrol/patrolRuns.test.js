@@ -204,12 +204,14 @@ describeBackends('patrol runs', server => {
       expect(await secondGuard.get(listPath)).toEqual([]);
       expect(await community.clerk.get(listPath)).toEqual([]);
     }
-    expect(
-      await requestOutcome(secondGuard, '/orders', {
-        ...ORDER,
-        sourceRunId: run.id,
-      }),
-    ).toBe('422 reference_not_found');
+    const order = { ...ORDER, sourceRunId: run.id };
+    expect(await secondGuard.post('/orders', order)).toMatchObject({
+      sourceRunId: null,
+      unlinked: [{ field: 'sourceRunId', label: 'Night round' }],
+    });
+    expect(await requestOutcome(community.clerk, '/orders', order)).toBe(
+      '422 reference_not_found',
+    );
   });
 
   test('an extra run cannot take an id that the server will derive', async () => {

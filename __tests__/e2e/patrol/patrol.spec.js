@@ -2,7 +2,9 @@ import { HOUR_MS } from '@estatecrew/domain/core/time.js';
 import { createJpeg } from '../../support/apiClient.js';
 import {
   CHECKPOINTS,
+  createTestRoute,
   createTestRun,
+  editTestRoute,
   getLocation,
 } from '../../support/modules/patrols.js';
 import {
@@ -198,4 +200,38 @@ test('the Scan tab checks in at a label, and the site plan shows without the ser
   await setServerReachable(page, false);
   await page.reload();
   await expect(sitePlan).toBeAttached();
+});
+
+test("a guard's extra round exists once it starts, and a refused check-in names its cause", async ({
+  community,
+  openApp,
+}) => {
+  const { manager, guard, secondGuard } = community;
+  const route = await createTestRoute(community, {
+    guardIds: [secondGuard.id],
+  });
+  const page = await openApp(guard, { path: 'patrols' });
+  await expect(getText(page, 'You are not on a patrol route')).toBeVisible();
+  await editTestRoute(community, route, { guardIds: [guard.id] });
+  await getButton(page, 'Extra patrol').click();
+  await page.getByRole('radio', { name: route.name }).click();
+  expect(await manager.get('/patrol-runs')).toEqual([]);
+  await getButton(page, 'Start patrol').click();
+  await expect
+    .poll(() => manager.get('/patrol-runs'))
+    .toMatchObject([{ status: 'active' }]);
+
+  await chooseDevSetting(page, 'Accuracy', '80 m');
+  await jumpTo(page, 'Main gate', 0);
+  await getButton(page, 'Check in').click();
+  await expect(
+    getText(page, /Move closer to the checkpoint.*only 80 m/),
+  ).toBeVisible();
+
+  const secondDevice = await openApp(guard);
+  await getButton(secondDevice, 'Continue patrol').click();
+  await getButton(secondDevice, 'Check in').click();
+  await expect(
+    getText(secondDevice, 'Tap “Record on this device” first'),
+  ).toBeVisible();
 });

@@ -63,9 +63,13 @@ test('the history is filtered by date and by flag', async ({
   const runCard = getButton(page, new RegExp(route.name));
   await expect(runCard).toBeVisible();
 
-  await page.getByLabel('To', { exact: true }).pressSequentially('03012020');
+  await getButton(page, 'Filters').click();
+  await page.getByLabel('To', { exact: true }).fill('2020-03-01');
+  await getButton(page, 'Done').click();
   await expect(getText(page, 'Nothing matches')).toBeVisible();
+  await getButton(page, 'Filters').click();
   await page.getByLabel('To', { exact: true }).clear();
+  await getButton(page, 'Done').click();
   await expect(runCard).toBeVisible();
 
   await getButton(page, 'Filters').click();

@@ -1,3 +1,4 @@
+import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { addCheckIn } from '@estatecrew/domain/patrol/checkIns.js';
 import { editRoute } from '@estatecrew/domain/patrol/routeCommands.js';
 import { getStartState } from '@estatecrew/domain/patrol/rules.js';
@@ -7,9 +8,10 @@ import {
   finishPatrolRun,
   startPatrolRun,
 } from '@estatecrew/domain/patrol/runCommands.js';
+import { getLocation } from '../../support/modules/patrols.js';
 import { defineEdit } from './edits.js';
 
-/** Work on a run that the guard has started. `plan` also gets one of its checkpoints. */
+/** Work on a run that the guard has started. `plan` also gets one of its checkpoints, and the run. */
 const defineRunWork = (weight, command, plan) => ({
   weights: { security: weight },
   plan(context) {
@@ -22,25 +24,69 @@ const defineRunWork = (weight, command, plan) => ({
       run && {
         command,
         recordId: run.id,
-        ...plan(context, random.pickItem(run.checkpoints)),
+        ...plan(context, random.pickItem(run.checkpoints), run),
+      }
+    );
+  },
+});
+
+export const listGuardIds = ({ listRecords }) =>
+  listRecords('members')
+    .filter(({ roles }) => roles.includes('security'))
+    .map(({ id }) => id);
+
+const renameRoute = defineEdit({ manager: 1 }, editRoute, 'name');
+
+/** A route edit with the fields of `buildFields(route, context)`. Its new name identifies it. */
+const defineRouteEdit = buildFields => ({
+  ...renameRoute,
+  plan(context) {
+    const request = renameRoute.plan(context);
+    const route = context
+      .listRecords('routes')
+      .find(({ id }) => id === request?.recordId);
+    return (
+      route && {
+        ...request,
+        payload: { ...request.payload, ...buildFields(route, context) },
       }
     );
   },
 });
 
 export const PATROL_WORK = {
-  editRoute: defineEdit({ manager: 1 }, editRoute, 'name'),
+  changeGuards: defineRouteEdit(({ guardIds }, context) => ({
+    base: { guardIds },
+    guardIds: listGuardIds(context).filter(() =>
+      context.random.drawBoolean(0.7),
+    ),
+  })),
+  swapCheckpoint: defineRouteEdit(({ checkpoints }, { newId, serial }) => ({
+    base: { checkpoints },
+    checkpoints: [
+      ...checkpoints.slice(1),
+      { id: newId, name: `Gate ${serial}`, ...getLocation(serial) },
+    ],
+  })),
+  archiveOrRestoreRoute: defineRouteEdit(({ archivedAt }) => ({
+    isArchived: !archivedAt,
+  })),
   createRun: {
     weights: { security: 1 },
-    plan: ({ pickRecord, newId }) => ({
-      command: createPatrolRun,
-      recordId: newId,
-      payload: { routeId: pickRecord('routes')?.id },
-      findEffects: ({ patrolRuns }) =>
-        patrolRuns
-          .filter(({ id }) => id === newId)
-          .map(run => ({ at: run.scheduledAt })),
-    }),
+    plan({ pickRecord, newId }) {
+      const route = pickRecord('routes');
+      return (
+        route && {
+          command: createPatrolRun,
+          recordId: newId,
+          payload: { routeId: route.id, routeVersion: route.version },
+          findEffects: ({ patrolRuns }) =>
+            patrolRuns
+              .filter(({ id }) => id === newId)
+              .map(run => ({ at: run.scheduledAt })),
+        }
+      );
+    },
   },
   startRun: {
     weights: { security: 4 },
@@ -103,6 +149,24 @@ export const PATROL_WORK = {
         trackBatches
           .flatMap(({ points }) => points)
           .filter(({ stepsCum }) => stepsCum === serial),
+    }),
+  ),
+  reportIssue: defineRunWork(
+    1,
+    createOrder,
+    ({ newId, tag }, checkpoint, run) => ({
+      recordId: newId,
+      payload: {
+        type: 'public-area',
+        title: tag,
+        priority: 'urgent',
+        sourceRunId: run.id,
+        sourceCheckpointId: checkpoint.id,
+      },
+      findEffects: ({ orders }) =>
+        orders
+          .filter(({ id }) => id === newId)
+          .map(order => ({ actorId: order.creatorId, at: order.createdAt })),
     }),
   ),
   finishRun: defineRunWork(2, finishPatrolRun, ({ serial }) => ({

@@ -32,3 +32,26 @@ export async function createTestRun(community, routeFields) {
   });
   return { route, run, path: `/patrol-runs/${run.id}` };
 }
+
+/** The runs that `client` reads, earliest first. */
+export const listRuns = async (client, query = '') =>
+  (await client.get(`/patrol-runs?limit=200&${query}`)).reverse();
+
+/** Freezes the clock at `now`, and creates a community with a `route` at `times` and its `editRoute(fields)`. */
+export async function createTestSchedule(
+  server,
+  times,
+  now = '2027-01-07T21:40:00Z',
+  timeZone = 'UTC',
+) {
+  server.clock.setNow(now, { isFrozen: true });
+  const community = await server.createCommunity({ timeZone });
+  const route = await createTestRoute(community, { times });
+  const editRoute = fields => editTestRoute(community, route, fields);
+  return { ...community, route, editRoute };
+}
+
+export async function editTestRoute({ manager }, { id }, fields) {
+  const { version } = await manager.get(`/routes/${id}`);
+  return manager.patch(`/routes/${id}`, { version, ...fields });
+}

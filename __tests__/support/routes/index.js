@@ -10,6 +10,7 @@ import { MANAGER_CASES } from './managerCases.js';
 import { ORDER_CASES } from './orderCases.js';
 import { READ_CASES } from './readCases.js';
 import { createFingerprintReader } from './requests.js';
+import { SHIFT_CASES } from './shiftCases.js';
 
 /** The route table: valid requests for every route, each with the callers who may make it. */
 export const ROUTE_CASES = [
@@ -19,6 +20,7 @@ export const ROUTE_CASES = [
   ...FIELD_WORK_CASES,
   ...EQUIPMENT_CASES,
   ...FEE_CASES,
+  ...SHIFT_CASES,
   ...MANAGER_CASES,
 ];
 

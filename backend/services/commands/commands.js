@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { assertCommandRole } from '@estatecrew/domain/core/command.js';
 import {
   createFieldError,
   DomainError,
@@ -108,7 +109,8 @@ export function createCommandService({ transactions }) {
       { name: command.name, getHash, ...request },
       input => {
         if (!command.rejection || !input.actor?.joinedAt) {
-          assertMembership(input.actor, command.roles);
+          assertMembership(input.actor);
+          assertCommandRole(command, input.actor);
         }
         return executeWithRejection(
           command,

@@ -8,6 +8,7 @@ import orders from './orders.json' with { type: 'json' };
 import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
+import shifts from './shifts.json' with { type: 'json' };
 import sync from './sync.json' with { type: 'json' };
 
 export default [
@@ -16,6 +17,7 @@ export default [
   orders,
   sync,
   patrol,
+  shifts,
   checks,
   fees,
   imports,

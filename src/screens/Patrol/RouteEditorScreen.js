@@ -5,15 +5,22 @@ import {
   createRoute,
   editRoute,
 } from '@estatecrew/domain/patrol/routeCommands.js';
+import {
+  LIST_FIELDS,
+  mergeRouteEdit,
+} from '@estatecrew/domain/patrol/routeMerge.js';
+import { WEEKDAYS } from '@estatecrew/domain/patrol/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
+import ChipField from '../../components/forms/ChipField.js';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet.js';
 import Note from '../../components/ui/Note.js';
 import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
 import RecordLoader from '../../components/layout/RecordLoader.js';
+import { formatShortWeekday } from '../../components/records/patrol/runText.js';
 import SelectField from '../../components/forms/SelectField.js';
 import TextField from '../../components/forms/TextField.js';
 import { useAction } from '../../hooks/forms/useAction.js';
@@ -29,10 +36,17 @@ import RouteLabels from './components/RouteLabels.js';
 
 const EMPTY_ROUTE = { name: '', checkpoints: [], times: [], guardIds: [] };
 
-const toValues = ({ name, checkpoints, times, guardIds }) => ({
+const toValues = ({
+  name,
+  checkpoints,
+  times,
+  weekdays = WEEKDAYS,
+  guardIds,
+}) => ({
   name,
   checkpoints: checkpoints.map(checkpoint => checkpointSchema.cast(checkpoint)),
   times: times.join(', '),
+  weekdays,
   guardIds,
 });
 
@@ -48,6 +62,17 @@ function parseTimes(text) {
   return times;
 }
 
+/** The `editRoute` payload that changes `seenRoute` to `fields`, with the `base` of each changed list. */
+function buildEdit(seenRoute, fields) {
+  const seenFields = { ...toValues(seenRoute), times: seenRoute.times };
+  const changes = pickChangedFields(fields, seenFields);
+  const baseEntries = LIST_FIELDS.filter(name => changes[name]).map(name => [
+    name,
+    seenFields[name],
+  ]);
+  return { ...changes, base: Object.fromEntries(baseEntries) };
+}
+
 function RouteForm({ route, rejectedItem }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -56,15 +81,19 @@ function RouteForm({ route, rejectedItem }) {
     preferredRole: 'security',
   });
   const [isArchiving, setIsArchiving] = useState(false);
-  const savedText = JSON.stringify(toValues(route ?? EMPTY_ROUTE));
   const form = useForm({
     draftKey: !rejectedItem && `route:${route?.id ?? 'new'}`,
     initialValues: {
-      ...toValues({ ...EMPTY_ROUTE, ...route, ...rejectedItem?.payload }),
-      base: { route, savedText },
+      ...toValues({
+        ...EMPTY_ROUTE,
+        ...route,
+        ...mergeRouteEdit(route ?? EMPTY_ROUTE, rejectedItem?.payload ?? {}),
+      }),
+      base: { route },
     },
     hasChanges: ({ base, ...values }) =>
-      JSON.stringify(values) !== base.savedText,
+      JSON.stringify(values) !==
+      JSON.stringify(toValues(base.route ?? EMPTY_ROUTE)),
     toPayload: values => ({
       ...values,
       times: parseTimes(values.times),
@@ -73,19 +102,12 @@ function RouteForm({ route, rejectedItem }) {
       ),
     }),
     async onSubmit({ base, ...fields }, _values, reapplyOptions) {
-      const payload = base.route
-        ? pickChangedFields(fields, {
-            ...toValues(base.route),
-            times: base.route.times,
-          })
-        : fields;
+      const payload = base.route ? buildEdit(base.route, fields) : fields;
       await (rejectedItem
         ? workspace.resend(rejectedItem.localId, payload)
         : workspace.dispatch(route ? editRoute : createRoute, {
             recordId: route?.id,
-            // Replacing a label raises the version without changing a field of this form.
-            version: (base.savedText === savedText ? route : base.route)
-              ?.version,
+            version: base.route?.version,
             seenFields: base.route,
             payload,
             ...reapplyOptions,
@@ -131,6 +153,15 @@ function RouteForm({ route, rejectedItem }) {
           label={t('routes.times')}
           hint={t('routes.timesHint')}
           keyboardType="numbers-and-punctuation"
+        />
+        <ChipField
+          form={form}
+          name="weekdays"
+          label={t('routes.weekdays')}
+          options={WEEKDAYS.map(value => ({
+            value,
+            label: formatShortWeekday(value),
+          }))}
         />
         <SelectField
           form={form}

@@ -14,6 +14,7 @@ import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
 import { formatList } from '../../utils/text.js';
 import GuardNames from '../../components/records/patrol/GuardNames.js';
+import { formatWeekdays } from '../../components/records/patrol/runText.js';
 import { usePrintLabels } from './hooks/usePrintLabels.js';
 
 function RouteCard({ route }) {
@@ -54,6 +55,12 @@ function RouteCard({ route }) {
         icon="time-outline"
         text={formatList(route.times) || t('routes.noTimes')}
       />
+      {route.times.length > 0 && (
+        <InfoRow
+          icon="calendar-outline"
+          text={formatWeekdays(route.weekdays)}
+        />
+      )}
       <GuardNames guardIds={route.guardIds} />
     </Card>
   );

@@ -1,21 +1,44 @@
-import { needsSupervision } from '@estatecrew/domain/patrol/rules.js';
+import { canAssignRun, canReviewRun } from '@estatecrew/domain/patrol/rules.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listDeadlines } from './utils/deadlines.js';
 import PatrolCounter from './components/PatrolCounter.js';
+import ReviewAllButton from './components/ReviewAllButton.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const GUARDS = ['security'];
 const MANAGERS = ['manager'];
 
-const useSupervisedRuns = now =>
+const useRunsToReview = () =>
   useRecords('patrolRuns', {
+    filter: {
+      or: [{ flagged: true }, { review: null, coveragePct: { lt: 100 } }],
+    },
     sort: ['scheduledAt', 'id'],
     isDescending: true,
-  }).filter(run => needsSupervision(run, now));
+  }).filter(canReviewRun);
 
-const countOpenWork = (records, userId) =>
+/** The open runs with nobody rostered. Without a rota, a route that lists no guard is not reported. */
+function useUncoveredRuns(now) {
+  const hasRota = useRecords('rotas', { filter: { endDate: null } }).length > 0;
+  return useRecords('patrolRuns', {
+    filter: { status: 'scheduled' },
+    sort: ['scheduledAt', 'id'],
+  }).filter(
+    run =>
+      run.rosteredGuardIds.length === 0 &&
+      (hasRota || run.guardIds.length > 0) &&
+      canAssignRun(run, now),
+  );
+}
+
+const countRoutes = (records, userId) =>
   [...records.routes.values()].filter(
     ({ guardIds, archivedAt }) => !archivedAt && guardIds.includes(userId),
+  ).length;
+
+const defineRunCount = (status, guardField) => (records, userId) =>
+  [...records.patrolRuns.values()].filter(
+    run => run.status === status && run[guardField] === userId,
   ).length;
 
 export default {
@@ -24,6 +47,7 @@ export default {
       name: 'Patrol',
       path: 'patrols',
       page: { group: 'patrol', position: 10 },
+      pane: 'PatrolRun',
       roles: GUARDS,
       load: () => import('./PatrolScreen.js'),
     },
@@ -85,6 +109,12 @@ export default {
       roles: GUARDS,
       load: () => import('./components/ActiveRunCard.js'),
     },
+    {
+      name: 'nextRun',
+      position: -5,
+      roles: GUARDS,
+      load: () => import('./components/NextRunCard.js'),
+    },
   ],
   effects: [
     {
@@ -95,9 +125,16 @@ export default {
   ],
   supervisionSections: [
     {
+      name: 'uncoveredRuns',
+      titleKey: 'patrol.uncovered.section',
+      useItems: useUncoveredRuns,
+      load: () => import('./components/UncoveredRunCard.js'),
+    },
+    {
       name: 'patrols',
       titleKey: 'patrol.supervision',
-      useItems: useSupervisedRuns,
+      useItems: useRunsToReview,
+      Action: ReviewAllButton,
       load: () => import('../../components/records/patrol/RunCard.js'),
     },
   ],
@@ -106,5 +143,17 @@ export default {
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
-  openWork: [{ labelKey: 'routes.openWork', countOpenWork }],
+  openWork: [
+    { labelKey: 'routes.openWork', countOpenWork: countRoutes },
+    {
+      labelKey: 'patrol.openWork.assigned',
+      countOpenWork: defineRunCount('scheduled', 'assignedGuardId'),
+    },
+    {
+      labelKey: 'patrol.openWork.active',
+      hintKey: 'patrol.openWork.activeHint',
+      isTransferable: false,
+      countOpenWork: defineRunCount('active', 'guardId'),
+    },
+  ],
 };

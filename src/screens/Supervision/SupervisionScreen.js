@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/ui/AppText.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import RecordList from '../../components/lists/RecordList.js';
+import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -15,13 +16,16 @@ const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
 
 const getRowType = ({ type }) => type;
 
-const renderRow = ({ item: { Component, item, heading } }) =>
+const renderRow = ({ item: { Component, item, heading, Action, items } }) =>
   Component ? (
     <Component item={item} />
   ) : (
-    <AppText variant="section" headingLevel={2}>
-      {heading}
-    </AppText>
+    <Row isSpread wraps>
+      <AppText variant="section" headingLevel={2}>
+        {heading}
+      </AppText>
+      {Action && <Action items={items} />}
+    </Row>
   );
 
 /** The section that the parameter `section` names is listed first. */
@@ -48,11 +52,13 @@ export default function SupervisionScreen({ route: { params } }) {
   const rows = [overdue, nearDue, ...useSupervisionSections(now)]
     .sort((first, second) => isFirst(second) - isFirst(first))
     .filter(({ items }) => items.length > 0)
-    .flatMap(({ name, titleKey, Component, items }) => [
+    .flatMap(({ name, titleKey, Component, Action, items }) => [
       {
         id: name,
         type: 'heading',
         heading: `${t(titleKey)} · ${items.length}`,
+        Action,
+        items,
       },
       ...items.map(item => ({
         id: `${name}:${item.id}`,

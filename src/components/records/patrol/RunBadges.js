@@ -1,30 +1,14 @@
-import {
-  getRunStatus,
-  hasMockedPositions,
-  isRunIncomplete,
-} from '@estatecrew/domain/patrol/rules.js';
+import { hasMockedPositions } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../ui/Badge.js';
 import Row from '../../layout/Row.js';
-
-const STATUS_BADGES = {
-  scheduled: { icon: 'time-outline', tone: 'violet' },
-  active: { icon: 'walk', tone: 'blue' },
-  done: { icon: 'checkmark', tone: 'green' },
-  incomplete: { icon: 'remove-circle-outline', tone: 'amber' },
-  missed: { icon: 'close-circle-outline', tone: 'red' },
-};
+import RunStatusBadge from './RunStatusBadge.js';
 
 export default function RunBadges({ run, now }) {
   const { t } = useTranslation();
-  const status = isRunIncomplete(run) ? 'incomplete' : getRunStatus(run, now);
   return (
     <Row wraps gap={6}>
-      <Badge
-        isUpperCase
-        {...STATUS_BADGES[status]}
-        label={t(`patrol.statuses.${status}`)}
-      />
+      <RunStatusBadge run={run} now={now} />
       {run.flagged && (
         <Badge tone="red" icon="flag" label={t('patrol.flagged')} />
       )}

@@ -1,3 +1,4 @@
+import { listResponsibleGuardIds } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
@@ -50,9 +51,7 @@ export default function RunCard({ item: run, onStart }) {
         icon="time-outline"
         text={formatRecentTime(run.scheduledAt, timeZone, now)}
       />
-      <GuardNames
-        guardIds={run.guardId ? [run.guardId] : run.rosteredGuardIds}
-      />
+      <GuardNames guardIds={listResponsibleGuardIds(run)} />
       <InfoRow
         icon="location-outline"
         text={

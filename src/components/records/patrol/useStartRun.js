@@ -6,15 +6,19 @@ import { openRecord } from '../../../utils/navigate.js';
 import { useAppStore } from '../../../store/context.js';
 import { selectActiveRun } from '../../../store/patrolSelectors.js';
 
-/** `startRun(run)` asks for the permissions, starts the run and opens it. Render `permissionSheet`. */
-export function useStartRun() {
+/**
+ * `startRun(run, earlierRequests)` asks for the permissions, queues `earlierRequests` and the
+ * start as one action, calls `onStarted` and opens the run. Render `permissionSheet`.
+ */
+export function useStartRun(onStarted) {
   const tracker = usePatrolStore(state => state.tracker);
   const location = usePermissionGate('location');
   const steps = usePermissionGate('steps');
-  const startRun = useAction(async run => {
+  const startRun = useAction(async (run, earlierRequests) => {
     if (await location.ensurePermission()) {
       await steps.ensurePermission();
-      await tracker.startRun(run);
+      await tracker.startRun(run, earlierRequests);
+      onStarted?.();
       openRecord('patrolRuns', run.id);
     }
   });

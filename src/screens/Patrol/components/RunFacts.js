@@ -2,6 +2,7 @@ import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import {
   getStartState,
   hasMockedPositions,
+  listResponsibleGuardIds,
   START_WINDOW_MS,
 } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,7 @@ export default function RunFacts({ run, now }) {
   return (
     <Card>
       <RunBadges run={run} now={now} />
-      <GuardNames
-        guardIds={run.guardId ? [run.guardId] : run.rosteredGuardIds}
-      />
+      <GuardNames guardIds={listResponsibleGuardIds(run)} />
       <InfoRow
         icon="time-outline"
         text={

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/lists/EmptyState.js';
 import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useToday } from '../../../hooks/useToday.js';
 import { useProject } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
-import RunDateFilters from './RunDateFilters.js';
 import RunList from './RunList.js';
 import { useRunFilters } from '../hooks/useRunFilters.js';
 
@@ -16,8 +14,7 @@ import { useRunFilters } from '../hooks/useRunFilters.js';
 export default function RunHistory({ list, ...screenProps }) {
   const { t } = useTranslation();
   const project = useProject();
-  const today = useToday();
-  const parameters = list.filterValues;
+  const parameters = { ...list.filterValues, view: 'history' };
   const history = useHistoryPages('patrolRuns', parameters);
   const runs = useRecords(
     'patrolRuns',
@@ -26,27 +23,19 @@ export default function RunHistory({ list, ...screenProps }) {
   const rows = useMemo(() => {
     const getDate = run =>
       run && toLocalDate(run.scheduledAt, project.timeZone);
-    return runs
-      .filter(run => run.status !== 'scheduled')
-      .flatMap((run, index, pastRuns) => {
-        const date = getDate(run);
-        return date === getDate(pastRuns[index - 1])
-          ? run
-          : [{ id: date, heading: formatDate(date) }, run];
-      });
+    return runs.flatMap((run, index) => {
+      const date = getDate(run);
+      return date === getDate(runs[index - 1])
+        ? run
+        : [{ id: date, heading: formatDate(date) }, run];
+    });
   }, [runs, project.timeZone]);
   return (
     <RunList
       {...screenProps}
       list={list}
       filters={useRunFilters()}
-      extraControls={
-        <RunDateFilters values={parameters} onChange={list.setFilterValues} />
-      }
-      exportProps={{
-        entity: 'patrolRuns',
-        parameters: { ...parameters, to: parameters.to ?? today },
-      }}
+      exportProps={{ entity: 'patrolRuns', parameters }}
       rows={rows}
       history={history}
       empty={

@@ -1,6 +1,10 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { getElapsedMs } from '@estatecrew/domain/core/time.js';
-import { canReviewRun, findCheckIn } from '@estatecrew/domain/patrol/rules.js';
+import {
+  canAssignRun,
+  canReviewRun,
+  findCheckIn,
+} from '@estatecrew/domain/patrol/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/ui/AppText.js';
@@ -9,6 +13,7 @@ import Card from '../../../components/ui/Card.js';
 import DeferredContent from '../../../components/layout/DeferredContent.js';
 import InfoRow from '../../../components/ui/InfoRow.js';
 import Note from '../../../components/ui/Note.js';
+import AssignRunSheet from '../../../components/records/patrol/AssignRunSheet.js';
 import Screen from '../../../components/layout/Screen.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMember, useProject } from '../../../store/context.js';
@@ -38,11 +43,31 @@ export default function RunReport({ run }) {
   const { track, error } = useRunTrack(run, now);
   const { startRun, permissionSheet } = useStartRun();
   const canStart = useCanStartRun(run, now);
-  const canReview = isManager(useMember()) && canReviewRun(run);
-  const [isReviewing, setIsReviewing] = useState(false);
-  const reviewLabel = run.flagged
-    ? t('patrol.review.dismiss')
-    : t('patrol.review.mark');
+  const canManage = isManager(useMember());
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const buttons = [
+    canManage &&
+      canAssignRun(run, now) && {
+        variant: canStart ? 'secondary' : 'primary',
+        icon: 'person-add-outline',
+        label: t('patrol.assign.action'),
+        onPress: () => setOpenSheet('assign'),
+      },
+    canStart && {
+      icon: 'play',
+      label: t('patrol.start'),
+      onPress: () => startRun(run),
+    },
+    canManage &&
+      canReviewRun(run) && {
+        icon: 'checkmark',
+        label: run.flagged
+          ? t('patrol.review.dismiss')
+          : t('patrol.review.mark'),
+        onPress: () => setOpenSheet('review'),
+      },
+  ].filter(Boolean);
   const isMeasuredByServer = run.isClosedByServer || run.finishReceivedAt;
   const { distanceM = null, gaps = [] } =
     (isMeasuredByServer ? run : track) ?? {};
@@ -52,22 +77,8 @@ export default function RunReport({ run }) {
       title={run.routeName}
       subtitle={formatDateTime(run.scheduledAt, timeZone)}
       footer={
-        (canStart && (
-          <Button
-            grow
-            icon="play"
-            label={t('patrol.start')}
-            onPress={() => startRun(run)}
-          />
-        )) ||
-        (canReview && (
-          <Button
-            grow
-            icon="checkmark"
-            label={reviewLabel}
-            onPress={() => setIsReviewing(true)}
-          />
-        ))
+        buttons.length > 0 &&
+        buttons.map(button => <Button key={button.label} grow {...button} />)
       }
     >
       <RunFacts run={run} now={now} />
@@ -107,12 +118,11 @@ export default function RunReport({ run }) {
         <RunOrders run={run} />
       </DeferredContent>
       {permissionSheet}
-      {isReviewing && (
-        <ReviewSheet
-          run={run}
-          title={reviewLabel}
-          onClose={() => setIsReviewing(false)}
-        />
+      {openSheet === 'assign' && (
+        <AssignRunSheet runs={[run]} onClose={closeSheet} />
+      )}
+      {openSheet === 'review' && (
+        <ReviewSheet runs={[run]} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -1,61 +1,64 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
-import { createPatrolRun } from '@estatecrew/domain/patrol/runCommands.js';
+import { canStartRun } from '@estatecrew/domain/patrol/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/ui/Button.js';
 import EmptyState from '../../../components/lists/EmptyState.js';
-import OptionSheet from '../../../components/sheets/OptionSheet.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useToday } from '../../../hooks/useToday.js';
-import { openRecord, openScreen } from '../../../utils/navigate.js';
-import { useMember, useWorkspace } from '../../../store/context.js';
+import { openScreen } from '../../../utils/navigate.js';
+import { useAppStore, useMember } from '../../../store/context.js';
+import { selectActiveRun } from '../../../store/patrolSelectors.js';
+import ExtraRunSheet from './ExtraRunSheet.js';
 import RunList from './RunList.js';
 import { useStartRun } from '../../../components/records/patrol/useStartRun.js';
 import { useTodaysRuns } from '../hooks/useTodaysRuns.js';
+
+const addHeading = (heading, runs) =>
+  runs.length > 0 ? [{ id: heading, heading }, ...runs] : [];
+
+function NoRuns({ hasRoutes }) {
+  const { t } = useTranslation();
+  const canManage = isManager(useMember());
+  if (hasRoutes) {
+    return (
+      <EmptyState
+        icon="walk-outline"
+        title={t('patrol.emptyToday')}
+        hint={t('patrol.emptyTodayHint')}
+      />
+    );
+  }
+  return canManage ? (
+    <EmptyState icon="map-outline" title={t('routes.empty')}>
+      <Button
+        icon="add"
+        label={t('routes.add')}
+        onPress={() => openScreen('RouteEditor')}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="map-outline"
+      title={t('patrol.notOnRoute')}
+      hint={t('patrol.notOnRouteHint')}
+    />
+  );
+}
 
 /** `screenProps` go to ListScreen. */
 export default function TodaysRuns(screenProps) {
   const { t } = useTranslation();
   const member = useMember();
-  const workspace = useWorkspace();
-  const today = useToday();
   const routes = useRecords('routes', {
     filter: { archivedAt: null },
     sort: ['name', 'id'],
-  });
+  }).filter(route => canStartRun(route, member));
   const hasRoutes = routes.length > 0;
+  const isWalking = useAppStore(state => Boolean(selectActiveRun(state)));
   const [isChoosingRoute, setIsChoosingRoute] = useState(false);
-  const addExtraRun = useAction(async routeId => {
-    const run = await workspace.dispatch(createPatrolRun, {
-      payload: { routeId },
-    });
-    openRecord('patrolRuns', run.id);
-  });
-  const { open, past } = useTodaysRuns(useNow());
+  const { open, colleagues, past } = useTodaysRuns(useNow());
   const { startRun, permissionSheet } = useStartRun();
-  const pastRows =
-    past.length > 0
-      ? [{ id: 'past', heading: t('patrol.earlier') }, ...past]
-      : [];
-  const empty = hasRoutes ? (
-    <EmptyState
-      icon="walk-outline"
-      title={t('patrol.emptyToday')}
-      hint={t('patrol.emptyTodayHint')}
-    />
-  ) : (
-    <EmptyState icon="map-outline" title={t('routes.empty')}>
-      {isManager(member) && (
-        <Button
-          icon="add"
-          label={t('routes.add')}
-          onPress={() => openScreen('RouteEditor')}
-        />
-      )}
-    </EmptyState>
-  );
   return (
     <RunList
       {...screenProps}
@@ -67,26 +70,28 @@ export default function TodaysRuns(screenProps) {
         },
       ]}
       addAction={
-        hasRoutes && {
+        hasRoutes &&
+        !isWalking && {
           label: t('patrol.addExtra'),
           onPress: () => setIsChoosingRoute(true),
         }
       }
       exportProps={{
         entity: 'patrolRuns',
-        parameters: { from: today, to: today },
+        parameters: { view: 'today' },
       }}
-      rows={[...open, ...pastRows]}
-      empty={empty}
+      rows={[
+        ...open,
+        ...addHeading(t('patrol.colleagues'), colleagues),
+        ...addHeading(t('patrol.earlier'), past),
+      ]}
+      empty={<NoRuns hasRoutes={hasRoutes} />}
       onStart={startRun}
     >
       {permissionSheet}
-      {isChoosingRoute && (
-        <OptionSheet
-          title={t('patrol.addExtra')}
-          subtitle={t('patrol.addExtraHint')}
-          options={routes.map(({ id, name }) => ({ value: id, label: name }))}
-          onChange={addExtraRun}
+      {isChoosingRoute && hasRoutes && (
+        <ExtraRunSheet
+          routes={routes}
           onClose={() => setIsChoosingRoute(false)}
         />
       )}

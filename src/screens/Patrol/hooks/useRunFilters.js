@@ -1,6 +1,7 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '../../../hooks/useMemberName.js';
+import { listDateFilters } from '../../../components/sheets/FilterSheet.js';
+import { useStaffFilterOptions } from '../../../hooks/lists/useStaffFilterOptions.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useMember } from '../../../store/context.js';
 
@@ -8,11 +9,9 @@ import { useMember } from '../../../store/context.js';
 export function useRunFilters() {
   const { t } = useTranslation();
   const routes = useRecords('routes', { sort: ['name', 'id'] });
-  const getMemberName = useMemberName();
-  const guardIds = new Set([
-    ...routes.flatMap(route => route.guardIds),
-    ...useRecords('patrolRuns').flatMap(({ guardId }) => guardId ?? []),
-  ]);
+  const guardOptions = useStaffFilterOptions({
+    roles: ['security', 'manager'],
+  });
   return [
     {
       name: 'routeId',
@@ -22,14 +21,12 @@ export function useRunFilters() {
     {
       name: 'guardId',
       label: t('patrol.filters.guard'),
-      options: isManager(useMember())
-        ? [...guardIds].map(id => ({ value: id, label: getMemberName(id) }))
-        : [],
+      options: isManager(useMember()) ? guardOptions : [],
     },
     {
       name: 'status',
       label: t('patrol.filters.status'),
-      options: ['done', 'missed'].map(value => ({
+      options: ['done', 'incomplete', 'missed'].map(value => ({
         value,
         label: t(`patrol.statuses.${value}`),
       })),
@@ -39,5 +36,6 @@ export function useRunFilters() {
       label: t('patrol.filters.flag'),
       options: [{ value: 'true', label: t('patrol.flagged') }],
     },
+    ...listDateFilters(),
   ];
 }

@@ -1,15 +1,30 @@
-import { isRunOpen, isTodaysRun } from '@estatecrew/domain/patrol/rules.js';
+import { isManager } from '@estatecrew/domain/core/roles.js';
+import { patrolRuns } from '@estatecrew/domain/patrol/entities.js';
+import {
+  getRunStatus,
+  isRunOpen,
+  listResponsibleGuardIds,
+} from '@estatecrew/domain/patrol/rules.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import { useProject } from '../../../store/context.js';
+import { useMember, useProject } from '../../../store/context.js';
 
-/** Today's runs: the `open` ones by time, and the `past` ones latest first. */
+/**
+ * Today's runs and those of the next 12 hours: the member's `open` ones by time, the open
+ * ones that the rota gives to `colleagues`, and the `past` ones latest first.
+ */
 export function useTodaysRuns(now) {
-  const { timeZone } = useProject();
-  const runs = useRecords('patrolRuns', { sort: ['scheduledAt', 'id'] }).filter(
-    run => isTodaysRun(run, now, timeZone),
-  );
+  const project = useProject();
+  const member = useMember();
+  const runs = useRecords('patrolRuns', {
+    ...patrolRuns.buildListQuery({ view: 'today' }, { project, now }),
+    isDescending: false,
+  });
+  const isOwn = run =>
+    isManager(member) || listResponsibleGuardIds(run).includes(member.id);
+  const isPast = run => ['done', 'missed'].includes(getRunStatus(run, now));
   return {
-    open: runs.filter(run => isRunOpen(run, now)),
-    past: runs.filter(run => !isRunOpen(run, now)).reverse(),
+    open: runs.filter(run => isRunOpen(run, now) && isOwn(run)),
+    colleagues: runs.filter(run => isRunOpen(run, now) && !isOwn(run)),
+    past: runs.filter(run => isPast(run) && isOwn(run)).reverse(),
   };
 }

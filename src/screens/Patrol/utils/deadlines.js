@@ -2,12 +2,12 @@ import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { REMINDER_LEAD_MS } from '@estatecrew/domain/patrol/rules.js';
 import { t } from 'i18next';
 
-/** The coming reminders of the runs that list the member. */
+/** The coming reminders of the runs for which the member is rostered. */
 export const listDeadlines = ({ records, member, now }) =>
   [...records.patrolRuns.values()]
     .filter(
-      ({ status, guardIds }) =>
-        status === 'scheduled' && guardIds.includes(member.id),
+      ({ status, rosteredGuardIds }) =>
+        status === 'scheduled' && rosteredGuardIds.includes(member.id),
     )
     .map(run => ({
       kind: 'patrol-due',

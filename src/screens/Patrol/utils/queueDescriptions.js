@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { formatWeekdays } from '../../../components/records/patrol/runText.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatList } from '../../../utils/text.js';
@@ -18,8 +19,13 @@ export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'patrolRuns',
     describeItem,
-    describeRecord: ({ status, review }) => ({
+    describeRecord: ({ status, review, assignedGuardId }, { records }) => ({
       [t('patrol.filters.status')]: t(`patrol.statuses.${status}`),
+      ...(assignedGuardId && {
+        [t('patrol.filters.guard')]: formatMemberName(
+          records.members.get(assignedGuardId),
+        ),
+      }),
       ...(review && {
         [t('patrol.review.note')]: review.note ?? t('patrol.review.done'),
       }),
@@ -28,12 +34,17 @@ export const QUEUE_DESCRIPTIONS = [
   {
     entity: 'routes',
     describeItem,
-    describeRecord: ({ name, checkpoints, times, guardIds }, { records }) => ({
+    describeRecord: (
+      { name, checkpoints, times, weekdays, guardIds, archivedAt },
+      { records },
+    ) => ({
       [t('routes.name')]: name,
       [t('routes.checkpoints')]: formatList(
         checkpoints.map(checkpoint => checkpoint.name),
       ),
       [t('routes.times')]: formatList(times),
+      [t('routes.weekdays')]: formatWeekdays(weekdays),
+      ...(archivedAt && { [t('patrol.filters.status')]: t('routes.archived') }),
       [t('routes.guards')]: formatList(
         guardIds.map(id => formatMemberName(records.members.get(id))),
       ),

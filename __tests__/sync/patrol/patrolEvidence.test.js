@@ -1,0 +1,133 @@
+import { describe, it } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
+import { addCheckIn } from '@estatecrew/domain/patrol/checkIns.js';
+import { editRoute } from '@estatecrew/domain/patrol/routeCommands.js';
+import {
+  createPatrolRun,
+  finishPatrolRun,
+  startPatrolRun,
+} from '@estatecrew/domain/patrol/runCommands.js';
+import { expect } from 'expect';
+import {
+  CHECKPOINTS,
+  createTestRoute,
+  editTestRoute,
+  getLocation,
+  listRuns,
+} from '../../support/modules/patrols.js';
+import {
+  queueOrder,
+  resolveFirstGroup,
+  setUpOfflineSuite,
+} from '../../support/offline.js';
+
+const ROOF = { name: 'Roof', ...getLocation(900) };
+
+describe("a patrol walked offline, after a manager's change", () => {
+  const suite = setUpOfflineSuite();
+
+  const CHANGES = {
+    'the guard is replaced': route =>
+      editTestRoute(suite, route, { guardIds: [suite.secondGuard.id] }),
+    'a checkpoint is swapped': route =>
+      editTestRoute(suite, route, {
+        checkpoints: [...route.checkpoints.slice(1), ROOF],
+      }),
+    'the route is archived': route =>
+      editTestRoute(suite, route, { isArchived: true }),
+    'the guard gets another role': () =>
+      suite.manager.patch(`/members/${suite.guard.id}`, {
+        version: 1,
+        roles: ['repair'],
+      }),
+  };
+  const RUN_SOURCES = {
+    'a scheduled run': phone =>
+      phone
+        .listRecords('patrolRuns')
+        .find(({ scheduledAt }) => scheduledAt.startsWith('2027-03-10')),
+    'an extra run': (phone, { id, version }) =>
+      phone.dispatch(createPatrolRun, {
+        payload: { routeId: id, routeVersion: version },
+      }),
+    'an extra run of a format 1 queue': (phone, { id }) =>
+      phone.dispatch(createPatrolRun, { payload: { routeId: id } }),
+  };
+
+  async function walkRun(phone, { id: recordId, routeVersion, checkpoints }) {
+    await phone.dispatch(startPatrolRun, {
+      recordId,
+      payload: { routeVersion },
+    });
+    for (const { id, lat, lng } of checkpoints) {
+      await phone.dispatch(addCheckIn, {
+        recordId,
+        payload: { checkpointId: id, lat, lng, accuracyM: 5 },
+      });
+    }
+    await queueOrder(phone, { title: 'Gas smell', sourceRunId: recordId });
+    await phone.dispatch(finishPatrolRun, { recordId });
+  }
+
+  for (const [changeName, applyChange] of Object.entries(CHANGES)) {
+    for (const [sourceName, getRun] of Object.entries(RUN_SOURCES)) {
+      it(`counts as ${sourceName} when ${changeName}`, async () => {
+        const { server, manager, guard } = suite;
+        const route = await createTestRoute(suite, {
+          times: ['08:20'],
+          guardIds: [guard.id],
+        });
+        const phone = await suite.openPhone(guard);
+        await applyChange(route);
+        server.clock.advance(20 * MINUTE_MS);
+        const run = await getRun(phone, route);
+        await walkRun(phone, run);
+        server.clock.advance(2 * HOUR_MS);
+        await listRuns(manager);
+
+        await phone.synchronize();
+        expect(phone.getState().queueItems).toEqual([]);
+        expect(await manager.get(`/patrol-runs/${run.id}`)).toMatchObject({
+          status: 'done',
+          guardId: guard.id,
+          coveragePct: 100,
+          checkpoints: CHECKPOINTS,
+        });
+        expect(await manager.get('/orders')).toMatchObject([
+          { title: 'Gas smell', sourceRunId: run.id },
+        ]);
+      });
+    }
+  }
+
+  it("keeps a colleague's checkpoint, time and guard when a route edit is reapplied", async () => {
+    const { manager, guard, secondGuard } = suite;
+    const route = await createTestRoute(suite, {
+      times: ['10:00'],
+      guardIds: [guard.id],
+    });
+    const [gate, shed, wasteRoom, ramp] = route.checkpoints;
+    const phone = await suite.openPhone(manager);
+    await phone.dispatch(editRoute, {
+      recordId: route.id,
+      payload: {
+        base: route,
+        checkpoints: [{ ...gate, name: 'North gate' }, shed, ramp],
+        times: ['10:00', '14:00'],
+        guardIds: [],
+      },
+    });
+    await editTestRoute(suite, route, {
+      checkpoints: [{ ...gate, radiusM: 45 }, ROOF, shed, wasteRoom, ramp],
+      times: ['22:00'],
+      guardIds: [guard.id, secondGuard.id],
+    });
+    await phone.synchronize();
+    await resolveFirstGroup(phone, 'resend');
+    expect(await manager.get(`/routes/${route.id}`)).toMatchObject({
+      checkpoints: [{ name: 'North gate', radiusM: 45 }, ROOF, shed, ramp],
+      times: ['14:00', '22:00'],
+      guardIds: [secondGuard.id],
+    });
+  });
+});

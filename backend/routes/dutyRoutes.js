@@ -1,0 +1,5 @@
+import { Router } from 'express';
+import { listMembersOnDuty } from '../controllers/dutyController.js';
+import { requireMember } from '../middlewares/access.js';
+
+export default Router().get('/duty', requireMember(), listMembersOnDuty);
