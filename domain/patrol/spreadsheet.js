@@ -6,7 +6,7 @@ import {
   TEXT,
   TIME,
 } from '../spreadsheets/exportColumns.js';
-import { isRunIncomplete } from './rules.js';
+import { isRunIncomplete, listResponsibleGuardIds } from './rules.js';
 
 /** A measurement of a patrol run, which is empty until the run starts. */
 const defineMeasurement = field => ({
@@ -24,7 +24,7 @@ export default [
         ...defineEnumColumn('patrol.statuses'),
         getValue: run => (isRunIncomplete(run) ? 'incomplete' : run.status),
       },
-      guardId: MEMBER,
+      guardId: { ...MEMBER, getValue: listResponsibleGuardIds },
       startedAt: TIME,
       finishedAt: TIME,
       coveragePct: defineMeasurement('coveragePct'),

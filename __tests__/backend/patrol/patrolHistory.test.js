@@ -235,4 +235,15 @@ describeBackends('patrol history', server => {
     server.clock.advance(MINUTE_MS);
     expect(await listRuns(manager, 'status=done')).toMatchObject([measured]);
   });
+
+  test("the history's export names the guards of a missed run, and has no scheduled run", async () => {
+    const { manager } = await createSchedule();
+    server.clock.advance(HOUR_MS);
+    const csv = await manager.get(
+      '/exports/patrol-runs?format=csv&view=history',
+    );
+    expect(String(csv).trim().split('\n').slice(1)).toEqual([
+      expect.stringContaining('Missed,"Daniel Okafor, Tomas Novak"'),
+    ]);
+  });
 });
