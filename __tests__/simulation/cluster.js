@@ -1,6 +1,7 @@
 import pino from 'pino';
 import { startServer } from '../../backend/listen.js';
 import { startTestServer } from '../support/server.js';
+import { CLOSED_RECORD_LOG_STATEMENTS } from './evidence.js';
 
 // Later edits overwrite an edit, so the checker counts edits in this log.
 const REVISION_LOG_STATEMENTS = [
@@ -30,7 +31,7 @@ export async function startCluster() {
   const errors = [];
   const logger = pino({ level: 'error' }, { write: line => errors.push(line) });
   const server = await startTestServer({ logger });
-  for (const text of [...REVISION_LOG_STATEMENTS, ...SLOW_COMMIT_STATEMENTS]) {
+  for (const text of [...REVISION_LOG_STATEMENTS, ...CLOSED_RECORD_LOG_STATEMENTS, ...SLOW_COMMIT_STATEMENTS]) {
     await server.models.execute({ text });
   }
   const { services, httpServer, url, close, ...dependencies } = server;

@@ -45,6 +45,8 @@ export const createFaultyNetwork = (world, user, random) => async config => {
     const response = await sendRequest({
       ...config,
       baseURL,
+      // Compression would only add CPU time.
+      headers: { ...config.headers, 'Accept-Encoding': 'identity' },
       proxy: false,
       maxRedirects: 0,
     });

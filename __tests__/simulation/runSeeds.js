@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { checkOutcome } from './checker.js';
 import { startCluster } from './cluster.js';
+import { checkClosedRecords, checkEvidenceIsSent } from './evidence.js';
 import { ROUND_FAULTS } from './faults.js';
 import { reopenApp, synchronizePhone, takeTurn } from './user.js';
 import { createWorld } from './world.js';
@@ -102,6 +103,8 @@ async function runSeed(cluster, seed) {
     await clearFaults(world);
     await Promise.all(world.users.map(cleanUpPhone));
     await checkOutcome(world);
+    world.users.forEach(user => checkEvidenceIsSent(world, user));
+    await checkClosedRecords(world);
   } catch (error) {
     world.verify(false, error.stack);
   } finally {

@@ -7,6 +7,8 @@ import {
   selectMember,
 } from '../../src/store/selectors.js';
 import { createJpeg } from '../support/apiClient.js';
+import { checkEvidenceIsSent } from './evidence.js';
+import { MANAGER_CHANGES } from './evidenceRules.js';
 import { WORK } from './work/index.js';
 
 const PHOTO = new Blob([await createJpeg('steelblue', 8, 8)]);
@@ -53,11 +55,11 @@ function createWorkContext(user, photoKeys) {
 }
 
 /** Dispatches one piece of work that the user's roles and cache allow, and enters it in the ledger. */
-async function doWork(world, user) {
+async function doWork(world, user, pickName = pickWork) {
   const photoKeys = [];
   const context = createWorkContext(user, photoKeys);
   for (let attempt = 0; attempt < MAX_PLAN_ATTEMPT_COUNT; attempt++) {
-    const name = pickWork(user, context.member);
+    const name = pickName(user, context.member);
     const entries = [WORK[name].plan(context) || []].flat().map(request => ({
       ...request,
       localId: randomUUID(),
@@ -93,8 +95,12 @@ async function doWork(world, user) {
   }
 }
 
+const makeManagerChange = (world, user) =>
+  doWork(world, user, ({ random }) => random.pickItem(MANAGER_CHANGES));
+
 /** Presses a button of a conflict or a "Not sent" card, if there is one. */
 async function resolveFailure(world, user) {
+  checkEvidenceIsSent(world, user);
   const { queueItems, workspace } = user.phone.getState();
   const group = user.random.pickItem(
     groupByAction(queueItems).filter(hasFailed),
@@ -144,6 +150,9 @@ export async function takeTurn(world, user) {
     await earlySync;
   }
   const steps = Array(random.drawInteger(1, 3)).fill(doWork);
+  if (user.key === 'manager') {
+    steps.push(makeManagerChange);
+  }
   for (const step of random.drawBoolean(0.4)
     ? [resolveFailure, ...steps]
     : steps) {

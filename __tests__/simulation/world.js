@@ -10,7 +10,9 @@ import { createRandom } from './random.js';
 
 // A seed lasts 45 minutes on average, so most cross midnight and a patrol's start window.
 const START_TIME = '2027-03-10T23:30:00Z';
-const PATROL_TIMES = ['23:30', '00:00', '00:30'];
+// The 22:30 run is missed by START_TIME.
+const SETUP_TIME = '2027-03-10T22:00:00Z';
+const PATROL_TIMES = ['22:30', '23:30', '00:00', '00:30'];
 
 async function createRecords(server, community) {
   const { manager } = community;
@@ -39,9 +41,10 @@ async function createRecords(server, community) {
  */
 export async function createWorld(cluster, seed) {
   const { server } = cluster;
-  server.clock.setNow(START_TIME, { isFrozen: true });
+  server.clock.setNow(SETUP_TIME, { isFrozen: true });
   const community = await server.createCommunity();
   await createRecords(server, community);
+  server.clock.setNow(START_TIME, { isFrozen: true });
   const world = {
     cluster,
     community,

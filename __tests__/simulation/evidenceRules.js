@@ -1,0 +1,91 @@
+// The tables of evidence.js. A module adds its commands and its closed records here.
+
+const PATROL_COMMANDS = [
+  'createPatrolRun',
+  'startPatrolRun',
+  'addCheckIn',
+  'addCheckInPhoto',
+  'addTrackPoints',
+  'finishPatrolRun',
+  'reportPatrolSteps',
+];
+const CHECK_COMMANDS = ['completeCheckTask', 'recordCheckAttempt'];
+
+/** The commands that record what happened. None may fail, or be held, for an active member. */
+export const EVIDENCE_COMMANDS = [
+  ...PATROL_COMMANDS,
+  ...CHECK_COMMANDS,
+  'createOrder',
+  'recordPayment',
+];
+
+/**
+ * Once a row of `table` meets the SQL `condition`, its `columns` change only in
+ * the transaction of one of `commands`.
+ */
+export const CLOSED_RECORD_RULES = [
+  {
+    table: 'patrol_runs',
+    condition: "OLD.status IN ('done', 'missed')",
+    columns: [
+      'status',
+      'guard_id',
+      'guard_ids',
+      'rostered_guard_ids',
+      'route_name',
+      'checkpoints',
+      'scheduled_at',
+      'started_at',
+      'finished_at',
+      'coverage_pct',
+      'steps',
+    ],
+    commands: PATROL_COMMANDS,
+  },
+  {
+    // Late track points set `is_measurement_due`, and a job then measures the run.
+    table: 'patrol_runs',
+    condition: `OLD.status = 'done' AND NOT to_jsonb(OLD) @> '{"is_measurement_due": true}'`,
+    columns: ['distance_m'],
+    commands: PATROL_COMMANDS,
+  },
+  {
+    table: 'check_tasks',
+    condition: "OLD.status IN ('done', 'missed', 'withdrawn')",
+    columns: [
+      'status',
+      'assignee_id',
+      'done_by_id',
+      'name',
+      'device_name',
+      'items',
+      'answers',
+      'pass_count',
+      'fail_count',
+      'due_date',
+      'done_at',
+    ],
+    commands: CHECK_COMMANDS,
+  },
+  {
+    table: 'orders',
+    condition: "OLD.status IN ('Verified', 'Cancelled')",
+    columns: ['status', 'creator_id', 'assignee_id', 'due_at', 'completed_at'],
+    commands: [],
+  },
+  {
+    table: 'payments',
+    condition: 'true',
+    columns: ['collector_id', 'bill_id', 'amount_cents', 'receipt_no'],
+    commands: [],
+  },
+];
+
+/** The keys of WORK that change what others' evidence refers to. The manager does one in each turn. */
+export const MANAGER_CHANGES = [
+  'changeGuards',
+  'swapCheckpoint',
+  'archiveOrRestoreRoute',
+  'toggleRetirement',
+  'reassignTask',
+];
