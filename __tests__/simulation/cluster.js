@@ -31,7 +31,11 @@ export async function startCluster() {
   const errors = [];
   const logger = pino({ level: 'error' }, { write: line => errors.push(line) });
   const server = await startTestServer({ logger });
-  for (const text of [...REVISION_LOG_STATEMENTS, ...CLOSED_RECORD_LOG_STATEMENTS, ...SLOW_COMMIT_STATEMENTS]) {
+  for (const text of [
+    ...REVISION_LOG_STATEMENTS,
+    ...CLOSED_RECORD_LOG_STATEMENTS,
+    ...SLOW_COMMIT_STATEMENTS,
+  ]) {
     await server.models.execute({ text });
   }
   const { services, httpServer, url, close, ...dependencies } = server;

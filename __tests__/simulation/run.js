@@ -7,7 +7,11 @@ import { formatFailure } from './runSeeds.js';
 // Each batch has its own process and database, which keeps cron's pass over all projects short.
 const MAX_BATCH_SIZE = 50;
 // A large young generation, collected on one thread, costs the least CPU time.
-const WORKER_FLAGS = ['--min-semi-space-size=64', '--max-semi-space-size=64', '--single-threaded-gc'];
+const WORKER_FLAGS = [
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+  '--single-threaded-gc',
+];
 
 const { values } = parseArgs({
   options: {
@@ -54,7 +58,9 @@ function addReport(report) {
 async function runBatches() {
   while (remainingSeeds.length > 0) {
     const seeds = remainingSeeds.splice(0, batchSize);
-    const worker = fork(new URL('./worker.js', import.meta.url), seeds, { execArgv: WORKER_FLAGS });
+    const worker = fork(new URL('./worker.js', import.meta.url), seeds, {
+      execArgv: WORKER_FLAGS,
+    });
     worker.on('message', addReport);
     const [exitCode] = await once(worker, 'close');
     console.log(

@@ -1,0 +1,78 @@
+import { expect, test, waitForScreens } from '../support/fixtures.js';
+import { getTouchPoint, touchPoints } from '../support/touches.js';
+import { DOUBLE_TAP_CASES } from './doubleTapCases.js';
+
+const DOUBLE_TAP_INTERVAL_MS = 200;
+const TRACKER_PATH_PATTERN = /\/(track-points|steps)$/;
+
+/** Lists the text of each control that receives a click from now on. */
+const recordClicks = page =>
+  page.evaluateHandle(() => {
+    const texts = [];
+    const recordClick = ({ target }) => {
+      const control = target.closest('button, input, textarea, [role=radio]');
+      texts.push(...(control ? [control.textContent] : []));
+    };
+    window.addEventListener('click', recordClick, true);
+    return texts;
+  });
+
+/** Returns `doubleTap(locator)`, which asserts that one control was pressed and one command sent. */
+function createDoubleTap(page) {
+  const requestsByKey = new Map();
+  page.on('request', request => {
+    const key = request.headers()['idempotency-key'];
+    if (key && !TRACKER_PATH_PATTERN.test(request.url())) {
+      requestsByKey.set(key, request);
+    }
+  });
+  return async locator => {
+    const point = await getTouchPoint(locator);
+    const clicks = await recordClicks(page);
+    requestsByKey.clear();
+    await touchPoints(page, [point, point], DOUBLE_TAP_INTERVAL_MS);
+    await expect.poll(() => requestsByKey.size, `${locator}`).toBe(1);
+    const [request] = requestsByKey.values();
+    expect((await request.response()).ok(), `${locator}`).toBe(true);
+    expect(await clicks.jsonValue(), `${locator}`).toHaveLength(1);
+    expect(requestsByKey.size, `${locator}`).toBe(1);
+  };
+}
+
+for (const [title, runCase] of Object.entries(DOUBLE_TAP_CASES)) {
+  test(`a double tap acts once: ${title}`, async ({ community, openApp }) => {
+    async function openTouchApp(client, path, options) {
+      const page = await openApp(client, { hasTouch: true, path, ...options });
+      await waitForScreens(page);
+      return { page, doubleTap: createDoubleTap(page) };
+    }
+    await runCase(community, openTouchApp);
+  });
+}
+
+test('answers to a checklist 50 ms apart all count', async ({
+  community: { manager, technician },
+  openApp,
+}) => {
+  const { id: templateId } = await manager.post('/templates', {
+    kind: 'equipment-inspection',
+    name: 'Doors',
+    items: ['North', 'South'].map(label => ({ label, answer: 'passfail' })),
+  });
+  const { id } = await manager.post('/check-tasks', { templateId });
+  const page = await openApp(technician, {
+    hasTouch: true,
+    path: `checks/${id}`,
+  });
+  const passOptions = page.getByRole('radio', { name: 'Pass' });
+  const points = [
+    await getTouchPoint(passOptions.first()),
+    await getTouchPoint(passOptions.last()),
+  ];
+  const clicks = await recordClicks(page);
+  await touchPoints(page, [points[0], ...points], 50);
+  await expect(
+    page.getByRole('radio', { name: 'Pass', checked: true }),
+  ).toHaveCount(2);
+  expect(await clicks.jsonValue()).toHaveLength(3);
+});

@@ -1,0 +1,15 @@
+import { ADMINISTRATION_CASES } from './doubleTaps/administration.js';
+import { CHECK_CASES } from './doubleTaps/checks.js';
+import { ORDER_CASES } from './doubleTaps/orders.js';
+import { PATROL_CASES } from './doubleTaps/patrol.js';
+
+/**
+ * By title: `runCase(community, openApp)`. `openApp(client, path, contextOptions)` resolves to
+ * `{ page, doubleTap }`. A case calls `doubleTap(locator)` on each control that changes a record.
+ */
+export const DOUBLE_TAP_CASES = {
+  ...ORDER_CASES,
+  ...PATROL_CASES,
+  ...CHECK_CASES,
+  ...ADMINISTRATION_CASES,
+};

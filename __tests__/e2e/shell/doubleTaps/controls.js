@@ -1,0 +1,12 @@
+import { getButton } from '../../support/fixtures.js';
+
+export const getSheetButton = (page, name) =>
+  getButton(page.getByRole('dialog').last(), name);
+
+export const fillField = (page, name, text) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
+
+export async function openMenuAction(page, name) {
+  await getButton(page, 'More actions').first().click();
+  await getSheetButton(page, name).click();
+}
