@@ -34,10 +34,8 @@ import {
   uploadSchema,
 } from '../../backend/controllers/mediaController.js';
 import { createSelectionSchema } from '../../backend/controllers/reportController.js';
-import {
-  fileSchema,
-  importSchema,
-} from '../../backend/controllers/spreadsheetController.js';
+import { fileSchema } from '../../backend/controllers/spreadsheetController.js';
+import { importSchema } from '../../backend/services/spreadsheets/importOptions.js';
 import { rotateInviteCode } from '../../backend/services/projects/invites.js';
 import {
   BOOLEAN,
@@ -355,6 +353,13 @@ const PROJECT_OPERATIONS = [
     roles: FINANCE_ROLES,
     query: periodSchema.concat(selectionSchema).concat(pageSchema),
     response: describePage(OBJECT),
+  },
+  {
+    route: 'GET /reports/:report/export',
+    name: 'exportReportRecords',
+    roles: FINANCE_ROLES,
+    query: periodSchema.concat(selectionSchema).concat(fileSchema),
+    fileTypes: SPREADSHEET_TYPES,
   },
   ...[
     ...Object.values(commands),

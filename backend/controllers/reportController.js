@@ -15,8 +15,10 @@ import {
   readSummary,
 } from '../models/reports/index.js';
 import { assertMembership } from '../services/projects/membership.js';
+import { PAGE_ROW_COUNT } from '../services/spreadsheets/exportTables.js';
 import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import { parseLimit } from './recordController.js';
+import { sendExport } from './spreadsheetController.js';
 
 function parseReportRequest({ services, access, params, query }) {
   if (!Object.hasOwn(REPORTS, params.report)) {
@@ -81,5 +83,35 @@ export async function listReportRecords(request, response) {
   response.json({
     data: records.map(record => redactRecord(entity, record, access.member)),
     nextCursor: nextAfter && encodeCursor(nextAfter),
+  });
+}
+
+export function exportReportRecords(request, response) {
+  const reportRequest = parseReportRequest(request);
+  const { reportName } = reportRequest;
+  const selection = parseInput(
+    createSelectionSchema(reportName),
+    request.query,
+  );
+  async function* readPages() {
+    let after;
+    do {
+      const page = await readRecordPage(
+        request.services.models,
+        reportRequest,
+        {
+          ...selection,
+          after,
+          limit: PAGE_ROW_COUNT,
+        },
+      );
+      after = page.nextAfter;
+      yield page.records;
+    } while (after);
+  }
+  return sendExport(request, response, {
+    entity: entities[REPORTS[reportName].entity],
+    recordPages: readPages(),
+    isFiltered: true,
   });
 }

@@ -22,8 +22,6 @@ import {
 import { parseImportOptions } from '../services/spreadsheets/importOptions.js';
 import { parseListParameters } from './recordController.js';
 
-export { importSchema } from '../services/spreadsheets/importOptions.js';
-
 const MAX_FILE_NAME_LENGTH = 120;
 
 export const fileSchema = defineObjectField({

@@ -1,6 +1,7 @@
 import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { Router } from 'express';
 import {
+  exportReportRecords,
   listReportRecords,
   showReport,
 } from '../controllers/reportController.js';
@@ -14,4 +15,5 @@ const guards = [
 
 export default Router()
   .get('/reports/:report', guards, showReport)
-  .get('/reports/:report/records', guards, listReportRecords);
+  .get('/reports/:report/records', guards, listReportRecords)
+  .get('/reports/:report/export', guards, exportReportRecords);

@@ -147,7 +147,7 @@ describe('imported bills, devices and members', () => {
     });
     expect(
       (await manager.get('/audit-log?topic=staff')).map(({ action }) => action),
-    ).toEqual(['rolesChanged', 'memberAdded']);
+    ).toEqual(['memberRenamed', 'rolesChanged', 'memberAdded']);
   });
 
   it('grants no access that the Staff screen would have to', async () => {

@@ -262,7 +262,11 @@ export const READ_CASES = [
   ),
 
   Object.entries(REPORT_FIGURES).map(([report, figure]) =>
-    ['/reports/:report', '/reports/:report/records'].map(path =>
+    [
+      '/reports/:report',
+      '/reports/:report/records',
+      '/reports/:report/export',
+    ].map(path =>
       defineCase(`GET ${path} of ${report}`, getSheetCallers(report), () => ({
         params: { report },
         query: { from: '2027-03-01', to: TODAY, figure },

@@ -1,6 +1,8 @@
+import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { useTranslation } from 'react-i18next';
 import LoadState from '../../components/layout/LoadState.js';
 import Screen from '../../components/layout/Screen.js';
+import { useExport } from '../../hooks/lists/useExport.js';
 import { useAppStore } from '../../store/context.js';
 import FigureRecordList from './components/FigureRecordList.js';
 import { listPanelRows } from './utils/panelRows.js';
@@ -36,8 +38,17 @@ export default function ReportRecordsScreen({ route: { params } }) {
   );
   const isLoaded = Boolean(section && reports);
   const row = isLoaded ? findRow(params, reports, records) : undefined;
+  const { report, figure, dimension, key } = params;
+  const { exportAction, exportSheet } = useExport({
+    entity: REPORTS[report]?.entity,
+    roles: section ? getReportRoles(report) : [],
+    path: `/reports/${report}/export`,
+    parameters: { figure, dimension, key, from: period.from, to: period.to },
+    subtitle: t('exports.figureSubtitle'),
+  });
   return (
     <Screen
+      actions={[isLoaded && exportAction]}
       scrolls={false}
       title={
         section ? t(`reports.sections.${section}`) : t('screens.ReportRecords')
@@ -58,6 +69,7 @@ export default function ReportRecordsScreen({ route: { params } }) {
           onRetry={section && reload}
         />
       )}
+      {exportSheet}
     </Screen>
   );
 }
