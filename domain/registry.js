@@ -1,9 +1,11 @@
 import billing from './billing/index.js';
 import checks from './checks/index.js';
+import contractors from './contractors/index.js';
 import { defineAuditEntries } from './core/audit.js';
 import { counters } from './core/sequences.js';
 import { media } from './core/media.js';
 import ledger from './ledger/index.js';
+import documents from './documents/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
 import payments from './payments/index.js';
@@ -34,6 +36,8 @@ const modules = [
   shifts,
   patrol,
   checks,
+  contractors,
+  documents,
   units,
   billing,
   payments,

@@ -29,6 +29,6 @@ activateWaitingRelease()
       reloadPage();
       return;
     }
-    renderApp(() => <App platform={platform} />);
+    renderApp(platform, () => <App platform={platform} />);
     registerServiceWorker().catch(reportWorkerFailure);
   });

@@ -1,9 +1,12 @@
 import iconFontUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
 import i18next from 'i18next';
 import { AppRegistry } from 'react-native';
+import { subscribeToAccessLoss } from '../src/store/accessLoss.js';
+import { clearDownloads } from './platform/photoStore.js';
 import './page.css';
 
-export function renderApp(Root) {
+export function renderApp(platform, Root) {
+  subscribeToAccessLoss(platform, clearDownloads);
   const iconFont = new FontFace('Ionicons', `url(${iconFontUrl})`, {
     display: 'block',
   });

@@ -312,7 +312,7 @@ const PROJECT_OPERATIONS = [
     route: 'GET /media/:id',
     name: 'getImage',
     query: sizeSchema,
-    fileTypes: ['image/jpeg'],
+    fileTypes: ['image/jpeg', 'application/pdf'],
   },
   {
     route: 'GET /residents/:id/statement',

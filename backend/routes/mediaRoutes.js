@@ -1,9 +1,9 @@
+import { MAX_UPLOAD_BYTES } from '@estatecrew/domain/core/media.js';
 import { Router } from 'express';
-import { sendImage, uploadImage } from '../controllers/mediaController.js';
+import { sendMedia, uploadMedia } from '../controllers/mediaController.js';
 import { requireMember } from '../middlewares/access.js';
 import { receiveFile } from '../middlewares/upload.js';
-import { MAX_UPLOAD_BYTES } from '../services/media/media.js';
 
 export default Router()
-  .post('/media', requireMember(), receiveFile(MAX_UPLOAD_BYTES), uploadImage)
-  .get('/media/:id', requireMember(), sendImage);
+  .post('/media', requireMember(), receiveFile(MAX_UPLOAD_BYTES), uploadMedia)
+  .get('/media/:id', requireMember(), sendMedia);

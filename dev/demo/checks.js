@@ -14,6 +14,7 @@ import {
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
+import { seedDocuments } from './documents.js';
 import { drawPicture } from './pictures.js';
 import { seedRound } from './round.js';
 
@@ -304,6 +305,7 @@ export async function seedChecks(demo) {
   await seedEquipmentChecks(seeder, devices);
   await seedMaintenance(seeder, devices);
   await seedQualityChecks(seeder);
+  await seedDocuments(seeder, devices);
   await seedRound(seeder);
   await seedSchedules(seeder, devices);
 }

@@ -66,7 +66,7 @@ async function createDemo(dependencies, getCommunity) {
     /** Stores image `bytes` as an upload of `staffKey`, and returns its key. */
     async uploadPhoto(staffKey, bytes) {
       const key = randomUUID();
-      await services.media.storeImage(
+      await services.media.storeUpload(
         { id: users[staffKey].id, projectId },
         key,
         bytes,

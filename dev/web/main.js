@@ -10,7 +10,7 @@ const platform = createDevPlatform(createBrowserPlatform());
 const readGpxFile = async () =>
   (await chooseFiles({ accept: '.gpx' }))[0]?.text();
 
-renderApp(() => (
+renderApp(platform, () => (
   <App platform={platform}>
     <DevPanel readGpxFile={readGpxFile} />
   </App>

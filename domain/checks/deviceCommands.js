@@ -26,6 +26,7 @@ export const deviceSchema = defineObjectField({
   category: defineTextField(60),
   locationText: defineTextField(120),
   areaId: defineIdField(),
+  contractorId: defineIdField(),
   make: defineTextField(60),
   model: defineTextField(60),
   serialNo: defineTextField(60),
@@ -60,6 +61,13 @@ function* checkReferences(context) {
   }
   if (isChanged('areaId')) {
     yield* records.getReferenced('areas', payload.areaId, 'areaId');
+  }
+  if (isChanged('contractorId')) {
+    yield* records.getReferenced(
+      'contractors',
+      payload.contractorId,
+      'contractorId',
+    );
   }
   if (isChanged('maintTemplateId')) {
     yield* getUsableTemplate(

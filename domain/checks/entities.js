@@ -26,6 +26,7 @@ export const devices = defineEntity({
     hasAnyRole(member, ['repair']) ? device : { ...device, lastReadings: [] },
   defaults: {
     areaId: null,
+    contractorId: null,
     make: null,
     model: null,
     serialNo: null,
@@ -35,18 +36,18 @@ export const devices = defineEntity({
   },
   listSchema: defineObjectField({
     areaId: defineIdField(),
+    contractorId: defineIdField(),
     category: defineTextField(60),
     status: defineEnumField(DEVICE_STATUSES),
     maintenance: defineEnumField(['due']),
     search: defineTextField(100),
   }),
   buildListQuery: (
-    { areaId, category, status, maintenance, search },
+    { category, maintenance, search, ...fields },
     { project, now },
   ) => ({
     filter: {
-      areaId,
-      status,
+      ...fields,
       categoryKey: category && toMatchKey(category),
       nextMaintDate: maintenance && { lte: toLocalDate(now, project.timeZone) },
       or:

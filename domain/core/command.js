@@ -54,19 +54,27 @@ export function assertCommandRole({ name, roles, acceptsFormerRoles }, actor) {
   }
 }
 
-/** Collects the values of every `photoKey` and `photoKeys` property in `value`. */
-export function collectPhotoKeys(value) {
-  const photoKeys = [];
+/** Collects the values of every property in `value` whose name is among `names`. */
+function collectValues(value, names) {
+  const values = [];
   function visitValue(parent) {
     for (const key of Object.keys(parent)) {
       const child = parent[key];
-      if (key === 'photoKey' || key === 'photoKeys') {
-        photoKeys.push(...[].concat(child ?? []));
+      if (names.includes(key)) {
+        values.push(...[].concat(child ?? []));
       } else if (child !== null && typeof child === 'object') {
         visitValue(child);
       }
     }
   }
   visitValue({ value });
-  return photoKeys;
+  return values;
 }
+
+export const collectPhotoKeys = value =>
+  collectValues(value, ['photoKey', 'photoKeys']);
+
+/** As `collectPhotoKeys`, with `fileKeys`, which may name PDFs. */
+export const collectMediaKeys = value => [
+  ...new Set(collectValues(value, ['photoKey', 'photoKeys', 'fileKeys'])),
+];

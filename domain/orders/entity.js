@@ -53,6 +53,10 @@ const DEFAULTS = {
   residentId: null,
   signature: null,
   billId: null,
+  contractorId: null,
+  contractorCalledAt: null,
+  contractorArrivedAt: null,
+  serviceRestoredAt: null,
 };
 
 const getDefaults = order =>
@@ -103,6 +107,7 @@ export const orders = defineEntity({
     areaId: defineIdField(),
     deviceId: defineIdField(),
     unitId: defineIdField(),
+    contractorId: defineIdField(),
     sourceTaskId: defineIdField(),
     sourceRunId: defineIdField(),
     callBackStatus: defineEnumField(['due', 'unreached', 'done']),

@@ -1,5 +1,6 @@
 import billing from '../billing/reports.js';
 import checks from '../checks/reports.js';
+import contractors from '../contractors/reports.js';
 import orders from '../orders/reports.js';
 import patrol from '../patrol/reports.js';
 import payments from '../payments/reports.js';
@@ -13,6 +14,7 @@ export const REPORTS = {
   ...orders,
   ...patrol,
   ...checks,
+  ...contractors,
   ...billing,
   ...payments,
 };

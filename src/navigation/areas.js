@@ -2,7 +2,9 @@ import auth from '../screens/Auth/index.js';
 import bills from '../screens/Bills/index.js';
 import checks from '../screens/Checks/index.js';
 import collection from '../screens/Collection/index.js';
+import contractors from '../screens/Contractors/index.js';
 import devices from '../screens/Devices/index.js';
+import documents from '../screens/Documents/index.js';
 import home from '../screens/Home/index.js';
 import imports from '../screens/Imports/index.js';
 import orders from '../screens/Orders/index.js';
@@ -70,6 +72,8 @@ export const AREAS = [
   shifts,
   devices,
   checks,
+  documents,
+  contractors,
   collection,
   units,
   bills,

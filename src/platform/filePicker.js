@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
-import { errorCodes, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import { createLocalId } from '../utils/localIds.js';
 import { rethrowAs } from './adapterError.js';
 import { DOWNLOAD_DIRECTORY, downloadToPath, toSafeFileName } from './files.js';
@@ -10,6 +15,28 @@ import { trackSystemScreen } from './systemScreens.js';
 const EXPORT_READ_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const pickFiles = trackSystemScreen(pick);
+
+const ignoreCancellation = error =>
+  error.code === errorCodes.OPERATION_CANCELED
+    ? null
+    : rethrowAs('file_unavailable', 'pick')(error);
+
+/** The picked address is valid only briefly, so the file is copied for `photoStore.save`. */
+async function pickAndCopyPdf() {
+  const [{ uri, name, size }] = await pickFiles({ type: [types.pdf] });
+  const [{ localUri, copyError }] = await keepLocalCopy({
+    files: [{ uri, fileName: 'document.pdf' }],
+    destination: 'cachesDirectory',
+  });
+  if (!localUri) {
+    throw new Error(copyError);
+  }
+  return {
+    name,
+    size,
+    file: { path: decodeURIComponent(localUri.replace(/^file:\/+/, '/')) },
+  };
+}
 
 export const filePicker = {
   async pickSpreadsheet() {
@@ -25,11 +52,10 @@ export const filePicker = {
       };
       return { name: file.name, size, file };
     } catch (error) {
-      return error.code === errorCodes.OPERATION_CANCELED
-        ? null
-        : rethrowAs('file_unavailable', 'pick')(error);
+      return ignoreCancellation(error);
     }
   },
+  pickPdf: () => pickAndCopyPdf().catch(ignoreCancellation),
   async saveDownload({ fileName, ...source }) {
     const path = `${DOWNLOAD_DIRECTORY}/${createLocalId()}/${toSafeFileName(fileName)}`;
     await downloadToPath(source, path, EXPORT_READ_TIMEOUT_MS);

@@ -1,4 +1,5 @@
 import {
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -15,6 +16,7 @@ import {
   toFileUri,
   toSafeFileName,
 } from './files.js';
+import { shareFile } from './shareFile.js';
 
 // The system purges neither this directory nor its files. Its absolute path changes with an iOS update.
 const PHOTO_DIRECTORY = `${DocumentDirectoryPath}/photos`;
@@ -23,23 +25,24 @@ const downloadLock = new AsyncLock();
 
 const getPhotoPath = key => `${PHOTO_DIRECTORY}/${key}${EXTENSION}`;
 
-/** The path of the device's own copy, or else of a download. Null if there is neither. */
-async function findPhotoPath(key, remoteSource) {
+/** The path of the device's own copy, or else of a download. */
+async function loadPath(key, remoteSource) {
   if (await exists(getPhotoPath(key))) {
     return getPhotoPath(key);
   }
   // The last segment of the address holds the key and the size.
   const name = toSafeFileName(remoteSource.uri.split('/').at(-1));
   const path = `${DOWNLOAD_DIRECTORY}/${name}${EXTENSION}`;
-  return downloadLock
-    .acquire(path, async () => {
-      if (!(await exists(path))) {
-        await downloadToPath(remoteSource, path);
-      }
-      return path;
-    })
-    .catch(() => null);
+  return downloadLock.acquire(path, async () => {
+    if (!(await exists(path))) {
+      await downloadToPath(remoteSource, path);
+    }
+    return path;
+  });
 }
+
+const findPhotoPath = (key, remoteSource) =>
+  loadPath(key, remoteSource).catch(() => null);
 
 export const photoStore = {
   save: (key, { path }) =>
@@ -61,6 +64,20 @@ export const photoStore = {
           type: 'image/jpeg',
         }
       : null,
+  keepDownload: (key, remoteSource) =>
+    findPhotoPath(key, remoteSource).then(Boolean),
+  async openPdf(key, remoteSource, fileName) {
+    // The receiving app takes the type and the title from the file's name.
+    const directory = `${DOWNLOAD_DIRECTORY}/${key}`;
+    const path = `${directory}/${toSafeFileName(fileName)}`;
+    if (!(await exists(path))) {
+      const sourcePath = await loadPath(key, remoteSource);
+      await mkdir(directory)
+        .then(() => copyFile(sourcePath, path))
+        .catch(rethrowAs('storage_failed', `copying PDF ${key}`));
+    }
+    await shareFile(path, fileName);
+  },
   async getSource(key, remoteSource) {
     const path = await findPhotoPath(key, remoteSource);
     return path && { uri: toFileUri(path) };

@@ -7,6 +7,7 @@ import App from '../../App.js';
 import appConfig from '../../app.json';
 import { applyLanguage } from '../utils/i18n.js';
 import { AREAS } from '../navigation/areas.js';
+import { subscribeToAccessLoss } from '../store/accessLoss.js';
 import { getAppStore } from '../store/appStore.js';
 import { updateNotifications } from '../store/notifications.js';
 import { clearDownloads } from './files.js';
@@ -31,14 +32,7 @@ export function registerApp(platform, overlay) {
   notifee.registerForegroundService(runTrackingTask);
   platform.backgroundTasks.register(() => synchronizeInBackground(platform));
 
-  getAppStore(platform).subscribe((state, previous) => {
-    if (
-      (previous.session && !state.session) ||
-      (state.isRemoved && !previous.isRemoved)
-    ) {
-      clearDownloads();
-    }
-  });
+  subscribeToAccessLoss(platform, clearDownloads);
 
   const Root = ({ hasMapsKey }) => (
     <MapsKeyContext value={hasMapsKey}>

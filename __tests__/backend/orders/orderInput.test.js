@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { MAX_UPLOAD_BYTES } from '@estatecrew/domain/core/media.js';
 import { expect } from 'expect';
 import sharp from 'sharp';
-import { MAX_UPLOAD_BYTES } from '../../../backend/services/media/media.js';
 import { createJpeg } from '../../support/apiClient.js';
 import { describeContract } from '../../support/contractSuite.js';
 import {

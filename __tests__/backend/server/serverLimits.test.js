@@ -5,9 +5,9 @@ import { json, text } from 'node:stream/consumers';
 import { after, before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
+import { MAX_UPLOAD_BYTES } from '@estatecrew/domain/core/media.js';
 import { expect } from 'expect';
 import sharp from 'sharp';
-import { MAX_UPLOAD_BYTES } from '../../../backend/services/media/media.js';
 import { createJpeg } from '../../support/apiClient.js';
 import {
   createNoiseJpeg,

@@ -1,5 +1,6 @@
 import billing from './billing.js';
 import checks from './checks.js';
+import contractors from './contractors.js';
 import orders from './orders.js';
 import patrol from './patrol.js';
 import payments from './payments.js';
@@ -19,6 +20,7 @@ export const DEFINITIONS = {
   ...orders,
   ...patrol,
   ...checks,
+  ...contractors,
   ...billing,
   ...payments,
 };

@@ -10,13 +10,16 @@ import { encodeSizes, IMAGE_SIZES } from './images.js';
 import { canReadMedia } from './mediaAccess.js';
 import { getRecord } from '../sync/reads.js';
 
-export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const DEFAULT_DAILY_UPLOAD_QUOTA = 1000;
 const UNATTACHED_RETENTION_MS = 60 * DAY_MS;
 
 // Each upload has its own `fileId`, so no concurrent upload or deletion of its key touches its files.
-export const getFileName = ({ projectId, fileId }, size) =>
-  `${projectId}/${fileId.slice(0, 2)}/${fileId}.${size}.jpg`;
+export const getFileName = ({ projectId, fileId, isPdf }, size) =>
+  `${projectId}/${fileId.slice(0, 2)}/${fileId}.${isPdf ? 'full.pdf' : `${size}.jpg`}`;
+
+/** A PDF starts with its header. A truncated one has no end marker. */
+const isPdfContent = bytes =>
+  bytes.toString('latin1', 0, 5) === '%PDF-' && bytes.includes('%%EOF');
 
 /** Files are written before their row and deleted after it, so a row always has its files. */
 export function createMediaService({
@@ -47,29 +50,31 @@ export function createMediaService({
       const delayMs = getElapsedMs(windowStart, uploads.at(-1).createdAt);
       throw new DomainError(
         'upload_quota_exceeded',
-        `the account has uploaded ${quota} images in 24 hours`,
+        `the account has uploaded ${quota} files in 24 hours`,
         { details: { quota, retryAfterSeconds: Math.ceil(delayMs / 1000) } },
       );
     }
   }
 
-  /** Returns the media `key`, which a concurrent upload may have inserted first. */
-  async function insertImage({ id: uploaderId, projectId }, key, bytes) {
+  /** Returns the media `key`, which a concurrent upload may have inserted first. Only a member may upload a PDF. */
+  async function insertUpload({ id: uploaderId, projectId }, key, bytes) {
     if (uploaderId) {
       await assertQuota(uploaderId);
     }
-    const images = await encodeSizes(bytes);
+    const isPdf = Boolean(uploaderId) && isPdfContent(bytes);
+    const files = isPdf ? { full: bytes } : await encodeSizes(bytes);
     const upload = {
       id: key,
       projectId,
       uploaderId,
       fileId: randomUUID(),
-      byteCount: images.full.length,
+      byteCount: files.full.length,
+      isPdf,
       attachments: [],
     };
     try {
-      for (const size of IMAGE_SIZES) {
-        await mediaStore.writeFile(getFileName(upload, size), images[size]);
+      for (const size of Object.keys(files)) {
+        await mediaStore.writeFile(getFileName(upload, size), files[size]);
       }
     } catch (error) {
       await deleteFiles(upload);
@@ -90,12 +95,12 @@ export function createMediaService({
     return media;
   }
 
-  /** Stores the image as `key`. The uploader's repeat of an upload changes nothing. */
-  const storeImage = (member, key, bytes) =>
+  /** Stores the image or PDF as `key`. The uploader's repeat of an upload changes nothing. */
+  const storeUpload = (member, key, bytes) =>
     uploaderQueues.acquire(member.id, async () => {
       const media =
         (await getRecord(models, member.projectId, 'media', key)) ??
-        (await insertImage(member, key, bytes));
+        (await insertUpload(member, key, bytes));
       if (media.uploaderId !== member.id) {
         throw new DomainError(
           'duplicate',
@@ -108,15 +113,16 @@ export function createMediaService({
   const storeSystemImage = (projectId, bytes) =>
     uploaderQueues.acquire(projectId, async () => {
       const uploader = { id: null, projectId };
-      return (await insertImage(uploader, randomUUID(), bytes)).id;
+      return (await insertUpload(uploader, randomUUID(), bytes)).id;
     });
 
-  async function readImage(member, key, size) {
+  async function readMedia(member, key, size) {
     const media = await getRecord(models, member.projectId, 'media', key);
     if (!media || !(await canReadMedia(models, member, media))) {
       throw new DomainError('not_found', `media has no visible record ${key}`);
     }
-    return mediaStore.readFile(getFileName(media, size));
+    const bytes = await mediaStore.readFile(getFileName(media, size));
+    return { bytes, isPdf: media.isPdf };
   }
 
   /** Deletes the project's media that no record has referred to for UNATTACHED_RETENTION_MS. */
@@ -143,5 +149,5 @@ export function createMediaService({
     }
   }
 
-  return { storeImage, storeSystemImage, readImage, deleteUnattachedMedia };
+  return { storeUpload, storeSystemImage, readMedia, deleteUnattachedMedia };
 }

@@ -61,6 +61,13 @@ export async function attachMedia(models, actor, changes) {
       );
     }
     const { record } = change;
+    if (record.isPdf && !entities[entity].acceptsPdf) {
+      throw createFieldError(
+        'pdf_not_allowed',
+        'photoKeys',
+        `media ${key} is a PDF, not an image`,
+      );
+    }
     const others = record.attachments.filter(
       item => item.entity !== entity || item.id !== id,
     );

@@ -1,7 +1,9 @@
 import accounts from './accounts.json' with { type: 'json' };
 import checks from './checks.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
+import contractors from './contractors.json' with { type: 'json' };
 import desk from './desk.json' with { type: 'json' };
+import documents from './documents.json' with { type: 'json' };
 import fees from './fees.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
 import orders from './orders.json' with { type: 'json' };
@@ -19,6 +21,8 @@ export default [
   patrol,
   shifts,
   checks,
+  contractors,
+  documents,
   fees,
   imports,
   reports,

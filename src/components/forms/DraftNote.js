@@ -1,4 +1,4 @@
-import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
+import { collectMediaKeys } from '@estatecrew/domain/core/command.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GAP, RADII, TONES } from '../../constants/theme.js';
@@ -14,7 +14,7 @@ export default function DraftNote({ form }) {
   const workspace = useWorkspace();
   const discardDraft = useAction(() => {
     form.reset();
-    return workspace.releasePhotos(collectPhotoKeys(form.values));
+    return workspace.releasePhotos(collectMediaKeys(form.values));
   });
   return (
     form.hasRestoredDraft && (

@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { openRecord } from '../../utils/navigate.js';
 import { useMember } from '../../store/context.js';
 import { useTasksToDo } from '../../components/records/checks/useTasksToDo.js';
+import DocumentsCard from '../../components/records/documents/DocumentsCard.js';
 import DeviceHistory from './components/DeviceHistory.js';
 import DeviceMenuSheet from './components/DeviceMenuSheet.js';
 import DeviceReadings from './components/DeviceReadings.js';
@@ -68,6 +69,7 @@ function DeviceDetail({ device }) {
       }
     >
       <DeviceSummary device={device} />
+      <DocumentsCard deviceId={device.id} />
       <DeviceReadings deviceId={device.id} />
       <DeviceHistory deviceId={device.id} />
       {openSheet === 'inspect' && (

@@ -17,6 +17,7 @@ import { useProject } from '../../store/context.js';
 import CheckAssigneeField from '../../components/records/checks/CheckAssigneeField.js';
 import { parseNumberText, toNumberText } from '../../utils/formNumbers.js';
 import { useTemplateOptions } from '../../components/records/checks/useTemplateOptions.js';
+import { useContractorOptions } from '../../components/records/checks/useContractorOptions.js';
 import { useCategoryOptions } from '../../components/records/checks/deviceOptions.js';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -26,6 +27,7 @@ const PLAIN_FIELDS = [
   'category',
   'locationText',
   'areaId',
+  'contractorId',
   'make',
   'model',
   'serialNo',
@@ -69,6 +71,7 @@ export default function DeviceFormScreen({ route: { params = {} } }) {
     toPayload,
   });
   const areaOptions = useAreaOptions(form.values.areaId);
+  const contractorOptions = useContractorOptions(form.values.contractorId);
   const bindField = name => ({
     form,
     name,
@@ -128,6 +131,13 @@ export default function DeviceFormScreen({ route: { params = {} } }) {
           {...bindField('maintAssigneeId')}
           kind="maintenance"
         />
+        {contractorOptions.length > 0 && (
+          <SelectField
+            {...bindField('contractorId')}
+            isOptional
+            options={contractorOptions}
+          />
+        )}
       </Card>
       <Card title={t('devices.nameplate')} icon="pricetag">
         <TextField {...bindField('make')} isOptional />

@@ -1,4 +1,4 @@
-import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
+import { collectMediaKeys } from '@estatecrew/domain/core/command.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { isRetryable, sendCommand } from '../api/apiClient.js';
 import {
@@ -42,7 +42,7 @@ export function createQueueSender({ api, queue, clock, platform, isClosed }) {
     !clockReading || timeCheckedIds.has(localId);
 
   async function uploadPhotos({ payload }, uploadedKeys) {
-    for (const key of collectPhotoKeys(payload)) {
+    for (const key of collectMediaKeys(payload)) {
       const file =
         !uploadedKeys.has(key) &&
         (await platform.photoStore.getUploadFile(key));

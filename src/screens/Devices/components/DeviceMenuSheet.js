@@ -32,6 +32,12 @@ export default function DeviceMenuSheet({ device, onRetire, onClose }) {
       onPress: () => openScreen('NewCheck', { deviceId: device.id }),
     },
     {
+      name: 'addDocument',
+      icon: 'document-attach',
+      tone: 'violet',
+      onPress: () => openScreen('DocumentForm', { deviceId: device.id }),
+    },
+    {
       name: 'printLabel',
       icon: 'qr-code',
       tone: 'cyan',

@@ -8,6 +8,7 @@ import FactList from '../../../components/lists/FactList.js';
 import { formatPlace } from '../../../components/records/checks/checkText.js';
 import { useProject, useRecord } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
+import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
 import TaskRow from '../../../components/records/checks/TaskRow.js';
 import DeviceBadges from './DeviceBadges.js';
@@ -53,6 +54,11 @@ export default function DeviceSummary({ device }) {
           }
         />
         <NextMaintenance device={device} />
+        <InfoRow
+          icon="construct-outline"
+          text={useRecord('contractors', device.contractorId)?.name}
+          onPress={() => openRecord('contractors', device.contractorId)}
+        />
         <FactList
           facts={[
             ...['make', 'model', 'serialNo'].map(name => [

@@ -7,6 +7,9 @@ import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
+import OptionFormSheet from '../../../components/sheets/OptionFormSheet.js';
+import { useContractorOptions } from '../../../components/records/checks/useContractorOptions.js';
+import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
 import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { openRecord } from '../../../utils/navigate.js';
@@ -69,7 +72,33 @@ export function useDeviceTable() {
     showToast(t('desk.devices.retired', { count: devices.length }));
   }
 
+  const editActions = [
+    { field: 'areaId', icon: 'location-outline', options: useAreaOptions() },
+    {
+      field: 'contractorId',
+      icon: 'construct-outline',
+      options: useContractorOptions(),
+    },
+  ]
+    .filter(({ options }) => options.length > 0)
+    .map(({ field, icon, options }) => ({
+      label: t(`devices.setField.${field}`),
+      icon,
+      tone: 'blue',
+      renderSheet: ({ records, onDone, onClose }) => (
+        <OptionFormSheet
+          title={t(`devices.setField.${field}`)}
+          subtitle={t('devices.count', { count: records.length })}
+          options={options}
+          onSubmit={value =>
+            dispatchEach(editDevice, records, { [field]: value }).then(onDone)
+          }
+          onClose={onClose}
+        />
+      ),
+    }));
   const bulkActions = [
+    ...editActions,
     {
       label: t('desk.devices.printLabels'),
       icon: 'qr-code-outline',

@@ -37,6 +37,9 @@ export const QUEUE_DESCRIPTIONS = [
       [t('devices.fields.areaId')]: records.areas.get(device.areaId)?.name,
       [t('devices.fields.warrantyEndsOn')]:
         device.warrantyEndsOn && formatDate(device.warrantyEndsOn),
+      [t('devices.fields.contractorId')]: records.contractors.get(
+        device.contractorId,
+      )?.name,
       [t('devices.fields.status')]: t(`devices.statuses.${device.status}`),
       [t('devices.fields.maintTemplateId')]: records.templates.get(
         device.maintTemplateId,

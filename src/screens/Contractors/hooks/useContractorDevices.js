@@ -1,0 +1,7 @@
+import { useRecords } from '../../../hooks/useRecords.js';
+
+export const useContractorDevices = id =>
+  useRecords('devices', {
+    filter: { contractorId: { in: id ? [id] : [] } },
+    sort: ['codeKey'],
+  });

@@ -1,0 +1,28 @@
+import { assignReport } from './assignReport.js';
+
+export default {
+  icon: 'hardware-chip-outline',
+  counters: [
+    ...assignReport('downtime', [
+      { figure: 'faults', icon: 'warning-outline', tone: 'blue' },
+      { figure: 'downtimeMs', icon: 'hourglass-outline', tone: 'red' },
+    ]),
+    ...assignReport('contractors', [
+      { figure: 'calls', icon: 'call-outline', tone: 'blue' },
+      { figure: 'meanArrivalMs', icon: 'timer-outline', tone: 'violet' },
+    ]),
+  ],
+  panels: [
+    {
+      report: 'downtime',
+      dimension: 'device',
+      figures: ['downtimeMs', 'faults'],
+    },
+    {
+      report: 'contractors',
+      dimension: 'contractor',
+      figures: ['calls', 'meanArrivalMs', 'meanRestoreMs'],
+      barFigure: 'meanArrivalMs',
+    },
+  ],
+};
