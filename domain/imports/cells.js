@@ -56,6 +56,16 @@ export const isFigure = cell =>
 export const hasNationalId = text =>
   NATIONAL_ID_PATTERN.test(text.normalize('NFKC'));
 
+/** Replaces the digits of each national id in `text`. */
+export const maskNationalIds = text =>
+  hasNationalId(text)
+    ? text
+        .normalize('NFKC')
+        .replace(new RegExp(NATIONAL_ID_PATTERN, 'gi'), id =>
+          id.replace(/\d|X$/gi, '*'),
+        )
+    : text;
+
 export const isDamagedNumber = cell =>
   typeof cell === 'number'
     ? Math.abs(cell) > MAX_EXACT_NUMBER

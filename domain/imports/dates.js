@@ -99,9 +99,14 @@ export function isDateCell(cell) {
   );
 }
 
-/** Reads calendar dates. `01/02/2027` takes `dateOrder`, or else the order that the column's other `cells` prove. */
-export function createDateParser({ cells, dateOrder, project }) {
-  const order = dateOrder ?? inferDateOrder(cells);
+/** Reads calendar dates. `01/02/2027` takes `dateOrder`, the order that the column's other `cells` prove, or else `defaultDateOrder`. */
+export function createDateParser({
+  cells,
+  dateOrder,
+  defaultDateOrder,
+  project,
+}) {
+  const order = dateOrder ?? inferDateOrder(cells) ?? defaultDateOrder;
   return cell => {
     const text = formatCell(cell);
     const [, serial] = SERIAL_PATTERN.exec(text) ?? [];

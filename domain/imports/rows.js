@@ -94,9 +94,13 @@ function parseRows(table, fixedValues, options) {
  * fields of absent columns. It may have `spellings`, the texts that parsing changed, and a
  * `skipReason` with a `label`.
  */
-export function parseSheets(importer, sheets, options) {
+export function parseSheets(importer, sheets, requestOptions) {
   const { adaptTable = table => table } = importer;
-  const table = adaptTable(findTable(importer, sheets, options), options);
+  const table = adaptTable(
+    findTable(importer, sheets, requestOptions),
+    requestOptions,
+  );
+  const { options = requestOptions } = table;
   const fixed = parseFixedValues(table, options);
   const columnErrors = [
     ...listColumnErrors(table, options),

@@ -12,10 +12,23 @@ const PARSER_URL = new URL('./parseFile.js', import.meta.url);
 /** Rolls back an import that has rejected rows. */
 class RejectedRowsError extends Error {}
 
-function parseUpload({ country, currency, timeZone }, request) {
+const previewOperation = ({ transactions }, access, run) =>
+  transactions.previewOperation(
+    {
+      projectId: access.project.id,
+      userId: access.user.id,
+      knownAccess: access,
+    },
+    run,
+  );
+
+async function parseUpload(services, access, request) {
+  const { country, currency, timeZone } = access.project;
+  const { loadOptions } = entitySheets[request.entity].importer;
   const locale = String(new Intl.Locale('und', { region: country }).maximize());
   return runSpreadsheetTask(PARSER_URL, {
     ...request,
+    ...(loadOptions && (await previewOperation(services, access, loadOptions))),
     project: { country, currency, timeZone, locale },
   });
 }
@@ -75,13 +88,10 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
 }
 
 /** Reports what importing `{ entity, bytes }` would do, under the options of `parseImportOptions`. */
-export async function previewFile({ transactions }, access, request) {
-  const { project, user } = access;
-  const parsed = await parseUpload(project, request);
-  const report = await transactions.previewOperation(
-    { projectId: project.id, userId: user.id, knownAccess: access },
-    context =>
-      applyRows(context, entitySheets[request.entity], parsed, request),
+export async function previewFile(services, access, request) {
+  const parsed = await parseUpload(services, access, request);
+  const report = await previewOperation(services, access, context =>
+    applyRows(context, entitySheets[request.entity], parsed, request),
   );
   return { layout: parsed.layout, ...report };
 }
@@ -97,5 +107,5 @@ export const importFile = async (services, access, request) =>
         services,
         access,
         request,
-        await parseUpload(access.project, request),
+        await parseUpload(services, access, request),
       );

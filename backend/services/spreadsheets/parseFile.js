@@ -40,9 +40,11 @@ export default async function parseFile({
   ...options
 }) {
   const importer = entitySheets[entity].importer;
+  const { selectSheets = candidates => candidates } = importer;
   const allSheets = await readSheets(
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-    candidates => findHeaderRow(importer, candidates, options).sheet,
+    candidates =>
+      findHeaderRow(importer, selectSheets(candidates), options).sheet,
   );
   const sheets = allSheets.filter(
     ({ name }) => !sheetName || name === null || name.trim() === sheetName,
@@ -53,7 +55,7 @@ export default async function parseFile({
       `workbook has no sheet named ${sheetName}`,
     );
   }
-  const parsed = parseSheets(importer, sheets, options);
+  const parsed = parseSheets(importer, selectSheets(sheets), options);
   parsed.layout.sheetNames = allSheets.flatMap(({ name, rows }) =>
     name && rows.length > 0 ? name : [],
   );
