@@ -48,7 +48,7 @@ function* assertLabel({ records, payload }, run, checkpoint) {
   }
 }
 
-/** Returns whether the position in `fix` proves the visit, or throws if it refutes it. */
+/** Returns whether `fix` verifies the check-in, which an indoor `checkpoint` does not require. Throws if it is out of range. */
 export function verifyPosition(checkpoint, fix) {
   const missingField = FIX_FIELDS.find(field => fix[field] === null);
   if (checkpoint.isIndoor && (missingField || !isAccurate(fix))) {

@@ -67,6 +67,7 @@ export const expirePatrolTracks = {
     const runs = yield* records.find('patrolRuns', {
       filter: {
         isTrackExpired: false,
+        isMeasurementDue: false,
         finishedAt: {
           lt: addMilliseconds(at, -project.trackRetentionDays * DAY_MS),
         },

@@ -31,7 +31,7 @@ export const findCheckIn = ({ checkIns }, checkpointId) =>
 export const listUncheckedCheckpoints = run =>
   run.checkpoints.filter(({ id }) => !findCheckIn(run, id));
 
-/** The unchecked checkpoint that a guard at `fix` means: the nearest, or without a usable fix the next of the route. */
+/** The unchecked checkpoint nearest to `fix`, or without an accurate fix the next in route order. */
 export function suggestCheckpoint(run, fix) {
   const unchecked = listUncheckedCheckpoints(run);
   if (!fix || !isAccurate(fix)) {

@@ -11,7 +11,7 @@ export const getSecondRunId = (runId, guardId) =>
 export const isFinishedByGuard = run =>
   run.status === 'done' && !run.isClosedByServer;
 
-/** Whether the instant `at` lies in the run's time. Only the guard's own finish ends that. */
+/** Whether `at` is from `startedAt` to `finishedAt`. A run that the server closed has no upper bound. */
 export const isDuringRun = (run, at) =>
   at >= run.startedAt && !(isFinishedByGuard(run) && at > run.finishedAt);
 

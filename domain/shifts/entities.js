@@ -4,7 +4,7 @@ import {
   defineIdField,
   defineObjectField,
 } from '../core/fields.js';
-import { ROLES } from '../core/roles.js';
+import { isManager, ROLES } from '../core/roles.js';
 import { addMilliseconds, DAY_MS } from '../core/time.js';
 import { MAX_CYCLE_DAY_COUNT } from './calendar.js';
 
@@ -48,7 +48,7 @@ export const rotaOverrides = defineEntity({
     filter: { memberId, date: { gte: from, lte: to } },
     sort: ['date', 'id'],
   }),
-  canReadAllFields: ({ roles }) => roles.includes('manager'),
+  canReadAllFields: isManager,
   // Colleagues see that someone is off, and not that they are sick.
   redact: (override, member) =>
     override.memberId === member.id ? override : { ...override, isSick: false },

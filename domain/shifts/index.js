@@ -26,5 +26,5 @@ export default {
       'rotaOverrideRemoved',
     ],
   },
-  reminderKinds: ['rota-change', 'shift-cover'],
+  reminderKinds: ['rota-change', 'shift-cover', 'shift-reassign'],
 };

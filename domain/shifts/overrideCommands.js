@@ -18,13 +18,21 @@ import { getCurrentShift } from './rotaCommands.js';
 
 export const MAX_MOVED_TASK_COUNT = 500;
 
-function insertOverride(context, fields) {
-  addReminders(context, [fields.memberId], {
-    kind: fields.absenceId ? 'shift-cover' : 'rota-change',
+function remindOfOverride(context, { id, memberId }, kind) {
+  addReminders(context, [memberId], {
+    kind,
     entity: 'rotaOverrides',
-    recordId: fields.id,
+    recordId: id,
     text: null,
   });
+}
+
+function insertOverride(context, fields) {
+  remindOfOverride(
+    context,
+    fields,
+    fields.absenceId ? 'shift-cover' : 'rota-change',
+  );
   return context.records.insert('rotaOverrides', {
     shiftId: null,
     isAdditional: false,
@@ -37,11 +45,13 @@ function insertOverride(context, fields) {
   });
 }
 
-/** Removes `override` and its covers. */
-function* removeOverride({ records, at }, override) {
+/** Removes `override` and its covers, whose members are reminded. */
+function* removeOverride(context, override) {
+  const { records, at } = context;
   const covers = yield* records.find('rotaOverrides', {
     filter: { date: override.date, absenceId: override.id, removedAt: null },
   });
+  covers.forEach(cover => remindOfOverride(context, cover, 'shift-reassign'));
   [override, ...covers].forEach(removed =>
     records.revise('rotaOverrides', removed, { removedAt: at }),
   );
@@ -153,6 +163,7 @@ export const removeRotaOverride = defineCommand({
       const { memberId, date } = target;
       const { name } = yield* records.get('members', memberId);
       addAuditEntry(context, 'rotaOverrideRemoved', { memberId, name, date });
+      remindOfOverride(context, target, 'shift-reassign');
       yield* removeOverride(context, target);
     }
     return target;

@@ -22,8 +22,11 @@ import units from '../screens/Units/index.js';
 import { registerScreens } from '../utils/screenRegistry.js';
 import { createLazyComponent } from './createLazyComponent.js';
 
-const addComponent = entry =>
-  entry.load ? { ...entry, Component: createLazyComponent(entry.load) } : entry;
+const addComponent = entry => ({
+  ...entry,
+  ...(entry.load && { Component: createLazyComponent(entry.load) }),
+  ...(entry.loadAction && { Action: createLazyComponent(entry.loadAction) }),
+});
 
 const addComponents = area =>
   Object.fromEntries(
@@ -51,7 +54,7 @@ const addComponents = area =>
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
- *   Its optional `Action` stands beside the heading, given all `items`.
+ *   `loadAction` imports its `Action`, which stands beside the heading, given all `items`.
  *   One with `isInformational` needs no action, and is counted neither on Home nor in the badge.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to

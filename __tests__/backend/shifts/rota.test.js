@@ -221,6 +221,7 @@ describeBackends('the rota', server => {
     expect(await listRosters()).toEqual([[guard.id], [guard.id]]);
     expect(await secondGuard.get('/routes')).toEqual([]);
     expect(await manager.get('/rota-overrides')).toEqual([]);
+    expect(await countReminders(secondGuard, 'shift-reassign')).toBe(1);
   });
 
   test('cover reaches runs that are created later, and passes to a second cover', async () => {

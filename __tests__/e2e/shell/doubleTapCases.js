@@ -2,6 +2,7 @@ import { ADMINISTRATION_CASES } from './doubleTaps/administration.js';
 import { CHECK_CASES } from './doubleTaps/checks.js';
 import { ORDER_CASES } from './doubleTaps/orders.js';
 import { PATROL_CASES } from './doubleTaps/patrol.js';
+import { SHIFT_CASES } from './doubleTaps/shifts.js';
 
 /**
  * By title: `runCase(community, openApp)`. `openApp(client, path, contextOptions)` resolves to
@@ -10,6 +11,7 @@ import { PATROL_CASES } from './doubleTaps/patrol.js';
 export const DOUBLE_TAP_CASES = {
   ...ORDER_CASES,
   ...PATROL_CASES,
+  ...SHIFT_CASES,
   ...CHECK_CASES,
   ...ADMINISTRATION_CASES,
 };

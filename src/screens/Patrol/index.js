@@ -2,7 +2,6 @@ import { canAssignRun, canReviewRun } from '@estatecrew/domain/patrol/rules.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listDeadlines } from './utils/deadlines.js';
 import PatrolCounter from './components/PatrolCounter.js';
-import ReviewAllButton from './components/ReviewAllButton.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const GUARDS = ['security'];
@@ -134,7 +133,7 @@ export default {
       name: 'patrols',
       titleKey: 'patrol.supervision',
       useItems: useRunsToReview,
-      Action: ReviewAllButton,
+      loadAction: () => import('./components/ReviewAllButton.js'),
       load: () => import('../../components/records/patrol/RunCard.js'),
     },
   ],

@@ -42,7 +42,7 @@ export const describeProgress = run =>
     total: run.checkpoints.length,
   });
 
-/** Says when the server received an action, if that was much later than `at`. */
+/** Formats `receivedAt` if it is over 5 minutes after `at`, and otherwise returns false. */
 export const describeReceipt = (at, receivedAt, timeZone) =>
   wasReceivedLate(at, receivedAt) &&
   t('patrol.received', { time: formatRecentTime(receivedAt, timeZone, at) });

@@ -20,7 +20,7 @@ import {
   describeReceipt,
 } from '../../../components/records/patrol/runText.js';
 
-/** Who walked the run and when, with what a manager should know about it. */
+/** The guards, times, warnings and review of `run`. */
 export default function RunFacts({ run, now }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();

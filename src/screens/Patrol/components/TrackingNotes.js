@@ -11,7 +11,7 @@ import { usePlatform, useProject } from '../../../store/context.js';
 import { formatTime } from '../../../utils/dates.js';
 import { describeError } from '../../../utils/errorText.js';
 
-/** Says what keeps the active `run` from being tracked in full, and offers the remedy. */
+/** Shows each condition that limits the tracking of the active `run`, with the action that resolves it. */
 export default function TrackingNotes({ run }) {
   const { t } = useTranslation();
   const { devicePermissions } = usePlatform();

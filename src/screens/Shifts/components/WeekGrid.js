@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
@@ -12,6 +13,7 @@ import {
   SHADOWS,
 } from '../../../constants/theme.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
+import { useWorkspace } from '../../../store/context.js';
 import { formatDayAndMonth } from '../../../utils/dates.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatRoles } from '../../../utils/roleNames.js';
@@ -69,6 +71,15 @@ function MemberRow({ row: { member, cells }, isWide, onOpenDay }) {
 /** The `rows` of `buildWeekRows` under their `dates`. With `onOpenDay({ member, date })` they can be edited. */
 export default function WeekGrid({ rows, dates, today, onOpenDay }) {
   const isWide = useIsWide();
+  const workspace = useWorkspace();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRota() {
+    setIsRefreshing(true);
+    await workspace.synchronize();
+    setIsRefreshing(false);
+  }
+
   return (
     <View style={styles.grid}>
       <View style={[styles.row, styles.cells, isWide && styles.wideRow]}>
@@ -85,6 +96,8 @@ export default function WeekGrid({ rows, dates, today, onOpenDay }) {
       <FlashList
         tabIndex={0}
         data={rows}
+        refreshing={isRefreshing}
+        onRefresh={refreshRota}
         renderItem={({ item }) => (
           <MemberRow row={item} isWide={isWide} onOpenDay={onOpenDay} />
         )}
