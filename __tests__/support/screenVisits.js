@@ -14,9 +14,29 @@ export const SCREEN_VISITS = {
   Home: [createVisit('')],
   NotFound: [createVisit('unknown')],
   Orders: [createVisit('orders', 'common.filters')],
-  NewOrder: [createVisit('orders/new')],
+  NewOrder: [
+    createVisit('orders/new'),
+    createRecordVisit('units', {}, 'orders/new?unitId=:id'),
+  ],
   OrderView: [createVisit('orders/views/overdue')],
+  Visits: [createVisit('orders/visits?tab=waiting')],
+  CallBacks: [createVisit('orders/call-backs')],
+  MyDay: [createVisit('orders/my-day')],
   OrderDetail: [
+    createRecordVisit(
+      'orders',
+      { callerCount: 5 },
+      'orders/:id',
+      'orders.actions.schedule',
+      'orders.actions.hold',
+      'orders.actions.add-caller',
+    ),
+    createRecordVisit(
+      'orders',
+      { isChargeable: true },
+      'orders/:id',
+      'orders.actions.rate',
+    ),
     createRecordVisit(
       'orders',
       { status: 'New' },

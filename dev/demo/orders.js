@@ -12,6 +12,7 @@ import {
 import { DUE_HOURS } from '@estatecrew/domain/orders/rules.js';
 import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
 import { AREA_LOCATIONS, ORDER_CASES } from './orderCases.js';
+import { seedFollowUps, seedVisits } from './orderFollowUps.js';
 import { drawPicture } from './pictures.js';
 
 const HISTORY_DAY_COUNT = 92;
@@ -42,7 +43,7 @@ const RECENT_ORDERS = [
 ];
 
 const EVENT_TEXTS = {
-  note: 'The resident is away until tomorrow morning. Visit agreed for 9:00.',
+  note: 'The resident has left the key with the neighbour.',
   supervise: 'Top floors have weak water. Please update me within the hour.',
   reject: 'The fault was still there when I checked. Please look again.',
   cancel: 'Already reported in another order.',
@@ -70,7 +71,15 @@ function planPastOrder({ now, project: { timeZone } }, index) {
     ),
     durationMs: DUE_HOURS[priority] * HOUR_MS * dueFraction,
     assignee: orderCase.type === 'complaint' ? 'clerk' : technician,
-    kinds: index % 19 === 7 ? ['cancel'] : [...COMPLETED, ...rework, 'verify'],
+    kinds:
+      index % 19 === 7
+        ? ['cancel']
+        : [
+            ...COMPLETED,
+            ...rework,
+            'verify',
+            ...(orderCase.areaName ? [] : ['rate']),
+          ],
   };
 }
 
@@ -132,7 +141,7 @@ async function seedOrder(demo, plan, index) {
             text: resultNote,
             photoKeys: await demo.getPhotoKeys(assignee, scene, false),
           }
-        : { text: EVENT_TEXTS[kind] };
+        : { text: EVENT_TEXTS[kind], score: [5, 4, 5, 3][index % 4] };
     // Dispatch takes a small share of the duration, and the work the rest.
     const fraction = STARTED.includes(kind)
       ? 0.06 * (stepIndex + 1)
@@ -175,14 +184,15 @@ const planRecentOrders = ({ now }, maxAgeHours = Infinity) =>
     }),
   );
 
+const createScope = async demo => ({
+  ...demo,
+  units: await demo.listRecords('units', { sort: ['building', 'room'] }),
+  devices: await demo.listRecords('devices'),
+  getPhotoKeys: createPhotoCache(demo),
+});
+
 /** `firstIndex` varies the units at which the orders of `plans` arise. */
-async function seedPlans(demo, plans, firstIndex = 0) {
-  const scope = {
-    ...demo,
-    units: await demo.listRecords('units', { sort: ['building', 'room'] }),
-    devices: await demo.listRecords('devices'),
-    getPhotoKeys: createPhotoCache(demo),
-  };
+async function seedPlans(scope, plans, firstIndex = 0) {
   for (const [index, plan] of plans.entries()) {
     await seedOrder(scope, plan, firstIndex + index);
   }
@@ -190,12 +200,14 @@ async function seedPlans(demo, plans, firstIndex = 0) {
 
 /** Three months of closed orders, and recent ones in every status. It needs the demo's units and devices. */
 export async function seedOrders(demo) {
-  await seedPlans(demo, [
+  const scope = await createScope(demo);
+  await seedPlans(scope, [
     ...Array.from({ length: HISTORY_ORDER_COUNT }, (_value, index) =>
       planPastOrder(demo, index),
     ),
     ...planRecentOrders(demo),
   ]);
+  await seedFollowUps(scope);
   await readOldReminders(demo);
 }
 
@@ -206,8 +218,10 @@ export async function refreshOrders(demo) {
     limit: 1,
   });
   if (!recentOrder) {
+    const scope = await createScope(demo);
+    await seedVisits(scope);
     await seedPlans(
-      demo,
+      scope,
       planRecentOrders(demo, 7),
       new Date(demo.now).getUTCDate(),
     );

@@ -5,6 +5,7 @@ import { mergeOrder } from './merge.js';
 import {
   indexOrderWords,
   linkRepeat,
+  markKnownFaults,
   reassignOrders,
   reindexUnitOrders,
 } from './triggers.js';
@@ -12,7 +13,13 @@ import {
 export default {
   entities: [orders],
   commands: [createOrder, editOrder, addOrderEvent, mergeOrder],
-  triggers: [reassignOrders, linkRepeat, indexOrderWords, reindexUnitOrders],
+  triggers: [
+    reassignOrders,
+    linkRepeat,
+    markKnownFaults,
+    indexOrderWords,
+    reindexUnitOrders,
+  ],
   jobs: [remindOfDeadlines],
   auditActions: { fees: ['orderChargeWaived'], other: ['orderMerged'] },
   reminderKinds: [

@@ -16,9 +16,33 @@ export default {
       faults: COUNT,
       totalAcceptMs: DURATION,
       totalCompleteMs: DURATION,
+      originalOnTime: COUNT,
+      originalRated: COUNT,
+      postponed: COUNT,
+      originalOnTimeRate: defineRatio(
+        'rate',
+        'originalOnTime',
+        'originalRated',
+      ),
       onTimeRate: defineRatio('rate', 'onTime', 'rated'),
       meanAcceptMs: defineRatio('duration', 'totalAcceptMs', 'accepted'),
       meanCompleteMs: defineRatio('duration', 'totalCompleteMs', 'completed'),
+    },
+  },
+  satisfaction: {
+    entity: 'orders',
+    figures: {
+      scoreCount: COUNT,
+      scoreTotal: COUNT,
+      repeats: COUNT,
+      meanScore: defineRatio('score', 'scoreTotal', 'scoreCount'),
+    },
+  },
+  costs: {
+    entity: 'orders',
+    figures: {
+      costCents: { format: 'money', getCents: order => order.costCents },
+      chargedCents: { format: 'money', getCents: order => order.costCents },
     },
   },
 };

@@ -1,13 +1,18 @@
 import {
   AREA,
+  BOOLEAN,
   defineEnumColumn,
+  defineReference,
   DEVICE,
   MEMBER,
+  MONEY,
   NUMBER,
   TEXT,
   TIME,
 } from '../spreadsheets/exportColumns.js';
 import { UNIT } from '../units/spreadsheet.js';
+
+const ORDER = defineReference('orders', ({ number }) => number);
 
 export default [
   {
@@ -33,6 +38,21 @@ export default [
       completedAt: TIME,
       resultNote: TEXT,
       rejectionCount: NUMBER,
+      originalDueAt: TIME,
+      visitFrom: TIME,
+      holdUntil: TIME,
+      callerCount: NUMBER,
+      meanScore: {
+        ...NUMBER,
+        getValue: ({ scoreCount, scoreTotal }) =>
+          scoreCount > 0
+            ? Math.round((scoreTotal / scoreCount) * 10) / 10
+            : null,
+      },
+      costCents: MONEY,
+      isChargeable: BOOLEAN,
+      repeatOfId: ORDER,
+      mergedIntoId: ORDER,
     },
   },
 ];

@@ -1,5 +1,6 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
+import { createPredicate } from '../core/query.js';
 import { orders } from './entity.js';
 import { recordOrderEvent, unassignOrder } from './events.js';
 import { resolveOrderLink } from './links.js';
@@ -69,6 +70,38 @@ export const linkRepeat = {
         linkedOrderId: order.id,
         number: order.number,
       });
+    }
+  },
+};
+
+const FAULT_FILTER = {
+  closedAt: null,
+  status: { in: OPEN_STATUSES },
+  type: { ne: 'complaint' },
+};
+const isFault = createPredicate(FAULT_FILTER);
+
+/** Keeps the time of a device's earliest open order on it, for members who may not read that order. */
+export const markKnownFaults = {
+  entity: 'orders',
+  *run({ records, receivedAt }, order, previous) {
+    const deviceIds = [order, previous].map(state =>
+      state && isFault(state) ? state.deviceId : null,
+    );
+    if (!receivedAt || deviceIds[0] === deviceIds[1]) {
+      return;
+    }
+    for (const deviceId of deviceIds.filter(Boolean)) {
+      const device = yield* records.get('devices', deviceId);
+      const [earliest] = yield* records.find('orders', {
+        filter: { ...FAULT_FILTER, deviceId },
+        sort: ['createdAt', 'id'],
+        limit: 1,
+      });
+      const faultReportedAt = earliest?.createdAt ?? null;
+      if (device && faultReportedAt !== device.faultReportedAt) {
+        records.update('devices', device, { faultReportedAt });
+      }
     }
   },
 };

@@ -32,6 +32,7 @@ test('the demo has a month of patrols, and current work when it is opened weeks 
   );
   const orders = await findRows('orders', { dueAt: { gte: now } });
   expect(orders.map(({ status }) => status).sort()).toEqual([
+    ...Array(3).fill('Accepted'),
     'Assigned',
     'Assigned',
     'New',

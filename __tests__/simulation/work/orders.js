@@ -1,17 +1,45 @@
+import { addMilliseconds, HOUR_MS } from '@estatecrew/domain/core/time.js';
 import {
   addOrderEvent,
   createOrder,
   editOrder,
 } from '@estatecrew/domain/orders/commands.js';
+import { mergeOrder } from '@estatecrew/domain/orders/merge.js';
 import {
   canAddEvent,
   canEditOrder,
+  EVENT_RULES,
+  canMergeOrder,
+  isOrderOpen,
   ORDER_TYPES,
   PRIORITIES,
+  SCORES,
 } from '@estatecrew/domain/orders/rules.js';
 import { defineEdit } from './edits.js';
 
-const APPEND_KINDS = ['note', 'supervise'];
+const RESIDENT = { residentName: 'Mrs Chen', residentPhone: '202 555 0199' };
+
+const drawEndTime = ({ now, random }) =>
+  addMilliseconds(now, random.drawInteger(1, 72) * HOUR_MS);
+
+// By event kind: the payload besides its text and photos.
+const EVENT_FIELDS = {
+  complete: ({ random }) => ({
+    costLines: [
+      { label: 'Spare part', amountCents: random.drawInteger(1, 9999) },
+    ],
+  }),
+  schedule: context => ({
+    visitFrom: context.now,
+    visitTo: drawEndTime(context),
+  }),
+  hold: context => ({ holdReason: 'part', holdUntil: drawEndTime(context) }),
+  'add-caller': ({ serial }) => ({
+    ...RESIDENT,
+    residentName: `Mrs Chen ${serial}`,
+  }),
+  rate: ({ random }) => ({ score: random.pickItem([null, ...SCORES]) }),
+};
 
 /** Work that adds an event of one of `kinds` to an order that allows it. */
 const defineEvent = (weights, kinds, getAssigneeId) => ({
@@ -31,15 +59,16 @@ const defineEvent = (weights, kinds, getAssigneeId) => ({
           kind,
           assigneeId,
           text: tag,
-          photoKeys: takePhotos(kind === 'complete' ? 1 : 0.05),
+          photoKeys: takePhotos({ complete: 1, rate: 0 }[kind] ?? 0.05),
+          ...EVENT_FIELDS[kind]?.(context),
         },
         findEffects: ({ orders }) =>
           orders
             .flatMap(({ events }) => events)
-            .filter(({ text }) => text === tag)
+            .filter(event => event.text === tag && event.kind !== 'merge')
             // The time of a state change may be moved up to that of the previous one.
             .map(({ at, ...event }) =>
-              APPEND_KINDS.includes(event.kind) ? { ...event, at } : event,
+              EVENT_RULES[event.kind].to ? event : { ...event, at },
             ),
       }
     );
@@ -55,8 +84,7 @@ export const ORDER_WORK = {
         type: random.pickItem(ORDER_TYPES),
         priority: random.pickItem(PRIORITIES),
         title: tag,
-        residentName: 'Mrs Chen',
-        residentPhone: '202 555 0199',
+        ...RESIDENT,
         photoKeys: takePhotos(0.15),
       },
       findEffects: ({ orders }) =>
@@ -76,5 +104,43 @@ export const ORDER_WORK = {
   advanceOrder: defineEvent({ repair: 12 }, ['accept', 'start', 'complete']),
   reviewOrder: defineEvent({ any: 3 }, ['verify', 'reject']),
   cancelOrder: defineEvent({ manager: 1 }, ['cancel']),
-  addNote: defineEvent({ any: 1 }, APPEND_KINDS),
+  addNote: defineEvent({ any: 1 }, ['note', 'supervise']),
+  planOrder: defineEvent({ repair: 2, service: 2, manager: 1 }, [
+    'schedule',
+    'nobody-home',
+    'hold',
+    'resume',
+  ]),
+  answerCaller: defineEvent({ service: 3, manager: 1 }, ['add-caller', 'rate']),
+  mergeOrder: {
+    weights: { manager: 1 },
+    plan({ pickRecord, member, isFirstAttempt }) {
+      const duplicate = pickRecord(
+        'orders',
+        order => order.type !== 'complaint' && canMergeOrder(order, member),
+      );
+      const target = pickRecord(
+        'orders',
+        order => order !== duplicate && isOrderOpen(order),
+      );
+      return (
+        duplicate &&
+        target &&
+        isFirstAttempt(`merge ${duplicate.id}`) && {
+          command: mergeOrder,
+          recordId: duplicate.id,
+          payload: { targetOrderId: target.id },
+          findEffects: ({ orders }) =>
+            orders
+              .flatMap(({ events }) => events)
+              .filter(
+                ({ kind, linkedOrderId, actorId }) =>
+                  kind === 'merge' &&
+                  linkedOrderId === duplicate.id &&
+                  actorId === member.id,
+              ),
+        }
+      );
+    },
+  },
 };

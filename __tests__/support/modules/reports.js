@@ -16,6 +16,9 @@ const RECORD_SHARES = {
   rejections: order => order.rejectionCount,
   totalAcceptMs: order => getElapsedMs(order.createdAt, order.acceptedAt),
   totalCompleteMs: order => getElapsedMs(order.createdAt, order.completedAt),
+  scoreCount: order => order.scoreCount,
+  scoreTotal: order => order.scoreTotal,
+  repeats: order => order.repeatCount,
   passedItems: task => task.passCount,
   gradedItems: task => task.passCount + task.failCount,
 };

@@ -10,13 +10,14 @@ const defineRepeatedFaults = key => ({
   ranking: { figure: 'faults', minimum: 2 },
 });
 
+const IS_CREATED_IN_PERIOD = 'created_at >= $startAt AND created_at < $endAt';
 const ORDER_IS_OPEN = `status IN (${OPEN_STATUSES.map(status => `'${status}'`)})`;
 const ORDER_IS_ACCEPTED = 'accepted_at IS NOT NULL';
 const ORDER_IS_COMPLETED = 'completed_at IS NOT NULL';
 
 const orders = {
   table: 'orders',
-  scope: 'created_at >= $startAt AND created_at < $endAt',
+  scope: `${IS_CREATED_IN_PERIOD} AND merged_into_id IS NULL`,
   sortColumn: 'created_at',
   filters: { isOverdue: ({ now }) => buildOverdueFilter(now) },
   figures: {
@@ -29,6 +30,11 @@ const orders = {
       'completed_at <= due_at',
       'completed_at > due_at OR $isOverdue',
     ),
+    originalOnTime: { condition: 'completed_at <= original_due_at' },
+    originalRated: {
+      condition: `${ORDER_IS_COMPLETED} OR ${ORDER_IS_OPEN} AND original_due_at < $now`,
+    },
+    postponed: { condition: 'due_at > original_due_at' },
     rejections: { condition: 'rejection_count > 0', value: 'rejection_count' },
     faults: {
       condition:
@@ -53,4 +59,28 @@ const orders = {
   },
 };
 
-export default { orders };
+const satisfaction = {
+  table: 'orders',
+  scope: `${IS_CREATED_IN_PERIOD} AND (score_count > 0 OR repeat_count > 0)`,
+  sortColumn: 'created_at',
+  figures: {
+    scoreCount: { condition: 'score_count > 0', value: 'score_count' },
+    scoreTotal: { condition: 'score_count > 0', value: 'score_total' },
+    repeats: { condition: 'repeat_count > 0', value: 'repeat_count' },
+  },
+  dimensions: { type: { key: 'type' }, assignee: { key: 'assignee_id' } },
+};
+
+const costs = {
+  table: 'orders',
+  scope:
+    'completed_at >= $startAt AND completed_at < $endAt AND cost_cents > 0',
+  sortColumn: 'completed_at',
+  figures: {
+    costCents: { value: 'cost_cents' },
+    chargedCents: { condition: 'is_chargeable', value: 'cost_cents' },
+  },
+  dimensions: { area: { key: 'area_id' }, device: { key: 'device_id' } },
+};
+
+export default { orders, satisfaction, costs };

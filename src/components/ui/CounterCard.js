@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TONES } from '../../constants/theme.js';
+import { COLORS, TONES } from '../../constants/theme.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
@@ -7,7 +7,7 @@ import Icon from './Icon.js';
 import { memoWithHandlers } from './memoWithHandlers.js';
 import Row from '../layout/Row.js';
 
-/** Place these in a wrapping Row: two fit across a phone. */
+/** Place these in a wrapping Row: two fit across a phone. Only a red `tone` colours the value, and not zero. */
 function CounterCard({
   label,
   value,
@@ -18,6 +18,7 @@ function CounterCard({
 }) {
   // On a narrow card the label needs the full width, and the icon moves beside the value.
   const isCompact = useIsCompact();
+  const isWarning = tone === 'red' && /[1-9]/.test(value);
   const iconElement = <Icon name={icon} size={18} color={TONES[tone].text} />;
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -26,7 +27,10 @@ function CounterCard({
         {!isCompact && iconElement}
       </Row>
       <Row isSpread gap={4} style={styles.value}>
-        <AppText variant={valueVariant} color={TONES[tone].text}>
+        <AppText
+          variant={valueVariant}
+          color={isWarning ? TONES.red.text : COLORS.title}
+        >
           {value}
         </AppText>
         {isCompact && iconElement}

@@ -12,7 +12,13 @@ const SETTING_LABEL_KEYS = {
   usesGcj02: 'projects.map',
 };
 
+const describeDueHours = ([priority, hourCount]) =>
+  `${t('orders.dueHours.label', { priority: t(`orders.priorities.${priority}`) })}: ${hourCount}`;
+
 function describeSetting([field, value]) {
+  if (field === 'dueHours') {
+    return Object.entries(value).map(describeDueHours).join('\n');
+  }
   const mapName = value ? t('projects.mapChina') : t('projects.mapStandard');
   return `${t(SETTING_LABEL_KEYS[field])}: ${field === 'usesGcj02' ? mapName : value}`;
 }

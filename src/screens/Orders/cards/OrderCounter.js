@@ -3,8 +3,7 @@ import CounterCard from '../../../components/ui/CounterCard.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useOrderCount } from '../hooks/useOrderView.js';
 
-/** `tone` applies only to a count above zero. */
-export default function OrderCounter({ view, tone, ...cardProps }) {
+export default function OrderCounter({ view, ...cardProps }) {
   const { t } = useTranslation();
   const orderCount = useOrderCount(view);
   return (
@@ -12,7 +11,6 @@ export default function OrderCounter({ view, tone, ...cardProps }) {
       {...cardProps}
       label={t(`orders.views.${view}`)}
       value={orderCount}
-      tone={orderCount > 0 ? tone : undefined}
       onPress={() => openScreen('OrderView', { view })}
     />
   );

@@ -1,3 +1,4 @@
+import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { repeatsSource } from '@estatecrew/domain/checks/itemOrders.js';
 import { getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
@@ -36,6 +37,8 @@ export default function OrderSummary({ order }) {
   const { timeZone } = useProject();
   const area = useRecord('areas', order.areaId);
   const { completedAt, dueAt } = order;
+  const unit = useRecord('units', order.unitId);
+  const location = formatLocation(order, area);
   const isOnHold = order.holdUntil > useNow();
   const isLate = completedAt > dueAt;
   return (
@@ -68,29 +71,30 @@ export default function OrderSummary({ order }) {
       {order.description && !repeatsSource(order) && (
         <AppText selectable>{order.description}</AppText>
       )}
-      <View>
-        <View style={styles.facts}>
-          <InfoRow icon="location-outline" text={formatLocation(order, area)} />
-          <InfoRow icon="person-outline" text={useAssigneeText(order)} />
-          <InfoRow
-            icon="alarm-outline"
-            text={t('orders.dueAt', { time: formatDateTime(dueAt, timeZone) })}
-          />
-          <InfoRow
-            icon="calendar-outline"
-            text={
-              order.visitFrom &&
-              t('orders.visit', { visit: formatVisit(order, timeZone) })
-            }
-          />
-          <InfoRow
-            icon="pause-outline"
-            text={isOnHold && describeHold(order, timeZone)}
-          />
-          {describeUnlinked(order).map(text => (
-            <InfoRow key={text} icon="unlink-outline" text={text} />
-          ))}
-        </View>
+      <View style={styles.facts}>
+        <InfoRow
+          icon="location-outline"
+          text={!(unit && location === formatUnitLabel(unit)) && location}
+        />
+        <InfoRow icon="person-outline" text={useAssigneeText(order)} />
+        <InfoRow
+          icon="alarm-outline"
+          text={t('orders.dueAt', { time: formatDateTime(dueAt, timeZone) })}
+        />
+        <InfoRow
+          icon="calendar-outline"
+          text={
+            order.visitFrom &&
+            t('orders.visit', { visit: formatVisit(order, timeZone) })
+          }
+        />
+        <InfoRow
+          icon="pause-outline"
+          text={isOnHold && describeHold(order, timeZone)}
+        />
+        {describeUnlinked(order).map(text => (
+          <InfoRow key={text} icon="unlink-outline" text={text} />
+        ))}
         <OrderLink
           id={order.mergedIntoId}
           icon="git-merge-outline"

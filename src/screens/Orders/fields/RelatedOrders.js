@@ -1,12 +1,14 @@
 import { listRelatedOrders } from '@estatecrew/domain/orders/locations.js';
-import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
+import { canAddEvent, isOrderOpen } from '@estatecrew/domain/orders/rules.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row.js';
-import OrderRow from '../../../components/records/orders/OrderRow.js';
+import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
 import Note from '../../../components/ui/Note.js';
+import Touchable from '../../../components/ui/Touchable.js';
+import { MIN_TARGET_SIZE } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import {
@@ -16,9 +18,35 @@ import {
   useRecordMap,
 } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
+import { openRecord } from '../../../utils/navigate.js';
+import { joinParts } from '../../../utils/text.js';
 
 const INITIAL_ROW_COUNT = 2;
-const RELATION_TONES = { same: 'amber', building: 'amber', recent: 'grey' };
+const RELATION_TONES = { same: 'amber', building: 'grey', recent: 'grey' };
+
+function RelatedRow({ order, action }) {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  return (
+    <Row wraps role="group" aria-label={order.title}>
+      <Touchable
+        style={styles.order}
+        onPress={() => openRecord('orders', order.id)}
+      >
+        <AppText variant="strong">{order.title}</AppText>
+        <AppText variant="caption">
+          {joinParts(
+            t(`orders.statuses.${order.status}`),
+            isOrderOpen(order)
+              ? order.locationText
+              : formatDateTime(order.statusChangedAt, timeZone),
+          )}
+        </AppText>
+      </Touchable>
+      {action && <Button grow variant="pill" {...action} />}
+    </Row>
+  );
+}
 
 function RelatedGroup({ relation, orders, getAction }) {
   const { t } = useTranslation();
@@ -29,23 +57,13 @@ function RelatedGroup({ relation, orders, getAction }) {
       tone={RELATION_TONES[relation]}
       text={t(`orders.related.${relation}`, { count: orders.length })}
     >
-      {orders.slice(0, rowCount).map(order => {
-        const action = getAction(order);
-        return (
-          <Row key={order.id} wraps role="group" aria-label={order.title}>
-            <View style={styles.order}>
-              <OrderRow
-                order={order}
-                hint={relation === 'recent' ? null : order.locationText}
-              />
-            </View>
-            {action && <Button grow variant="pill" {...action} />}
-          </Row>
-        );
-      })}
+      {orders.slice(0, rowCount).map(order => (
+        <RelatedRow key={order.id} order={order} action={getAction(order)} />
+      ))}
       {orders.length > rowCount && (
         <Button
           variant="link"
+          style={styles.more}
           label={t('common.showMore')}
           onPress={() => setRowCount(rowCount * 4)}
         />
@@ -89,7 +107,7 @@ export default function RelatedOrders({ form, anchor, onJoin }) {
   }
 
   function getAction(order) {
-    if (order.completedAt || order.closedAt) {
+    if (!isOrderOpen(order)) {
       return (
         values.repeatOfId !== order.id && {
           label: t('orders.actions.repeat'),
@@ -133,5 +151,12 @@ export default function RelatedOrders({ form, anchor, onJoin }) {
 }
 
 const styles = StyleSheet.create({
-  order: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+  order: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexBasis: 150,
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+  },
+  more: { marginVertical: -8 },
 });

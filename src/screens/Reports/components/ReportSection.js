@@ -5,7 +5,7 @@ import EmptyState from '../../../components/lists/EmptyState.js';
 import { GAP } from '../../../constants/theme.js';
 import FigureCounters from './FigureCounters.js';
 import ReportPanel from './ReportPanel.js';
-import { isSectionEmpty, SECTIONS } from '../utils/sections.js';
+import { getShownSection, isSectionEmpty } from '../utils/sections.js';
 
 const MIN_COLUMN_WIDTH = 440;
 
@@ -14,7 +14,7 @@ export default function ReportSection({ name, reports }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [pixelWidth, setPixelWidth] = useState(0);
-  const { icon, counters, panels } = SECTIONS[name];
+  const { icon, counters, panels } = getShownSection(name, reports);
   if (isSectionEmpty(name, reports)) {
     return (
       <EmptyState

@@ -17,7 +17,7 @@ import {
   getFigureLabel,
   getPanelTitle,
 } from './reportText.js';
-import { isSectionEmpty, SECTION_NAMES, SECTIONS } from './sections.js';
+import { getShownSection, isSectionEmpty, SECTION_NAMES } from './sections.js';
 
 const MAX_HALF_WIDTH_FIGURE_COUNT = 2;
 
@@ -91,7 +91,7 @@ const renderDefinition = counter =>
   html`<b>${getFigureLabel(counter)}</b> ${getFigureDefinition(counter)} `;
 
 function renderSection(name, context) {
-  const { counters, panels } = SECTIONS[name];
+  const { counters, panels } = getShownSection(name, context.reports);
   const content = isSectionEmpty(name, context.reports)
     ? renderEmptyText(t(`reports.empty.${name}`))
     : html`<div class="counters">

@@ -23,6 +23,7 @@ function formatRate(rate) {
 const FORMATTERS = {
   count: formatNumber,
   rate: formatRate,
+  score: score => formatNumber(Math.round(score * 10) / 10),
   duration: formatDuration,
   money: formatAmount,
 };
@@ -81,7 +82,7 @@ const GROUP_LABELS = {
   area: (key, { areas }) => [key ? areas.get(key)?.name : t('reports.noArea')],
   route: (key, { routes }) => [routes.get(key)?.name],
   device: (key, { devices }) => [
-    devices.get(key)?.name,
+    key ? devices.get(key)?.name : t('reports.noDevice'),
     devices.get(key)?.code,
   ],
   unit: (key, { units }) => [units.has(key) && formatUnitLabel(units.get(key))],

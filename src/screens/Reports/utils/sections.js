@@ -26,6 +26,17 @@ export const listSectionNames = member =>
     ),
   );
 
+/** The section without the counters and panels whose `isShown(reports)` is false. */
+export function getShownSection(sectionName, reports) {
+  const { counters, panels, ...section } = SECTIONS[sectionName];
+  const isShown = entry => entry.isShown?.(reports) ?? true;
+  return {
+    ...section,
+    counters: counters.filter(isShown),
+    panels: panels.filter(isShown),
+  };
+}
+
 /** Whether no record lies behind any figure of the section. */
 export const isSectionEmpty = (sectionName, reports) =>
   listReportNames(sectionName).every(
