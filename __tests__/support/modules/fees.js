@@ -25,3 +25,23 @@ export const sendPayment = (client, bill, amountCents, fields, headers) =>
     { amountCents, method: 'cash', ...fields },
     headers,
   );
+
+/** Sends a cash receipt for the unit `unitId`, and resolves to `{ status, body }`. */
+export const sendReceipt = (client, unitId, amountCents, fields) =>
+  client.request('POST', '/receipts', {
+    unitId,
+    amountCents,
+    method: 'cash',
+    ...fields,
+  });
+
+/** Records a cash receipt for the unit `unitId`, and resolves to it. */
+export const createTestReceipt = (client, unitId, amountCents, fields) =>
+  client.post('/receipts', { unitId, amountCents, method: 'cash', ...fields });
+
+/** Posts `body` to `action` of the record at `recordPath`, with its current version. */
+export const postVersioned = async (client, recordPath, action, body) =>
+  client.post(`${recordPath}/${action}`, {
+    version: (await client.get(recordPath)).version,
+    ...body,
+  });

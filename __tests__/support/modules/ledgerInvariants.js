@@ -93,6 +93,20 @@ export const listLedgerViolations = tables =>
       tables.residents.find(resident => resident.id === ownerId)?.name,
     ]),
     compareTotals(tables),
+    [
+      'count of receipt numbers',
+      new Set(tables.receipts.flatMap(({ receiptNo }) => receiptNo ?? [])).size,
+      tables.receipts.filter(({ postedCents }) => postedCents !== 0).length,
+    ],
   ]
     .filter(([, actual, expected]) => actual !== expected)
     .map(([name, actual, expected]) => `${name} is ${actual}, not ${expected}`);
+
+/** Resolves to the project's rows of LEDGER_TABLES, by name. */
+export async function readLedgerTables({ models }, projectId) {
+  const tables = {};
+  for (const table of LEDGER_TABLES) {
+    tables[table] = await models.find(table, { filter: { projectId } });
+  }
+  return tables;
+}
