@@ -10,7 +10,15 @@ const REVISION_LOG_STATEMENTS = [
      INSERT INTO revisions VALUES (NEW.project_id, to_jsonb(OLD), to_jsonb(NEW));
      RETURN NULL;
    END $$`,
-  ...['orders', 'devices', 'check_tasks', 'routes', 'units', 'bills'].map(
+  ...[
+    'orders',
+    'devices',
+    'check_tasks',
+    'routes',
+    'units',
+    'residents',
+    'bills',
+  ].map(
     table => `CREATE TRIGGER log_revision AFTER UPDATE ON ${table} FOR EACH ROW
       WHEN (OLD.version <> NEW.version) EXECUTE FUNCTION log_revision()`,
   ),

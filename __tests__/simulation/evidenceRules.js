@@ -16,7 +16,7 @@ export const EVIDENCE_COMMANDS = [
   ...PATROL_COMMANDS,
   ...CHECK_COMMANDS,
   'createOrder',
-  'recordPayment',
+  'recordReceipt',
 ];
 
 /**
@@ -71,6 +71,26 @@ export const CLOSED_RECORD_RULES = [
     table: 'orders',
     condition: "OLD.status IN ('Verified', 'Cancelled')",
     columns: ['status', 'creator_id', 'assignee_id', 'due_at', 'completed_at'],
+    commands: [],
+  },
+  {
+    table: 'receipts',
+    condition: 'true',
+    columns: [
+      'receipt_no',
+      'resident_id',
+      'payer_name',
+      'collector_id',
+      'amount_cents',
+      'balance_cents',
+      'shares',
+    ],
+    commands: [],
+  },
+  {
+    table: 'ledger_entries',
+    condition: 'true',
+    columns: ['resident_id', 'date', 'amount_cents'],
     commands: [],
   },
   {

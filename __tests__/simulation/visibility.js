@@ -29,7 +29,14 @@ const READ_RULES = {
     return isClerk(member) || isOwn || (isListed && !namesResident);
   },
   units: (member, unit) =>
-    isCollector(member) || !(unit.ownerName || unit.ownerPhone),
+    isCollector(member) ||
+    ['ownerName', 'ownerPhone', 'ownerEmail', 'residentsText', 'note'].every(
+      field => !unit[field],
+    ),
+  residents: isCollector,
+  receipts: isCollector,
+  credits: isCollector,
+  cashBalances: isCollector,
   bills: isCollector,
   payments: isCollector,
   paymentExceptions: isCollector,

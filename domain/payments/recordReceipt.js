@@ -1,4 +1,4 @@
-import { FEE_ROLES, getBalanceCents } from '../billing/rules.js';
+import { FEE_ROLES, getBalanceCents, isBillOpen } from '../billing/rules.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
@@ -114,6 +114,15 @@ function* listPayableBills(context, { chosenBills, resident }) {
     : yield* findOpenBills(context, resident.id);
 }
 
+function refineReason({ isUnlinked }, reason, bill) {
+  if (isUnlinked && reason !== 'collector-removed') {
+    return 'record-refused';
+  }
+  return reason === 'exceeds-balance' && bill && !isBillOpen(bill)
+    ? `bill-${bill.status}`
+    : reason;
+}
+
 /** Applies the advance and the shares that fit, and holds the rest. A former collector's money is all held. */
 function* holdSurplus(context, money, reason) {
   const { payload, epoch } = context;
@@ -129,14 +138,8 @@ function* holdSurplus(context, money, reason) {
   const advanceCents = canApply ? (payload.advanceCents ?? 0) : 0;
   const heldCents =
     money.amountCents - advanceCents - sumCents(bills, getBalanceCents);
-  const cause = {
-    reason:
-      payload.isUnlinked && reason !== 'collector-removed'
-        ? 'record-refused'
-        : reason,
-    resident,
-    bill: chosenBills.find(bill => !getBalanceCents(bill)) ?? chosenBills[0],
-  };
+  const bill = chosenBills.find(each => !isBillOpen(each)) ?? chosenBills[0];
+  const cause = { reason: refineReason(payload, reason, bill), resident, bill };
   // If all of it fits the other bills, the manager decides whether the payer meant those.
   return yield* heldCents > 0
     ? holdMoney(context, money, { ...cause, heldCents, advanceCents, bills })

@@ -20,6 +20,16 @@ const sumHeld = exceptions =>
   sumField(exceptions, 'refundedCents') -
   sumField(exceptions, 'reversedCents');
 
+/** The money that was refunded or transferred before its receipt was reversed, and was then billed. */
+export const sumRecovered = bills =>
+  bills
+    .filter(({ sourceReceiptId }) => sourceReceiptId)
+    .reduce(
+      (sum, bill) =>
+        sum + bill.amountCents - sumField(bill.adjustments, 'amountCents'),
+      0,
+    );
+
 function compareBill({ payments }, { id, amountCents, paidCents, status }) {
   const expectedStatus = { [amountCents]: 'paid', 0: 'unpaid' }[paidCents];
   return [
@@ -65,7 +75,8 @@ function compareTotals({ receipts, bills, credits, paymentExceptions }) {
   const isRefund = ({ kind }) => kind.startsWith('refund');
   return [
     'money received',
-    sumField(movements, 'amountCents', receipt => !isRefund(receipt)),
+    sumField(movements, 'amountCents', receipt => !isRefund(receipt)) +
+      sumRecovered(bills),
     sumField(bills, 'paidCents') +
       sumField(credits, 'remainingCents') +
       sumHeld(paymentExceptions) -

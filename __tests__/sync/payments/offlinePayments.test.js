@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
+import { createBill } from '@estatecrew/domain/billing/bills.js';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import {
   planReceipt,
   recordReceipt,
 } from '@estatecrew/domain/payments/recordReceipt.js';
+import { recordPayment } from '@estatecrew/domain/payments/recordPayment.js';
 import { reverseReceipt } from '@estatecrew/domain/payments/reversals.js';
+import { createUnit } from '@estatecrew/domain/units/units.js';
 import { expect } from 'expect';
 import { selectUnsyncedCount } from '../../../src/store/selectors.js';
 import { editTestMember } from '../../support/modules/accounts.js';
@@ -144,5 +147,82 @@ describe('offline payments', () => {
     await phone.synchronize();
     expect(phone.listRecords('bills')).toMatchObject([{ status: 'unpaid' }]);
     expect(getCashCents(phone)).toBe(0);
+  });
+
+  for (const command of [recordReceipt, recordPayment]) {
+    it(`passes the cash of ${command.name} on a refused unit to the manager`, async () => {
+      const { manager, accountant } = await server.createCommunity();
+      const phone = await createTestPhone(server).signIn(accountant);
+      const address = { building: 'Tower 3', room: '101' };
+      const { id: unitId } = await phone.dispatch(createUnit, {
+        payload: address,
+      });
+      const bill = await phone.dispatch(createBill, {
+        payload: { unitId, period: '2027-01', item: 'Fee', amountCents: 700 },
+      });
+      await (command === recordReceipt
+        ? takeCash(phone, 700)
+        : phone.dispatch(command, {
+            recordId: bill.id,
+            payload: {
+              amountCents: 700,
+              method: 'cash',
+              temporaryReceiptNo: 'T-1',
+            },
+          }));
+      await manager.post('/units', address);
+      await phone.synchronize();
+      expect(await manager.get('/payment-exceptions')).toMatchObject([
+        {
+          amountCents: 700,
+          reason: 'record-refused',
+          description: '2027-01 Fee',
+        },
+      ]);
+      expect(getCashCents(phone)).toBe(700);
+    });
+  }
+
+  it('pays the bill that was issued while an advance waited in the queue', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    const { unitId } = await createTestBill(manager);
+    const phone = await createTestPhone(server).signIn(clerk);
+    await takeCash(phone, 120000, 70000);
+    await createTestBill(manager, { unitId, period: '2027-02' });
+    await phone.synchronize();
+    expect(phone.listRecords('bills')).toMatchObject([
+      { status: 'paid' },
+      { status: 'paid' },
+    ]);
+    expect(phone.listRecords('credits')).toMatchObject([
+      { remainingCents: 20000 },
+    ]);
+  });
+
+  it('drops settled records from the cache without a handover, and keeps counting the cash', async () => {
+    const { manager, clerk } = await server.createCommunity();
+    for (const [dayCount, method] of [
+      [90, 'bank-transfer'],
+      [90, 'cash'],
+      [10, 'cash'],
+    ]) {
+      const occurredAt = addMilliseconds(
+        server.clock.getNow(),
+        -dayCount * DAY_MS,
+      );
+      server.clock.setNow(occurredAt);
+      const bill = await createTestBill(manager, {
+        period: occurredAt.slice(0, 7),
+      });
+      await sendPayment(clerk, bill, 50000, { method });
+      server.clock.reset();
+    }
+    const phone = await createTestPhone(server).signIn(clerk);
+    expect(
+      ['bills', 'receipts', 'payments'].map(
+        entity => phone.listRecords(entity).length,
+      ),
+    ).toEqual([1, 1, 0]);
+    expect(getCashCents(phone)).toBe(100000);
   });
 });
