@@ -1,7 +1,9 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 import { documentPrinter } from '../../src/platform/documentPrinter.js';
 import { filePicker } from '../../src/platform/filePicker.js';
+import { photoStore } from '../../src/platform/photoStore.js';
+import { SANDBOX_DIRECTORY } from './support/nativeFileSystem.js';
 import { getSharedUrl, NativeDocumentPicker } from './support/device.js';
 
 const { HtmlToPdf, ReactNativeFs, RNShare } = NativeModules;
@@ -60,6 +62,42 @@ describe('filePicker', () => {
       code: 'offline',
     });
     expect(RNShare.open).not.toHaveBeenCalled();
+  });
+});
+
+describe('PDF documents', () => {
+  test('stores a picked PDF for the upload', async () => {
+    const directory = `${SANDBOX_DIRECTORY}/caches/picked file`;
+    mkdirSync(directory, { recursive: true });
+    writeFileSync(`${directory}/document.pdf`, '%PDF-');
+    NativeDocumentPicker.pick.mockResolvedValueOnce([
+      {
+        uri: 'content://downloads/8',
+        name: 'lift.pdf',
+        type: 'application/pdf',
+        size: 5,
+      },
+    ]);
+    NativeDocumentPicker.keepLocalCopy.mockResolvedValueOnce([
+      {
+        status: 'success',
+        localUri: encodeURI(`file://${directory}/document.pdf`),
+      },
+    ]);
+    await photoStore.save('picked', (await filePicker.pickPdf()).file);
+    expect(await photoStore.getUploadFile('picked')).not.toBeNull();
+  });
+
+  test('shares a PDF under its title, and downloads it only once', async () => {
+    ReactNativeFs.downloadFile.mockImplementationOnce(async ({ toFile }) => {
+      writeFileSync(toFile, '%PDF-');
+      return { statusCode: 200 };
+    });
+    const source = { uri: 'http://127.0.0.1/media/remote', headers: {} };
+    await photoStore.openPdf('remote', source, 'Lift.pdf');
+    await photoStore.openPdf('remote', source, 'Lift 3.pdf');
+    expect(getSharedUrl()).toMatch(/\/Lift-3.pdf$/);
+    expect(ReactNativeFs.downloadFile).toHaveBeenCalledTimes(1);
   });
 });
 

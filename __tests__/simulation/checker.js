@@ -15,6 +15,7 @@ const TABLES = [
   'trackBatches',
   'checkSchedules',
   'checkTasks',
+  'documents',
   ...LEDGER_TABLES,
   'visits',
 ];

@@ -17,6 +17,8 @@ const READ_RULES = {
   members: isAnyMember,
   areas: isAnyMember,
   devices: isAnyMember,
+  contractors: isAnyMember,
+  documents: (_member, { deviceId, contractorId }) => deviceId && !contractorId,
   reminders: ({ id }, { userId }) => userId === id,
   orders(member, order) {
     const isOwn = [order.creatorId, order.assigneeId].includes(member.id);

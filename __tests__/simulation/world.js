@@ -17,6 +17,7 @@ const PATROL_TIMES = ['22:30', '23:30', '00:00', '00:30'];
 async function createRecords(server, community) {
   const { manager } = community;
   await createTestRoute(community, { times: PATROL_TIMES });
+  await manager.post('/contractors', { name: 'Summit Lifts' });
   for (const number of ['1', '2', '3']) {
     await manager.post('/devices', {
       code: `PUMP-${number}`,

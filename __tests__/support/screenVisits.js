@@ -114,6 +114,26 @@ export const SCREEN_VISITS = {
       'checks.obstacles.missing',
     ),
   ],
+  Documents: [createVisit('documents')],
+  DocumentForm: [createVisit('documents/edit')],
+  Document: [
+    createRecordVisit(
+      'documents',
+      { deviceId: { ne: null } },
+      'documents/:id',
+      'documents.withdraw',
+    ),
+  ],
+  Contractors: [createVisit('contractors')],
+  ContractorForm: [createVisit('contractors/edit')],
+  Contractor: [
+    createRecordVisit(
+      'contractors',
+      { trade: 'Lifts' },
+      'contractors/:id',
+      'contractors.archive',
+    ),
+  ],
   Templates: [createVisit('checklists')],
   TemplateForm: [createVisit('checklists/edit')],
   Schedules: [createVisit('schedules')],

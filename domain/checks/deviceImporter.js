@@ -7,7 +7,7 @@ import {
 } from './devices.js';
 import { toMatchKey } from './rules.js';
 import { toLocalDate } from '../core/time.js';
-import { parseIdentifier } from '../imports/cells.js';
+import { formatCell, parseIdentifier } from '../imports/cells.js';
 import { createKeyMatcher, pickChanges } from '../imports/changes.js';
 import { defineColumns, defineTerms } from '../imports/columns.js';
 import { createDateParser } from '../imports/dates.js';
@@ -27,6 +27,10 @@ const EDITABLE_FIELDS = [
   'maintIntervalDays',
   'lastMaintAt',
   'status',
+  'make',
+  'model',
+  'serialNo',
+  'warrantyEndsOn',
 ];
 
 const toProjectDate = ({ project }, dateOrInstant) =>
@@ -75,6 +79,22 @@ export const deviceImporter = {
         'device_status_unknown',
       ),
       isInTemplate: false,
+    },
+    make: { aliases: 'manufacturer|brand|maker|生产厂家|制造商|厂家|厂商' },
+    model: {
+      aliases: 'model name|model no|model number|规格型号|设备型号|型号规格',
+    },
+    serialNo: {
+      aliases: 'serial|sn|序列号|出厂序列号|产品序列号',
+      // A column of this name often numbers the rows.
+      acceptsCells: cells =>
+        cells.length < 2 ||
+        cells.some((cell, index) => formatCell(cell) !== String(index + 1)),
+    },
+    warrantyEndsOn: {
+      aliases:
+        'warranty date|warranty end|warranty end date|warranty until|warranty expires|warranty expiry|warranty expiry date|warranty expiration|保修期至|保修到期|保修到期日|保修到期日期|质保到期日|质保截止日期',
+      createParser: createDateParser,
     },
   }),
   keyField: 'code',

@@ -27,6 +27,7 @@ export const devices = defineEntity({
   defaults: {
     areaId: null,
     contractorId: null,
+    faultReportedAt: null,
     make: null,
     model: null,
     serialNo: null,

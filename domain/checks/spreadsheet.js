@@ -1,7 +1,9 @@
 import {
+  AREA,
   BOOLEAN,
   DATE,
   defineEnumColumn,
+  defineReference,
   MEMBER,
   NUMBER,
   TEXT,
@@ -28,6 +30,12 @@ export default [
       lastMaintAt: DATE,
       status: defineEnumColumn('devices.statuses'),
       nextMaintDate: DATE,
+      make: TEXT,
+      model: TEXT,
+      serialNo: TEXT,
+      warrantyEndsOn: DATE,
+      areaId: AREA,
+      contractorId: defineReference('contractors', ({ name }) => name),
     },
   },
   {

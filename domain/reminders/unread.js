@@ -40,6 +40,8 @@ const PENDING_PREDICATES = {
   'patrol-assign': requireRosteredRun,
   'check-assign': isTaskOpen,
   'check-overdue': isTaskOpen,
+  'document-expiring': ({ closedAt }) => !closedAt,
+  'document-expired': ({ closedAt }) => !closedAt,
   'round-assign': ({ closedAt }) => !closedAt,
   'round-overdue': ({ closedAt }) => !closedAt,
   'payment-exception': ({ status }) => status === 'open',

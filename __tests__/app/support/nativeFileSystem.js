@@ -1,5 +1,6 @@
 import { existsSync, mkdtempSync } from 'node:fs';
 import {
+  copyFile,
   mkdir,
   readdir,
   readFile,
@@ -23,6 +24,7 @@ export const ReactNativeFs = {
   exists: async filePath => existsSync(filePath),
   mkdir: jest.fn(directory => mkdir(directory, { recursive: true })),
   moveFile: jest.fn((from, to) => rename(from, to)),
+  copyFile: (from, to) => copyFile(from, to),
   unlink: filePath => rm(filePath, { recursive: true }),
   readDir: async directory =>
     (await readdir(directory)).map(name => ({ name })),

@@ -18,7 +18,7 @@ import { startTestServer } from '../../support/server.js';
 
 const REPORT_PATH = '/reports/checks?from=2027-03-10&to=2027-03-19';
 
-describe('the history of checks', () => {
+describe('checks in reports, history and files', () => {
   const suite = setUpOfflineSuite();
 
   it("reports a daily check done on 1 of 10 days as 10 due and 9 late, under its device's area", async () => {
@@ -78,6 +78,23 @@ describe('the history of checks', () => {
     ]);
     expect(await manager.get('/check-tasks?status=open')).toMatchObject([
       { deviceCode: 'NEW-1', areaId: area.id, areaName: 'East tower' },
+    ]);
+  });
+
+  it('imports a make, a model, a serial number and a warranty date', async () => {
+    const { manager } = suite;
+    const form = new FormData();
+    const text =
+      'Asset tag,Name,Manufacturer,Model no.,Serial,Warranty expires\nL-1,Lift,Otis,Gen2,00417,2029-04-30';
+    form.append('file', new Blob([text]), 'devices.csv');
+    await manager.post('/imports/devices', form);
+    expect(await manager.get('/devices?search=00417')).toMatchObject([
+      {
+        make: 'Otis',
+        model: 'Gen2',
+        serialNo: '00417',
+        warrantyEndsOn: '2029-04-30',
+      },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { CHECK_WORK } from './checks.js';
+import { EQUIPMENT_WORK } from './equipment.js';
 import { FEE_WORK } from './fees.js';
 import { ORDER_WORK } from './orders.js';
 import { PATROL_WORK } from './patrol.js';
@@ -13,5 +14,6 @@ export const WORK = {
   ...ORDER_WORK,
   ...PATROL_WORK,
   ...CHECK_WORK,
+  ...EQUIPMENT_WORK,
   ...FEE_WORK,
 };

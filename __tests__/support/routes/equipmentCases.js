@@ -25,6 +25,8 @@ const buildOwners = async fixture => ({
 const prepareCall = async fixture => ({
   target: await fixture.create('/orders', {
     assigneeId: fixture.technician.id,
+    residentName: null,
+    residentPhone: null,
   }),
   body: {
     contractorId: (await createContractor(fixture)).id,

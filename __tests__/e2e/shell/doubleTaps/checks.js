@@ -3,10 +3,36 @@ import {
   createSchedule,
   createTask,
 } from '../../../support/modules/checks.js';
+import { createDocument } from '../../../support/modules/documents.js';
 import { getButton } from '../../support/fixtures.js';
 import { fillField, getSheetButton, openMenuAction } from './controls.js';
 
 export const CHECK_CASES = {
+  async 'documents and contractors'({ manager }, openApp) {
+    const [{ id: deviceId }] = await createDevices(manager, 1);
+    const contractor = await manager.post('/contractors', {
+      name: 'Summit Lifts',
+      deviceIds: [deviceId],
+    });
+    const order = await manager.post('/orders', {
+      type: 'equipment-repair',
+      title: 'Stopped',
+      priority: 'low',
+      deviceId,
+    });
+    const { page, doubleTap } = await openApp(manager, `orders/${order.id}`);
+    await getButton(page, 'Call the contractor').click();
+    await doubleTap(getButton(page, 'Called, put on hold'));
+    await getButton(page, 'Arrived').click();
+    await doubleTap(getButton(page, 'Save'));
+    await page.goto(`contractors/${contractor.id}`);
+    await getButton(page, 'Archive').click();
+    await doubleTap(getSheetButton(page, 'Archive'));
+    await page.goto(`documents/${(await createDocument(manager)).id}`);
+    await getButton(page, 'Withdraw').click();
+    await doubleTap(getSheetButton(page, 'Withdraw'));
+  },
+
   async "a technician's checks"({ manager, technician }, openApp) {
     const task = await createTask(manager);
     await createDevices(manager, 3);

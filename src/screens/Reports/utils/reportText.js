@@ -80,6 +80,7 @@ const GROUP_LABELS = {
   guard: listMemberLabels,
   collector: listMemberLabels,
   area: (key, { areas }) => [key ? areas.get(key)?.name : t('reports.noArea')],
+  contractor: (key, { contractors }) => [contractors.get(key)?.name],
   route: (key, { routes }) => [routes.get(key)?.name],
   device: (key, { devices }) => [
     key ? devices.get(key)?.name : t('reports.noDevice'),

@@ -1,6 +1,7 @@
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { getReportRoles } from '@estatecrew/domain/reports/catalog.js';
 import checks from '../sections/checks.js';
+import equipment from '../sections/equipment.js';
 import fees from '../sections/fees.js';
 import orders from '../sections/orders.js';
 import patrols from '../sections/patrols.js';
@@ -10,7 +11,7 @@ import patrols from '../sections/patrols.js';
  * total. A panel shows `figures` by `dimension`: a stacked chart if it has `colors`, and
  * otherwise a table whose bars draw `barFigure`, by default the first figure.
  */
-export const SECTIONS = { orders, patrols, checks, fees };
+export const SECTIONS = { orders, patrols, checks, equipment, fees };
 
 export const SECTION_NAMES = Object.keys(SECTIONS);
 
