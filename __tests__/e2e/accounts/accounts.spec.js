@@ -8,6 +8,8 @@ import {
   sendMemberChange,
   signInUser,
 } from '../../support/modules/accounts.js';
+import { createTestBill, sendPayment } from '../../support/modules/fees.js';
+import { createTestRun } from '../../support/modules/patrols.js';
 import {
   expect,
   getButton,
@@ -218,6 +220,20 @@ test('a lock counts down on a new phone, and does not apply to one that has sign
   server.clock.advance(31 * DAY_MS);
   await knownPhone.reload();
   await expect(getText(knownPhone, 'Your session has ended')).toBeVisible();
+});
+
+test('the removal sheet mentions a patrol under way and cash in hand', async ({
+  community,
+  openApp,
+}) => {
+  const { manager, guard } = community;
+  await sendMemberChange(manager, guard, { roles: ['security', 'service'] });
+  await guard.post(`${(await createTestRun(community)).path}/start`);
+  await sendPayment(guard, await createTestBill(manager), 12000);
+  const page = await openApp(manager, { path: `staff/${guard.id}` });
+  await getButton(page, 'Remove from project').click();
+  await expect(getSheet(page)).toContainText('Patrol under way');
+  await expect(getSheet(page)).toContainText('$120.00');
 });
 
 test('Sign-in shows its lock at the fifth wrong passcode', async ({

@@ -1,5 +1,6 @@
 import { ADMINISTRATION_CASES } from './doubleTaps/administration.js';
 import { CHECK_CASES } from './doubleTaps/checks.js';
+import { FEE_CASES } from './doubleTaps/fees.js';
 import { ORDER_CASES } from './doubleTaps/orders.js';
 import { PATROL_CASES } from './doubleTaps/patrol.js';
 import { SHIFT_CASES } from './doubleTaps/shifts.js';
@@ -13,5 +14,7 @@ export const DOUBLE_TAP_CASES = {
   ...PATROL_CASES,
   ...SHIFT_CASES,
   ...CHECK_CASES,
+  ...SHIFT_CASES,
+  ...FEE_CASES,
   ...ADMINISTRATION_CASES,
 };

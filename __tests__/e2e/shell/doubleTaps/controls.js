@@ -3,6 +3,10 @@ import { getButton } from '../../support/fixtures.js';
 export const getSheetButton = (page, name) =>
   getButton(page.getByRole('dialog').last(), name);
 
+/** The last button of the open sheet, which submits it. */
+export const getSubmitButton = page =>
+  page.getByRole('dialog').getByRole('button').last();
+
 export const fillField = (page, name, text) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
 

@@ -24,7 +24,13 @@ export const ORDER_CASES = {
       `orders/${order.id}`,
     );
     await doubleTap(getButton(page, 'Accept'));
+    await openMenuAction(page, /^Book visit/);
+    await doubleTap(getButton(page, 'Book this window'));
     await doubleTap(getButton(page, 'Start'));
+    await openMenuAction(page, /^Put on hold/);
+    await page.getByRole('radio', { name: 'A part' }).click();
+    await doubleTap(getButton(page, 'Start waiting'));
+    await doubleTap(getButton(page, 'End hold').first());
 
     await createOrders(community, 'New');
     await createOrderInStatus(community, 'Assigned');
