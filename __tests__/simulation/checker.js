@@ -13,6 +13,10 @@ const TABLES = [
   'media',
   'patrolRuns',
   'trackBatches',
+  'shifts',
+  'rotas',
+  'rotaOverrides',
+  'auditEntries',
   'checkSchedules',
   'checkTasks',
   'documents',
@@ -55,7 +59,7 @@ export async function checkResponse(world, config, { status, data: text }) {
     const entity =
       status === 202 ? 'paymentExceptions' : entry.command.resultEntity;
     if (data?.projectId && !isAllowed(entity, data)) {
-      // A repeat is answered with the first result, to a member who may see the record now.
+      // A repeat returns the first result to a member who may see the record now.
       const [current] = await world.cluster.server.models.find(entity, {
         filter: { projectId: data.projectId, id: data.id },
       });
@@ -95,13 +99,18 @@ function checkEffect(
         effect.photoKeys.includes(key) &&
         database.media.some(({ id }) => id === key),
     ),
-    `${label} lost its photos on the way`,
+    `${label} is stored without its photos`,
   );
 }
 
 function checkAction(world, database, entry) {
   const { label, localId, user, isAccepted, isDiscarded, firstStatus } = entry;
   const effects = entry.findEffects(database);
+  // The effect of the command that made a skipped step true may look like its own.
+  if (entry.isSkipped && effects.length <= 1) {
+    world.countEvent('outcomes', 'skippedAsSatisfied');
+    return false;
+  }
   const isShown = groupByAction(user.phone.getState().queueItems).some(
     group =>
       hasFailed(group) && group.items.some(item => item.localId === localId),

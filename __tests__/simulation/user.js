@@ -109,7 +109,10 @@ async function resolveFailure(world, user) {
     const [item] = group.causes;
     const remedy = workspace.canReapply(item) ? 'resend' : 'postAsNote';
     const method = user.random.drawBoolean(0.2) ? 'discard' : remedy;
-    await workspace[method](item.localId);
+    const { save = [] } = (await workspace[method](item.localId)) ?? {};
+    for (const { localId, status } of save) {
+      world.ledger.get(localId).isSkipped = status === 'discarded';
+    }
     for (const { localId } of method === 'discard' ? group.items : []) {
       world.ledger.get(localId).isDiscarded = true;
     }

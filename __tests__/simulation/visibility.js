@@ -1,4 +1,4 @@
-// Who may see what, written out again so that the checker does not depend on domain/.
+// The read rules, duplicated so that the checker does not depend on domain/.
 const ORDER_TYPES_BY_ROLE = {
   repair: ['repair', 'public-area', 'equipment-repair', 'quality-rectify'],
   quality: ['public-area', 'quality-rectify'],

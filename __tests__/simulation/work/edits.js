@@ -12,10 +12,15 @@ export const defineEdit = (weights, command, field, isEditable) => ({
         command,
         recordId: record.id,
         payload: { [field]: tag },
-        findEffects: ({ revisions }) =>
-          revisions.filter(
+        findEffects: ({ revisions, orders }) => [
+          ...revisions.filter(
             ({ before, after }) => hasTag(after) && !hasTag(before),
           ),
+          // The edit of a closed order is posted as a note.
+          ...orders
+            .flatMap(({ events }) => events)
+            .filter(({ kind, text }) => kind === 'note' && text === tag),
+        ],
       }
     );
   },

@@ -3,6 +3,7 @@ import { EQUIPMENT_WORK } from './equipment.js';
 import { FEE_WORK } from './fees.js';
 import { ORDER_WORK } from './orders.js';
 import { PATROL_WORK } from './patrol.js';
+import { SHIFT_WORK } from './shifts.js';
 
 /**
  * What users do, by name. `weights` says how often each role does it, with `any` for
@@ -13,6 +14,7 @@ import { PATROL_WORK } from './patrol.js';
 export const WORK = {
   ...ORDER_WORK,
   ...PATROL_WORK,
+  ...SHIFT_WORK,
   ...CHECK_WORK,
   ...EQUIPMENT_WORK,
   ...FEE_WORK,

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { formatRoles } from '../../../utils/roleNames.js';
+import { formatTimeZone } from '../../../utils/timeZoneNames.js';
 
 const SETTING_LABEL_KEYS = {
   name: 'projects.name',
@@ -12,6 +13,12 @@ const SETTING_LABEL_KEYS = {
   usesGcj02: 'projects.map',
 };
 
+const SETTING_FORMATTERS = {
+  timeZone: formatTimeZone,
+  usesGcj02: value =>
+    value ? t('projects.mapChina') : t('projects.mapStandard'),
+};
+
 const describeDueHours = ([priority, hourCount]) =>
   `${t('orders.dueHours.label', { priority: t(`orders.priorities.${priority}`) })}: ${hourCount}`;
 
@@ -19,8 +26,7 @@ function describeSetting([field, value]) {
   if (field === 'dueHours') {
     return Object.entries(value).map(describeDueHours).join('\n');
   }
-  const mapName = value ? t('projects.mapChina') : t('projects.mapStandard');
-  return `${t(SETTING_LABEL_KEYS[field])}: ${field === 'usesGcj02' ? mapName : value}`;
+  return `${t(SETTING_LABEL_KEYS[field])}: ${SETTING_FORMATTERS[field]?.(value) ?? value}`;
 }
 
 const describeRoles = ({ roles }) => formatRoles(roles);
@@ -28,6 +34,7 @@ const describeRoles = ({ roles }) => formatRoles(roles);
 const DESCRIBERS = {
   memberAdded: describeRoles,
   memberApproved: describeRoles,
+  memberRestored: describeRoles,
   memberRemoved: ({ previousRoles }) => formatRoles(previousRoles),
   rolesChanged: ({ previousRoles, roles }) =>
     `${formatRoles(previousRoles)} → ${formatRoles(roles)}`,
