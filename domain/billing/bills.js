@@ -50,6 +50,8 @@ const BILL_DEFAULTS = {
   sourceBillId: null,
   // The reversed receipt whose refunded or transferred money this one recovers.
   sourceReceiptId: null,
+  // The chargeable order that raised it.
+  orderId: null,
 };
 
 const getFormat1Defaults = ({ unitId, period, createdAt }) => ({

@@ -27,7 +27,6 @@ import {
 } from './remedies.js';
 import {
   canAddEvent,
-  DUE_HOURS,
   EVENT_RULES,
   getDueAt,
   HOLD_REASONS,
@@ -114,7 +113,7 @@ export function* insertOrder(
   const timing = {
     createdAt: at,
     priority: details.priority,
-    dueHours: project.dueHours ?? DUE_HOURS,
+    dueHours: project.dueHours,
   };
   const originalDueAt = getDueAt(timing);
   const serial = yield* takeDailySerial(context, 'order');

@@ -1,4 +1,3 @@
-import { addAuditEntry } from '../core/audit.js';
 import { createFieldError } from '../core/errors.js';
 import {
   defineArrayField,
@@ -9,6 +8,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { MAX_AMOUNT_CENTS } from '../money/money.js';
+import { getUnitResident } from '../units/residents.js';
 
 export const MAX_COST_LINE_COUNT = 30;
 
@@ -60,15 +60,20 @@ function assertCosts({ unitId, isChargeable, costCents }) {
  * Checks the costs in a `complete` payload, and returns the order's fields for them. Rework that
  * names no costs keeps the earlier ones, and an unchanged total keeps its signature.
  */
-export function* resolveCosts({ records }, order, payload) {
+export function* resolveCosts({ records, receivedAt }, order, payload) {
   const {
     costLines = order.costLines,
     isChargeable = !payload.costLines && order.isChargeable,
   } = payload;
   const costCents = sumCostLines(costLines);
   const unitId = order.unitId ?? ((isChargeable && payload.unitId) || null);
-  if (unitId !== order.unitId) {
-    yield* records.getReferenced('units', unitId, 'unitId');
+  const unit =
+    isChargeable &&
+    unitId &&
+    (yield* records.getReferenced('units', unitId, 'unitId'));
+  // An assignee's device may hold no residents.
+  if (unit && payload.residentId && receivedAt) {
+    yield* getUnitResident({ records }, unit, payload.residentId);
   }
   const signature =
     payload.signature ??
@@ -83,9 +88,4 @@ export function* resolveCosts({ records }, order, payload) {
   };
   assertCosts(fields);
   return fields;
-}
-
-export function waiveCharge(context, order) {
-  addAuditEntry(context, 'orderChargeWaived', { number: order.number });
-  return context.records.update('orders', order, { isChargeable: false });
 }

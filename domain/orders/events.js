@@ -3,7 +3,8 @@ import { isManager } from '../core/roles.js';
 import { getLatest } from '../core/time.js';
 import { findMemberIds, getActiveMember } from '../projects/members.js';
 import { addCaller, addScore, getCallBackResetFields } from './callers.js';
-import { resolveCosts, waiveCharge } from './costs.js';
+import { billVerifiedOrder, raiseBill, waiveCharge } from './charges.js';
+import { resolveCosts } from './costs.js';
 import { assertEndTime, updateSchedule } from './deadlines.js';
 import { remindOfOrder } from './reminders.js';
 import { canAddEvent, EVENT_RULES, isInState } from './rules.js';
@@ -188,6 +189,11 @@ const EVENT_HANDLERS = {
     );
   },
 
+  *verify(context, order, payload) {
+    const verified = yield* recordPayload(context, order, payload);
+    return yield* billVerifiedOrder(context, verified);
+  },
+
   *reject(context, order, payload) {
     const rejected = yield* recordPayload(context, order, payload);
     const assignee = yield* context.records.get('members', order.assigneeId);
@@ -226,6 +232,11 @@ const EVENT_HANDLERS = {
   },
 
   rate: addScore,
+
+  *'confirm-charge'(context, order, payload) {
+    const billed = yield* raiseBill(context, order, payload.residentId);
+    return yield* recordPayload(context, billed, payload);
+  },
 
   'waive-charge': (context, order, payload) =>
     recordPayload(context, waiveCharge(context, order), payload),

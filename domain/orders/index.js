@@ -21,7 +21,10 @@ export default {
     reindexUnitOrders,
   ],
   jobs: [remindOfDeadlines],
-  auditActions: { fees: ['orderChargeWaived'], other: ['orderMerged'] },
+  auditActions: {
+    fees: ['orderCharged', 'orderChargeWaived'],
+    other: ['orderMerged'],
+  },
   reminderKinds: [
     'urgent',
     'assign',

@@ -1,10 +1,12 @@
 import { defineEntity } from '../core/entity.js';
 import { isManager, ROLES } from '../core/roles.js';
+import { DUE_HOURS } from '../orders/rules.js';
 
 export const projects = defineEntity({
   name: 'projects',
   getAudience: () => ROLES,
   defaults: {
+    dueHours: DUE_HOURS,
     closedThroughPeriod: null,
     paymentInstructions: null,
     // `{ building, collectorId }`, which a new unit's collector follows.

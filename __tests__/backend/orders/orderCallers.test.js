@@ -222,6 +222,24 @@ describeContract('callers', { now: '2030-03-04T10:00:00.000Z' }, fixture => {
     expect(await clerk.get(`/orders/${id}`)).toMatchObject({ repeatCount: 0 });
   });
 
+  test("a guard learns of a device's open fault, but not of a complaint", async () => {
+    const { manager, clerk, technician, guard } = fixture;
+    const { id: deviceId } = await manager.post('/devices', {
+      code: 'L2',
+      name: 'Lift',
+    });
+    const getFaultTime = async () =>
+      (await guard.get(`/devices/${deviceId}`)).faultReportedAt;
+    await postOrder(clerk, { type: 'complaint', deviceId });
+    expect(await getFaultTime()).toBeNull();
+    const order = await createOrderInStatus(fixture, 'InProgress', {
+      deviceId,
+    });
+    expect(await getFaultTime()).toBe(order.createdAt);
+    await completeOrder(technician, order);
+    expect(await getFaultTime()).toBeNull();
+  });
+
   test("an order takes its unit's area, and search matches its unit word by word", async () => {
     const { manager, clerk } = fixture;
     const area = await manager.post('/areas', { name: 'tower 3' });

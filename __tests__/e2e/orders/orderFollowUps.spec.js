@@ -263,6 +263,7 @@ test('five callers on one lift count as one fault, and are all called back', asy
   }
   await getButton(page, 'New order').click();
   await getField(page, 'Title').fill('Lift is stuck');
+  await page.getByLabel('Type').selectOption('Equipment repair');
   await getButton(page, /^Device/).click();
   await getRadio(page, /Lift 2/).click();
   await expect(getText(page, /open order at this location/)).toBeInViewport();

@@ -24,7 +24,8 @@ const drawEndTime = ({ now, random }) =>
 
 // By event kind: the payload besides its text and photos.
 const EVENT_FIELDS = {
-  complete: ({ random }) => ({
+  complete: ({ random }, { unitId }) => ({
+    isChargeable: Boolean(unitId),
     costLines: [
       { label: 'Spare part', amountCents: random.drawInteger(1, 9999) },
     ],
@@ -49,7 +50,10 @@ const defineEvent = (weights, kinds, getAssigneeId) => ({
     const assigneeId = getAssigneeId?.(context);
     const listKinds = order =>
       kinds.filter(kind => canAddEvent(order, member, { kind, assigneeId }));
-    const order = pickRecord('orders', each => listKinds(each).length > 0);
+    const order = pickRecord(
+      'orders',
+      each => each.assigneeId !== assigneeId && listKinds(each).length > 0,
+    );
     const kind = order && random.pickItem(listKinds(order));
     return (
       order && {
@@ -60,7 +64,7 @@ const defineEvent = (weights, kinds, getAssigneeId) => ({
           assigneeId,
           text: tag,
           photoKeys: takePhotos({ complete: 1, rate: 0 }[kind] ?? 0.05),
-          ...EVENT_FIELDS[kind]?.(context),
+          ...EVENT_FIELDS[kind]?.(context, order),
         },
         findEffects: ({ orders }) =>
           orders
@@ -78,12 +82,13 @@ const defineEvent = (weights, kinds, getAssigneeId) => ({
 export const ORDER_WORK = {
   createOrder: {
     weights: { any: 2 },
-    plan: ({ random, tag, takePhotos }) => ({
+    plan: ({ random, tag, takePhotos, pickRecord }) => ({
       command: createOrder,
       payload: {
         type: random.pickItem(ORDER_TYPES),
         priority: random.pickItem(PRIORITIES),
         title: tag,
+        unitId: random.drawBoolean(0.5) ? pickRecord('units')?.id : null,
         ...RESIDENT,
         photoKeys: takePhotos(0.15),
       },
@@ -102,7 +107,12 @@ export const ORDER_WORK = {
       pickRecord('members', ({ roles }) => roles.includes('repair'))?.id,
   ),
   advanceOrder: defineEvent({ repair: 12 }, ['accept', 'start', 'complete']),
-  reviewOrder: defineEvent({ any: 3 }, ['verify', 'reject']),
+  reviewOrder: defineEvent({ any: 3 }, [
+    'verify',
+    'reject',
+    'confirm-charge',
+    'waive-charge',
+  ]),
   cancelOrder: defineEvent({ manager: 1 }, ['cancel']),
   addNote: defineEvent({ any: 1 }, ['note', 'supervise']),
   planOrder: defineEvent({ repair: 2, service: 2, manager: 1 }, [

@@ -39,6 +39,7 @@ import AmountRow from '../../components/records/fees/AmountRow.js';
 import { useFormats } from '../../components/records/fees/useFormats.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
 import ReasonSheet from '../../components/sheets/ReasonSheet.js';
+import OrderLink from '../../components/records/orders/OrderLink.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
 import InfoRow from '../../components/ui/InfoRow.js';
 import { useAction } from '../../hooks/forms/useAction.js';
@@ -130,6 +131,11 @@ function BillDetail({ bill }) {
         )}
         <View>
           <UnitLink unitId={bill.unitId} />
+          <OrderLink
+            id={bill.orderId}
+            icon="clipboard-outline"
+            label={t('screens.OrderDetail')}
+          />
           <InfoRow
             icon="person-outline"
             text={joinParts(t('screens.Account'), bill.debtorName)}

@@ -82,6 +82,36 @@ export const ORDER_CASES = {
     await doubleTap(getSheetButton(page, 'Cancel order'));
   },
 
+  async 'visits, holds, callers, merges and call-backs'(community, openApp) {
+    const caller = { residentName: 'Mrs Adams' };
+    const [order] = await createOrders(community, 'Assigned');
+    const { page, doubleTap } = await openApp(
+      community.clerk,
+      `orders/${order.id}`,
+    );
+    await getButton(page, 'Book visit').click();
+    await doubleTap(getButton(page, 'Book this window'));
+    await doubleTap(getButton(page, 'Nobody home'));
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Put on hold').click();
+    await page.getByRole('radio', { name: 'A part' }).click();
+    await doubleTap(getButton(page, 'Start waiting'));
+    await doubleTap(getButton(page, 'End hold'));
+    await openMenuAction(page, /^Add caller/);
+    await fillField(page, 'Resident name', caller.residentName);
+    await doubleTap(getButton(page, 'Save'));
+    await openMenuAction(page, /^Merge into/);
+    await getButton(page, /^Order to keep/).click();
+    await page.getByRole('radio', { name: 'Leak' }).click();
+    await doubleTap(getButton(page, 'Merge'));
+
+    await createOrderInStatus(community, 'Completed', caller);
+    await page.goto('orders/call-backs');
+    await getButton(page, 'Call back').click();
+    await page.getByRole('radio', { name: '4 ★' }).click();
+    await doubleTap(getButton(page, 'Save'));
+  },
+
   async "a manager's order list"(community, openApp) {
     await createOrders(community, 'Completed');
     const { page, doubleTap } = await openApp(

@@ -12,6 +12,7 @@ import Row from '../../layout/Row.js';
 import { GAP, MIN_TARGET_SIZE } from '../../../constants/theme.js';
 import { useProject, useRecord } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
+import { formatAmount } from '../../../utils/money.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { formatOrderNumber } from '../../../utils/orderNumber.js';
 import { joinParts } from '../../../utils/text.js';
@@ -26,7 +27,7 @@ import { useOrderActions } from './useOrderActions.js';
 /** Its buttons are the first allowed of `actionNames` and the call or, with `isSupervised`, the manager's. */
 function OrderCard({ order, isSupervised, actionNames = STEP_ACTIONS }) {
   const { t } = useTranslation();
-  const { timeZone } = useProject();
+  const project = useProject();
   const area = useRecord('areas', order.areaId);
   const actions = useOrderActions(order);
   const findAction = names => actions.find(({ name }) => names.includes(name));
@@ -49,6 +50,10 @@ function OrderCard({ order, isSupervised, actionNames = STEP_ACTIONS }) {
         </AppText>
         <AppText variant="detail" numberOfLines={1}>
           {joinParts(
+            order.isChargeable &&
+              t('orders.costs.charge', {
+                amount: formatAmount(order.costCents, project),
+              }),
             formatCallerCount(order),
             formatLocation(order, area),
             t(`orders.types.${order.type}`),
@@ -68,7 +73,7 @@ function OrderCard({ order, isSupervised, actionNames = STEP_ACTIONS }) {
             <OrderCountdown order={order} showsPlan />
           ) : (
             <AppText variant="detail">
-              {formatDateTime(order.statusChangedAt, timeZone)}
+              {formatDateTime(order.statusChangedAt, project.timeZone)}
             </AppText>
           )}
         </View>

@@ -15,7 +15,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useProject, useRecord } from '../../../store/context.js';
 import { formatDateTime, formatDuration } from '../../../utils/dates.js';
 import ActionPills from './ActionPills.js';
-import OrderLink from './OrderLink.js';
+import OrderLink from '../../../components/records/orders/OrderLink.js';
 import DeadlineBar from './DeadlineBar.js';
 import OrderCountdown from '../../../components/records/orders/OrderCountdown.js';
 import OrderPriorityBadge from '../../../components/records/orders/OrderPriorityBadge.js';

@@ -21,7 +21,7 @@ import { formatRecentTime } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 import { describeEvent } from '../../../components/records/orders/orderText.js';
 import CostLines from './CostLines.js';
-import OrderLink from './OrderLink.js';
+import OrderLink from '../../../components/records/orders/OrderLink.js';
 
 const DOT_COLORS = {
   assign: TONES.violet.text,

@@ -1,38 +1,74 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { extractDigits, includesFolded } from '@estatecrew/domain/core/text.js';
 import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
-import { buildUnitFilter } from '@estatecrew/domain/units/unitSearch.js';
+import { isResidentOn } from '@estatecrew/domain/units/payers.js';
+import {
+  buildUnitFilter,
+  sortByLabelMatch,
+} from '@estatecrew/domain/units/unitSearch.js';
 import { useTranslation } from 'react-i18next';
 import Field from '../../../components/forms/Field.js';
 import TextField from '../../../components/forms/TextField.js';
 import ListRow from '../../../components/lists/ListRow.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import { useRecords } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
 import {
   useMember,
   useRecordMap,
   useStoreApi,
 } from '../../../store/context.js';
+import { joinParts } from '../../../utils/text.js';
 import { getLinkedValues, replaceFilledValues } from '../utils/linkedValues.js';
 
 const MAX_MATCH_COUNT = 4;
 const PHONE_PATTERN = /^[\d\s+()-]{7,}$/;
 
+const matchesResident = ({ name, phone }, search) =>
+  includesFolded(name ?? '', search) ||
+  (PHONE_PATTERN.test(search) &&
+    extractDigits(phone ?? '').includes(extractDigits(search).slice(-9)));
+
+/** One row for each current resident of `unit`, or only for those whom `search` names. */
+function ResidentMatches({ unit, search, onSelect }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const residents = useRecords('residents', {
+    filter: { unitId: unit.id },
+    sort: ['createdAt', 'id'],
+  }).filter(resident => isResidentOn(resident, today));
+  const named = residents.filter(resident => matchesResident(resident, search));
+  return (named.length > 0 ? named : residents).map(({ id, name, role }) => (
+    <ListRow
+      key={id}
+      isFilled
+      title={formatUnitLabel(unit)}
+      hint={joinParts(name, t(`unitResidents.roles.${role}`))}
+      onPress={() => onSelect(unit.id, id)}
+    />
+  ));
+}
+
 function UnitMatches({ search, onSelect }) {
+  const member = useMember();
   const units = useRecords('units', {
-    filter: { archivedAt: null, ...buildUnitFilter(search, useMember()) },
+    filter: { archivedAt: null, ...buildUnitFilter(search, member) },
     sort: ['sortKey'],
   });
-  return units
+  return sortByLabelMatch(units, search)
     .slice(0, MAX_MATCH_COUNT)
-    .map(unit => (
-      <ListRow
-        key={unit.id}
-        isFilled
-        title={formatUnitLabel(unit)}
-        hint={unit.ownerName}
-        onPress={() => onSelect(unit.id)}
-      />
-    ));
+    .map(unit =>
+      canReadAllResidents(member) ? (
+        <ResidentMatches key={unit.id} {...{ unit, search, onSelect }} />
+      ) : (
+        <ListRow
+          key={unit.id}
+          isFilled
+          title={formatUnitLabel(unit)}
+          onPress={() => onSelect(unit.id)}
+        />
+      ),
+    );
 }
 
 /** Finds the form's `unitId` by a label, name or phone, and fills in what follows from it. `onSelect` follows a choice. */
@@ -47,12 +83,14 @@ export default function CallerField({ form, autoFocus, onSelect }) {
   const unit = units.get(form.values.unitId);
   const search = form.values.callerSearch?.trim();
 
-  function selectUnit(unitId) {
-    const [previousValues, nextValues] = [form.values.unitId, unitId].map(id =>
-      getLinkedValues(store.getState(), { ...form.values, unitId: id }),
-    );
+  function selectUnit(unitId, callerResidentId) {
+    const link = { unitId, callerResidentId };
+    const [previousValues, nextValues] = [
+      form.values,
+      { ...form.values, ...link },
+    ].map(values => getLinkedValues(store.getState(), values));
     replaceFilledValues(form, previousValues, nextValues);
-    form.setValue('unitId', unitId);
+    Object.entries(link).forEach(entry => form.setValue(...entry));
     form.setValue('callerSearch', undefined);
   }
 
@@ -103,8 +141,8 @@ export default function CallerField({ form, autoFocus, onSelect }) {
         {search ? (
           <UnitMatches
             search={search}
-            onSelect={unitId => {
-              selectUnit(unitId);
+            onSelect={(unitId, residentId) => {
+              selectUnit(unitId, residentId);
               onSelect?.();
             }}
           />

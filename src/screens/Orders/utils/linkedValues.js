@@ -3,17 +3,20 @@ import { findDefaultAreaId } from '@estatecrew/domain/orders/locations.js';
 import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
 import { selectMember } from '../../../store/selectors.js';
 
-/** The values that an order's unit and device fill in. Only the office gets the resident. */
-export function getLinkedValues(state, { unitId, deviceId }) {
+/** The values that an order's unit and device fill in. Only the office gets the resident, by default the owner. */
+export function getLinkedValues(state, { unitId, deviceId, callerResidentId }) {
   const { units, devices, areas } = state.records;
   const unit = units.get(unitId);
   const device = devices.get(deviceId);
-  const owner = canReadAllResidents(selectMember(state)) ? unit : null;
+  const resident =
+    unit && canReadAllResidents(selectMember(state))
+      ? state.records.residents.get(callerResidentId ?? unit.ownerId)
+      : null;
   return {
     locationText: unit ? formatUnitLabel(unit) : null,
     areaId: findDefaultAreaId({ device, unit }, [...areas.values()]),
-    residentName: owner?.ownerName ?? null,
-    residentPhone: owner?.ownerPhone ?? null,
+    residentName: resident?.name ?? null,
+    residentPhone: resident?.phone ?? null,
   };
 }
 

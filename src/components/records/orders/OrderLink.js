@@ -1,5 +1,5 @@
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
-import InfoRow from '../../../components/ui/InfoRow.js';
+import InfoRow from '../../ui/InfoRow.js';
 import { useMember, useRecord } from '../../../store/context.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
