@@ -9,7 +9,7 @@ import { startServer } from '../backend/listen.js';
 import { createModels } from '../backend/models/index.js';
 import { createDiskMediaStore } from '../backend/services/media/diskMediaStore.js';
 import { ensureDatabase, exitWithDatabaseHint } from './database.js';
-import { seedDemoCommunity } from './demo/index.js';
+import { createDemoBankFile, seedDemoCommunity } from './demo/index.js';
 import { createMemoryMediaStore } from './memory/mediaStore.js';
 import { createMemoryModels } from './memory/models.js';
 import { createPasscodeConsole } from './passcodeConsole.js';
@@ -51,6 +51,11 @@ await seedDemoCommunity(dependencies);
 
 const webHandler = Router()
   .use(createDevRouter(passcodeConsole, () => seedDemoCommunity(dependencies)))
+  .get('/dev/bank.csv', async (_request, response) =>
+    response
+      .attachment('bank.csv')
+      .send(await createDemoBankFile(dependencies)),
+  )
   .get('/', (_request, response) => response.redirect('/app/'));
 const server = await startServer({ ...dependencies, webHandler });
 const vite = await createViteServer({
@@ -62,3 +67,4 @@ webHandler
   .all(/^\/app$/, (_request, response) => response.redirect('/app/'))
   .all(/^\/app\//, vite.middlewares);
 console.log(`EstateCrew is running at ${server.url}/app/`);
+console.log(`A bank file to import is at ${server.url}/dev/bank.csv`);

@@ -1,3 +1,4 @@
+import bank from './bank/index.js';
 import billing from './billing/index.js';
 import checks from './checks/index.js';
 import contractors from './contractors/index.js';
@@ -41,6 +42,7 @@ const modules = [
   units,
   billing,
   payments,
+  bank,
   ledger,
   { auditActions: { files: ['recordsImported', 'recordsExported'] } },
 ];

@@ -163,6 +163,10 @@ export const SCREEN_VISITS = {
       'commands.applyException',
     ),
   ],
+  Bank: [createVisit('bank')],
+  BankLine: ['unmatched', 'ignored'].map(status =>
+    createRecordVisit('bankLines', { status }, 'bank-lines/:id'),
+  ),
   Reminders: [createVisit('reminders')],
   Staff: [createVisit('staff', 'staff.add')],
   MemberDetail: [

@@ -6,6 +6,7 @@ import { createAdjustableClock } from '../adjustableClock.js';
 import { insertCommunity } from '../community.js';
 import { createMemoryModels } from '../memory/models.js';
 import { seedAccounts } from './accounts.js';
+import { createBankFile, seedBank } from './bank.js';
 import { seedChecks } from './checks.js';
 import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
@@ -30,6 +31,7 @@ const SEEDERS = [
   seedPatrols,
   seedOrders,
   seedAccounts,
+  seedBank,
   seedShifts,
 ];
 const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];
@@ -140,3 +142,6 @@ export async function seedDemoCommunity(dependencies) {
     );
   }
 }
+
+export const createDemoBankFile = async dependencies =>
+  createBankFile(await createDemo(dependencies, findDemoCommunity));

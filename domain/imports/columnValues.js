@@ -8,7 +8,7 @@ import {
 import { quoteCell } from './layout.js';
 import { SKIPPED_VALUE } from './rules.js';
 
-const DASH_PATTERN = /^[-–—]+$/;
+const DASH_PATTERN = /^[-–—/]+$/;
 const MAX_UNKNOWN_VALUE_COUNT = 100;
 
 /** An empty cell is an error only where the row cannot be matched without it. */

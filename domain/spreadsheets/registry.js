@@ -1,3 +1,4 @@
+import bank from '../bank/spreadsheet.js';
 import billing from '../billing/spreadsheet.js';
 import checks from '../checks/spreadsheet.js';
 import orders from '../orders/spreadsheet.js';
@@ -14,7 +15,9 @@ import units from '../units/spreadsheet.js';
  * row by throwing a field error, before they write.
  *
  * - `columns`: see imports/columns.js. `keyField` is the column reported for a repeated row.
- * - `adaptTable(table, options)`, optional: changes the result of `findTable`. It may add `errors`,
+ * - `*loadOptions(context)`, optional: stored options for the parser. `selectSheets(sheets)`,
+ *   optional: those that may hold the table.
+ * - `adaptTable(table, options)`, optional: changes the result of `findTable`. It may add `options`, `errors`,
  *   `layout` fields, and `finishRow(row)`, which returns the row or rows to import for a parsed one.
  * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview, which
  *   shows the saved record's `previewFields` and the text `imports.notes.<getNote(values, record)>`.
@@ -26,7 +29,16 @@ import units from '../units/spreadsheet.js';
  *   lacks those of empty cells, unless they are to be cleared.
  * - `*updateRecord(context, changes, match)`; `*finishBatch(context)`, optional.
  */
-const modules = [projects, orders, patrol, checks, units, billing, payments];
+const modules = [
+  projects,
+  orders,
+  patrol,
+  checks,
+  units,
+  billing,
+  payments,
+  bank,
+];
 
 /** The sheets by entity name. The app does not import them. */
 export const entitySheets = Object.fromEntries(

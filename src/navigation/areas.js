@@ -1,4 +1,5 @@
 import auth from '../screens/Auth/index.js';
+import bank from '../screens/Bank/index.js';
 import bills from '../screens/Bills/index.js';
 import checks from '../screens/Checks/index.js';
 import collection from '../screens/Collection/index.js';
@@ -81,6 +82,7 @@ export const AREAS = [
   units,
   bills,
   payments,
+  bank,
   reminders,
   staff,
   imports,

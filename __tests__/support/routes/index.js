@@ -2,6 +2,7 @@ import { after, before } from 'node:test';
 import { createTestClient } from '../apiClient.js';
 import { startTestServer } from '../server.js';
 import { ACCOUNT_CASES } from './accountCases.js';
+import { BANK_CASES } from './bankCases.js';
 import { FEE_CASES } from './feeCases.js';
 import { EQUIPMENT_CASES } from './equipmentCases.js';
 import { FIELD_WORK_CASES } from './fieldWorkCases.js';
@@ -16,6 +17,7 @@ import { SHIFT_CASES } from './shiftCases.js';
 export const ROUTE_CASES = [
   ...READ_CASES,
   ...ACCOUNT_CASES,
+  ...BANK_CASES,
   ...ORDER_CASES,
   ...FIELD_WORK_CASES,
   ...EQUIPMENT_CASES,

@@ -14,14 +14,16 @@ const BUILT_IN_FORMAT_IDS = {
 };
 const MAX_FORMAT_LENGTH = 100;
 
-/** Calls `handlers[localName](getAttributes)` for each element of an XML part. */
-function visitElements(bytes = Buffer.alloc(0), handlers) {
+/** Calls `handlers[localName](getAttributes)` for each element of an XML part, which may be absent. */
+function visitElements(bytes, handlers) {
   const handlersByName = new Map(Object.entries(handlers));
   const parser = new Parser();
   parser.on('openTag', (name, getAttributes) =>
     handlersByName.get(name.slice(name.indexOf(':') + 1))?.(getAttributes),
   );
-  parser.parse(bytes.toString());
+  if (bytes) {
+    parser.parse(bytes.toString());
+  }
 }
 
 /** Converts `B3` to `{ rowIndex: 2, columnIndex: 1 }`. */

@@ -1,4 +1,5 @@
 import accounts from './accounts.json' with { type: 'json' };
+import bank from './bank.json' with { type: 'json' };
 import checks from './checks.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import contractors from './contractors.json' with { type: 'json' };
@@ -25,6 +26,7 @@ export default [
   documents,
   fees,
   imports,
+  bank,
   reports,
   phone,
   desk,

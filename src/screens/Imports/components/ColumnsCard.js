@@ -97,6 +97,9 @@ export default function ColumnsCard({
 
   return (
     <Card title={t('imports.columns')} icon="swap-horizontal">
+      {preview.layout.isRemembered && (
+        <AppText variant="detail">{t('imports.rememberedColumns')}</AppText>
+      )}
       <FieldRow>
         {shownFields.map(({ field, titleKey, header, choices, isRequired }) => (
           <SelectField

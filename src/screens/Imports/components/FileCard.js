@@ -18,6 +18,10 @@ function FileOptions({ importState }) {
     options.dateOrder ||
     preview.layout.dateOrder ||
     preview.errors.some(({ code }) => code === 'date_order_ambiguous');
+  const { fixedValues } = options;
+  const needsDirection =
+    fixedValues?.direction ||
+    preview.errors.some(({ code }) => code === 'sign_ambiguous');
   return (
     <>
       {sheetNames.length > 1 && (
@@ -62,6 +66,21 @@ function FileOptions({ importState }) {
             onChange={clearsEmptyCells => changeOptions({ clearsEmptyCells })}
           />
         </Field>
+      )}
+      {needsDirection && (
+        <Note text={t('imports.signQuestion')}>
+          <ChipGroup
+            label={t('bank.columns.direction')}
+            options={['in', 'out'].map(value => ({
+              value,
+              label: t(`bank.directions.${value}`),
+            }))}
+            value={fixedValues?.direction}
+            onChange={direction =>
+              changeOptions({ fixedValues: { ...fixedValues, direction } })
+            }
+          />
+        </Note>
       )}
       {needsDateOrder && (
         <Note text={t('imports.dateOrderQuestion')}>

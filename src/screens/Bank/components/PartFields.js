@@ -1,0 +1,103 @@
+import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { getPayer } from '@estatecrew/domain/units/payers.js';
+import { useTranslation } from 'react-i18next';
+import AmountField from '../../../components/forms/AmountField.js';
+import Field from '../../../components/forms/Field.js';
+import { formatResident } from '../../../components/records/fees/feeText.js';
+import { useUnitAccounts } from '../../../components/records/fees/useUnitAccounts.js';
+import UnitField from '../../../components/records/units/UnitField.js';
+import Button from '../../../components/ui/Button.js';
+import Card from '../../../components/ui/Card.js';
+import ChipGroup from '../../../components/ui/ChipGroup.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useProject, useRecordMap } from '../../../store/context.js';
+import { formatAmount } from '../../../utils/money.js';
+import { joinParts } from '../../../utils/text.js';
+
+/** The units that the text of `line` points to, as ChipGroup options. */
+function useSuggestions({ evidence, status }) {
+  const units = useRecordMap('units');
+  const residents = useRecordMap('residents');
+  const unitIds = new Set([
+    ...evidence.unitIds,
+    ...[...evidence.referenceIds, ...evidence.nameIds].map(
+      id => residents.get(id)?.unitId,
+    ),
+  ]);
+  return [...unitIds]
+    .filter(id => status === 'unmatched' && units.has(id))
+    .map(id => ({ value: id, label: formatUnitLabel(units.get(id)) }));
+}
+
+/** The account, and in a split the amount, of the part `index` in the form that posts `line`. */
+export default function PartFields({ form, line, index }) {
+  const { t } = useTranslation();
+  const project = useProject();
+  const today = useToday();
+  const { parts } = form.values;
+  const { unitId, residentId } = parts[index];
+  const path = `parts[${index}]`;
+  const accounts = useUnitAccounts(unitId);
+  const suggestions = useSuggestions(line);
+  const accountOptions = accounts.map(({ id, resident, balanceCents }) => ({
+    value: id,
+    label: joinParts(
+      formatResident(resident, today),
+      t('bank.owes', { amount: formatAmount(balanceCents, project) }),
+    ),
+  }));
+  const owner = getPayer(
+    accounts.map(({ resident }) => resident),
+    line.date,
+  );
+
+  function selectUnit(id) {
+    form.setValue(`${path}.unitId`, id);
+    form.setValue(`${path}.residentId`, null);
+  }
+
+  return (
+    <Card>
+      <UnitField
+        form={form}
+        name={`${path}.unitId`}
+        hint={accounts.length === 1 && accountOptions[0].label}
+        onSelect={selectUnit}
+      />
+      {!unitId && suggestions.length > 0 && (
+        <Field label={t('bank.suggestions')}>
+          <ChipGroup
+            label={t('bank.suggestions')}
+            options={suggestions}
+            onChange={selectUnit}
+          />
+        </Field>
+      )}
+      {accounts.length > 1 && (
+        <Field label={t('bank.account')}>
+          <ChipGroup
+            label={t('bank.account')}
+            options={accountOptions}
+            value={residentId ?? owner?.id}
+            onChange={id => form.setValue(`${path}.residentId`, id)}
+          />
+        </Field>
+      )}
+      {parts.length > 1 && (
+        <>
+          <AmountField form={form} name={`${path}.amountCents`} />
+          <Button
+            variant="link"
+            label={t('bank.removePart')}
+            onPress={() =>
+              form.setValue(
+                'parts',
+                parts.filter((_part, each) => each !== index),
+              )
+            }
+          />
+        </>
+      )}
+    </Card>
+  );
+}
