@@ -3,7 +3,7 @@ import LoadState from '../components/layout/LoadState.js';
 import Screen from '../components/layout/Screen.js';
 import { useAppStore } from '../store/context.js';
 
-/** The frame of the screen `name` while its code is loading, or has failed to load with `error`. */
+/** The frame of the screen `name` while its code or records are loading, or have failed to load with `error`. */
 export default function PendingScreen({ name, error, onRetry }) {
   const { t } = useTranslation();
   const isOnline = useAppStore(state => state.isOnline);

@@ -1,7 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, startTransition, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  startTransition,
+  Suspense,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
@@ -79,7 +86,9 @@ const Effects = memo(function Effects() {
   return (
     <ScreenStoreContext value={useScreenStore(true)}>
       {useContributions('effects').map(({ name, Component }) => (
-        <Component key={name} />
+        <Suspense key={name}>
+          <Component />
+        </Suspense>
       ))}
     </ScreenStoreContext>
   );
@@ -120,7 +129,9 @@ export default function ProjectNavigator({ initialState }) {
     >
       <View style={styles.layout}>
         {isWide && (
-          <Sidebar routes={routes} onLeave={() => content.current.focus()} />
+          <Suspense>
+            <Sidebar routes={routes} onLeave={() => content.current.focus()} />
+          </Suspense>
         )}
         <View ref={content} role="main" tabIndex={-1} style={styles.content}>
           <StackNavigator />

@@ -1,15 +1,16 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { createContext, useContext } from 'react';
+import { createContext, Suspense, useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ErrorBoundary from '../components/layout/ErrorBoundary.js';
 import { ScreenStoreContext } from '../store/context.js';
+import PendingScreen from './PendingScreen.js';
 import { useScreenStore } from './useScreenStore.js';
 
 const MAX_MOUNTED_DEPTH = 8;
 const IsTooDeepContext = createContext(false);
 
 /**
- * Wraps each screen in an error boundary. The sidebar adds to the stack without
+ * Wraps each screen in error and loading boundaries. The sidebar adds to the stack without
  * limit, so a screen that lies deep in it is unmounted until Back approaches it.
  */
 export default function ScreenLayout({ route, children }) {
@@ -29,7 +30,11 @@ export default function ScreenLayout({ route, children }) {
     <IsTooDeepContext value={isTooDeep}>
       <View style={[styles.screen, !isActive && styles.inactive]}>
         <ScreenStoreContext value={screenStore}>
-          <ErrorBoundary>{isMounted && children}</ErrorBoundary>
+          <ErrorBoundary>
+            <Suspense fallback={<PendingScreen name={route.name} />}>
+              {isMounted && children}
+            </Suspense>
+          </ErrorBoundary>
         </ScreenStoreContext>
       </View>
     </IsTooDeepContext>

@@ -3,6 +3,7 @@ import AppText from '../components/ui/AppText.js';
 import CountBadge, { formatCountedLabel } from '../components/ui/CountBadge.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
+import { withBadgeCount } from '../components/ui/withBadgeCount.js';
 import {
   COLORS,
   GAP,
@@ -13,16 +14,15 @@ import {
 import { useBadgeTotal } from '../hooks/usePages.js';
 
 /** An entry of the sidebar, with the badge counts of its `pages`. */
-export default function SidebarItem({
+function SidebarItem({
   label,
   text = label,
   icon,
-  pages = [],
+  badgeCount,
   isActive,
   onPress,
   style,
 }) {
-  const badgeCount = useBadgeTotal(pages);
   const color = isActive ? TONES.blue.text : COLORS.body;
   return (
     <Touchable
@@ -50,6 +50,10 @@ export default function SidebarItem({
     </Touchable>
   );
 }
+
+const usePagesCount = ({ pages = [] }) => useBadgeTotal(pages);
+
+export default withBadgeCount(SidebarItem, usePagesCount);
 
 const styles = StyleSheet.create({
   item: {

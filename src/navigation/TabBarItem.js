@@ -3,18 +3,13 @@ import AppText from '../components/ui/AppText.js';
 import { formatCountedLabel } from '../components/ui/CountBadge.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
+import { withBadgeCount } from '../components/ui/withBadgeCount.js';
 import { COLORS, RADII } from '../constants/theme.js';
 
 const useNoBadgeCount = () => 0;
+const useTabCount = ({ useBadgeCount = useNoBadgeCount }) => useBadgeCount();
 
-export default function TabBarItem({
-  label,
-  icon,
-  isActive,
-  useBadgeCount = useNoBadgeCount,
-  onPress,
-}) {
-  const badgeCount = useBadgeCount();
+function TabBarItem({ label, icon, isActive, badgeCount, onPress }) {
   const color = isActive ? COLORS.action : COLORS.detail;
   return (
     <Touchable
@@ -43,6 +38,8 @@ export default function TabBarItem({
     </Touchable>
   );
 }
+
+export default withBadgeCount(TabBarItem, useTabCount);
 
 const styles = StyleSheet.create({
   tab: {

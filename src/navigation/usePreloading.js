@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { usePlatform } from '../store/context.js';
+import { usePlatform, useWorkspace } from '../store/context.js';
 import { AREAS } from './areas.js';
 
 // The first screen is drawn before the first area loads, and taps are handled between two.
@@ -13,10 +13,18 @@ const LAZY_COMPONENTS_BY_AREA = AREAS.map(area =>
 
 /**
  * Once `FirstScreen` has loaded, loads every other component, so that losing the
- * network blocks none. Then it calls the platform's `onScreensLoaded`.
+ * network blocks none. Then it calls the platform's `onScreensLoaded`. It also loads
+ * the deferred records.
  */
 export function usePreloading(FirstScreen) {
   const { MapView, QrScanner, onScreensLoaded } = usePlatform();
+  const workspace = useWorkspace();
+  useEffect(() => {
+    if (FirstScreen) {
+      // A screen that needs the records shows the failure.
+      workspace?.loadEntities().catch(() => {});
+    }
+  }, [FirstScreen, workspace]);
   useEffect(() => {
     let timer = null;
     let isCancelled = false;

@@ -108,6 +108,7 @@ async function applyNotifications(platform, store, areas) {
   const { notifier, devicePermissions } = platform;
   const isAllowed =
     (await devicePermissions.check('notifications')) === 'granted';
+  await store.getState().workspace?.loadEntities();
   const state = store.getState();
   const { workspace, projectId } = state;
   if (!workspace || state.isRemoved) {

@@ -1,5 +1,5 @@
 import { hasFailed } from '../services/queue/queueOrder.js';
-import { createEmptyRecords } from '../services/storage/recordCache.js';
+import { createEmptyRecords } from '../services/storage/cacheChunks.js';
 import { createWorkspace } from '../services/sync/workspace.js';
 
 export const NO_WORKSPACE = {

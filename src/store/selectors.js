@@ -19,27 +19,26 @@ export const selectMember = ({ records, session }) =>
   records.members.get(session?.user.id);
 
 /**
- * Creates a selector of the result of `query` on `entity`. It tests only the records
- * that changed since its last call, and returns the same array while none of them matters.
+ * Creates a selector of the result of `query` on `entity`. It tests only the pages
+ * that changed since its last call, and returns the same array while its matches are the same.
  */
 export function createQuerySelector(entity, { filter, ...order }) {
   const isMatch = createPredicate(filter);
-  let last = { records: [], matchFlags: [], matches: [], result: [] };
+  let last = { pages: [], pageMatches: [], matches: [], result: [] };
   return ({ records: { [entity]: recordMap } }) => {
-    if (recordMap !== last.recordMap) {
-      const records = Array.from(recordMap.values());
-      // A changed record keeps its index in a copied Map.
-      const matchFlags = records.map((record, index) =>
-        record === last.records[index]
-          ? last.matchFlags[index]
-          : isMatch(record),
+    const { pages } = recordMap;
+    if (pages !== last.pages) {
+      const pageMatches = pages.map((page, index) =>
+        page === last.pages[index]
+          ? last.pageMatches[index]
+          : page.filter(record => record && isMatch(record)),
       );
-      const matches = records.filter((_record, index) => matchFlags[index]);
+      const matches = [].concat(...pageMatches);
       const isUnchanged =
         matches.length === last.matches.length &&
         matches.every((record, index) => record === last.matches[index]);
       const result = isUnchanged ? last.result : runQuery(matches, order);
-      last = { recordMap, records, matchFlags, matches, result };
+      last = { pages, pageMatches, matches, result };
     }
     return last.result;
   };

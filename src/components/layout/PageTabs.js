@@ -6,10 +6,10 @@ import { pushScreen } from '../../utils/navigate.js';
 import AppText from '../ui/AppText.js';
 import CountBadge, { formatCountedLabel } from '../ui/CountBadge.js';
 import Touchable from '../ui/Touchable.js';
+import { withBadgeCount } from '../ui/withBadgeCount.js';
 
-function PageTab({ screen, isSelected }) {
+function PageTab({ screen, isSelected, badgeCount }) {
   const { t } = useTranslation();
-  const badgeCount = useBadgeTotal([screen]);
   const label = t(screen.page.labelKey ?? `screens.${screen.name}`);
   return (
     <Touchable
@@ -27,13 +27,16 @@ function PageTab({ screen, isSelected }) {
   );
 }
 
+const useScreenCount = ({ screen }) => useBadgeTotal([screen]);
+const BadgedPageTab = withBadgeCount(PageTab, useScreenCount);
+
 /** The `pages` of one sidebar entry. */
 export default function PageTabs({ pages, selectedName }) {
   const { t } = useTranslation();
   return (
     <View role="tablist" aria-label={t('desk.pages')} style={styles.tabs}>
       {pages.map(screen => (
-        <PageTab
+        <BadgedPageTab
           key={screen.name}
           screen={screen}
           isSelected={screen.name === selectedName}

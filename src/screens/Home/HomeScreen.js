@@ -1,3 +1,4 @@
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
@@ -11,7 +12,12 @@ import { formatWeekdayDate } from '../../utils/dates.js';
 import { formatRoles } from '../../utils/roleNames.js';
 import TileSection from './components/TileSection.js';
 
-const renderContribution = ({ name, Component }) => <Component key={name} />;
+// A card that reads deferred records appears once they have loaded.
+const renderContribution = ({ name, Component }) => (
+  <Suspense key={name}>
+    <Component />
+  </Suspense>
+);
 
 export default function HomeScreen() {
   const { t } = useTranslation();

@@ -69,10 +69,9 @@ function findPredecessor(items, scope, item, isVersioned) {
     !tryLocally(
       {
         ...scope.records,
-        [item.entity]: new Map(scope.records[item.entity]).set(
-          item.recordId,
-          seenRecord,
-        ),
+        [item.entity]: scope.records[item.entity].withEdits([
+          [item.recordId, seenRecord],
+        ]),
       },
       scope.identity,
       item,

@@ -45,8 +45,11 @@ export function createJsonStorage(asyncStorage, prefix = '') {
         await asyncStorage.getItem(addPrefix(key)).catch(throwStorageError),
       ),
 
-    async readAll(isIncluded = () => true) {
-      const keys = (await storage.listKeys()).filter(isIncluded);
+    readAll: async (isIncluded = () => true) =>
+      storage.readMany((await storage.listKeys()).filter(isIncluded)),
+
+    /** Resolves to a Map of the stored values of `keys`. */
+    async readMany(keys) {
       const texts =
         keys.length > 0
           ? await asyncStorage

@@ -32,7 +32,7 @@ export function createHistoryRecords() {
       }
     },
 
-    /** Returns `cachedRecords` with the history. An unchanged entity keeps its Map. */
+    /** Returns `cachedRecords` with the history. An unchanged entity keeps its RecordMap. */
     mergeInto(cachedRecords) {
       const records = { ...cachedRecords };
       for (const [entity, older] of Object.entries(history)) {
@@ -44,7 +44,9 @@ export function createHistoryRecords() {
           merged[entity] = {
             older,
             cached,
-            all: new Map([...older, ...cached]),
+            all: cached.withRecords(
+              [...older.values()].filter(({ id }) => !cached.has(id)),
+            ),
           };
         }
         records[entity] = merged[entity].all;

@@ -7,6 +7,7 @@ import { runQuery } from '@estatecrew/domain/core/query.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { shallow } from 'zustand/vanilla/shallow';
 import { listUnsentItems } from '../queue/queueOrder.js';
+import { isPendingRead } from '../storage/recordMap.js';
 
 // By queue item: the `reads` of its last run, and the `changes` and `writes` that followed from them.
 const lastReplays = new WeakMap();
@@ -78,6 +79,9 @@ export function tryLocally(records, identity, item, options) {
   try {
     return runLocally(records, identity, item, options).changes;
   } catch (error) {
+    if (isPendingRead(error)) {
+      throw error;
+    }
     // A defect in one command must not keep the app from starting and sending its queue.
     if (!(error instanceof DomainError)) {
       console.error(`Replay of ${item.op} failed`, error);
@@ -132,10 +136,7 @@ function listWrites(records, identity, item, isUnsynced) {
 export function replayItems(baseRecords, identity, items) {
   const records = { ...baseRecords };
   function setRecord(entity, record) {
-    if (records[entity] === baseRecords[entity]) {
-      records[entity] = new Map(baseRecords[entity]);
-    }
-    records[entity].set(record.id, record);
+    records[entity] = records[entity].withRecords([record]);
   }
 
   const unsentItems = new Set(listUnsentItems(items));

@@ -100,6 +100,7 @@ export function createSyncEngine({
     if (page.serverTime.slice(0, 10) !== serverTime?.slice(0, 10)) {
       await journal.removeExpired(page.serverTime);
     }
+    await cache.preparePage(page);
     if (!isClosed) {
       cache.applyPage(page);
       // The write is issued before listeners run, since one of them may sign out and clear the cache.

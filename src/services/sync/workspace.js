@@ -12,6 +12,7 @@ import { planDispatch } from '../queue/queueItems.js';
 import { canReapply, planNotes, planResend } from '../queue/queueRemedies.js';
 import { findHeldItems, getChain } from '../queue/queueOrder.js';
 import { createRecordCache } from '../storage/recordCache.js';
+import { isPendingRead } from '../storage/recordMap.js';
 import { createSyncEngine } from './syncEngine.js';
 
 const REPLAY_DELAY_MS = 500;
@@ -53,7 +54,7 @@ export function createWorkspace({
   const publishState = state => !isClosed && onChange(state);
   const getServerRecords = () => history.mergeInto(cache.getRecords());
 
-  function publishRecords() {
+  function replayQueue() {
     clearTimeout(replayTimer);
     replayTimer = null;
     const queueItems = queue.getItems();
@@ -66,6 +67,22 @@ export function createWorkspace({
       lastSyncAt: serverTime,
     });
   }
+
+  /** Publishes the records: at once, or after loading each deferred entity that the queue needs. */
+  async function replayWhenLoaded() {
+    try {
+      replayQueue();
+    } catch (thrown) {
+      if (!isPendingRead(thrown)) {
+        throw thrown;
+      }
+      await thrown;
+      await replayWhenLoaded();
+    }
+  }
+
+  const reportError = syncError => publishState({ syncError });
+  const publishRecords = () => replayWhenLoaded().catch(reportError);
 
   // Replaying the whole queue after each addition or response would take quadratic time.
   function handleQueueEdit({ add, isConfirmation }) {
@@ -140,7 +157,9 @@ export function createWorkspace({
   });
 
   async function editQueue(plan) {
-    latestUserEdit = queue.edit(items => plan(items, getScope()));
+    latestUserEdit = cache
+      .loadEntities()
+      .then(() => queue.edit(items => plan(items, getScope())));
     const edit = await latestUserEdit;
     engine.requestPush();
     return edit;
@@ -153,7 +172,7 @@ export function createWorkspace({
   async function fetchRecords(entity, url, parameters) {
     const response = await api.get(url, parameters);
     history.add(entity, [response.data].flat());
-    publishRecords();
+    await replayWhenLoaded();
     return response;
   }
 
@@ -176,8 +195,11 @@ export function createWorkspace({
     async load() {
       await Promise.all([cache.load(), drafts.load()]);
       await queue.load();
-      publishRecords();
+      await replayWhenLoaded();
     },
+
+    /** Loads the deferred entities. Code that reads them outside a render awaits this first. */
+    loadEntities: () => cache.loadEntities(),
 
     /** Keeps the workspace in sync until `close`. */
     start() {
@@ -222,6 +244,7 @@ export function createWorkspace({
         version,
       },
     ) {
+      await cache.loadEntities([command.entity]);
       const { data } = await sendCommand(api, command, {
         localId,
         recordId,
