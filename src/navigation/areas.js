@@ -51,7 +51,7 @@ const addComponents = area =>
  * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home.
  * - `counters`, `homeCards`: `{ name, Component }`, on Home.
  * - `effects`: `{ name, load }`, mounted while a project is open.
- * - `imports`: `{ entity, listScreen, icon }`, the tabs of Import.
+ * - `imports`: `{ entity, listScreen, listParams?, icon }`, the tabs of Import.
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.

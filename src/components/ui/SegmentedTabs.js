@@ -28,10 +28,10 @@ const Tab = memoWithHandlers(
   ['onPress'],
 );
 
-/** `options` are `{ value, label }`. */
-export default function SegmentedTabs({ options, value, onChange }) {
+/** `options` are `{ value, label }`. With `wraps`, tabs that do not fit start another row. */
+export default function SegmentedTabs({ options, value, onChange, wraps }) {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, wraps && styles.wrapping]}>
       {options.map(option => (
         <Tab
           key={option.value}
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
+  wrapping: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     justifyContent: 'center',

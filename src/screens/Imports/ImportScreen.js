@@ -33,6 +33,7 @@ export default function ImportScreen({ route, navigation }) {
       {!source && (
         <>
           <SegmentedTabs
+            wraps
             options={targets.map(({ entity }) => ({
               value: entity,
               label: t(`sheets.${entity}`),

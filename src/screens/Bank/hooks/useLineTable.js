@@ -47,7 +47,7 @@ function useLineColumns({ formatUnits, formatResult }, onOpen) {
         },
         {
           name: 'text',
-          width: 130,
+          width: 170,
           grow: 3,
           priority: 1,
           getText: line => line.text,
@@ -81,11 +81,21 @@ function useLineColumns({ formatUnits, formatResult }, onOpen) {
         },
         {
           name: 'reason',
-          width: 170,
+          width: 150,
+          grow: 0,
           getText: ({ reason }) => t(`bank.reasons.${reason}`),
           render: line => <ReasonBadge line={line} />,
         },
-        { name: 'result', width: 150, grow: 2, getText: formatResult },
+        {
+          name: 'result',
+          width: 140,
+          getText: formatResult,
+          render: line => (
+            <AppText variant="detail" numberOfLines={2}>
+              {formatResult(line)}
+            </AppText>
+          ),
+        },
       ].map(column => ({ ...column, label: t(`bank.columns.${column.name}`) })),
     [t, project, formatUnits, formatResult, onOpen],
   );

@@ -35,7 +35,7 @@ export default function ImportActions({ target, importState }) {
           label={t('imports.openList', {
             name: formatSheetName(target.entity),
           })}
-          onPress={() => openScreen(target.listScreen)}
+          onPress={() => openScreen(target.listScreen, target.listParams)}
         />
       </>
     );
