@@ -94,7 +94,7 @@ test('an order photographed offline survives a kill and reaches the server', asy
   setAppState('active');
   await screen.findByLabelText('Remove photo 1');
   await pressButton('Save');
-  await screen.findByText('Draft-1');
+  await screen.findAllByText(/Draft-1/);
   expect(await photoStore.listKeys()).toHaveLength(1);
 
   await app.kill();

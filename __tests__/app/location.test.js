@@ -187,6 +187,23 @@ test.each([
   },
 );
 
+test('a run reports location_unavailable only if no fix follows in 10 s', async () => {
+  const state = {};
+  const watch = createPositionWatch({ locationProvider: provider }, changes =>
+    Object.assign(state, changes),
+  );
+  watchers.push(watch);
+  watch.start();
+  await waitForRegistration();
+  expect(state.locationError).toBeNull();
+  emitPosition(GATE);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(state.locationError).toBeNull();
+  emitLocationError(2);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(state.locationError.code).toBe('location_unavailable');
+});
+
 test('the watchdog notification stays in the future while the process tracks, and ends with tracking', async () => {
   const getDelayMs = () =>
     triggers.get('tracking-stopped').trigger.timestamp - Date.now();

@@ -9,13 +9,33 @@ export function createPositionWatch(
   const fixListeners = new Set();
   let stopWatch = null;
   let latestFix = null;
+  let errorTimer = null;
 
   const getFreshFix = () =>
     latestFix && getDeviceTime() - latestFix.timestamp <= MAX_FIX_AGE_MS
       ? latestFix
       : null;
 
+  function cancelPendingError() {
+    clearTimeout(errorTimer);
+    errorTimer = null;
+  }
+
+  /** `location_unavailable` is often transient, so it is reported only if no fix follows in FIX_TIMEOUT_MS. */
+  function reportError(locationError) {
+    if (locationError.code === 'location_unavailable') {
+      errorTimer ??= setTimeout(
+        () => onChange({ locationError }),
+        FIX_TIMEOUT_MS,
+      );
+    } else {
+      cancelPendingError();
+      onChange({ locationError });
+    }
+  }
+
   function stopUpdates() {
+    cancelPendingError();
     stopWatch?.();
     stopWatch = null;
     latestFix = null;
@@ -26,10 +46,11 @@ export function createPositionWatch(
     stopUpdates();
     stopWatch = locationProvider.watchPosition({
       runsInBackground: true,
-      onError: locationError => onChange({ locationError }),
+      onError: reportError,
       onFix(fix) {
         latestFix = fix;
         if (getFreshFix()) {
+          cancelPendingError();
           onChange({ fix, locationError: null });
           fixListeners.forEach(listener => listener());
         }
