@@ -230,7 +230,7 @@ test('a guard is told when the app is killed during a run, which resumes at the 
   app.launch();
   await screen.findByText('Work areas');
   await act(async () => openRecord('patrolRuns', run.id));
-  await screen.findByText(/^EstateCrew was closed, so your route from/);
+  await screen.findByText(/^Recording stopped, so your route from/);
   await checkInAndFinish();
   await waitFor(async () =>
     expect(await listScheduledIds()).not.toContain(notification.id),
