@@ -155,7 +155,10 @@ export const completeCheckTask = defineCommand({
     const answers = gradeAnswers(target.items, payload.answers);
     const graded = listGradedAnswers(target.items, answers);
     if (!graded) {
-      const notes = [...answers.map(answer => answer.note), note];
+      const notes = [
+        ...answers.flatMap(answer => [answer.value, answer.note]),
+        note,
+      ];
       return yield* addAttempt(context, 'not-applicable', {
         note: notes.filter(Boolean).join('\n') || null,
         photoKeys: collectPhotoKeys(payload),

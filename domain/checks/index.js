@@ -22,6 +22,7 @@ import {
   assignCheckRound,
   checkRounds,
   countRoundTasks,
+  withdrawCheckRound,
 } from './rounds/rounds.js';
 import {
   createCheckSchedule,
@@ -60,6 +61,7 @@ export default {
     completeCheckTask,
     recordCheckAttempt,
     withdrawCheckTask,
+    withdrawCheckRound,
   ],
   triggers: [
     addStarterTemplates,

@@ -75,11 +75,13 @@ export function* findSecondChecks({ records }, { id, doneAt }) {
     : [];
 }
 
-function assertSourceExists({ actor }, order, task) {
+function assertSourceExists({ actor, at }, order, task) {
   const { sourceTaskId, sourceItemId } = order;
   if (
     !task ||
-    !(canRead(checkTasks, task, actor) || wasEntitledToTask(task, actor))
+    !(
+      canRead(checkTasks, task, actor) || wasEntitledToTask(task, { actor, at })
+    )
   ) {
     throw createFieldError(
       'reference_not_found',

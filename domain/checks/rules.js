@@ -1,5 +1,11 @@
 import { hasAnyRole, isManager } from '../core/roles.js';
-import { addDays, toLocalDate } from '../core/time.js';
+import {
+  addDays,
+  addMilliseconds,
+  getLatest,
+  toLocalDate,
+  WORKING_SET_MS,
+} from '../core/time.js';
 
 /** The role that does the checks of each kind. */
 export const KIND_ROLES = {
@@ -53,19 +59,18 @@ export const canCompleteTask = (task, member) =>
   task.assigneeId === member.id ||
   canClaimTask(task, member);
 
-/** `member` with the roles that they have lost since `instant` too. */
-export const includeFormerRoles = (member, instant) => ({
-  ...member,
-  roles: member.roles.concat(
-    Object.keys(member.formerRoles).filter(
-      role => member.formerRoles[role] >= instant,
-    ),
-  ),
-});
+/** `member` with the roles that their cache may still have shown at `at`, unless they were lost before `since`. */
+export function includeFormerRoles(member, at, since = '') {
+  const earliestLoss = getLatest(since, addMilliseconds(at, -WORKING_SET_MS));
+  const formerRoles = Object.keys(member.formerRoles).filter(
+    role => member.formerRoles[role] >= earliestLoss,
+  );
+  return { ...member, roles: [...member.roles, ...formerRoles] };
+}
 
-/** Whether `canCompleteTask` has held at any time, and so may still hold on an offline phone. */
-export function wasEntitledToTask(task, member) {
-  const holder = includeFormerRoles(member, task.createdAt);
+/** Whether `canCompleteTask` has ever held, and so may still have held on an offline phone at `at`. */
+export function wasEntitledToTask(task, { actor: member, at }) {
+  const holder = includeFormerRoles(member, at, task.createdAt);
   return (
     canCompleteTask(task, holder) ||
     task.formerAssigneeIds.includes(member.id) ||

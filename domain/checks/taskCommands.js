@@ -10,12 +10,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { isManager } from '../core/roles.js';
-import {
-  addMilliseconds,
-  getLatest,
-  toLocalDate,
-  WORKING_SET_MS,
-} from '../core/time.js';
+import { getLatest, toLocalDate } from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
 import { checkTasks } from './entities.js';
 import {
@@ -38,8 +33,8 @@ import {
 import { getUsableTemplate } from './templates.js';
 
 /** The access check of a command that records work on `target`, which the actor may no longer see. */
-export function assertWasEntitled({ target, actor }) {
-  if (!wasEntitledToTask(target, actor)) {
+export function assertWasEntitled({ target, actor, at }) {
+  if (!wasEntitledToTask(target, { actor, at })) {
     throw new DomainError(
       canRead(checkTasks, target, actor) ? 'forbidden' : 'not_found',
       `task ${target.id} is not among those that member ${actor.id} may complete`,
@@ -50,7 +45,11 @@ export function assertWasEntitled({ target, actor }) {
 /** The form's rule. The released API requires no subject. */
 export function assertHasSubject(kind, { deviceId, areaId, locationText }) {
   if (kind === 'maintenance' && !deviceId) {
-    throw createFieldError('required', 'deviceId', 'deviceId is required');
+    throw createFieldError(
+      'device_required',
+      'deviceId',
+      'deviceId is required',
+    );
   }
   if (kind && !deviceId && !areaId && !locationText?.trim()) {
     throw createFieldError(
@@ -123,9 +122,7 @@ export const createCheckTask = defineCommand({
     // A check that its author started from a cache is evidence: no later change refuses it.
     const isEvidence =
       assigneeId === actor.id && Boolean(templateVersion || at < receivedAt);
-    const author = isEvidence
-      ? includeFormerRoles(actor, addMilliseconds(at, -WORKING_SET_MS))
-      : actor;
+    const author = isEvidence ? includeFormerRoles(actor, at) : actor;
     const template = yield* getUsableTemplate(
       context,
       templateId,

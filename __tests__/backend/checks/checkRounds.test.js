@@ -192,7 +192,7 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
     ]);
   });
 
-  it('assigns the open tasks of a round, directly or through its schedule', async () => {
+  it('assigns the open tasks of a round, directly or through its schedule, and withdraws them', async () => {
     const { manager, technician, guard } = fixture;
     await createDevices(manager, 3);
     const schedule = await createSchedule(manager);
@@ -208,6 +208,13 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
     expect(
       await technician.get('/check-tasks?status=pending&scope=mine'),
     ).toHaveLength(2);
+    expect(
+      await manager.post(`/check-rounds/${task.roundId}/withdraw`),
+    ).toMatchObject({
+      taskCount: 1,
+      doneCount: 1,
+      closedAt: expect.any(String),
+    });
   });
 
   it('tells the manager when a corrected category leaves a schedule without devices', async () => {

@@ -1,5 +1,6 @@
 import { createJpeg } from '../../support/apiClient.js';
 import {
+  createSchedule,
   createTask,
   getDaysAgo,
   PUMP,
@@ -217,6 +218,40 @@ test('answers stay within reach when a colleague completes or reassigns their ta
   await getButton(guardPage, 'Back').click();
   await expect(getButton(guardPage, 'New order')).toBeVisible();
   await expect(getText(guardPage, 'Your answers, not sent')).toBeHidden();
+});
+
+test('the board shows a failed maintenance and an empty schedule, and Inspect skips a later booking', async ({
+  server,
+  community: { manager, technician },
+  openApp,
+}) => {
+  const { id: deviceId } = await manager.post('/devices', PUMP);
+  await requestCompletion(
+    technician,
+    await createTask(manager, { kind: 'maintenance', deviceId }),
+    { 0: { value: 'fail', note: 'Seized' } },
+  );
+  await createTask(manager, {
+    deviceId,
+    dueDate: getDaysAgo(server, -150).slice(0, 10),
+  });
+  await createSchedule(manager, { category: 'Watr pump' });
+  const page = await openApp(manager, { path: 'supervision' });
+  await expect(
+    getText(page, 'No device in service has this category'),
+  ).toBeVisible();
+  await getButton(page, 'Mark reviewed').click();
+  await expect(getText(page, PUMP.name)).toBeHidden();
+
+  await page.goto(`devices/${deviceId}`);
+  await getButton(page, 'Inspect').click();
+  await expect(getText(page, 'Start an unscheduled check')).toBeVisible();
+
+  await page.goto('checks/new?kind=maintenance');
+  await getButton(page, /^Checklist:/).click();
+  await chooseOption(page, /Routine maintenance/);
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Choose the device')).toBeVisible();
 });
 
 test('a manager copies a checklist, schedules it and assigns its task', async ({

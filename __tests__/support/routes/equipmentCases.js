@@ -85,6 +85,9 @@ export const EQUIPMENT_CASES = [
   })),
 
   ...defineRecord('/check-rounds', 'a round', TECHNICIANS, createRound),
+  defineCase('POST /check-rounds/:id/withdraw', MANAGER, async fixture => ({
+    target: await createRound(fixture),
+  })),
   defineCase('POST /check-rounds/:id/assign', MANAGER, async fixture => ({
     target: await createRound(fixture),
     body: { assigneeId: fixture.secondTechnician.id },

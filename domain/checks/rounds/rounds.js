@@ -1,3 +1,4 @@
+import { addAuditEntry } from '../../core/audit.js';
 import { defineCommand } from '../../core/command.js';
 import { defineEntity } from '../../core/entity.js';
 import {
@@ -8,7 +9,12 @@ import {
 import { getActiveMember } from '../../projects/members.js';
 import { addReminders } from '../../reminders/reminders.js';
 import { KIND_ROLES } from '../rules.js';
-import { findOpenTasks, reassignTasks } from '../tasks.js';
+import {
+  closeTask,
+  findOpenTasks,
+  forEachOpenTask,
+  reassignTasks,
+} from '../tasks.js';
 
 // By field of a round: whether a task counts toward it.
 const COUNT_PREDICATES = {
@@ -126,6 +132,25 @@ export const assignCheckRound = defineCommand({
       yield* getActiveMember(context, assigneeId, 'assigneeId');
     }
     yield* reassignTasks(context, { roundId: target.id }, () => assigneeId);
+    return target;
+  },
+});
+
+/** Closes every open task of a round. */
+export const withdrawCheckRound = defineCommand({
+  name: 'withdrawCheckRound',
+  path: '/check-rounds/:id/withdraw',
+  entity: 'checkRounds',
+  roles: ['manager'],
+  *run(context) {
+    const { target } = context;
+    if (!target.closedAt) {
+      addAuditEntry(context, 'checkWithdrawn', { name: target.name });
+      updateRound(context, target, { plan: null });
+      yield* forEachOpenTask(context, { roundId: target.id }, task =>
+        closeTask(context, task),
+      );
+    }
     return target;
   },
 });

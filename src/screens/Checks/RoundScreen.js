@@ -18,17 +18,19 @@ import { useMember } from '../../store/context.js';
 import { openScreen } from '../../utils/navigate.js';
 import { joinParts } from '../../utils/text.js';
 import RoundTaskRow from './components/rounds/RoundTaskRow.js';
+import WithdrawChecksSheet from './components/WithdrawChecksSheet.js';
 import { usePrintRegister } from './hooks/usePrintRegister.js';
 
 const renderTask = ({ item }) => <RoundTaskRow task={item} />;
 
 function RoundOverview({ round }) {
   const { t } = useTranslation();
-  const canAssign = isManager(useMember());
+  const canManage = isManager(useMember());
   const progress = useRoundProgress(round);
   const { tasks } = progress;
   const printRegister = usePrintRegister(round, tasks);
-  const [isAssigning, setIsAssigning] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
+  const sheetProps = { entries: [round], onClose: () => setOpenSheet(null) };
   const isPartial = tasks.length < round.taskCount;
   const history = useHistoryPages(
     'checkTasks',
@@ -49,22 +51,12 @@ function RoundOverview({ round }) {
       ]}
       footer={
         progress.canWalk && (
-          <>
-            {canAssign && (
-              <Button
-                grow
-                variant="secondary"
-                label={t('checks.assign')}
-                onPress={() => setIsAssigning(true)}
-              />
-            )}
-            <Button
-              grow={2}
-              icon="play"
-              label={progress.actionLabel}
-              onPress={() => openScreen('RoundWalk', { id: round.id })}
-            />
-          </>
+          <Button
+            grow
+            icon="play"
+            label={progress.actionLabel}
+            onPress={() => openScreen('RoundWalk', { id: round.id })}
+          />
         )
       }
     >
@@ -73,7 +65,31 @@ function RoundOverview({ round }) {
         history={isPartial ? history : undefined}
         renderItem={renderTask}
         header={
-          <Card>
+          <Card
+            actions={
+              canManage &&
+              progress.canWalk && (
+                <>
+                  <Button
+                    grow
+                    variant="pill"
+                    tone="blue"
+                    icon="person-add-outline"
+                    label={t('checks.assign')}
+                    onPress={() => setOpenSheet('assign')}
+                  />
+                  <Button
+                    grow
+                    variant="pill"
+                    tone="red"
+                    icon="close-circle-outline"
+                    label={t('checks.withdraw')}
+                    onPress={() => setOpenSheet('withdraw')}
+                  />
+                </>
+              )
+            }
+          >
             <Row isSpread wraps>
               <AppText variant="figure">{progress.progressText}</AppText>
               <StatusBadge status={progress.status} />
@@ -82,12 +98,8 @@ function RoundOverview({ round }) {
           </Card>
         }
       />
-      {isAssigning && (
-        <AssignChecksSheet
-          entries={[round]}
-          onClose={() => setIsAssigning(false)}
-        />
-      )}
+      {openSheet === 'assign' && <AssignChecksSheet {...sheetProps} />}
+      {openSheet === 'withdraw' && <WithdrawChecksSheet {...sheetProps} />}
     </Screen>
   );
 }

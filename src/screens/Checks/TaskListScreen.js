@@ -5,6 +5,7 @@ import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { openScreen } from '../../utils/navigate.js';
@@ -31,10 +32,14 @@ export default function TaskListScreen({ route }) {
   const project = useProject();
   const member = useMember();
   const kind = SCREEN_KINDS[route.name];
+  // Five tabs do not fit a compact screen, where All still lists the missed tasks.
+  const tabs = useIsCompact()
+    ? TASK_TABS.filter(name => name !== 'missed')
+    : TASK_TABS;
   const list = useListState({
     entity: checkTasks,
     filterNames: ['assigneeId', 'areaId'],
-    tabs: TASK_TABS,
+    tabs,
   });
   const isWide = useIsWide();
   const { tab } = list;
@@ -60,7 +65,7 @@ export default function TaskListScreen({ route }) {
       subtitle={project.name}
       list={list}
       filters={filters}
-      tabs={TASK_TABS.map(value => ({
+      tabs={tabs.map(value => ({
         value,
         label: `${t(`checks.tabs.${value}`)} ${counts[value] || ''}`.trim(),
       }))}

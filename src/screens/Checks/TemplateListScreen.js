@@ -6,6 +6,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
 import TemplateCard from './components/setup/TemplateCard.js';
+import { useTemplateTable } from './hooks/useTemplateTable.js';
 
 const TABS = ['active', 'archived'];
 
@@ -30,6 +31,7 @@ export default function TemplateListScreen() {
       list={list}
       tabs={TABS.map(value => ({ value, label: t(`templates.tabs.${value}`) }))}
       data={templates}
+      table={useTemplateTable(tab === 'archived')}
       renderItem={renderTemplate}
       empty={
         <EmptyState

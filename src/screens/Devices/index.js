@@ -19,6 +19,7 @@ export default {
       name: 'Devices',
       path: 'devices',
       page: { group: 'equipment', position: 10 },
+      pane: 'DeviceDetail',
       load: () => import('./DeviceListScreen.js'),
     },
     {

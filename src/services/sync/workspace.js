@@ -1,4 +1,4 @@
-import { collectPhotoKeys } from '@estatecrew/domain/core/command.js';
+import { collectMediaKeys } from '@estatecrew/domain/core/command.js';
 import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { createApiClient, sendCommand } from '../api/apiClient.js';
@@ -103,7 +103,7 @@ export function createWorkspace({
 
   /** Deletes the device's copies of `photoKeys`, except those that a queue item or draft holds. */
   async function releasePhotos(photoKeys, heldItems = queue.getItems()) {
-    const heldKeys = collectPhotoKeys([
+    const heldKeys = collectMediaKeys([
       heldItems.map(({ payload }) => payload),
       drafts.listValues(),
     ]);
@@ -115,7 +115,7 @@ export function createWorkspace({
   }
 
   async function releaseItemPhotos(items) {
-    const photoKeys = collectPhotoKeys(items.map(({ payload }) => payload));
+    const photoKeys = collectMediaKeys(items.map(({ payload }) => payload));
     if (photoKeys.length > 0) {
       const ids = new Set(items.map(({ localId }) => localId));
       await releasePhotos(

@@ -16,14 +16,14 @@ export const formatDevice = device =>
 export const formatSubject = ({ deviceId, areaId }, { devices, areas }) =>
   joinParts(formatDevice(devices.get(deviceId)), areas.get(areaId)?.name);
 
-/** A location that starts with its area's name stands alone. */
-export const formatPlace = ({ areaName, locationText }) =>
-  joinParts(
-    !locationText?.startsWith(`${areaName},`) &&
-      locationText !== areaName &&
-      areaName,
-    locationText,
-  );
+/** Omits `areaName` if `locationText` starts with it. */
+export function formatPlace({ areaName, locationText }) {
+  const isRepeated =
+    areaName &&
+    locationText?.startsWith(areaName) &&
+    !/\w/.test(locationText.charAt(areaName.length));
+  return joinParts(!isRepeated && areaName, locationText);
+}
 
 export function formatDueDate(dueDate, today) {
   if (dueDate < today) {

@@ -8,7 +8,6 @@ import {
   getTaskStatus,
   TASK_STATUSES,
 } from '@estatecrew/domain/checks/rules.js';
-import { withdrawCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +16,12 @@ import { formatPassRate } from '../../../components/records/checks/checkText.js'
 import TaskStatusBadge, {
   StatusBadge,
 } from '../../../components/records/checks/TaskStatusBadge.js';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useRecordMap } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
 import { formatList, joinParts } from '../../../utils/text.js';
+import WithdrawChecksSheet from '../components/WithdrawChecksSheet.js';
 
 /** By name, the columns of a table whose rows are tasks or rounds. */
 function createColumns(t, today, members) {
@@ -116,7 +114,6 @@ export function useCheckTable(label, columnNames) {
   const member = useMember();
   const today = useToday();
   const members = useRecordMap('members');
-  const dispatchEach = useDispatchEach();
   const columns = useMemo(() => {
     const definitions = createColumns(t, today, members);
     return columnNames.map(name => ({ name, ...definitions[name] }));
@@ -132,24 +129,14 @@ export function useCheckTable(label, columnNames) {
         <AssignChecksSheet entries={records} {...sheetProps} />
       ),
     },
-    columnNames.includes('subject') && {
+    {
       label: t('checks.withdraw'),
       icon: 'close-circle-outline',
       tone: 'red',
-      isAllowed: entry =>
-        !entry.closedAt && !isRound(entry) && canWithdrawTask(entry, member),
+      isAllowed: entry => !entry.closedAt && canWithdrawTask(entry, member),
       requirement: t('checks.withdrawRequirement'),
-      renderSheet: ({ records, onDone, onClose }) => (
-        <ConfirmSheet
-          isDestructive
-          title={t('checks.withdrawManyTitle', { count: records.length })}
-          message={t('checks.withdrawManyMessage')}
-          confirmLabel={t('checks.withdraw')}
-          onConfirm={() =>
-            dispatchEach(withdrawCheckTask, records).then(onDone)
-          }
-          onClose={onClose}
-        />
+      renderSheet: ({ records, ...sheetProps }) => (
+        <WithdrawChecksSheet entries={records} {...sheetProps} />
       ),
     },
   ];

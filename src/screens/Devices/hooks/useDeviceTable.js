@@ -12,7 +12,6 @@ import { useContractorOptions } from '../../../components/records/checks/useCont
 import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
 import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { openRecord } from '../../../utils/navigate.js';
 import { useMember } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { formatDate } from '../../../utils/dates.js';
@@ -130,6 +129,5 @@ export function useDeviceTable() {
     label: t('screens.Devices'),
     columns: useDeviceColumns(),
     bulkActions: isManager(useMember()) ? bulkActions : [],
-    onOpen: ({ id }) => openRecord('devices', id),
   };
 }

@@ -28,7 +28,7 @@ export default function ReportSection({ name, reports }) {
   // Widths below are relative to the size of the text.
   const width = pixelWidth / fontScale;
   const tables = panels.filter(({ colors }) => !colors);
-  const splitIndex = Math.max(2, Math.floor(tables.length / 2));
+  const splitIndex = Math.round(tables.length / 2);
   const columns =
     width < 2 * MIN_COLUMN_WIDTH
       ? [tables]

@@ -1,5 +1,7 @@
 import { assignReport } from './assignReport.js';
 
+const hasCalls = ({ contractors }) => contractors.total.calls > 0;
+
 export default {
   icon: 'hardware-chip-outline',
   counters: [
@@ -8,8 +10,18 @@ export default {
       { figure: 'downtimeMs', icon: 'hourglass-outline', tone: 'red' },
     ]),
     ...assignReport('contractors', [
-      { figure: 'calls', icon: 'call-outline', tone: 'blue' },
-      { figure: 'meanArrivalMs', icon: 'timer-outline', tone: 'violet' },
+      {
+        figure: 'calls',
+        icon: 'call-outline',
+        tone: 'blue',
+        isShown: hasCalls,
+      },
+      {
+        figure: 'meanArrivalMs',
+        icon: 'timer-outline',
+        tone: 'violet',
+        isShown: hasCalls,
+      },
     ]),
   ],
   panels: [
@@ -23,6 +35,7 @@ export default {
       dimension: 'contractor',
       figures: ['calls', 'meanArrivalMs', 'meanRestoreMs'],
       barFigure: 'meanArrivalMs',
+      isShown: hasCalls,
     },
   ],
 };
