@@ -11,7 +11,7 @@ import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import TextField from '../../components/forms/TextField.js';
 import { useAction } from '../../hooks/forms/useAction.js';
-import { useForm } from '../../hooks/forms/useForm.js';
+import { useCommandForm } from '../../hooks/forms/useCommandForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject, useWorkspace } from '../../store/context.js';
 
@@ -23,16 +23,10 @@ const compareAreas = (first, second) =>
 
 function AreaSheet({ area, onClose }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const form = useForm({
+  const form = useCommandForm(area.id ? updateArea : createArea, {
+    recordId: area.id,
     initialValues: { name: area.name ?? '' },
-    onSubmit: payload =>
-      workspace
-        .dispatch(area.id ? updateArea : createArea, {
-          recordId: area.id,
-          payload,
-        })
-        .then(onClose),
+    onDone: onClose,
   });
   return (
     <FormSheet
