@@ -1,5 +1,6 @@
 import { commands } from '@estatecrew/domain/registry.js';
 import { useTranslation } from 'react-i18next';
+import AssigneeField from '../../forms/AssigneeField.js';
 import FormSheet from '../../sheets/FormSheet.js';
 import PhotoField from '../../photos/PhotoField.js';
 import TextField from '../../forms/TextField.js';
@@ -8,15 +9,16 @@ import { useWorkspace } from '../../../store/context.js';
 import { TEXT_FIELDS } from './useQueueText.js';
 
 const MULTILINE_FIELDS = ['description', 'text', 'note', 'reason'];
+const FIELD_COMPONENTS = { assigneeId: AssigneeField, photoKeys: PhotoField };
 
 export const getDraftKey = ({ localId }) => `resend:${localId}`;
 
 export const listEditableFields = ({ op, payload }) =>
-  [...TEXT_FIELDS, 'photoKeys'].filter(
+  [...TEXT_FIELDS, ...Object.keys(FIELD_COMPONENTS)].filter(
     field => field in payload && field in commands[op].schema.fields,
   );
 
-/** Edits the text and photos of a rejected item, and queues it again. */
+/** Edits the text, assignee and photos of a rejected item, and queues it again. */
 export default function EditItemSheet({ item, onClose }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -32,9 +34,10 @@ export default function EditItemSheet({ item, onClose }) {
       onClose={onClose}
       submitLabel={t('sync.remedies.resend')}
     >
-      {listEditableFields(item).map(field =>
-        field === 'photoKeys' ? (
-          <PhotoField key={field} form={form} />
+      {listEditableFields(item).map(field => {
+        const FieldComponent = FIELD_COMPONENTS[field];
+        return FieldComponent ? (
+          <FieldComponent key={field} form={form} />
         ) : (
           <TextField
             key={field}
@@ -43,8 +46,8 @@ export default function EditItemSheet({ item, onClose }) {
             label={t(`sync.fields.${field}`)}
             multiline={MULTILINE_FIELDS.includes(field)}
           />
-        ),
-      )}
+        );
+      })}
     </FormSheet>
   );
 }
