@@ -72,8 +72,8 @@ const getOwnerDetails = ({ ownerName, ownerPhone, ownerEmail }) => ({
 });
 
 export const describeFirstOwner = unit => ({
-  ...RESIDENT_DEFAULTS,
   id: getFirstOwnerId(unit.id),
+  ...RESIDENT_DEFAULTS,
   unitId: unit.id,
   role: 'owner',
   isPrimary: true,

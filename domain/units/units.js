@@ -112,6 +112,8 @@ export function insertUnit(context, id, fields) {
   const unit = context.records.insert('units', {
     id,
     entrance: null,
+    areaId: null,
+    archivedAt: null,
     ...EMPTY_PRIVATE_FIELDS,
     ownerId: getFirstOwnerId(id),
     collectorId: getBuildingCollectorId(context, fields.building),

@@ -13,37 +13,47 @@ const compactText = text =>
 
 function createReferenceIndex() {
   const residentIds = new Map();
-  const prefixes = new Set();
+  const initials = new Set();
   const lengths = new Set();
   return {
     addResident({ id, paymentReference }) {
       const reference = compactText(paymentReference);
       residentIds.set(reference, id);
-      prefixes.add(compactText(paymentReference.split('-')[0]));
+      initials.add(reference[0]);
       lengths.add(reference.length);
     },
 
-    getResidentId: reference => residentIds.get(reference),
-
-    /** Banks drop and add spaces and hyphens, so only letters and digits count. */
-    findReferences(text) {
-      const compact = compactText(text);
-      return [...prefixes]
-        .flatMap(prefix => [...compact.matchAll(`(?=${prefix})`)])
-        .flatMap(({ index }) =>
-          [...lengths].map(length => compact.slice(index, index + length)),
-        )
-        .filter(reference => residentIds.has(reference));
+    /**
+     * Returns the `ids` of the residents whose references are in `text`, and the `remainder`, in which
+     * they neither make a label nor extend one. Banks drop and add spaces and hyphens in them.
+     */
+    extractReferences(text) {
+      const source = text.normalize('NFKC').toUpperCase();
+      const compact = compactText(source);
+      const found = { ids: [], remainder: source };
+      for (const initial of initials) {
+        for (
+          let start = compact.indexOf(initial);
+          start >= 0;
+          start = compact.indexOf(initial, start + 1)
+        ) {
+          for (const length of lengths) {
+            const reference = compact.slice(start, start + length);
+            if (residentIds.has(reference)) {
+              const characters = [...source.matchAll(/[A-Z\d]/g)];
+              const [first, last] = [start, start + reference.length - 1].map(
+                each => characters[each].index,
+              );
+              found.ids.push(residentIds.get(reference));
+              found.remainder = `${found.remainder.slice(0, first)} ${'X'.repeat(last - first - 1)} ${found.remainder.slice(last + 1)}`;
+            }
+          }
+        }
+      }
+      return found;
     },
   };
 }
-
-/** Replaces a compact `reference` in `text`, so that its characters neither make a label nor extend one. */
-const removeReference = (text, reference) =>
-  text.replace(
-    new RegExp([...reference].join('[^a-z\\d]*'), 'gi'),
-    ' reference ',
-  );
 
 const listDistinct = ids => [...new Set(ids)].slice(0, MAX_CANDIDATE_COUNT);
 
@@ -86,13 +96,11 @@ export function* loadEvidenceFinder({ records }) {
   return line => {
     const texts = [line.payerName, line.text].filter(Boolean);
     const year = Number(line.date.slice(0, 4));
-    const found = texts.flatMap(references.findReferences);
+    const found = texts.map(references.extractReferences);
     return {
-      referenceIds: listDistinct(found.map(references.getResidentId)),
+      referenceIds: listDistinct(found.flatMap(({ ids }) => ids)),
       unitIds: listDistinct(
-        texts.flatMap(text =>
-          labels.findUnitIds(found.reduce(removeReference, text), year),
-        ),
+        found.flatMap(({ remainder }) => labels.findUnitIds(remainder, year)),
       ),
       nameIds: listDistinct(
         listLineKeys(line).flatMap(

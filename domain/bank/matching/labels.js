@@ -16,7 +16,7 @@ const LINK_WORD_PATTERN = /^(?:number|no|nr|and|of|in|at|和|及|与)$/;
 const OTHER_NUMBER_PATTERN =
   /^(?:inv|invoice|order|cheque|chq|acct|account|tel|phone|bay|space|slot|位)$/;
 const HAN_DIGITS = '一二三四五六七八九';
-const MAX_TOKEN_COUNT = 12;
+const MAX_ROOM_TOKEN_COUNT = 4;
 
 const NOT_AFTER_LABEL = `(?<![\\p{sc=Latin}\\d#/.-]|(?:${BUILDING_WORD}|${ROOM_WORD})\\.? )`;
 const QUANTITY_PATTERN = new RegExp(
@@ -128,12 +128,16 @@ export function createLabelIndex() {
   const buildings = new Map();
   const abbreviations = new Map();
   const buildingKeys = new Map();
+  const roomKeys = new Map();
   const buildingWords = new Set();
+  let maxTokenCount = 0;
 
   function addBuilding(name) {
     const tokens = splitTokens(foldText(name));
     const key = toKey(tokens);
     buildingKeys.set(name, key);
+    // An abbreviation has one token more.
+    maxTokenCount = Math.max(maxTokenCount, tokens.length + 1);
     buildings.set(key, buildings.get(key) ?? new Map());
     tokens
       .filter(token => !isNumber(token))
@@ -185,7 +189,7 @@ export function createLabelIndex() {
     const suffixedToken =
       !tokens[start].marker && !isNumber(tokens[start]) && tokens[end];
     const matches = [];
-    for (let length = 1; length <= 4; length++) {
+    for (let length = 1; length <= MAX_ROOM_TOKEN_COUNT; length++) {
       const following = tokens.slice(end, end + length);
       const preceding =
         isNamed && length <= start ? tokens.slice(start - length, start) : [];
@@ -214,7 +218,7 @@ export function createLabelIndex() {
       let key = '';
       for (
         let end = start + 1;
-        end <= Math.min(tokens.length, start + MAX_TOKEN_COUNT);
+        end <= Math.min(tokens.length, start + maxTokenCount);
         end++
       ) {
         key += (key && ' ') + tokens[end - 1].word;
@@ -247,7 +251,9 @@ export function createLabelIndex() {
         addBuilding(building);
       }
       const rooms = buildings.get(buildingKeys.get(building));
-      const key = toKey(splitTokens(foldText(`${entrance ?? ''} ${room}`)));
+      const name = `${entrance ?? ''} ${room}`;
+      const key = roomKeys.get(name) ?? toKey(splitTokens(foldText(name)));
+      roomKeys.set(name, key);
       rooms.set(key, [...(rooms.get(key) ?? []), { id, building }]);
     },
 

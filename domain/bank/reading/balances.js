@@ -29,6 +29,9 @@ function findPreviousOffset({ rows, indexes }, options) {
  * rose or fell by exactly that much, and otherwise 0.
  */
 export function proveSigns(table, amounts, balanceIndex, options) {
+  if (balanceIndex === undefined) {
+    return amounts.map(() => 0);
+  }
   const balances = readAmounts(table, balanceIndex, options).map(
     balance => balance && balance.cents * (balance.sign || 1),
   );

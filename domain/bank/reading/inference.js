@@ -141,7 +141,11 @@ export function inferColumns(table, options) {
         cells.length === samples[indexes.get('amountCents')].length &&
         cells.every(cell => parseDirection(cell).value),
     );
-    if (!indexes.has('direction') && !hasSigns(inferred, options)) {
+    if (
+      !indexes.has('direction') &&
+      listFreeIndexes(resemblesDirection).length > 0 &&
+      !hasSigns(inferred, options)
+    ) {
       assignFirst('direction', resemblesDirection);
     }
   }

@@ -26,6 +26,7 @@ export function useBankActions() {
     pendingKeys.current.set(request, localId);
     const summary = await workspace.runOnServer(postBankLines, {
       localId,
+      recordId: localId,
       payload: { lines },
     });
     pendingKeys.current.delete(request);
