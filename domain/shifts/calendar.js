@@ -47,6 +47,7 @@ export function createShiftCalendar({
       ({ memberId, date }) => memberId + date,
     ),
     periods: {},
+    dutiesByDay: {},
   };
 }
 
@@ -93,8 +94,7 @@ export function getShiftPeriod({ shifts, periods, timeZone }, shiftId, date) {
   return periods[shiftId + date];
 }
 
-/** The duties of `memberId` that start on the local `date`, by start. */
-export function listDayDuties(calendar, memberId, date) {
+function buildDayDuties(calendar, memberId, date) {
   const overrides = listOverrides(calendar, memberId, date);
   const rota =
     !findReplacement(calendar, memberId, date) &&
@@ -115,6 +115,13 @@ export function listDayDuties(calendar, memberId, date) {
         .flatMap(({ coveredMemberIds }) => coveredMemberIds),
     }))
     .sort((first, second) => getElapsedMs(second.startsAt, first.startsAt));
+}
+
+/** The duties of `memberId` that start on the local `date`, by start. Callers share the returned array. */
+export function listDayDuties(calendar, memberId, date) {
+  const key = memberId + date;
+  calendar.dutiesByDay[key] ??= buildDayDuties(calendar, memberId, date);
+  return calendar.dutiesByDay[key];
 }
 
 /** The duties of `memberId` that include the instant `at`. Two shifts may overlap. */

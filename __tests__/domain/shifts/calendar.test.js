@@ -7,6 +7,7 @@ import {
   isOffDuty,
   listDayDuties,
 } from '@estatecrew/domain/shifts/calendar.js';
+import { isOffSick } from '@estatecrew/domain/shifts/cover.js';
 import { expect } from 'expect';
 
 const NIGHT = {
@@ -99,5 +100,14 @@ test('a member with no rota is off duty only on a date marked absent', () => {
     ['01-04T23:59', '01-05T00:00', '01-06T00:00'].map(time =>
       isOffDuty(calendar, 'sam', toWinterInstant(time)),
     ),
+  ).toEqual([false, true, false]);
+});
+
+test('sickness lasts until the end of the night shift that it replaces', () => {
+  const calendar = createCalendar({
+    rotaOverrides: [{ memberId: 'omar', date: '2027-01-05', shiftId: null, isSick: true }],
+  });
+  expect(
+    ['01-05T03:00', '01-06T03:00', '01-06T19:00'].map(time => isOffSick(calendar, 'omar', toWinterInstant(time))),
   ).toEqual([false, true, false]);
 });

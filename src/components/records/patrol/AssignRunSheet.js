@@ -1,10 +1,12 @@
 import { assignPatrolRun } from '@estatecrew/domain/patrol/managerCommands.js';
+import { isOffSick } from '@estatecrew/domain/shifts/cover.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssigneeOptions } from '../../../hooks/forms/useAssigneeOptions.js';
 import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
-import { useProject, useWorkspace } from '../../../store/context.js';
+import { useShiftCalendar } from '../../../hooks/useShiftCalendar.js';
+import { useWorkspace } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import OptionFormSheet from '../../sheets/OptionFormSheet.js';
 import { describeRuns } from './runText.js';
@@ -14,11 +16,13 @@ export default function AssignRunSheet({ runs, onDone, onClose }) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
   const getMemberName = useMemberName();
+  const calendar = useShiftCalendar();
+  const dutyAt = runs[0].scheduledAt;
   const options = useAssigneeOptions({
     roles: ['security', 'manager'],
     preferredRole: 'security',
-    dutyAt: runs[0].scheduledAt,
-  });
+    dutyAt,
+  }).filter(({ value }) => !isOffSick(calendar, value, dutyAt));
   const workspace = useWorkspace();
   const [seenRun] = useState(runs[0]);
   async function assignRuns(guardId, reapplyOptions) {
@@ -37,7 +41,7 @@ export default function AssignRunSheet({ runs, onDone, onClose }) {
   return (
     <OptionFormSheet
       title={t('patrol.assign.action')}
-      subtitle={describeRuns(runs, useProject().timeZone)}
+      subtitle={describeRuns(runs, calendar.timeZone)}
       options={options}
       value={runs.length === 1 ? runs[0].assignedGuardId : null}
       onSubmit={assignRuns}
