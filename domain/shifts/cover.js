@@ -1,5 +1,11 @@
 import { addDays, toLocalDate } from '../core/time.js';
-import { findReplacement, findRota, getCycleShiftId, getShiftPeriod, listDayDuties } from './calendar.js';
+import {
+  findReplacement,
+  findRota,
+  getCycleShiftId,
+  getShiftPeriod,
+  listDayDuties,
+} from './calendar.js';
 
 /**
  * The `{ shiftId, coveredMemberIds }` that a colleague takes over when `memberId` is absent on
@@ -20,7 +26,9 @@ export function isOffSick(calendar, memberId, at) {
   return [addDays(today, -1), today]
     .filter(date => findReplacement(calendar, memberId, date)?.isSick)
     .flatMap(date =>
-      listCoverableDuties(calendar, memberId, date).map(({ shiftId }) => getShiftPeriod(calendar, shiftId, date)),
+      listCoverableDuties(calendar, memberId, date).map(({ shiftId }) =>
+        getShiftPeriod(calendar, shiftId, date),
+      ),
     )
     .some(({ startsAt, endsAt }) => startsAt <= at && at < endsAt);
 }

@@ -105,9 +105,13 @@ test('a member with no rota is off duty only on a date marked absent', () => {
 
 test('sickness lasts until the end of the night shift that it replaces', () => {
   const calendar = createCalendar({
-    rotaOverrides: [{ memberId: 'omar', date: '2027-01-05', shiftId: null, isSick: true }],
+    rotaOverrides: [
+      { memberId: 'omar', date: '2027-01-05', shiftId: null, isSick: true },
+    ],
   });
   expect(
-    ['01-05T03:00', '01-06T03:00', '01-06T19:00'].map(time => isOffSick(calendar, 'omar', toWinterInstant(time))),
+    ['01-05T03:00', '01-06T03:00', '01-06T19:00'].map(time =>
+      isOffSick(calendar, 'omar', toWinterInstant(time)),
+    ),
   ).toEqual([false, true, false]);
 });

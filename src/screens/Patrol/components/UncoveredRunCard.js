@@ -13,7 +13,9 @@ export default function UncoveredRunCard({ item: run }) {
   const { t } = useTranslation();
   const calendar = useShiftCalendar();
   const { timeZone, members } = calendar;
-  const sickId = run.guardIds.find(id => isOffSick(calendar, id, run.scheduledAt));
+  const sickId = run.guardIds.find(id =>
+    isOffSick(calendar, id, run.scheduledAt),
+  );
   // The board recycles this card, so the sheet keeps the run that it was opened for.
   const [chosenRun, setChosenRun] = useState(null);
   return (
@@ -28,7 +30,8 @@ export default function UncoveredRunCard({ item: run }) {
         hint={joinParts(
           run.routeName,
           formatWeekdayDate(run.scheduledAt, timeZone),
-          sickId && t('patrol.uncovered.sick', { name: members.get(sickId).name }),
+          sickId &&
+            t('patrol.uncovered.sick', { name: members.get(sickId).name }),
         )}
         accessory={
           <Button
