@@ -17,9 +17,9 @@ const createState = route => ({
   ],
 });
 
-/** Whether the URL of the record in the pane of `list` lies below the list's own. */
+/** Whether the URL of the record in the pane of `list` lies below the list's own, and `list` is a sidebar page. */
 const ownsPaneUrl = list =>
-  findScreen(list?.pane)?.path === `${list?.path}/:id`;
+  Boolean(list?.page) && findScreen(list.pane)?.path === `${list.path}/:id`;
 
 /** Maps `screens` to URLs. A record has one URL, whether it is shown alone or beside its list. */
 export const buildLinking = (screens, isWide) => ({

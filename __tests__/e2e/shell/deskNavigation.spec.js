@@ -91,7 +91,7 @@ test('a URL opens its record under the right sidebar item, or says that it canno
     ).toBeInViewport();
   }
   await getRow(page, PUMP.code).press('Enter');
-  await expect(page).toHaveURL(new RegExp(`id=${device.id}`));
+  await expect(page).toHaveURL(new RegExp(`devices/${device.id}`));
   await page.goBack();
   await expect(getRow(page, PUMP.code)).toBeFocused();
 

@@ -20,6 +20,14 @@ import { navigateInPage, openDemoCommunity } from '../support/tour.js';
 const VIEWPORTS = [{ width: 320, height: 700 }, DESK_VIEWPORT];
 const SCREENS_PER_TEST = 14;
 const SCREEN_NAMES = Object.keys(SCREEN_VISITS);
+// By screen: the list beside which its URL opens at a desk.
+const PANE_LISTS = {
+  OrderDetail: 'Orders',
+  DeviceDetail: 'Devices',
+  CheckRound: 'CheckRounds',
+  Document: 'Documents',
+  Contractor: 'Contractors',
+};
 const t = getTranslator('en');
 let demo;
 
@@ -29,10 +37,10 @@ test.beforeAll(async ({ server }) => {
 
 async function auditVisit(page, name, visit) {
   await navigateInPage(page, await demo.resolvePath(visit));
-  const isBesideList =
-    name === 'OrderDetail' && page.viewportSize().width === DESK_VIEWPORT.width;
+  const listName =
+    page.viewportSize().width === DESK_VIEWPORT.width && PANE_LISTS[name];
   await expect(page).toHaveTitle(
-    `${t(`screens.${isBesideList ? 'Orders' : name}`)} · EstateCrew`,
+    `${t(`screens.${listName || name}`)} · EstateCrew`,
   );
   await expectFinishedScreen(page, name);
   for (const key of visit.sheetKeys) {
