@@ -78,8 +78,8 @@ test('work done with no server survives a reload, and the manager sees each even
   );
 });
 
-test('a rejected new order is corrected and resent with its text and photo', async ({
-  community: { manager, clerk, technician, secondTechnician },
+test('a new order arrives without its removed assignee, and a rejected assignment is corrected and resent', async ({
+  community: { manager, clerk, guard, technician, secondTechnician },
   openApp,
 }) => {
   const page = await openApp(clerk);
@@ -90,17 +90,20 @@ test('a rejected new order is corrected and resent with its text and photo', asy
   await getButton(page, /^Assign to/).click();
   await page.getByRole('radio', { name: 'Marco Silva' }).click();
   await getButton(page, 'Save').click();
-  await manager.patch(`/members/${technician.id}`, {
-    version: 1,
-    status: 'removed',
-  });
+  await openTab(page, 'Orders');
+  await getButton(page, 'More actions').click();
+  await getButton(page.getByRole('dialog'), /^Reassign/).click();
+  await page.getByRole('radio', { name: guard.user.name }).click();
+  for (const { id } of [technician, guard]) {
+    await manager.patch(`/members/${id}`, { version: 1, status: 'removed' });
+  }
   await setOffline(page, false);
 
   await getButton(page, /1 not sent/).click();
   await getButton(page, 'Edit and resend').click();
   await getButton(page, /^Assign to/).click();
   await page.getByRole('radio', { name: 'Wei Zhang' }).click();
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Resend').click();
   await expect
     .poll(() => manager.get('/orders'))
     .toMatchObject([

@@ -165,7 +165,7 @@ test('two tabs share one queue and one session', async ({
     );
   await Promise.all(tabs.map(tab => setServerReachable(tab, true)));
   for (const tab of tabs) {
-    await expect(getText(tab, /^RG\d{8}000[12]$/)).toHaveCount(2);
+    await expect(getText(tab, /^RG\d{8}000[12] ·/)).toHaveCount(2);
     await expect(getText(tab, 'unsynced')).toBeHidden();
   }
   expect(creationResponses).toHaveLength(2);
