@@ -3,13 +3,10 @@ import { systemClock } from './config/clock.js';
 import { createPool, migrateDatabase } from './config/database.js';
 import { createLogger } from './config/logger.js';
 import { createMailer } from './config/mailer.js';
-import {
-  exitWithError,
-  readSettings,
-  SettingError,
-} from './config/settings.js';
+import { exitWithError, readSettings } from './config/settings.js';
 import { createSocketAdapter } from './config/socketAdapter.js';
 import { startServer } from './listen.js';
+import { assertEpoch } from './models/epoch.js';
 import { createModels } from './models/index.js';
 import { createWebConsole } from './routes/webConsole.js';
 import { createDiskMediaStore } from './services/media/diskMediaStore.js';
@@ -17,14 +14,6 @@ import { restrictImageDecoders } from './services/media/images.js';
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../build/web', import.meta.url));
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-
-async function assertEpoch(models) {
-  if ((await models.find('databaseEpoch', {})).length === 0) {
-    throw new SettingError(
-      'DATABASE_URL names a restored database without an epoch: run `npm run restore:finish`',
-    );
-  }
-}
 
 async function runServer() {
   const config = readSettings(process.env);

@@ -12,6 +12,7 @@ import patrol from './patrol/index.js';
 import payments from './payments/index.js';
 import projects from './projects/index.js';
 import reminders from './reminders/index.js';
+import restores from './restores/index.js';
 import shifts from './shifts/index.js';
 import units from './units/index.js';
 
@@ -42,6 +43,7 @@ const modules = [
   units,
   billing,
   payments,
+  restores,
   bank,
   ledger,
   { auditActions: { files: ['recordsImported', 'recordsExported'] } },

@@ -87,6 +87,9 @@ const COMMAND_RESULTS = {
   updateMember: referToSchema('members'),
   addManagedMember: referToSchema('members'),
   editManagedMember: referToSchema('members'),
+  reportReceipts: describeObject({ ids: describeArray(UUID) }),
+  acceptRecoveredReceipts: describeObject({ decidedCount: INTEGER }),
+  dismissRecoveredReceipts: describeObject({ decidedCount: INTEGER }),
   markRemindersRead: describeObject({ readCount: INTEGER }),
   addTrackPoints: describeObject({ storedCount: INTEGER }),
   assignCollector: describeObject({ billCount: INTEGER }),
@@ -131,7 +134,12 @@ function describeCommand(command) {
         : (COMMAND_RESULTS[name] ?? OBJECT),
     ),
     rejectionResponse:
-      rejection && describeData(referToSchema(rejection.resultEntity)),
+      rejection &&
+      describeData(
+        rejection.resultEntity
+          ? referToSchema(rejection.resultEntity)
+          : COMMAND_RESULTS[name],
+      ),
   };
 }
 
@@ -291,6 +299,7 @@ const PROJECT_OPERATIONS = [
       cursor: STRING,
       hasMore: BOOLEAN,
       resetRequired: BOOLEAN,
+      hasLostCommits: BOOLEAN,
       serverTime: INSTANT,
     }),
   },

@@ -155,6 +155,15 @@ export const SCREEN_VISITS = {
   Receipts: [createVisit('receipts')],
   Receipt: [createRecordVisit('payments', {}, 'receipts/:id')],
   Handover: [createVisit('handover', 'fees.handover.count')],
+  RecoveredReceipts: [createVisit('recovered-receipts', 'restores.acceptAll')],
+  RecoveredReceipt: [
+    createRecordVisit(
+      'recoveredReceipts',
+      { status: 'waiting' },
+      'recovered-receipts/:id',
+      'commands.dismissRecoveredReceipts',
+    ),
+  ],
   PaymentException: [
     createRecordVisit(
       'paymentExceptions',

@@ -1,9 +1,14 @@
 import cron from 'node-cron';
-import { deleteExpiredData, runProjectJobs } from './tasks.js';
+import {
+  deleteExpiredData,
+  deleteOrphanedMedia,
+  runProjectJobs,
+} from './tasks.js';
 
 const SCHEDULES = [
   ['* * * * *', runProjectJobs],
   ['17 * * * *', deleteExpiredData],
+  ['43 3 * * *', deleteOrphanedMedia],
 ];
 
 export function startCron(services) {

@@ -1,6 +1,9 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
-import { assertMembership } from '../services/projects/membership.js';
+import {
+  assertMembership,
+  assertNotSuspended,
+} from '../services/projects/membership.js';
 
 const IDEMPOTENCY_KEY_PATTERN = /^[\x20-\x7e]{1,200}$/;
 
@@ -34,13 +37,14 @@ export async function authenticateRequest(request, response, next) {
   next();
 }
 
-function assertProjectRoute({ projectId, params }) {
+function assertProjectRoute({ projectId, params, access }) {
   if (!projectId) {
     throw new DomainError('malformed_request', 'X-Project-Id must be a UUID');
   }
   if (params.id !== undefined && !isUuid(params.id)) {
     throw new DomainError('not_found', 'the id in the path is not a UUID');
   }
+  assertNotSuspended(access.member && access.project);
   params.id &&= params.id.toLowerCase();
 }
 

@@ -11,6 +11,7 @@ import { seedChecks } from './checks.js';
 import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
 import { refreshFees, seedFees } from './fees.js';
+import { seedRestores } from './restores.js';
 import { seedShifts } from './shifts.js';
 import { DEMO_STAFF } from './staff.js';
 
@@ -33,6 +34,7 @@ const SEEDERS = [
   seedAccounts,
   seedBank,
   seedShifts,
+  seedRestores,
 ];
 const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];
 

@@ -3,6 +3,8 @@ export function createMemoryMediaStore() {
   return {
     writeFile: async (name, bytes) => files.set(name, bytes),
     readFile: async name => files.get(name),
+    // No file outlives the process, so none is orphaned.
+    listNames: async () => [],
     deleteFile: async name => files.delete(name),
   };
 }

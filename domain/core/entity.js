@@ -18,6 +18,8 @@ import { WORKING_SET_MS } from './time.js';
  *   insert, a stored response and a record that an earlier release cached.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
  * - `workingSetMs`: how long a closed record stays in a member's cache.
+ * - `retentionMs`: the time after `closedAt` at which the server deletes it. No sync reports
+ *   that, so a synced record must have left the working set by then.
  * - `getMediaKeys(record)`: the media that its readers may read. They are images, unless `acceptsPdf`.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
  * - `path`: serves `GET path` and `GET path/:id`, to `readRoles` if given.

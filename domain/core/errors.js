@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   version_conflict: 409,
   too_large: 413,
   unsupported_media: 415,
+  project_suspended: 423,
   app_outdated: 426,
   rate_limited: 429,
   upload_quota_exceeded: 429,

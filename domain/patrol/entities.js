@@ -160,6 +160,9 @@ export const trackBatches = defineEntity({
   name: 'trackBatches',
   path: '/track-batches',
   isSynced: false,
+  getClosedAt: ({ points, updatedAt }) =>
+    points.length > 0 ? null : updatedAt,
+  retentionMs: 0,
   getAudience: ({ guardId }) => getGuardAudience([guardId]),
   listSchema: defineObjectField({ runId: defineIdField() }),
   buildListQuery: ({ runId }) => ({

@@ -31,7 +31,7 @@ export const handovers = defineEntity({
 });
 
 /** Stores `handoverId` on `receipts`, and on their payments and exceptions. */
-function* markHandedOver(context, receipts, handoverId) {
+export function* markHandedOver(context, receipts, handoverId) {
   const { records } = context;
   function* markRecords(entity, keyField, keys, field) {
     const found = yield* findByValues(context, entity, keyField, keys);

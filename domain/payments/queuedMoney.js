@@ -132,7 +132,7 @@ export function assertNothingHeld(receipt) {
   }
 }
 
-const mayCauseException = ({ actor, at, receivedAt }) =>
+export const mayCauseException = ({ actor, at, receivedAt }) =>
   canCollect(actor) ||
   FEE_ROLES.some(
     role =>

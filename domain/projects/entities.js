@@ -7,6 +7,8 @@ export const projects = defineEntity({
   getAudience: () => ROLES,
   defaults: {
     dueHours: DUE_HOURS,
+    suspendedAt: null,
+    lastRestore: null,
     closedThroughPeriod: null,
     paymentInstructions: null,
     // `{ building, collectorId }`, which a new unit's collector follows.

@@ -20,6 +20,6 @@ export default {
       'accountDeleted',
       'inviteCodeRotated',
     ],
-    other: ['projectSettingsChanged'],
+    other: ['projectSettingsChanged', 'projectSuspended', 'projectResumed'],
   },
 };

@@ -6,6 +6,7 @@ import {
   defineObjectField,
 } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
+import { DAY_MS } from '../core/time.js';
 
 export const MAX_READ_COUNT = 500;
 
@@ -14,6 +15,7 @@ export const reminders = defineEntity({
   path: '/reminders',
   getAudience: ({ userId }) => [userId],
   getClosedAt: ({ createdAt }) => createdAt,
+  retentionMs: 180 * DAY_MS,
   buildListQuery: (_parameters, { member }) => ({
     filter: { userId: member.id },
     sort: ['createdAt', 'id'],

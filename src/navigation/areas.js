@@ -15,6 +15,7 @@ import permissions from '../screens/Permissions/index.js';
 import profile from '../screens/Profile/index.js';
 import reminders from '../screens/Reminders/index.js';
 import reports from '../screens/Reports/index.js';
+import restores from '../screens/Restores/index.js';
 import shifts from '../screens/Shifts/index.js';
 import staff from '../screens/Staff/index.js';
 import supervision from '../screens/Supervision/index.js';
@@ -82,6 +83,7 @@ export const AREAS = [
   units,
   bills,
   payments,
+  restores,
   bank,
   reminders,
   staff,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../services/api/apiClient.js';
 import { removeAbandonedPhotos } from '../services/queue/photoCleanup.js';
 import { createServerClock } from '../services/api/serverClock.js';
+import { recordLogin } from '../services/storage/formerAccounts.js';
 import {
   createJsonStorage,
   isCacheKey,
@@ -26,8 +27,10 @@ export function createAppStore(platform) {
   const rootStorage = createJsonStorage(platform.storage);
 
   return createStore((set, get) => {
+    const getServerStorage = () =>
+      rootStorage.getScope(get().settings.serverUrl);
     const getUserStorage = (session = get().session) =>
-      rootStorage.getScope(get().settings.serverUrl, session.user.id);
+      getServerStorage().getScope(session.user.id);
 
     const createApi = session =>
       createApiClient({
@@ -41,6 +44,7 @@ export function createAppStore(platform) {
         set,
         get,
         platform,
+        getServerStorage,
         getUserStorage,
         onSyncError: handleSyncError,
       });
@@ -58,6 +62,8 @@ export function createAppStore(platform) {
       const [account] = await Promise.all([
         userStorage.read('account'),
         clock.load(),
+        // The app opens on full storage too. The next start repeats the write.
+        recordLogin(userStorage, session.user).catch(() => {}),
       ]);
       if (isConfirmed) {
         await clock.recordContact();

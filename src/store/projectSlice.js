@@ -1,5 +1,6 @@
 import { hasFailed } from '../services/queue/queueOrder.js';
 import { createEmptyRecords } from '../services/storage/cacheChunks.js';
+import { adoptFormerWork } from '../services/storage/formerAccounts.js';
 import { createWorkspace } from '../services/sync/workspace.js';
 
 export const NO_WORKSPACE = {
@@ -19,6 +20,7 @@ export function createProjectSlice({
   set,
   get,
   platform,
+  getServerStorage,
   getUserStorage,
   onSyncError,
 }) {
@@ -149,6 +151,22 @@ export function createProjectSlice({
     ].filter(({ id }) => !listed.some(project => project.id === id));
   }
 
+  async function adoptWork(listed) {
+    const isSessionOpen = watchSession();
+    const options = {
+      serverStorage: getServerStorage(),
+      api: get().getApi(),
+      user: get().session.user,
+      projectIds: listed.filter(isActive).map(({ id }) => id),
+    };
+    const projectIds = await platform.coordinator.runExclusive('adoption', () =>
+      adoptFormerWork(options),
+    );
+    if (isSessionOpen() && projectIds.includes(get().workspace?.projectId)) {
+      await openWorkspace();
+    }
+  }
+
   async function applyProjectList(listed, queues) {
     const { workspace, projects, projectId, isRemoved } = get();
     const userStorage = getUserStorage();
@@ -188,6 +206,9 @@ export function createProjectSlice({
             get().getApi().get('/projects'),
             listStoredQueues(),
           ]);
+          if (isSessionOpen()) {
+            await adoptWork(data);
+          }
           if (isSessionOpen()) {
             await applyProjectList(data, queues);
           }

@@ -11,6 +11,7 @@ import { MANAGER_CASES } from './managerCases.js';
 import { ORDER_CASES } from './orderCases.js';
 import { READ_CASES } from './readCases.js';
 import { createFingerprintReader } from './requests.js';
+import { RESTORE_CASES } from './restoreCases.js';
 import { SHIFT_CASES } from './shiftCases.js';
 
 /** The route table: valid requests for every route, each with the callers who may make it. */
@@ -23,6 +24,7 @@ export const ROUTE_CASES = [
   ...EQUIPMENT_CASES,
   ...FEE_CASES,
   ...SHIFT_CASES,
+  ...RESTORE_CASES,
   ...MANAGER_CASES,
 ];
 

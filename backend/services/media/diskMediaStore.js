@@ -20,6 +20,19 @@ export function createDiskMediaStore(mediaDirectory) {
         .then(() => fs.writeFile(getPath(name), bytes, { flush: true }))
         .catch(throwUnavailable),
     readFile: name => fs.readFile(getPath(name)).catch(throwUnavailable),
+    /** Lists the entries of the directory `name`, or none if it is no directory. */
+    listNames: name =>
+      fs
+        .readdir(getPath(name))
+        .catch(error =>
+          ['ENOENT', 'ENOTDIR'].includes(error.code)
+            ? []
+            : throwUnavailable(error),
+        ),
+    getModifiedAt: name =>
+      fs
+        .stat(getPath(name))
+        .then(({ mtime }) => mtime.toISOString(), throwUnavailable),
     deleteFile: name =>
       fs.rm(getPath(name), { force: true }).catch(throwUnavailable),
   };

@@ -8,6 +8,7 @@ import {
   createRateLimitError,
   readAttemptCount,
 } from '../auth/attemptCounts.js';
+import { assertNotSuspended } from './membership.js';
 
 // Without the look-alikes 0/O, 1/I/L, 2/Z, 5/S and 8/B.
 const INVITE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
@@ -61,6 +62,7 @@ export function createInviteService({ models, transactions, clock }) {
         fields: { inviteCode: { code } },
       });
     }
+    assertNotSuspended(project);
     return transactions.runOperation(
       { projectId: project.id, userId: user.id },
       context => requestMembership(context, user),

@@ -1,6 +1,16 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 
+/** Throws if the operator has suspended `project`. */
+export function assertNotSuspended(project) {
+  if (project?.suspendedAt) {
+    throw new DomainError(
+      'project_suspended',
+      `project ${project.id} is suspended`,
+    );
+  }
+}
+
 /** Throws unless `member` is active and, if `roles` is given, a manager or one of them. */
 export function assertMembership(member, roles) {
   if (!member) {

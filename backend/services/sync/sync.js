@@ -133,6 +133,17 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     (Object.keys(identity).some(field => given[field] !== identity[field]) ||
       !Number.isSafeInteger(given.changeSeq) ||
       given.changeSeq > sequence.changeSeq);
+  // Only a snapshot or a failover moves a sequence back within an epoch.
+  const hasLostCommits =
+    given?.epochId === epoch.id &&
+    given.projectId === member.projectId &&
+    given.changeSeq > sequence.changeSeq;
+  if (hasLostCommits) {
+    services.logger.error(
+      { projectId: member.projectId },
+      'cursor is ahead of the database',
+    );
+  }
   const position =
     given && !resetRequired
       ? given
@@ -167,6 +178,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     ),
     hasMore: Boolean(next.stage) || next.changeSeq < sequence.changeSeq,
     resetRequired,
+    ...(hasLostCommits && { hasLostCommits }),
     serverTime: now,
   };
   return { body, isSnapshot };

@@ -11,6 +11,7 @@ import orders from './orders.json' with { type: 'json' };
 import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
+import restores from './restores.json' with { type: 'json' };
 import shifts from './shifts.json' with { type: 'json' };
 import sync from './sync.json' with { type: 'json' };
 
@@ -28,6 +29,7 @@ export default [
   imports,
   bank,
   reports,
+  restores,
   phone,
   desk,
 ];

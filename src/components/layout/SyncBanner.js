@@ -22,6 +22,12 @@ import Touchable from '../ui/Touchable.js';
 
 // Work that is sent within this time shows no banner, which would shift the layout during a tap.
 const SEND_GRACE_MS = 2000;
+// By error code: the text of a condition that blocks all syncing.
+const BLOCK_KEYS = {
+  app_outdated: 'banner.outdated',
+  project_suspended: 'banner.suspended',
+  membership_lost: 'banner.membershipLost',
+};
 
 function useShownUnsyncedCount(hasSyncProblem) {
   const count = useAppStore(selectUnsyncedCount);
@@ -50,9 +56,9 @@ function SyncBanner() {
   const notSentCount = useAppStore(selectNotSentCount);
   const escalatedCount = useAppStore(selectEscalatedCount);
   const isStorageFull = errorCode === 'storage_failed';
-  const isOutdated = errorCode === 'app_outdated';
+  const blockKey = BLOCK_KEYS[errorCode];
   const parts = [
-    isOutdated && t('banner.outdated'),
+    blockKey && t(blockKey),
     !isOnline && t('banner.offline'),
     isStorageFull && t('banner.storageFull'),
     unsyncedCount > 0 && t('banner.unsynced', { count: unsyncedCount }),
@@ -63,7 +69,7 @@ function SyncBanner() {
     return null;
   }
   const { fill, text } =
-    notSentCount > 0 || isStorageFull || isOutdated ? TONES.red : TONES.amber;
+    notSentCount > 0 || isStorageFull || blockKey ? TONES.red : TONES.amber;
   return (
     <Touchable
       onPress={() => openScreen('Unsynced')}

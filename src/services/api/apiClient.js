@@ -12,7 +12,7 @@ export const isRetryable = error =>
   !(error instanceof DomainError) ||
   error.code === 'storage_failed' ||
   error.status >= 500 ||
-  [0, 408, 426, 429].includes(error.status);
+  [0, 408, 423, 426, 429].includes(error.status);
 
 const createOfflineError = cause =>
   new DomainError('offline', `no response from the server: ${cause}`, {
@@ -27,7 +27,7 @@ function getRetryAfterMs({ 'retry-after': value, date } = {}) {
 
 /**
  * Requests resolve to the response's body, with its `status` and the database's `epochId`.
- * They reject with a DomainError, which may have `retryAfterMs`. Its code is `offline`
+ * They reject with a DomainError, which may have `retryAfterMs` and `epochId`. Its code is `offline`
  * if there was no response, or one that is not the API's JSON.
  * `waitBeforeResponse()` may return a promise that delays each outcome.
  */
@@ -66,19 +66,16 @@ export function createApiClient({
       .catch(error => {
         throw createOfflineError(error.message);
       });
+    const epochId = responseHeaders?.['x-database-epoch'];
     if (status < 300 && RESPONSE_KEYS.some(key => data?.[key] !== undefined)) {
-      return {
-        ...data,
-        status,
-        epochId: responseHeaders?.['x-database-epoch'],
-      };
+      return { ...data, status, epochId };
     }
     const retryAfterMs = getRetryAfterMs(responseHeaders);
     if (status >= 400 && typeof data?.error?.code === 'string') {
       const { code, message, ...fields } = data.error;
       throw Object.assign(
         new DomainError(code, message, { ...fields, status }),
-        { retryAfterMs },
+        { retryAfterMs, epochId },
       );
     }
     // A reverse proxy rejects a body over its size limit with its own page, and always will.

@@ -18,6 +18,8 @@ const INTERRUPTING_CODES = [
   'unauthenticated',
   'unavailable',
   'app_outdated',
+  'project_suspended',
+  'membership_lost',
 ];
 
 /** Returns `error` if it is the server's final response, and rethrows it otherwise. */

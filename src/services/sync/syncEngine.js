@@ -1,4 +1,5 @@
 import { decodeColumns } from '@estatecrew/domain/core/columns.js';
+import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { coalesceCalls } from './coalesceCalls.js';
 import { listUnsentItems } from '../queue/queueOrder.js';
 import { createQueueSender } from '../queue/queueSender.js';
@@ -45,17 +46,34 @@ export function createSyncEngine({
   onStatus,
 }) {
   const { coordinator } = platform;
-  const journal = createRestoreJournal(storage, queue);
+  const journal = createRestoreJournal({ storage, queue, cache });
   const runPull = createRetryGate(platform);
   const pulls = { failureCount: 0, error: null, timer: null };
   const pushes = { ...pulls };
   let isStarted = false;
   let isClosed = false;
   let isPushing = false;
+  let requeueCount = 0;
   let signalTimer = null;
   let isServerUnreachable = false;
+
+  /** Makes a 403 from a restored database retryable, since its backup may lack the membership. */
+  async function deferRejection(error) {
+    if (['forbidden', 'member_pending'].includes(error.code) && error.epochId) {
+      if (((await journal.getEpochId()) ?? error.epochId) !== error.epochId) {
+        throw new DomainError('membership_lost', error.message, {
+          status: 503,
+        });
+      }
+    }
+    throw error;
+  }
+
   const sender = createQueueSender({
-    api,
+    api: {
+      ...api,
+      request: options => api.request(options).catch(deferRejection),
+    },
     queue,
     clock,
     platform,
@@ -86,15 +104,17 @@ export function createSyncEngine({
   }
 
   const fetchPage = cursor =>
-    clock.measure(() =>
-      runPull(() => api.get('/sync', { cursor, encoding: 'columns' })),
-    );
+    clock
+      .measure(() =>
+        runPull(() => api.get('/sync', { cursor, encoding: 'columns' })),
+      )
+      .catch(deferRejection);
 
   async function storePage({ columns, ...page }) {
-    const { epochId, serverTime } = cache.getState();
+    const { serverTime } = cache.getState();
     page.changes ??= decodeColumns(columns);
-    if (page.epochId !== epochId) {
-      await journal.requeueItems(page.epochId);
+    if (!isClosed && (await journal.requeueItems(page))) {
+      requeueCount++;
       requestPush();
     }
     if (page.serverTime.slice(0, 10) !== serverTime?.slice(0, 10)) {
@@ -107,6 +127,7 @@ export function createSyncEngine({
       const saving = cache.save();
       onPage(page);
       await saving;
+      await journal.followPage(page);
     }
   }
 
@@ -151,7 +172,10 @@ export function createSyncEngine({
     }
   }
 
-  async function handleRemoval() {
+  async function handleRemoval({ epochId }) {
+    if (epochId) {
+      await journal.requeueItems({ epochId, serverTime: clock.getNow() });
+    }
     // The server processes each queued command: it keeps payments, and rejects the rest.
     await push();
     if (listUnsentItems(queue.getItems()).length === 0) {
@@ -174,7 +198,7 @@ export function createSyncEngine({
       await runExclusive('pull', () =>
         pullPages().catch(async error => {
           if (error.code === 'member_removed') {
-            await handleRemoval();
+            await handleRemoval(error);
           }
           throw error;
         }),
@@ -237,11 +261,10 @@ export function createSyncEngine({
       // A network that has just returned often fails the first request, so the backoff starts again.
       pushes.failureCount = 0;
       pulls.failureCount = 0;
-      const { epochId } = cache.getState();
+      const previousCount = requeueCount;
       await push();
       await pull();
-      const isNewEpoch = cache.getState().epochId !== epochId;
-      if (isNewEpoch && listUnsentItems(queue.getItems()).length > 0) {
+      if (requeueCount > previousCount) {
         await push();
         await pull();
       }
