@@ -213,7 +213,8 @@ test('a receipt is shared as a PDF', async () => {
     return { filePath };
   });
   await signInAs('clerk');
-  await act(async () => openRecord('payments', payment.id));
+  const [receipt] = await community.clerk.get('/receipts');
+  await act(async () => openRecord('receipts', receipt.id));
   await pressButton('Share or print');
   const url = await waitFor(getSharedUrl);
   expect(url).toMatch(/\.pdf$/);
