@@ -19,6 +19,9 @@ export const EVIDENCE_COMMANDS = [
   'recordReceipt',
 ];
 
+/** The rejections that a wrong device clock can cause without any colleague's change. */
+export const CLOCK_ERROR_CODES = ['run_too_early', 'run_missed'];
+
 /**
  * Once a row of `table` meets the SQL `condition`, its `columns` change only in
  * the transaction of one of `commands`.
