@@ -47,7 +47,6 @@ export function createShiftCalendar({
       ({ memberId, date }) => memberId + date,
     ),
     periods: {},
-    dutiesByDay: {},
   };
 }
 
@@ -94,7 +93,8 @@ export function getShiftPeriod({ shifts, periods, timeZone }, shiftId, date) {
   return periods[shiftId + date];
 }
 
-function buildDayDuties(calendar, memberId, date) {
+/** The duties of `memberId` that start on the local `date`, by start. */
+export function listDayDuties(calendar, memberId, date) {
   const overrides = listOverrides(calendar, memberId, date);
   const rota =
     !findReplacement(calendar, memberId, date) &&
@@ -115,13 +115,6 @@ function buildDayDuties(calendar, memberId, date) {
         .flatMap(({ coveredMemberIds }) => coveredMemberIds),
     }))
     .sort((first, second) => getElapsedMs(second.startsAt, first.startsAt));
-}
-
-/** The duties of `memberId` that start on the local `date`, by start. Callers share the returned array. */
-export function listDayDuties(calendar, memberId, date) {
-  const key = memberId + date;
-  calendar.dutiesByDay[key] ??= buildDayDuties(calendar, memberId, date);
-  return calendar.dutiesByDay[key];
 }
 
 /** The duties of `memberId` that include the instant `at`. Two shifts may overlap. */
