@@ -146,6 +146,23 @@ export const SCREEN_VISITS = {
     ),
   ],
   Units: [createVisit('units')],
+  Account: [
+    createRecordVisit(
+      'residents',
+      { role: 'tenant' },
+      'accounts/:id',
+      'common.moreActions',
+    ),
+  ],
+  Statement: [
+    createRecordVisit(
+      'residents',
+      { isPrimary: true },
+      'accounts/:id/statement',
+    ),
+  ],
+  ResidentForm: [createVisit('units/resident')],
+  HandoverDetail: [createRecordVisit('handovers', {}, 'handovers/:id')],
   UnitForm: [createVisit('units/edit')],
   UnitDetail: [createRecordVisit('units', {}, 'units/:id')],
   Bills: [createVisit('bills')],

@@ -7,7 +7,11 @@ import {
 } from '../imports/changes.js';
 import { addChargeColumns } from '../imports/chargeColumns.js';
 import { defineColumns } from '../imports/columns.js';
-import { createPeriodParser } from '../imports/dates.js';
+import {
+  createDateParser,
+  createPeriodParser,
+  isDateCell,
+} from '../imports/dates.js';
 import {
   computeOutstandingCents,
   LEDGER_AMOUNT,
@@ -20,6 +24,7 @@ import {
   completeAddress,
   rejectUnknownUnit,
 } from '../units/importer.js';
+import { loadPeriodOwners } from '../units/residents.js';
 import { getMatchKey, loadUnitDirectory } from '../units/unitDirectory.js';
 import { unitSchema } from '../units/units.js';
 import { billSchema, getBillKey, insertBill, reviseBill } from './bills.js';
@@ -49,6 +54,12 @@ const columns = defineColumns(billSchema.concat(unitSchema), {
     acceptsCells: (cells, header) =>
       !/^(?:fee|charge|due)$/i.test(header) || cells.some(isFigure),
     isKey: true,
+  },
+  dueDate: {
+    titleKey: 'fees.fields.dueDate',
+    aliases: 'due on|date due|pay by|截止日期|到期日',
+    acceptsCells: cells => cells.length === 0 || cells.some(isDateCell),
+    createParser: createDateParser,
   },
   ...PAYMENT_COLUMNS,
 });
@@ -157,6 +168,10 @@ export const billImporter = {
       'billId',
       bills.map(({ id }) => id),
     );
+    const getOwner = yield* loadPeriodOwners(
+      context,
+      billedRows.flatMap(directory.listUnits),
+    );
     const billsByKey = groupByKey(bills, getBillKey);
     return row => {
       if (row.isSummary) {
@@ -176,15 +191,26 @@ export const billImporter = {
         key: record?.id ?? key,
         record,
         unit,
+        getOwner,
         label: formatUnitLabel(unit ?? values),
         skipReason: isSettled && !record ? settledReason : undefined,
         hasPayments: payments.has(record?.id),
       };
     };
   },
-  createRecord(context, { period, item, outstandingCents }, { unit }) {
+  createRecord(
+    context,
+    { period, item, dueDate, outstandingCents },
+    { unit, getOwner },
+  ) {
     assertUnitIsActive(unit, 'room');
-    const fields = { period, item, amountCents: outstandingCents };
+    const fields = {
+      period,
+      item,
+      dueDate,
+      amountCents: outstandingCents,
+      resident: getOwner(unit, period),
+    };
     return insertBill(context, context.createId(), unit, fields);
   },
   listChanges({ project }, values, { record }) {

@@ -1,4 +1,5 @@
 import {
+  DATE,
   defineEnumColumn,
   MEMBER,
   MONEY,
@@ -23,6 +24,8 @@ export default [
       status: defineEnumColumn('fees.statuses'),
       collectorId: MEMBER,
       voidReason: TEXT,
+      debtorName: { ...TEXT, titleKey: 'columns.payerName' },
+      dueDate: { ...DATE, titleKey: 'fees.fields.dueDate' },
     },
   },
 ];

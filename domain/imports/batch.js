@@ -118,7 +118,12 @@ function* applyRow(context, run, row, match) {
 }
 
 /** Describes an applied row by its record as the import leaves it, so that the preview equals the result. */
-function describeAppliedRow({ records }, { importer, entity }, row, result) {
+function describeAppliedRow(
+  { records },
+  { importer, entity, options },
+  row,
+  result,
+) {
   const { outcome, record = row.values, previous } = result;
   const saved = records.getChange(entity, record.id)?.record ?? record;
   const values = {};
@@ -129,7 +134,13 @@ function describeAppliedRow({ records }, { importer, entity }, row, result) {
     rowNumber: row.rowNumber,
     outcome,
     label: result.label ?? importer.formatLabel(saved),
-    note: result.note ?? importer.getNote?.(row.values, saved),
+    note:
+      result.note ??
+      importer.getNote?.(row.values, saved, {
+        previous,
+        options,
+        rowNumber: row.rowNumber,
+      }),
     values,
     previous,
   };

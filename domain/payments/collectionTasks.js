@@ -14,7 +14,11 @@ export function createCollectablePredicate(today) {
 
 function compareTasks(first, second) {
   if (first.unit === second.unit) {
-    return compareTenures(second.resident, first.resident);
+    const { ownerId } = first.unit;
+    return (
+      (second.id === ownerId) - (first.id === ownerId) ||
+      compareTenures(second.resident, first.resident)
+    );
   }
   return first.unit.sortKey < second.unit.sortKey ? -1 : 1;
 }

@@ -9,7 +9,8 @@ import units from '../units/spreadsheet.js';
 
 /**
  * A module's spreadsheet.js lists `{ entity, roles?, exportColumns?, importer? }`. The sheet's
- * name is the text `sheets.<entity>`, and `roles` may use it besides managers.
+ * name is the text `sheets.<entity>`, and `roles` may use it besides managers. An optional
+ * `*completeRecords(context, records)` returns an export's page with further fields.
  *
  * An importer turns the `values` of parsed rows into records. Its functions reject a
  * row by throwing a field error, before they write.
@@ -20,7 +21,8 @@ import units from '../units/spreadsheet.js';
  * - `adaptTable(table, options)`, optional: changes the result of `findTable`. It may add `options`, `errors`,
  *   `layout` fields, and `finishRow(row)`, which returns the row or rows to import for a parsed one.
  * - `completeValues(values)`, optional; `formatLabel(values)` names a row in the preview, which
- *   shows the saved record's `previewFields` and the text `imports.notes.<getNote(values, record)>`.
+ *   shows the saved record's `previewFields` and the text `imports.notes.<getNote(values, record, change)>`,
+ *   where `change` is `{ previous, options, rowNumber }`.
  * - `*loadState(context, parsed, options)`, optional: does the reads that all batches share.
  * - `*loadMatcher(context, rows, state)`: does a batch's reads, and returns a function from a row to
  *   its match: `{ key, record, label?, skipReason? }`, where `record` is the stored one, if any.

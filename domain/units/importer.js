@@ -1,7 +1,23 @@
 import { formatUnitLabel } from '../billing/rules.js';
 import { createIdSequence } from '../core/ids.js';
+import { foldText } from '../core/text.js';
+import {
+  EMAIL_ALIASES,
+  loadResidentIndex,
+  parseEmail,
+  PHONE_ALIASES,
+} from './residentImports.js';
+import { describeFirstOwner } from './residents.js';
+import {
+  addTenantColumns,
+  assertTenantNamed,
+  getNameChangeNote,
+  insertTenant,
+  PERSON_FIELDS,
+  updatePeople,
+} from './unitSheetPeople.js';
 import { getMatchKey, loadUnitDirectory } from './unitDirectory.js';
-import { insertUnit, reviseUnit, unitSchema } from './units.js';
+import { insertUnit, unitSchema } from './units.js';
 import { parseIdentifier, parsePersonalText } from '../imports/cells.js';
 import { pickChanges, rejectRow } from '../imports/changes.js';
 import { defineColumns } from '../imports/columns.js';
@@ -62,6 +78,27 @@ export const rejectUnknownUnit = values =>
     label: formatUnitLabel(values),
   });
 
+const UNIT_FIELDS = ['floorAreaM2', 'areaName', 'note'];
+
+const hasPersonChanges = (unit, values) =>
+  Object.keys(pickChanges(unit, values, PERSON_FIELDS)).length > 0;
+
+const findArea = (areas, name) =>
+  areas.find(
+    area => name && !area.archivedAt && foldText(area.name) === foldText(name),
+  );
+
+/** Returns `fields` with `areaId` in place of any `areaName`. */
+function resolveArea({ areaName, ...fields }, areas) {
+  if (areaName === undefined) {
+    return fields;
+  }
+  const area =
+    areaName &&
+    (findArea(areas, areaName) ?? rejectRow('unit_area_unknown', 'areaName'));
+  return { ...fields, areaId: area && area.id };
+}
+
 export const unitImporter = {
   columns: defineColumns(unitSchema, {
     ...ADDRESS_COLUMNS,
@@ -73,8 +110,7 @@ export const unitImporter = {
     },
     ...NAME_PART_COLUMNS,
     ownerPhone: {
-      aliases:
-        "owner's phone|owner mobile|phone|phones|phone no|phone number|mobile|mobile no|mobile number|mobile phone|telephone|tel|contact phone|contact number|业主手机|业主手机号|联系电话|手机|手机号|手机号码|电话|电话号码|联系方式",
+      aliases: `owner's phone|owner mobile|业主手机|业主手机号|${PHONE_ALIASES}`,
       createParser: () => parsePersonalText,
     },
     floorAreaM2: {
@@ -82,19 +118,63 @@ export const unitImporter = {
         'floor area|floor area in m2|area|area m2|area sqm|size|m2|sqm|sq ft|square feet|area sq ft|建筑面积|房屋面积|计费面积|面积',
       createParser: createAreaParser,
     },
+    ownerEmail: {
+      aliases: `owner's email|${EMAIL_ALIASES}`,
+      createParser: () => parseEmail,
+    },
+    tenantName: {
+      aliases: "tenant|tenant's name|renter|租户|租客|租客姓名|承租人",
+      createParser: () => parsePersonalText,
+      isName: true,
+    },
+    tenantPhone: {
+      aliases: "tenant's phone|tenant mobile|租户手机|租客电话|承租人电话",
+      createParser: () => parsePersonalText,
+    },
+    tenantEmail: {
+      aliases: "tenant's email|租客邮箱",
+      createParser: () => parseEmail,
+    },
+    areaName: { aliases: '小区区域' },
+    note: { titleKey: 'columns.unitNote', aliases: 'unit notes', isName: true },
   }),
   keyField: 'room',
   completeValues: values => completeAddress(joinNameParts(values, 'ownerName')),
   formatLabel: formatUnitLabel,
 
-  loadState: loadUnitDirectory,
-  *loadMatcher({ createId }, _rows, directory) {
-    const createUnitId = createIdSequence(createId());
+  getNote: (values, _unit, change) => getNameChangeNote(values, change),
+
+  *loadState(context, _parsed, options) {
+    return {
+      options,
+      directory: yield* loadUnitDirectory(context),
+      areas: yield* context.records.find('areas'),
+    };
+  },
+  *loadMatcher(context, rows, { directory, areas, options }) {
+    const createUnitId = createIdSequence(context.createId());
+    const index = yield* loadResidentIndex(
+      context,
+      rows.flatMap(row =>
+        directory
+          .listUnits(row)
+          .filter(unit => hasPersonChanges(unit, row.values)),
+      ),
+    );
     return row => {
-      const record = directory.findUnit(row);
-      if (record || row.isSummary || row.errors.length > 0) {
-        const skipReason = record?.archivedAt ? 'archived' : undefined;
-        return { key: record?.id, record, skipReason };
+      const unit = directory.findUnit(row);
+      const match = { index, areas, options, rowNumber: row.rowNumber };
+      if (unit || row.isSummary || row.errors.length > 0) {
+        return {
+          ...match,
+          key: unit?.id,
+          skipReason: unit?.archivedAt ? 'archived' : undefined,
+          unit,
+          record: unit && {
+            ...addTenantColumns(index, unit),
+            areaName: areas.find(({ id }) => id === unit.areaId)?.name ?? null,
+          },
+        };
       }
       const building =
         directory.resolveBuilding(row.values.building) ??
@@ -103,17 +183,46 @@ export const unitImporter = {
       if (directory.lacksEntrance(address)) {
         rejectRow('entrance_missing', 'room');
       }
-      return { key: getMatchKey(address), building, id: createUnitId() };
+      return {
+        ...match,
+        key: getMatchKey(address),
+        building,
+        id: createUnitId(),
+      };
     };
   },
-  createRecord: (context, values, { building, id }) =>
-    insertUnit(context, id, {
-      ...values,
+  createRecord(context, values, { building, id, index, areas }) {
+    const { tenantName, tenantPhone, tenantEmail, ...fields } = values;
+    assertTenantNamed(values);
+    const unit = insertUnit(context, id, {
+      ...resolveArea(fields, areas),
       building,
       entrance: values.entrance ?? null,
-    }),
-  listChanges: (_context, values, { record }) =>
-    pickChanges(record, values, ['ownerName', 'ownerPhone', 'floorAreaM2']),
-  updateRecord: (context, changes, { record }) =>
-    reviseUnit(context, record, changes),
+    });
+    if (tenantName) {
+      index.addResident(unit, describeFirstOwner(unit));
+      insertTenant(context, index, unit, values);
+      index.refreshUnit(unit);
+    }
+    return unit;
+  },
+  listChanges: (_context, values, { record, areas }) =>
+    pickChanges(
+      record,
+      {
+        ...values,
+        areaName: findArea(areas, values.areaName)?.name ?? values.areaName,
+      },
+      [...PERSON_FIELDS, ...UNIT_FIELDS],
+    ),
+  *updateRecord(context, changes, match) {
+    const fields = resolveArea(
+      pickChanges({}, changes, UNIT_FIELDS),
+      match.areas,
+    );
+    if (hasPersonChanges(match.unit, changes)) {
+      updatePeople(context, changes, match);
+    }
+    context.records.revise('units', match.unit, fields);
+  },
 };

@@ -16,6 +16,11 @@ import { copyResidentsToUnit, refreshUnit } from './residents.js';
  */
 export function replaceOwner(context, unit, residents, fields) {
   const { records, createId } = context;
+  const seller = endOwnership(
+    context,
+    listPrimaryOwners(residents).pop(),
+    fields.fromDate,
+  );
   const buyer = records.insert('residents', {
     id: createId(),
     unitId: unit.id,
@@ -23,11 +28,6 @@ export function replaceOwner(context, unit, residents, fields) {
     isPrimary: true,
     ...fields,
   });
-  const seller = endOwnership(
-    context,
-    listPrimaryOwners(residents).pop(),
-    buyer.fromDate,
-  );
   const isCoSeller = ({ role, isPrimary, fromDate, toDate }) =>
     role === 'owner' &&
     !isPrimary &&

@@ -381,8 +381,9 @@ describeBackends('the ledger', server => {
         runSteps,
       ),
       {
-        seed: Number(process.env.LSEED ?? (server.databaseUrl ? 17 : 18)),
-        numRuns: Number(process.env.LRUNS ?? 10),
+        ...(server.databaseUrl
+          ? { seed: 17, numRuns: 10 }
+          : { seed: 18, numRuns: 15 }),
         unbiased: true,
         endOnFailure: true,
       },

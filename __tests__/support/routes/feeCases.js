@@ -54,7 +54,20 @@ export const FEE_CASES = [
       id: (await createAdvance(fixture)).collectorId,
     }),
   ).filter(({ path }) => path !== '/sync'),
-  defineCase('GET /exports/receipts', FINANCE),
+  [
+    '/exports/receipts',
+    '/exports/residents',
+    '/imports/residents/template',
+  ].map(path => defineCase(`GET ${path}`, FINANCE)),
+  ['', '/preview'].map(suffix =>
+    defineCase(
+      `POST /imports/residents${suffix}`,
+      FINANCE,
+      async ({ create }) => ({
+        file: `building,room,role,name\nEast,${(await create('/units')).room},tenant,Mei Wong`,
+      }),
+    ),
+  ),
   defineTargetCase('GET /residents/:id/statement', COLLECTORS, createAccount),
   defineCase('POST /residents', FINANCE, async ({ create }) => ({
     body: {

@@ -1,11 +1,12 @@
 // A table is `{ name, currency, columns: [{ title, type }], pages }`. `pages` yields lists of
 // rows, whose cells are null or text: `1200.50`, `2027-01-07` or `2027-01-07 09:30`.
+import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import { toLocalDateTime } from '@estatecrew/domain/core/time.js';
 import { formatDecimal } from '@estatecrew/domain/money/money.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { getTranslator } from '@estatecrew/domain/locales/translators.js';
-import { findRecords } from '../sync/reads.js';
+import { findRecords, resolveReads } from '../sync/reads.js';
 
 export const PAGE_ROW_COUNT = 500;
 
@@ -75,7 +76,7 @@ export async function* readListPages(
 
 /** The table of the records of `entity` in `recordPages`, an iterable of lists. */
 export function createRecordTable(
-  { models },
+  { models, clock },
   { project },
   { entity, recordPages, language },
 ) {
@@ -112,8 +113,21 @@ export function createRecordTable(
       : FORMATTERS[type](value, project);
   }
 
+  async function completePage(page) {
+    const { completeRecords } = entitySheets[entity.name];
+    if (!completeRecords) {
+      return page;
+    }
+    const operation = executeOperation(
+      { project, at: clock.getNow() },
+      context => completeRecords(context, page),
+    );
+    return (await resolveReads(models, project.id, operation)).result;
+  }
+
   async function* readPages() {
-    for await (const records of recordPages) {
+    for await (const page of recordPages) {
+      const records = await completePage(page);
       const references = await loadReferences(
         models,
         project.id,

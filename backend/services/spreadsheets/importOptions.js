@@ -1,5 +1,6 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
+  defineDateField,
   defineEnumField,
   defineObjectField,
   defineStringField,
@@ -30,6 +31,9 @@ export const importSchema = defineObjectField({
   chargeColumns: defineStringField(),
   dateOrder: defineEnumField(DATE_ORDERS),
   clearsEmptyCells: defineFlagField(),
+  nameChanges: defineEnumField(['correction', 'replacement']),
+  replacementRows: defineStringField(),
+  replacementDate: defineDateField(),
   dryRun: defineFlagField(),
   skipRefusedRows: defineFlagField(),
   offset: defineRowField(),
@@ -46,6 +50,10 @@ const isMapOf = (value, isValid) =>
   Object.values(value).every(isValid);
 
 const JSON_OPTIONS = {
+  replacementRows: {
+    description: 'a list of row numbers',
+    isValid: value => Array.isArray(value) && value.every(Number.isInteger),
+  },
   columnMapping: {
     description: 'an object from a field to a header or null',
     isValid: value => isMapOf(value, isOptionalText),

@@ -10,6 +10,7 @@ import FileCard from './components/FileCard.js';
 import ImportActions from './components/ImportActions.js';
 import ImportIntroduction from './components/ImportIntroduction.js';
 import ImportResult from './components/ImportResult.js';
+import NameChangesCard from './components/NameChangesCard.js';
 import PreviewCard from './components/PreviewCard.js';
 import UnknownValuesCard from './components/UnknownValuesCard.js';
 import { useImport } from './hooks/useImport.js';
@@ -48,6 +49,7 @@ export default function ImportScreen({ route, navigation }) {
         <View style={[styles.panes, isSplit && styles.split]}>
           <View style={[styles.panes, isSplit && styles.pane]}>
             <FileCard importState={importState} />
+            <NameChangesCard importState={importState} />
             {preview?.layout.fields.map(column => (
               <UnknownValuesCard
                 key={column.field}

@@ -85,7 +85,11 @@ function UnitDetail({ unit }) {
   const project = useProject();
   const canManage = canManageFees(useMember());
   const accounts = useUnitAccounts(unit.id);
-  const payer = accounts.find(each => each.balanceCents > 0) ?? accounts[0];
+  const today = useToday();
+  const payer =
+    accounts.find(
+      each => each.balanceCents > 0 && !hasMovedOut(each.resident, today),
+    ) ?? accounts[0];
   const [sheet, setSheet] = useState(null);
   const onClose = () => setSheet(null);
   const sheetProps = { unit, residentId: payer?.id, onClose };

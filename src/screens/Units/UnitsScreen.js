@@ -5,6 +5,7 @@ import {
 } from '@estatecrew/domain/billing/rules.js';
 import { groupByField } from '@estatecrew/domain/ledger/lookups.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
+import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { sortByLabelMatch } from '@estatecrew/domain/units/unitSearch.js';
 import { units as unitEntity } from '@estatecrew/domain/units/units.js';
 import { useMemo } from 'react';
@@ -14,6 +15,8 @@ import Card from '../../components/ui/Card.js';
 import InfoRow from '../../components/ui/InfoRow.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
+import { useExport } from '../../hooks/lists/useExport.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../utils/navigate.js';
@@ -42,6 +45,12 @@ export default function UnitsScreen() {
     () => (search ? sortByLabelMatch(matches, search) : matches),
     [matches, search],
   );
+  const today = useToday();
+  const { exportAction, exportSheet } = useExport({
+    entity: 'residents',
+    parameters: {},
+    roles: FINANCE_ROLES,
+  });
   const tasks = useCollectionTasks();
   const tasksByUnit = useMemo(() => groupByField(tasks, 'unitId'), [tasks]);
   const balances = useMemo(
@@ -49,10 +58,12 @@ export default function UnitsScreen() {
       new Map(
         Array.from(tasksByUnit, ([id, unitTasks]) => [
           id,
-          sumCents(unitTasks, task => task.balanceCents),
-        ]),
+          sumCents(unitTasks, task =>
+            hasMovedOut(task.resident, today) ? 0 : task.balanceCents,
+          ),
+        ]).filter(([, cents]) => cents > 0),
       ),
-    [tasksByUnit],
+    [tasksByUnit, today],
   );
   return (
     <ListScreen
@@ -64,6 +75,13 @@ export default function UnitsScreen() {
           onPress: () => openScreen('UnitForm'),
         }
       }
+      actions={[
+        exportAction && {
+          ...exportAction,
+          icon: 'people-outline',
+          label: t('unitResidents.export'),
+        },
+      ]}
       list={list}
       filters={[
         {
@@ -112,6 +130,8 @@ export default function UnitsScreen() {
           />
         </Card>
       )}
-    />
+    >
+      {exportSheet}
+    </ListScreen>
   );
 }

@@ -38,6 +38,13 @@ export default {
       roles: FINANCE_ROLES,
       position: 10,
     },
+    {
+      entity: 'residents',
+      listScreen: 'Units',
+      icon: 'people',
+      roles: FINANCE_ROLES,
+      position: 15,
+    },
   ],
   tiles: [
     {

@@ -35,7 +35,7 @@ function useBillColumns() {
     return [
       {
         name: 'unit',
-        width: 160,
+        width: 130,
         grow: 3,
         priority: 3,
         getText: bill => findUnitLabel({ units }, bill.unitId) ?? bill.building,
@@ -43,7 +43,7 @@ function useBillColumns() {
       },
       {
         name: 'period',
-        width: 100,
+        width: 90,
         priority: 2,
         getText: bill => formatShortMonth(bill.period),
         getSortValue: bill => bill.period,
@@ -64,7 +64,7 @@ function useBillColumns() {
       createCollectorColumn(members),
       {
         name: 'status',
-        width: 110,
+        width: 95,
         priority: 2,
         getSortValue: bill => BILL_STATUSES.indexOf(bill.status),
         render: bill => (

@@ -3,6 +3,7 @@ import Button from '../../../components/ui/Button.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { formatSheetName } from '../utils/importText.js';
 import ImportProgress from './ImportProgress.js';
+import { hasUndecidedNames } from './NameChangesCard.js';
 
 const RETRYABLE_CODES = [
   'offline',
@@ -50,6 +51,7 @@ export default function ImportActions({ target, importState }) {
             ? t('imports.confirmSkipping', { count, refused })
             : t('imports.confirm', { count })
         }
+        disabled={hasUndecidedNames(importState)}
         onPress={importState.confirmImport}
       />
     );

@@ -8,6 +8,9 @@ const FORMATTERS = {
   floorAreaM2: area => t('imports.squareMetres', { area }),
   period: formatMonth,
   date: date => formatDate(date),
+  dueDate: date => formatDate(date),
+  fromDate: date => formatDate(date),
+  toDate: date => formatDate(date),
   amountCents: formatAmount,
   maintIntervalDays: count => t('imports.everyDays', { count }),
   lastMaintAt: (value, { timeZone }) =>

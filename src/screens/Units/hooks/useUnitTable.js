@@ -61,7 +61,7 @@ function useUnitColumns(balances) {
   );
 }
 
-/** The unit list's RecordTable props. `balances` holds the cents of each unit that owes any, and `tasksByUnit` its accounts. */
+/** The unit list's RecordTable props. `balances` holds what each unit's current residents owe, and `tasksByUnit` all its debtors. */
 export function useUnitTable(balances, tasksByUnit) {
   const { t } = useTranslation();
   const project = useProject();
