@@ -34,7 +34,7 @@ test('an order opens beside its list, and the URL, reload and Back keep both', a
   await postOrder(manager, { title: 'Door jammed' });
   const page = await openApp(manager, ORDER_LIST);
 
-  await page.getByRole('tab', { name: 'All' }).press('Space');
+  await page.getByRole('tab', { name: 'All', exact: true }).press('Space');
   await page.getByRole('searchbox').pressSequentially('lk');
   await page.keyboard.press('ArrowLeft');
   await page.keyboard.type('ea');
