@@ -141,7 +141,7 @@ test('a closed app announces an assignment once, and a tap starts it on the orde
     tapNotification(notification);
   }
   app.launch();
-  await screen.findByRole('heading', { name: order.number });
+  await screen.findByRole('heading', { name: order.title });
 
   await signOut(app);
   await waitFor(async () => expect(await listScheduledIds()).toEqual([]));

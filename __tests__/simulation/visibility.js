@@ -28,7 +28,13 @@ const READ_RULES = {
         ORDER_TYPES_BY_ROLE[role]?.includes(order.type),
       );
     const namesResident = /Mrs Chen|555 ?0199/.test(JSON.stringify(order));
-    return isClerk(member) || isOwn || (isListed && !namesResident);
+    const leaksCosts =
+      order.assigneeId !== member.id &&
+      JSON.stringify(order).includes('Spare part');
+    return (
+      isClerk(member) ||
+      (!leaksCosts && (isOwn || (isListed && !namesResident)))
+    );
   },
   units: (member, unit) =>
     isCollector(member) ||

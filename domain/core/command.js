@@ -7,7 +7,8 @@ import { hasAnyRole } from './roles.js';
  *
  * - `method`, `path`: its route. With `:id` in the path the command acts on the
  *   `entity` record with that id, which must be visible to the actor unless
- *   `checksVisibility` is false. Otherwise `recordId` is the id to create.
+ *   `checksVisibility` is false or `acceptsFormerReader(target, actor, payload)`
+ *   is true. Otherwise `recordId` is the id to create.
  * - `roles`: who may run it besides managers. Omitted, any member may. With
  *   `acceptsFormerRoles`, so may one who held such a role, since their queued evidence counts.
  * - `schema`: the payload.

@@ -54,12 +54,13 @@ export function* executeOperation(input, run, resultEntity) {
   };
 }
 
-function* loadTarget(command, { records, recordId, actor, version }) {
+function* loadTarget(command, { records, recordId, actor, payload, version }) {
   const target = yield* records.get(command.entity, recordId);
   if (
     !target ||
     (command.checksVisibility &&
-      !canRead(registry.entities[command.entity], target, actor))
+      !canRead(registry.entities[command.entity], target, actor) &&
+      !command.acceptsFormerReader?.(target, actor, payload))
   ) {
     throw new DomainError(
       'not_found',

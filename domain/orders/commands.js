@@ -1,6 +1,5 @@
 import { defineCommand } from '../core/command.js';
 import { canRead } from '../core/entity.js';
-import { DomainError } from '../core/errors.js';
 import {
   defineBooleanField,
   defineEnumField,
@@ -173,20 +172,12 @@ export const editOrder = defineCommand({
 });
 
 /** A note is also accepted from a member who could read the order under an earlier type. */
-function assertVisibility({ target, actor, payload }) {
-  const types = [
-    target.type,
-    ...(payload.kind === 'note'
-      ? target.events.flatMap(({ previousType }) => previousType ?? [])
-      : []),
-  ];
-  if (!types.some(type => canRead(orders, { ...target, type }, actor))) {
-    throw new DomainError(
-      'not_found',
-      `orders has no visible record ${target.id}`,
-    );
-  }
-}
+const acceptsFormerReader = (order, actor, { kind }) =>
+  kind === 'note' &&
+  order.events.some(
+    ({ previousType: type }) =>
+      type && canRead(orders, { ...order, type }, actor),
+  );
 
 export const addOrderEvent = defineCommand({
   name: 'addOrderEvent',
@@ -209,11 +200,8 @@ export const addOrderEvent = defineCommand({
     ...COST_FIELDS,
   }),
   checksVersion: ({ kind }) => Boolean(EVENT_RULES[kind].to),
-  checksVisibility: false,
+  acceptsFormerReader,
   isSatisfied: isEventSatisfied,
   toNote: convertEventToNote,
-  run(context) {
-    assertVisibility(context);
-    return applyOrderEvent(context, context.target, context.payload);
-  },
+  run: context => applyOrderEvent(context, context.target, context.payload),
 });

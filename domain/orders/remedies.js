@@ -6,7 +6,7 @@ const RESIDENT_FIELDS = ['residentName', 'residentPhone'];
 const CALLER_KINDS = ['add-caller', 'rate'];
 const MASKED_TEXT = '•••';
 
-// By event kind: the statuses in which its step lies behind the order.
+// By event kind: the statuses that imply that its transition has been applied.
 const LATER_STATUSES = {
   accept: ['Accepted', 'InProgress', 'Completed', 'Verified'],
   start: ['InProgress', 'Completed', 'Verified'],

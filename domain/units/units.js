@@ -17,6 +17,7 @@ import {
   FINANCE_ROLES,
   formatUnitLabel,
 } from '../billing/rules.js';
+import { resolveOrderLink } from '../orders/links.js';
 import { assertUnitIsActive, resolveArchiving } from './archiving.js';
 import {
   defineResidentEmailField,
@@ -221,9 +222,9 @@ export const editUnit = defineCommand({
 
 export const checkOrderUnit = {
   entity: 'orders',
-  *run({ records }, { unitId }, previous) {
-    if (unitId && unitId !== previous?.unitId) {
-      yield* records.getReferenced('units', unitId, 'unitId');
+  *run(context, order, previous) {
+    if (order.unitId !== previous?.unitId) {
+      yield* resolveOrderLink(context, { order, previous }, 'unitId');
     }
   },
 };

@@ -100,7 +100,9 @@ describeContract("orders under a colleague's change", { now: NOW }, fixture => {
       'finished-work',
     ]);
     expect((await requestEvent(guard, order, 'note', note)).status).toBe(404);
-    expect((await requestEvent(technician, order, 'accept')).status).toBe(404);
+    expect(
+      (await requestEvent(technician, order, 'accept', { version: 1 })).status,
+    ).toBe(404);
   });
 
   test("the assignee is reminded of urgency, a new location and a colleague's note", async () => {

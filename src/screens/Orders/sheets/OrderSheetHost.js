@@ -30,7 +30,7 @@ const SHEETS = {
   'confirm-charge': ChargeSheet,
 };
 
-/** Shows the sheet that `openOrderSheet` asked for, until it closes or the screen changes. */
+/** Renders the sheet that `openOrderSheet` names, until it closes or the screen changes. */
 export default function OrderSheetHost() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
