@@ -26,10 +26,12 @@ function getSearchedDigits(search) {
 }
 
 export function listSearchTerms(search) {
-  const [longestWord] = splitWords(search).sort(
+  const words = splitWords(search).sort(
     (first, second) => second.length - first.length,
   );
-  const terms = [search.toLowerCase(), getSearchedDigits(search), longestWord];
+  // A room number selects fewer orders than a word such as "tower".
+  const rarestWord = words.find(word => /^\d{3}/.test(word)) ?? words[0];
+  const terms = [search.toLowerCase(), getSearchedDigits(search), rarestWord];
   return [...new Set(terms)].filter(Boolean);
 }
 
