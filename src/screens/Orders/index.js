@@ -5,6 +5,8 @@ import { LaterTodayCard, NextJobCard } from './cards/DayCards.js';
 import { TodaysVisitsCard, WaitingCard } from './cards/OfficeCards.js';
 import OrderCounter from './cards/OrderCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+import LowScoreCard from './cards/LowScoreCard.js';
+import WaitingOrderCard from './cards/WaitingOrderCard.js';
 import PendingStepsCard from './cards/PendingStepsCard.js';
 import { useLowScores } from './hooks/useLowScores.js';
 import { useWaitingOrders } from './hooks/useWaitingOrders.js';
@@ -120,7 +122,7 @@ export default {
       position: 80,
       titleKey: 'orders.lowScores',
       useItems: useLowScores,
-      load: () => import('./cards/LowScoreCard.js'),
+      Component: LowScoreCard,
     },
     {
       name: 'waitingOrders',
@@ -128,7 +130,7 @@ export default {
       titleKey: 'orders.waitingOrders',
       isInformational: true,
       useItems: useWaitingOrders,
-      load: () => import('./cards/WaitingOrderCard.js'),
+      Component: WaitingOrderCard,
     },
   ],
   effects: [

@@ -11,6 +11,7 @@ import PhotoGrid from '../../../components/photos/PhotoGrid.js';
 import Row from '../../../components/layout/Row.js';
 import { TONES } from '../../../constants/theme.js';
 import { useContributions } from '../../../hooks/useContributions.js';
+import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useProject, useRecord } from '../../../store/context.js';
 import { formatDateTime, formatDuration } from '../../../utils/dates.js';
@@ -39,6 +40,7 @@ export default function OrderSummary({ order }) {
   const { completedAt, dueAt } = order;
   const unit = useRecord('units', order.unitId);
   const location = formatLocation(order, area);
+  const isWide = useIsWide();
   const isOnHold = order.holdUntil > useNow();
   const isLate = completedAt > dueAt;
   return (
@@ -62,7 +64,7 @@ export default function OrderSummary({ order }) {
           </AppText>
         )}
       </Row>
-      {order.title.length > MAX_HEADLINE_LENGTH && (
+      {!isWide && order.title.length > MAX_HEADLINE_LENGTH && (
         <AppText variant="strong" selectable>
           {order.title}
         </AppText>

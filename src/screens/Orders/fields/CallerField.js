@@ -22,7 +22,18 @@ import { joinParts } from '../../../utils/text.js';
 import { getLinkedValues, replaceFilledValues } from '../utils/linkedValues.js';
 
 const MAX_MATCH_COUNT = 4;
-const PHONE_PATTERN = /^[\d\s+()-]{7,}$/;
+const PHONE_PATTERN = /^([\s+()-]*\d){7,}$/;
+
+/** The order's field that takes `text` when no unit is chosen for it. */
+function getTextFieldName(text, isOffice) {
+  if (!isOffice) {
+    return 'locationText';
+  }
+  if (PHONE_PATTERN.test(text)) {
+    return 'residentPhone';
+  }
+  return extractDigits(text) ? 'locationText' : 'residentName';
+}
 
 const matchesResident = ({ name, phone }, search) =>
   includesFolded(name ?? '', search) ||
@@ -94,11 +105,8 @@ export default function CallerField({ form, autoFocus, onSelect }) {
     form.setValue('callerSearch', undefined);
   }
 
-  function keepAsCaller() {
-    form.setValue(
-      PHONE_PATTERN.test(search) ? 'residentPhone' : 'residentName',
-      search,
-    );
+  function keepText() {
+    form.setValue(getTextFieldName(search, isOffice), search);
     form.setValue('callerSearch', undefined);
     onSelect?.();
   }
@@ -147,11 +155,14 @@ export default function CallerField({ form, autoFocus, onSelect }) {
             }}
           />
         ) : null}
-        {search && isOffice ? (
+        {search ? (
           <ListRow
             isFilled
-            title={t('orders.keepAsCaller', { text: search })}
-            onPress={keepAsCaller}
+            title={t(
+              `orders.keepTextAs.${getTextFieldName(search, isOffice)}`,
+              { text: search },
+            )}
+            onPress={keepText}
           />
         ) : null}
       </>
