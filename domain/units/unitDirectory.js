@@ -1,5 +1,5 @@
 import { formatUnitLabel } from '../billing/rules.js';
-import { groupByKey, rejectRow } from '../imports/changes.js';
+import { rejectRow } from '../imports/changes.js';
 import { getBuildingKey, getLabelWords, getUnitKey } from './unitSearch.js';
 
 const PAGE_SIZE = 2000;
@@ -10,23 +10,9 @@ const BASEMENT_PATTERN = /^[-−－]\d/;
 export const getMatchKey = address =>
   getLabelWords(address) + (BASEMENT_PATTERN.test(address.room) ? '-' : '');
 
-const memoize = compute => {
-  let value;
-  return () => (value ??= compute());
-};
-
-function createUnitDirectory(units) {
+function createUnitDirectory(units, unitsByMatchKey, entranceKeys) {
   const activeUnits = units.filter(({ archivedAt }) => !archivedAt);
   const unitsByKey = new Map(units.map(unit => [unit.sortKey, unit]));
-  const getSimilarUnits = memoize(() => groupByKey(units, getMatchKey));
-  const getEntranceKeys = memoize(
-    () =>
-      new Set(
-        activeUnits
-          .filter(({ entrance }) => entrance)
-          .map(({ building, room }) => getMatchKey({ building, room })),
-      ),
-  );
   const buildingsByKey = new Map();
   const buildingsBySpelling = new Map();
 
@@ -58,7 +44,7 @@ function createUnitDirectory(units) {
       return [exactUnit];
     }
     // The spelling of an archived duplicate names the unit that was kept.
-    const similarUnits = getSimilarUnits().get(getMatchKey(address)) ?? [];
+    const similarUnits = unitsByMatchKey.get(getMatchKey(address)) ?? [];
     const keptUnits = similarUnits.filter(({ archivedAt }) => !archivedAt);
     return keptUnits.length > 0
       ? keptUnits
@@ -81,19 +67,30 @@ function createUnitDirectory(units) {
 
     /** Whether `address` has no entrance, and would name a unit if it had one. */
     lacksEntrance: address =>
-      !address.entrance && getEntranceKeys().has(getMatchKey(address)),
+      !address.entrance && entranceKeys.has(getMatchKey(address)),
   };
 }
 
 /** Reads the project's units, as an importer's `loadState`. */
 export function* loadUnitDirectory({ records }) {
   const units = [];
+  const unitsByMatchKey = new Map();
+  const entranceKeys = new Set();
   yield* records.forEachBatch(
     'units',
     { sort: ['sortKey'], limit: PAGE_SIZE },
     function* collectUnits(batch) {
       units.push(...batch);
+      // Computing all keys at once would block the event loop in a large project.
+      for (const unit of batch) {
+        const { building, entrance, room, archivedAt } = unit;
+        const key = getMatchKey(unit);
+        unitsByMatchKey.set(key, [...(unitsByMatchKey.get(key) ?? []), unit]);
+        if (entrance && !archivedAt) {
+          entranceKeys.add(getMatchKey({ building, room }));
+        }
+      }
     },
   );
-  return createUnitDirectory(units);
+  return createUnitDirectory(units, unitsByMatchKey, entranceKeys);
 }

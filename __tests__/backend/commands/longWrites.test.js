@@ -151,6 +151,24 @@ it('serves reads and other projects while imports wait for a long write', async 
   expect(await manager.get('/units')).toHaveLength(REQUEST_COUNT);
 });
 
+it('computes an ungrouped write once, and beside no other', async () => {
+  const events = [];
+  await repeatInParallel(3, index =>
+    runOperation(
+      function* addArea(context) {
+        events.push(`start ${index}`);
+        yield* context.records.find('areas');
+        insertArea(context, `${index}`);
+        events.push(`end ${index}`);
+      },
+      { isUngrouped: index === 1 },
+    ),
+  );
+  expect(events).toEqual(
+    [0, 1, 2].flatMap(index => [`start ${index}`, `end ${index}`]),
+  );
+});
+
 it('runs a job again while it has more to do', async t => {
   addJob(t, function* addOneArea(context) {
     const { length } = yield* context.records.find('areas');

@@ -64,3 +64,17 @@ export async function collectCash(phone, ...parameters) {
   await phone.synchronize();
   return receipt;
 }
+
+/** The copy of a cash receipt for `bill`, as a phone reports it. `fields` holds `amountCents`. */
+export const buildReceiptCopy = (
+  { id, unitId, residentId, period, item, createdAt },
+  fields,
+) => ({
+  receiptId: randomUUID(),
+  method: 'cash',
+  collectedAt: createdAt,
+  unitId,
+  residentId,
+  shares: [{ billId: id, period, item, amountCents: fields.amountCents }],
+  ...fields,
+});

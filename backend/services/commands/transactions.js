@@ -132,6 +132,7 @@ export function createTransactionService({ models, clock, changeEvents }) {
    *
    * - `userId`: the acting member. Without it the system acts;
    * - `idempotencyKey`, and `knownAccess`: the result of `readAccess(request)`;
+   * - `isUngrouped`: it reads so much that no other write of the project may be computed with it;
    * - `beforeCommit(models, result)`: further statements in the same transaction;
    * - `onBatched()`, `onBlocked()`: called if it needs batches, or waits for a long write.
    */

@@ -103,7 +103,11 @@ export function createWriteQueue(models, projectId, onDrain) {
 
   async function runNextGroup() {
     const groupSize = pendingWrites.findIndex(
-      (write, index) => write.runExclusive || index === MAX_GROUP_SIZE,
+      ({ runExclusive, request }, index) =>
+        runExclusive ||
+        index === MAX_GROUP_SIZE ||
+        (index > 0 &&
+          (request.isUngrouped || pendingWrites[0].request.isUngrouped)),
     );
     let writes = pendingWrites.splice(0, groupSize < 0 ? Infinity : groupSize);
     writes = await runGroup(writes, { isLocked: false });

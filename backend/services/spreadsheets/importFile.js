@@ -3,11 +3,15 @@ import { addAuditEntry } from '@estatecrew/domain/core/audit.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { applyRows } from '@estatecrew/domain/imports/batch.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
+import AsyncLock from 'async-lock';
 import { hashRequest, runIdempotentWrite } from '../commands/idempotency.js';
 import { assertMembership } from '../projects/membership.js';
 import { runSpreadsheetTask } from './spreadsheetWorker.js';
 
 const PARSER_URL = new URL('./parseFile.js', import.meta.url);
+
+// A preview may hold all of its project's units, so a project runs one at a time.
+const previewQueues = new AsyncLock({ maxPending: Infinity });
 
 /** Rolls back an import that has rejected rows. */
 class RejectedRowsError extends Error {}
@@ -73,6 +77,7 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
         projectId: project.id,
         userId: user.id,
         idempotencyKey,
+        isUngrouped: true,
         name: `import:${entity}`,
         getHash: () => hashRequest([entity, hash('sha256', bytes), options]),
       },
@@ -90,8 +95,10 @@ async function storeRows({ transactions }, { project, user }, request, parsed) {
 /** Reports what importing `{ entity, bytes }` would do, under the options of `parseImportOptions`. */
 export async function previewFile(services, access, request) {
   const parsed = await parseUpload(services, access, request);
-  const report = await previewOperation(services, access, context =>
-    applyRows(context, entitySheets[request.entity], parsed, request),
+  const report = await previewQueues.acquire(access.project.id, () =>
+    previewOperation(services, access, context =>
+      applyRows(context, entitySheets[request.entity], parsed, request),
+    ),
   );
   return { layout: parsed.layout, ...report };
 }
