@@ -88,7 +88,7 @@ function splitRow(row, charges) {
       entrance,
       room,
       period,
-      item: header.replace(CURRENCY_NOTE_PATTERN, ''),
+      item: row.values.item ?? header.replace(CURRENCY_NOTE_PATTERN, ''),
       amountCents: row.values[field],
       ...(isLedger && {
         balanceCents: Math.min(outstandingCents, row.values[field]),
@@ -105,7 +105,8 @@ export function addChargeColumns(table, options) {
   const { headers, headerRow, rows } = table;
   const { chargeColumns, columnMapping = {}, fixedValues = {} } = options;
   const indexes = new Map(table.indexes);
-  const hasItem = indexes.has('item') || fixedValues.item;
+  const hasAmount = indexes.has('amountCents') || indexes.has('balanceCents') || fixedValues.amountCents;
+  const hasItem = indexes.has('item') || (fixedValues.item && hasAmount);
   if (!chargeColumns && hasItem) {
     return null;
   }
@@ -126,7 +127,8 @@ export function addChargeColumns(table, options) {
   const chargeIndexes = chargeColumns
     ? [...new Set(chargeColumns.map(name => findHeaderIndex(headers, name)))]
     : inferChargeIndexes(table, figureIndexes, totalIndex, options);
-  if (chargeIndexes.length === 0) {
+  // A fixed item can name only a single charge.
+  if (chargeIndexes.length === 0 || (fixedValues.item && chargeIndexes.length > 1)) {
     return null;
   }
   const charges = chargeIndexes
@@ -146,7 +148,7 @@ export function addChargeColumns(table, options) {
     indexes,
     columns: [
       ...table.columns
-        .filter(({ field }) => field !== 'item')
+        .filter(({ field }) => field !== 'item' || fixedValues.item)
         .map(column =>
           column.field === 'amountCents' ? { ...column, isKey: false } : column,
         ),

@@ -31,7 +31,7 @@ export const lockCurrency = {
     if (!previous || currency === previous.currency) {
       return;
     }
-    for (const entity of ['bills', 'receipts']) {
+    for (const entity of ['bills', 'receipts', 'bankLines']) {
       if ((yield* records.find(entity, { limit: 1 })).length > 0) {
         throw createFieldError(
           'currency_in_use',

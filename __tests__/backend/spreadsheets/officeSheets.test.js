@@ -67,6 +67,7 @@ describe('the sheets that offices keep', () => {
         'Charge,Payments,Amount due\n80,30,50': 'Fee 5000',
         'Amount,Previous balance\n80,20': 'Fee 8000',
         'Amount due\n80': 'Fee 8000',
+        'Management fee\n80': 'Fee 8000',
         'Arrears\n50': 'Fee 5000',
         '应收(元),已交(元),尚欠\n80,30,50': 'Fee 5000',
         '应缴金额,缴费日期\n80,2027年1月3日': 'settled',

@@ -2,6 +2,8 @@ import { createLabelIndex } from './labels.js';
 import { listLineKeys, listResidentKeys } from './names.js';
 
 const PAGE_SIZE = 1000;
+// The index uses none of these, and reads every unit and resident.
+const OMITTED_FIELDS = ['projectId', 'createdAt', 'updatedAt', 'changeSeq', 'sortKey', 'labelWords', 'residentsText', 'ownerId', 'ownerName'];
 // More residents of one name are no help in choosing.
 const MAX_CANDIDATE_COUNT = 10;
 
@@ -68,7 +70,7 @@ export function* loadEvidenceFinder({ records }) {
   const unitIds = new Set();
   yield* records.forEachBatch(
     'units',
-    { filter: { archivedAt: null }, limit: PAGE_SIZE },
+    { filter: { archivedAt: null }, limit: PAGE_SIZE, omittedFields: OMITTED_FIELDS },
     function* addUnits(units) {
       units.forEach(labels.addUnit);
       units.forEach(({ id }) => unitIds.add(id));
@@ -76,7 +78,7 @@ export function* loadEvidenceFinder({ records }) {
   );
   yield* records.forEachBatch(
     'residents',
-    { limit: PAGE_SIZE },
+    { limit: PAGE_SIZE, omittedFields: OMITTED_FIELDS },
     function* addResidents(residents) {
       for (const resident of residents.filter(({ unitId }) =>
         unitIds.has(unitId),
