@@ -105,7 +105,10 @@ export function addChargeColumns(table, options) {
   const { headers, headerRow, rows } = table;
   const { chargeColumns, columnMapping = {}, fixedValues = {} } = options;
   const indexes = new Map(table.indexes);
-  const hasAmount = indexes.has('amountCents') || indexes.has('balanceCents') || fixedValues.amountCents;
+  const hasAmount =
+    indexes.has('amountCents') ||
+    indexes.has('balanceCents') ||
+    fixedValues.amountCents;
   const hasItem = indexes.has('item') || (fixedValues.item && hasAmount);
   if (!chargeColumns && hasItem) {
     return null;
@@ -128,7 +131,10 @@ export function addChargeColumns(table, options) {
     ? [...new Set(chargeColumns.map(name => findHeaderIndex(headers, name)))]
     : inferChargeIndexes(table, figureIndexes, totalIndex, options);
   // A fixed item can name only a single charge.
-  if (chargeIndexes.length === 0 || (fixedValues.item && chargeIndexes.length > 1)) {
+  if (
+    chargeIndexes.length === 0 ||
+    (fixedValues.item && chargeIndexes.length > 1)
+  ) {
     return null;
   }
   const charges = chargeIndexes

@@ -1,4 +1,5 @@
 import { describe, it } from 'node:test';
+import { entities } from '@estatecrew/domain/registry.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { expect } from 'expect';
 import {
@@ -268,13 +269,14 @@ describe('imports', () => {
     for (const [index, entity] of Object.keys(entitySheets)
       .filter(name => entitySheets[name].importer)
       .entries()) {
+      const path = entities[entity].path.slice(1);
       for (const language of ['en', 'zh']) {
         const format = index % 2 ? 'csv' : 'xlsx';
         const template = await manager.get(
-          `/imports/${entity}/template?format=${format}&language=${language}`,
+          `/imports/${path}/template?format=${format}&language=${language}`,
         );
         const { layout, errors } = await importText(
-          `${entity}/preview`,
+          `${path}/preview`,
           template,
         );
         expect(errors).toEqual([]);

@@ -3,7 +3,17 @@ import { listLineKeys, listResidentKeys } from './names.js';
 
 const PAGE_SIZE = 1000;
 // The index uses none of these, and reads every unit and resident.
-const OMITTED_FIELDS = ['projectId', 'createdAt', 'updatedAt', 'changeSeq', 'sortKey', 'labelWords', 'residentsText', 'ownerId', 'ownerName'];
+const OMITTED_FIELDS = [
+  'projectId',
+  'createdAt',
+  'updatedAt',
+  'changeSeq',
+  'sortKey',
+  'labelWords',
+  'residentsText',
+  'ownerId',
+  'ownerName',
+];
 // More residents of one name are no help in choosing.
 const MAX_CANDIDATE_COUNT = 10;
 
@@ -70,7 +80,11 @@ export function* loadEvidenceFinder({ records }) {
   const unitIds = new Set();
   yield* records.forEachBatch(
     'units',
-    { filter: { archivedAt: null }, limit: PAGE_SIZE, omittedFields: OMITTED_FIELDS },
+    {
+      filter: { archivedAt: null },
+      limit: PAGE_SIZE,
+      omittedFields: OMITTED_FIELDS,
+    },
     function* addUnits(units) {
       units.forEach(labels.addUnit);
       units.forEach(({ id }) => unitIds.add(id));
