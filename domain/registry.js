@@ -1,5 +1,6 @@
 import bank from './bank/index.js';
 import billing from './billing/index.js';
+import charges from './charges/index.js';
 import checks from './checks/index.js';
 import contractors from './contractors/index.js';
 import { defineAuditEntries } from './core/audit.js';
@@ -7,6 +8,7 @@ import { counters } from './core/sequences.js';
 import { media } from './core/media.js';
 import ledger from './ledger/index.js';
 import documents from './documents/index.js';
+import meters from './meters/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
 import payments from './payments/index.js';
@@ -42,6 +44,8 @@ const modules = [
   documents,
   units,
   billing,
+  charges,
+  meters,
   payments,
   restores,
   bank,

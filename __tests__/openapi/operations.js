@@ -5,6 +5,7 @@ import {
 } from '@estatecrew/domain/accounts/managedMembers.js';
 import { profileSchema } from '@estatecrew/domain/accounts/profile.js';
 import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { previewSchema } from '@estatecrew/domain/charges/runs.js';
 import {
   defineEnumField,
   defineIdField,
@@ -82,6 +83,25 @@ export const PATH_SCHEMA = defineObjectField({
   report: defineEnumField(Object.keys(REPORTS)),
 });
 
+// Only a preview has the fields after `totalCents`.
+const BILLING_RESULT = describeObject({
+  id: { ...UUID, type: ['string', 'null'] },
+  period: STRING,
+  createdCount: INTEGER,
+  totalCents: INTEGER,
+  billedCents: INTEGER,
+  previousCents: INTEGER,
+  charges: describeArray(OBJECT),
+  lateFees: OBJECT,
+  skipped: describeArray(
+    describeObject({
+      chargeId: UUID,
+      cause: STRING,
+      unitIds: describeArray(UUID),
+    }),
+  ),
+});
+
 // The `data` of the commands that answer with something other than a whole record.
 const COMMAND_RESULTS = {
   updateMember: referToSchema('members'),
@@ -93,6 +113,7 @@ const COMMAND_RESULTS = {
   markRemindersRead: describeObject({ readCount: INTEGER }),
   addTrackPoints: describeObject({ storedCount: INTEGER }),
   assignCollector: describeObject({ billCount: INTEGER }),
+  runBilling: BILLING_RESULT,
   generateBills: describeObject({
     billCount: INTEGER,
     totalCents: INTEGER,
@@ -342,6 +363,13 @@ const PROJECT_OPERATIONS = [
         closingCents: INTEGER,
       }),
     ),
+  },
+  {
+    route: 'GET /billing-preview',
+    name: 'previewBilling',
+    roles: FINANCE_ROLES,
+    query: previewSchema,
+    response: describeData(BILLING_RESULT),
   },
   {
     route: 'GET /duty',

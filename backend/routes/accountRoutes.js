@@ -62,7 +62,11 @@ for (const command of [
   updateProject,
   rotateInviteCode,
 ]) {
-  router[command.method](command.path, requireManager, runCommand(command));
+  router[command.method](
+    command.path,
+    requireMember(command.roles),
+    runCommand(command),
+  );
 }
 
 export default router;

@@ -1,4 +1,5 @@
 import accountRoutes from './accountRoutes.js';
+import billingRoutes from './billingRoutes.js';
 import dutyRoutes from './dutyRoutes.js';
 import healthRoutes from './healthRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
@@ -12,6 +13,7 @@ export const routers = [
   mediaRoutes,
   reportRoutes,
   statementRoutes,
+  billingRoutes,
   accountRoutes,
   spreadsheetRoutes,
   dutyRoutes,

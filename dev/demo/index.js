@@ -8,6 +8,7 @@ import { createMemoryModels } from '../memory/models.js';
 import { seedAccounts } from './accounts.js';
 import { createBankFile, seedBank } from './bank.js';
 import { seedChecks } from './checks.js';
+import { seedMonthEnd } from './monthEnd.js';
 import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
 import { refreshFees, seedFees } from './fees.js';
@@ -28,6 +29,7 @@ const COMMUNITY_AGE_MS = 200 * DAY_MS;
 // Each takes the result of `createDemo`.
 const SEEDERS = [
   seedFees,
+  seedMonthEnd,
   seedChecks,
   seedPatrols,
   seedOrders,

@@ -52,6 +52,15 @@ const BILL_DEFAULTS = {
   sourceReceiptId: null,
   // The chargeable order that raised it.
   orderId: null,
+  // For a bill of a run: its charge or, for a late fee, the overdue bill.
+  billingRunId: null,
+  chargeId: null,
+  overdueBillId: null,
+  // The terms behind its amount, and its part of a split by payer (charges/shares.js).
+  calculation: null,
+  payerShare: null,
+  // Whether undoing its run voided it.
+  isUndone: false,
 };
 
 const getFormat1Defaults = ({ unitId, period, createdAt }) => ({

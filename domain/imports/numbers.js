@@ -45,7 +45,11 @@ function createNumberParser({ cells, project }, parse) {
     const results = separators.map(separator =>
       parse(toNumberText(cell), LOCALES_BY_SEPARATOR[separator]),
     );
-    return results.find(({ code }) => code) ?? results[0];
+    const isAmbiguous = results.some(({ value }) => value !== results[0].value);
+    return (
+      results.find(({ code }) => code) ??
+      (isAmbiguous ? { code: 'amount_ambiguous' } : results[0])
+    );
   };
 }
 
@@ -78,6 +82,19 @@ export const createAreaParser = column =>
             Math.round(value * (isInFeet ? M2_PER_SQUARE_FOOT : 1)) / 100 ||
             null,
         };
+  });
+
+/** Reads a number from 0 to `max` with at most `decimalCount` decimals. */
+export const createDecimalParser = (column, decimalCount, max) =>
+  createNumberParser(column, (text, locale) => {
+    const scale = 10 ** decimalCount;
+    const { value, code } = parseScaledNumber(text, {
+      decimalCount,
+      locale,
+      max: max * scale,
+      allowsZero: true,
+    });
+    return code ? { code } : { value: value / scale };
   });
 
 /** Reads a whole number of days. Zero is no interval. */

@@ -1,5 +1,10 @@
-import { FEE_ROLES, getPeriodEnd } from '../billing/rules.js';
+import { FEE_ROLES, FINANCE_ROLES, getPeriodEnd } from '../billing/rules.js';
 import { defineEntity } from '../core/entity.js';
+import {
+  defineDateField,
+  defineIdField,
+  defineObjectField,
+} from '../core/fields.js';
 import { addDays, getLatest, toLocalDate } from '../core/time.js';
 
 /** The kinds of entry, in the order in which a statement lists those of one instant. */
@@ -7,6 +12,7 @@ export const ENTRY_KINDS = [
   'bill',
   'edit',
   'adjustment',
+  'proration',
   'receipt',
   'refund',
   'refund-reversal',
@@ -18,8 +24,19 @@ export const ENTRY_KINDS = [
 /** An immutable movement on a resident's account. A positive `amountCents` is owed. */
 export const ledgerEntries = defineEntity({
   name: 'ledgerEntries',
+  path: '/ledger-entries',
   isSynced: false,
+  readRoles: FINANCE_ROLES,
   getAudience: () => FEE_ROLES,
+  listSchema: defineObjectField({
+    residentId: defineIdField(),
+    from: defineDateField(),
+    to: defineDateField(),
+  }),
+  buildListQuery: ({ residentId, from, to }) => ({
+    filter: { residentId, date: { gte: from, lte: to } },
+    sort: ['date', 'id'],
+  }),
 });
 
 /** The project's calendar date at the operation's `at`. */

@@ -5,5 +5,7 @@ export default {
   entities: [ledgerEntries],
   commands: [setPaymentInstructions],
   triggers: [lockCurrency],
-  auditActions: { fees: ['paymentInstructionsChanged'] },
+  auditActions: {
+    fees: ['paymentInstructionsChanged', 'monthClosed', 'monthReopened'],
+  },
 };

@@ -1,5 +1,6 @@
 // Each template takes the result of `createFormats` and plain records, and returns `{ title, html }`.
 import { formatUnitLabel, getBalanceCents } from '../billing/rules.js';
+import { listCalculationFacts } from '../charges/descriptions.js';
 import { joinParts } from '../printing/formats.js';
 import { html, renderFacts, renderTable } from '../printing/html.js';
 import { INK, renderPage } from '../printing/page.js';
@@ -24,12 +25,11 @@ const PAGE_STYLE = `
 const renderSheets = ({ project, language }, title, bodies) =>
   renderPage({ project, language, title, bodies, style: PAGE_STYLE });
 
-const renderFieldFacts = ({ t }, values) =>
+const renderFieldFacts = ({ t }, values, otherFacts = []) =>
   renderFacts(
-    Object.entries(values).map(([field, value]) => [
-      t(`fees.fields.${field}`),
-      value,
-    ]),
+    Object.entries(values)
+      .map(([field, value]) => [t(`fees.fields.${field}`), value])
+      .concat(otherFacts),
   );
 
 /** A table whose columns are named by `textFields` and then `amountFields`. A number in `rows` is cents. */
@@ -117,15 +117,19 @@ function renderBill(formats, { bill, unit, resident }) {
   return [
     bill.status === 'void' &&
       html`<p class="cancelled">
-        ${t('fees.bills.voidReason', { reason: bill.voidReason })}
+        ${t('fees.bills.voidReason', { reason: bill.voidReason ?? t('fees.entryKinds.proration') })}
       </p>`,
-    renderFieldFacts(formats, {
-      item: describeCharge(formats, bill),
-      unit: formatUnitLabel(unit),
-      payer: bill.debtorName,
-      issuedOn: formatDate(bill.issuedOn),
-      dueDate: formatDate(bill.dueDate),
-    }),
+    renderFieldFacts(
+      formats,
+      {
+        item: describeCharge(formats, bill),
+        unit: formatUnitLabel(unit),
+        payer: bill.debtorName,
+        issuedOn: formatDate(bill.issuedOn),
+        dueDate: formatDate(bill.dueDate),
+      },
+      listCalculationFacts(formats, bill),
+    ),
     renderMoneyTable(
       formats,
       ['entry'],

@@ -1,5 +1,5 @@
 import { toLocalDateTime } from '../core/time.js';
-import { formatMoney } from '../money/money.js';
+import { formatMoney, getDecimalCount } from '../money/money.js';
 
 /** Joins the non-empty `parts` of one line. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
@@ -27,6 +27,24 @@ export function formatLocalText(
   });
 }
 
+/** Formats a price, which has up to two decimals more than `currency`. */
+function formatRate(rateCents, currency, locale) {
+  const decimalCount = getDecimalCount(currency);
+  return (rateCents / 10 ** decimalCount).toLocaleString(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount + 2,
+  });
+}
+
+const numberFormats = {};
+
+const formatNumber = (value, locale) =>
+  (numberFormats[locale] ??= new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 4,
+  })).format(value);
+
 /** The first parameter of a page's template: `t`, `project`, and formats for the BCP 47 `locale`. */
 export const createFormats = (t, project, locale) => ({
   t,
@@ -34,6 +52,8 @@ export const createFormats = (t, project, locale) => ({
   language: locale.split('-')[0],
   formatAmount: cents =>
     formatMoney(cents, { currency: project.currency, locale }),
+  formatRate: cents => formatRate(cents, project.currency, locale),
+  formatNumber: value => formatNumber(value, locale),
   formatDate: date => formatLocalText(t, date, 'date'),
   formatMonth: period => formatLocalText(t, period, 'shortMonth'),
   formatDateTime: instant =>

@@ -2,8 +2,9 @@ import countryToCurrency from 'country-to-currency';
 import moment from 'moment-timezone';
 import { COUNTRIES, defineCountryField } from '../accounts/phones.js';
 import { guessCountry, normalizeCode } from '../accounts/signIn.js';
+import { FINANCE_ROLES } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
-import { defineCommand } from '../core/command.js';
+import { assertCommandRole, defineCommand } from '../core/command.js';
 import {
   defineBooleanField,
   defineIntegerField,
@@ -11,6 +12,7 @@ import {
   defineStringField,
   defineTextField,
 } from '../core/fields.js';
+import { CLOSING_FIELDS, resolveClosing } from '../ledger/closing.js';
 import { DUE_HOURS, PRIORITIES } from '../orders/rules.js';
 
 export const INVITE_CODE_LENGTH = 6;
@@ -107,22 +109,32 @@ export const updateProject = defineCommand({
   method: 'patch',
   path: '/projects/:id',
   entity: 'projects',
-  roles: [],
+  roles: FINANCE_ROLES,
   schema: projectSchema
     .partial()
-    .shape({ orderPrefix: projectSchema.fields.orderPrefix.nonNullable() }),
+    .shape({
+      orderPrefix: projectSchema.fields.orderPrefix.nonNullable(),
+      ...CLOSING_FIELDS,
+    }),
   *run(context) {
-    const { records, target, payload } = context;
+    const { records, target, payload, actor } = context;
+    const { closedThroughPeriod, reopeningReason, ...settings } = payload;
+    // Finance staff only close months.
+    if (Object.keys(settings).length > 0) {
+      assertCommandRole({ name: 'updateProject', roles: [] }, actor);
+    }
     const changes = Object.fromEntries(
-      Object.entries(payload).filter(
+      Object.entries(settings).filter(
         ([field, value]) =>
           value !== null && !isSameSetting(value, target[field]),
       ),
     );
-    if (Object.keys(changes).length === 0) {
-      return target;
+    if (Object.keys(changes).length > 0) {
+      addAuditEntry(context, 'projectSettingsChanged', { changes });
     }
-    addAuditEntry(context, 'projectSettingsChanged', { changes });
-    return records.revise('projects', target, changes);
+    const fields = { ...changes, ...resolveClosing(context) };
+    return Object.keys(fields).length > 0
+      ? records.revise('projects', target, fields)
+      : target;
   },
 });

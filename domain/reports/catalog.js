@@ -1,6 +1,7 @@
 import billing from '../billing/reports.js';
 import checks from '../checks/reports.js';
 import contractors from '../contractors/reports.js';
+import ledger from '../ledger/reports.js';
 import orders from '../orders/reports.js';
 import patrol from '../patrol/reports.js';
 import payments from '../payments/reports.js';
@@ -17,6 +18,7 @@ export const REPORTS = {
   ...contractors,
   ...billing,
   ...payments,
+  ...ledger,
 };
 
 export const getReportRoles = reportName => REPORTS[reportName].roles ?? [];

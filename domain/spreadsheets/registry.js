@@ -1,6 +1,8 @@
 import bank from '../bank/spreadsheet.js';
 import billing from '../billing/spreadsheet.js';
 import checks from '../checks/spreadsheet.js';
+import ledger from '../ledger/spreadsheet.js';
+import meters from '../meters/spreadsheet.js';
 import orders from '../orders/spreadsheet.js';
 import patrol from '../patrol/spreadsheet.js';
 import payments from '../payments/spreadsheet.js';
@@ -40,6 +42,8 @@ const modules = [
   billing,
   payments,
   bank,
+  meters,
+  ledger,
 ];
 
 /** The sheets by entity name. The app does not import them. */

@@ -1,4 +1,5 @@
 import { FINANCE_ROLES, formatUnitLabel } from '../billing/rules.js';
+import { prorateBills } from '../charges/proration.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineBooleanField, defineDateField } from '../core/fields.js';
@@ -69,6 +70,8 @@ export const changeOwner = defineCommand({
       fields,
     );
     if (transfersBalance) {
+      // The balance that moves is what the seller owes for their own days.
+      yield* prorateBills(context, [target.id], fields.fromDate);
       const cents = yield* transferBalance(context, target, seller, buyer);
       addAuditEntry(context, 'balanceTransferred', {
         unit: formatUnitLabel(target),

@@ -8,6 +8,7 @@ import { EQUIPMENT_CASES } from './equipmentCases.js';
 import { FIELD_WORK_CASES } from './fieldWorkCases.js';
 import { createRouteFixture, NOW } from './fixture.js';
 import { MANAGER_CASES } from './managerCases.js';
+import { MONTH_END_CASES } from './monthEndCases.js';
 import { ORDER_CASES } from './orderCases.js';
 import { READ_CASES } from './readCases.js';
 import { createFingerprintReader } from './requests.js';
@@ -26,6 +27,7 @@ export const ROUTE_CASES = [
   ...SHIFT_CASES,
   ...RESTORE_CASES,
   ...MANAGER_CASES,
+  ...MONTH_END_CASES,
 ];
 
 /** A fixture with another project's as `foreign`, whose manager is among its callers. */

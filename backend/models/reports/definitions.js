@@ -1,6 +1,7 @@
 import billing from './billing.js';
 import checks from './checks.js';
 import contractors from './contractors.js';
+import ledger from './ledger.js';
 import orders from './orders.js';
 import patrol from './patrol.js';
 import payments from './payments.js';
@@ -23,4 +24,5 @@ export const DEFINITIONS = {
   ...contractors,
   ...billing,
   ...payments,
+  ...ledger,
 };

@@ -1,5 +1,6 @@
 import accounts from './accounts.json' with { type: 'json' };
 import bank from './bank.json' with { type: 'json' };
+import charges from './charges.json' with { type: 'json' };
 import checks from './checks.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import contractors from './contractors.json' with { type: 'json' };
@@ -7,6 +8,7 @@ import desk from './desk.json' with { type: 'json' };
 import documents from './documents.json' with { type: 'json' };
 import fees from './fees.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
+import meters from './meters.json' with { type: 'json' };
 import orders from './orders.json' with { type: 'json' };
 import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
@@ -28,6 +30,8 @@ export default [
   fees,
   imports,
   bank,
+  charges,
+  meters,
   reports,
   restores,
   phone,
