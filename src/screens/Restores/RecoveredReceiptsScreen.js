@@ -10,6 +10,7 @@ import Button from '../../components/ui/Button.js';
 import Note from '../../components/ui/Note.js';
 import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useListState } from '../../hooks/lists/useListState.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import AcceptSheet from './components/AcceptSheet.js';
 import RecoveredReceiptCard from './components/RecoveredReceiptCard.js';
@@ -32,6 +33,12 @@ export default function RecoveredReceiptsScreen() {
   const [selectedCopies, setSelectedCopies] = useState(null);
   const isWaiting = list.tab === 'waiting';
   const canAccept = isWaiting && copies.length > 0;
+  const isWide = useIsWide();
+  const acceptAction = {
+    icon: 'checkmark',
+    label: t('restores.acceptAll'),
+    onPress: () => setSelectedCopies(copies),
+  };
   return (
     <ListScreen
       title={t('screens.RecoveredReceipts')}
@@ -52,15 +59,8 @@ export default function RecoveredReceiptsScreen() {
           hint={t('restores.emptyHint')}
         />
       }
-      footer={
-        canAccept && (
-          <Button
-            grow
-            label={t('restores.acceptAll')}
-            onPress={() => setSelectedCopies(copies)}
-          />
-        )
-      }
+      actions={[canAccept && isWide && acceptAction]}
+      footer={canAccept && !isWide && <Button grow {...acceptAction} />}
     >
       {selectedCopies && (
         <AcceptSheet

@@ -142,6 +142,7 @@ export async function printWorkSheet(
   state,
   { photoStore, documentPrinter },
 ) {
+  await state.workspace.loadEntities();
   const renderPhotos = await loadPrintablePhotos(
     order.events.flatMap(event => event.photoKeys),
     { photoStore, api: state.workspace.api },

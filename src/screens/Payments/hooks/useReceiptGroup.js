@@ -62,6 +62,7 @@ export function usePrintReceipts() {
     for (const receipt of store.getState().isOnline ? distinct : []) {
       await fetchGroup(workspace, receipt);
     }
+    await workspace.loadEntities();
     const { records } = store.getState();
     const groups = distinct.map(receipt => selectGroup(records, receipt));
     await documentPrinter.printDocument(renderReceiptPages(formats, groups));

@@ -41,6 +41,7 @@ export default function PrintSheet({ period, onClose }) {
         Object.keys(REPORTS),
         periods[periodIndex],
       );
+      await store.getState().workspace.loadEntities();
       const { records } = store.getState();
       await documentPrinter.printDocument(
         createReportPage({ project, reports, records }),
