@@ -5,6 +5,20 @@ export const foldText = text =>
 /** The digits of `text`, with full-width ones as ASCII. */
 export const extractDigits = text => text.normalize('NFKC').replace(/\D/g, '');
 
+const PHONE_PATTERN = /^\+?[\d\s().\-‐–]+$/;
+const MIN_PHONE_DIGIT_COUNT = 4;
+
+export const isPhoneText = text =>
+  PHONE_PATTERN.test(foldText(text).replace('(+', '('));
+
+/** The digits to look for if `search` can be a phone number, or else null. The last nine match with or without a country code or trunk prefix. */
+export function parsePhoneSearch(search) {
+  const digits = extractDigits(search);
+  return isPhoneText(search) && digits.length >= MIN_PHONE_DIGIT_COUNT
+    ? digits.slice(-9)
+    : null;
+}
+
 /** Whether `text` contains `search`, after `foldText` of both. */
 export const includesFolded = (text, search) =>
   foldText(text).includes(foldText(search));

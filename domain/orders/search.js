@@ -1,9 +1,13 @@
-import { buildContainsFilters, extractDigits } from '../core/text.js';
+import {
+  buildContainsFilters,
+  extractDigits,
+  parsePhoneSearch,
+} from '../core/text.js';
 import { buildLabelFilter, splitWords } from '../units/unitSearch.js';
 import { canReadAllResidents } from './rules.js';
 
-const PHONE_SEARCH_PATTERN = /^[\d\s+()-]{5,}$/;
-// Fewer digits in several groups, as in 3-1204, are a unit's label.
+// Fewer digits, as in 1204 and 3-1204, are a unit's label.
+const MIN_PHONE_DIGIT_COUNT = 5;
 const MIN_GROUPED_PHONE_DIGIT_COUNT = 7;
 
 /** A phone number is stored as typed, and searched by these digits. */
@@ -15,14 +19,12 @@ export const getOrderWords = ({ locationText, title }, unit) =>
   ` ${splitWords([unit?.labelWords, locationText, title].join(' ')).join(' ')} `;
 
 function getSearchedDigits(search) {
-  const digits =
-    PHONE_SEARCH_PATTERN.test(search.normalize('NFKC')) &&
-    getPhoneDigits(search);
-  return digits &&
-    (splitWords(search).length === 1 ||
-      digits.length >= MIN_GROUPED_PHONE_DIGIT_COUNT)
-    ? digits
-    : null;
+  const digits = parsePhoneSearch(search);
+  const minDigitCount =
+    splitWords(search).length === 1
+      ? MIN_PHONE_DIGIT_COUNT
+      : MIN_GROUPED_PHONE_DIGIT_COUNT;
+  return digits?.length >= minDigitCount ? digits : null;
 }
 
 export function listSearchTerms(search) {

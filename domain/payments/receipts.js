@@ -22,6 +22,7 @@ import { sumCents } from '../money/money.js';
 import { addCash, HELD_CASH_FILTER } from './cashBalances.js';
 import { addCredit, applyCredit } from './credits.js';
 import { insertPayment } from './payments.js';
+import { listSearchTerms, SERIAL_DIGIT_COUNT } from './receiptSearch.js';
 
 export const RECEIPT_KINDS = [
   'receipt',
@@ -96,9 +97,13 @@ export const receipts = defineEntity({
       ...(cash && HELD_CASH_FILTER),
       referenceKey: reference && (getReferenceKey(reference) ?? ''),
       paidOn: { gte: from, lte: to },
-      or: search ? buildContainsFilters(SEARCHED_FIELDS, search) : undefined,
+      or: search
+        ? listSearchTerms(search).flatMap(term =>
+            buildContainsFilters(SEARCHED_FIELDS, term),
+          )
+        : undefined,
     },
-    searchTerms: search ? [search] : undefined,
+    searchTerms: search ? listSearchTerms(search) : undefined,
     sort: ['at', 'id'],
     isDescending: true,
   }),
@@ -176,7 +181,8 @@ export function* insertReceipt(context, { earliestDate = '', ...fields }) {
       ? actor
       : yield* records.get('members', collectorId);
   const serial =
-    fields.postedCents !== 0 && (yield* takeSerial(context, 'receipt', 6));
+    fields.postedCents !== 0 &&
+    (yield* takeSerial(context, 'receipt', SERIAL_DIGIT_COUNT));
   const receipt = records.insert('receipts', {
     receiptNo: serial ? `R${serial}` : null,
     groupId: fields.id,

@@ -1,12 +1,16 @@
 import { createPredicate } from '../core/query.js';
-import { buildContainsFilters, extractDigits, foldText } from '../core/text.js';
+import {
+  buildContainsFilters,
+  extractDigits,
+  foldText,
+  isPhoneText,
+  parsePhoneSearch,
+} from '../core/text.js';
 import { canReadFees } from '../billing/rules.js';
 
 const WORD_PATTERN = /\d+|[^\d\s\-‐–—_/.,#·]+/g;
 // Chinese addresses put these after a number, and staff type or omit them freely.
 const CLASSIFIER_PATTERN = /号楼|单元|[栋幢座室号]/g;
-const PHONE_PATTERN = /^\+?[\d\s().-]+$/;
-const MIN_PHONE_DIGIT_COUNT = 4;
 
 const stripLeadingZeros = text => text.replace(/^0+(?=\d)/, '');
 
@@ -87,20 +91,13 @@ export function buildUnitFilter(search, member) {
   const branches = [buildLabelFilter(search)];
   if (canReadFees(member)) {
     branches.push({ ownerName: { contains: search.trim() } });
-    if (!PHONE_PATTERN.test(foldText(search))) {
+    if (!isPhoneText(search)) {
       branches.push({ residentsText: { contains: search.trim() } });
     }
-    const digits = extractDigits(search);
-    if (
-      PHONE_PATTERN.test(foldText(search)) &&
-      digits.length >= MIN_PHONE_DIGIT_COUNT
-    ) {
-      // The last nine digits match with or without a country code or trunk prefix.
+    const digits = parsePhoneSearch(search);
+    if (digits) {
       branches.push(
-        ...buildContainsFilters(
-          ['ownerPhoneDigits', 'residentsText'],
-          digits.slice(-9),
-        ),
+        ...buildContainsFilters(['ownerPhoneDigits', 'residentsText'], digits),
       );
     }
   }

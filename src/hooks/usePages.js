@@ -1,14 +1,17 @@
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
-import { useMember } from '../store/context.js';
+import { useAppStore, useMember } from '../store/context.js';
 import { useContributions } from './useContributions.js';
 
 /** The member's screens that are tabs of a sidebar entry, by `page.position`. */
 export function usePages() {
   const member = useMember();
+  const projects = useAppStore(state => state.projects) ?? [];
   return useContributions('screens')
     .filter(
       ({ page }) =>
-        page && (!page.roles || (member && hasAnyRole(member, page.roles))),
+        page &&
+        (page.isShown?.({ projects }) ?? true) &&
+        (!page.roles || (member && hasAnyRole(member, page.roles))),
     )
     .sort((first, second) => first.page.position - second.page.position);
 }

@@ -17,6 +17,7 @@ import { usePages } from '../hooks/usePages.js';
 import { useMember, useProject } from '../store/context.js';
 import { pushScreen } from '../utils/navigate.js';
 import { joinParts } from '../utils/text.js';
+import SearchButton from './SearchButton.js';
 import SidebarItem from './SidebarItem.js';
 import { useActiveGroup } from './useActiveGroup.js';
 
@@ -73,6 +74,7 @@ export default function Sidebar({ routes, onLeave }) {
         </View>
         <Icon name="chevron-down" size={16} color={COLORS.detail} />
       </Touchable>
+      <SearchButton />
       <ScrollView contentContainerStyle={styles.items}>
         {SIDEBAR_GROUPS.map(renderGroup)}
       </ScrollView>

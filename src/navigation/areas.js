@@ -16,6 +16,7 @@ import profile from '../screens/Profile/index.js';
 import reminders from '../screens/Reminders/index.js';
 import reports from '../screens/Reports/index.js';
 import restores from '../screens/Restores/index.js';
+import search from '../screens/Search/index.js';
 import shifts from '../screens/Shifts/index.js';
 import staff from '../screens/Staff/index.js';
 import supervision from '../screens/Supervision/index.js';
@@ -44,7 +45,7 @@ const addComponents = area =>
  * the entry then has as `Component`; it stays out of the first screen's code.
  *
  * - `screens`: `{ name, path, load }`; its title is `screens.<name>`. Optional:
- *   - `page`: `{ group, position, roles?, labelKey? }` makes it a tab of a sidebar entry.
+ *   - `page`: `{ group, position, roles?, labelKey?, isShown?({ projects }) }` makes it a tab of a sidebar entry.
  *   - `useBadgeCount()`: the count on its tab and its sidebar entry.
  *   - `detailOf`: the entity whose record `id` it shows. `getGroup(record)` names its sidebar entry.
  *   - `pane`: the screen that its ListScreen shows beside the table for the parameter `id`.
@@ -58,6 +59,10 @@ const addComponents = area =>
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
  *   `loadAction` imports its `Action`, which stands beside the heading, given all `items`.
  *   One with `isInformational` needs no action, and is counted neither on Home nor in the badge.
+ * - `searchSources`: `{ entity, icon, tone, listScreen, describeMatch(record, context) }`, the groups of the
+ *   search, titled `search.groups.<entity>`. A match is described as `{ title, hint, accessory?, onOpen? }`,
+ *   and `context` is `{ search, records, member, project, today }`. `findMatches(context)` replaces
+ *   the entity's list query, and `hasHistory` also searches the server.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
  *   `commands.<name>`), and opens it for editing (false asks for the general editor).
@@ -71,6 +76,7 @@ const addComponents = area =>
  */
 export const AREAS = [
   home,
+  search,
   orders,
   supervision,
   patrol,

@@ -7,6 +7,7 @@ import { devicePermissions } from './devicePermissions.js';
 import { documentPrinter } from './documentPrinter.js';
 import { filePicker } from './filePicker.js';
 import Gradient from './Gradient.js';
+import { keyboardShortcuts } from './keyboardShortcuts.js';
 import { locationProvider } from './locationProvider.js';
 import { network } from './network.js';
 import { createNotifier } from './notifier.js';
@@ -31,6 +32,7 @@ export const createBrowserPlatform = () => ({
   notifier: createNotifier(),
   filePicker,
   documentPrinter,
+  keyboardShortcuts,
   copyText: text => navigator.clipboard.writeText(text),
   onScreensLoaded: () => document.body.setAttribute('data-screens-loaded', ''),
   MapView: createLazyComponent(

@@ -14,6 +14,7 @@ import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
 import restores from './restores.json' with { type: 'json' };
+import search from './search.json' with { type: 'json' };
 import shifts from './shifts.json' with { type: 'json' };
 import sync from './sync.json' with { type: 'json' };
 
@@ -34,6 +35,7 @@ export default [
   meters,
   reports,
   restores,
+  search,
   phone,
   desk,
 ];

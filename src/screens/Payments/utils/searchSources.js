@@ -1,0 +1,31 @@
+import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { formatReceiptNumber } from '../../../components/records/fees/feeText.js';
+import ReceiptBadge from '../../../components/records/fees/ReceiptBadge.js';
+import { formatDate } from '../../../utils/dates.js';
+import { formatAmount } from '../../../utils/money.js';
+import { joinParts } from '../../../utils/text.js';
+
+export const SEARCH_SOURCES = [
+  {
+    entity: 'receipts',
+    position: 50,
+    roles: FEE_ROLES,
+    icon: 'receipt-outline',
+    tone: 'green',
+    listScreen: 'Receipts',
+    hasHistory: true,
+    describeMatch: (receipt, { project }) => ({
+      title: joinParts(
+        formatReceiptNumber(receipt),
+        formatAmount(receipt.amountCents, project),
+      ),
+      hint: joinParts(
+        receipt.unitLabel,
+        receipt.payerName,
+        formatDate(receipt.paidOn),
+        receipt.receiptNo && receipt.temporaryReceiptNo,
+      ),
+      accessory: <ReceiptBadge receipt={receipt} />,
+    }),
+  },
+];

@@ -1,0 +1,79 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Row from '../../../components/layout/Row.js';
+import AppModal from '../../../components/sheets/AppModal.js';
+import AppText from '../../../components/ui/AppText.js';
+import Button from '../../../components/ui/Button.js';
+import {
+  COLORS,
+  DESK_HEADER_HEIGHT,
+  PAGE_PADDING,
+  RADII,
+} from '../../../constants/theme.js';
+import { usePlatform } from '../../../store/context.js';
+import {
+  closeSearchDialog,
+  useSearchDialogStore,
+} from '../../../store/searchDialog.js';
+import SearchPanel from './SearchPanel.js';
+
+/** The search at a desk. It reopens with its last text selected, until the project closes. */
+export default function SearchDialog() {
+  const { t } = useTranslation();
+  const { keyboardShortcuts } = usePlatform();
+  const isOpen = useSearchDialogStore(state => state.isOpen);
+  const [text, setText] = useState('');
+  useEffect(() => closeSearchDialog, []);
+  return (
+    isOpen && (
+      <AppModal
+        transparent
+        aria-label={t('screens.Search')}
+        onRequestClose={closeSearchDialog}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={closeSearchDialog}
+          />
+          <View style={styles.dialog}>
+            <SearchPanel
+              text={text}
+              onChangeText={setText}
+              onLeave={closeSearchDialog}
+            />
+            <Row isSpread style={styles.footer}>
+              <AppText variant="caption">
+                {keyboardShortcuts && t('search.keys')}
+              </AppText>
+              <Button
+                variant="link"
+                label={t('common.close')}
+                onPress={closeSearchDialog}
+              />
+            </Row>
+          </View>
+        </KeyboardAvoidingView>
+      </AppModal>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, alignItems: 'center', backgroundColor: COLORS.backdrop },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 640,
+    marginVertical: DESK_HEADER_HEIGHT,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.surface,
+  },
+  footer: {
+    paddingHorizontal: PAGE_PADDING,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+});
