@@ -149,14 +149,15 @@ test('a closed app announces an assignment once, and a tap starts it on the orde
 
 test('going back from a changed form asks first', async () => {
   await signInAs('manager');
-  await pressButton('Settings');
+  await pressButton('All pages');
+  await pressButton('Community');
   await typeText('Community name', 'Riverside Court');
   await goBack();
   await pressButton('Keep editing');
   expect(screen.getByDisplayValue('Riverside Court')).toBeTruthy();
   await goBack();
   await pressButton('Discard');
-  await screen.findByText('Work areas');
+  await screen.findByText('Audit log');
 });
 
 test.each([

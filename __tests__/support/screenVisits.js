@@ -12,6 +12,7 @@ const createVisit = (path, ...sheetKeys) => ({ path, sheetKeys });
  */
 export const SCREEN_VISITS = {
   Home: [createVisit('')],
+  Menu: [createVisit('menu')],
   NotFound: [createVisit('unknown')],
   Orders: [createVisit('orders', 'common.filters')],
   NewOrder: [
@@ -53,7 +54,7 @@ export const SCREEN_VISITS = {
   EditOrder: [
     createRecordVisit('orders', { status: 'New' }, 'orders/:id/edit'),
   ],
-  Supervision: [createVisit('supervision', 'common.moreActions')],
+  Supervision: [createVisit('supervision')],
   Patrol: [
     createVisit('patrols', 'patrol.addExtra'),
     createVisit('patrols?tab=history', 'common.filters'),

@@ -20,4 +20,4 @@ export const SIDEBAR_GROUPS = [
   { name: 'reports', icon: 'bar-chart' },
 ];
 
-export const TILE_SECTIONS = ['work', 'admin'];
+export const SETTINGS_GROUP = { name: 'settings', icon: 'settings' };

@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 import { useRecordMap } from '../store/context.js';
 
+/** The member's `name`, or their contact detail while `name` is null. */
+export const getDisplayName = ({ name, email, phone }) =>
+  name ?? email ?? phone ?? '—';
+
 export function formatMemberName(member) {
   const name = member?.name ?? t('memberNames.unknown');
   return member?.status === 'removed'

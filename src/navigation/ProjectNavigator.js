@@ -18,7 +18,7 @@ import { joinParts } from '../utils/text.js';
 import { useContributions } from '../hooks/useContributions.js';
 import { buildLinking } from './linking.js';
 import { isTabScreen, navigationRef } from '../utils/navigate.js';
-import { addPaneHistory } from './paneHistory.js';
+import { addStackPaneHistory, addTabPaneHistory } from './paneHistory.js';
 import ScreenLayout from './ScreenLayout.js';
 import Sidebar from './Sidebar.js';
 import TabBar from './TabBar.js';
@@ -48,7 +48,7 @@ function TabNavigator() {
   return (
     <Tab.Navigator
       backBehavior={isWide || Platform.OS === 'web' ? 'fullHistory' : 'history'}
-      UNSTABLE_router={addPaneHistory}
+      UNSTABLE_router={addTabPaneHistory}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
       tabBar={isWide ? renderNothing : renderTabBar}
@@ -64,6 +64,7 @@ const StackNavigator = memo(function StackNavigator() {
   const screens = useContributions('screens');
   return (
     <Stack.Navigator
+      UNSTABLE_router={addStackPaneHistory}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
     >

@@ -8,7 +8,7 @@ const START_DELAY_MS = 200;
 const LAZY_COMPONENTS_BY_AREA = AREAS.map(area =>
   Object.values(area)
     .flat()
-    .flatMap(({ Component, Action }) => [Component, Action]),
+    .map(({ Component }) => Component),
 );
 
 /**

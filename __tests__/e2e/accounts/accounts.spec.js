@@ -145,7 +145,7 @@ test('a new colleague joins by invite code, and enters the project once approved
   await getButton(phone, 'Join project').click();
   await expect(getText(phone, 'Waiting for approval')).toBeVisible();
 
-  await getButton(desk, '1 person is waiting for approval').click();
+  await expect(getText(desk, 'Noor Haddad asks to join')).toBeVisible();
   await getButton(desk, 'Approve').click();
   await desk.getByRole('checkbox', { name: 'Customer service' }).click();
   await getButton(getSheet(desk), 'Approve').click();
@@ -270,14 +270,14 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   await getButton(page, 'Save').click();
   await expect(getHeading(page, 'Riverside Park')).toBeVisible();
 
-  await getButton(page, 'Switch project').click();
+  await openProfileAction(page, /^Switch project/);
   await getButton(page, 'Create or join another project').click();
   await getInput(page, 'Community name').fill('Maple Court');
   await getInput(page, 'Address').fill('2 Maple Road');
   await getButton(page, 'Create project').click();
   await expect(getHeading(page, 'Maple Court')).toBeVisible();
   await page.reload();
-  await getButton(page, 'Switch project').click();
+  await openProfileAction(page, /^Switch project/);
   await getButton(page, /^Riverside Park/).click();
   await expect(getHeading(page, 'Riverside Park')).toBeVisible();
 

@@ -14,6 +14,7 @@ import {
 } from '../support/fixtures.js';
 import {
   expectRows,
+  getFilterChip,
   getRow,
   getRowCheckbox,
   getRows,
@@ -38,10 +39,9 @@ test('an order opens beside its list, and the URL, reload and Back keep both', a
   await page.getByRole('searchbox').pressSequentially('lk');
   await page.keyboard.press('ArrowLeft');
   await page.keyboard.type('ea');
-  await getButton(page, 'Filters').press('Enter');
+  await getFilterChip(page, 'Type').press('Enter');
   await page.getByRole('radio', { name: 'Repair', exact: true }).press('Space');
-  await page.keyboard.press('Escape');
-  await expect(getButton(page, 'Filters')).toBeFocused();
+  await expect(getFilterChip(page, 'Type')).toBeFocused();
   await sortByColumn(page, 'Title');
   await expectRows(page, ['Leak 9', 'Leak 10']);
   await sortByColumn(page, 'Title');
@@ -127,7 +127,7 @@ test('bulk actions take the orders that allow them, and name the rest', async ({
     });
 });
 
-test('a long table says when history is missing from its order, and works by keyboard', async ({
+test('sorting a long table loads its history, and the table works by keyboard', async ({
   server,
   community,
   openApp,
@@ -144,11 +144,11 @@ test('a long table says when history is missing from its order, and works by key
   }
   const page = await openApp(community.manager, {
     ...ORDER_LIST,
-    path: 'orders?tab=done&sort=title',
+    path: 'orders?tab=done',
   });
   await expect(getText(page, 'Older records are not loaded')).toBeVisible();
-  await expect(getRows(page).first()).toContainText('Job 31.');
-  await getButton(page, 'Load all').click();
+  await expect(getText(page, '100 rows')).toBeVisible();
+  await sortByColumn(page, 'Title');
   await expect(getText(page, '130 rows')).toBeVisible();
   await expect(getText(page, /older records/i)).toBeHidden();
   expect(await getRows(page).count()).toBeLessThan(40);

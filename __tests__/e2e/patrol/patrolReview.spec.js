@@ -12,9 +12,15 @@ import {
   getButton,
   getText,
   openTab,
+  PHONE_VIEWPORT,
   test,
 } from '../support/fixtures.js';
-import { expectRows, getRows, sortByColumn } from '../support/tables.js';
+import {
+  chooseFilter,
+  expectRows,
+  getRows,
+  sortByColumn,
+} from '../support/tables.js';
 
 test('missed runs stay on the board until they are reviewed, from the history table or all at once', async ({
   server,
@@ -52,12 +58,11 @@ test('missed runs stay on the board until they are reviewed, from the history ta
   await expect
     .poll(listNotes)
     .toEqual([undefined, undefined, 'Storm', 'Storm']);
-  await getButton(page, 'Filters').click();
-  await page.getByRole('radio', { name: 'Incomplete' }).click();
-  await getButton(page, 'Done').click();
+  await chooseFilter(page, 'Status', 'Incomplete');
   await expectRows(page, ['7 Jan']);
 
   await openTab(page, 'Supervision');
+  await page.setViewportSize(PHONE_VIEWPORT);
   await getButton(page, 'Review all').click();
   await getButton(page, 'Save').click();
   await expect.poll(listNotes).toEqual([null, null, 'Storm', 'Storm']);

@@ -84,13 +84,14 @@ test('leaving a changed form asks first, and a saved one does not', async ({
 }) => {
   const page = await openApp(community.manager);
   const nameInput = page.getByLabel('Community name');
-  await getButton(page, 'Settings').click();
+  await getButton(page, 'All pages').click();
+  await getButton(page, 'Community').click();
   await nameInput.fill('Riverside Court');
   await getButton(page, 'Back').click();
   await getButton(page, 'Keep editing').click();
   await expect(nameInput).toHaveValue('Riverside Court');
   await getButton(page, 'Save').click();
-  await expect(getText(page, 'Work areas')).toBeVisible();
+  await expect(getText(page, 'All pages')).toBeVisible();
   await expect(getText(page, 'Riverside Court')).toBeVisible();
 });
 

@@ -134,7 +134,7 @@ test('managers see the set-up list until it is done or hidden', async ({
   const getSetupList = page =>
     page.getByRole('region', { name: 'Set up your community' });
   const expectHomeWithoutList = async page => {
-    await expect(getButton(page, 'Switch project')).toBeVisible();
+    await expect(getButton(page, 'All pages')).toBeVisible();
     await expect(getSetupList(page)).toBeHidden();
   };
   await expectHomeWithoutList(await openApp(clerk));

@@ -64,7 +64,7 @@ async function deployRelease(buildDirectory) {
 
 async function openControlledApp(openApp, client) {
   const page = await openApp(client, { serviceWorkers: 'allow' });
-  await expect(getButton(page, 'Switch project')).toBeVisible();
+  await expect(getButton(page, 'New order')).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
@@ -84,7 +84,7 @@ test('after one visit the app opens with no network, from a cache that holds onl
   const context = firstPage.context();
   await context.setOffline(true);
   await firstPage.reload();
-  await expect(getButton(firstPage, 'Switch project')).toBeVisible();
+  await expect(getButton(firstPage, 'New order')).toBeVisible();
   await firstPage.close();
 
   const page = await context.newPage();

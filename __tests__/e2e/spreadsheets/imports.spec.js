@@ -49,6 +49,7 @@ test('a manager corrects the sheet, a column and the date order, and skips a dam
     ],
   });
   const page = await openApp(manager);
+  await getButton(page, 'All pages').click();
   await getButton(page, 'Import').click();
   await page.getByRole('tab', { name: 'Devices' }).click();
   const template = await clickDownload(getButton(page, /^Download a template/));

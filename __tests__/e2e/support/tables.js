@@ -15,3 +15,14 @@ export const sortByColumn = (page, name) =>
 /** Expects exactly one row for each of `texts`, in that order. */
 export const expectRows = (page, texts) =>
   expect(getRows(page)).toHaveText(texts.map(text => new RegExp(text)));
+
+export const getFilterChip = (page, label) =>
+  getButton(
+    page.getByRole('group', { name: 'Filters' }),
+    new RegExp(`^${label}:`),
+  );
+
+export async function chooseFilter(page, label, option) {
+  await getFilterChip(page, label).click();
+  await page.getByRole('radio', { name: option, exact: true }).click();
+}

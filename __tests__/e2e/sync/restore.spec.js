@@ -45,7 +45,7 @@ test('after a restore the manager checks the staff, dismisses one payment and ac
   await expectFinishedScreen(page, 'Home after a restore');
   await getButton(page, 'Staff list is right').click();
   await expect(getText(page, /The backup ends/)).toBeHidden();
-  await getButton(page, /Payments to restore/).click();
+  await getButton(page, /^All \d/).click();
   await getButton(page, 'Review all').click();
   await getButton(page, /R000001/)
     .last()

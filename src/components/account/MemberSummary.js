@@ -6,6 +6,7 @@ import Badge from '../ui/Badge.js';
 import InfoRow from '../ui/InfoRow.js';
 import Row from '../layout/Row.js';
 import { GAP, RADII, TONES } from '../../constants/theme.js';
+import { getDisplayName } from '../../hooks/useMemberName.js';
 
 const ROLE_TONES = {
   manager: 'violet',
@@ -16,10 +17,6 @@ const ROLE_TONES = {
   finance: 'violet',
   grounds: 'green',
 };
-
-/** The member's `name`, or their contact detail while `name` is null. */
-export const getDisplayName = ({ name, email, phone }) =>
-  name ?? email ?? phone ?? '—';
 
 /** A member's initial, name, roles and contact details, as the content of a Card. */
 export default function MemberSummary({ member, accessory }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, GAP, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useBadgeTotal } from '../../hooks/usePages.js';
 import { pushScreen } from '../../utils/navigate.js';
 import AppText from '../ui/AppText.js';
@@ -8,8 +9,12 @@ import CountBadge, { formatCountedLabel } from '../ui/CountBadge.js';
 import Touchable from '../ui/Touchable.js';
 import { withBadgeCount } from '../ui/withBadgeCount.js';
 
+// In a narrower window, the tabs need less padding to fit one row.
+const MIN_WIDTH_WITH_PADDING = 1000;
+
 function PageTab({ screen, isSelected, badgeCount }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact(MIN_WIDTH_WITH_PADDING);
   const label = t(screen.page.labelKey ?? `screens.${screen.name}`);
   return (
     <Touchable
@@ -17,7 +22,11 @@ function PageTab({ screen, isSelected, badgeCount }) {
       aria-label={formatCountedLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={() => pushScreen(screen.name)}
-      style={[styles.tab, isSelected && styles.selected]}
+      style={[
+        styles.tab,
+        isCompact && styles.compact,
+        isSelected && styles.selected,
+      ]}
     >
       <AppText variant="label" color={isSelected ? COLORS.action : COLORS.body}>
         {label}
@@ -65,5 +74,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: COLORS.surface,
   },
+  compact: { paddingHorizontal: 7 },
   selected: { borderBottomColor: COLORS.action },
 });

@@ -7,11 +7,11 @@ import { usePane } from '../../hooks/lists/usePane.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { joinParts } from '../../utils/text.js';
 import FilterSheet, { listFilterLabels } from '../sheets/FilterSheet.js';
+import FilterChips from './FilterChips.js';
 import NoMatches from './NoMatches.js';
 import RecordList from './RecordList.js';
 import Screen from '../layout/Screen.js';
 import SearchBar from './SearchBar.js';
-import Button from '../ui/Button.js';
 import SegmentedTabs from '../ui/SegmentedTabs.js';
 import RecordTable from '../table/RecordTable.js';
 
@@ -64,6 +64,11 @@ export default function ListScreen({
     label: t('common.filters'),
     onPress: () => setIsFilterOpen(true),
   };
+  const filterProps = {
+    filters,
+    values: list.filterValues,
+    onChange: list.setFilterValues,
+  };
   const listProps = {
     data,
     history,
@@ -91,7 +96,7 @@ export default function ListScreen({
             />
           </View>
         )}
-        {isWide && filterAction && <Button variant="pill" {...filterAction} />}
+        {isWide && filters && <FilterChips {...filterProps} />}
         {extraControls && (
           <View style={styles.extraControls}>{extraControls}</View>
         )}
@@ -104,7 +109,7 @@ export default function ListScreen({
       {...screenProps}
       scrolls={false}
       subtitle={joinParts(
-        ...listFilterLabels(filters ?? [], list.filterValues),
+        ...listFilterLabels((!isWide && filters) || [], list.filterValues),
         subtitle,
       )}
       actions={[
@@ -139,12 +144,7 @@ export default function ListScreen({
         />
       )}
       {isFilterOpen && (
-        <FilterSheet
-          filters={filters}
-          values={list.filterValues}
-          onChange={list.setFilterValues}
-          onClose={() => setIsFilterOpen(false)}
-        />
+        <FilterSheet {...filterProps} onClose={() => setIsFilterOpen(false)} />
       )}
       {exportSheet}
       {children}
@@ -165,9 +165,10 @@ const styles = StyleSheet.create({
   wideControls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 8,
     alignItems: 'center',
   },
-  search: { flexGrow: 3, flexBasis: 160 },
+  search: { flexGrow: 3, flexBasis: 190 },
   tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   extraControls: { width: '100%' },
 });

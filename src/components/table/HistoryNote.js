@@ -6,12 +6,13 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Row from '../layout/Row.js';
 
-/** A notice that the table lacks older records, with a button that loads all pages of `history`. */
+/** A notice that the table lacks older records. It loads all pages of `history` on request, or at once if the table `isSorted`. */
 export default function HistoryNote({
   history: { hasMore, isLoading, error, loadMore },
+  isSorted,
 }) {
   const { t } = useTranslation();
-  const [isRequested, setIsRequested] = useState(false);
+  const [isRequested, setIsRequested] = useState(isSorted);
   useEffect(() => {
     if (isRequested && hasMore) {
       loadMore();

@@ -57,7 +57,9 @@ export default function RecordTable({
           {history?.isLoading ? <LoadState /> : empty}
         </View>
       )}
-      {history && <HistoryNote history={history} />}
+      {history && (
+        <HistoryNote key={sort} history={history} isSorted={rows !== data} />
+      )}
       <SelectionBar
         rowCount={rows.length}
         total={

@@ -15,9 +15,15 @@ const DEFAULT_MAX_COUNT = 200;
  * The row count or the selection's `actions`. An action is `{ label, icon, tone, maxCount,
  * isAllowed(record), requirement }`, with `run(records)` or `renderSheet({ records, onDone,
  * onClose })`. It receives the selected records that allow it; the others stay
- * selected, and `requirement` is shown as the reason.
+ * selected, and `requirement` is shown as the reason. With `isHiddenIfInapplicable`
+ * it is offered only while a selected record allows it.
  */
-export default function SelectionBar({ rowCount, total, selection, actions }) {
+export default function SelectionBar({
+  rowCount,
+  total,
+  selection,
+  actions = [],
+}) {
   const { t } = useTranslation();
   const { selectedRows, selectOnly } = selection;
   const [request, setRequest] = useState(null);
@@ -51,6 +57,11 @@ export default function SelectionBar({ rowCount, total, selection, actions }) {
   });
 
   const hasSelection = selectedRows.length > 0;
+  const offeredActions = actions.filter(
+    action =>
+      action &&
+      (!action.isHiddenIfInapplicable || selectedRows.some(action.isAllowed)),
+  );
   const isOutcomeCurrent =
     outcome?.skipped.length === selectedRows.length &&
     outcome.skipped.every(({ id }) => selection.selectedIds.has(id));
@@ -75,9 +86,9 @@ export default function SelectionBar({ rowCount, total, selection, actions }) {
         {total ? <AppText variant="strong">{total}</AppText> : null}
         {hasSelection && (
           <>
-            {actions.filter(Boolean).map(action => (
+            {offeredActions.map((action, index) => (
               <Button
-                key={action.label}
+                key={index}
                 variant="pill"
                 label={action.label}
                 icon={action.icon}

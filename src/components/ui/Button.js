@@ -18,7 +18,9 @@ const LABEL_COLORS = {
   secondary: COLORS.body,
   pill: COLORS.body,
   link: COLORS.action,
+  cell: COLORS.action,
 };
+const SMALL_VARIANTS = ['pill', 'header', 'cell'];
 
 /** `grow` is its share of a row's width. `tone` colours the icon. */
 function Button({
@@ -52,9 +54,7 @@ function Button({
         <Icon name={icon} size={18} color={TONES[tone]?.text ?? color} />
       )}
       <AppText
-        variant={
-          variant === 'pill' || variant === 'header' ? 'label' : 'strong'
-        }
+        variant={SMALL_VARIANTS.includes(variant) ? 'label' : 'strong'}
         color={color}
         style={styles.label}
       >
@@ -100,4 +100,10 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.onBrandFill,
   },
   link: { minHeight: MIN_TARGET_SIZE },
+  cell: {
+    justifyContent: 'flex-start',
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 0,
+  },
 });

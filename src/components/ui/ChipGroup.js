@@ -1,10 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { COLORS, MIN_TARGET_SIZE, TONES } from '../../constants/theme.js';
 import { toggleItem } from '../../utils/lists.js';
-import AppText from './AppText.js';
-import Icon from './Icon.js';
 import Row from '../layout/Row.js';
-import Touchable from './Touchable.js';
+import Chip from './Chip.js';
 
 /** `options` are `{ value, label }`. An array `value` allows several choices. */
 export default function ChipGroup({ label, options, value, onChange }) {
@@ -16,7 +12,7 @@ export default function ChipGroup({ label, options, value, onChange }) {
           ? value.includes(option.value)
           : value === option.value;
         return (
-          <Touchable
+          <Chip
             key={String(option.value)}
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isChecked}
@@ -25,37 +21,12 @@ export default function ChipGroup({ label, options, value, onChange }) {
                 isMultiple ? toggleItem(value, option.value) : option.value,
               )
             }
-            style={[styles.chip, isChecked && styles.checked]}
-          >
-            {isChecked && (
-              <Icon name="checkmark" size={16} color={TONES.blue.text} />
-            )}
-            <AppText
-              variant="label"
-              color={isChecked ? TONES.blue.text : COLORS.detail}
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
+            label={option.label}
+            icon={isChecked && 'checkmark'}
+            isSelected={isChecked}
+          />
         );
       })}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    maxWidth: '100%',
-    minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 14,
-    paddingVertical: 6,
-    borderRadius: MIN_TARGET_SIZE / 2,
-    borderWidth: 1,
-    borderColor: COLORS.inputBorder,
-    backgroundColor: COLORS.surface,
-  },
-  checked: { borderColor: COLORS.action, backgroundColor: TONES.blue.fill },
-});

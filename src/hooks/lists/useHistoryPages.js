@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppStore, useWorkspace } from '../../store/context.js';
 
-const PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 100;
+// The server's maximum, because a sorted table requests every page.
+const PAGE_SIZE = 200;
 const DEBOUNCE_MS = 250;
 
 /**
@@ -33,7 +35,7 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
           .fetchPage(entity, {
             ...JSON.parse(parameterText),
             cursor,
-            limit: PAGE_SIZE,
+            limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
           })
           .then(
             ({ nextCursor }) => updateResult({ nextCursor }),

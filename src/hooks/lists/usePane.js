@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import Pane from '../../components/layout/Pane.js';
-import { findScreen } from '../../utils/screenRegistry.js';
+import { findScreen, getRecordScreen } from '../../utils/screenRegistry.js';
 
 /**
  * For a screen that declares a `pane`: the element that shows the record in its
@@ -10,8 +10,12 @@ import { findScreen } from '../../utils/screenRegistry.js';
 export function usePane() {
   const { setParams } = useNavigation();
   const { name, params } = useRoute();
-  const onClose = useCallback(() => setParams({ id: undefined }), [setParams]);
-  const screenName = findScreen(name).pane;
+  const onClose = useCallback(
+    () => setParams({ id: undefined, entity: undefined }),
+    [setParams],
+  );
+  const { pane } = findScreen(name);
+  const screenName = pane === true ? getRecordScreen(params?.entity) : pane;
   const openId = params?.id;
   return screenName
     ? {

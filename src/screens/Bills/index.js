@@ -46,7 +46,6 @@ export default {
       labelKey: 'fees.tiles.Bills',
       icon: 'receipt',
       tone: 'blue',
-      section: 'admin',
       position: 150,
       roles: FINANCE_ROLES,
     },

@@ -30,7 +30,7 @@ function RoundOverview({ round }) {
   const { tasks } = progress;
   const printRegister = usePrintRegister(round, tasks);
   const [openSheet, setOpenSheet] = useState(null);
-  const sheetProps = { entries: [round], onClose: () => setOpenSheet(null) };
+  const sheetProps = { records: [round], onClose: () => setOpenSheet(null) };
   const isPartial = tasks.length < round.taskCount;
   const history = useHistoryPages(
     'checkTasks',

@@ -1,37 +1,21 @@
 import { isTaskOpen, KIND_ROLES } from '@estatecrew/domain/checks/rules.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import {
-  useGroupedTasks,
-  useListedTasks,
-} from '../../components/records/checks/useTasksToDo.js';
 import {
   KIND_APPEARANCE,
   SCREEN_KINDS,
 } from '../../components/records/checks/appearance.js';
 import CheckCounter from './components/CheckCounter.js';
-import OpenRoundsCard from './components/rounds/OpenRoundsCard.js';
+import NextChecksCard from './components/rounds/NextChecksCard.js';
 import UnsubmittedChecksCard from './components/UnsubmittedChecksCard.js';
-import { useEmptySchedules } from './hooks/useEmptySchedules.js';
 import { listDeadlines } from './utils/deadlines.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+import {
+  SUPERVISION_ACTIONS,
+  SUPERVISION_SECTIONS,
+} from './utils/supervision.js';
 
 const loadTaskList = () => import('./TaskListScreen.js');
 
 const getGroup = ({ kind }) => (kind === 'quality' ? 'quality' : 'equipment');
-
-const loadCheckCard = () =>
-  import('../../components/records/checks/CheckCard.js');
-
-const useOverdueChecks = () =>
-  useGroupedTasks(useListedTasks({ status: 'overdue', scope: 'mine' }));
-
-const useObstructedTasks = () =>
-  useRecords('checkTasks', {
-    filter: { closedAt: null, obstacle: { ne: null } },
-    sort: ['dueDate', 'id'],
-  });
-
-const useAllEmptySchedules = () => useEmptySchedules();
 
 export default {
   screens: [
@@ -110,60 +94,25 @@ export default {
       labelKey: `screens.${screen}`,
       roles: [KIND_ROLES[kind]],
       ...KIND_APPEARANCE[kind],
-      section: 'work',
       position: 50 + 10 * index,
     })),
-    {
-      screen: 'Templates',
-      labelKey: 'screens.Templates',
-      roles: ['manager'],
-      icon: 'list',
-      tone: 'amber',
-      section: 'admin',
-      position: 130,
-    },
-    {
-      screen: 'Schedules',
-      labelKey: 'screens.Schedules',
-      roles: ['manager'],
-      icon: 'calendar',
-      tone: 'violet',
-      section: 'admin',
-      position: 135,
-    },
   ],
   counters: [{ name: 'checks', Component: CheckCounter, position: 40 }],
   homeCards: [
-    { name: 'openRounds', Component: OpenRoundsCard, position: 30 },
+    {
+      name: 'nextChecks',
+      Component: NextChecksCard,
+      column: 'plan',
+      position: 30,
+    },
     {
       name: 'unsubmittedChecks',
       Component: UnsubmittedChecksCard,
       position: 31,
     },
   ],
-  supervisionSections: [
-    {
-      name: 'overdueChecks',
-      titleKey: 'checks.overdueSection',
-      position: 40,
-      useItems: useOverdueChecks,
-      load: loadCheckCard,
-    },
-    {
-      name: 'obstructedChecks',
-      titleKey: 'checks.obstructedSection',
-      position: 42,
-      useItems: useObstructedTasks,
-      load: loadCheckCard,
-    },
-    {
-      name: 'emptySchedules',
-      titleKey: 'schedules.emptySection',
-      position: 43,
-      useItems: useAllEmptySchedules,
-      load: () => import('./components/setup/ScheduleCard.js'),
-    },
-  ],
+  supervisionSections: SUPERVISION_SECTIONS,
+  supervisionActions: SUPERVISION_ACTIONS,
   orderLinks: [
     {
       name: 'check',

@@ -50,7 +50,6 @@ export default {
       labelKey: 'fees.tiles.Collection',
       icon: 'wallet',
       tone: 'green',
-      section: 'work',
       position: 80,
       roles: FEE_ROLES,
     },
@@ -75,6 +74,15 @@ export default {
       Component: MonthFeesCard,
       roles: FEE_ROLES,
       position: 50,
+      column: 'side',
+    },
+  ],
+  homeActions: [
+    {
+      labelKey: 'desk.home.takePayment',
+      icon: 'cash-outline',
+      roles: FEE_ROLES,
+      load: () => import('./components/TakePaymentSheet.js'),
     },
   ],
   deadlines: [{ listDeadlines, roles: FEE_ROLES }],

@@ -25,17 +25,6 @@ export default {
       load: () => import('./ContractorScreen.js'),
     },
   ],
-  tiles: [
-    {
-      screen: 'Contractors',
-      labelKey: 'screens.Contractors',
-      roles: ['manager'],
-      icon: 'construct',
-      tone: 'cyan',
-      section: 'admin',
-      position: 137,
-    },
-  ],
   orderLinks: [
     {
       name: 'contractor',

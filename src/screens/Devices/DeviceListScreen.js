@@ -8,7 +8,8 @@ import { useAreaOptions } from '../../hooks/forms/useAreaOptions.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { openScreen } from '../../utils/navigate.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { openScreen, pushScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import DeviceCard from './components/DeviceCard.js';
 import { useCategoryOptions } from '../../components/records/checks/deviceOptions.js';
@@ -49,6 +50,7 @@ function useDeviceFilters() {
 export default function DeviceListScreen() {
   const { t } = useTranslation();
   const canManage = isManager(useMember());
+  const isWide = useIsWide();
   const printLabels = usePrintLabels();
   const list = useListState({
     entity: deviceEntity,
@@ -83,6 +85,11 @@ export default function DeviceListScreen() {
         />
       }
       actions={[
+        isWide && {
+          icon: 'scan',
+          label: t('screens.Scan'),
+          onPress: () => pushScreen('Scan'),
+        },
         canManage &&
           devicesInService.length > 0 && {
             icon: 'qr-code-outline',

@@ -1,18 +1,14 @@
-import { useRecords } from '../../hooks/useRecords.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
-
-const useFailedMaintenance = () =>
-  useRecords('devices', {
-    filter: { failedMaintTaskId: { ne: null }, status: { ne: 'retired' } },
-    sort: ['codeKey'],
-  });
+import {
+  SUPERVISION_ACTIONS,
+  SUPERVISION_SECTIONS,
+} from './utils/supervision.js';
 
 export default {
   screens: [
     {
       name: 'Scan',
       path: 'scan',
-      page: { group: 'equipment', position: 90 },
       load: () => import('./ScanScreen.js'),
     },
     {
@@ -51,19 +47,11 @@ export default {
       roles: ['repair', 'quality'],
       icon: 'hardware-chip',
       tone: 'cyan',
-      section: 'work',
       position: 40,
     },
   ],
-  supervisionSections: [
-    {
-      name: 'failedMaintenance',
-      titleKey: 'devices.failedMaintenance',
-      position: 41,
-      useItems: useFailedMaintenance,
-      load: () => import('./components/FailedMaintenanceCard.js'),
-    },
-  ],
+  supervisionSections: SUPERVISION_SECTIONS,
+  supervisionActions: SUPERVISION_ACTIONS,
   orderFields: [
     {
       name: 'device',

@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import {
   formatOwner,
+  openRenewal,
   useExpiredDocuments,
 } from '../../components/records/documents/useDocuments.js';
 import { formatDate } from '../../utils/dates.js';
 import { openScreen } from '../../utils/navigate.js';
-import ExpiredDocumentsCard from './components/ExpiredDocumentsCard.js';
+import { joinParts } from '../../utils/text.js';
 
 export default {
   screens: [
@@ -30,32 +31,32 @@ export default {
       load: () => import('./DocumentScreen.js'),
     },
   ],
-  tiles: [
-    {
-      screen: 'Documents',
-      labelKey: 'screens.Documents',
-      roles: ['manager'],
-      icon: 'document-text',
-      tone: 'blue',
-      section: 'admin',
-      position: 136,
-    },
-  ],
-  homeCards: [
-    {
-      name: 'expiredDocuments',
-      roles: ['manager'],
-      Component: ExpiredDocumentsCard,
-      position: 25,
-    },
-  ],
   supervisionSections: [
     {
       name: 'expiredDocuments',
       titleKey: 'documents.expiredSection',
-      position: 35,
+      icon: 'document-text-outline',
+      tone: 'red',
+      position: 10,
       useItems: useExpiredDocuments,
-      load: () => import('./components/DocumentCard.js'),
+      describeItem: (document, { records }) => ({
+        title: document.title,
+        hint: joinParts(
+          t('documents.expiredOn', { date: formatDate(document.expiresOn) }),
+          formatOwner(document, records),
+        ),
+        since: document.expiresOn,
+        entity: 'documents',
+        recordId: document.id,
+      }),
+    },
+  ],
+  supervisionActions: [
+    {
+      sections: ['expiredDocuments'],
+      scopes: ['row'],
+      labelKey: 'documents.renew',
+      run: ([document]) => openRenewal(document),
     },
   ],
   queueDescriptions: [

@@ -9,9 +9,10 @@ export default {
       page: { group: 'home', position: 10 },
       Component: HomeScreen,
     },
+    { name: 'Menu', path: 'menu', load: () => import('./MenuScreen.js') },
     { name: 'NotFound', path: '*', load: () => import('./NotFoundScreen.js') },
   ],
   homeCards: [
-    { name: 'setup', position: 10, roles: ['manager'], Component: SetupCard },
+    { name: 'setup', position: 21, roles: ['manager'], Component: SetupCard },
   ],
 };

@@ -19,21 +19,4 @@ export default {
       load: () => import('./AuditLogScreen.js'),
     },
   ],
-  tiles: [
-    {
-      screen: 'Import',
-      labelKey: 'screens.Import',
-      icon: 'cloud-upload',
-      tone: 'violet',
-      position: 180,
-      roles: FINANCE_ROLES,
-    },
-    {
-      screen: 'AuditLog',
-      labelKey: 'screens.AuditLog',
-      icon: 'shield-checkmark',
-      tone: 'amber',
-      position: 190,
-    },
-  ].map(tile => ({ section: 'admin', roles: MANAGERS, ...tile })),
 };

@@ -5,11 +5,11 @@ import { LaterTodayCard, NextJobCard } from './cards/DayCards.js';
 import { TodaysVisitsCard, WaitingCard } from './cards/OfficeCards.js';
 import OrderCounter from './cards/OrderCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
-import LowScoreCard from './cards/LowScoreCard.js';
-import WaitingOrderCard from './cards/WaitingOrderCard.js';
-import PendingStepsCard from './cards/PendingStepsCard.js';
-import { useLowScores } from './hooks/useLowScores.js';
-import { useWaitingOrders } from './hooks/useWaitingOrders.js';
+import { ManagerStepCards, StaffStepCards } from './cards/StepCards.js';
+import {
+  SUPERVISION_ACTIONS,
+  SUPERVISION_SECTIONS,
+} from './utils/supervision.js';
 import { useOrderCount } from './hooks/useOrderView.js';
 
 const useBadgeCount = () => useOrderCount('unassigned');
@@ -81,7 +81,6 @@ export default {
       labelKey: 'screens.Orders',
       icon: 'construct',
       tone: 'blue',
-      section: 'work',
       position: 10,
     },
   ],
@@ -89,50 +88,42 @@ export default {
     {
       name: 'myOrders',
       position: 10,
-      Component: () => <OrderCounter view="mine" icon="clipboard-outline" />,
+      Component: () => <OrderCounter view="mine" />,
     },
     {
       name: 'overdueOrders',
       position: 20,
-      Component: () => (
-        <OrderCounter view="overdue" icon="alarm-outline" tone="red" />
-      ),
+      Component: () => <OrderCounter view="overdue" isWarning />,
     },
   ],
   homeCards: [
     { name: 'nextJob', position: 12, Component: NextJobCard },
     { name: 'laterToday', position: 13, Component: LaterTodayCard },
-    { name: 'pendingOrders', position: 90, Component: PendingStepsCard },
+    { name: 'staffSteps', position: 46, Component: StaffStepCards },
+    {
+      name: 'managerSteps',
+      position: 98,
+      column: 'plan',
+      roles: ['manager'],
+      Component: ManagerStepCards,
+    },
     {
       name: 'todaysVisits',
       position: 96,
+      column: 'plan',
       roles: ['service'],
       Component: TodaysVisitsCard,
     },
     {
       name: 'waitingOrders',
       position: 97,
+      column: 'plan',
       roles: ['service'],
       Component: WaitingCard,
     },
   ],
-  supervisionSections: [
-    {
-      name: 'lowScores',
-      position: 80,
-      titleKey: 'orders.lowScores',
-      useItems: useLowScores,
-      Component: LowScoreCard,
-    },
-    {
-      name: 'waitingOrders',
-      position: 200,
-      titleKey: 'orders.waitingOrders',
-      isInformational: true,
-      useItems: useWaitingOrders,
-      Component: WaitingOrderCard,
-    },
-  ],
+  supervisionSections: SUPERVISION_SECTIONS,
+  supervisionActions: SUPERVISION_ACTIONS,
   effects: [
     {
       name: 'orderNumber',

@@ -1,34 +1,13 @@
-import { canAssignRun, canReviewRun } from '@estatecrew/domain/patrol/rules.js';
-import { useRecords } from '../../hooks/useRecords.js';
 import { listDeadlines } from './utils/deadlines.js';
 import PatrolCounter from './components/PatrolCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+import {
+  SUPERVISION_ACTIONS,
+  SUPERVISION_SECTIONS,
+} from './utils/supervision.js';
 
 const GUARDS = ['security'];
 const MANAGERS = ['manager'];
-
-const useRunsToReview = () =>
-  useRecords('patrolRuns', {
-    filter: {
-      or: [{ flagged: true }, { review: null, coveragePct: { lt: 100 } }],
-    },
-    sort: ['scheduledAt', 'id'],
-    isDescending: true,
-  }).filter(canReviewRun);
-
-/** The open runs with nobody rostered. Without a rota, a route that lists no guard is not reported. */
-function useUncoveredRuns(now) {
-  const hasRota = useRecords('rotas', { filter: { endDate: null } }).length > 0;
-  return useRecords('patrolRuns', {
-    filter: { status: 'scheduled' },
-    sort: ['scheduledAt', 'id'],
-  }).filter(
-    run =>
-      run.rosteredGuardIds.length === 0 &&
-      (hasRota || run.guardIds.length > 0) &&
-      canAssignRun(run, now),
-  );
-}
 
 const countRoutes = (records, userId) =>
   [...records.routes.values()].filter(
@@ -84,7 +63,6 @@ export default {
       labelKey: 'screens.Patrol',
       icon: 'walk',
       tone: 'violet',
-      section: 'work',
       position: 30,
       roles: GUARDS,
     },
@@ -93,7 +71,6 @@ export default {
       labelKey: 'screens.Routes',
       icon: 'map',
       tone: 'violet',
-      section: 'admin',
       position: 120,
       roles: MANAGERS,
     },
@@ -122,21 +99,8 @@ export default {
       load: () => import('./components/PatrolTracking.js'),
     },
   ],
-  supervisionSections: [
-    {
-      name: 'uncoveredRuns',
-      titleKey: 'patrol.uncovered.section',
-      useItems: useUncoveredRuns,
-      load: () => import('./components/UncoveredRunCard.js'),
-    },
-    {
-      name: 'patrols',
-      titleKey: 'patrol.supervision',
-      useItems: useRunsToReview,
-      loadAction: () => import('./components/ReviewAllButton.js'),
-      load: () => import('../../components/records/patrol/RunCard.js'),
-    },
-  ],
+  supervisionSections: SUPERVISION_SECTIONS,
+  supervisionActions: SUPERVISION_ACTIONS,
   orderLinks: [
     { name: 'patrolRun', load: () => import('./components/OrderRunLink.js') },
   ],

@@ -1,6 +1,12 @@
-import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import {
+  FEE_ROLES,
+  getUnresolvedCents,
+} from '@estatecrew/domain/billing/rules.js';
+import { t } from 'i18next';
+import { findUnitLabel } from '../../components/records/fees/feeText.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { formatAmount } from '../../utils/money.js';
+import { joinParts } from '../../utils/text.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const useOpenExceptions = () =>
@@ -8,6 +14,18 @@ const useOpenExceptions = () =>
     filter: { status: 'open' },
     sort: ['at', 'id'],
   });
+
+const describeException = (exception, { records, project }) => ({
+  title: joinParts(
+    formatAmount(getUnresolvedCents(exception), project),
+    findUnitLabel(records, exception.unitId),
+  ),
+  hint: t(`fees.exceptions.reasons.${exception.reason}`),
+  since: exception.at,
+  memberIds: [exception.collectorId],
+  entity: 'paymentExceptions',
+  recordId: exception.id,
+});
 
 export default {
   screens: [
@@ -48,24 +66,16 @@ export default {
       load: () => import('./PaymentExceptionScreen.js'),
     },
   ],
-  tiles: [
-    {
-      screen: 'Handover',
-      labelKey: 'fees.tiles.Handover',
-      icon: 'cash',
-      tone: 'green',
-      section: 'admin',
-      position: 160,
-      roles: ['manager'],
-    },
-  ],
   supervisionSections: [
     {
       name: 'paymentExceptions',
       titleKey: 'fees.exceptions.title',
       useItems: useOpenExceptions,
-      load: () => import('./components/ExceptionCard.js'),
-      position: 60,
+      describeItem: describeException,
+      openLabelKey: 'desk.board.settle',
+      icon: 'cash-outline',
+      tone: 'amber',
+      position: 25,
     },
   ],
   openWork: [

@@ -22,7 +22,6 @@ export default {
       labelKey: 'screens.Reports',
       icon: 'bar-chart',
       tone: 'blue',
-      section: 'admin',
       position: 170,
       roles: FINANCE_ROLES,
     },

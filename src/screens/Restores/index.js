@@ -1,9 +1,10 @@
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { formatAmount } from '../../utils/money.js';
+import { openScreen } from '../../utils/navigate.js';
 import { joinParts } from '../../utils/text.js';
 import RestoreCard from './components/RestoreCard.js';
-import ReviewAllButton from './components/ReviewAllButton.js';
+import { getFirstNumber } from './utils/recoveryText.js';
 
 const useWaitingReceipts = () =>
   useRecords('recoveredReceipts', {
@@ -26,6 +27,11 @@ export default {
     {
       name: 'RecoveredReceipts',
       path: 'recovered-receipts',
+      page: {
+        group: 'supervision',
+        position: 20,
+        isShown: ({ records }) => records.recoveredReceipts.size > 0,
+      },
       pane: 'RecoveredReceipt',
       roles: ['manager'],
       load: () => import('./RecoveredReceiptsScreen.js'),
@@ -51,9 +57,32 @@ export default {
       name: 'recoveredReceipts',
       titleKey: 'screens.RecoveredReceipts',
       useItems: useWaitingReceipts,
-      load: () => import('./components/RecoveredReceiptCard.js'),
-      Action: ReviewAllButton,
+      describeItem: (copy, { project }) => ({
+        title: joinParts(
+          formatAmount(copy.amountCents, project),
+          copy.unitLabel,
+        ),
+        hint: joinParts(
+          getFirstNumber(copy),
+          copy.payerName,
+          copy.collectorName,
+        ),
+        since: copy.collectedAt,
+        entity: 'recoveredReceipts',
+        recordId: copy.id,
+      }),
+      openLabelKey: 'desk.board.review',
+      icon: 'receipt-outline',
+      tone: 'amber',
       position: 5,
+    },
+  ],
+  supervisionActions: [
+    {
+      sections: ['recoveredReceipts'],
+      scopes: ['section', 'selection'],
+      labelKey: 'restores.reviewAll',
+      run: () => openScreen('RecoveredReceipts'),
     },
   ],
   queueDescriptions: [

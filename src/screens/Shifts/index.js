@@ -34,21 +34,11 @@ export default {
       load: () => import('./ShiftsScreen.js'),
     },
   ],
-  tiles: [
-    {
-      screen: 'Rota',
-      labelKey: 'screens.Rota',
-      icon: 'calendar',
-      tone: 'cyan',
-      section: 'admin',
-      position: 125,
-      roles: MANAGERS,
-    },
-  ],
   homeCards: [
     {
       name: 'onDuty',
       position: 97,
+      column: 'side',
       load: () => import('./components/OnDutyCard.js'),
     },
   ],

@@ -15,6 +15,7 @@ import ManagedMemberSheet from './components/ManagedMemberSheet.js';
 import MemberSummary from '../../components/account/MemberSummary.js';
 import RemovalSheet from './components/RemovalSheet.js';
 import RolesSheet from './components/RolesSheet.js';
+import { useStaffTable } from './hooks/useStaffTable.js';
 
 const TAB_STATUSES = { current: ['pending', 'active'], removed: ['removed'] };
 const TABS = Object.keys(TAB_STATUSES);
@@ -88,6 +89,7 @@ export default function StaffScreen() {
       }))}
       data={listTab(list.tab)}
       renderItem={renderMember}
+      table={useStaffTable(list.tab)}
       empty={
         <EmptyState
           icon="people-outline"

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
-import JoinRequestsCard from './components/JoinRequestsCard.js';
+import { getDisplayName } from '../../hooks/useMemberName.js';
+import { useRecords } from '../../hooks/useRecords.js';
 
 const MANAGERS = ['manager'];
 
@@ -9,6 +10,7 @@ export default {
       name: 'Staff',
       path: 'staff',
       page: { group: 'settings', position: 10 },
+      pane: 'MemberDetail',
       roles: MANAGERS,
       load: () => import('./StaffScreen.js'),
     },
@@ -43,22 +45,42 @@ export default {
     },
   ],
   tiles: [
-    { screen: 'Staff', icon: 'people', tone: 'cyan', position: 110 },
-    { screen: 'Areas', icon: 'layers', tone: 'green', position: 115 },
     {
-      screen: 'ProjectSettings',
-      icon: 'settings',
-      tone: 'grey',
-      position: 200,
+      screen: 'Staff',
+      labelKey: 'screens.Staff',
+      icon: 'people',
+      tone: 'cyan',
+      position: 180,
+      roles: MANAGERS,
     },
-  ].map(tile => ({
-    ...tile,
-    labelKey: `screens.${tile.screen}`,
-    section: 'admin',
-    roles: MANAGERS,
-  })),
-  homeCards: [
-    { name: 'joinRequests', roles: MANAGERS, Component: JoinRequestsCard },
+  ],
+  supervisionSections: [
+    {
+      name: 'joinRequests',
+      titleKey: 'staff.statuses.pending',
+      icon: 'person-add-outline',
+      tone: 'blue',
+      position: 34,
+      useItems: () =>
+        useRecords('members', {
+          filter: { status: 'pending' },
+          sort: ['createdAt', 'id'],
+        }),
+      describeItem: member => ({
+        title: t('desk.staff.request', { name: getDisplayName(member) }),
+        hint: member.email ?? member.phone,
+        since: member.updatedAt,
+        entity: 'members',
+        recordId: member.id,
+      }),
+    },
+  ],
+  supervisionActions: [
+    {
+      sections: ['joinRequests'],
+      labelKey: 'staff.roleActions.pending',
+      load: () => import('./components/AddRolesSheet.js'),
+    },
   ],
   queueDescriptions: [
     {

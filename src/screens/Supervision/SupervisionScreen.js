@@ -1,93 +1,59 @@
-import { orders } from '@estatecrew/domain/orders/entity.js';
-import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
+import {
+  defineEnumField,
+  defineObjectField,
+} from '@estatecrew/domain/core/fields.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/ui/AppText.js';
 import EmptyState from '../../components/lists/EmptyState.js';
-import RecordList from '../../components/lists/RecordList.js';
-import Row from '../../components/layout/Row.js';
-import Screen from '../../components/layout/Screen.js';
+import { useListState } from '../../hooks/lists/useListState.js';
+import { useContributions } from '../../hooks/useContributions.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import OrderCard from '../../components/records/orders/OrderCard.js';
-import { useDeadlineTime } from '../../components/records/orders/useDeadlineTime.js';
-import { useSupervisionSections } from './hooks/useSupervisionSections.js';
+import BoardCards from './components/BoardCards.js';
+import BoardTable from './components/BoardTable.js';
+import {
+  countRows,
+  useSupervisionSections,
+} from './hooks/useSupervisionSections.js';
 
-const SupervisedOrder = ({ item }) => <OrderCard order={item} isSupervised />;
-
-const getRowType = ({ type }) => type;
-
-const renderRow = ({ item: { Component, item, heading, Action, items } }) =>
-  Component ? (
-    <Component item={item} />
-  ) : (
-    <Row isSpread wraps>
-      <AppText variant="section" headingLevel={2}>
-        {heading}
-      </AppText>
-      {Action && <Action items={items} />}
-    </Row>
-  );
-
-/** The section that the parameter `section` names is listed first. */
-export default function SupervisionScreen({ route: { params } }) {
+export default function SupervisionScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const deadlineTime = useDeadlineTime();
-  const dueOrders = useRecords(
-    'orders',
-    orders.buildListQuery(
-      { statusGroup: 'supervision' },
-      { now: deadlineTime },
-    ),
-  );
-  const [overdue, nearDue] = ['overdue', 'near-due'].map(state => ({
-    name: state,
-    titleKey: `supervision.states.${state}`,
-    Component: SupervisedOrder,
-    items: dueOrders.filter(
-      order => getDeadlineState(order, deadlineTime) === state,
-    ),
-  }));
-  const isFirst = ({ name }) => name === params?.section;
-  const rows = [overdue, nearDue, ...useSupervisionSections(now)]
-    .sort((first, second) => isFirst(second) - isFirst(first))
-    .filter(({ items }) => items.length > 0)
-    .flatMap(({ name, titleKey, Component, Action, items }) => [
-      {
-        id: name,
-        type: 'heading',
-        heading: `${t(titleKey)} · ${items.length}`,
-        Action,
-        items,
-      },
-      ...items.map(item => ({
-        id: `${name}:${item.id}`,
-        type: name,
-        Component,
-        item,
-      })),
-    ]);
+  const definitions = useContributions('supervisionSections');
+  const sections = useSupervisionSections(now);
+  const listSchema = defineObjectField({
+    section: defineEnumField(definitions.map(({ name }) => name)),
+  });
+  const list = useListState({
+    entity: { listSchema },
+    filterNames: ['section'],
+  });
+  const selectedName = list.filterValues.section;
+  const selectSections = name =>
+    sections.filter(section => !name || section.name === name);
+  const options = definitions
+    .filter(
+      ({ name }) => name === selectedName || selectSections(name).length > 0,
+    )
+    .map(({ name, titleKey }) => ({ value: name, label: t(titleKey) }));
+  const Board = useIsWide() ? BoardTable : BoardCards;
   return (
-    <Screen
+    <Board
       title={t('screens.Supervision')}
       subtitle={t('supervision.summary', {
-        overdueCount: overdue.items.length,
-        nearDueCount: nearDue.items.length,
+        overdueCount: countRows(selectSections('overdue')),
+        nearDueCount: countRows(selectSections('near-due')),
       })}
-      scrolls={false}
-    >
-      <RecordList
-        data={rows}
-        getItemType={getRowType}
-        renderItem={renderRow}
-        empty={
-          <EmptyState
-            icon="checkmark-done-outline"
-            title={t('supervision.empty')}
-            hint={t('supervision.emptyHint')}
-          />
-        }
-      />
-    </Screen>
+      list={list}
+      filters={[{ name: 'section', label: t('desk.board.reason'), options }]}
+      sections={selectSections(selectedName)}
+      now={now}
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={t('supervision.empty')}
+          hint={t('supervision.emptyHint')}
+        />
+      }
+    />
   );
 }

@@ -1,21 +1,11 @@
-import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
-import { useDeadlineTime } from '../../components/records/orders/useDeadlineTime.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useSupervisionSections } from './hooks/useSupervisionSections.js';
+import NeedsYouCard from './components/NeedsYouCard.js';
+import {
+  countRows,
+  usePendingSections,
+} from './hooks/useSupervisionSections.js';
 
-function useBadgeCount() {
-  const now = useNow();
-  const overdueOrders = useRecords(
-    'orders',
-    buildViewQuery('overdue', { now: useDeadlineTime() }),
-  );
-  return useSupervisionSections(now).reduce(
-    (sum, { items, isInformational }) =>
-      sum + (isInformational ? 0 : items.length),
-    overdueOrders.length,
-  );
-}
+const useBadgeCount = () => countRows(usePendingSections(useNow()));
 
 export default {
   screens: [
@@ -23,6 +13,7 @@ export default {
       name: 'Supervision',
       path: 'supervision',
       page: { group: 'supervision', position: 10 },
+      pane: true,
       useBadgeCount,
       roles: ['manager'],
       load: () => import('./SupervisionScreen.js'),
@@ -30,10 +21,10 @@ export default {
   ],
   homeCards: [
     {
-      name: 'supervision',
-      position: 95,
+      name: 'needsYou',
+      position: 20,
       roles: ['manager'],
-      load: () => import('./components/SupervisionCard.js'),
+      Component: NeedsYouCard,
     },
   ],
   tiles: [
@@ -42,7 +33,6 @@ export default {
       labelKey: 'screens.Supervision',
       icon: 'eye',
       tone: 'red',
-      section: 'work',
       position: 20,
       roles: ['manager'],
     },

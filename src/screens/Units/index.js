@@ -52,9 +52,8 @@ export default {
       labelKey: 'fees.tiles.Units',
       icon: 'business',
       tone: 'cyan',
-      section: 'admin',
       position: 140,
-      roles: FINANCE_ROLES,
+      roles: FEE_ROLES,
     },
   ],
   orderLinks: [

@@ -9,7 +9,11 @@ import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import OptionSheet from '../../sheets/OptionSheet.js';
 
 /** Assigns `entries`, which are open tasks and rounds. */
-export default function AssignChecksSheet({ entries, onDone, onClose }) {
+export default function AssignChecksSheet({
+  records: entries,
+  onDone,
+  onClose,
+}) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
   const [{ kind, name }] = entries;

@@ -83,7 +83,7 @@ export default function RoundCard({ item: round }) {
       </Card>
       {roundToAssign && (
         <AssignChecksSheet
-          entries={[roundToAssign]}
+          records={[roundToAssign]}
           onClose={() => setRoundToAssign(null)}
         />
       )}

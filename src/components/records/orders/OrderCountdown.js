@@ -1,4 +1,3 @@
-import { getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,8 +5,8 @@ import AppText from '../../ui/AppText.js';
 import { COLORS, TONES } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useProject } from '../../../store/context.js';
-import { formatDuration, formatRecentTime } from '../../../utils/dates.js';
-import { formatVisit } from './orderText.js';
+import { formatRecentTime } from '../../../utils/dates.js';
+import { formatCountdown, formatVisit } from './orderText.js';
 
 export const TICK_INTERVAL_MS = 10_000;
 const STATE_COLORS = {
@@ -40,16 +39,13 @@ export default function OrderCountdown({ order, showsPlan }) {
       </AppText>
     );
   }
-  const duration = formatDuration(Math.abs(getElapsedMs(now, order.dueAt)));
   return (
     <AppText
       variant="detail"
       color={STATE_COLORS[state]}
       style={state !== 'on-time' && styles.emphasized}
     >
-      {state === 'overdue'
-        ? t('orders.overdueBy', { duration })
-        : t('orders.dueIn', { duration })}
+      {formatCountdown(order, state, now)}
     </AppText>
   );
 }

@@ -1,7 +1,12 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
-import { formatDateTime, formatRecentTime } from '../../../utils/dates.js';
+import {
+  formatDateTime,
+  formatDuration,
+  formatRecentTime,
+} from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 
 /** The location text, after the area's name unless it already holds that name. */
@@ -38,6 +43,14 @@ export const describeHold = ({ holdReason, holdUntil }, timeZone, now) =>
       ? formatRecentTime(holdUntil, timeZone, now)
       : formatDateTime(holdUntil, timeZone),
   });
+
+/** The time between `now` and the deadline, worded for the deadline's `state`. */
+export function formatCountdown({ dueAt }, state, now) {
+  const duration = formatDuration(Math.abs(getElapsedMs(now, dueAt)));
+  return state === 'overdue'
+    ? t('orders.overdueBy', { duration })
+    : t('orders.dueIn', { duration });
+}
 
 export const formatCallerCount = ({ callerCount }) =>
   callerCount > 1 && t('orders.callerCount', { count: callerCount });

@@ -12,7 +12,7 @@ import OptionFormSheet from '../../sheets/OptionFormSheet.js';
 import { describeRuns } from './runText.js';
 
 /** Gives the unstarted `runs` to one guard. Those on duty at the first run's time come first. */
-export default function AssignRunSheet({ runs, onDone, onClose }) {
+export default function AssignRunSheet({ records: runs, onDone, onClose }) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
   const getMemberName = useMemberName();

@@ -1,6 +1,6 @@
 import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
-import CounterCard from '../../../components/ui/CounterCard.js';
+import Counter from '../../../components/ui/Counter.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useMember } from '../../../store/context.js';
 import {
@@ -15,11 +15,9 @@ export default function CheckCounter() {
   const taskCount = useGroupedTasks(useTasksToDo()).length;
   return (
     (taskCount > 0 || hasAnyRole(member, ['repair', 'quality'])) && (
-      <CounterCard
+      <Counter
         label={t('screens.Inspections')}
         value={taskCount}
-        icon="checkbox-outline"
-        tone="amber"
         onPress={() => openScreen('Checks')}
       />
     )

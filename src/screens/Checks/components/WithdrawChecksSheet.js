@@ -9,7 +9,11 @@ const countOpenTasks = entry =>
   isRound(entry) ? entry.taskCount - entry.doneCount - entry.missedCount : 1;
 
 /** Withdraws `entries`, which are open tasks and rounds. */
-export default function WithdrawChecksSheet({ entries, onDone, onClose }) {
+export default function WithdrawChecksSheet({
+  records: entries,
+  onDone,
+  onClose,
+}) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
 

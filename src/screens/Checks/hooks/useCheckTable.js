@@ -126,7 +126,7 @@ export function useCheckTable(label, columnNames) {
       isAllowed: ({ closedAt }) => !closedAt,
       requirement: t('checks.assignRequirement'),
       renderSheet: ({ records, ...sheetProps }) => (
-        <AssignChecksSheet entries={records} {...sheetProps} />
+        <AssignChecksSheet records={records} {...sheetProps} />
       ),
     },
     {
@@ -136,7 +136,7 @@ export function useCheckTable(label, columnNames) {
       isAllowed: entry => !entry.closedAt && canWithdrawTask(entry, member),
       requirement: t('checks.withdrawRequirement'),
       renderSheet: ({ records, ...sheetProps }) => (
-        <WithdrawChecksSheet entries={records} {...sheetProps} />
+        <WithdrawChecksSheet records={records} {...sheetProps} />
       ),
     },
   ];

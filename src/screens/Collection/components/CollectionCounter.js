@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CounterCard from '../../../components/ui/CounterCard.js';
+import Counter from '../../../components/ui/Counter.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useCollectionSummary } from '../hooks/useCollectionSummary.js';
 
@@ -7,11 +7,9 @@ export default function CollectionCounter() {
   const { t } = useTranslation();
   const { taskCount, tab } = useCollectionSummary();
   return (
-    <CounterCard
+    <Counter
       label={t('screens.Collection')}
       value={taskCount}
-      icon="wallet-outline"
-      tone="green"
       onPress={() => openScreen('Collection', tab && { tab })}
     />
   );

@@ -5,11 +5,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../../components/layout/Row.js';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
 import MoneyRow from '../../../components/records/fees/MoneyRow.js';
 import { useUnitAccounts } from '../../../components/records/fees/useUnitAccounts.js';
 import CallButton from '../../../components/records/units/CallButton.js';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useRecord } from '../../../store/context.js';
@@ -55,20 +54,18 @@ export default function PromisesCard() {
   );
   return (
     residents.length > 0 && (
-      <Card title={t('fees.collection.promisesToday')} icon="calendar">
+      <AgendaCard
+        title={t('fees.collection.promisesToday')}
+        link={{
+          label: t('desk.home.showAll', { total: residents.length }),
+          onPress: () =>
+            openScreen('Collection', { tab: 'all', state: 'promised' }),
+        }}
+      >
         {residents.slice(0, MAX_ROW_COUNT).map(resident => (
           <PromiseRow key={resident.id} resident={resident} />
         ))}
-        {residents.length > MAX_ROW_COUNT && (
-          <Button
-            variant="link"
-            label={t('common.showMore')}
-            onPress={() =>
-              openScreen('Collection', { tab: 'all', state: 'promised' })
-            }
-          />
-        )}
-      </Card>
+      </AgendaCard>
     )
   );
 }

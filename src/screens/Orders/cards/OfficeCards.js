@@ -13,7 +13,7 @@ function OfficeCard({ view }) {
         orders={orders}
         isWaiting={view === 'waiting'}
         link={{
-          label: t('orders.showCount', { orderCount: orders.length }),
+          label: t('desk.home.showAll', { total: orders.length }),
           onPress: () => openScreen('Visits', { tab: view }),
         }}
       />

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import CounterCard from '../../../components/ui/CounterCard.js';
+import Counter from '../../../components/ui/Counter.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useOrderCount } from '../hooks/useOrderView.js';
 
-export default function OrderCounter({ view, ...cardProps }) {
+export default function OrderCounter({ view, ...counterProps }) {
   const { t } = useTranslation();
   const orderCount = useOrderCount(view);
   return (
-    <CounterCard
-      {...cardProps}
+    <Counter
+      {...counterProps}
       label={t(`orders.views.${view}`)}
       value={orderCount}
       onPress={() => openScreen('OrderView', { view })}

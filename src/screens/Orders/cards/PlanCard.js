@@ -1,5 +1,7 @@
 import { getDeadlineState } from '@estatecrew/domain/orders/rules.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
+import AgendaRow from '../../../components/lists/AgendaRow.js';
 import { HOLD_ICONS } from '../../../components/records/orders/appearance.js';
 import OrderCountdown from '../../../components/records/orders/OrderCountdown.js';
 import {
@@ -8,11 +10,7 @@ import {
 } from '../../../components/records/orders/orderText.js';
 import { useAssigneeText } from '../../../components/records/orders/useAssigneeText.js';
 import AppText from '../../../components/ui/AppText.js';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import TintedIcon from '../../../components/ui/TintedIcon.js';
-import Touchable from '../../../components/ui/Touchable.js';
-import { COLORS, GAP, MIN_TARGET_SIZE } from '../../../constants/theme.js';
+import { COLORS, MIN_TARGET_SIZE } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMember, useProject } from '../../../store/context.js';
 import { formatTime } from '../../../utils/dates.js';
@@ -21,23 +19,23 @@ import { joinParts } from '../../../utils/text.js';
 
 const MAX_ROW_COUNT = 4;
 
-function PlanMarker({ order, isWaiting, now }) {
-  const { timeZone } = useProject();
+/** The AgendaRow props that show the order's hold, visit or deadline state. */
+function getMarkerProps(order, { isWaiting, timeZone, now }) {
   if (isWaiting) {
-    return <TintedIcon name={HOLD_ICONS[order.holdReason]} tone="grey" />;
+    return { icon: HOLD_ICONS[order.holdReason], tone: 'grey' };
   }
   if (order.visitFrom) {
-    return (
-      <AppText variant="label" color={COLORS.action} style={styles.window}>
-        {`${formatTime(order.visitFrom, timeZone)}\n${formatTime(order.visitTo, timeZone)}`}
-      </AppText>
-    );
+    return {
+      marker: (
+        <AppText variant="label" color={COLORS.action} style={styles.window}>
+          {`${formatTime(order.visitFrom, timeZone)}\n${formatTime(order.visitTo, timeZone)}`}
+        </AppText>
+      ),
+    };
   }
-  return getDeadlineState(order, now) === 'overdue' ? (
-    <TintedIcon name="alarm-outline" tone="red" />
-  ) : (
-    <TintedIcon name="construct-outline" tone="blue" />
-  );
+  return getDeadlineState(order, now) === 'overdue'
+    ? { icon: 'alarm-outline', tone: 'red' }
+    : { icon: 'construct-outline', tone: 'blue' };
 }
 
 function PlanRow({ order, isWaiting, now }) {
@@ -48,21 +46,14 @@ function PlanRow({ order, isWaiting, now }) {
     ? describeHold(order, timeZone, now)
     : joinParts(order.locationText, !isOwn && assigneeText);
   return (
-    <Touchable
-      style={styles.row}
+    <AgendaRow
+      {...getMarkerProps(order, { isWaiting, timeZone, now })}
+      title={joinParts(order.title, formatCallerCount(order))}
+      hint={hint}
       onPress={() => openRecord('orders', order.id)}
     >
-      <PlanMarker order={order} isWaiting={isWaiting} now={now} />
-      <View style={styles.texts}>
-        <AppText variant="strong">
-          {joinParts(order.title, formatCallerCount(order))}
-        </AppText>
-        {hint ? <AppText variant="detail">{hint}</AppText> : null}
-        {!isWaiting && !(order.visitTo > now) && (
-          <OrderCountdown order={order} />
-        )}
-      </View>
-    </Touchable>
+      {!isWaiting && !(order.visitTo > now) && <OrderCountdown order={order} />}
+    </AgendaRow>
   );
 }
 
@@ -70,27 +61,14 @@ function PlanRow({ order, isWaiting, now }) {
 export default function PlanCard({ title, link, orders, isWaiting }) {
   const now = useNow();
   return (
-    <Card
-      role="group"
-      aria-label={title}
-      title={title}
-      accessory={<Button variant="link" style={styles.link} {...link} />}
-    >
+    <AgendaCard title={title} link={link}>
       {orders.slice(0, MAX_ROW_COUNT).map(order => (
         <PlanRow key={order.id} order={order} isWaiting={isWaiting} now={now} />
       ))}
-    </Card>
+    </AgendaCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    minHeight: MIN_TARGET_SIZE,
-  },
   window: { minWidth: MIN_TARGET_SIZE, flexShrink: 0, textAlign: 'center' },
-  texts: { flex: 1, gap: 2 },
-  link: { marginVertical: -GAP, marginRight: -GAP },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CounterCard from '../../../components/ui/CounterCard.js';
+import Counter from '../../../components/ui/Counter.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { useTodaysRuns } from '../hooks/useTodaysRuns.js';
@@ -7,11 +7,9 @@ import { useTodaysRuns } from '../hooks/useTodaysRuns.js';
 export default function PatrolCounter() {
   const { t } = useTranslation();
   return (
-    <CounterCard
+    <Counter
       label={t('patrol.counter')}
       value={useTodaysRuns(useNow()).open.length}
-      icon="walk-outline"
-      tone="violet"
       onPress={() => openScreen('Patrol')}
     />
   );

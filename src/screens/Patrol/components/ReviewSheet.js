@@ -9,7 +9,7 @@ import { useForm } from '../../../hooks/forms/useForm.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
 
 /** Reviews `runs` with one note. A flagged run is reviewed alone, which dismisses its flag. */
-export default function ReviewSheet({ runs, onDone, onClose }) {
+export default function ReviewSheet({ records: runs, onDone, onClose }) {
   const { t } = useTranslation();
   const dispatchEach = useDispatchEach();
   const currentRuns = useRecordMap('patrolRuns');

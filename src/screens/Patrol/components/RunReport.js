@@ -119,10 +119,10 @@ export default function RunReport({ run }) {
       </DeferredContent>
       {permissionSheet}
       {openSheet === 'assign' && (
-        <AssignRunSheet runs={[run]} onClose={closeSheet} />
+        <AssignRunSheet records={[run]} onClose={closeSheet} />
       )}
       {openSheet === 'review' && (
-        <ReviewSheet runs={[run]} onClose={closeSheet} />
+        <ReviewSheet records={[run]} onClose={closeSheet} />
       )}
     </Screen>
   );

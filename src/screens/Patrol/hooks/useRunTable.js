@@ -106,7 +106,7 @@ export function useRunTable(hasOpenRuns) {
       requirement: t('patrol.assign.requirement'),
       isAllowed: run => canAssignRun(run, now),
       renderSheet: ({ records, ...props }) => (
-        <AssignRunSheet runs={records} {...props} />
+        <AssignRunSheet records={records} {...props} />
       ),
     },
     {
@@ -116,7 +116,7 @@ export function useRunTable(hasOpenRuns) {
       requirement: t('patrol.review.requirement'),
       isAllowed: run => canReviewRun(run) && !run.flagged,
       renderSheet: ({ records, ...props }) => (
-        <ReviewSheet runs={records} {...props} />
+        <ReviewSheet records={records} {...props} />
       ),
     },
   ];

@@ -1,11 +1,10 @@
 import { listDuties } from '@estatecrew/domain/shifts/calendar.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
 import ListRow from '../../../components/lists/ListRow.js';
 import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import { COLORS } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -60,16 +59,9 @@ export default function OnDutyCard() {
     ? duties
     : duties.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card
+    <AgendaCard
       title={t('duty.title')}
-      accessory={
-        <Button
-          variant="link"
-          label={t('screens.Rota')}
-          onPress={() => openScreen('Rota')}
-          style={styles.link}
-        />
-      }
+      link={{ label: t('screens.Rota'), onPress: () => openScreen('Rota') }}
     >
       {shownDuties.map(duty => (
         <DutyRow key={duty.memberId} calendar={calendar} duty={duty} />
@@ -84,8 +76,6 @@ export default function OnDutyCard() {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </Card>
+    </AgendaCard>
   );
 }
-
-const styles = StyleSheet.create({ link: { margin: -10 } });

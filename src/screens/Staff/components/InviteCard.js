@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
+import { Share, StyleSheet, View } from 'react-native';
+import Row from '../../../components/layout/Row.js';
 import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
+import { useIsWide } from '../../../hooks/useIsWide.js';
 import {
   usePlatform,
   useProject,
@@ -19,6 +21,7 @@ export default function InviteCard() {
   const { copyText } = usePlatform();
   const { api, synchronize } = useWorkspace();
   const { id, name, inviteCode } = useProject();
+  const isWide = useIsWide();
   const [isRotating, setIsRotating] = useState(false);
 
   const shareInvitation = useAction(async () => {
@@ -35,33 +38,48 @@ export default function InviteCard() {
     }
   });
 
+  const buttons = (
+    <>
+      <Button
+        grow={!isWide}
+        variant="pill"
+        tone="blue"
+        icon="share-outline"
+        label={t('staff.share')}
+        onPress={shareInvitation}
+      />
+      <Button
+        grow={!isWide}
+        variant="pill"
+        tone="amber"
+        icon="refresh"
+        label={t('staff.rotate')}
+        onPress={() => setIsRotating(true)}
+      />
+    </>
+  );
+  const hint = <AppText variant="detail">{t('staff.inviteCodeHint')}</AppText>;
   return (
-    <Card
-      title={t('staff.inviteCode')}
-      icon="ticket"
-      actions={
-        <>
-          <Button
-            grow
-            variant="pill"
-            tone="blue"
-            icon="share-outline"
-            label={t('staff.share')}
-            onPress={shareInvitation}
-          />
-          <Button
-            grow
-            variant="pill"
-            tone="amber"
-            icon="refresh"
-            label={t('staff.rotate')}
-            onPress={() => setIsRotating(true)}
-          />
-        </>
-      }
-    >
-      <CodeText code={inviteCode} />
-      <AppText variant="detail">{t('staff.inviteCodeHint')}</AppText>
+    <>
+      {isWide ? (
+        <Card style={styles.bar}>
+          <Row wraps gap={12}>
+            <View>
+              <AppText variant="overline">{t('staff.inviteCode')}</AppText>
+              <AppText selectable variant="heading" style={styles.code}>
+                {inviteCode}
+              </AppText>
+            </View>
+            <View style={styles.hint}>{hint}</View>
+            {buttons}
+          </Row>
+        </Card>
+      ) : (
+        <Card title={t('staff.inviteCode')} icon="ticket" actions={buttons}>
+          <CodeText code={inviteCode} />
+          {hint}
+        </Card>
+      )}
       {isRotating && (
         <ConfirmSheet
           title={t('staff.rotateTitle')}
@@ -73,6 +91,12 @@ export default function InviteCard() {
           onClose={() => setIsRotating(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingVertical: 10 },
+  code: { letterSpacing: 3 },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingLeft: 8 },
+});

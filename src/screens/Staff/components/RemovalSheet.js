@@ -8,7 +8,7 @@ import ListRow from '../../../components/lists/ListRow.js';
 import SelectField from '../../../components/forms/SelectField.js';
 import { useAssigneeOptions } from '../../../hooks/forms/useAssigneeOptions.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
-import { getDisplayName } from '../../../components/account/MemberSummary.js';
+import { getDisplayName } from '../../../hooks/useMemberName.js';
 import { useOpenWork } from '../hooks/useOpenWork.js';
 import { useServerEdit } from '../hooks/useServerEdit.js';
 

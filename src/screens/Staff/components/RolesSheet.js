@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
-import { getDisplayName } from '../../../components/account/MemberSummary.js';
+import { getDisplayName } from '../../../hooks/useMemberName.js';
 import RolesField from './RolesField.js';
 import { useServerEdit } from '../hooks/useServerEdit.js';
 

@@ -7,26 +7,36 @@ import Touchable from '../../../components/ui/Touchable.js';
 import { COLORS, GAP } from '../../../constants/theme.js';
 import { useContributions } from '../../../hooks/useContributions.js';
 import { openScreen } from '../../../utils/navigate.js';
+import { findScreen } from '../../../utils/screenRegistry.js';
 
-const SECTION_ICONS = { work: 'grid', admin: 'settings' };
 const MIN_TILE_WIDTH = 90;
-const MAX_COLUMN_COUNT = 8;
+const MAX_UNGROUPED_COUNT = 7;
+const MENU_TILE = {
+  screen: 'Menu',
+  labelKey: 'screens.Menu',
+  icon: 'apps',
+  tone: 'grey',
+};
 
-export default function TileSection({ section }) {
+const getGroup = ({ screen }) => findScreen(screen).page?.group;
+
+/** All of a few `tiles`, or else the first of each sidebar entry. */
+const selectTiles = tiles =>
+  tiles.length <= MAX_UNGROUPED_COUNT
+    ? tiles
+    : tiles.filter(
+        tile =>
+          !getGroup(tile) ||
+          tile === tiles.find(other => getGroup(other) === getGroup(tile)),
+      );
+
+export default function WorkAreasCard() {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const tiles = useContributions('tiles').filter(
-    tile => tile.section === section,
-  );
-  const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
-    Math.floor(width / (MIN_TILE_WIDTH * fontScale)),
-  );
-  if (tiles.length === 0) {
-    return null;
-  }
+  const tiles = [...selectTiles(useContributions('tiles')), MENU_TILE];
+  const columnCount = Math.floor(width / (MIN_TILE_WIDTH * fontScale));
   return (
-    <Card title={t(`home.sections.${section}`)} icon={SECTION_ICONS[section]}>
+    <Card title={t('desk.home.workAreas')}>
       <View style={styles.grid}>
         {tiles.map(({ screen, params, labelKey, icon, tone }) => (
           <Touchable
