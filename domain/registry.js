@@ -9,6 +9,7 @@ import { media } from './core/media.js';
 import ledger from './ledger/index.js';
 import documents from './documents/index.js';
 import meters from './meters/index.js';
+import logbook from './logbook/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
 import payments from './payments/index.js';
@@ -39,6 +40,7 @@ const modules = [
   orders,
   shifts,
   patrol,
+  logbook,
   checks,
   contractors,
   documents,

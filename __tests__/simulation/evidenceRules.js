@@ -16,6 +16,9 @@ export const EVIDENCE_COMMANDS = [
   ...PATROL_COMMANDS,
   ...CHECK_COMMANDS,
   'createOrder',
+  'createLogEntry',
+  'closeLogEntry',
+  'correctLogEntry',
   'recordReceipt',
 ];
 
@@ -74,6 +77,20 @@ export const CLOSED_RECORD_RULES = [
     table: 'orders',
     condition: "OLD.status IN ('Verified', 'Cancelled')",
     columns: ['status', 'creator_id', 'assignee_id', 'due_at', 'completed_at'],
+    commands: [],
+  },
+  {
+    table: 'log_entries',
+    condition: 'true',
+    columns: [
+      'kind',
+      'text',
+      'author_id',
+      'author_name',
+      'unit_label',
+      'photo_keys',
+      'created_at',
+    ],
     commands: [],
   },
   {

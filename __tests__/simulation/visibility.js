@@ -62,6 +62,11 @@ const READ_RULES = {
       ? guardId === id
       : rosteredGuardIds.includes(id) ||
         (status === 'scheduled' && guardIds.includes(id)),
+  logEntries: ({ roles }, { addressedRoles }) =>
+    ['security', 'service', ...addressedRoles].some(role =>
+      roles.includes(role),
+    ),
+  logAcknowledgements: ({ id }, { memberId }) => memberId === id,
   shifts: isAnyMember,
   rotas: isAnyMember,
   rotaOverrides: ({ id }, { memberId, isSick }) => memberId === id || !isSick,

@@ -12,8 +12,8 @@ import { WORKING_SET_MS } from './time.js';
  *   read. `current` is the record's latest state, which decides access.
  * - `canReadAllFields(member)`: whether `member` is exempt from `redact`.
  * - `largeFields`: those that the list route omits unless `include` names them.
- * - `growingFields`: unbounded lists, by default `largeFields`. A stored response omits
- *   them, and a repeated command returns their current values.
+ * - `growingFields`: unbounded lists and erasable values, by default `largeFields`. A stored
+ *   response omits them, and a repeated command returns their current values.
  * - `defaults`, or `defaults(record)`: values for absent fields. They complete an
  *   insert, a stored response and a record that an earlier release cached.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
@@ -21,6 +21,7 @@ import { WORKING_SET_MS } from './time.js';
  * - `retentionMs`: the time after `closedAt` at which the server deletes it. No sync reports
  *   that, so a synced record must have left the working set by then.
  * - `getMediaKeys(record)`: the media that its readers may read. They are images, unless `acceptsPdf`.
+ *   With `erasesRemovedMedia`, one that it drops and no other record shows is unreadable at once, and deleted by cron.
  * - `isSynced`: false keeps it on the server, outside the change sequence.
  * - `path`: serves `GET path` and `GET path/:id`, to `readRoles` if given.
  * - `listSchema`, `buildListQuery(parameters, { member, project, now })`: the list.

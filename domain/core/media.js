@@ -7,7 +7,7 @@ export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 export const media = defineEntity({
   name: 'media',
   isSynced: false,
-  defaults: { isPdf: false },
+  defaults: { isPdf: false, erasedAt: null },
   getAudience: ({ uploaderId }) => [uploaderId],
   getClosedAt: ({ attachments, updatedAt }) =>
     attachments.length > 0 ? null : updatedAt,

@@ -151,6 +151,7 @@ export const createOrder = defineCommand({
     sourceItemId: defineIdField(),
     sourceRunId: defineIdField(),
     sourceCheckpointId: defineIdField(),
+    sourceLogEntryId: defineIdField(),
     repeatOfId: defineIdField(),
     unlinked: unlinkedField,
   }),

@@ -19,6 +19,7 @@ const LINKS = {
     dependentField: 'sourceItemId',
   },
   sourceItemId: { labelFields: ['label'] },
+  sourceLogEntryId: { entity: 'logEntries', labelFields: [] },
   deviceId: { entity: 'devices', labelFields: ['code', 'name'] },
   unitId: { entity: 'units', labelFields: ['building', 'entrance', 'room'] },
   areaId: { entity: 'areas', labelFields: ['name'] },

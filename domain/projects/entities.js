@@ -1,5 +1,6 @@
 import { defineEntity } from '../core/entity.js';
 import { isManager, ROLES } from '../core/roles.js';
+import { DEFAULT_VISITOR_RETENTION_DAYS } from '../logbook/rules.js';
 import { DUE_HOURS } from '../orders/rules.js';
 
 export const projects = defineEntity({
@@ -7,6 +8,7 @@ export const projects = defineEntity({
   getAudience: () => ROLES,
   defaults: {
     dueHours: DUE_HOURS,
+    visitorRetentionDays: DEFAULT_VISITOR_RETENTION_DAYS,
     suspendedAt: null,
     lastRestore: null,
     closedThroughPeriod: null,

@@ -13,6 +13,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { CLOSING_FIELDS, resolveClosing } from '../ledger/closing.js';
+import { DEFAULT_VISITOR_RETENTION_DAYS } from '../logbook/rules.js';
 import { DUE_HOURS, PRIORITIES } from '../orders/rules.js';
 
 export const INVITE_CODE_LENGTH = 6;
@@ -46,6 +47,7 @@ export const projectSchema = defineObjectField({
     }),
   ),
   trackRetentionDays: defineIntegerField(1, 3650),
+  visitorRetentionDays: defineIntegerField(1, 3650),
   usesGcj02: defineBooleanField(),
   dueHours: dueHoursField,
 });
@@ -93,6 +95,8 @@ export function completeSettings(given) {
     orderPrefix: given.orderPrefix ?? deriveOrderPrefix(given.name),
     trackRetentionDays:
       given.trackRetentionDays ?? DEFAULT_TRACK_RETENTION_DAYS,
+    visitorRetentionDays:
+      given.visitorRetentionDays ?? DEFAULT_VISITOR_RETENTION_DAYS,
     dueHours: given.dueHours ?? DUE_HOURS,
     usesGcj02: given.usesGcj02 ?? region.country === 'CN',
   };
@@ -110,12 +114,10 @@ export const updateProject = defineCommand({
   path: '/projects/:id',
   entity: 'projects',
   roles: FINANCE_ROLES,
-  schema: projectSchema
-    .partial()
-    .shape({
-      orderPrefix: projectSchema.fields.orderPrefix.nonNullable(),
-      ...CLOSING_FIELDS,
-    }),
+  schema: projectSchema.partial().shape({
+    orderPrefix: projectSchema.fields.orderPrefix.nonNullable(),
+    ...CLOSING_FIELDS,
+  }),
   *run(context) {
     const { records, target, payload, actor } = context;
     const { closedThroughPeriod, reopeningReason, ...settings } = payload;

@@ -44,6 +44,7 @@ const PENDING_PREDICATES = {
   'document-expired': ({ closedAt }) => !closedAt,
   'round-assign': ({ closedAt }) => !closedAt,
   'round-overdue': ({ closedAt }) => !closedAt,
+  'key-overdue': ({ status }) => status === 'open',
   'payment-exception': ({ status }) => status === 'open',
 };
 

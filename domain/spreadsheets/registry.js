@@ -3,6 +3,7 @@ import billing from '../billing/spreadsheet.js';
 import checks from '../checks/spreadsheet.js';
 import ledger from '../ledger/spreadsheet.js';
 import meters from '../meters/spreadsheet.js';
+import logbook from '../logbook/spreadsheet.js';
 import orders from '../orders/spreadsheet.js';
 import patrol from '../patrol/spreadsheet.js';
 import payments from '../payments/spreadsheet.js';
@@ -37,6 +38,7 @@ const modules = [
   projects,
   orders,
   patrol,
+  logbook,
   checks,
   units,
   billing,

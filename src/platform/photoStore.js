@@ -25,14 +25,16 @@ const downloadLock = new AsyncLock();
 
 const getPhotoPath = key => `${PHOTO_DIRECTORY}/${key}${EXTENSION}`;
 
+// The last segment of `uri` holds the key and the size.
+const getDownloadPath = ({ uri }) =>
+  `${DOWNLOAD_DIRECTORY}/${toSafeFileName(uri.split('/').at(-1))}${EXTENSION}`;
+
 /** The path of the device's own copy, or else of a download. */
 async function loadPath(key, remoteSource) {
   if (await exists(getPhotoPath(key))) {
     return getPhotoPath(key);
   }
-  // The last segment of the address holds the key and the size.
-  const name = toSafeFileName(remoteSource.uri.split('/').at(-1));
-  const path = `${DOWNLOAD_DIRECTORY}/${name}${EXTENSION}`;
+  const path = getDownloadPath(remoteSource);
   return downloadLock.acquire(path, async () => {
     if (!(await exists(path))) {
       await downloadToPath(remoteSource, path);
@@ -66,6 +68,8 @@ export const photoStore = {
       : null,
   keepDownload: (key, remoteSource) =>
     findPhotoPath(key, remoteSource).then(Boolean),
+  removeDownload: remoteSource =>
+    removeIfPresent(getDownloadPath(remoteSource)),
   async openPdf(key, remoteSource, fileName) {
     // The receiving app takes the type and the title from the file's name.
     const directory = `${DOWNLOAD_DIRECTORY}/${key}`;

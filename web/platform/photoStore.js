@@ -53,6 +53,7 @@ export const photoStore = {
   getDataUrl,
   keepDownload: (key, remoteSource) =>
     loadAndKeepBlob(key, remoteSource).then(Boolean, () => false),
+  removeDownload: ({ uri }) => del(uri, downloads),
   openPdf: async (key, remoteSource, fileName) =>
     saveBlob(await loadAndKeepBlob(key, remoteSource), fileName),
   async getSource(key, remoteSource) {

@@ -7,6 +7,7 @@ import { FEE_CASES } from './feeCases.js';
 import { EQUIPMENT_CASES } from './equipmentCases.js';
 import { FIELD_WORK_CASES } from './fieldWorkCases.js';
 import { createRouteFixture, NOW } from './fixture.js';
+import { LOGBOOK_CASES } from './logbookCases.js';
 import { MANAGER_CASES } from './managerCases.js';
 import { MONTH_END_CASES } from './monthEndCases.js';
 import { ORDER_CASES } from './orderCases.js';
@@ -25,6 +26,7 @@ export const ROUTE_CASES = [
   ...EQUIPMENT_CASES,
   ...FEE_CASES,
   ...SHIFT_CASES,
+  ...LOGBOOK_CASES,
   ...RESTORE_CASES,
   ...MANAGER_CASES,
   ...MONTH_END_CASES,

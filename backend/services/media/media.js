@@ -125,13 +125,13 @@ export function createMediaService({
     return { bytes, isPdf: media.isPdf };
   }
 
-  /** Deletes the project's media that no record has referred to for UNATTACHED_RETENTION_MS. */
+  /** Deletes the project's erased media, and those that no record has referred to for UNATTACHED_RETENTION_MS. */
   async function deleteUnattachedMedia(projectId) {
     const cutoff = addMilliseconds(clock.getNow(), -UNATTACHED_RETENTION_MS);
     const deleted = await models.withProjectLock(projectId, async locked => {
       const rows = await locked.delete('media', {
         projectId,
-        closedAt: { lt: cutoff },
+        or: [{ closedAt: { lt: cutoff } }, { erasedAt: { ne: null } }],
       });
       if (rows.length > 0) {
         // A command that has already read one of these rows now fails its commit, and runs again.

@@ -5,7 +5,7 @@ import { findRecords, getRecord } from '../sync/reads.js';
 
 export async function canReadMedia(models, member, media) {
   if (media.uploaderId === member.id) {
-    return true;
+    return !media.erasedAt;
   }
   for (const { entity, id } of media.attachments) {
     const record = await getRecord(models, member.projectId, entity, id);
@@ -74,6 +74,9 @@ export async function attachMedia(models, actor, changes) {
     record.attachments = isAdded ? [...others, { entity, id }] : others;
     record.updatedAt = changes[0].record.updatedAt;
     record.closedAt = entities.media.getClosedAt(record);
+    record.erasedAt = entities[entity].erasesRemovedMedia
+      ? record.closedAt
+      : null;
   }
   return [...mediaChanges.values()];
 }

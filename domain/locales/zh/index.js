@@ -9,6 +9,7 @@ import documents from './documents.json' with { type: 'json' };
 import fees from './fees.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
 import meters from './meters.json' with { type: 'json' };
+import logbook from './logbook.json' with { type: 'json' };
 import orders from './orders.json' with { type: 'json' };
 import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
@@ -25,6 +26,7 @@ export default [
   sync,
   patrol,
   shifts,
+  logbook,
   checks,
   contractors,
   documents,

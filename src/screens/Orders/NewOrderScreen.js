@@ -42,6 +42,7 @@ const SOURCE_PARAMETERS = [
   'sourceCheckpointId',
   'sourceTaskId',
   'sourceItemId',
+  'sourceLogEntryId',
   'repeatOfId',
 ];
 const LINK_PARAMETERS = ['deviceId', 'unitId', ...SOURCE_PARAMETERS];

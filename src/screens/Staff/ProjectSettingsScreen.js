@@ -28,6 +28,7 @@ function listChanges(project, values) {
   const settings = {
     ...values,
     trackRetentionDays: parseInteger(values.trackRetentionDays),
+    visitorRetentionDays: parseInteger(values.visitorRetentionDays),
     dueHours: mapDueHours(values, parseInteger),
   };
   return Object.fromEntries(
@@ -45,6 +46,7 @@ export default function ProjectSettingsScreen() {
     initialValues: {
       ...project,
       trackRetentionDays: String(project.trackRetentionDays),
+      visitorRetentionDays: String(project.visitorRetentionDays),
       dueHours: mapDueHours(project, String),
     },
     async onSubmit(values) {
@@ -108,6 +110,15 @@ export default function ProjectSettingsScreen() {
             { value: false, label: t('projects.mapStandard') },
             { value: true, label: t('projects.mapChina') },
           ]}
+        />
+      </Card>
+      <Card title={t('screens.Logbook')} icon="book">
+        <TextField
+          form={form}
+          name="visitorRetentionDays"
+          label={t('logbook.retention')}
+          hint={t('logbook.retentionHint')}
+          inputMode="numeric"
         />
       </Card>
     </RecordFormScreen>

@@ -10,6 +10,7 @@ const SETTING_LABEL_KEYS = {
   currency: 'projects.currency',
   country: 'projects.country',
   trackRetentionDays: 'projects.trackRetention',
+  visitorRetentionDays: 'logbook.retention',
   usesGcj02: 'projects.map',
 };
 

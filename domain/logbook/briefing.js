@@ -1,0 +1,100 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  getLatest,
+  HOUR_MS,
+  WORKING_SET_MS,
+} from '../core/time.js';
+import { findCurrentDuty, findPreviousDuty } from '../shifts/calendar.js';
+import {
+  isAddressed,
+  isAddressee,
+  isEntryOpen,
+  isGuardOrClerk,
+  isKeyOverdue,
+  isNoteOrIncident,
+} from './rules.js';
+
+// Without a current duty, an acknowledgement counts for this long.
+const DEFAULT_SHIFT_MS = 12 * HOUR_MS;
+// An acknowledgement this long before a duty starts counts for that duty.
+const EARLY_ARRIVAL_MS = HOUR_MS;
+
+/** Whether someone other than `memberId` wrote or corrected `entry` after `readSerial`. */
+export const isEntryUnread = (entry, memberId, readSerial) =>
+  (entry.serial > readSerial && entry.authorId !== memberId) ||
+  entry.events.some(
+    ({ serial, actorId }) => serial > readSerial && actorId !== memberId,
+  );
+
+export const getLastSerial = records =>
+  records.reduce((serial, { lastSerial }) => Math.max(serial, lastSerial), 0);
+
+function sortByUrgency(entries, now) {
+  const getRank = entry =>
+    [
+      isAddressed,
+      isNoteOrIncident,
+      isKeyOverdue,
+      isEntryOpen,
+      Boolean,
+    ].findIndex(matches => matches(entry, now));
+  return entries.sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || second.lastSerial - first.lastSerial,
+  );
+}
+
+/**
+ * Lists the `entries` that `member` has to acknowledge at `now`, the most urgent first:
+ * once a shift, the unread and the open ones. An unread note or incident is listed at any time.
+ */
+export function listBriefingEntries(
+  { entries, acknowledgements, calendar },
+  member,
+  now,
+) {
+  const own = acknowledgements.filter(({ memberId }) => memberId === member.id);
+  const readSerial = getLastSerial(own);
+  const acknowledgedAt = own
+    .map(({ createdAt }) => createdAt)
+    .reduce(getLatest, '');
+  const oldestClosedAt = addMilliseconds(now, -WORKING_SET_MS);
+  const candidates = entries.filter(
+    entry =>
+      (isEntryOpen(entry) ||
+        (entry.lastSerial > readSerial && entry.closedAt >= oldestClosedAt)) &&
+      isAddressee(entry, member),
+  );
+  const unread = candidates.filter(entry =>
+    isEntryUnread(entry, member.id, readSerial),
+  );
+  const notes = unread.filter(isNoteOrIncident);
+  const duty = findCurrentDuty(calendar, member.id, now);
+  if (candidates.length === 0 || (!duty && !isGuardOrClerk(member))) {
+    return sortByUrgency(notes, now);
+  }
+
+  const shiftStart = duty
+    ? addMilliseconds(duty.startsAt, -EARLY_ARRIVAL_MS)
+    : addMilliseconds(now, -DEFAULT_SHIFT_MS);
+  const hasAcknowledged = acknowledgedAt >= shiftStart;
+  const from =
+    findPreviousDuty(calendar, member.id, now)?.endsAt ??
+    (acknowledgedAt || addMilliseconds(now, -DAY_MS));
+  const to = hasAcknowledged
+    ? getLatest(acknowledgedAt, duty?.startsAt ?? '')
+    : null;
+  // An entry that was logged offline may be received after the acknowledgement.
+  const missed = unread.filter(
+    ({ createdAt, updatedAt, receivedAt }) =>
+      getLatest(updatedAt, receivedAt) >= from && (!to || createdAt < to),
+  );
+  const inherited = candidates.filter(
+    entry =>
+      !hasAcknowledged &&
+      isEntryOpen(entry) &&
+      (entry.authorId !== member.id || entry.createdAt < shiftStart),
+  );
+  return sortByUrgency([...new Set([...notes, ...missed, ...inherited])], now);
+}

@@ -1,0 +1,75 @@
+import { isEntryOpen } from '@estatecrew/domain/logbook/rules.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProject } from '../../../store/context.js';
+import { formatDateTime } from '../../../utils/dates.js';
+import { joinParts } from '../../../utils/text.js';
+import CloseSheet from '../components/CloseSheet.js';
+import { KindBadge, StatusBadge } from '../components/EntryBadges.js';
+import { describeEntry, formatCorrections } from '../utils/entryText.js';
+
+/** The logbook's RecordTable props. */
+export function useEntryTable() {
+  const { t } = useTranslation();
+  const { timeZone } = useProject();
+  const columns = useMemo(
+    () =>
+      [
+        {
+          name: 'text',
+          width: 200,
+          grow: 5,
+          priority: 5,
+          getText: entry => describeEntry(entry).title,
+          getHint: entry =>
+            joinParts(formatCorrections(entry), describeEntry(entry).details),
+        },
+        {
+          name: 'kind',
+          width: 115,
+          priority: 2,
+          getSortValue: ({ kind }) => t(`logbook.kinds.${kind}`),
+          render: ({ kind }) => <KindBadge kind={kind} />,
+        },
+        { name: 'unitLabel', width: 140, getText: entry => entry.unitLabel },
+        {
+          name: 'createdAt',
+          width: 165,
+          priority: 3,
+          getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
+          getSortValue: ({ createdAt }) => createdAt,
+        },
+        {
+          name: 'authorName',
+          width: 140,
+          priority: 1,
+          getText: entry => entry.authorName,
+        },
+        {
+          name: 'status',
+          width: 125,
+          priority: 4,
+          getSortValue: ({ status }) => status,
+          render: entry => <StatusBadge entry={entry} />,
+        },
+      ].map(column => ({
+        ...column,
+        label: t(`logbook.columns.${column.name}`),
+      })),
+    [t, timeZone],
+  );
+  return {
+    label: t('screens.Logbook'),
+    columns,
+    bulkActions: [
+      {
+        label: t('logbook.closeEntries'),
+        icon: 'checkmark-done-outline',
+        tone: 'green',
+        isAllowed: isEntryOpen,
+        requirement: t('logbook.closeRequirement'),
+        renderSheet: sheetProps => <CloseSheet {...sheetProps} />,
+      },
+    ],
+  };
+}
