@@ -25,6 +25,7 @@ import {
 import { commands, entities } from '@estatecrew/domain/registry.js';
 import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { periodSchema } from '@estatecrew/domain/reports/periods.js';
+import { PORTFOLIO_FIGURES } from '@estatecrew/domain/reports/portfolio.js';
 import { dutySchema } from '@estatecrew/domain/shifts/duty.js';
 import {
   sendSchema,
@@ -34,7 +35,10 @@ import {
   sizeSchema,
   uploadSchema,
 } from '../../backend/controllers/mediaController.js';
-import { createSelectionSchema } from '../../backend/controllers/reportController.js';
+import {
+  createSelectionSchema,
+  summarySchema,
+} from '../../backend/controllers/reportController.js';
 import { fileSchema } from '../../backend/controllers/spreadsheetController.js';
 import { importSchema } from '../../backend/services/spreadsheets/importOptions.js';
 import { rotateInviteCode } from '../../backend/services/projects/invites.js';
@@ -285,6 +289,28 @@ const ACCOUNT_OPERATIONS = [
     response: describePage(referToSchema('projects')),
   },
   {
+    route: 'GET /portfolio',
+    name: 'listPortfolio',
+    query: periodSchema,
+    response: describeObject({
+      ...describePage(
+        describeObject({
+          projectId: UUID,
+          name: STRING,
+          currency: STRING,
+          unitCount: INTEGER,
+          ...mapValues(PORTFOLIO_FIGURES, ({ format }) =>
+            ['count', 'money'].includes(format)
+              ? INTEGER
+              : { type: ['number', 'null'] },
+          ),
+          per100Units: OBJECT,
+        }),
+      ).properties,
+      generatedAt: INSTANT,
+    }),
+  },
+  {
     route: 'POST /projects',
     name: 'createProject',
     body: projectSchema.shape({ id: defineIdField() }),
@@ -381,7 +407,7 @@ const PROJECT_OPERATIONS = [
     route: 'GET /reports/:report',
     name: 'getReport',
     roles: FINANCE_ROLES,
-    query: periodSchema,
+    query: periodSchema.concat(summarySchema),
     response: describeData(OBJECT),
   },
   {

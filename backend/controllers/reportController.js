@@ -8,17 +8,37 @@ import {
 } from '@estatecrew/domain/core/fields.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
-import { parsePeriod } from '@estatecrew/domain/reports/periods.js';
+import {
+  getPreviousPeriod,
+  parsePeriod,
+} from '@estatecrew/domain/reports/periods.js';
+import { listPortfolioProjects } from '@estatecrew/domain/reports/portfolio.js';
 import {
   listDimensions,
   readRecordPage,
   readSummary,
+  readTotal,
 } from '../models/reports/index.js';
+import { readPortfolioRow } from '../models/reports/portfolio.js';
 import { assertMembership } from '../services/projects/membership.js';
 import { PAGE_ROW_COUNT } from '../services/spreadsheets/exportTables.js';
 import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import { parseLimit } from './recordController.js';
 import { sendExport } from './spreadsheetController.js';
+
+function parsePeriodRequest({ services, query }) {
+  if (!services.models.execute) {
+    throw new DomainError(
+      'reports_need_database',
+      'reports need PostgreSQL; the in-memory models run no SQL',
+    );
+  }
+  return {
+    period: parsePeriod(query),
+    now: services.clock.getNow(),
+    schema: services.models.schema,
+  };
+}
 
 function parseReportRequest({ services, access, params, query }) {
   if (!Object.hasOwn(REPORTS, params.report)) {
@@ -28,18 +48,10 @@ function parseReportRequest({ services, access, params, query }) {
     );
   }
   assertMembership(access.member, getReportRoles(params.report));
-  if (!services.models.execute) {
-    throw new DomainError(
-      'reports_need_database',
-      'reports need PostgreSQL; the in-memory models run no SQL',
-    );
-  }
   return {
+    ...parsePeriodRequest({ services, query }),
     reportName: params.report,
     project: access.project,
-    period: parsePeriod(query),
-    now: services.clock.getNow(),
-    schema: services.models.schema,
   };
 }
 
@@ -55,14 +67,52 @@ export const createSelectionSchema = reportName =>
     key: defineTextField(100),
   });
 
+export const summarySchema = defineObjectField({
+  include: defineEnumField(['previous']),
+});
+
+async function readPreviousTotal(models, reportRequest) {
+  const period = getPreviousPeriod(reportRequest.period);
+  return {
+    ...period,
+    total: await readTotal(models, { ...reportRequest, period }),
+  };
+}
+
 export async function showReport(request, response) {
+  const { models } = request.services;
   const reportRequest = parseReportRequest(request);
+  const { include } = parseInput(summarySchema, request.query);
+  const [summary, previous] = await Promise.all([
+    readSummary(models, reportRequest),
+    include ? readPreviousTotal(models, reportRequest) : undefined,
+  ]);
   response.json({
     data: {
       ...reportRequest.period,
       generatedAt: reportRequest.now,
-      ...(await readSummary(request.services.models, reportRequest)),
+      ...summary,
+      previous,
     },
+  });
+}
+
+export async function listPortfolio(request, response) {
+  const { models, jobs, projects } = request.services;
+  const periodRequest = parsePeriodRequest(request);
+  const rows = [];
+  // Projects are read in sequence, so that a large portfolio cannot exhaust the connection pool.
+  for (const project of listPortfolioProjects(
+    await projects.listProjects(request.access.user),
+  )) {
+    const { sequence } = await models.readAccess({ projectId: project.id });
+    await jobs.runDueJobs(sequence);
+    rows.push(await readPortfolioRow(models, { ...periodRequest, project }));
+  }
+  response.json({
+    data: rows,
+    nextCursor: null,
+    generatedAt: periodRequest.now,
   });
 }
 

@@ -2,10 +2,11 @@ import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { Router } from 'express';
 import {
   exportReportRecords,
+  listPortfolio,
   listReportRecords,
   showReport,
 } from '../controllers/reportController.js';
-import { requireMember } from '../middlewares/access.js';
+import { authenticateRequest, requireMember } from '../middlewares/access.js';
 import { runDueJobs } from '../middlewares/dueJobs.js';
 
 const guards = [
@@ -14,6 +15,7 @@ const guards = [
 ];
 
 export default Router()
+  .get('/portfolio', authenticateRequest, listPortfolio)
   .get('/reports/:report', guards, showReport)
   .get('/reports/:report/records', guards, listReportRecords)
   .get('/reports/:report/export', guards, exportReportRecords);

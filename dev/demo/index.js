@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
+import { insertMember } from '@estatecrew/domain/projects/members.js';
 import { createServices } from '../../backend/services/index.js';
 import { findRecords } from '../../backend/services/sync/reads.js';
 import { createAdjustableClock } from '../adjustableClock.js';
@@ -13,6 +14,11 @@ import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
 import { refreshFees, seedFees } from './fees.js';
 import { seedRestores } from './restores.js';
+import {
+  SECOND_SETTINGS,
+  SECOND_STAFF,
+  seedSecondCommunity,
+} from './secondCommunity.js';
 import { seedShifts } from './shifts.js';
 import { DEMO_STAFF } from './staff.js';
 
@@ -98,9 +104,25 @@ async function insertDemoCommunity({ services, clock, now }) {
   return community;
 }
 
-async function findStaffUser({ models }, staffKey) {
+/** It is younger than the first community, which therefore opens first for `owner`. */
+async function insertSecondCommunity({ services, clock, now }, owner) {
+  clock.setNow(addMilliseconds(now, -COMMUNITY_AGE_MS / 2));
+  const community = await insertCommunity(services, SECOND_STAFF, {
+    ...SECOND_SETTINGS,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+  await services.transactions.runOperation(
+    { projectId: community.project.id },
+    function* insertOwner(context) {
+      insertMember(context, owner, ['manager']);
+    },
+  );
+  return community;
+}
+
+async function findStaffUser({ models }, staffKey, staff = DEMO_STAFF) {
   const [user] = await models.find('users', {
-    filter: { email: DEMO_STAFF[staffKey].email },
+    filter: { email: staff[staffKey].email },
   });
   return user;
 }
@@ -121,24 +143,28 @@ async function findDemoCommunity({ services }) {
  * Runs the seeders' commands in memory, which spares some 3,000 queries, and stores
  * the result in one transaction, so that an interrupted start leaves no partial demo.
  */
-async function storeDemoCommunity(dependencies) {
+async function storeDemoCommunity(dependencies, getCommunity, seeders) {
   const models = createMemoryModels();
-  const demo = await createDemo(
-    { ...dependencies, models },
-    insertDemoCommunity,
-  );
-  for (const seed of SEEDERS) {
+  const demo = await createDemo({ ...dependencies, models }, getCommunity);
+  for (const seed of seeders) {
     await seed(demo);
   }
   await dependencies.models.withLock('demo', models.copyTo);
 }
 
-/** Creates the demo community unless it exists, and gives each role work for the present. */
+/** Creates the demo communities unless they exist, and gives each role work for the present. */
 export async function seedDemoCommunity(dependencies) {
   if (!(await findStaffUser(dependencies, 'manager'))) {
-    await storeDemoCommunity(dependencies);
+    await storeDemoCommunity(dependencies, insertDemoCommunity, SEEDERS);
   }
   const demo = await createDemo(dependencies, findDemoCommunity);
+  if (!(await findStaffUser(dependencies, 'manager', SECOND_STAFF))) {
+    await storeDemoCommunity(
+      dependencies,
+      context => insertSecondCommunity(context, demo.users.manager),
+      [seedSecondCommunity],
+    );
+  }
   for (const refresh of REFRESHERS) {
     // A user of the demo may have removed the staff that a step acts as.
     await refresh(demo).catch(error =>

@@ -68,6 +68,20 @@ export const isSamePeriod = (first, second) =>
 export const isCalendarUnit = (period, unit) =>
   isSamePeriod(period, getCalendarPeriod(period.from, { unit }));
 
+/** The period that ends the day before `period`: as many whole months, or else as many days. */
+export function getPreviousPeriod({ from, to }) {
+  const start = moment.utc(from);
+  const end = moment.utc(to).add(1, 'day');
+  const unit = start.date() === 1 && end.date() === 1 ? 'months' : 'days';
+  return {
+    from: start
+      .clone()
+      .subtract(end.diff(start, unit), unit)
+      .format('YYYY-MM-DD'),
+    to: addDays(from, -1),
+  };
+}
+
 export const listDates = ({ from, to }) =>
   Array.from(
     { length: moment.utc(to).diff(moment.utc(from), 'days') + 1 },

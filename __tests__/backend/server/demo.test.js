@@ -9,9 +9,13 @@ test('the demo has a month of patrols, and current work when it is opened weeks 
   const server = await startTestServer();
   context.after(() => server.close());
   const { services, clock } = server;
-  const findRows = (table, filter) => services.models.find(table, { filter });
   clock.setNow('2027-03-31T12:00:00.000Z');
   await seedDemoCommunity(services);
+  const [{ id: projectId }] = await services.models.find('projects', {
+    sort: ['createdAt'],
+  });
+  const findRows = (table, filter) =>
+    services.models.find(table, { filter: { ...filter, projectId } });
   expect(
     await findRows('patrolRuns', {
       status: { in: ['done', 'missed'] },

@@ -24,6 +24,9 @@ export const ACCOUNT_CASES = [
     };
   }),
   defineCase('POST /auth/sign-out', SIGNED_IN, undefined, ISOLATED),
+  defineCase('GET /portfolio', SIGNED_IN, () => ({
+    query: { from: '2027-03-01', to: '2027-03-31' },
+  })),
   defineCase('PATCH /me', SIGNED_IN, () => ({
     body: { phone: createPhone() },
   })),

@@ -6,7 +6,11 @@ import {
   REPORTS,
 } from '@estatecrew/domain/reports/catalog.js';
 import { DEFINITIONS } from './definitions.js';
-import { compileRecordPage, compileSummary } from './statements.js';
+import {
+  compileRecordPage,
+  compileSummary,
+  compileTotal,
+} from './statements.js';
 
 export const listDimensions = reportName =>
   Object.keys(DEFINITIONS[reportName].dimensions);
@@ -26,6 +30,13 @@ function assertExactAmounts(reportName, rows) {
       );
     }
   }
+}
+
+/** Returns the `total` of `readSummary` alone. */
+export async function readTotal(models, request) {
+  const rows = await models.execute(compileTotal(request));
+  assertExactAmounts(request.reportName, rows);
+  return addRatios(request.reportName, rows[0]);
 }
 
 /** Returns the figures in `total`, and in `groups` a list of `{ key, ...figures }` by dimension. */

@@ -75,6 +75,15 @@ export function compileSummary(request) {
   ].map(text => buildReportStatement(request, () => text));
 }
 
+/** A statement whose one row has the figures of the total. */
+export function compileTotal(request) {
+  const definition = DEFINITIONS[request.reportName];
+  return buildReportStatement(
+    request,
+    () => `SELECT ${compileFigures(definition)} ${compileSource(definition)}`,
+  );
+}
+
 /** A statement whose rows are the `{ sortValue, id }` of one page of a figure's records. */
 export function compileRecordPage(
   request,

@@ -1,37 +1,40 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/ui/AppText.js';
-import Button from '../../components/ui/Button.js';
 import LoadState from '../../components/layout/LoadState.js';
-import Note from '../../components/ui/Note.js';
-import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
-import { useMember, useProject } from '../../store/context.js';
-import { formatDateTime } from '../../utils/dates.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { usePages } from '../../hooks/usePages.js';
+import { useMember } from '../../store/context.js';
+import { openScreen } from '../../utils/navigate.js';
+import LoadedFigures from './components/LoadedFigures.js';
 import PeriodPicker from './components/PeriodPicker.js';
 import PrintSheet from './components/PrintSheet.js';
 import ReportSection from './components/ReportSection.js';
-import { formatPeriod } from './utils/reportText.js';
-import { listReportNames, listSectionNames } from './utils/sections.js';
 import { usePeriod } from './hooks/usePeriod.js';
 import { useReports } from './hooks/useReports.js';
+import { formatPeriod } from './utils/reportText.js';
+import { listReportNames, listSectionNames } from './utils/sections.js';
 
 export default function ReportsScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const { timeZone } = useProject();
+  const isWide = useIsWide();
   const [isPrinting, setIsPrinting] = useState(false);
+  // Printing deletes the draft, but the print dialog may still be cancelled.
+  const [printedComment, setPrintedComment] = useState('');
   const member = useMember();
+  const hasPortfolio = usePages().some(({ name }) => name === 'Portfolio');
   const sectionNames = listSectionNames(member);
   const section = sectionNames.includes(params.section)
     ? params.section
     : sectionNames[0];
   const period = usePeriod(params);
   const reportNames = listReportNames(section);
-  const { reports, error, reload } = useReports(reportNames, period);
-  const time =
-    reports && formatDateTime(reports[reportNames[0]].generatedAt, timeZone);
+  const { reports, error, reload } = useReports(reportNames, {
+    ...period,
+    include: 'previous',
+  });
 
   return (
     <Screen
@@ -39,6 +42,12 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       title={t('screens.Reports')}
       subtitle={formatPeriod(period)}
       actions={[
+        hasPortfolio &&
+          !isWide && {
+            icon: 'business-outline',
+            label: t('portfolio.open'),
+            onPress: () => openScreen('Portfolio', period),
+          },
         isManager(member) && {
           icon: 'print-outline',
           label: t('reports.print.action'),
@@ -47,6 +56,7 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       ]}
     >
       <SegmentedTabs
+        wraps
         options={sectionNames.map(value => ({
           value,
           label: t(`reports.sections.${value}`),
@@ -56,24 +66,23 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       />
       <PeriodPicker period={period} onChange={navigation.setParams} />
       {reports ? (
-        <>
-          {error && <Note role="status" text={t('reports.stale', { time })} />}
+        <LoadedFigures
+          generatedAt={reports[reportNames[0]].generatedAt}
+          error={error}
+          onRefresh={reload}
+        >
           <ReportSection name={section} reports={reports} />
-          <Row isSpread wraps>
-            <AppText variant="caption">{t('reports.asOf', { time })}</AppText>
-            <Button
-              variant="link"
-              icon="refresh"
-              label={t('reports.refresh')}
-              onPress={reload}
-            />
-          </Row>
-        </>
+        </LoadedFigures>
       ) : (
         <LoadState error={error} onRetry={reload} />
       )}
       {isPrinting && (
-        <PrintSheet period={period} onClose={() => setIsPrinting(false)} />
+        <PrintSheet
+          period={period}
+          initialComment={printedComment}
+          onPrinted={setPrintedComment}
+          onClose={() => setIsPrinting(false)}
+        />
       )}
     </Screen>
   );

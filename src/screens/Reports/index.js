@@ -1,4 +1,5 @@
 import { FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { listPortfolioProjects } from '@estatecrew/domain/reports/portfolio.js';
 
 export default {
   screens: [
@@ -8,6 +9,17 @@ export default {
       page: { group: 'reports', position: 10 },
       roles: FINANCE_ROLES,
       load: () => import('./ReportsScreen.js'),
+    },
+    {
+      name: 'Portfolio',
+      path: 'portfolio',
+      page: {
+        group: 'reports',
+        position: 15,
+        isShown: ({ projects }) => listPortfolioProjects(projects).length > 1,
+      },
+      roles: ['manager'],
+      load: () => import('./PortfolioScreen.js'),
     },
     {
       name: 'ReportRecords',

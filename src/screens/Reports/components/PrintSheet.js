@@ -1,10 +1,12 @@
-import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import {
   getCalendarPeriod,
   isSamePeriod,
 } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
 import ChipField from '../../../components/forms/ChipField.js';
+import DraftNote from '../../../components/forms/DraftNote.js';
+import TextField from '../../../components/forms/TextField.js';
+import CheckRow from '../../../components/records/fees/CheckRow.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -16,12 +18,20 @@ import {
 } from '../../../store/context.js';
 import { createReportPage } from '../utils/printedReport.js';
 import { formatPeriod } from '../utils/reportText.js';
+import { listReportNames, SECTION_NAMES } from '../utils/sections.js';
 import { fetchReports } from '../hooks/useReports.js';
 
 const MONTH_OFFSETS = [0, -1, -2, -3];
 
-/** Prints all sections for the screen's `period`, or for one of the latest months. */
-export default function PrintSheet({ period, onClose }) {
+const getPeriodKey = ({ from, to }) => `${from}/${to}`;
+
+/** Prints all sections for the screen's `period`, or for one of the latest months. It calls `onPrinted(comment)`. */
+export default function PrintSheet({
+  period,
+  initialComment,
+  onPrinted,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { documentPrinter } = usePlatform();
   const { api } = useWorkspace();
@@ -31,21 +41,33 @@ export default function PrintSheet({ period, onClose }) {
   const months = MONTH_OFFSETS.map(offset =>
     getCalendarPeriod(today, { unit: 'month', offset }),
   );
-  const monthIndex = months.findIndex(month => isSamePeriod(month, period));
-  const periods = monthIndex < 0 ? [period, ...months] : months;
+  const periods = months.some(month => isSamePeriod(month, period))
+    ? months
+    : [period, ...months];
   const form = useForm({
-    initialValues: { periodIndex: Math.max(0, monthIndex) },
-    async onSubmit({ periodIndex }) {
+    draftKey: 'reportComment',
+    initialValues: { comment: initialComment, showsNames: false },
+    prefill: { periodKey: getPeriodKey(period) },
+    hasChanges: ({ comment }) => comment !== initialComment,
+    async onSubmit({ periodKey, comment, showsNames }) {
+      const [from, to] = periodKey.split('/');
       const reports = await fetchReports(
         api,
-        Object.keys(REPORTS),
-        periods[periodIndex],
+        SECTION_NAMES.flatMap(listReportNames),
+        { from, to, include: 'previous' },
       );
       await store.getState().workspace.loadEntities();
       const { records } = store.getState();
       await documentPrinter.printDocument(
-        createReportPage({ project, reports, records }),
+        createReportPage({
+          project,
+          reports,
+          records,
+          showsNames,
+          comment: comment.trim(),
+        }),
       );
+      onPrinted(comment);
       onClose();
     },
   });
@@ -57,14 +79,28 @@ export default function PrintSheet({ period, onClose }) {
       form={form}
       onClose={onClose}
     >
+      <DraftNote form={form} />
       <ChipField
         form={form}
-        name="periodIndex"
+        name="periodKey"
         label={t('reports.period')}
-        options={periods.map((option, index) => ({
-          value: index,
+        options={periods.map(option => ({
+          value: getPeriodKey(option),
           label: formatPeriod(option),
         }))}
+      />
+      <TextField
+        multiline
+        isOptional
+        form={form}
+        name="comment"
+        label={t('reports.print.comment')}
+      />
+      <CheckRow
+        label={t('reports.print.names')}
+        hint={t('reports.print.namesHint')}
+        isChecked={form.values.showsNames}
+        onPress={() => form.setValue('showsNames', !form.values.showsNames)}
       />
     </FormSheet>
   );

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import EmptyState from '../../../components/lists/EmptyState.js';
+import AppText from '../../../components/ui/AppText.js';
 import { GAP } from '../../../constants/theme.js';
 import FigureCounters from './FigureCounters.js';
 import ReportPanel from './ReportPanel.js';
+import { formatComparison } from '../utils/reportText.js';
 import { getShownSection, isSectionEmpty } from '../utils/sections.js';
 
 const MIN_COLUMN_WIDTH = 440;
@@ -53,6 +55,9 @@ export default function ReportSection({ name, reports }) {
     >
       {width > 0 && (
         <>
+          <AppText variant="caption">
+            {formatComparison(reports[counters[0].report])}
+          </AppText>
           <FigureCounters counters={counters} reports={reports} width={width} />
           {renderPanels(
             panels.filter(({ colors }) => colors),

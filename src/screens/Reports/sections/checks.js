@@ -6,10 +6,10 @@ const CHECK_FIGURES = ['due', 'onTimeRate', 'passRate'];
 export default {
   icon: 'checkbox-outline',
   counters: assignReport('checks', [
-    { figure: 'due', icon: 'checkbox-outline', tone: 'blue' },
-    { figure: 'onTimeRate', icon: 'speedometer-outline', tone: 'green' },
-    { figure: 'late', icon: 'alarm-outline', tone: 'red' },
-    { figure: 'passRate', icon: 'ribbon-outline', tone: 'violet' },
+    { figure: 'due' },
+    { figure: 'onTimeRate' },
+    { figure: 'late', isWarning: true },
+    { figure: 'passRate' },
   ]),
   panels: assignReport('checks', [
     {

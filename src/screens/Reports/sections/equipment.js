@@ -6,22 +6,12 @@ export default {
   icon: 'hardware-chip-outline',
   counters: [
     ...assignReport('downtime', [
-      { figure: 'faults', icon: 'warning-outline', tone: 'blue' },
-      { figure: 'downtimeMs', icon: 'hourglass-outline', tone: 'red' },
+      { figure: 'faults' },
+      { figure: 'downtimeMs', isWarning: true },
     ]),
     ...assignReport('contractors', [
-      {
-        figure: 'calls',
-        icon: 'call-outline',
-        tone: 'blue',
-        isShown: hasCalls,
-      },
-      {
-        figure: 'meanArrivalMs',
-        icon: 'timer-outline',
-        tone: 'violet',
-        isShown: hasCalls,
-      },
+      { figure: 'calls', isShown: hasCalls },
+      { figure: 'meanArrivalMs', isShown: hasCalls },
     ]),
   ],
   panels: [

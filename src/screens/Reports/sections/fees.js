@@ -7,30 +7,17 @@ export default {
   icon: 'wallet-outline',
   counters: [
     ...assignReport('bills', [
-      { figure: 'billedCents', icon: 'receipt-outline', tone: 'blue' },
-      { figure: 'collectedCents', icon: 'wallet-outline', tone: 'green' },
-      {
-        figure: 'collectionRate',
-        icon: 'speedometer-outline',
-        tone: 'violet',
-      },
-      {
-        figure: 'outstandingCents',
-        icon: 'hourglass-outline',
-        tone: 'amber',
-      },
+      { figure: 'billedCents' },
+      { figure: 'collectedCents' },
+      { figure: 'collectionRate' },
+      { figure: 'outstandingCents' },
     ]),
-    {
-      report: 'payments',
-      figure: 'receivedCents',
-      icon: 'cash-outline',
-      tone: 'cyan',
-    },
+    { report: 'payments', figure: 'receivedCents' },
     {
       report: 'arrears',
       figure: 'arrearsCents',
-      icon: 'alarm-outline',
-      tone: 'red',
+      isWarning: true,
+      isAsOfToday: true,
     },
   ],
   panels: [

@@ -11,10 +11,10 @@ const usesFollowUps = ({ orders, satisfaction, costs }) =>
   costs.total.costCents > 0;
 
 const OPTIONAL_COUNTERS = [
-  { report: 'orders', figure: 'originalOnTimeRate', icon: 'calendar-outline' },
-  { report: 'satisfaction', figure: 'meanScore', icon: 'star-outline' },
-  { report: 'satisfaction', figure: 'repeats', icon: 'repeat' },
-  { report: 'costs', figure: 'costCents', icon: 'receipt-outline' },
+  { report: 'orders', figure: 'originalOnTimeRate' },
+  { report: 'satisfaction', figure: 'meanScore' },
+  { report: 'satisfaction', figure: 'repeats' },
+  { report: 'costs', figure: 'costCents' },
 ].map(counter => ({ ...counter, isShown: usesFollowUps }));
 
 const OPTIONAL_PANELS = [
@@ -35,14 +35,14 @@ export default {
   icon: 'clipboard-outline',
   counters: [
     ...assignReport('orders', [
-      { figure: 'created', icon: 'clipboard-outline', tone: 'blue' },
-      { figure: 'completed', icon: 'checkmark-done-outline', tone: 'green' },
-      { figure: 'onTimeRate', icon: 'speedometer-outline', tone: 'green' },
-      { figure: 'late', icon: 'alarm-outline', tone: 'red' },
-      { figure: 'meanAcceptMs', icon: 'hand-left-outline', tone: 'violet' },
-      { figure: 'meanCompleteMs', icon: 'timer-outline', tone: 'violet' },
-      { figure: 'open', icon: 'hourglass-outline', tone: 'amber' },
-      { figure: 'rejections', icon: 'arrow-undo-outline', tone: 'red' },
+      { figure: 'created' },
+      { figure: 'completed' },
+      { figure: 'onTimeRate' },
+      { figure: 'late', isWarning: true },
+      { figure: 'meanAcceptMs' },
+      { figure: 'meanCompleteMs' },
+      { figure: 'open' },
+      { figure: 'rejections', isWarning: true },
     ]),
     ...OPTIONAL_COUNTERS,
   ],

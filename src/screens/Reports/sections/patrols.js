@@ -6,10 +6,10 @@ const PATROL_FIGURES = ['done', 'missed', 'flagged'];
 export default {
   icon: 'walk-outline',
   counters: assignReport('patrols', [
-    { figure: 'done', icon: 'walk-outline', tone: 'blue' },
-    { figure: 'doneRate', icon: 'speedometer-outline', tone: 'green' },
-    { figure: 'missed', icon: 'alarm-outline', tone: 'red' },
-    { figure: 'flagged', icon: 'flag-outline', tone: 'amber' },
+    { figure: 'done' },
+    { figure: 'doneRate' },
+    { figure: 'missed', isWarning: true },
+    { figure: 'flagged' },
   ]),
   panels: assignReport('patrols', [
     {

@@ -8,11 +8,14 @@ import {
   renderSignatures,
   renderTable,
 } from '../../../utils/printablePage.js';
+import { joinParts } from '../../../utils/text.js';
 import { isPanelEmpty, listPanelRows } from './panelRows.js';
 import { renderChart } from './printedChart.js';
 import {
+  formatComparison,
   formatFigure,
   formatPeriod,
+  formatPreviousFigure,
   getFigureDefinition,
   getFigureLabel,
   getPanelTitle,
@@ -20,6 +23,21 @@ import {
 import { getShownSection, isSectionEmpty, SECTION_NAMES } from './sections.js';
 
 const MAX_HALF_WIDTH_FIGURE_COUNT = 2;
+// Any other dimension identifies an employee or a resident, as a unit does.
+const ANONYMOUS_DIMENSIONS = [
+  'age',
+  'area',
+  'building',
+  'charge',
+  'checkpoint',
+  'contractor',
+  'device',
+  'interval',
+  'item',
+  'kind',
+  'route',
+  'type',
+];
 
 const STYLE = `
   @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px system-ui, sans-serif; } }
@@ -40,6 +58,7 @@ const STYLE = `
   .chart path { stroke: ${COLORS.border}; }
   .chart text { font-size: 10px; fill: ${COLORS.detail}; }
   .legend { display: flex; justify-content: center; gap: 16px; margin: 0; font-size: 11px; }
+  .comment { margin: 0; font-size: 13px; white-space: pre-wrap; }
   .empty { margin: 0; }
   .definitions { margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
 `;
@@ -85,6 +104,9 @@ const renderCounter = (counter, { project, reports }) =>
     <strong
       >${formatFigure(counter, reports[counter.report].total, project)}</strong
     >
+    <small
+      >${formatPreviousFigure(counter, reports[counter.report], project)}</small
+    >
   </div>`;
 
 const renderDefinition = counter =>
@@ -92,13 +114,17 @@ const renderDefinition = counter =>
 
 function renderSection(name, context) {
   const { counters, panels } = getShownSection(name, context.reports);
+  const printedPanels = panels.filter(
+    ({ dimension }) =>
+      context.showsNames || ANONYMOUS_DIMENSIONS.includes(dimension),
+  );
   const content = isSectionEmpty(name, context.reports)
     ? renderEmptyText(t(`reports.empty.${name}`))
     : html`<div class="counters">
           ${counters.map(counter => renderCounter(counter, context))}
         </div>
         <div class="panels">
-          ${panels.map(panel => renderPanel(panel, context))}
+          ${printedPanels.map(panel => renderPanel(panel, context))}
         </div>
         <p class="definitions">${counters.map(renderDefinition)}</p>`;
   return html`<section class="${name}">
@@ -107,9 +133,14 @@ function renderSection(name, context) {
   </section>`;
 }
 
-/** All sections as one document. `context` is `{ project, reports, records }`. */
+const renderComment = comment =>
+  comment &&
+  html`<h2>${t('reports.print.comment')}</h2>
+    <p class="comment">${comment}</p>`;
+
+/** All sections as one document. `context` is `{ project, reports, records, comment, showsNames }`. */
 export function createReportPage(context) {
-  const { project, reports } = context;
+  const { project, reports, comment } = context;
   const { from, to, generatedAt } = reports.orders;
   const period = formatPeriod({ from, to });
   return createPrintablePage({
@@ -117,11 +148,14 @@ export function createReportPage(context) {
     title: isCalendarUnit({ from, to }, 'month')
       ? t('reports.print.monthlyTitle', { period })
       : t('reports.print.title', { period }),
-    subtitle: t('reports.asOf', {
-      time: formatDateTime(generatedAt, project.timeZone),
-    }),
+    subtitle: joinParts(
+      t('reports.asOf', {
+        time: formatDateTime(generatedAt, project.timeZone),
+      }),
+      formatComparison(reports.orders),
+    ),
     style: STYLE,
-    body: html`${SECTION_NAMES.map(name => renderSection(name, context))}
+    body: html`${renderComment(comment)}${SECTION_NAMES.map(name => renderSection(name, context))}
     ${renderSignatures([t('reports.print.manager'), t('reports.print.committee'), t('reports.print.date')])}`,
   });
 }

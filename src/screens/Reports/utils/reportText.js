@@ -20,10 +20,12 @@ function formatRate(rate) {
   return `${formatNumber(perMille / 10)}%`;
 }
 
+export const formatTenths = value => formatNumber(Math.round(value * 10) / 10);
+
 const FORMATTERS = {
   count: formatNumber,
   rate: formatRate,
-  score: score => formatNumber(Math.round(score * 10) / 10),
+  score: formatTenths,
   duration: formatDuration,
   money: formatAmount,
 };
@@ -31,11 +33,20 @@ const FORMATTERS = {
 export const getFormat = ({ report, figure }) =>
   REPORTS[report].figures[figure].format;
 
+export const formatValue = (value, format, project) =>
+  value === null ? '—' : FORMATTERS[format](value, project);
+
 /** Formats the value of `selection.figure` in `row`. */
 export const formatFigure = (selection, row, project) =>
-  row[selection.figure] === null
-    ? '—'
-    : FORMATTERS[getFormat(selection)](row[selection.figure], project);
+  formatValue(row[selection.figure], getFormat(selection), project);
+
+/** The line below a counter's value. `report` was fetched with its `previous` total. */
+export const formatPreviousFigure = (counter, report, project) =>
+  counter.isAsOfToday
+    ? t('reports.asOfToday')
+    : t('reports.previous', {
+        value: formatFigure(counter, report.previous.total, project),
+      });
 
 export const getFigureLabel = ({ report, figure }) =>
   t(`reports.figures.${report}.${figure}`);
@@ -55,6 +66,9 @@ export function formatPeriod(period) {
     ? formatDate(from)
     : t('reports.range', { from: formatDate(from), to: formatDate(to) });
 }
+
+export const formatComparison = ({ previous }) =>
+  t('reports.comparedWith', { period: formatPeriod(previous) });
 
 /** The short name of an interval on a chart's axis. */
 export function formatTick({ from, unit }) {

@@ -8,7 +8,8 @@ import patrols from '../sections/patrols.js';
 
 /**
  * What the screen and the printed report show. A counter is one figure of a report's
- * total. A panel shows `figures` by `dimension`: a stacked chart if it has `colors`, and
+ * total. It is red above zero if `isWarning`, and has no previous period if `isAsOfToday`.
+ * A panel shows `figures` by `dimension`: a stacked chart if it has `colors`, and
  * otherwise a table whose bars draw `barFigure`, by default the first figure.
  */
 export const SECTIONS = { orders, patrols, checks, equipment, fees };

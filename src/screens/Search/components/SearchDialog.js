@@ -18,47 +18,48 @@ import {
 } from '../../../store/searchDialog.js';
 import SearchPanel from './SearchPanel.js';
 
-/** The search at a desk. It reopens with its last text selected, until the project closes. */
-export default function SearchDialog() {
+function OpenDialog() {
   const { t } = useTranslation();
   const { keyboardShortcuts } = usePlatform();
-  const isOpen = useSearchDialogStore(state => state.isOpen);
   const [text, setText] = useState('');
-  useEffect(() => closeSearchDialog, []);
   return (
-    isOpen && (
-      <AppModal
-        transparent
-        aria-label={t('screens.Search')}
-        onRequestClose={closeSearchDialog}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-          <View
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={closeSearchDialog}
+    <AppModal
+      transparent
+      aria-label={t('screens.Search')}
+      onRequestClose={closeSearchDialog}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={closeSearchDialog}
+        />
+        <View style={styles.dialog}>
+          <SearchPanel
+            text={text}
+            onChangeText={setText}
+            onLeave={closeSearchDialog}
           />
-          <View style={styles.dialog}>
-            <SearchPanel
-              text={text}
-              onChangeText={setText}
-              onLeave={closeSearchDialog}
+          <Row isSpread style={styles.footer}>
+            <AppText variant="caption">
+              {keyboardShortcuts && t('search.keys')}
+            </AppText>
+            <Button
+              variant="link"
+              label={t('common.close')}
+              onPress={closeSearchDialog}
             />
-            <Row isSpread style={styles.footer}>
-              <AppText variant="caption">
-                {keyboardShortcuts && t('search.keys')}
-              </AppText>
-              <Button
-                variant="link"
-                label={t('common.close')}
-                onPress={closeSearchDialog}
-              />
-            </Row>
-          </View>
-        </KeyboardAvoidingView>
-      </AppModal>
-    )
+          </Row>
+        </View>
+      </KeyboardAvoidingView>
+    </AppModal>
   );
+}
+
+/** The search at a desk. */
+export default function SearchDialog() {
+  useEffect(() => closeSearchDialog, []);
+  return useSearchDialogStore(state => state.isOpen) && <OpenDialog />;
 }
 
 const styles = StyleSheet.create({

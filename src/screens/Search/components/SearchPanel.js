@@ -48,7 +48,6 @@ export default function SearchPanel({ text, onChangeText, onLeave }) {
     <View style={styles.panel}>
       <SearchBar
         autoFocus
-        selectTextOnFocus={isWide}
         role="combobox"
         aria-autocomplete="list"
         aria-expanded={results.length > 0}
