@@ -13,6 +13,7 @@ const createVisit = (path, ...sheetKeys) => ({ path, sheetKeys });
 export const SCREEN_VISITS = {
   Home: [createVisit('')],
   Menu: [createVisit('menu')],
+  Search: [createVisit('search'), createVisit('search?search=1204')],
   NotFound: [createVisit('unknown')],
   Orders: [createVisit('orders', 'common.filters')],
   NewOrder: [
@@ -171,7 +172,7 @@ export const SCREEN_VISITS = {
   GenerateBills: [createVisit('bills/generate')],
   BillDetail: [createRecordVisit('bills', { status: 'partial' }, 'bills/:id')],
   Receipts: [createVisit('receipts')],
-  Receipt: [createRecordVisit('payments', {}, 'receipts/:id')],
+  Receipt: [createRecordVisit('receipts', {}, 'receipts/:id')],
   Handover: [createVisit('handover', 'fees.handover.count')],
   RecoveredReceipts: [createVisit('recovered-receipts', 'restores.acceptAll')],
   RecoveredReceipt: [

@@ -88,7 +88,8 @@ test('two clerks take the same bill offline, and the manager settles the excepti
   await expect(getButton(pages[1], /^Passed to the manager/)).toBeVisible();
 
   const page = await openApp(manager, { path: 'supervision' });
-  await getButton(page, /The bill was already paid/).click();
+  await getButton(page, 'Settle').click();
+  await expect(getText(page, /The bill was already paid/)).toBeVisible();
   expect(await manager.get(`/bills/${bill.id}`)).toMatchObject({
     status: 'paid',
     payments: [{ collectorId: clerk.id }],

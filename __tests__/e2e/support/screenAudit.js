@@ -27,7 +27,34 @@ function readVisibleTexts() {
     }));
 }
 
-/** Waits until `page` has loaded, then checks accessibility, overflow and raw values. `name` labels a failure. */
+/** Runs in the page. Returns each Latin word or amount that spans two lines. An address may break anywhere. */
+function findBrokenWords() {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const brokenWords = [];
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    if (
+      !/@|:\/\//.test(node.data) &&
+      node.parentElement.checkVisibility({ visibilityProperty: true })
+    ) {
+      for (const { 0: word, index } of node.data.matchAll(
+        /[\p{Script=Latin}\p{Sc}\d.,%]{2,}/gu,
+      )) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const tops = [...range.getClientRects()]
+          .filter(({ width }) => width > 0)
+          .map(({ top }) => Math.round(top));
+        if (new Set(tops).size > 1) {
+          brokenWords.push(`"${word}" in "${node.data}"`);
+        }
+      }
+    }
+  }
+  return brokenWords;
+}
+
+/** Waits until `page` has loaded, then checks accessibility, overflow, broken words and raw values. `name` labels a failure. */
 export async function expectFinishedScreen(page, name) {
   await expect(
     page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
@@ -37,7 +64,9 @@ export async function expectFinishedScreen(page, name) {
     .setLegacyMode()
     .analyze();
   const texts = await page.evaluate(readVisibleTexts);
+  const brokenWords = await page.evaluate(findBrokenWords);
   const problems = [
+    ...brokenWords.map(text => `broken word: ${text}`),
     ...violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `axe ${id}: ${html}`),
     ),

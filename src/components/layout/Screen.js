@@ -47,6 +47,7 @@ export default function Screen({
   scrolls = true,
   hasBanner = true,
   overlapsHeader,
+  scrollRef,
   children,
   ...headerProps
 }) {
@@ -81,6 +82,7 @@ export default function Screen({
         </View>
         {scrolls ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               columnStyle,
@@ -112,7 +114,7 @@ export default function Screen({
         {footer && (
           <View style={[columnStyle, styles.footerContent]}>
             {form && <FormError form={form} />}
-            <Row gap={GAP}>
+            <Row wraps gap={GAP}>
               {sharesFooter ? unsentWork.renderFooter(footer) : footer}
             </Row>
           </View>

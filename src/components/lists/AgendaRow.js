@@ -28,7 +28,11 @@ export default function AgendaRow({
         {marker ?? (!isNarrow && <TintedIcon name={icon} tone={tone} />)}
         <View style={styles.texts}>
           <AppText variant="strong">{title}</AppText>
-          {hint ? <AppText variant="detail">{hint}</AppText> : null}
+          {hint ? (
+            <AppText variant="detail" numberOfLines={2}>
+              {hint}
+            </AppText>
+          ) : null}
           {children}
         </View>
       </Touchable>

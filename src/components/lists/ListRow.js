@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, GAP, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
+import { useIsNarrow } from '../../hooks/useIsCompact.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import TintedIcon from '../ui/TintedIcon.js';
 import Touchable from '../ui/Touchable.js';
 
-/** A row of a card, menu or sheet. `accessory` replaces the chevron, and with `wraps` moves below texts that it would otherwise shrink. */
+/**
+ * A row of a card, menu or sheet. `accessory` replaces the chevron. With `wraps`, or on
+ * a narrow screen, it moves below texts that it would otherwise shrink.
+ */
 export default function ListRow({
   icon,
   tone,
@@ -13,17 +17,24 @@ export default function ListRow({
   hint,
   accessory,
   isFilled,
-  wraps,
+  wraps: alwaysWraps,
   ...props
 }) {
+  const isNarrow = useIsNarrow();
+  const wraps = alwaysWraps || (isNarrow && Boolean(accessory));
   const Container = props.onPress ? Touchable : View;
   return (
     <Container
       {...props}
       style={[styles.row, wraps && styles.wrapping, isFilled && styles.filled]}
     >
-      {icon && <TintedIcon name={icon} tone={tone} />}
-      <View style={[styles.texts, wraps && styles.wrappingTexts]}>
+      {icon && !isNarrow && <TintedIcon name={icon} tone={tone} />}
+      <View
+        style={[
+          styles.texts,
+          wraps && (alwaysWraps ? styles.wrappingTexts : styles.narrowTexts),
+        ]}
+      >
         <AppText variant="strong">{title}</AppText>
         {hint ? <AppText variant="detail">{hint}</AppText> : null}
       </View>
@@ -57,4 +68,5 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
   wrappingTexts: { flexBasis: 150 },
+  narrowTexts: { flexBasis: 110 },
 });

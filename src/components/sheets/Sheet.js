@@ -79,7 +79,9 @@ function SheetFrame({ title, subtitle, onClose, footer, form, children }) {
           {footer && (
             <View style={styles.content}>
               {form && <FormError form={form} />}
-              <Row gap={GAP}>{footer}</Row>
+              <Row wraps gap={GAP}>
+                {footer}
+              </Row>
             </View>
           )}
         </View>

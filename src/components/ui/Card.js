@@ -25,7 +25,7 @@ export default function Card({
   return (
     <View {...props} style={[styles.card, style]}>
       {title && (
-        <Row>
+        <Row wraps={Boolean(accessory)}>
           {icon && <Icon name={icon} color={COLORS.brandLight} />}
           <AppText variant="section" headingLevel={2} style={styles.title}>
             {title}
@@ -43,7 +43,11 @@ export default function Card({
       ) : (
         children
       )}
-      {actions && <Row style={styles.actions}>{actions}</Row>}
+      {actions && (
+        <Row wraps style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </View>
   );
 }
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.card,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: 100 },
   content: {
     flexGrow: 1,
     gap: 8,

@@ -22,6 +22,7 @@ import { useBuildingOptions } from '../../components/records/units/useBuildingOp
 import ActionSheet from '../../components/sheets/ActionSheet.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
@@ -72,6 +73,7 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
   const member = useMember();
   const project = useProject();
   const today = useToday();
+  const isWide = useIsWide();
   const allTasks = useCollectionTasks();
   const [defaultTab] = useState(() =>
     canManageFees(member) ||
@@ -111,11 +113,17 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
         ),
       })}
       actions={[
-        {
+        !isWide && {
           icon: 'ellipsis-vertical',
           label: t('common.moreActions'),
           onPress: () => onOpenSheet({ name: 'menu' }),
         },
+        isWide &&
+          canManageFees(member) && {
+            icon: 'card-outline',
+            label: t('commands.setPaymentInstructions'),
+            onPress: () => onOpenSheet({ name: 'instructions' }),
+          },
       ]}
       list={list}
       searchPlaceholder={t('fees.units.search')}

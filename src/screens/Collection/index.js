@@ -68,13 +68,15 @@ export default {
       Component: PromisesCard,
       roles: FEE_ROLES,
       position: 45,
+      column: 'plan',
     },
     {
       name: 'monthFees',
       Component: MonthFeesCard,
       roles: FEE_ROLES,
-      position: 50,
+      position: 70,
       column: 'side',
+      leadsColumn: true,
     },
   ],
   homeActions: [

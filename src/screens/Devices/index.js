@@ -3,6 +3,7 @@ import {
   SUPERVISION_ACTIONS,
   SUPERVISION_SECTIONS,
 } from './utils/supervision.js';
+import { SEARCH_SOURCES } from './utils/searchSources.js';
 
 export default {
   screens: [
@@ -66,4 +67,5 @@ export default {
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,
+  searchSources: SEARCH_SOURCES,
 };

@@ -5,12 +5,13 @@ import { LaterTodayCard, NextJobCard } from './cards/DayCards.js';
 import { TodaysVisitsCard, WaitingCard } from './cards/OfficeCards.js';
 import OrderCounter from './cards/OrderCounter.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
-import { ManagerStepCards, StaffStepCards } from './cards/StepCards.js';
+import { FirstStepCard, StepCountsCard } from './cards/StepCards.js';
 import {
   SUPERVISION_ACTIONS,
   SUPERVISION_SECTIONS,
 } from './utils/supervision.js';
 import { useOrderCount } from './hooks/useOrderView.js';
+import { SEARCH_SOURCES } from './utils/searchSources.js';
 
 const useBadgeCount = () => useOrderCount('unassigned');
 
@@ -99,18 +100,18 @@ export default {
   homeCards: [
     { name: 'nextJob', position: 12, Component: NextJobCard },
     { name: 'laterToday', position: 13, Component: LaterTodayCard },
-    { name: 'staffSteps', position: 46, Component: StaffStepCards },
+    { name: 'firstStep', position: 46, Component: FirstStepCard },
     {
-      name: 'managerSteps',
-      position: 98,
+      name: 'stepCounts',
+      position: 47,
       column: 'plan',
-      roles: ['manager'],
-      Component: ManagerStepCards,
+      Component: StepCountsCard,
     },
     {
       name: 'todaysVisits',
       position: 96,
       column: 'plan',
+      leadsColumn: true,
       roles: ['service'],
       Component: TodaysVisitsCard,
     },
@@ -118,6 +119,7 @@ export default {
       name: 'waitingOrders',
       position: 97,
       column: 'plan',
+      leadsColumn: true,
       roles: ['service'],
       Component: WaitingCard,
     },
@@ -137,4 +139,5 @@ export default {
   queueDescriptions: QUEUE_DESCRIPTIONS,
   deadlines: [{ listDeadlines }],
   openWork: [{ labelKey: 'orders.openWork', countOpenWork }],
+  searchSources: SEARCH_SOURCES,
 };

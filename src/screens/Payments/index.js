@@ -3,11 +3,15 @@ import {
   getUnresolvedCents,
 } from '@estatecrew/domain/billing/rules.js';
 import { t } from 'i18next';
-import { findUnitLabel } from '../../components/records/fees/feeText.js';
+import {
+  findUnitLabel,
+  formatMethod,
+} from '../../components/records/fees/feeText.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+import { SEARCH_SOURCES } from './utils/searchSources.js';
 
 const useOpenExceptions = () =>
   useRecords('paymentExceptions', {
@@ -20,7 +24,7 @@ const describeException = (exception, { records, project }) => ({
     formatAmount(getUnresolvedCents(exception), project),
     findUnitLabel(records, exception.unitId),
   ),
-  hint: t(`fees.exceptions.reasons.${exception.reason}`),
+  hint: joinParts(t('screens.PaymentException'), formatMethod(exception)),
   since: exception.at,
   memberIds: [exception.collectorId],
   entity: 'paymentExceptions',
@@ -89,4 +93,5 @@ export default {
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,
+  searchSources: SEARCH_SOURCES,
 };

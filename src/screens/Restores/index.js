@@ -1,10 +1,10 @@
 import { sumCents } from '@estatecrew/domain/money/money.js';
+import { t } from 'i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { formatAmount } from '../../utils/money.js';
 import { openScreen } from '../../utils/navigate.js';
 import { joinParts } from '../../utils/text.js';
 import RestoreCard from './components/RestoreCard.js';
-import { getFirstNumber } from './utils/recoveryText.js';
 
 const useWaitingReceipts = () =>
   useRecords('recoveredReceipts', {
@@ -62,11 +62,8 @@ export default {
           formatAmount(copy.amountCents, project),
           copy.unitLabel,
         ),
-        hint: joinParts(
-          getFirstNumber(copy),
-          copy.payerName,
-          copy.collectorName,
-        ),
+        hint: joinParts(t('screens.RecoveredReceipt'), copy.payerName),
+
         since: copy.collectedAt,
         entity: 'recoveredReceipts',
         recordId: copy.id,

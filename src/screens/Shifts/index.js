@@ -1,3 +1,4 @@
+import OnDutyCard from './components/OnDutyCard.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
 
 const MANAGERS = ['manager'];
@@ -39,7 +40,7 @@ export default {
       name: 'onDuty',
       position: 97,
       column: 'side',
-      load: () => import('./components/OnDutyCard.js'),
+      Component: OnDutyCard,
     },
   ],
   queueDescriptions: QUEUE_DESCRIPTIONS,

@@ -60,7 +60,7 @@ export default {
       titleKey: 'staff.statuses.pending',
       icon: 'person-add-outline',
       tone: 'blue',
-      position: 34,
+      position: 8,
       useItems: () =>
         useRecords('members', {
           filter: { status: 'pending' },

@@ -1,4 +1,5 @@
 import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { SEARCH_SOURCES } from './utils/searchSources.js';
 
 export default {
   screens: [
@@ -59,4 +60,5 @@ export default {
   orderLinks: [
     { name: 'unit', load: () => import('./components/OrderUnitLink.js') },
   ],
+  searchSources: SEARCH_SOURCES,
 };

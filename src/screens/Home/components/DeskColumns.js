@@ -18,6 +18,9 @@ export default function DeskColumns({ cards, renderCard }) {
   const [emptyFlags, setEmptyFlags] = useState({});
   const getColumnName = ({ column = 'main' }) =>
     hasTwoColumns && column === 'plan' ? 'side' : column;
+  const sortedCards = [...cards].sort(
+    (first, second) => Boolean(second.leadsColumn) - Boolean(first.leadsColumn),
+  );
 
   function updateFlag(name, { width, height }) {
     // A covered screen has a layout size of zero.
@@ -39,7 +42,9 @@ export default function DeskColumns({ cards, renderCard }) {
             ]}
             onLayout={event => updateFlag(name, event.nativeEvent.layout)}
           >
-            {cards.filter(card => getColumnName(card) === name).map(renderCard)}
+            {sortedCards
+              .filter(card => getColumnName(card) === name)
+              .map(renderCard)}
           </View>
         ))}
       </View>
@@ -57,6 +62,6 @@ export default function DeskColumns({ cards, renderCard }) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
   column: { flex: 2, gap: GAP, maxWidth: 560 },
-  main: { flex: 3, maxWidth: 720 },
+  main: { flex: 3.3, maxWidth: 720 },
   empty: { position: 'absolute', width: 300 },
 });

@@ -11,13 +11,14 @@ import {
 import { useAssigneeText } from '../../../components/records/orders/useAssigneeText.js';
 import AppText from '../../../components/ui/AppText.js';
 import { COLORS, MIN_TARGET_SIZE } from '../../../constants/theme.js';
+import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMember, useProject } from '../../../store/context.js';
 import { formatTime } from '../../../utils/dates.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
 
-const MAX_ROW_COUNT = 4;
+const ROW_COUNTS = { phone: 3, desk: 6 };
 
 /** The AgendaRow props that show the order's hold, visit or deadline state. */
 function getMarkerProps(order, { isWaiting, timeZone, now }) {
@@ -60,9 +61,10 @@ function PlanRow({ order, isWaiting, now }) {
 /** The first of `orders` with their visit, their deadline or, with `isWaiting`, their hold. `link` opens them all. */
 export default function PlanCard({ title, link, orders, isWaiting }) {
   const now = useNow();
+  const rowCount = ROW_COUNTS[useIsWide() ? 'desk' : 'phone'];
   return (
     <AgendaCard title={title} link={link}>
-      {orders.slice(0, MAX_ROW_COUNT).map(order => (
+      {orders.slice(0, rowCount).map(order => (
         <PlanRow key={order.id} order={order} isWaiting={isWaiting} now={now} />
       ))}
     </AgendaCard>

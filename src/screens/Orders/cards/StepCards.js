@@ -12,7 +12,7 @@ import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useMember } from '../../../store/context.js';
 import { openRecord, openScreen } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
-import { useOrderView } from '../hooks/useOrderView.js';
+import { useOrderCount, useOrderView } from '../hooks/useOrderView.js';
 
 const MAX_ROW_COUNT = 3;
 
@@ -90,8 +90,31 @@ function StepCard({ step }) {
   );
 }
 
-function StepCounts({ steps }) {
+/**
+ * Splits the pending steps into the one whose orders are named, and those that are counted. None is
+ * named for a manager, who has the Supervision board, or on a phone that shows a job of the member's own.
+ */
+function useStepLayout() {
+  const steps = usePendingSteps();
+  const member = useMember();
+  const isWide = useIsWide();
+  const hasOwnJob = useOrderCount('day') > 0;
+  if (isManager(member)) {
+    return { countedSteps: steps.filter(({ view }) => view !== 'unverified') };
+  }
+  return hasOwnJob && !isWide
+    ? { countedSteps: steps }
+    : { namedStep: steps[0], countedSteps: steps.slice(1) };
+}
+
+export function FirstStepCard() {
+  const { namedStep } = useStepLayout();
+  return namedStep ? <StepCard step={namedStep} /> : null;
+}
+
+export function StepCountsCard() {
   const { t } = useTranslation();
+  const steps = useStepLayout().countedSteps;
   return (
     steps.length > 0 && (
       <Card>
@@ -110,27 +133,3 @@ function StepCounts({ steps }) {
     )
   );
 }
-
-/** Names the orders of each step. A phone names only the first step's, and none while the member has a job of their own. */
-export function StaffStepCards() {
-  const steps = usePendingSteps();
-  const phoneCardCount = useOrderView('day').length > 0 ? 0 : 1;
-  const cardCount = useIsWide() ? steps.length : phoneCardCount;
-  return (
-    !isManager(useMember()) && (
-      <>
-        {steps.slice(0, cardCount).map(step => (
-          <StepCard key={step.view} step={step} />
-        ))}
-        <StepCounts steps={steps.slice(cardCount)} />
-      </>
-    )
-  );
-}
-
-/** Counts the steps that the Supervision board does not list. */
-export const ManagerStepCards = () => (
-  <StepCounts
-    steps={usePendingSteps().filter(({ view }) => view !== 'unverified')}
-  />
-);

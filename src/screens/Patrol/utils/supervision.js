@@ -1,3 +1,4 @@
+import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import {
   canAssignRun,
   canReviewRun,
@@ -9,9 +10,9 @@ import { describeProgress } from '../../../components/records/patrol/runText.js'
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useShiftCalendar } from '../../../hooks/useShiftCalendar.js';
 import {
+  formatDayAndMonth,
   formatRecentTime,
   formatTime,
-  formatWeekdayDate,
 } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 
@@ -54,8 +55,8 @@ const describeUncoveredRun = (run, { records, project: { timeZone } }) => ({
     time: formatTime(run.scheduledAt, timeZone),
   }),
   hint: joinParts(
+    formatDayAndMonth(toLocalDate(run.scheduledAt, timeZone)),
     run.routeName,
-    formatWeekdayDate(run.scheduledAt, timeZone),
     run.sickGuardId &&
       t('patrol.uncovered.sick', {
         name: records.members.get(run.sickGuardId).name,

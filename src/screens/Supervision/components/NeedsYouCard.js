@@ -11,7 +11,7 @@ import {
 } from '../hooks/useSupervisionSections.js';
 import SupervisionRow from './SupervisionRow.js';
 
-const ROW_COUNTS = { phone: 3, desk: 8 };
+const ROW_COUNTS = { phone: 3, desk: 10 };
 
 /** Takes `rowCount` rows from the sections in turn, so that a long section hides no other. They keep the board's order. */
 function selectRows(sections, rowCount) {
