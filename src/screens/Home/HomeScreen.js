@@ -7,7 +7,6 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useShiftCalendar } from '../../hooks/useShiftCalendar.js';
 import { useMember, useProject, useRecord } from '../../store/context.js';
-import { openSearchDialog } from '../../store/searchDialog.js';
 import { formatTime, formatWeekdayDate } from '../../utils/dates.js';
 import { openScreen } from '../../utils/navigate.js';
 import { formatRoles } from '../../utils/roleNames.js';
@@ -60,7 +59,7 @@ export default function HomeScreen() {
           {
             icon: 'search',
             label: t('common.search'),
-            onPress: openSearchDialog,
+            onPress: () => openScreen('Search'),
           },
           newOrderAction,
         ],

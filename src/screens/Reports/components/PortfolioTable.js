@@ -26,6 +26,7 @@ import PortfolioValue from './PortfolioValue.js';
 
 const NAME_WIDTH = 130;
 const MIN_CELL_WIDTH = 80;
+const CELL_PADDING = 8;
 const SORT_MARKS = { none: '', ascending: ' ↑', descending: ' ↓' };
 
 /** Amounts are sorted within each currency. */
@@ -55,7 +56,8 @@ export default function PortfolioTable({ rows, sort, onSort, onOpen }) {
       label,
       width: Math.max(
         MIN_CELL_WIDTH,
-        estimateTextWidth((text || '').split('\n'), TEXT_STYLES.label),
+        estimateTextWidth((text || '').split('\n'), TEXT_STYLES.label) +
+          CELL_PADDING,
       ),
     })),
   ];
@@ -161,5 +163,5 @@ const styles = StyleSheet.create({
   filledRow: { backgroundColor: COLORS.lightFill },
   target: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
   heading: { fontWeight: '600' },
-  figureHeading: { paddingLeft: 6, textAlign: 'right' },
+  figureHeading: { paddingLeft: CELL_PADDING, textAlign: 'right' },
 });

@@ -9,7 +9,7 @@ import ReportPanel from './ReportPanel.js';
 import { formatComparison } from '../utils/reportText.js';
 import { getShownSection, isSectionEmpty } from '../utils/sections.js';
 
-const MIN_COLUMN_WIDTH = 440;
+const MIN_COLUMN_WIDTH = 410;
 
 /** A section's counters, then its charts at full width, then its tables in one or two columns. */
 export default function ReportSection({ name, reports }) {

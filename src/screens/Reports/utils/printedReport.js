@@ -53,14 +53,14 @@ const STYLE = `
   .counters div { padding: 8px 12px; border-radius: 8px; background: ${COLORS.page}; color: ${COLORS.detail}; }
   .counters strong { display: block; font-size: 20px; white-space: nowrap; color: ${COLORS.brand}; }
   .panels { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
-  .wide, .wide + :last-child { grid-column: 1 / -1; }
+  .wide, .wide + :last-child, article:only-child { grid-column: 1 / -1; }
   .chart { display: block; width: 100%; }
   .chart path { stroke: ${COLORS.border}; }
   .chart text { font-size: 10px; fill: ${COLORS.detail}; }
   .legend { display: flex; justify-content: center; gap: 16px; margin: 0; font-size: 11px; }
   .comment { margin: 0; font-size: 13px; white-space: pre-wrap; }
   .empty { margin: 0; }
-  .definitions { margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
+  .definitions { break-before: avoid; break-inside: avoid; margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
 `;
 
 const renderEmptyText = text => html`<p class="empty">${text}</p>`;
