@@ -191,7 +191,38 @@ export const SCREEN_VISITS = {
       'commands.applyException',
     ),
   ],
-  Bank: [createVisit('bank')],
+  MonthEnd: [
+    ...['meters', 'bank', 'billing'].map(step =>
+      createVisit(`month-end?step=${step}`),
+    ),
+    createVisit('month-end?step=closing', 'monthEnd.closing.close'),
+  ],
+  Balances: [createVisit('balances', 'balances.export')],
+  Charges: [createVisit('charges')],
+  ChargeForm: [
+    createRecordVisit('charges', { name: 'Parking' }, 'charges/edit?id=:id'),
+  ],
+  OverrideForm: [createVisit('charges/override')],
+  Charge: [
+    createRecordVisit(
+      'charges',
+      { name: 'Parking' },
+      'charges/:id',
+      'charges.stop',
+    ),
+  ],
+  Meters: [createVisit('meters')],
+  EquipmentMeters: [createVisit('equipment-meters')],
+  ReadMeters: [createVisit('meters/read')],
+  MeterForm: [createVisit('meters/edit')],
+  Meter: [
+    createRecordVisit(
+      'meters',
+      { lastValue: 0 },
+      'meters/:id',
+      'commands.replaceMeter',
+    ),
+  ],
   BankLine: ['unmatched', 'ignored'].map(status =>
     createRecordVisit('bankLines', { status }, 'bank-lines/:id'),
   ),

@@ -16,9 +16,13 @@ import {
   READING_STATUSES,
 } from './rules.js';
 
-export const METER_STATUSES = ['unread', 'read', 'archived'];
+const METER_STATUSES = ['unread', 'read', 'archived'];
 
-function buildStatusFilter(status, { project, now }) {
+function buildStatusFilter(status, request) {
+  if (status !== 'unread' && status !== 'read') {
+    return {};
+  }
+  const { project, now } = request;
   const roundStart = getRoundStart(toLocalDate(now, project.timeZone), project);
   return {
     unread: { or: [{ lastReadAt: null }, { lastReadAt: { lt: roundStart } }] },
@@ -48,7 +52,7 @@ export const meters = defineEntity({
       ...(status === 'archived'
         ? { archivedAt: { ne: null } }
         : ACTIVE_METER_FILTER),
-      and: [buildStatusFilter(status, request) ?? {}],
+      and: [buildStatusFilter(status, request)],
       or: search
         ? [buildLabelFilter(search), { serialNo: { contains: search } }]
         : undefined,

@@ -5,7 +5,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { auditMeter, meterSchema } from './meterCommands.js';
-import { assertFit, loadChain } from './readingChain.js';
+import { assertFit, loadChain, openChain } from './readingChain.js';
 import { defineValueField, METER_ROLES } from './rules.js';
 
 const evidenceSchema = defineObjectField({
@@ -22,8 +22,12 @@ const EVIDENCE = {
 
 /** Stores a reading of the target. The app refuses one that does not fit, and the server keeps it for review. */
 function* storeReading(context, fields, path) {
-  const { target, payload, receivedAt, createId } = context;
-  const chain = yield* loadChain(context, target);
+  const { target, payload, at, receivedAt, createId } = context;
+  // The latest reading depends on no other, so the app replays a long round without queries.
+  const isAppend = !fields.nextSerialNo && at >= (target.lastReadAt ?? at);
+  const chain = isAppend
+    ? openChain(context, target, [])
+    : yield* loadChain(context, target);
   const draft = chain.draftReading({
     id: createId(),
     photoKey: payload.photoKey,

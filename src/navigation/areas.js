@@ -1,6 +1,7 @@
 import auth from '../screens/Auth/index.js';
 import bank from '../screens/Bank/index.js';
 import bills from '../screens/Bills/index.js';
+import charges from '../screens/Charges/index.js';
 import checks from '../screens/Checks/index.js';
 import collection from '../screens/Collection/index.js';
 import contractors from '../screens/Contractors/index.js';
@@ -8,6 +9,9 @@ import devices from '../screens/Devices/index.js';
 import documents from '../screens/Documents/index.js';
 import home from '../screens/Home/index.js';
 import imports from '../screens/Imports/index.js';
+import logbook from '../screens/Logbook/index.js';
+import meters from '../screens/Meters/index.js';
+import monthEnd from '../screens/MonthEnd/index.js';
 import orders from '../screens/Orders/index.js';
 import patrol from '../screens/Patrol/index.js';
 import payments from '../screens/Payments/index.js';
@@ -54,6 +58,8 @@ const addComponents = area =>
  * - `counters`, `homeCards`: `{ name, Component }`, on Home.
  * - `effects`: `{ name, load }`, mounted while a project is open.
  * - `imports`: `{ entity, listScreen, listParams?, icon }`, the tabs of Import.
+ * - `monthEndSteps`: `{ name, titleKey, useStatus(params), load }`. The status is `{ isDone, hint, period? }`.
+ *   The component fills Month-end, given `status`, `onPeriodChange` and, on a phone, a `header`.
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
  * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
@@ -81,6 +87,7 @@ export const AREAS = [
   supervision,
   patrol,
   shifts,
+  logbook,
   devices,
   checks,
   documents,
@@ -91,6 +98,9 @@ export const AREAS = [
   payments,
   restores,
   bank,
+  monthEnd,
+  charges,
+  meters,
   reminders,
   staff,
   imports,

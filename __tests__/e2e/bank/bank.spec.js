@@ -19,7 +19,7 @@ test('an accountant imports a bank file, posts it despite a lost response, split
   const unit = await createTestUnit(manager, { room: '101' });
   await createTestUnit(manager, { room: '102' });
   await createTestBill(manager, { unitId: unit.id });
-  const page = await openApp(accountant, { path: 'bank' });
+  const page = await openApp(accountant, { path: 'month-end?step=bank' });
   await page.setViewportSize({ width: 1280, height: 800 });
   const getGroup = name => page.getByRole('radio', { name, exact: true });
 

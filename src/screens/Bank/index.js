@@ -4,12 +4,6 @@ import { useBankStatus } from './hooks/useBankStatus.js';
 export default {
   screens: [
     {
-      name: 'Bank',
-      path: 'bank',
-      roles: FINANCE_ROLES,
-      load: () => import('./BankScreen.js'),
-    },
-    {
       name: 'BankLine',
       path: 'bank-lines/:id',
       detailOf: 'bankLines',
@@ -21,7 +15,8 @@ export default {
   imports: [
     {
       entity: 'bankLines',
-      listScreen: 'Bank',
+      listScreen: 'MonthEnd',
+      listParams: { step: 'bank' },
       icon: 'card',
       roles: FINANCE_ROLES,
       position: 25,
@@ -30,6 +25,7 @@ export default {
   monthEndSteps: [
     {
       name: 'bank',
+      titleKey: 'screens.Bank',
       position: 20,
       roles: FINANCE_ROLES,
       load: () => import('./components/BankStep.js'),

@@ -6,6 +6,7 @@ import {
   getBalanceCents,
   isBillOpen,
 } from '@estatecrew/domain/billing/rules.js';
+import { listCalculationFacts } from '@estatecrew/domain/charges/descriptions.js';
 import { listBillLines } from '@estatecrew/domain/ledger/descriptions.js';
 import { renderBillPages } from '@estatecrew/domain/ledger/printedPages.js';
 import { useState } from 'react';
@@ -112,6 +113,7 @@ function BillDetail({ bill }) {
         ))}
         <FactList
           facts={[
+            ...listCalculationFacts(formats, bill),
             [t('fees.fields.dueDate'), formats.formatDate(bill.dueDate)],
             [
               t('fees.fields.collector'),
@@ -124,9 +126,11 @@ function BillDetail({ bill }) {
         {bill.status === 'paid' && (
           <Note tone="green" text={t('fees.bills.paidInFull')} />
         )}
-        {bill.voidReason && (
+        {bill.status === 'void' && (
           <Note
-            text={t('fees.bills.voidReason', { reason: bill.voidReason })}
+            text={t('fees.bills.voidReason', {
+              reason: bill.voidReason ?? t('fees.entryKinds.proration'),
+            })}
           />
         )}
         <View>

@@ -23,15 +23,17 @@ import { useStatement } from './hooks/useStatement.js';
 
 const PAGE_SIZE = 100;
 
-function Statement({ resident }) {
+function Statement({ resident, params }) {
   const formats = useFormats();
   const { t, formatAmount } = formats;
   const { DateInput, documentPrinter } = usePlatform();
   const unit = useRecord('units', resident.unitId);
   const today = useToday();
   const [period, setPeriod] = useState({
-    from: getCalendarPeriod(today, { unit: 'month', offset: -11 }).from,
-    to: today,
+    from:
+      params.from ??
+      getCalendarPeriod(today, { unit: 'month', offset: -11 }).from,
+    to: params.to ?? today,
   });
   const [lineCount, setLineCount] = useState(PAGE_SIZE);
   const { statement, error, hasUnsynced, reload } = useStatement(
@@ -116,7 +118,7 @@ export default function StatementScreen({ route: { params } }) {
       id={params.id}
       title={t('screens.Statement')}
     >
-      {resident => <Statement resident={resident} />}
+      {resident => <Statement resident={resident} params={params} />}
     </RecordLoader>
   );
 }

@@ -18,6 +18,7 @@ import CollectBar from '../../components/records/fees/CollectBar.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
 import ReceiptsCard from '../../components/records/fees/ReceiptsCard.js';
 import { useUnitAccounts } from '../../components/records/fees/useUnitAccounts.js';
+import UnitChargesCard from '../../components/records/charges/UnitChargesCard.js';
 import VisitsCard from '../../components/records/fees/VisitsCard.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
 import OrderRow from '../../components/records/orders/OrderRow.js';
@@ -152,6 +153,7 @@ function UnitDetail({ unit }) {
       />
       <ReceiptsCard filter={filter} emptyText={t('fees.payment.empty')} />
       <VisitsCard filter={filter} />
+      <UnitChargesCard unitId={unit.id} />
       <HistoryCard
         entity="orders"
         filter={filter}

@@ -2,11 +2,10 @@ import {
   ignoreBankLines,
   postBankLines,
 } from '@estatecrew/domain/bank/commands.js';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerCommand } from '../../../hooks/forms/useServerCommand.js';
 import { useProject, useWorkspace } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
-import { createLocalId } from '../../../utils/localIds.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 
@@ -17,29 +16,14 @@ export function useBankActions() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const project = useProject();
-  // A request whose response was lost is repeated under its key, and so reports what it did.
-  const pendingKeys = useRef(new Map());
-
-  async function sendLines(lines) {
-    const request = JSON.stringify(lines);
-    const localId = pendingKeys.current.get(request) ?? createLocalId();
-    pendingKeys.current.set(request, localId);
-    const summary = await workspace.runOnServer(postBankLines, {
-      localId,
-      recordId: localId,
-      payload: { lines },
-    });
-    pendingKeys.current.delete(request);
-    return summary;
-  }
+  const sendLines = useServerCommand(postBankLines);
 
   /** `requests` are the `lines` of `postBankLines`. */
   async function postLines(requests) {
     const summaries = [];
     for (let index = 0; index < requests.length; index += REQUEST_LINE_COUNT) {
-      summaries.push(
-        await sendLines(requests.slice(index, index + REQUEST_LINE_COUNT)),
-      );
+      const lines = requests.slice(index, index + REQUEST_LINE_COUNT);
+      summaries.push(await sendLines({ payload: { lines } }));
     }
     const sumField = field =>
       summaries.reduce((total, summary) => total + summary[field], 0);

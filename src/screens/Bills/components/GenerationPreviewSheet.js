@@ -5,8 +5,9 @@ import Note from '../../../components/ui/Note.js';
 import Sheet from '../../../components/sheets/Sheet.js';
 import SubmitButton from '../../../components/forms/SubmitButton.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
+import { useServerCommand } from '../../../hooks/forms/useServerCommand.js';
 import { goBack } from '../../../utils/navigate.js';
-import { useProject, useWorkspace } from '../../../store/context.js';
+import { useProject } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
@@ -16,13 +17,11 @@ import { formatCharge } from '../../../components/records/fees/feeText.js';
 /** Shows the `summary` of a dry run of `generateBills`, and runs its `payload` on confirmation. */
 export default function GenerationPreviewSheet({ payload, summary, onClose }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
+  const sendCommand = useServerCommand(generateBills);
   const project = useProject();
   const form = useForm({
     async onSubmit() {
-      const { billCount } = await workspace.runOnServer(generateBills, {
-        payload,
-      });
+      const { billCount } = await sendCommand({ payload });
       showToast(t('fees.generation.created', { count: billCount }));
       onClose();
       goBack();

@@ -34,6 +34,7 @@ const ENTITY_ICONS = {
   checkRounds: { name: 'checkbox', tone: 'amber' },
   checkSchedules: { name: 'calendar', tone: 'red' },
   patrolRuns: { name: 'walk', tone: 'violet' },
+  charges: { name: 'receipt', tone: 'amber' },
   units: { name: 'wallet', tone: 'green' },
   paymentExceptions: { name: 'wallet', tone: 'red' },
 };
@@ -58,6 +59,8 @@ export default function ReminderCard({ reminder }) {
   const openReminder = useAction(async () => {
     if (kind === 'orders-due') {
       openScreen('OrderView', { view: 'due' });
+    } else if (kind === 'month-unbilled') {
+      openScreen('MonthEnd', { step: 'billing', billing: details.period });
     } else {
       openRecord(reminder.entity, reminder.recordId);
     }
