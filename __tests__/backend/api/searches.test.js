@@ -67,6 +67,8 @@ describeContract('searches', { now: '2027-03-01T02:00:00.000Z' }, fixture => {
       residentName: null,
       residentPhone: null,
       residentPhoneDigits: null,
+      callerText: null,
+      labelWords: index % 600 === 0 ? ' gate ' : ' tap ',
       events: [],
     }));
     await expectMatches('/orders', {
@@ -76,7 +78,8 @@ describeContract('searches', { now: '2027-03-01T02:00:00.000Z' }, fixture => {
       Z: [order.id],
       水: [order.id],
       '0013-8000': [order.id],
-      'gate quay': [],
+      'gate quay': [order.id],
+      'gate tap': [],
       '\\': [],
     });
     expect(await searchIds(technician, '/orders', 'quay')).toEqual([order.id]);
