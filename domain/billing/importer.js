@@ -5,7 +5,10 @@ import {
   pickChanges,
   rejectRow,
 } from '../imports/changes.js';
-import { addChargeColumns } from '../imports/chargeColumns.js';
+import {
+  addChargeColumns,
+  hasCarriedArrears,
+} from '../imports/chargeColumns.js';
 import { defineColumns } from '../imports/columns.js';
 import {
   createDateParser,
@@ -13,11 +16,17 @@ import {
   isDateCell,
 } from '../imports/dates.js';
 import {
+  addDeductionColumns,
+  findPaymentRows,
+  inferStatusColumn,
+} from '../imports/deductions.js';
+import {
   computeOutstandingCents,
   LEDGER_AMOUNT,
   PAYMENT_COLUMNS,
 } from '../imports/feeLedger.js';
 import { formatNeutralMoney } from '../money/money.js';
+import { applyCredit, findCredits } from '../payments/credits.js';
 import { assertUnitIsActive } from '../units/archiving.js';
 import {
   ADDRESS_COLUMNS,
@@ -28,7 +37,7 @@ import { loadPeriodOwners } from '../units/residents.js';
 import { getMatchKey, loadUnitDirectory } from '../units/unitDirectory.js';
 import { unitSchema } from '../units/units.js';
 import { billSchema, getBillKey, insertBill, reviseBill } from './bills.js';
-import { formatUnitLabel, getBalanceCents } from './rules.js';
+import { formatUnitLabel, getBalanceCents, getGrossCents } from './rules.js';
 
 const columns = defineColumns(billSchema.concat(unitSchema), {
   ...ADDRESS_COLUMNS,
@@ -77,14 +86,18 @@ function adaptTable(matchedTable, options) {
   const indexes = new Map(matchedTable.indexes);
   const balanceIndex = indexes.get('balanceCents');
   if (
+    hasCarriedArrears(matchedTable) ||
     matchedTable.rows.every(({ cells }) => isBlankCell(cells[balanceIndex]))
   ) {
     indexes.delete('balanceCents');
   }
-  const table = options.columnMapping?.balanceCents
-    ? matchedTable
-    : { ...matchedTable, indexes };
-  return (
+  const table = inferStatusColumn(
+    options.columnMapping?.balanceCents
+      ? matchedTable
+      : { ...matchedTable, indexes },
+    options,
+  );
+  return addDeductionColumns(
     addChargeColumns(table, options) ?? {
       ...table,
       // A list of arrears has only balances.
@@ -95,7 +108,8 @@ function adaptTable(matchedTable, options) {
       ),
       layout: { chargeColumns: [] },
       finishRow: skipEmptyCharge,
-    }
+    },
+    options,
   );
 }
 
@@ -103,7 +117,9 @@ function adaptTable(matchedTable, options) {
 function chooseBill(bills, { amountCents, outstandingCents, status }) {
   const isVoid = bill => bill.status === 'void';
   const sameBills = bills.filter(bill =>
-    [amountCents, outstandingCents].includes(bill.amountCents),
+    [bill.amountCents, getGrossCents(bill)].some(cents =>
+      [amountCents, outstandingCents].includes(cents),
+    ),
   );
   const validBills = bills.filter(bill => !isVoid(bill));
   if (sameBills.length === 0 && validBills.length > 1) {
@@ -129,6 +145,41 @@ function findPaymentField(values, bill) {
   return status && bill.status === 'paid' ? 'status' : undefined;
 }
 
+/** A sheet that still has an adjusted bill's gross amount must not undo the adjustment. */
+function listAmountChanges(bill, values) {
+  if (values.amountCents === getGrossCents(bill)) {
+    return {};
+  }
+  if (bill.adjustments.length > 0 && values.amountCents !== bill.amountCents) {
+    rejectRow('bill_adjusted', 'amountCents');
+  }
+  return pickChanges(bill, values, ['amountCents']);
+}
+
+/** Applies credit before the batch's rows are described. A preview stores no batch, so `creditCentsById` carries what is left. */
+function* applyBatchCredit(context, { creditCentsById }) {
+  const { records } = context;
+  const residentIds = records
+    .listChanges()
+    .flatMap(({ entity, record }) =>
+      entity === 'bills' ? record.residentId : [],
+    );
+  const credits = yield* findCredits(context, residentIds);
+  for (const credit of credits.filter(({ id }) => creditCentsById.has(id))) {
+    records.update('credits', credit, {
+      remainingCents: creditCentsById.get(credit.id),
+    });
+  }
+  yield* applyCredit(
+    context,
+    credits.map(({ residentId }) => residentId),
+  );
+  for (const credit of credits) {
+    const { record = credit } = records.getChange('credits', credit.id) ?? {};
+    creditCentsById.set(credit.id, record.remainingCents);
+  }
+}
+
 const listDistinct = values => [...new Set(values)];
 
 export const billImporter = {
@@ -139,7 +190,9 @@ export const billImporter = {
   completeValues: values => ({
     ...completeAddress(values),
     outstandingCents: computeOutstandingCents(values),
-    hasBalance: 'paidCents' in values || 'balanceCents' in values,
+    hasBalance: ['paidCents', 'balanceCents', 'deductedCents'].some(
+      field => field in values,
+    ),
   }),
   formatLabel: formatUnitLabel,
   getNote: ({ amountCents, outstandingCents }, bill) =>
@@ -147,8 +200,14 @@ export const billImporter = {
       ? 'outstandingOnly'
       : undefined,
 
-  loadState: loadUnitDirectory,
-  *loadMatcher(context, rows, directory) {
+  *loadState(context, { rows }) {
+    return {
+      directory: yield* loadUnitDirectory(context),
+      paymentRows: findPaymentRows(rows),
+      creditCentsById: new Map(),
+    };
+  },
+  *loadMatcher(context, rows, { directory, paymentRows }) {
     const billedRows = rows.filter(({ isSummary }) => !isSummary);
     const bills = yield* context.records.find('bills', {
       filter: {
@@ -182,6 +241,11 @@ export const billImporter = {
       const unit = directory.findUnit(row);
       if (!unit && !isSettled) {
         rejectUnknownUnit(values);
+      }
+      const paymentRowNumber =
+        paymentRows.size > 0 && paymentRows.get(getMatchKey(values));
+      if (paymentRowNumber && !isSettled) {
+        rejectRow('payment_on_own_row', 'amountCents', { paymentRowNumber });
       }
       const unitId = unit?.id ?? getMatchKey(values);
       const key = getBillKey({ ...values, unitId });
@@ -219,7 +283,7 @@ export const billImporter = {
     }
     const paymentField = findPaymentField(values, record);
     if (!paymentField) {
-      return pickChanges(record, values, ['amountCents']);
+      return listAmountChanges(record, values);
     }
     // An import records no payment, so it cannot make the two balances agree.
     if (values.outstandingCents !== getBalanceCents(record)) {
@@ -235,4 +299,5 @@ export const billImporter = {
     }
     reviseBill(context, record, unit, changes);
   },
+  finishBatch: applyBatchCredit,
 };

@@ -12,7 +12,7 @@ const CHARGE_PATTERN =
   /fee|charge|levy|dues|fund|\brent|water|electric|power|\bgas|heat|parking|clean|garbage|waste|refuse|sew|insurance|maintenance|management|service|security|lift|elevator|internet|费|金|租/i;
 // Numbers that are no money, and money that is no charge.
 const OTHER_FIGURE_PATTERN =
-  /reading|meter|\brate\b|price|\bper\b|usage|\bused?\b|consum|quantity|qty|count|kwh|m[23²³]|sq|area|size|floor|\b(?:no|nr|id|ref|s\/?n)\b|number|#|%|code|phone|mobile|\btel|\bbays?\b|space|slot|date|year|month\b|days|share|discount|credit|rebate|waive|paid|deposit|advance|balance|previous|表|读数|示数|单价|标准|用量|数|[度吨㎡率号]|面积|楼层|电话|手机|日期|年份|优惠|减免|折扣|预[存收缴交]|余额|押金|[实已][收缴交付]/i;
+  /reading|meter|\brate\b|price|\bper\b|usage|\bused?\b|consum|quantity|qty|count|kwh|m[23²³]|sq|area|size|floor|\b(?:no|nr|id|ref|s\/?n)\b|number|#|%|code|phone|mobile|\btel|\bbays?\b|space|slot|date|year|month\b|days|share|discount|credit|rebate|waive|paid|deposit|advance|balance|\b(?:units|old|new|start|end|opening|closing|curr(?:ent)?|permit)$|\bprev|arrears|outstanding|brought|b\/f|欠|上[期月年]|往[期年]|表|读数|示数|单价|标准|用量|数|[度吨㎡率号]|面积|楼层|电话|手机|日期|年份|优惠|减免|折扣|预[存收缴交]|余额|押金|[实已][收缴交付]/i;
 const CURRENCY_NOTE_PATTERN = /\s*[(（[](?:[A-Z]{3}|[元\p{Sc}])[)）\]]$/u;
 const SAMPLED_ROW_COUNT = 200;
 
@@ -55,9 +55,30 @@ function inferChargeIndexes(table, figureIndexes, totalIndex, options) {
     : named;
 }
 
+/** Whether the table's balance column holds earlier arrears, which a later total adds to the charges. */
+export function hasCarriedArrears({ headers, indexes, rows }) {
+  const index = indexes.get('balanceCents');
+  const isCharge = (header, each) =>
+    each === indexes.get('amountCents') ||
+    (CHARGE_PATTERN.test(header) &&
+      !OTHER_FIGURE_PATTERN.test(header) &&
+      sampleCells(rows, each).some(isFigure));
+  return (
+    /arrears|欠/i.test(headers[index]) &&
+    !(indexes.get('paidCents') < index) &&
+    headers.slice(0, index).some(isCharge) &&
+    headers
+      .slice(index + 1)
+      .some(
+        header =>
+          TOTAL_PATTERN.test(header) && !OTHER_FIGURE_PATTERN.test(header),
+      )
+  );
+}
+
 /** Returns a row for each filled charge of `row`. Its payment columns apply to their sum. */
 function splitRow(row, charges) {
-  const { building, entrance, room, period, amountCents } = row.values;
+  const { building, entrance, room, period, dueDate, amountCents } = row.values;
   const filledCharges = charges.filter(({ field }) => row.values[field]);
   const totalCents = sumCents(filledCharges, ({ field }) => row.values[field]);
   if ((amountCents ?? totalCents) !== totalCents) {
@@ -88,6 +109,7 @@ function splitRow(row, charges) {
       entrance,
       room,
       period,
+      dueDate,
       item: row.values.item ?? header.replace(CURRENCY_NOTE_PATTERN, ''),
       amountCents: row.values[field],
       ...(isLedger && {

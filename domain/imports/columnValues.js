@@ -8,7 +8,8 @@ import {
 import { quoteCell } from './layout.js';
 import { SKIPPED_VALUE } from './rules.js';
 
-const DASH_PATTERN = /^[-–—/]+$/;
+// How a ledger writes zero. Excel's accounting format gives `$ -`.
+const DASH_PATTERN = /^(?:\p{Sc}? ?[-–—/]+ ?\p{Sc}?|nil)$/iu;
 const MAX_UNKNOWN_VALUE_COUNT = 100;
 
 /** An empty cell is an error only where the row cannot be matched without it. */
@@ -107,10 +108,17 @@ export function parseColumn(column, table, parsedRows, options) {
     const cell = row.cells[index];
     const shownCell = row.shownCells?.[index];
     const parsedRow = parsedRows[rowIndex];
-    const { value, code, details, unknownValue, isSkipped } =
-      results.get(cell).code === 'amount_too_precise' && shownCell !== undefined
-        ? readCell(column, parseCell, shownCell)
-        : results.get(cell);
+    const isShared = column.isAdditive && row.mergedIndexes?.includes(index);
+    const {
+      value,
+      code = isShared && value && 'amount_merged',
+      details,
+      unknownValue,
+      isSkipped,
+    } = results.get(cell).code === 'amount_too_precise' &&
+    shownCell !== undefined
+      ? readCell(column, parseCell, shownCell)
+      : results.get(cell);
     if (unknownValue && !parsedRow.isSummary) {
       unknownValue.rowCount = (unknownValue.rowCount ?? 0) + 1;
     }

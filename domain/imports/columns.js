@@ -10,6 +10,7 @@ import { createTermParser, parseText, toWordKey } from './cells.js';
  * - `acceptsCells(cells, header)`: whether a column with these filled cells can hold the field.
  * - `createParser({ cells, header, project, dateOrder })`: returns the column's cell parser.
  * - `dashValue`: the value of a cell that holds only a dash. By default it is empty.
+ * - `isAdditive`: each row's value counts, so a cell that is merged over several rows is rejected.
  * - `isKey`: the file must have this column.
  * - `isIdentifier`: it identifies the record, so a total's label in it marks a summary row.
  * - `isName`: it holds names, which may contain the word "total".

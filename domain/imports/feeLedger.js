@@ -19,7 +19,7 @@ const ANSWER_ALIASES = {
   paid: `${STATUS_ALIASES.paid}|Yes|Y|True|1|是`,
 };
 const PAID_HEADER_PATTERN =
-  /\bpaid|receiv(?!able)|rec'?d|rcvd|collected|settled|[实已][收缴交付]|是否[缴交付结]/i;
+  /\bpaid|\bpd\b|receiv(?!able)|rec'?d|rcvd|collected|settled|cleared|[实實已][收缴繳交付]|是否[缴交付结]/i;
 const TICK_PATTERN = /^[✓✔√☑✅]/u;
 const EARLIER_PERIOD_PATTERN =
   /previous|prior|opening|brought|b\/f|上[期月年]|往[期年]|期初|历史/i;
@@ -50,15 +50,26 @@ function createPaidOnParser() {
   };
 }
 
-const isAmountCell = cell => isFigure(cell) && !/\d[-/.]\d+[-/.]\d/.test(cell);
+export const isAmountCell = cell =>
+  isFigure(cell) && !/\d[-/.]\d+[-/.]\d/.test(cell);
 
 const isFlagCell = cell => /^[01]$/.test(formatCell(cell));
+
+/** Whether the filled `cells` under any `header` are all statuses, of which one is `paid`. */
+export function holdsStatuses(cells, header) {
+  const statuses = cells.map(createStatusParser({ header }));
+  return (
+    statuses.every(({ value }) => value) &&
+    statuses.some(({ value }) => value === 'paid')
+  );
+}
 
 /** The definition of a column of amounts, where zero is valid. */
 export const LEDGER_AMOUNT = {
   schema: undefined,
   isRequired: false,
   dashValue: 0,
+  isAdditive: true,
   createParser: column => createAmountParser(column, { allowsZero: true }),
 };
 
@@ -66,7 +77,7 @@ export const PAYMENT_COLUMNS = {
   paidCents: {
     ...LEDGER_AMOUNT,
     aliases:
-      'amount paid|paid amount|amount received|paid|payment|payments|payment amount|实缴金额|实收金额|已缴金额|已收金额|收款金额|缴费金额|交费金额',
+      'total paid|total received|实收合计|amount paid|paid amount|amount received|paid|payment|payments|payment amount|receipts|collection|缴纳金额|交款金额|缴款金额|付款金额|支付金额|到账金额|实缴金额|实收金额|已缴金额|已收金额|收款金额|缴费金额|交费金额',
     headerPattern: PAID_HEADER_PATTERN,
     excludedHeader: /date(?<!to date)|\b(?:by|on|until|no)\b|日期|时间|至|人/i,
     acceptsCells: (cells, header) =>
@@ -78,7 +89,7 @@ export const PAYMENT_COLUMNS = {
   balanceCents: {
     ...LEDGER_AMOUNT,
     aliases:
-      'balance due|outstanding|欠费|欠缴金额|未缴金额|amount due|due|余额',
+      'balance due|outstanding|欠费|欠缴金额|未缴金额|amount due|due|o/s|to pay|pending|pending amount|shortfall|余额',
     headerPattern:
       /\bbal(?:ance)?\b|outstanding|arrears|owing|\bowe[ds]|unpaid|remaining|still due|left to pay|欠|[未待][收缴交付]/i,
     excludedHeader: new RegExp(
@@ -90,7 +101,7 @@ export const PAYMENT_COLUMNS = {
   },
   paidOn: {
     aliases:
-      'date paid|paid date|payment date|date of payment|receipt date|received on|settled on|缴费日期|缴费时间|收款日期|收费日期|交费日期|付款日期|缴款日期',
+      'date paid|paid date|payment date|pay date|pmt date|date of payment|receipt date|received on|settled on|缴费日期|缴费时间|收款日期|收费日期|交费日期|付款日期|缴款日期',
     headerPattern: new RegExp(
       `${PAID_HEADER_PATTERN.source}|^(?:实际)?[缴交收付支][费款纳付](?:日|时间)`,
       'i',
@@ -119,6 +130,21 @@ export const PAYMENT_COLUMNS = {
   },
 };
 
+/** The balance of a row with `deductedCents`, which count only where its other amounts confirm them. */
+function computeDeductedBalance(values) {
+  const { amountCents, paidCents, balanceCents, deductedCents } = values;
+  const unpaidCents = amountCents - (paidCents ?? 0);
+  const isMarkedPaid = values.paidOn || values.status === 'paid';
+  const statedCents = balanceCents ?? 0;
+  if (
+    ![unpaidCents, unpaidCents - deductedCents].includes(statedCents) &&
+    !(isMarkedPaid && paidCents === undefined && statedCents === 0)
+  ) {
+    rejectRow('deduction_unclear', 'deductedCents');
+  }
+  return statedCents;
+}
+
 /** What the amounts of a row say is outstanding, or undefined if they do not say. */
 function computeStatedBalance({ amountCents, paidCents, balanceCents }) {
   if (typeof amountCents !== 'number') {
@@ -145,7 +171,10 @@ export function computeOutstandingCents(values) {
   if (status === 'void') {
     return 0;
   }
-  const statedCents = computeStatedBalance(values);
+  const statedCents =
+    values.deductedCents && amountCents
+      ? computeDeductedBalance(values)
+      : computeStatedBalance(values);
   if (statedCents === undefined) {
     if (status === 'partial') {
       rejectRow('bill_not_unpaid', 'status');

@@ -1,6 +1,6 @@
 import { formatCell, toWordKey } from './cells.js';
 
-const MAX_COLUMN_COUNT = 256;
+export const MAX_COLUMN_COUNT = 256;
 const MAX_HEADER_LENGTH = 100;
 const NOTE_PATTERN = /[([（【].*/;
 const HAN_PATTERN = /\p{Script=Han}/gu;

@@ -10,6 +10,23 @@ import {
 import { createSummaryDetector } from './summaryRows.js';
 import { findTable } from './table.js';
 
+const DITTO_PATTERN = /^\s*(?:["〃“”]|''|ditto|-do-|同上)\s*$/i;
+
+/** Returns `table` with each ditto mark replaced by the cell above it. */
+function resolveDittoMarks(table) {
+  const isDitto = cell => typeof cell === 'string' && DITTO_PATTERN.test(cell);
+  let upperCells = [];
+  const rows = table.rows.map(row => {
+    upperCells = row.cells.some(isDitto)
+      ? row.cells.map((cell, index) =>
+          isDitto(cell) ? upperCells[index] : cell,
+        )
+      : row.cells;
+    return upperCells === row.cells ? row : { ...row, cells: upperCells };
+  });
+  return { ...table, rows };
+}
+
 /**
  * Returns the table's rows without help text beside it and repeated titles or headers.
  * Totals and notes get a `summaryKind`.
@@ -97,7 +114,7 @@ function parseRows(table, fixedValues, options) {
 export function parseSheets(importer, sheets, requestOptions) {
   const { adaptTable = table => table } = importer;
   const table = adaptTable(
-    findTable(importer, sheets, requestOptions),
+    resolveDittoMarks(findTable(importer, sheets, requestOptions)),
     requestOptions,
   );
   const { options = requestOptions } = table;

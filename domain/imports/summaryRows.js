@@ -1,4 +1,5 @@
-// Recognizes the rows of a list that are no records: totals, signatures and notes.
+// Recognizes the rows of a list that are no records: totals, signatures, headings and notes.
+import { parseScaledNumber } from '../money/parseMoney.js';
 import { formatCell, isBlankCell, isFigure } from './cells.js';
 
 const MAX_LABEL_LENGTH = 80;
@@ -35,6 +36,18 @@ const SIGNATURE_PATTERN = createPattern(
 );
 const NOTE_PATTERN =
   /^(?:date|notes?|n\.?b\.?|remarks?|source|(?:\w+ )?manager|treasurer|accountant|cashier|secretary|chair\w*|日期|备注|注|说明|会计|出纳|财务|.{0,2}经理|主管) ?:/i;
+// These may be an owner's name or a remark, but never identify a record.
+const STATISTIC_PATTERN = createPattern(
+  '^(?:overall|ttl|[σ∑]|occupied|vacant|总共|全部|已入住|未入住|空置)(?: units| flats)?:?$',
+  '^(?:all|no\\.? of|number of) [a-z]+s:?$',
+  '^(?:[_.]{3,}|manager|treasurer|accountant|secretary|chair(?:man|person)?)$',
+);
+const MAX_FOOTER_ROW_COUNT = 5;
+const MIN_SUMMED_ROW_COUNT = 3;
+const HEADING_PATTERN =
+  /^(?:\S+ floor|(?:floor|level|block|building|tower|phase|entrance|wing) \w+|第?[\d一二三四五六七八九十a-z]+(?:[层栋幢座期]|号楼|单元)):?$/i;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const SAMPLED_ROW_COUNT = 200;
 const ANY_LABEL_PATTERN = createPattern(
   ...[
     EXACT_TOTAL_PATTERN,
@@ -42,6 +55,7 @@ const ANY_LABEL_PATTERN = createPattern(
     LEADING_TOTAL_PATTERN,
     SIGNATURE_PATTERN,
     NOTE_PATTERN,
+    STATISTIC_PATTERN,
   ].map(({ source }) => source),
 );
 
@@ -53,6 +67,68 @@ const toLabel = cell =>
         .replace(/^[\s*=[【—-]+|[\s*=\]】—-]+$/g, '')
         .replace(/(\p{Script=Han}) (?=\p{Script=Han})/gu, '$1')
     : '';
+
+const countWords = cell =>
+  toLabel(cell).match(/\p{sc=Han}{1,2}|[^\s\p{sc=Han}]+/gu)?.length ?? 1;
+
+/** Returns whether a row's only cell, in the key column `index`, is a heading or a sentence unlike the other keys. */
+function createCaptionTest(rows, index) {
+  const isAlone = cells =>
+    cells.every((cell, each) => each === index || isBlankCell(cell));
+  const wordCounts = rows
+    .slice(0, SAMPLED_ROW_COUNT)
+    .filter(({ cells }) => !isAlone(cells))
+    .map(({ cells }) => countWords(cells[index]));
+  const minWordCount =
+    wordCounts.length > 0
+      ? Math.max(MIN_SENTENCE_WORD_COUNT, Math.max(...wordCounts) + 2)
+      : Infinity;
+  return cells =>
+    isAlone(cells) &&
+    (HEADING_PATTERN.test(toLabel(cells[index])) ||
+      /^\s*\* /.test(cells[index]) ||
+      countWords(cells[index]) >= minWordCount);
+}
+
+/** Whether the column `index` of the row `rowIndex` holds the sum of the figures above it. */
+function isColumnSum(rows, rowIndex, index) {
+  const values = rows
+    .slice(0, rowIndex + 1)
+    .map(
+      ({ cells }) =>
+        parseScaledNumber(formatCell(cells[index]), { decimalCount: 3 }).value,
+    );
+  const total = values.pop();
+  const terms = values.filter(Boolean);
+  return (
+    terms.length >= MIN_SUMMED_ROW_COUNT &&
+    terms.reduce((sum, value) => sum + value) === total
+  );
+}
+
+/** Whether one of the last `rows` is a total in any language: a unique word as an identifier, and a column's sum. */
+function isSumRow(rows, rowIndex, identifierIndexes) {
+  if (rows.length - rowIndex > MAX_FOOTER_ROW_COUNT) {
+    return false;
+  }
+  const { cells } = rows[rowIndex];
+  const indexes = [...cells.keys()].filter(index => !isBlankCell(cells[index]));
+  const [labelIndex, otherTextIndex] = indexes.filter(
+    index => !isFigure(cells[index]),
+  );
+  const label = cells[labelIndex];
+  return (
+    otherTextIndex === undefined &&
+    identifierIndexes.includes(labelIndex) &&
+    /^\D{2,}$/.test(label) &&
+    rows.findIndex(row => row.cells[labelIndex] === label) === rowIndex &&
+    indexes.some(
+      index =>
+        !identifierIndexes.includes(index) &&
+        isColumnSum(rows, rowIndex, index),
+    )
+  );
+}
 
 function isTotalLabel(label, column, row) {
   const isExact = EXACT_TOTAL_PATTERN.test(label);
@@ -102,6 +178,11 @@ export function createSummaryDetector({ columns, indexes, rows }) {
     ({ isIdentifier, isRequired }) => isIdentifier && isRequired,
   );
 
+  const [keyIndex] = listIndexes(
+    ({ isIdentifier, isKey }) => isIdentifier && isKey,
+  );
+  const isCaption = createCaptionTest(rows, keyIndex);
+
   return rowIndex => {
     const { cells } = rows[rowIndex];
     const isFilled = index => !isBlankCell(cells[index]);
@@ -132,6 +213,9 @@ export function createSummaryDetector({ columns, indexes, rows }) {
       ) {
         return 'total';
       }
+      if (column?.isIdentifier && STATISTIC_PATTERN.test(label)) {
+        return 'note';
+      }
       const isOutsideRecord = isIncomplete || column?.isIdentifier;
       if (
         SIGNATURE_PATTERN.test(label)
@@ -140,6 +224,12 @@ export function createSummaryDetector({ columns, indexes, rows }) {
       ) {
         return 'note';
       }
+    }
+    if (isCaption(cells)) {
+      return 'note';
+    }
+    if (isSumRow(rows, rowIndex, identifierIndexes)) {
+      return 'total';
     }
     const isUnlabelledTotal =
       rowIndex > 0 &&

@@ -1,7 +1,9 @@
 // Finds the table in a file. A sheet is `{ name, rows }`, and holds no blank rows. A row is
-// `{ rowNumber, cells, shownCells? }`, where `shownCells` has the numbers that their format rounds.
+// `{ rowNumber, cells, shownCells?, mergedIndexes? }`: `shownCells` has the numbers that their format
+// rounds, and `mergedIndexes` the columns whose cell it shares with another row.
 import { DomainError } from '../core/errors.js';
 import { formatCell, isBlankCell, isPlaceholder } from './cells.js';
+import { joinHeaderRows } from './headerGroups.js';
 import { matchColumns, nameColumns } from './headers.js';
 
 export const MAX_HEADER_INDEX = 30;
@@ -85,6 +87,21 @@ const createBlankHeaderRow = rows => ({
   ).fill(null),
 });
 
+/** Returns the header at `rowIndex` of `rows`, joined with any second row, and the `leadingCount` of rows up to its end. */
+function readHeader(columns, rows, rowIndex) {
+  const row = rows[rowIndex];
+  const withNext = joinHeaderRows(columns, row, rows[rowIndex + 1]);
+  // A cell that is merged over both rows tells an upper header from a title.
+  const upperRow = rows[rowIndex - 1];
+  const withPrevious =
+    upperRow?.cells.some((cell, index) => cell && cell === row.cells[index]) &&
+    joinHeaderRows(columns, upperRow, row);
+  return {
+    headerRow: { ...row, cells: withNext || withPrevious || row.cells },
+    leadingCount: rowIndex + (withNext ? 2 : 1),
+  };
+}
+
 /**
  * Returns `{ sheet, columns, headerRow, headers, indexes, leadingRows, rows }`, where `indexes`
  * maps a field to its column. A `headerRowNumber` of 0 in `options` says that there is no header.
@@ -92,10 +109,12 @@ const createBlankHeaderRow = rows => ({
 export function findTable(importer, sheets, options) {
   const { columns } = importer;
   const { sheet, rowIndex } = findHeaderRow(importer, sheets, options);
-  const leadingCount = options.headerRowNumber === 0 ? 0 : rowIndex + 1;
+  const { headerRow, leadingCount } =
+    options.headerRowNumber === 0
+      ? { headerRow: createBlankHeaderRow(sheet.rows), leadingCount: 0 }
+      : readHeader(columns, sheet.rows, rowIndex);
   const leadingRows = sheet.rows.slice(0, leadingCount);
   const rows = sheet.rows.slice(leadingCount);
-  const headerRow = leadingRows.at(-1) ?? createBlankHeaderRow(rows);
   const headers = nameColumns(headerRow.cells);
   const indexes = matchColumns(columns, headers, options, index =>
     sampleCells(rows, index),

@@ -7,7 +7,12 @@ import {
 } from '@estatecrew/domain/imports/rules.js';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { applyLayout, listShownCells, scanWorkbook } from './workbookLayout.js';
+import {
+  applyLayout,
+  listMergedIndexes,
+  listShownCells,
+  scanWorkbook,
+} from './workbookLayout.js';
 
 // Deflate expands about a thousand times at most, so one chunk unpacks to 4 MB.
 const CHUNK_BYTES = 4096;
@@ -62,12 +67,18 @@ export default async function readWorkbook(bytes) {
       ({ sheet, data = [] }, sheetIndex) => {
         applyLayout(data, layouts[sheetIndex]);
         const shownCells = listShownCells(data, layouts[sheetIndex]);
+        const mergedIndexes = listMergedIndexes(data, layouts[sheetIndex]);
         return {
           name: sheet,
           rows: data.flatMap((cells, index) =>
             cells.every(isBlankCell)
               ? []
-              : { rowNumber: index + 1, cells, shownCells: shownCells[index] },
+              : {
+                  rowNumber: index + 1,
+                  cells,
+                  shownCells: shownCells[index],
+                  mergedIndexes: mergedIndexes[index],
+                },
           ),
         };
       },

@@ -195,6 +195,22 @@ export function applyLayout(
   }
 }
 
+/** By row index, the columns in which a row of `data` shares a merged cell with another row. */
+export function listMergedIndexes(data, { mergedRanges }) {
+  const mergedIndexes = [];
+  for (const [{ rowIndex, columnIndex }, end] of mergedRanges) {
+    const lastIndex = Math.min(end.rowIndex, data.length - 1);
+    for (
+      let index = rowIndex;
+      lastIndex > rowIndex && index <= lastIndex;
+      index++
+    ) {
+      (mergedIndexes[index] ??= []).push(columnIndex);
+    }
+  }
+  return mergedIndexes;
+}
+
 /** By row index and column index, the numbers of `data` as their formats round them, where that differs. */
 export function listShownCells(data, { formattedCells }) {
   const shownCells = [];
