@@ -39,6 +39,14 @@ export const ledgerEntries = defineEntity({
   }),
 });
 
+/** A date that decides who owes, or from when. It rejects a mistyped year such as 1027. */
+export const defineAccountDateField = () =>
+  defineDateField().test(
+    'year',
+    () => ({ code: 'paid_too_early' }),
+    date => !/^[12]\d{3}-/.test(date) || date >= '1900',
+  );
+
 /** The project's calendar date at the operation's `at`. */
 export const getToday = ({ project, at }) => toLocalDate(at, project.timeZone);
 

@@ -49,8 +49,12 @@ function resolvePaidOn(context) {
   if (paidOn >= EARLIEST_PAID_ON && paidOn <= today) {
     return paidOn;
   }
-  // The server keeps queued money whatever the phone's clock or release accepted.
-  if (receivedAt && payload.temporaryReceiptNo) {
+  // The server keeps queued money whatever the phone's clock showed. Format 1, which sends no `unitId`, accepted any year.
+  if (
+    receivedAt &&
+    payload.temporaryReceiptNo &&
+    (paidOn > today || !payload.unitId)
+  ) {
     return today;
   }
   throw createFieldError(

@@ -2,8 +2,8 @@ import { FINANCE_ROLES, formatUnitLabel } from '../billing/rules.js';
 import { prorateBills } from '../charges/proration.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
-import { defineBooleanField, defineDateField } from '../core/fields.js';
-import { getToday } from '../ledger/entries.js';
+import { defineBooleanField } from '../core/fields.js';
+import { defineAccountDateField, getToday } from '../ledger/entries.js';
 import { transferBalance } from '../ledger/transfers.js';
 import { formatNeutralMoney } from '../money/money.js';
 import { listPrimaryOwners } from './payers.js';
@@ -57,7 +57,7 @@ export const changeOwner = defineCommand({
   roles: FINANCE_ROLES,
   checksVersion: () => true,
   schema: residentSchema.pick(['name', 'phone', 'email']).shape({
-    fromDate: defineDateField().required(),
+    fromDate: defineAccountDateField().required(),
     transfersBalance: defineBooleanField(),
   }),
   *run(context) {

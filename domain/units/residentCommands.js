@@ -8,13 +8,13 @@ import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import {
-  defineDateField,
   defineEnumField,
   defineIdField,
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
 import { addDays } from '../core/time.js';
+import { defineAccountDateField } from '../ledger/entries.js';
 import { listPrimaryOwners } from './payers.js';
 import {
   defineResidentEmailField,
@@ -32,8 +32,8 @@ export const residentSchema = defineObjectField({
   name: defineTextField(120).required(),
   phone: defineTextField(60),
   email: defineResidentEmailField(),
-  fromDate: defineDateField(),
-  toDate: defineDateField(),
+  fromDate: defineAccountDateField(),
+  toDate: defineAccountDateField(),
 });
 
 export function assertDatesInOrder({ fromDate, toDate }, path = 'toDate') {

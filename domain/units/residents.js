@@ -13,6 +13,7 @@ import { buildContainsFilters, extractDigits } from '../core/text.js';
 import { getToday } from '../ledger/entries.js';
 import { loadByIds } from '../ledger/lookups.js';
 import {
+  findPayer,
   getPayer,
   getPeriodOwner,
   listPrimaryOwners,
@@ -160,8 +161,11 @@ export const correctOwners = {
 };
 
 /** Returns the resident of `unit` that the payload's `residentId` names, or else its current owner. */
-export function* getUnitResident({ records }, unit, residentId) {
-  const resident = yield* records.get('residents', residentId ?? unit.ownerId);
+export function* getUnitResident(context, unit, residentId) {
+  // `ownerId` follows a sale only once `applyOwnerChanges` has run.
+  const resident = yield* !residentId && unit.ownerChangesOn
+    ? findPayer(context, unit.id, getToday(context))
+    : context.records.get('residents', residentId ?? unit.ownerId);
   if (resident?.unitId !== unit.id) {
     throw createFieldError(
       'reference_not_found',
