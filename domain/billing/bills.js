@@ -3,7 +3,6 @@ import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
 import { DomainError } from '../core/errors.js';
 import {
-  defineDateField,
   defineEnumField,
   defineIdField,
   defineObjectField,
@@ -11,8 +10,13 @@ import {
 } from '../core/fields.js';
 import { getCompanionId } from '../core/ids.js';
 import { foldText } from '../core/text.js';
-import { getLatest } from '../core/time.js';
-import { getEntryDate, getToday, postBillEntry } from '../ledger/entries.js';
+import { DAY_MS, getLatest } from '../core/time.js';
+import {
+  defineAccountDateField,
+  getEntryDate,
+  getToday,
+  postBillEntry,
+} from '../ledger/entries.js';
 import { assertCollector } from './collectors.js';
 import { defineAmountField, formatNeutralMoney } from '../money/money.js';
 import {
@@ -35,7 +39,7 @@ export const billSchema = defineObjectField({
   amountCents: defineAmountField().required(),
   collectorId: defineIdField(),
   residentId: defineIdField(),
-  dueDate: defineDateField(),
+  dueDate: defineAccountDateField(),
 });
 
 export const reasonSchema = defineObjectField({
@@ -82,7 +86,9 @@ export const bills = defineEntity({
   getClosedAt: bill =>
     isBillOpen(bill)
       ? null
-      : getLatest(bill.updatedAt, `${bill.period}-05T00:00:00.000Z`),
+      : getLatest(bill.updatedAt, `${bill.period}-19T00:00:00.000Z`),
+  // Shorter than a month, so that a cache holds the bills of at most two monthly runs.
+  workingSetMs: 14 * DAY_MS,
   defaults: bill =>
     bill.residentId ? BILL_DEFAULTS : getFormat1Defaults(bill),
   listSchema: defineObjectField({

@@ -8,6 +8,9 @@ export const DAY_MS = 24 * HOUR_MS;
 /** How long a closed record stays in a member's cache. */
 export const WORKING_SET_MS = 30 * DAY_MS;
 
+/** The `closedAt` of a record that no cache keeps. Screens page it from the server. */
+export const UNCACHED_CLOSED_AT = '2000-01-01T00:00:00.000Z';
+
 export const toInstant = value => new Date(value).toISOString();
 
 export const addMilliseconds = (instant, milliseconds) =>

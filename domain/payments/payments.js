@@ -9,7 +9,7 @@ import {
 } from '../core/fields.js';
 import { createComparator } from '../core/query.js';
 import { buildContainsFilters } from '../core/text.js';
-import { DAY_MS } from '../core/time.js';
+import { DAY_MS, UNCACHED_CLOSED_AT } from '../core/time.js';
 import { getFirstOwnerId } from '../units/residents.js';
 
 /**
@@ -21,8 +21,9 @@ export const payments = defineEntity({
   path: '/payments',
   readRoles: FEE_ROLES,
   getAudience: () => FEE_ROLES,
-  getClosedAt: ({ createdAt }) => createdAt,
-  // A receipt repeats its shares, so the app needs these only for a bill's history.
+  // A receipt repeats its shares, so a cache keeps only a receipt's sole share, which has its id.
+  getClosedAt: ({ id, receiptId, createdAt }) =>
+    id === receiptId ? createdAt : UNCACHED_CLOSED_AT,
   workingSetMs: 3 * DAY_MS,
   defaults: ({ id, unitId, reversedPaymentId }) => ({
     receiptId: id,

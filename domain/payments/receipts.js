@@ -234,9 +234,9 @@ export function* postReceipt(context, resident, money, bills) {
       toShare({ ...share.bill, ...share, billId: share.bill.id }),
     ),
   });
-  shares.forEach((share, index) =>
+  shares.forEach(share =>
     insertPayment(context, share.bill, receipt, {
-      id: index === 0 ? receipt.id : undefined,
+      id: shares.length === 1 ? receipt.id : undefined,
       amountCents: share.amountCents,
       groupId: receipt.groupId,
       temporaryReceiptNo: receipt.temporaryReceiptNo,

@@ -1,3 +1,5 @@
+import { UNCACHED_CLOSED_AT } from '@estatecrew/domain/core/time.js';
+
 /** Records outside the working set that were paged from the server. They are kept in memory only. */
 export function createHistoryRecords() {
   let history = {};
@@ -14,7 +16,7 @@ export function createHistoryRecords() {
         records.forEach(record => map.set(record.id, record)),
       ),
 
-    /** Keeps the records current with a sync page. */
+    /** Keeps the records current with a sync page, and adds those that the cache does not take. */
     applyPage({ resetRequired, changes, removedIds }) {
       if (resetRequired) {
         history = {};
@@ -25,7 +27,10 @@ export function createHistoryRecords() {
       )) {
         editEntity(entity, map => {
           changes[entity]
-            ?.filter(({ id }) => map.has(id))
+            ?.filter(
+              ({ id, closedAt }) =>
+                map.has(id) || closedAt === UNCACHED_CLOSED_AT,
+            )
             .forEach(record => map.set(record.id, record));
           removedIds[entity]?.forEach(id => map.delete(id));
         });
