@@ -241,6 +241,7 @@ export const SCREEN_VISITS = {
   Import: [createVisit('import')],
   AuditLog: [createVisit('audit-log')],
   Reports: [createVisit('reports', 'reports.print.action')],
+  Portfolio: [createVisit('portfolio')],
   ReportRecords: [createVisit('reports/orders/created')],
   Profile: [createVisit('profile', 'profile.language')],
   Projects: [createVisit('projects')],

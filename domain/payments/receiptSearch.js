@@ -3,7 +3,7 @@ import { foldText } from '../core/text.js';
 export const SERIAL_DIGIT_COUNT = 6;
 
 /** The stored form of a receipt number that was typed without its leading zeros or hyphens, or else undefined. */
-function parseReceiptNumber(search) {
+export function parseReceiptNumber(search) {
   const text = foldText(search).replace(/[ -]/g, '').toUpperCase();
   if (/^R\d+$/.test(text)) {
     return `R${text.slice(1).padStart(SERIAL_DIGIT_COUNT, '0')}`;

@@ -68,7 +68,7 @@ const addComponents = area =>
  * - `searchSources`: `{ entity, icon, tone, listScreen, describeMatch(record, context) }`, the groups of the
  *   search, titled `search.groups.<entity>`. A match is described as `{ title, hint, accessory?, onOpen? }`,
  *   and `context` is `{ search, records, member, project, today }`. `findMatches(context)` replaces
- *   the entity's list query, and `hasHistory` also searches the server.
+ *   the entity's list query, and `hasHistory` also searches the server. The group comes first if `isIdentifier(search)`.
  * - `queueDescriptions`: `{ entity, describeItem(item, { records, project, userId }), editItem?(item) }`,
  *   which describes a queue item as `{ title?, subtitle, lines }` (`title` defaults to
  *   `commands.<name>`), and opens it for editing (false asks for the general editor).

@@ -1,4 +1,5 @@
 import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import { parseReceiptNumber } from '@estatecrew/domain/payments/receiptSearch.js';
 import { formatReceiptNumber } from '../../../components/records/fees/feeText.js';
 import ReceiptBadge from '../../../components/records/fees/ReceiptBadge.js';
 import { formatDate } from '../../../utils/dates.js';
@@ -14,6 +15,7 @@ export const SEARCH_SOURCES = [
     tone: 'green',
     listScreen: 'Receipts',
     hasHistory: true,
+    isIdentifier: search => Boolean(parseReceiptNumber(search)),
     describeMatch: (receipt, { project }) => ({
       title: joinParts(
         formatReceiptNumber(receipt),

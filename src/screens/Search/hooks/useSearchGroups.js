@@ -53,7 +53,9 @@ export function useSearchGroups(search) {
   const today = useToday();
   return useMemo(() => {
     const context = { search, records, member, project, today, screens, t };
-    return (search ? sources : [])
+    const getRank = source => (source.isIdentifier?.(search) ? 0 : 1);
+    return (search ? [...sources] : [])
+      .sort((first, second) => getRank(first) - getRank(second))
       .map(source => buildGroup(source, context))
       .filter(({ results }) => results.length > 0);
   }, [sources, search, records, member, project, today, screens, t]);
