@@ -19,7 +19,7 @@ import { hasAnyRole } from './roles.js';
  *   the command is rejected, for removed members too, and responds 202 with the
  *   record that it returns. It rethrows `error` to keep the rejection.
  * - `getSubstituteId(recordId, userId)`: the record that the server may give the
- *   user in place of the target. Once the app has it, the command runs on it.
+ *   user in place of the target. If the app has only that one, the command runs on it.
  *
  * The app's queue also reads:
  *

@@ -160,37 +160,52 @@ function* findKnownRouteCopy(context) {
   return pickRouteCopy(isKnown ? revision : target);
 }
 
-/** `routeVersion` is that of the run on the guard's phone, whose checkpoints then count. */
+/** A guard's finished run from outside the start window of `target` leaves `target` theirs to start. */
+function* assertNotStarted(context, countsForTarget) {
+  const { target, actor } = context;
+  const ownRun = yield* findOwnRun(context, target);
+  if (ownRun && !(countsForTarget && ownRun.status === 'done')) {
+    throw new DomainError(
+      'run_already_started',
+      `member ${actor.id} has already started run ${target.id}`,
+    );
+  }
+}
+
+function rejectStartTime({ target, at }) {
+  const message = `${at} is over 30 minutes from scheduledAt ${target.scheduledAt}`;
+  throw at < target.scheduledAt
+    ? new DomainError('run_too_early', message)
+    : new DomainError('run_missed', message);
+}
+
+/**
+ * `routeVersion` is that of the run on the guard's phone, whose checkpoints then count. That phone
+ * has checked the start window by its own clock, so the server keeps a start outside it as a second run.
+ */
 export const startPatrolRun = defineGuardCommand({
   name: 'startPatrolRun',
   path: '/patrol-runs/:id/start',
   schema: defineObjectField({ routeVersion: defineVersionField() }),
   *run(context) {
-    const { records, target, actor, at, receivedAt } = context;
-    if (yield* findOwnRun(context, target)) {
-      throw new DomainError(
-        'run_already_started',
-        `member ${actor.id} has already started run ${target.id}`,
-      );
-    }
+    const { records, target, payload, actor, at, receivedAt } = context;
+    const isInWindow = getStartState(target, at) === 'open';
+    const countsForTarget = isInWindow && !target.guardId;
+    yield* assertNotStarted(context, countsForTarget);
     assertEntitled(context);
-    const startState = getStartState(target, at);
-    if (startState !== 'open') {
-      const message = `${at} is over 30 minutes from scheduledAt ${target.scheduledAt}`;
-      throw startState === 'early'
-        ? new DomainError('run_too_early', message)
-        : new DomainError('run_missed', message);
+    if (!isInWindow && !(receivedAt && payload.routeVersion)) {
+      rejectStartTime(context);
     }
     const routeCopy = yield* findKnownRouteCopy(context);
-    const run = target.guardId
-      ? insertOwnRun(context, {
+    const run = countsForTarget
+      ? target
+      : insertOwnRun(context, {
           ...routeCopy,
           id: getSecondRunId(target.id, actor.id),
           originalRunId: target.id,
-          scheduledAt: target.scheduledAt,
+          scheduledAt: isInWindow ? target.scheduledAt : at,
           isExtra: true,
-        })
-      : target;
+        });
     return records.revise('patrolRuns', run, {
       ...routeCopy,
       status: 'active',

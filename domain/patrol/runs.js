@@ -4,7 +4,7 @@ import { deriveId } from '../core/ids.js';
 import { patrolRuns } from './entities.js';
 import { remeasureRun } from './measurement.js';
 
-/** The id of the run that `guardId` gets when another guard started `runId` first. */
+/** The id of the run that `guardId` gets when their start cannot count for `runId`. */
 export const getSecondRunId = (runId, guardId) =>
   deriveId('secondRun', runId, guardId);
 

@@ -16,7 +16,7 @@ export const selectActiveRun = ({ records, session }) =>
     ({ guardId }) => guardId === session?.user.id,
   );
 
-/** The run that the user started as `runId`. It has another id if a colleague started that first. */
+/** The run that the user started as `runId`. It has another id if the server stored it as a second run. */
 export function selectOwnRun({ records, session }, runId) {
   const isOwn = run => Boolean(session) && run?.guardId === session.user.id;
   const named = records.patrolRuns.get(runId);

@@ -18,7 +18,7 @@ const buildEditSql = guardId => `
   UPDATE routes SET version = 2, updated_at = '${savedAt}', checkpoints = checkpoints - 0,
     guard_ids = '{${guardId}}', audience = '{manager,security:${guardId}}'`;
 
-test('a route edit stored in format 1 moves no missed run, and voids no queued one', async context => {
+test('a route edit stored in format 1 moves no missed run and voids no queued one, and an unreviewed run is open', async context => {
   const server = await startTestServer({
     fillDatabase(databaseUrl) {
       const database = `--dbname=${databaseUrl}`;
@@ -40,7 +40,11 @@ test('a route edit stored in format 1 moves no missed run, and voids no queued o
     key => createTestClient({ url: server.url, projectId, ...staff[key] }),
   );
   expect(await listRuns(secondGuard, 'status=missed')).toEqual([]);
-  expect(await listRuns(guard, 'status=missed')).not.toEqual([]);
+  const missedRuns = await listRuns(guard, 'status=missed');
+  expect(missedRuns.some(({ review }) => !review)).toBe(true);
+  for (const { review, closedAt } of missedRuns) {
+    expect(Boolean(closedAt)).toBe(Boolean(review));
+  }
 
   const { id, routeId, scheduledAt, checkpoints } = (
     await listRuns(manager, 'status=scheduled')

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
+import { canReviewRun } from '@estatecrew/domain/patrol/rules.js';
 import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
 import {
@@ -34,6 +35,9 @@ describe('a community and its five phones as release 1.0.0 stored them', () => {
         // A payment no longer waits for a handover to leave the working set.
         if (listPath === '/payments') {
           record.closedAt ??= record.createdAt;
+        }
+        if (listPath === '/patrol-runs' && canReviewRun(record)) {
+          record.closedAt = null;
         }
         expect(currentById.get(record.id)).toMatchObject(record);
       }

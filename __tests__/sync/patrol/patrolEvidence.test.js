@@ -23,7 +23,7 @@ import {
 
 const ROOF = { name: 'Roof', ...getLocation(900) };
 
-describe("a patrol walked offline, after a manager's change", () => {
+describe('a patrol walked offline', () => {
   const suite = setUpOfflineSuite();
 
   const CHANGES = {
@@ -99,6 +99,52 @@ describe("a patrol walked offline, after a manager's change", () => {
       });
     }
   }
+
+  for (const [time, errorHours, status] of [
+    ['14:00', 3, 'scheduled'],
+    ['09:00', -2, 'missed'],
+  ]) {
+    it(`is a run of its own when a clock that is off by ${errorHours} hours let it start`, async () => {
+      const { server, manager, guard } = suite;
+      await createTestRoute(suite, { times: [time] });
+      const phone = await suite.openPhone(guard);
+      const run = RUN_SOURCES['a scheduled run'](phone);
+      server.clock.advance(3 * HOUR_MS);
+      phone.clockErrorMs = errorHours * HOUR_MS;
+      await phone.restart();
+      await walkRun(phone, run);
+      await phone.synchronize();
+      expect(phone.getState().queueItems).toEqual([]);
+      const doneRuns = await listRuns(manager, 'status=done');
+      expect(doneRuns).toMatchObject([
+        {
+          originalRunId: run.id,
+          scheduledAt: server.clock.getNow(),
+          coveragePct: 100,
+        },
+      ]);
+      expect(await manager.get('/orders')).toMatchObject([
+        { sourceRunId: doneRuns[0].id },
+      ]);
+      expect((await manager.get(`/patrol-runs/${run.id}`)).status).toBe(status);
+    });
+  }
+
+  it('can still be walked at its time after a start that was too early', async () => {
+    const { server, manager, guard } = suite;
+    await createTestRoute(suite, { times: ['14:00'] });
+    const [run] = await listRuns(guard);
+    await guard.post(`/patrol-runs/${run.id}/start`, { routeVersion: 1 });
+    await guard.post(`/patrol-runs/${run.id}/finish`);
+    server.clock.advance(6 * HOUR_MS);
+    const phone = await suite.openPhone(guard);
+    await walkRun(phone, run);
+    await phone.synchronize();
+    expect(await listRuns(manager, 'status=done')).toMatchObject([
+      { originalRunId: run.id, coveragePct: 0 },
+      { id: run.id, coveragePct: 100 },
+    ]);
+  });
 
   it("keeps a colleague's checkpoint, time and guard when a route edit is reapplied", async () => {
     const { manager, guard, secondGuard } = suite;

@@ -47,13 +47,15 @@ export function runLocally(
   }
   const command = commands[op];
   const substituteId = command.getSubstituteId?.(recordId, userId);
+  const recordMap = records[command.entity];
   const generator = execute(command, {
     project,
     actor,
     operationId: `${userId}:${localId}`,
-    recordId: records[command.entity].has(substituteId)
-      ? substituteId
-      : recordId,
+    recordId:
+      recordMap.has(substituteId) && !recordMap.has(recordId)
+        ? substituteId
+        : recordId,
     payload,
     at: occurredAt,
     receivedAt: null,
