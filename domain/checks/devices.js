@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   toLocalDate,
 } from '../core/time.js';
+import { FINAL_STATUSES } from '../orders/rules.js';
 import {
   getNextMaintDate,
   getOpenStatus,
@@ -97,6 +98,12 @@ export const reviseDevice = (context, device, edits) =>
     resolveDeviceFields(context, device, edits),
   );
 
+/** The id of the device that `order` makes faulty, or null. A verified order does not, even while its charge is open. */
+export const getFaultyDeviceId = order =>
+  order?.type === 'equipment-repair' && !FINAL_STATUSES.includes(order.status)
+    ? order.deviceId
+    : null;
+
 /** Makes each of `devices` faulty or normal by its open equipment-repair orders. */
 export function* deriveDeviceStatuses({ records }, devices) {
   const activeDevices = devices.filter(({ status }) => status !== 'retired');
@@ -110,7 +117,7 @@ export function* deriveDeviceStatuses({ records }, devices) {
       closedAt: null,
     },
   });
-  const faultyIds = new Set(repairs.map(({ deviceId }) => deviceId));
+  const faultyIds = new Set(repairs.map(getFaultyDeviceId));
   for (const device of activeDevices) {
     const status = faultyIds.has(device.id) ? 'faulty' : 'normal';
     if (status !== device.status) {

@@ -2,7 +2,7 @@ import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
 import { resolveOrderLink, unlinkOrder } from '../orders/links.js';
 import { findAnswer, formatLimits, formatReading } from './answers.js';
-import { deriveDeviceStatuses } from './devices.js';
+import { deriveDeviceStatuses, getFaultyDeviceId } from './devices.js';
 import { checkTasks } from './entities.js';
 import { wasEntitledToTask } from './rules.js';
 
@@ -151,9 +151,6 @@ export const linkOrderToTask = {
     }
   },
 };
-
-const getFaultyDeviceId = order =>
-  order?.type === 'equipment-repair' && !order.closedAt ? order.deviceId : null;
 
 /** Checks an order's device, and keeps a device faulty while it has an open repair. */
 export const linkOrderToDevice = {

@@ -1,5 +1,5 @@
 import { createFieldError } from '../core/errors.js';
-import { DAY_MS, getElapsedMs, toInstant } from '../core/time.js';
+import { DAY_MS, getEarliest, getElapsedMs, toInstant } from '../core/time.js';
 import { getDeadlineState, getNearDueAt } from './rules.js';
 
 export const MAX_EXTENSION_DAYS = 30;
@@ -105,7 +105,10 @@ export function deriveSchedule(order) {
     visitTo: visit?.visitTo ?? null,
     holdUntil: hold?.holdUntil ?? null,
     holdReason: hold?.holdReason ?? null,
-    silencedUntil: movingEvents.has(hold) ? hold.holdUntil : null,
+    // A hold may last beyond the deadline that MAX_EXTENSION_DAYS allows it.
+    silencedUntil: movingEvents.has(hold)
+      ? getEarliest(hold.holdUntil, dueAt)
+      : null,
   };
 }
 

@@ -17,6 +17,7 @@ import {
   buildWaitingFilter,
   canReadAllResidents,
   DUE_HOURS,
+  FINAL_STATUSES,
   isUnbilled,
   OPEN_STATUSES,
   ORDER_TYPES,
@@ -92,7 +93,7 @@ export const orders = defineEntity({
   canReadAllFields: canReadAllResidents,
   redact: redactOrder,
   getClosedAt: order =>
-    ['Verified', 'Cancelled'].includes(order.status) && !isUnbilled(order)
+    FINAL_STATUSES.includes(order.status) && !isUnbilled(order)
       ? order.statusChangedAt
       : null,
   getMediaKeys: order => collectPhotoKeys([order.events, order.source]),

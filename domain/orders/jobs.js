@@ -12,8 +12,9 @@ import {
   VISIT_REMINDER_LEAD_MS,
 } from './rules.js';
 
-// Above this number in one run, as after downtime, a member gets one summary instead.
+// Above this number of DEADLINE_KINDS in one run, as after downtime, a member gets one summary instead.
 const MAX_SEPARATE_REMINDER_COUNT = 3;
+const DEADLINE_KINDS = ['near-due', 'overdue'];
 
 const getVisitHorizon = at => addMilliseconds(at, VISIT_REMINDER_LEAD_MS);
 
@@ -59,10 +60,8 @@ function* takeDueKinds(context, stored) {
     }
   }
   const state = getDeadlineState(order, at);
-  if (
-    !order.silencedUntil &&
-    ![order.remindedState, 'on-time'].includes(state)
-  ) {
+  const isSilenced = order.silencedUntil && order.silencedUntil >= at;
+  if (!isSilenced && ![order.remindedState, 'on-time'].includes(state)) {
     records.update('orders', order, { remindedState: state });
     kinds.push(state);
   }
@@ -70,17 +69,21 @@ function* takeDueKinds(context, stored) {
 }
 
 function remindMember(context, userId, dueItems, isManager) {
-  if (dueItems.length > MAX_SEPARATE_REMINDER_COUNT) {
+  const isDeadline = ({ kind }) => DEADLINE_KINDS.includes(kind);
+  const deadlineItems = dueItems.filter(isDeadline);
+  const hasSummary = deadlineItems.length > MAX_SEPARATE_REMINDER_COUNT;
+  if (hasSummary) {
     addReminders(context, [userId], {
       kind: 'orders-due',
       entity: 'orders',
-      recordId: dueItems[0].id,
+      recordId: deadlineItems[0].id,
       text: null,
-      details: { orderCount: new Set(dueItems.map(({ id }) => id)).size },
+      details: { orderCount: deadlineItems.length },
     });
-    return;
   }
-  for (const item of dueItems) {
+  for (const item of dueItems.filter(
+    each => !(hasSummary && isDeadline(each)),
+  )) {
     remindOfOrder(context, [userId], item.kind, item, null, { isManager });
   }
 }

@@ -21,6 +21,7 @@ export const OPEN_STATUSES = [
   ...STATUS_GROUPS.pending,
   ...STATUS_GROUPS['in-progress'],
 ];
+export const FINAL_STATUSES = ['Verified', 'Cancelled'];
 export const DISPATCHER_ROLES = ['manager', 'service'];
 export const HOLD_REASONS = ['resident', 'part', 'contractor'];
 export const SCORES = [1, 2, 3, 4, 5];

@@ -118,6 +118,23 @@ describe('contractors', () => {
     );
   });
 
+  it('counts one call for two orders that were merged', async () => {
+    const { manager } = suite;
+    const [device] = await createDevices(manager, 1);
+    const contractor = await manager.post('/contractors', {
+      name: 'Summit Lifts',
+    });
+    const callForFault = async () =>
+      manager.post(
+        `/orders/${(await reportFault(device)).id}/contractor-calls`,
+        buildCall(contractor),
+      );
+    const { id: targetOrderId } = await callForFault();
+    const { id, version } = await callForFault();
+    await manager.post(`/orders/${id}/merge`, { version, targetOrderId });
+    expect((await readReport('contractors', '2027-03-10')).total.calls).toBe(1);
+  });
+
   it("refuses a step before the call, and a call on a colleague's order", async () => {
     const { manager, technician, secondTechnician } = suite;
     const [device] = await createDevices(manager, 1);

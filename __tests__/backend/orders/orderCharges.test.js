@@ -142,6 +142,22 @@ describeContract(
       ).toEqual(['orderChargeWaived', 'orderCharged']);
     });
 
+    test('a verified repair leaves its device normal while its charge waits', async () => {
+      const { manager, guard } = fixture;
+      const { id: unitId } = await createUnit('1204');
+      const { id: deviceId } = await manager.post('/devices', {
+        code: 'G1',
+        name: 'Gate',
+      });
+      const fields = { type: 'equipment-repair', unitId, deviceId };
+      await postEvent(
+        guard,
+        await createCharge(fields, { clerk: guard }),
+        'verify',
+      );
+      expect((await guard.get(`/devices/${deviceId}`)).status).toBe('normal');
+    });
+
     test('a charge needs a unit, an amount, a resident of that unit and a plain signature', async () => {
       const { technician } = fixture;
       const { id: unitId } = await createUnit('1204');

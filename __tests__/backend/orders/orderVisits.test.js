@@ -222,6 +222,24 @@ describeContract('visits and holds', { now: NOW }, fixture => {
     ).toMatchObject({ holdUntil: toInstant(150), dueAt: toInstant(155) });
   });
 
+  test('a hold that lasts beyond the 30 days does not silence the overdue reminder', async () => {
+    const { manager, technician } = fixture;
+    const order = await createOrderInStatus(fixture, 'InProgress');
+    await addEvent(technician, order, buildHold(2000));
+    expect(await listKindsAt(manager, 700)).toEqual([]);
+    expect(await listKindsAt(technician, 700)).toEqual([]);
+    expect(await listKindsAt(manager, 745)).toEqual(['overdue']);
+  });
+
+  test('each of several holds that end together has its own reminder', async () => {
+    const { technician } = fixture;
+    for (let index = 0; index < 4; index++) {
+      const order = await createOrderInStatus(fixture, 'Assigned');
+      await addEvent(technician, order, buildHold(7));
+    }
+    expect(await listKindsAt(technician, 7)).toEqual(Array(4).fill('hold-end'));
+  });
+
   test('a hold that did not move the deadline hides nothing', async () => {
     const { manager, technician } = fixture;
     const order = await createOrderInStatus(fixture, 'InProgress', {

@@ -31,7 +31,8 @@ const defineTimeSinceCall = column => ({
 
 const contractors = {
   table: 'orders',
-  scope: 'contractor_called_at >= $startAt AND contractor_called_at < $endAt',
+  scope:
+    'contractor_called_at >= $startAt AND contractor_called_at < $endAt AND merged_into_id IS NULL',
   sortColumn: 'contractor_called_at',
   figures: {
     calls: {},

@@ -11,10 +11,9 @@ function getReminderTimes({
   holdUntil,
   visitFrom,
 }) {
-  const omitSilenced = instant => (instant <= silencedUntil ? null : instant);
   return {
-    'near-due': omitSilenced(nearDueAt),
-    overdue: omitSilenced(dueAt),
+    'near-due': nearDueAt <= silencedUntil ? null : nearDueAt,
+    overdue: dueAt,
     'hold-end': holdUntil,
     visit: visitFrom && addMilliseconds(visitFrom, -VISIT_REMINDER_LEAD_MS),
   };
