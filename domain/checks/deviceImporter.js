@@ -6,9 +6,14 @@ import {
   settleDeviceEdits,
 } from './devices.js';
 import { toMatchKey } from './rules.js';
+import { foldText } from '../core/text.js';
 import { toLocalDate } from '../core/time.js';
 import { formatCell, parseIdentifier } from '../imports/cells.js';
-import { createKeyMatcher, pickChanges } from '../imports/changes.js';
+import {
+  createKeyMatcher,
+  pickChanges,
+  rejectRow,
+} from '../imports/changes.js';
 import { defineColumns, defineTerms } from '../imports/columns.js';
 import { createDateParser } from '../imports/dates.js';
 import { createDayCountParser } from '../imports/numbers.js';
@@ -31,12 +36,34 @@ const EDITABLE_FIELDS = [
   'model',
   'serialNo',
   'warrantyEndsOn',
+  'areaName',
 ];
 
 const toProjectDate = ({ project }, dateOrInstant) =>
   dateOrInstant.includes('T')
     ? toLocalDate(dateOrInstant, project.timeZone)
     : dateOrInstant;
+
+const loadCodeMatcher = createKeyMatcher('devices', 'codeKey', ({ code }) =>
+  toMatchKey(code),
+);
+
+/** The one of `areas` that is called `name`. An archived one counts only as that of `device`. */
+const findArea = (areas, name, device) =>
+  [
+    ...areas.filter(({ id }) => id === device?.areaId),
+    ...areas.filter(({ archivedAt }) => !archivedAt),
+  ].find(area => foldText(area.name) === foldText(name));
+
+/** Returns `fields` with `areaId` in place of any `areaName`, which the match has resolved to `area`. */
+function resolveArea({ areaName, ...fields }, { area }) {
+  if (areaName && !area) {
+    rejectRow('unit_area_unknown', 'areaName');
+  }
+  return areaName === undefined
+    ? fields
+    : { ...fields, areaId: area?.id ?? null };
+}
 
 export const deviceImporter = {
   columns: defineColumns(deviceSchema, {
@@ -96,19 +123,38 @@ export const deviceImporter = {
         'warranty date|warranty end|warranty end date|warranty until|warranty expires|warranty expiry|warranty expiry date|warranty expiration|保修期至|保修到期|保修到期日|保修到期日期|质保到期日|质保截止日期',
       createParser: createDateParser,
     },
+    areaName: {
+      titleKey: 'columns.areaId',
+      aliases: 'community area|所在区域|所属区域',
+    },
   }),
   keyField: 'code',
   formatLabel: ({ code }) => code,
   getNote: ({ status }, device) =>
     status && status !== device.status ? 'faultyByOrder' : undefined,
 
-  loadMatcher: createKeyMatcher('devices', 'codeKey', ({ code }) =>
-    toMatchKey(code),
-  ),
-  createRecord: (context, values) =>
-    insertDevice(context, context.createId(), values),
-  listChanges(context, values, { record }) {
-    const { lastMaintAt, ...edits } = values;
+  loadState: ({ records }) => records.find('areas'),
+  *loadMatcher(context, rows, areas) {
+    const matchCode = yield* loadCodeMatcher(context, rows);
+    return row => {
+      const { key, record: device } = matchCode(row);
+      const { areaName } = row.values;
+      const storedArea = areas.find(({ id }) => id === device?.areaId);
+      return {
+        key,
+        device,
+        area: areaName ? findArea(areas, areaName, device) : null,
+        record: device && { ...device, areaName: storedArea?.name ?? null },
+      };
+    };
+  },
+  createRecord: (context, values, match) =>
+    insertDevice(context, context.createId(), resolveArea(values, match)),
+  listChanges(context, values, { record, area }) {
+    const { lastMaintAt, ...edits } = {
+      ...values,
+      areaName: area?.name ?? values.areaName,
+    };
     const storedDate =
       record.lastMaintAt && toProjectDate(context, record.lastMaintAt);
     // Completed tasks set `lastMaintAt` too, so an import only moves it forward.
@@ -124,8 +170,8 @@ export const deviceImporter = {
       EDITABLE_FIELDS,
     );
   },
-  *updateRecord(context, changes, { record }) {
-    reviseDevice(context, record, changes);
+  *updateRecord(context, changes, match) {
+    reviseDevice(context, match.device, resolveArea(changes, match));
   },
   finishBatch: settleDeviceEdits,
 };

@@ -128,7 +128,7 @@ export const createCheckTask = defineCommand({
       templateId,
       'templateId',
       CHECK_KINDS,
-      templateVersion,
+      { version: templateVersion, at: isEvidence && at },
     );
     if (
       !canDoKind(author, template.kind) ||

@@ -64,16 +64,34 @@ export const insertTemplate = (context, id, { kind, name, items }) =>
 
 const getRevisionId = (templateId, version) => deriveId(templateId, version);
 
-/**
- * Returns the unarchived template of one of `kinds` that the payload field at `path`
- * refers to, as it was at `version` if that is given.
- */
-export function* getUsableTemplate({ records }, id, path, kinds, version) {
-  const current = yield* records.getReferenced('templates', id, path);
-  const revision =
-    version && version < current.version
-      ? yield* records.get('templateRevisions', getRevisionId(id, version))
+/** The replaced revision of `template` that has `version` or, without one, that held at the instant `at`. */
+function* findRevision({ records }, template, { version, at }) {
+  if (version) {
+    return version < template.version
+      ? yield* records.get(
+          'templateRevisions',
+          getRevisionId(template.id, version),
+        )
       : null;
+  }
+  const revisions =
+    at && at < template.updatedAt
+      ? yield* records.find('templateRevisions', {
+          filter: { templateId: template.id, createdAt: { gt: at } },
+          sort: ['createdAt'],
+          limit: 1,
+        })
+      : [];
+  return revisions[0];
+}
+
+/**
+ * Returns the unarchived template of one of `kinds` that the payload field at `path` refers to,
+ * as the actor saw it: at `seen.version`, or else at `seen.at`, or else now.
+ */
+export function* getUsableTemplate(context, id, path, kinds, seen = {}) {
+  const current = yield* context.records.getReferenced('templates', id, path);
+  const revision = yield* findRevision(context, current, seen);
   const template = { ...current, ...revision?.content };
   if (template.archivedAt) {
     throw createFieldError(

@@ -10,9 +10,11 @@ import {
   createDevices,
   createSchedule,
   createTask,
+  createTemplate,
   editRecord,
   requestCompletion,
 } from '../../support/modules/checks.js';
+import { postImport } from '../../support/modules/spreadsheets.js';
 import { setUpOfflineSuite } from '../../support/offline.js';
 import { startTestServer } from '../../support/server.js';
 
@@ -36,6 +38,45 @@ describe('checks in reports, history and files', () => {
       total: figures,
       groups: { area: [{ key: area.id, ...figures }] },
     });
+  });
+
+  it('gives a check that arrives late the template of its time', async () => {
+    const { server, manager, technician } = suite;
+    const template = await createTemplate(manager);
+    const occurredAt = server.clock.getNow();
+    server.clock.advance(DAY_MS);
+    await editRecord(manager, '/templates', template, {
+      isArchived: true,
+      items: [{ label: 'Clean', answer: 'passfail' }],
+    });
+    const fields = { templateId: template.id };
+    expect(
+      await technician.post('/check-tasks', { ...fields, occurredAt }),
+    ).toMatchObject({ items: template.items });
+    await expect(technician.post('/check-tasks', fields)).rejects.toThrow(
+      'template_archived',
+    );
+  });
+
+  it("imports a device's area by its name, and names one that the community lacks", async () => {
+    const { manager } = suite;
+    const tower = await manager.post('/areas', { name: 'Tower 1' });
+    const garage = await manager.post('/areas', { name: '地库' });
+    const importDevices = (text, fields) =>
+      postImport(manager, 'devices', text, fields);
+    const listAreaIds = async () =>
+      (await manager.get('/devices')).map(({ areaId }) => areaId);
+    await importDevices('Code,Name,Area\nA,Lift, tower 1\nB,Pump,');
+    expect(await listAreaIds()).toEqual([tower.id, null]);
+    expect(
+      await importDevices('设备编号,区域\nA,TOWER 1\nB,地库'),
+    ).toMatchObject({ unchangedCount: 1, updatedCount: 1 });
+    expect((await importDevices('Code,Area\nA,Roof')).errors).toEqual([
+      { rowNumber: 2, columnName: 'Area', code: 'unit_area_unknown' },
+    ]);
+    await editRecord(manager, '/areas', garage, { isArchived: true });
+    await importDevices('Code,Area\nA,\nB,地库', { clearsEmptyCells: true });
+    expect(await listAreaIds()).toEqual([null, garage.id]);
   });
 
   it('counts an overdue task that is withdrawn as missed, and a second check as no duty', async () => {
