@@ -113,6 +113,38 @@ test('two technicians share a round of 20 offline, and its register agrees with 
   await expect(getText(managerPage, /PUMP-19/)).toBeVisible();
 });
 
+test('each device of a round keeps its own answers, and opens at the top', async ({
+  community: { manager, groundskeeper },
+  openApp,
+}) => {
+  const devices = await createDevices(manager, 3);
+  await createSchedule(manager, { assigneeId: groundskeeper.id });
+  const [{ id }] = await manager.get('/check-rounds');
+  const page = await openApp(groundskeeper, {
+    path: `rounds/${id}/walk`,
+    viewport: { width: 320, height: 420 },
+  });
+  const reading = page.getByRole('textbox', { name: 'Pressure' });
+  await reading.fill('0.41');
+  await getButton(page, /PUMP-3/).click();
+  await expect(page.getByRole('heading', { name: 'PUMP-3' })).toBeInViewport();
+  await expect(reading).toHaveValue('');
+  await reading.fill('0.43');
+  await getButton(page, 'All OK').click();
+  await expectDevice(page, devices[0]);
+  await expect(reading).toHaveValue('0.41');
+  await getButton(page, 'All OK').click();
+  await expectDevice(page, devices[1]);
+  await expect(reading).toHaveValue('');
+  await expect
+    .poll(async () =>
+      (await manager.get('/devices')).map(
+        ({ lastReadings }) => lastReadings[0]?.value,
+      ),
+    )
+    .toEqual(['0.41', undefined, '0.43']);
+});
+
 test('at a desk, a manager opens a round beside the table and assigns it with a task', async ({
   community: { manager, technician },
   openApp,

@@ -129,6 +129,14 @@ export function useForm({
   const clearError = path =>
     setError(current => clearFieldError(current, path));
 
+  function restart(nextValues) {
+    isSubmitting.current = false;
+    formik.resetForm({ values: nextValues });
+    setHasRestoredDraft(false);
+    setError(null);
+    setConflict(null);
+  }
+
   return {
     values,
     error,
@@ -162,11 +170,11 @@ export function useForm({
         formik.setSubmitting(false);
       }
     },
+    hasPendingInput: pendingInputCount > 0,
+    /** Starts again from `nextValues`, and leaves the drafts as they are. The same event may change `draftKey`. */
+    restart,
     reset() {
-      formik.resetForm({ values: initialValues });
-      setHasRestoredDraft(false);
-      setError(null);
-      setConflict(null);
+      restart(initialValues);
       removeDraft();
     },
   };

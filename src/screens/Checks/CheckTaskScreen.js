@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
 import { useMember, useRecord } from '../../store/context.js';
+import { goBack } from '../../utils/navigate.js';
 import CheckForm from './components/CheckForm.js';
 import CheckRecord from './components/CheckRecord.js';
 import UnsubmittedAnswers from './components/UnsubmittedAnswers.js';
@@ -26,8 +27,16 @@ export default function CheckTaskScreen({ route }) {
     return <RoundScreen route={route} />;
   }
   if (draft && !isCached) {
-    return (
-      <Screen title={draft.task?.name ?? t('screens.CheckTask')}>
+    return draft.task ? (
+      <CheckForm
+        key={id}
+        isCopy
+        task={draft.task}
+        onDiscard={discardDraft}
+        onDone={() => goBack()}
+      />
+    ) : (
+      <Screen title={t('screens.CheckTask')}>
         <UnsubmittedAnswers draft={draft} onDiscard={discardDraft} />
       </Screen>
     );

@@ -10,8 +10,6 @@ import { useRoundProgress } from '../../components/records/checks/useRoundProgre
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useMember } from '../../store/context.js';
 import { formatList, joinParts } from '../../utils/text.js';
-import NextDevicesCard from './components/rounds/NextDevicesCard.js';
-import RoundScanSheet from './components/rounds/RoundScanSheet.js';
 import RoundStep from './components/rounds/RoundStep.js';
 import RoundScreen from './RoundScreen.js';
 
@@ -45,8 +43,6 @@ function RoundWalk({ round, route }) {
   const [taskId, setTaskId] = useState(
     () => route.params.taskId ?? findFirstTask(tasks, member, isToDo)?.id,
   );
-  // `{ ignoredDeviceId? }` while the scanner is open.
-  const [scan, setScan] = useState(null);
   const task = tasks.find(({ id }) => id === taskId);
   if (!task) {
     return <RoundScreen route={route} />;
@@ -58,42 +54,21 @@ function RoundWalk({ round, route }) {
     .filter(id => id && id !== member.id)
     .map(getMemberName);
 
-  function openNextTask({ opensScanner }) {
-    setTaskId(nextTasks[0]?.id);
-    setScan(opensScanner ? { ignoredDeviceId: task.deviceId } : null);
-  }
-
   return (
-    <>
-      <RoundStep
-        key={task.id}
-        task={task}
-        isLast={nextTasks.length === 0}
-        fraction={progress.fraction}
-        subtitle={joinParts(
-          progress.progressText,
-          colleagueNames.length > 0 &&
-            t('rounds.sharedWith', { names: formatList(colleagueNames) }),
-          progress.deadlineText,
-        )}
-        onScan={() => setScan({})}
-        onDone={openNextTask}
-      >
-        <NextDevicesCard
-          tasks={nextTasks}
-          onSelect={setTaskId}
-          onReverse={() => setIsReversed(!isReversed)}
-        />
-      </RoundStep>
-      {scan && (
-        <RoundScanSheet
-          {...scan}
-          tasks={tasks}
-          onSelect={setTaskId}
-          onClose={() => setScan(null)}
-        />
+    <RoundStep
+      task={task}
+      tasks={tasks}
+      nextTasks={nextTasks}
+      fraction={progress.fraction}
+      subtitle={joinParts(
+        progress.progressText,
+        colleagueNames.length > 0 &&
+          t('rounds.sharedWith', { names: formatList(colleagueNames) }),
+        progress.deadlineText,
       )}
-    </>
+      onSelect={setTaskId}
+      onReverse={() => setIsReversed(!isReversed)}
+    />
   );
 }
 

@@ -155,6 +155,13 @@ function buildItem(items, scope, { command, ...options }) {
   return { item, result };
 }
 
+/** Returns `records` with the request's `targetCopy`, for work on a record that has left the cache. */
+function addTargetCopy(records, { command: { entity }, targetCopy }) {
+  return targetCopy && !records[entity].has(targetCopy.id)
+    ? { ...records, [entity]: records[entity].withRecords([targetCopy]) }
+    : records;
+}
+
 /** Adds the commands of one user action. Each runs on the effects of those before it. */
 export function planDispatch(items, scope, requests) {
   const add = [];
@@ -164,7 +171,7 @@ export function planDispatch(items, scope, requests) {
     records = replayItems(records, scope.identity, add.slice(-1));
     const { item, result } = buildItem(
       [...items, ...add],
-      { ...scope, records },
+      { ...scope, records: addTargetCopy(records, request) },
       { actionId: add[0]?.actionId, ...request },
     );
     add.push(item);

@@ -15,8 +15,8 @@ import DiscardAnswersNote from './DiscardAnswersNote.js';
 import ObstacleButtons from './ObstacleButtons.js';
 import TaskSummary from './TaskSummary.js';
 
-/** `onDiscard` is given for a draft whose task is no longer the member's to do. */
-export default function CheckForm({ task, onDiscard, onDone }) {
+/** `onDiscard` is given for a draft whose task is no longer the member's to do. With `isCopy`, they no longer see it. */
+export default function CheckForm({ task, isCopy, onDiscard, onDone }) {
   const { t } = useTranslation();
   const device = useRecord('devices', task.deviceId);
   const area = useRecord('areas', task.areaId);
@@ -76,7 +76,7 @@ export default function CheckForm({ task, onDiscard, onDone }) {
         <PhotoField form={form} isOptional />
       </Card>
       {!onDiscard && <ObstacleButtons task={task} />}
-      <TaskSummary task={task} />
+      {!isCopy && <TaskSummary task={task} />}
     </Screen>
   );
 }

@@ -7,16 +7,13 @@ import Card from '../../../components/ui/Card.js';
 import { listDraftAnswers } from '../utils/answerDraft.js';
 import DiscardAnswersNote from './DiscardAnswersNote.js';
 
-/** The member's `draft` of a task that they no longer see. */
+/** The member's `draft` of a task that they no longer see. It is in storage format 1, without a copy of the task. */
 export default function UnsubmittedAnswers({ draft, onDiscard }) {
   const { t } = useTranslation();
-  // A draft of storage format 1 has no copy of its task.
-  const items =
-    draft.task?.items ??
-    Object.keys(draft.answers).map(id => ({
-      id,
-      label: t('checks.columns.item'),
-    }));
+  const items = Object.keys(draft.answers).map(id => ({
+    id,
+    label: t('checks.columns.item'),
+  }));
   const lines = [
     ...listAnswerLines(items, listDraftAnswers({ items }, draft)),
     draft.note,

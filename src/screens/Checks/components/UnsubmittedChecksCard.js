@@ -35,9 +35,10 @@ export default function UnsubmittedChecksCard() {
         !(isTaskOpen(task) && canCompleteTask(task, member)))
     );
   });
+  const title = t('checks.unsubmitted.title');
   return (
     taskIds.length > 0 && (
-      <Card title={t('checks.unsubmitted.title')}>
+      <Card role="group" aria-label={title} title={title}>
         {taskIds.map(id => {
           const task = tasks.get(id) ?? drafts.get(getDraftKey(id)).task;
           return (

@@ -4,9 +4,14 @@ import {
   setScannedDevice,
   useIsLabelScanned,
 } from '../../../components/records/checks/labelScans.js';
+import { isSameInput } from '../../../hooks/forms/draftValues.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
 import { useWorkspace } from '../../../store/context.js';
 import { getDraftKey, listDraftAnswers } from '../utils/answerDraft.js';
+
+const NO_INPUT = { answers: {}, note: null, photoKeys: [] };
+
+const hasChanges = ({ task, ...input }) => !isSameInput(input, NO_INPUT);
 
 /** The form's error, naming the rejected items, which may be out of view in a long checklist. */
 function summarizeError({ items }, form) {
@@ -22,11 +27,12 @@ function summarizeError({ items }, form) {
 
 /**
  * The useForm form that completes `task` and calls `onDone(result)`. With `passesByDefault`, an
- * unanswered pass/fail item passes. It also has `isLabelScanned` and `errorSummary`.
+ * unanswered pass/fail item passes. It also has `isLabelScanned`, `errorSummary`, and
+ * `loadTask(nextTask)`, which the event that changes `task` must call.
  */
 export function useCheckForm(task, { passesByDefault, onDone }) {
   const workspace = useWorkspace();
-  const { id, name, items, deviceId, areaId } = task;
+  const { id, items, deviceId } = task;
   const isLabelScanned = useIsLabelScanned(deviceId);
   const applyDefault = (answer, index) =>
     passesByDefault && items[index].answer === 'passfail'
@@ -34,16 +40,13 @@ export function useCheckForm(task, { passesByDefault, onDone }) {
       : answer;
   const form = useForm({
     draftKey: getDraftKey(id),
-    initialValues: {
-      answers: {},
-      note: null,
-      photoKeys: [],
-      // Keeps the draft readable once the member no longer sees the task.
-      task: { name, items, deviceId, areaId },
-    },
+    // With its copy of `task`, a draft can be submitted once the member no longer sees the task.
+    initialValues: { ...NO_INPUT, task },
+    hasChanges,
     async onSubmit(values) {
       const result = await workspace.dispatch(completeCheckTask, {
         recordId: id,
+        targetCopy: task,
         payload: {
           ...values,
           isLabelScanned,
@@ -54,5 +57,15 @@ export function useCheckForm(task, { passesByDefault, onDone }) {
       onDone(result);
     },
   });
-  return { ...form, isLabelScanned, errorSummary: summarizeError(task, form) };
+  return {
+    ...form,
+    isLabelScanned,
+    errorSummary: summarizeError(task, form),
+    loadTask: nextTask =>
+      form.restart({
+        ...NO_INPUT,
+        ...workspace.drafts.get(getDraftKey(nextTask.id)),
+        task: nextTask,
+      }),
+  };
 }

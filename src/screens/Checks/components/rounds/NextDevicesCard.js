@@ -23,14 +23,14 @@ export default function NextDevicesCard({ tasks, onSelect, onReverse }) {
           />
         }
       >
-        {tasks.slice(0, ROW_COUNT).map(task => (
+        {tasks.slice(0, ROW_COUNT).map((task, index) => (
           <ListRow
-            key={task.id}
+            key={index}
             icon="hardware-chip-outline"
             tone="grey"
             title={task.deviceCode}
             hint={formatPlace(task)}
-            onPress={() => onSelect(task.id)}
+            onPress={() => onSelect(task)}
           />
         ))}
       </Card>

@@ -38,7 +38,7 @@ export default function RoundScanSheet({
       setErrorText(t('rounds.notInRound', { code: device.code }));
     } else {
       setScannedDevice(device.id);
-      onSelect(task.id);
+      onSelect(task);
       onClose();
     }
   }

@@ -1,4 +1,5 @@
 import { gradeValue } from '@estatecrew/domain/checks/answers.js';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Row from '../../../../components/layout/Row.js';
@@ -17,25 +18,49 @@ import { joinParts } from '../../../../utils/text.js';
 import { useCheckForm } from '../../hooks/useCheckForm.js';
 import CheckItemCard from '../CheckItemCard.js';
 import ObstacleButtons from '../ObstacleButtons.js';
+import NextDevicesCard from './NextDevicesCard.js';
+import RoundScanSheet from './RoundScanSheet.js';
 
-/** The screen of one device in a round. Its pass/fail items pass unless they are marked. */
+/**
+ * The screen of the current one of a round's `tasks`, whose pass/fail items pass unless they are
+ * marked. It stays mounted from device to device, and calls `onSelect(taskId)` to change `task`.
+ */
 export default function RoundStep({
   task,
+  tasks,
+  nextTasks,
   subtitle,
   fraction,
-  isLast,
-  onScan,
-  onDone,
-  children,
+  onSelect,
+  onReverse,
 }) {
   const { t } = useTranslation();
   const member = useMember();
   const getMemberName = useMemberName();
+  const scrollRef = useRef(null);
+  // `{ ignoredDeviceId? }` while the scanner is open.
+  const [scan, setScan] = useState(null);
   const form = useCheckForm(task, {
     passesByDefault: true,
-    onDone: () => onDone({ opensScanner }),
+    onDone() {
+      openTask(nextTasks[0]);
+      setScan(opensScanner ? { ignoredDeviceId: task.deviceId } : null);
+    },
   });
-  const opensScanner = form.isLabelScanned && !isLast;
+
+  function openTask(nextTask) {
+    // A photo that is still being stored belongs to the current task.
+    if (form.hasPendingInput) {
+      return;
+    }
+    if (nextTask) {
+      form.loadTask(nextTask);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+    onSelect(nextTask?.id);
+  }
+
+  const opensScanner = form.isLabelScanned && nextTasks.length > 0;
   const hasFindings = task.items.some(item => {
     const { value, isNotApplicable } = form.values.answers[item.id] ?? {};
     return isNotApplicable || gradeValue(item, value).pass === false;
@@ -45,6 +70,7 @@ export default function RoundStep({
     <Screen
       title={task.name}
       subtitle={subtitle}
+      scrollRef={scrollRef}
       form={{ error: form.errorSummary }}
       footer={
         <>
@@ -54,7 +80,7 @@ export default function RoundStep({
               variant="secondary"
               icon="qr-code-outline"
               label={t('rounds.scan')}
-              onPress={onScan}
+              onPress={() => setScan({})}
             />
           )}
           <SubmitButton
@@ -105,8 +131,20 @@ export default function RoundStep({
           />
         ))}
       </Card>
-      <ObstacleButtons task={task} onDone={() => onDone({})} />
-      {children}
+      <ObstacleButtons task={task} onDone={() => openTask(nextTasks[0])} />
+      <NextDevicesCard
+        tasks={nextTasks}
+        onSelect={openTask}
+        onReverse={onReverse}
+      />
+      {scan && (
+        <RoundScanSheet
+          {...scan}
+          tasks={tasks}
+          onSelect={openTask}
+          onClose={() => setScan(null)}
+        />
+      )}
     </Screen>
   );
 }
