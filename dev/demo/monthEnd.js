@@ -42,7 +42,7 @@ async function seedParking({ runCommand, listRecords }, at, period) {
   }
 }
 
-/** Adds water, billed and paid last month, and parking. This month's round of readings is nearly done. */
+/** Adds three charges. Last month's water is billed and paid, and this month's readings are nearly complete. */
 export async function seedMonthEnd(demo) {
   const { runCommand, listRecords, project, now } = demo;
   const period = toLocalDate(now, project.timeZone).slice(0, 7);
@@ -121,4 +121,13 @@ export async function seedMonthEnd(demo) {
     meters[REPLACED_INDEX],
   );
   await seedParking(demo, at, period);
+  await runCommand('manager', at, commands.createCharge, {
+    name: 'Property fee',
+    basis: 'area',
+    rates: [
+      { fromPeriod: period, rateCents: 240 },
+      { fromPeriod: addMonths(period, 6), rateCents: 252.5 },
+    ],
+    dueDay: 31,
+  });
 }

@@ -10,14 +10,30 @@ import { adaptTable, selectSheets } from './reading/table.js';
 const SAVED_LAYOUT_COUNT = 200;
 const PAGE_SIZE = 1000;
 
-function* hasNewLine(context, transfers) {
+/** Maps the `id` of each of `transfers` that an earlier file had to its stored line's, which has that `id` or its `rowKey`. */
+function* findStoredIds(context, transfers) {
+  const storedIds = new Set();
+  const idsByRowKey = new Map();
   for (let index = 0; index < transfers.length; index += PAGE_SIZE) {
-    const ids = transfers.slice(index, index + PAGE_SIZE).map(({ id }) => id);
-    if ((yield* loadByIds(context, 'bankLines', ids)).size < ids.length) {
-      return true;
+    const page = transfers.slice(index, index + PAGE_SIZE);
+    const or = ['id', 'rowKey'].map(field => ({
+      [field]: { in: page.map(each => each[field]) },
+    }));
+    for (const line of yield* context.records.find('bankLines', {
+      filter: { or },
+    })) {
+      storedIds.add(line.id);
+      idsByRowKey.set(line.rowKey, line.id);
     }
   }
-  return false;
+  const fileIds = new Set(transfers.map(({ id }) => id));
+  const findStoredId = ({ id, rowKey }) =>
+    storedIds.has(id)
+      ? id
+      : !fileIds.has(idsByRowKey.get(rowKey)) && idsByRowKey.get(rowKey);
+  return new Map(
+    transfers.map(each => [each.id, findStoredId(each)]).filter(([, id]) => id),
+  );
 }
 
 /** Returns the fields of a new line for each of `rows`: matched, unmatched, or linked to its receipt. */
@@ -71,8 +87,9 @@ export const bankImporter = {
   /** A file that has no new line leaves no statement. */
   *loadState(context, { layout, rows }, { fileName }) {
     const transfers = rows.map(({ values }) => values).filter(({ id }) => id);
-    if (!(yield* hasNewLine(context, transfers))) {
-      return {};
+    const storedIds = yield* findStoredIds(context, transfers);
+    if (storedIds.size === transfers.length) {
+      return { storedIds };
     }
     const dates = transfers.map(({ date }) => date).sort();
     const statement = context.records.insert('bankStatements', {
@@ -87,7 +104,11 @@ export const bankImporter = {
     });
     // A write starts again at its first flush, so this one precedes the long read.
     yield* context.records.flush();
-    return { statement, findEvidence: yield* loadEvidenceFinder(context) };
+    return {
+      statement,
+      storedIds,
+      findEvidence: yield* loadEvidenceFinder(context),
+    };
   },
 
   *loadMatcher(context, parsedRows, state) {
@@ -95,9 +116,11 @@ export const bankImporter = {
     const stored = yield* loadByIds(
       context,
       'bankLines',
-      rows.map(({ values }) => values.id),
+      rows.flatMap(({ values }) => state.storedIds.get(values.id) ?? []),
     );
-    const newRows = rows.filter(({ values }) => !stored.has(values.id));
+    const newRows = rows.filter(
+      ({ values }) => !state.storedIds.has(values.id),
+    );
     const lines = yield* planLines(context, newRows, state);
     const linesById = new Map(lines.map(line => [line.id, line]));
     // A line that an earlier file had counts towards this file's total too.
@@ -108,7 +131,7 @@ export const bankImporter = {
     }
     return ({ values: { id } }) => ({
       key: id,
-      record: stored.get(id),
+      record: stored.get(state.storedIds.get(id)),
       line: linesById.get(id),
     });
   },

@@ -1,5 +1,7 @@
 import { insertBill } from '../billing/bills.js';
+import { cancelBill } from '../billing/corrections.js';
 import {
+  canVoidBill,
   compareBillsByAge,
   getBalanceCents,
   getGrossCents,
@@ -129,4 +131,15 @@ export function insertLateFee(context, id, run, unit, fee) {
     amountCents,
     note: `${bill.period} ${bill.item}`,
   });
+}
+
+/** Voids the unpaid late fees of `bills`, which were never owed. */
+export function* cancelLateFees(context, bills, reason) {
+  const ids = bills.map(({ id }) => id);
+  const fees = yield* findByValues(context, 'bills', 'overdueBillId', ids);
+  for (const fee of fees.filter(canVoidBill)) {
+    context.records.update('bills', yield* cancelBill(context, fee, reason), {
+      isUndone: true,
+    });
+  }
 }

@@ -8,13 +8,14 @@ import { sumCents } from '../money/money.js';
 import { releaseToCredit } from '../payments/credits.js';
 import { loadResidentsByUnit } from '../units/payers.js';
 import { splitInteger } from './amounts.js';
+import { cancelLateFees } from './lateFees.js';
 import { addMonths, countsAsBilled } from './rules.js';
 import { describeShare, splitByPayer } from './shares.js';
 
 const kind = 'proration';
 const UNBOUNDED_DATE = '1900-01-01';
 
-export const getGroupKey = ({ unitId, chargeId, period }) =>
+const getGroupKey = ({ unitId, chargeId, period }) =>
   `${unitId} ${chargeId} ${period}`;
 
 /** The amount of `bill`, with any part that a transfer of arrears has moved to another bill. */
@@ -71,6 +72,9 @@ function* applyChange(context, first, pair, changeCents) {
         { kind },
       );
     }
+    if (cents === 0) {
+      yield* cancelLateFees(context, [bill], null);
+    }
   } else if (changeCents > 0) {
     const { period, item, chargeId, billingRunId, calculation } = first;
     insertBill(
@@ -111,7 +115,10 @@ function* prorateGroup(context, bills, residents) {
     each => each.isPrimary || each.fromDate || each.createdAt <= createdAt,
   );
   const pairs = pairShares(splitByPayer(payerShare, payers), bills);
-  if (pairs.every(({ bill, cents }) => cents === bill?.payerShare.cents)) {
+  if (
+    bills.every(({ status }) => status === 'void') ||
+    pairs.every(({ bill, cents }) => cents === bill?.payerShare.cents)
+  ) {
     return;
   }
   const changes = listChanges(pairs);

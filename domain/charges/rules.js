@@ -106,6 +106,6 @@ export function createChargeFinder(charges) {
       : (chargesById.get(chargeId) ?? chargesByName.get(foldText(item)));
 }
 
-/** Whether `bill` keeps a run from billing its charge again. A waived bill does. */
-export const countsAsBilled = ({ isUndone, payerShare }) =>
-  !isUndone && payerShare?.cents !== 0;
+/** Whether `bill` keeps a run from billing its charge again. A waived bill does; only a change of payer voids without `voidReason`. */
+export const countsAsBilled = ({ isUndone, chargeId, status, voidReason }) =>
+  !isUndone && !(chargeId && status === 'void' && !voidReason);

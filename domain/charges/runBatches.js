@@ -16,6 +16,12 @@ import {
 import { createUnitPlanner } from './unitPlan.js';
 
 const NO_RECORDS = [];
+// Other projects' requests wait while one batch is computed.
+const BATCH_BILL_COUNT = 500;
+
+/** The number of units in a batch, for `chargeCount` bills each. */
+export const getBatchSize = chargeCount =>
+  Math.ceil(BATCH_BILL_COUNT / Math.max(1, chargeCount));
 
 const createTotals = () => ({
   createdCount: 0,
@@ -212,7 +218,11 @@ export function* billPeriod(context, run) {
     yield* context.records.forEachBatch(
       'units',
       // Bills are then inserted in the order of their indexes.
-      { filter: { archivedAt: null }, sort: ['sortKey'] },
+      {
+        filter: { archivedAt: null },
+        sort: ['sortKey'],
+        limit: getBatchSize(state.lines.length),
+      },
       units => billBatch(context, state, units),
     );
   }

@@ -16,8 +16,9 @@ import {
 } from '../core/fields.js';
 import { findByValues } from '../ledger/lookups.js';
 import { formatNeutralMoney } from '../money/money.js';
+import { cancelLateFees } from './lateFees.js';
 import { countsAsBilled } from './rules.js';
-import { billPeriod } from './runBatches.js';
+import { billPeriod, getBatchSize } from './runBatches.js';
 
 /** A run that billed something. `chargeIds` are the charges of its bills that no undo has voided. */
 export const billingRuns = defineEntity({
@@ -99,7 +100,9 @@ function* undoBatch(context, run, units, outcome) {
   const getKey = ({ unitId, chargeId }) => `${unitId} ${chargeId}`;
   const keptBills = bills.filter(bill => !canVoidBill(bill));
   const keptKeys = new Set(keptBills.map(getKey));
-  for (const bill of bills.filter(canVoidBill)) {
+  const unpaidBills = bills.filter(canVoidBill);
+  yield* cancelLateFees(context, unpaidBills, payload.reason);
+  for (const bill of unpaidBills) {
     records.update('bills', yield* cancelBill(context, bill, payload.reason), {
       isUndone: true,
     });
@@ -110,7 +113,7 @@ function* undoBatch(context, run, units, outcome) {
       billingRunId: null,
     });
   }
-  outcome.voidedCount += bills.length - keptBills.length;
+  outcome.voidedCount += unpaidBills.length;
   outcome.keptCount += keptBills.length;
   keptBills.forEach(({ chargeId }) => outcome.chargeIds.add(chargeId));
 }
@@ -128,8 +131,10 @@ export const undoBillingRun = defineCommand({
       return target;
     }
     const outcome = { voidedCount: 0, keptCount: 0, chargeIds: new Set() };
-    yield* records.forEachBatch('units', { sort: ['sortKey'] }, units =>
-      undoBatch(context, target, units, outcome),
+    yield* records.forEachBatch(
+      'units',
+      { sort: ['sortKey'], limit: getBatchSize(target.chargeIds.length) },
+      units => undoBatch(context, target, units, outcome),
     );
     addAuditEntry(context, 'billingRunUndone', {
       period: target.period,

@@ -51,6 +51,14 @@ const FILES = {
     'Date,Details,Amount\n2027-01-13,Ana,10.00\n2027-01-14,ATM WITHDRAWAL,5.00',
     ['sign_ambiguous', 'sign_ambiguous'],
   ],
+  'signs that the notes contradict': [
+    'Date,Details,Amount\n2027-01-13,Ana,-10.00\n2027-01-14,CARD PURCHASE,5.00',
+    ['sign_ambiguous', 'sign_ambiguous'],
+  ],
+  'signs that the balance contradicts': [
+    'Date,Amount,Balance\n2027-01-13,5.00,95.00\n2027-01-14,-10.00,105.00',
+    ['sign_ambiguous', 'sign_ambiguous'],
+  ],
   'unknown marks of direction': [
     'Date,Amount,T\n2027-01-13,10.00,K\n2027-01-14,5.00,U',
     ['direction_unknown', 'direction_unknown'],
@@ -120,6 +128,11 @@ describe("banks' files", () => {
   });
 
   it('follows the answers about signs', async () => {
+    expect(
+      await readLines(FILES['signs that the notes contradict'][0], {
+        fixedValues: { direction: 'out' },
+      }),
+    ).toEqual(['01-13 1000 Ana']);
     expect(
       await readLines(FILES['unknown marks of direction'][0], {
         valueMapping: { direction: { K: 'in', U: 'out' } },

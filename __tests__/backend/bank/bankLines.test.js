@@ -211,6 +211,32 @@ describe('bank lines', () => {
     ).toEqual(['unmatched sharedPayer', 'matched label 102']);
   });
 
+  it("does not match by name a resident who has also paid another's account", async () => {
+    const lines = await importLines(['Zoë Marsh', 'a'], ['Zoë Marsh', 'b']);
+    await postLines(
+      ...[first, second].map((unit, index) => ({
+        id: lines[index].id,
+        unitId: unit.id,
+      })),
+    );
+    expect(await matchLines(['Zoë Marsh', 'c'])).toEqual([
+      'unmatched sharedPayer',
+    ]);
+  });
+
+  it('recognizes an overlap whose columns were chosen differently', async () => {
+    const file = `Date,Payer,Description,Amount\n${DATE},Ana,fees,5.00`;
+    await postImport(manager, 'bank-lines', file);
+    expect(
+      await postImport(
+        manager,
+        'bank-lines',
+        `${file}\n${DATE},Ben,fees,5.00`,
+        { columnMapping: { payerName: null } },
+      ),
+    ).toEqual(createResult(1, 0, 1));
+  });
+
   it('links one line to each transfer that was entered by hand within 5 days', async () => {
     await createTestBill(manager, { unitId: first.id });
     const enterTransfer = (paidOn, amountCents) =>

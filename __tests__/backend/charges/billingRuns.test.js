@@ -227,6 +227,27 @@ describeContract('billing runs', { now: '2027-01-03T09:00:00Z' }, fixture => {
     expect(await getLateCents()).toBe(1000);
   });
 
+  it('voids a late fee with the bill that an undo or a sale voids', async () => {
+    const { manager } = fixture;
+    await createUnit('Ana');
+    const sold = await createUnit('Ben');
+    await createTestCharge(manager, { name: 'Fee', lateFee: LATE_FEE });
+    const run = await postRun(manager, '2027-01');
+    setDate('2027-01-25');
+    await postRun(manager, '2027-01');
+    await postVersioned(manager, `/units/${sold.id}`, 'owner-changes', {
+      name: 'Cleo',
+      fromDate: '2027-01-01',
+    });
+    expect(await listBillTexts(manager)).toEqual([
+      '2027-01 Fee Ana 31000',
+      '2027-01 Fee Cleo 31000',
+      '2027-01 Late fee Ana 620',
+    ]);
+    await undoRun(manager, run);
+    expect(await listBillTexts(manager)).toEqual([]);
+  });
+
   it('refuses a charge that is ambiguous, or whose intervals would shift over billed months', async () => {
     const { manager } = fixture;
     await createUnit('Ana');

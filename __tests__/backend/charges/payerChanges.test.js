@@ -125,6 +125,7 @@ describeContract('payer changes', { now: '2027-01-01T09:00:00Z' }, fixture => {
       reason,
     });
     await sellUnit('2027-01-16');
+    await postRun(manager, '2027-02');
     expect(await getBalances()).toEqual({ Seller: 7500, Buyer: 8000 });
   });
 

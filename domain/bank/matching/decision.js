@@ -69,6 +69,9 @@ function decideMatch(line, accounts) {
   if (referenced) {
     return describeMatched('reference', referenced);
   }
+  if (payerIds.length > 1 && unitIds.length === 0) {
+    return describeUnmatched('sharedPayer');
+  }
   const account = remembered ?? named;
   if (account) {
     const reason = remembered ? 'payer' : 'name';

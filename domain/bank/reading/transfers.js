@@ -11,8 +11,30 @@ import { NOT_BOOKED_PATTERN } from './rows.js';
 const SIGNS = { in: 1, out: -1 };
 const SPENDING_PATTERN =
   /withdrawal|(?:pos|card|debit) purchase|^bank (?:fee|charge)|取款|消费|^手续费|^支出|^转出/i;
+const INCOME_PATTERN =
+  /(?:transfer|payment|received) from|payment received|^(?:cash )?deposit|^转入|^存入/i;
 const CURRENCY_TITLE_PATTERN =
   /(?:currency|währung|币种|币别)[: ]+\[?(\p{L}+)/iu;
+
+const hasMatch = ({ cells }, pattern) =>
+  cells.some(cell => pattern.test(formatShortCell(cell)));
+
+/**
+ * Whether a minus may mark money in, as on a card's statement: the `provenSigns` of the running
+ * balance, or the rows' notes, contradict the signs of `amounts` more often than they confirm them.
+ */
+function maySignsBeInverted(rows, amounts, provenSigns) {
+  const noteSigns = rows.map(
+    row => hasMatch(row, INCOME_PATTERN) - hasMatch(row, SPENDING_PATTERN),
+  );
+  const sumAgreement = signs =>
+    amounts.reduce(
+      (sum, amount, index) =>
+        sum + (amount ? (amount.sign || 1) * signs[index] : 0),
+      0,
+    );
+  return sumAgreement(provenSigns) < 0 || sumAgreement(noteSigns) < 0;
+}
 
 /**
  * Returns `getSign(amount, rowNumber)` for a single column of amounts: 1 for money in, -1 for
@@ -22,16 +44,17 @@ function createSignReader(table, unsignedSign, options) {
   const { rows, indexes, headerRow } = table;
   const amounts = readAmounts(table, indexes.get('amountCents'), options);
   const hasSign = sign => amounts.some(amount => amount?.sign === sign);
-  if (hasSign(-1)) {
-    // On a card's statement, a minus marks money in.
-    return ({ sign }) => (sign || 1) * (unsignedSign ?? 1);
-  }
   const signs = proveSigns(
     table,
     amounts,
     indexes.get('balanceCents'),
     options,
   );
+  if (hasSign(-1)) {
+    const factor =
+      unsignedSign ?? Number(!maySignsBeInverted(rows, amounts, signs));
+    return ({ sign }) => (sign || 1) * factor;
+  }
   const signsByRow = new Map(
     rows.map(({ rowNumber }, index) => [rowNumber, signs[index]]),
   );
@@ -39,11 +62,7 @@ function createSignReader(table, unsignedSign, options) {
     hasSign(1) ||
     signs.includes(-1) ||
     (headerRow.rowNumber === 0 && !signs.includes(1)) ||
-    rows.some(
-      ({ cells }, index) =>
-        !signs[index] &&
-        cells.some(cell => SPENDING_PATTERN.test(formatShortCell(cell))),
-    );
+    rows.some((row, index) => !signs[index] && hasMatch(row, SPENDING_PATTERN));
   return ({ sign }, rowNumber) =>
     sign ||
     signsByRow.get(rowNumber) ||
@@ -67,7 +86,8 @@ const toIdentity = text => foldText(text ?? '').replace(/ /g, '');
 
 /**
  * Returns the `finishRow` of a bank's `table`, whose rows are its transactions. The `id` of a
- * line follows from its date, amount, payer, text and occurrence number in the file.
+ * line follows from its date, amount, payer, text and occurrence number in the file. Its `rowKey`
+ * takes all its cells for the payer and text, and so does not depend on the choice of columns.
  */
 export function createTransferReader(table, options) {
   const { indexes, headers } = table;
@@ -81,7 +101,15 @@ export function createTransferReader(table, options) {
   const fileCurrency = findFileCurrency(table);
   const getForeignCurrency = createCurrencyCheck(projectCurrency);
   const occurrenceCounts = new Map();
+  const cellsByRow = new Map(table.rows.map(row => [row.rowNumber, row.cells]));
   let getColumnSign;
+
+  function deriveOccurrenceId(kind, parts) {
+    const identity = parts.join('\n');
+    const occurrence = (occurrenceCounts.get(kind + identity) ?? 0) + 1;
+    occurrenceCounts.set(kind + identity, occurrence);
+    return deriveId(kind, identity, occurrence);
+  }
 
   function getSign({ rowNumber, values }) {
     const { amountCents, creditCents, debitCents, direction } = values;
@@ -153,19 +181,21 @@ export function createTransferReader(table, options) {
     if (currency) {
       return rejectAmount('currency_differs', { currency, projectCurrency });
     }
-    const identity = [
-      date,
-      amount.cents,
-      toIdentity(payerName),
-      toIdentity(text),
-    ].join('\n');
-    const occurrence = (occurrenceCounts.get(identity) ?? 0) + 1;
-    occurrenceCounts.set(identity, occurrence);
     return {
       rowNumber,
       errors,
       values: {
-        id: deriveId('bankLine', identity, occurrence),
+        id: deriveOccurrenceId('bankLine', [
+          date,
+          amount.cents,
+          toIdentity(payerName),
+          toIdentity(text),
+        ]),
+        rowKey: deriveOccurrenceId('bankRow', [
+          date,
+          amount.cents,
+          toIdentity(cellsByRow.get(rowNumber).join('')),
+        ]),
         date,
         amountCents: amount.cents,
         payerName,
