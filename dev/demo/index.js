@@ -10,6 +10,8 @@ import { seedAccounts } from './accounts.js';
 import { createBankFile, seedBank } from './bank.js';
 import { seedChecks } from './checks.js';
 import { seedMonthEnd } from './monthEnd.js';
+import { seedGrounds } from './grounds.js';
+import { seedLogbook } from './logbook.js';
 import { refreshOrders, seedOrders } from './orders.js';
 import { refreshPatrols, seedPatrols } from './patrol.js';
 import { refreshFees, seedFees } from './fees.js';
@@ -42,6 +44,8 @@ const SEEDERS = [
   seedAccounts,
   seedBank,
   seedShifts,
+  seedLogbook,
+  seedGrounds,
   seedRestores,
 ];
 const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];

@@ -37,6 +37,7 @@ const DEADLINE_FILTERS = {
 
 const DEFAULTS = {
   unlinked: [],
+  sourceLogEntryId: null,
   dueHours: DUE_HOURS,
   visitFrom: null,
   visitTo: null,

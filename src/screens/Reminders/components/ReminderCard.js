@@ -34,6 +34,7 @@ const ENTITY_ICONS = {
   checkRounds: { name: 'checkbox', tone: 'amber' },
   checkSchedules: { name: 'calendar', tone: 'red' },
   patrolRuns: { name: 'walk', tone: 'violet' },
+  logEntries: { name: 'book', tone: 'amber' },
   charges: { name: 'receipt', tone: 'amber' },
   units: { name: 'wallet', tone: 'green' },
   paymentExceptions: { name: 'wallet', tone: 'red' },
