@@ -7,6 +7,7 @@ import { receiveJson } from './middlewares/bodyLimits.js';
 import { handleError, rejectUnknownRoute } from './middlewares/errors.js';
 import { logRequests } from './middlewares/requestLog.js';
 import { routers } from './routes/index.js';
+import publicPages from './routes/publicPages.js';
 import { createServices } from './services/index.js';
 
 /**
@@ -34,6 +35,7 @@ export function createApp({ webHandler, ...dependencies }) {
   if (webHandler) {
     app.use(webHandler);
   }
+  app.use(publicPages);
   app.use(helmet(), (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();

@@ -5,6 +5,7 @@ import { isIPv6 } from 'node:net';
 import { createApp } from './app.js';
 import { SettingError } from './config/settings.js';
 import { startCron } from './cron/index.js';
+import { startMailWorker } from './services/mail/mailWorker.js';
 import { startLiveUpdates } from './services/sync/liveUpdates.js';
 
 const HTTP_OPTIONS = {
@@ -28,7 +29,7 @@ function drainConnections(httpServer) {
   httpServer.once('close', () => timers.forEach(clearTimeout));
 }
 
-/** Serves the app of `createApp(dependencies)` with its socket and cron. */
+/** Serves the app of `createApp(dependencies)` with its socket, cron and mail worker. */
 export async function startServer({ socketAdapter, ...dependencies }) {
   const { host, port, tls } = dependencies.config;
   const app = createApp(dependencies);
@@ -45,14 +46,17 @@ export async function startServer({ socketAdapter, ...dependencies }) {
   const liveUpdates = startLiveUpdates({ httpServer, services, socketAdapter });
   const cron = startCron(services);
   const hostname = isIPv6(host) ? `[${host}]` : host;
+  const url = `${tls ? 'https' : 'http'}://${hostname}:${httpServer.address().port}`;
+  services.publicUrl = dependencies.config.publicUrl ?? url;
+  const mailWorker = startMailWorker(services);
   return {
     services,
     httpServer,
-    url: `${tls ? 'https' : 'http'}://${hostname}:${httpServer.address().port}`,
-    /** Stops listening, and resolves once the requests and cron work in progress have ended. */
+    url,
+    /** Stops listening, and resolves once the requests, cron work and mail in progress have ended. */
     async close() {
       drainConnections(httpServer);
-      await Promise.all([cron.stop(), liveUpdates.close()]);
+      await Promise.all([cron.stop(), mailWorker.stop(), liveUpdates.close()]);
     },
   };
 }

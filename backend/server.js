@@ -23,12 +23,13 @@ async function runServer() {
   const models = await createModels(pool);
   await assertEpoch(models);
   restrictImageDecoders();
+  const mailer = createMailer(config);
   const server = await startServer({
     config,
     logger,
     models,
     clock: systemClock,
-    mailer: createMailer(config),
+    mailer,
     mediaStore: createDiskMediaStore(config.mediaDirectory),
     socketAdapter: createSocketAdapter(pool, logger),
     webHandler: createWebConsole(BUILD_DIRECTORY),
@@ -49,6 +50,7 @@ async function runServer() {
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
+  mailer.close();
   await pool.end();
 }
 

@@ -1,3 +1,5 @@
+import { createConsoleMailer } from './mailConsole.js';
+
 const MAX_ENTRY_COUNT = 20;
 
 /** Collects passcodes for the dev panel, from phone sign-ins and from the mail that `mailer` is given. */
@@ -9,9 +11,6 @@ export function createPasscodeConsole() {
   return {
     showPasscode,
     listEntries: () => entries,
-    mailer: {
-      sendMail: async ({ to, text }) =>
-        showPasscode({ contact: to, code: text.match(/\d{6}/)[0] }),
-    },
+    mailer: createConsoleMailer(showPasscode),
   };
 }

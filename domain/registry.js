@@ -10,6 +10,9 @@ import ledger from './ledger/index.js';
 import documents from './documents/index.js';
 import meters from './meters/index.js';
 import logbook from './logbook/index.js';
+import inbox from './inbox/index.js';
+import mail from './mail/index.js';
+import notices from './notices/index.js';
 import orders from './orders/index.js';
 import patrol from './patrol/index.js';
 import payments from './payments/index.js';
@@ -52,6 +55,9 @@ const modules = [
   restores,
   bank,
   ledger,
+  inbox,
+  notices,
+  mail,
   { auditActions: { files: ['recordsImported', 'recordsExported'] } },
 ];
 

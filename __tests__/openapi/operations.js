@@ -114,6 +114,7 @@ const COMMAND_RESULTS = {
   reportReceipts: describeObject({ ids: describeArray(UUID) }),
   acceptRecoveredReceipts: describeObject({ decidedCount: INTEGER }),
   dismissRecoveredReceipts: describeObject({ decidedCount: INTEGER }),
+  shareTrackingLink: describeObject({ token: STRING }),
   markRemindersRead: describeObject({ readCount: INTEGER }),
   addTrackPoints: describeObject({ storedCount: INTEGER }),
   assignCollector: describeObject({ billCount: INTEGER }),
@@ -396,6 +397,19 @@ const PROJECT_OPERATIONS = [
     roles: FINANCE_ROLES,
     query: previewSchema,
     response: describeData(BILLING_RESULT),
+  },
+  {
+    route: 'GET /mailings/:id/printout',
+    name: 'getMailingPrintout',
+    roles: FEE_ROLES,
+    query: pageSchema.pick(['cursor']),
+    response: describeObject({
+      data: {
+        ...describeObject({ title: STRING, html: STRING }),
+        type: ['object', 'null'],
+      },
+      nextCursor: { type: ['string', 'null'] },
+    }),
   },
   {
     route: 'GET /duty',

@@ -41,6 +41,12 @@ const READ_RULES = {
     ['ownerName', 'ownerPhone', 'ownerEmail', 'residentsText', 'note'].every(
       field => !unit[field],
     ),
+  residentReports: isClerk,
+  notices: isAnyMember,
+  mailings: (member, { kind }) =>
+    ['notice', 'visit', 'completion'].includes(kind)
+      ? isClerk(member)
+      : isCollector(member),
   residents: isCollector,
   receipts: isCollector,
   credits: isCollector,

@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import createKnex from 'knex';
 import pg from 'pg';
+import { installMailQueue } from '../models/mailQueue.js';
 import { SettingError } from './settings.js';
 
 const { builtins } = pg.types;
@@ -102,6 +103,7 @@ export async function migrateDatabase(databaseUrl) {
     );
     await assertKnownMigrations(knex);
     await knex.migrate.latest({ directory: MIGRATION_DIRECTORY });
+    await installMailQueue(statement => lockClient.query(statement));
   } finally {
     await Promise.all([knex.destroy(), lockClient.end()]);
   }

@@ -166,6 +166,12 @@ export function readSettings(environment) {
       parseInteger(1, 100_000),
       null,
     ),
+    dailyMailLimit: readSetting(
+      'DAILY_MAIL_LIMIT',
+      'a number of messages from 1 to 1000000',
+      parseInteger(1, 1_000_000),
+      null,
+    ),
     databasePoolSize: readSetting(
       'DATABASE_POOL_SIZE',
       'a number of connections from 4 to 200',

@@ -40,7 +40,8 @@ function sendWithLingeringClose(request, response, body) {
   finished(request.resume(), () => response.end());
 }
 
-export function handleError(error, request, response, _next) {
+/** Logs `error` and sets the response's status. Returns its DomainError. */
+export function recordError(error, request, response) {
   const rejection = toDomainError(error);
   response.locals.errorCode = rejection.code;
   if (rejection.status >= 500) {
@@ -51,12 +52,20 @@ export function handleError(error, request, response, _next) {
   }
   if (response.headersSent) {
     response.destroy();
-    return;
+    return rejection;
   }
   if (rejection.details?.retryAfterSeconds) {
     response.set('Retry-After', String(rejection.details.retryAfterSeconds));
   }
   response.status(rejection.status);
+  return rejection;
+}
+
+export function handleError(error, request, response, _next) {
+  const rejection = recordError(error, request, response);
+  if (response.headersSent) {
+    return;
+  }
   if (!request.complete && /close/i.test(request.headers.connection)) {
     sendWithLingeringClose(request, response, { error: rejection });
   } else {

@@ -6,6 +6,7 @@ import { queryClient, queryPool } from '../config/database.js';
 import { createAccessReader } from './access.js';
 import { compileCommit } from './commit.js';
 import { isLockTimeout, translateDatabaseError } from './databaseErrors.js';
+import { createMailQueue } from './mailQueue.js';
 import { loadSchema, readDataVersion } from './schema.js';
 import { createTableModel } from './tables.js';
 
@@ -119,6 +120,8 @@ export async function createModels(pool) {
     dataVersion: await readDataVersion(pool),
     schema,
     withProjectLock,
+    createMailQueue: onError =>
+      createMailQueue(statement => queryPool(pool, statement), onError),
     createRateLimiter: options =>
       new RateLimiterPostgres({
         ...options,

@@ -1,3 +1,4 @@
+import { cancelPendingMail } from '@estatecrew/domain/mail/deliveries.js';
 import { recordRestore } from '@estatecrew/domain/restores/staffCheck.js';
 import { startEpoch } from '../models/epoch.js';
 import { RESPONSE_RETENTION_MS } from '../services/commands/idempotency.js';
@@ -15,16 +16,19 @@ async function readBackupTime(models, now) {
   return time;
 }
 
-/** Starts a new epoch, ends every session and notifies each project. It can be repeated. */
+/** Starts a new epoch, ends every session, cancels pending mail and notifies each project. It can be repeated. */
 export async function finishRestore({ models, transactions, clock }) {
   const now = clock.getNow();
   const backupAt = await readBackupTime(models, now);
   const epochId = await models.withLock('restore', async lockedModels => {
-    await lockedModels.execute({ text: 'TRUNCATE tokens, passcodes' });
+    await lockedModels.execute({
+      text: 'TRUNCATE tokens, passcodes, pgboss.job',
+    });
     return startEpoch(lockedModels, now);
   });
   const projects = await models.find('projects', { sort: ['name', 'id'] });
   for (const { id: projectId } of projects) {
+    await transactions.runOperation({ projectId }, cancelPendingMail);
     await transactions.runOperation({ projectId }, context =>
       recordRestore(context, backupAt),
     );

@@ -2,6 +2,7 @@ import accountRoutes from './accountRoutes.js';
 import billingRoutes from './billingRoutes.js';
 import dutyRoutes from './dutyRoutes.js';
 import healthRoutes from './healthRoutes.js';
+import mailRoutes from './mailRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
 import recordRoutes from './recordRoutes.js';
 import reportRoutes from './reportRoutes.js';
@@ -13,6 +14,7 @@ export const routers = [
   mediaRoutes,
   reportRoutes,
   statementRoutes,
+  mailRoutes,
   billingRoutes,
   accountRoutes,
   spreadsheetRoutes,

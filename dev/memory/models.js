@@ -3,6 +3,7 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { createMemoryMailQueue } from './mailQueue.js';
 
 const copyRow = row => JSON.parse(JSON.stringify(row));
 const toRecord = ({ audience, pastAudience, ...record }) => copyRow(record);
@@ -143,6 +144,11 @@ export function createMemoryModels() {
         ),
       });
     },
+
+    createMailQueue: () =>
+      createMemoryMailQueue(() =>
+        findRows('mailDeliveries', { filter: { closedAt: null } }),
+      ),
 
     createRateLimiter: options => new RateLimiterMemory(options),
 

@@ -9,7 +9,7 @@ import { appendEvent } from './timeline.js';
 // A caller is `{ id, aliasIds, residentName, residentPhone, unitId, score, comment, calledAt }`.
 // The order's own resident has the order's id. `calledAt` without `score` means not reached.
 const NO_CALL_BACK = { score: null, comment: null, calledAt: null };
-const INITIAL_CALLER = {
+export const INITIAL_CALLER = {
   aliasIds: [],
   residentName: null,
   residentPhone: null,

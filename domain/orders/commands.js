@@ -58,6 +58,7 @@ const INITIAL_FIELDS = {
   residentPhone: null,
   sourceTaskId: null,
   sourceItemId: null,
+  sourceReportId: null,
   sourceRunId: null,
   sourceCheckpointId: null,
   // A copy of the check item or patrol that raised the order.
@@ -152,6 +153,7 @@ export const createOrder = defineCommand({
     sourceRunId: defineIdField(),
     sourceCheckpointId: defineIdField(),
     sourceLogEntryId: defineIdField(),
+    sourceReportId: defineIdField(),
     repeatOfId: defineIdField(),
     unlinked: unlinkedField,
   }),

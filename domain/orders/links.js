@@ -20,6 +20,8 @@ const LINKS = {
   },
   sourceItemId: { labelFields: ['label'] },
   sourceLogEntryId: { entity: 'logEntries', labelFields: [] },
+  // No label, since the order's readers may not read the report.
+  sourceReportId: { entity: 'residentReports', labelFields: [] },
   deviceId: { entity: 'devices', labelFields: ['code', 'name'] },
   unitId: { entity: 'units', labelFields: ['building', 'entrance', 'room'] },
   areaId: { entity: 'areas', labelFields: ['name'] },

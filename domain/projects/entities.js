@@ -13,6 +13,9 @@ export const projects = defineEntity({
     lastRestore: null,
     closedThroughPeriod: null,
     paymentInstructions: null,
+    officePhone: null,
+    mailLanguage: null,
+    mailsOrderUpdates: false,
     // `{ building, collectorId }`, which a new unit's collector follows.
     buildingCollectors: [],
   },

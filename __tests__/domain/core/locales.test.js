@@ -37,7 +37,9 @@ const readFiles = (directory, pathPattern) =>
     );
 
 const readSource = (...directories) =>
-  directories.flatMap(directory => readFiles(directory, /\.js$/)).join('\n');
+  directories
+    .flatMap(directory => readFiles(directory, /\.(js|eta)$/))
+    .join('\n');
 
 /** The distinct values of the first group of `pattern` in `text`, sorted. */
 const listCaptures = (text, pattern) =>

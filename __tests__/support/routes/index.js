@@ -8,6 +8,7 @@ import { EQUIPMENT_CASES } from './equipmentCases.js';
 import { FIELD_WORK_CASES } from './fieldWorkCases.js';
 import { createRouteFixture, NOW } from './fixture.js';
 import { LOGBOOK_CASES } from './logbookCases.js';
+import { INBOX_CASES } from './inboxCases.js';
 import { MANAGER_CASES } from './managerCases.js';
 import { MONTH_END_CASES } from './monthEndCases.js';
 import { ORDER_CASES } from './orderCases.js';
@@ -28,6 +29,7 @@ export const ROUTE_CASES = [
   ...SHIFT_CASES,
   ...LOGBOOK_CASES,
   ...RESTORE_CASES,
+  ...INBOX_CASES,
   ...MANAGER_CASES,
   ...MONTH_END_CASES,
 ];

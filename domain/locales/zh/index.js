@@ -10,9 +10,12 @@ import fees from './fees.json' with { type: 'json' };
 import imports from './imports.json' with { type: 'json' };
 import meters from './meters.json' with { type: 'json' };
 import logbook from './logbook.json' with { type: 'json' };
+import inbox from './inbox.json' with { type: 'json' };
+import mail from './mail.json' with { type: 'json' };
 import orders from './orders.json' with { type: 'json' };
 import patrol from './patrol.json' with { type: 'json' };
 import phone from './phone.json' with { type: 'json' };
+import publicPages from './publicPages.json' with { type: 'json' };
 import reports from './reports.json' with { type: 'json' };
 import restores from './restores.json' with { type: 'json' };
 import search from './search.json' with { type: 'json' };
@@ -37,6 +40,9 @@ export default [
   meters,
   reports,
   restores,
+  inbox,
+  mail,
+  publicPages,
   search,
   phone,
   desk,

@@ -1,0 +1,83 @@
+import { it } from 'node:test';
+import { declineReport } from '@estatecrew/domain/inbox/residentReports.js';
+import { createMailing } from '@estatecrew/domain/mail/mailings.js';
+import { commands } from '@estatecrew/domain/registry.js';
+import { expect } from 'expect';
+import { createJpeg } from '../../support/apiClient.js';
+import { createTestBill, createTestUnit } from '../../support/modules/fees.js';
+import { createTestReport, readPage } from '../../support/modules/inbox.js';
+import { waitUntilMailed } from '../../support/modules/mail.js';
+import {
+  listGroupStatuses,
+  queueOrder,
+  setUpOfflineSuite,
+} from '../../support/offline.js';
+
+const suite = setUpOfflineSuite();
+const dispatch = (phone, ...parameters) =>
+  phone.getState().workspace.dispatch(...parameters);
+
+it('keeps both orders when clerks handle one report offline, and the resident follows the first', async () => {
+  const { manager, clerk, secondClerk } = suite;
+  const { id, photoKeys, trackingPath } = await createTestReport(manager, {
+    photos: [await createJpeg()],
+  });
+  const phones = [];
+  for (const client of [manager, clerk, secondClerk]) {
+    phones.push(await suite.openPhone(client));
+  }
+  await dispatch(phones[0], declineReport, {
+    recordId: id,
+    payload: { reason: 'Not ours' },
+  });
+  const drafts = [];
+  for (const phone of phones.slice(1)) {
+    drafts.push(await queueOrder(phone, { sourceReportId: id, photoKeys }));
+    expect(phone.listRecords('residentReports')).toMatchObject([
+      { status: 'accepted' },
+    ]);
+  }
+  for (const phone of phones) {
+    await phone.synchronize();
+    expect(listGroupStatuses(phone)).toEqual([]);
+  }
+  const orders = await Promise.all(
+    drafts.map(draft => manager.get(`/orders/${draft.id}`)),
+  );
+  expect(orders).toMatchObject([
+    { sourceReportId: id, photoKeys, unlinked: [] },
+    {
+      sourceReportId: null,
+      photoKeys,
+      unlinked: [{ field: 'sourceReportId' }],
+    },
+  ]);
+  const page = await readPage(manager, trackingPath);
+  expect(page).toContain(orders[0].number);
+  expect(page).not.toContain('Not ours');
+});
+
+it('mails a receipt that was taken offline, with its final number', async () => {
+  const { manager, clerk, server } = suite;
+  const unit = await createTestUnit(manager, { ownerEmail: 'ana@example.com' });
+  const bill = await createTestBill(manager, { unitId: unit.id });
+  const phone = await suite.openPhone(clerk);
+  const { id } = await dispatch(phone, commands.recordReceipt, {
+    payload: {
+      unitId: unit.id,
+      billIds: [bill.id],
+      amountCents: 100,
+      method: 'cash',
+      temporaryReceiptNo: 'T-1',
+    },
+  });
+  await dispatch(phone, createMailing, {
+    payload: { kind: 'receipt', recordIds: [id] },
+  });
+  await phone.synchronize();
+  await waitUntilMailed(manager);
+  const { receiptNo } = await manager.get(`/receipts/${id}`);
+  expect(server.mailer.listMessages()).toMatchObject([
+    { to: 'ana@example.com', html: expect.stringContaining(receiptNo) },
+  ]);
+});

@@ -1,0 +1,60 @@
+import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
+import { useTranslation } from 'react-i18next';
+import ChipField from '../../../components/forms/ChipField.js';
+import PickerField from '../../../components/forms/PickerField.js';
+import SelectField from '../../../components/forms/SelectField.js';
+import MailSheet from '../../../components/records/mail/MailSheet.js';
+import { useBuildingOptions } from '../../../components/records/units/useBuildingOptions.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { formatMonth } from '../../../utils/dates.js';
+
+const KINDS = ['bill', 'statement', 'demand'];
+const MONTH_OFFSETS = [2, 1, 0, -1, -2, -3];
+
+export default function NewMailingSheet({ onClose }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const buildingOptions = useBuildingOptions();
+  const periods = MONTH_OFFSETS.map(offset =>
+    getCalendarPeriod(today, { unit: 'month', offset }).from.slice(0, 7),
+  );
+  return (
+    <MailSheet
+      title={t('mail.new')}
+      selection={{ kind: KINDS[0], period: today.slice(0, 7), buildings: [] }}
+      onClose={onClose}
+      renderFields={form => (
+        <>
+          <ChipField
+            form={form}
+            name="kind"
+            label={t('mail.fields.kind')}
+            hint={t(`mail.scopeHints.${form.values.kind}`)}
+            options={KINDS.map(value => ({
+              value,
+              label: t(`mail.kinds.${value}`),
+            }))}
+          />
+          <SelectField
+            form={form}
+            name="buildings"
+            label={t('notices.fields.buildings')}
+            placeholder={t('notices.allBuildings')}
+            options={buildingOptions}
+          />
+          {form.values.kind === 'bill' && (
+            <PickerField
+              form={form}
+              name="period"
+              label={t('fees.fields.period')}
+              options={periods.map(value => ({
+                value,
+                label: formatMonth(value),
+              }))}
+            />
+          )}
+        </>
+      )}
+    />
+  );
+}
