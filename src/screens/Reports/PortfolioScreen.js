@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../components/periods/periodText.js';
 import LoadState from '../../components/layout/LoadState.js';
 import Screen from '../../components/layout/Screen.js';
 import EmptyState from '../../components/lists/EmptyState.js';
@@ -8,12 +9,11 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { useProject, useStoreApi } from '../../store/context.js';
 import { pushScreen } from '../../utils/navigate.js';
 import LoadedFigures from './components/LoadedFigures.js';
-import PeriodPicker from './components/PeriodPicker.js';
+import PeriodPicker from '../../components/periods/PeriodPicker.js';
 import PortfolioCards from './components/PortfolioCards.js';
 import PortfolioTable from './components/PortfolioTable.js';
 import { useFigures } from './hooks/useFigures.js';
-import { usePeriod } from './hooks/usePeriod.js';
-import { formatPeriod } from './utils/reportText.js';
+import { usePeriod } from '../../components/periods/usePeriod.js';
 
 const fetchPortfolio = (api, period) => api.get('/portfolio', period);
 

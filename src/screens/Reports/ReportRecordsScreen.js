@@ -1,14 +1,14 @@
 import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../components/periods/periodText.js';
 import LoadState from '../../components/layout/LoadState.js';
 import Screen from '../../components/layout/Screen.js';
 import { useExport } from '../../hooks/lists/useExport.js';
 import { useAppStore } from '../../store/context.js';
 import FigureRecordList from './components/FigureRecordList.js';
 import { listPanelRows } from './utils/panelRows.js';
-import { formatPeriod } from './utils/reportText.js';
 import { findSectionName } from './utils/sections.js';
-import { usePeriod } from './hooks/usePeriod.js';
+import { usePeriod } from '../../components/periods/usePeriod.js';
 import { useReports } from './hooks/useReports.js';
 
 const NOT_FOUND = { code: 'not_found' };

@@ -1,6 +1,7 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../components/periods/periodText.js';
 import LoadState from '../../components/layout/LoadState.js';
 import Screen from '../../components/layout/Screen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
@@ -9,12 +10,11 @@ import { usePages } from '../../hooks/usePages.js';
 import { useMember } from '../../store/context.js';
 import { openScreen } from '../../utils/navigate.js';
 import LoadedFigures from './components/LoadedFigures.js';
-import PeriodPicker from './components/PeriodPicker.js';
+import PeriodPicker from '../../components/periods/PeriodPicker.js';
 import PrintSheet from './components/PrintSheet.js';
 import ReportSection from './components/ReportSection.js';
-import { usePeriod } from './hooks/usePeriod.js';
+import { usePeriod } from '../../components/periods/usePeriod.js';
 import { useReports } from './hooks/useReports.js';
-import { formatPeriod } from './utils/reportText.js';
 import { listReportNames, listSectionNames } from './utils/sections.js';
 
 export default function ReportsScreen({ navigation, route: { params = {} } }) {

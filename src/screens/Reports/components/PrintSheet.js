@@ -3,6 +3,7 @@ import {
   isSamePeriod,
 } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
+import { formatPeriod } from '../../../components/periods/periodText.js';
 import ChipField from '../../../components/forms/ChipField.js';
 import DraftNote from '../../../components/forms/DraftNote.js';
 import TextField from '../../../components/forms/TextField.js';
@@ -17,7 +18,6 @@ import {
   useWorkspace,
 } from '../../../store/context.js';
 import { createReportPage } from '../utils/printedReport.js';
-import { formatPeriod } from '../utils/reportText.js';
 import { listReportNames, SECTION_NAMES } from '../utils/sections.js';
 import { fetchReports } from '../hooks/useReports.js';
 

@@ -1,12 +1,8 @@
 import { getDecimalCount } from '@estatecrew/domain/money/money.js';
 import { ARREARS_AGES } from '@estatecrew/domain/billing/reports.js';
 import { listIntervals } from '@estatecrew/domain/reports/periods.js';
-import {
-  describeGroup,
-  formatPeriod,
-  formatTick,
-  getFormat,
-} from './reportText.js';
+import { formatPeriod } from '../../../components/periods/periodText.js';
+import { describeGroup, formatTick, getFormat } from './reportText.js';
 
 const compareLabels = (first, second) =>
   first.label.localeCompare(second.label, undefined, { numeric: true });

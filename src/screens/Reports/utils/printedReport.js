@@ -1,5 +1,6 @@
 import { isCalendarUnit } from '@estatecrew/domain/reports/periods.js';
 import { t } from 'i18next';
+import { formatPeriod } from '../../../components/periods/periodText.js';
 import { COLORS } from '../../../constants/theme.js';
 import { formatDateTime } from '../../../utils/dates.js';
 import {
@@ -11,15 +12,7 @@ import {
 import { joinParts } from '../../../utils/text.js';
 import { isPanelEmpty, listPanelRows } from './panelRows.js';
 import { renderChart } from './printedChart.js';
-import {
-  formatComparison,
-  formatFigure,
-  formatPeriod,
-  formatPreviousFigure,
-  getFigureDefinition,
-  getFigureLabel,
-  getPanelTitle,
-} from './reportText.js';
+import { formatComparison, formatFigure, formatPreviousFigure, getFigureDefinition, getFigureLabel, getPanelTitle } from './reportText.js';
 import { getShownSection, isSectionEmpty, SECTION_NAMES } from './sections.js';
 
 const MAX_HALF_WIDTH_FIGURE_COUNT = 2;

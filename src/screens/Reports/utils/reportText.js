@@ -1,12 +1,10 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
-import { isCalendarUnit } from '@estatecrew/domain/reports/periods.js';
 import { t } from 'i18next';
+import { formatPeriod } from '../../../components/periods/periodText.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import {
-  formatDate,
   formatDuration,
-  formatMonth,
 } from '../../../utils/dates.js';
 import { formatAmount, getNumberLocale } from '../../../utils/money.js';
 
@@ -56,16 +54,6 @@ export const getFigureDefinition = ({ report, figure }) =>
 
 export const getPanelTitle = ({ report, dimension }) =>
   t(`reports.panels.${report}.${dimension}`);
-
-export function formatPeriod(period) {
-  const { from, to } = period;
-  if (isCalendarUnit(period, 'month')) {
-    return formatMonth(from);
-  }
-  return from === to
-    ? formatDate(from)
-    : t('reports.range', { from: formatDate(from), to: formatDate(to) });
-}
 
 export const formatComparison = ({ previous }) =>
   t('reports.comparedWith', { period: formatPeriod(previous) });

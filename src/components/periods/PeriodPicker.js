@@ -6,21 +6,21 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import AppText from '../../../components/ui/AppText.js';
-import ChipGroup from '../../../components/ui/ChipGroup.js';
-import Icon from '../../../components/ui/Icon.js';
-import OptionSheet from '../../../components/sheets/OptionSheet.js';
-import Touchable from '../../../components/ui/Touchable.js';
+import AppText from '../ui/AppText.js';
+import ChipGroup from '../ui/ChipGroup.js';
+import Icon from '../ui/Icon.js';
+import OptionSheet from '../sheets/OptionSheet.js';
+import Touchable from '../ui/Touchable.js';
 import {
   COLORS,
   GAP,
   MIN_TARGET_SIZE,
   RADII,
-} from '../../../constants/theme.js';
-import { useIsWide } from '../../../hooks/useIsWide.js';
-import { useToday } from '../../../hooks/useToday.js';
+} from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { useToday } from '../../hooks/useToday.js';
 import CustomPeriodSheet from './CustomPeriodSheet.js';
-import { formatPeriod } from '../utils/reportText.js';
+import { formatPeriod } from './periodText.js';
 
 /** Chips at a desk, and one button with a sheet on a phone. */
 export default function PeriodPicker({ period, onChange }) {

@@ -3,8 +3,8 @@ import {
   parsePeriod,
   PERIOD_PRESETS,
 } from '@estatecrew/domain/reports/periods.js';
-import { useToday } from '../../../hooks/useToday.js';
-import { tryParsing } from '../../../utils/money.js';
+import { useToday } from '../../hooks/useToday.js';
+import { tryParsing } from '../../utils/money.js';
 
 /** The period in a screen's `params`, or else this month. */
 export function usePeriod(params) {

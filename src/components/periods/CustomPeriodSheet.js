@@ -1,8 +1,8 @@
 import { parsePeriod } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
-import DateField from '../../../components/forms/DateField.js';
-import FormSheet from '../../../components/sheets/FormSheet.js';
-import { useForm } from '../../../hooks/forms/useForm.js';
+import DateField from '../forms/DateField.js';
+import FormSheet from '../sheets/FormSheet.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 
 export default function CustomPeriodSheet({ period, onChange, onClose }) {
   const { t } = useTranslation();
