@@ -11,12 +11,7 @@ import ChipGroup from '../ui/ChipGroup.js';
 import Icon from '../ui/Icon.js';
 import OptionSheet from '../sheets/OptionSheet.js';
 import Touchable from '../ui/Touchable.js';
-import {
-  COLORS,
-  GAP,
-  MIN_TARGET_SIZE,
-  RADII,
-} from '../../constants/theme.js';
+import { COLORS, GAP, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useToday } from '../../hooks/useToday.js';
 import CustomPeriodSheet from './CustomPeriodSheet.js';

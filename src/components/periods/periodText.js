@@ -11,4 +11,3 @@ export function formatPeriod(period) {
     ? formatDate(from)
     : t('reports.range', { from: formatDate(from), to: formatDate(to) });
 }
-

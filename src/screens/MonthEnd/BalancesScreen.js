@@ -10,7 +10,12 @@ export default function BalancesScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const period = usePeriod(params);
   return (
-    <Screen title={t('screens.Balances')} subtitle={formatPeriod(period)} width="table" scrolls={false}>
+    <Screen
+      title={t('screens.Balances')}
+      subtitle={formatPeriod(period)}
+      width="table"
+      scrolls={false}
+    >
       <BalancesReport {...period}>
         <PeriodPicker period={period} onChange={navigation.setParams} />
         <AppText variant="caption">{t('balances.hint')}</AppText>

@@ -12,7 +12,14 @@ import {
 import { joinParts } from '../../../utils/text.js';
 import { isPanelEmpty, listPanelRows } from './panelRows.js';
 import { renderChart } from './printedChart.js';
-import { formatComparison, formatFigure, formatPreviousFigure, getFigureDefinition, getFigureLabel, getPanelTitle } from './reportText.js';
+import {
+  formatComparison,
+  formatFigure,
+  formatPreviousFigure,
+  getFigureDefinition,
+  getFigureLabel,
+  getPanelTitle,
+} from './reportText.js';
 import { getShownSection, isSectionEmpty, SECTION_NAMES } from './sections.js';
 
 const MAX_HALF_WIDTH_FIGURE_COUNT = 2;
@@ -53,7 +60,7 @@ const STYLE = `
   .legend { display: flex; justify-content: center; gap: 16px; margin: 0; font-size: 11px; }
   .comment { margin: 0; font-size: 13px; white-space: pre-wrap; }
   .empty { margin: 0; }
-  .definitions { break-before: avoid; break-inside: avoid; margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
+  .definitions { break-inside: avoid; margin: 10px 0 0; font-size: 9.5px; color: ${COLORS.detail}; }
 `;
 
 const renderEmptyText = text => html`<p class="empty">${text}</p>`;
@@ -116,10 +123,10 @@ function renderSection(name, context) {
     : html`<div class="counters">
           ${counters.map(counter => renderCounter(counter, context))}
         </div>
+        <p class="definitions">${counters.map(renderDefinition)}</p>
         <div class="panels">
           ${printedPanels.map(panel => renderPanel(panel, context))}
-        </div>
-        <p class="definitions">${counters.map(renderDefinition)}</p>`;
+        </div>`;
   return html`<section class="${name}">
     <h2>${t(`reports.sections.${name}`)}</h2>
     ${content}

@@ -3,9 +3,7 @@ import { REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { t } from 'i18next';
 import { formatPeriod } from '../../../components/periods/periodText.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
-import {
-  formatDuration,
-} from '../../../utils/dates.js';
+import { formatDuration } from '../../../utils/dates.js';
 import { formatAmount, getNumberLocale } from '../../../utils/money.js';
 
 export const formatNumber = value => value.toLocaleString(getNumberLocale());
