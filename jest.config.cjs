@@ -21,7 +21,9 @@ const createProject = platform => ({
   roots: ['<rootDir>/__tests__/app'],
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: [`\\.(?!${platform})(android|ios)\\.test\\.js$`],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': '<rootDir>/__tests__/app/support/transformer.cjs',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
   ],
@@ -39,6 +41,7 @@ const createProject = platform => ({
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: 2,
+  testSequencer: '<rootDir>/__tests__/app/support/sequencer.cjs',
   // The first test of a run also transforms React Native.
   testTimeout: 600_000,
 };

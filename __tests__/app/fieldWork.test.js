@@ -104,7 +104,8 @@ test('an order photographed offline survives a kill and reaches the server', asy
 
   Networking.isOnline = true;
   setAppState('active');
-  await screen.findByText(/RG\d{8}0001/);
+  await screen.findByRole('button', { name: /RG\d{8}0001/ });
+  await waitUntilAbsent(/Draft-1/);
   const orders = await community.manager.get('/orders');
   expect(orders).toMatchObject([
     { title: '大堂漏水', photoKeys: [expect.any(String)] },

@@ -39,7 +39,7 @@ const hashMigrations = () =>
     .digest('hex');
 
 /** Returns the name of a database with the current migrations. It gets that name only once it is complete. */
-async function ensureTemplate() {
+export async function ensureTemplate() {
   const templateName = `estatecrew_template_${hashMigrations().slice(0, 12)}`;
   const { rowCount } = await runAdminStatement(
     `SELECT FROM pg_database WHERE datname = '${templateName}'`,
@@ -62,5 +62,11 @@ async function ensureTemplate() {
   return templateName;
 }
 
-export const createMigratedDatabase = async () =>
-  createTestDatabase(await ensureTemplate());
+/** Its commits do not wait for the disk, which only a crash of PostgreSQL could reveal. */
+export async function createMigratedDatabase() {
+  const database = await createTestDatabase(await ensureTemplate());
+  await runAdminStatement(
+    `ALTER DATABASE ${database.name} SET synchronous_commit = off`,
+  );
+  return database;
+}

@@ -54,7 +54,9 @@ export function setUpApp(loadEntry) {
       restoreStoredState();
       rmSync(`${SANDBOX_DIRECTORY}/caches`, { recursive: true, force: true });
       Networking.isOnline = isOnline;
-      registerApp(createPhonePlatform());
+      const platform = createPhonePlatform();
+      app.store = getAppStore(platform);
+      registerApp(platform);
       readRegistrations();
     },
     async enterPasscode(email) {

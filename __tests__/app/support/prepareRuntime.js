@@ -3,6 +3,9 @@ import { AppState } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import { SANDBOX_DIRECTORY } from './nativeFileSystem.js';
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
+
 // Requests go through React Native's own JavaScript, as on a phone.
 global.XMLHttpRequest = jest.requireActual(
   'react-native/Libraries/Network/XMLHttpRequest',

@@ -1,8 +1,9 @@
 // Runs in a child process, because the server's ES modules do not load under React Native's Jest preset.
 import { seedDemoCommunity } from '../../../dev/demo/index.js';
+import { ensureTemplate } from '../../support/database.js';
 import { startProductionServer } from '../../support/productionServer.js';
 
-const server = await startProductionServer();
+const server = await startProductionServer({}, await ensureTemplate());
 
 const HANDLERS = {
   createCommunity: () => server.createCommunity(),
