@@ -159,9 +159,11 @@ const recordPayload = (context, order, { kind, text, photoKeys }, fields) =>
 // By event kind, where `recordPayload` alone is not enough. Each returns the changed order.
 const EVENT_HANDLERS = {
   *assign(context, order, payload) {
-    const { assigneeId } = payload;
+    const { assigneeId, text, photoKeys } = payload;
     if (assigneeId === order.assigneeId) {
-      return order;
+      return text || photoKeys.length > 0
+        ? yield* recordPayload(context, order, { ...payload, kind: 'note' })
+        : order;
     }
     yield* getActiveMember(context, assigneeId, 'assigneeId');
     remindOfOrder(context, [order.assigneeId], 'reassign', order);

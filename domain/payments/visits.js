@@ -8,7 +8,7 @@ import {
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { defineEntity } from '../core/entity.js';
-import { createFieldError } from '../core/errors.js';
+import { createFieldError, DomainError } from '../core/errors.js';
 import {
   defineDateField,
   defineEnumField,
@@ -22,6 +22,7 @@ import { findOpenBills, loadByIds } from '../ledger/lookups.js';
 import { findMemberIds } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import { getFirstOwnerId, getUnitResident } from '../units/residents.js';
+import { mayCauseException } from './queuedMoney.js';
 
 const PROMISE_REMINDER_TIME = '08:00';
 
@@ -60,11 +61,23 @@ function* setStanding({ records }, resident, field, standing) {
   return records.update('residents', resident, { [field]: standing });
 }
 
+/** A queued visit counts for as long as the same collector's queued money would. */
+function assertMayVisit(context) {
+  const { actor, at, receivedAt } = context;
+  if (!canCollect(actor) && !(at < receivedAt && mayCauseException(context))) {
+    throw new DomainError(
+      'forbidden',
+      `roles [${actor.roles}] may not run recordVisit`,
+    );
+  }
+}
+
 export const recordVisit = defineCommand({
   name: 'recordVisit',
   path: '/visits',
   entity: 'visits',
   roles: FEE_ROLES,
+  acceptsFormerRoles: true,
   schema: defineObjectField({
     unitId: defineIdField().required(),
     residentId: defineIdField(),
@@ -75,6 +88,7 @@ export const recordVisit = defineCommand({
     note: defineTextField(500),
   }),
   *run(context) {
+    assertMayVisit(context);
     const { records, recordId, payload, project, actor, at } = context;
     const { unitId, outcome, promisedOn = null, note = null } = payload;
     const unit = yield* records.getReferenced('units', unitId, 'unitId');

@@ -200,6 +200,33 @@ describe('conflicts and rejections of queued order work', () => {
     expect(phone.getState().queueItems).toEqual([]);
   });
 
+  it('keeps a caller under Not sent when the rest of the chain is posted as a note', async () => {
+    const { clerk, technician, secondTechnician } = suite;
+    const order = await clerk.post('/orders', LEAK);
+    const phone = await suite.openPhone(technician);
+    await queueEvent(phone, order, 'assign', { assigneeId: technician.id });
+    await queueEvent(phone, order, 'add-caller', { residentName: 'Mr Wu' });
+    await queueRepair(phone, order);
+    await postEvent(clerk, order, 'assign', {
+      assigneeId: secondTechnician.id,
+    });
+    await phone.synchronize();
+    await resolveFirstGroup(phone, 'postAsNote');
+    expect((await getOrder(order)).events.at(-1).text).toBe('Fixed');
+    expect(listGroups(phone)).toMatchObject([
+      { status: 'conflict', items: [{ payload: { residentName: 'Mr Wu' } }] },
+    ]);
+  });
+
+  it('keeps the text of an assignment to the current assignee as a note', async () => {
+    const { clerk, technician } = suite;
+    const fields = { assigneeId: technician.id, text: 'Take a ladder' };
+    const order = await clerk.post('/orders', { ...LEAK, ...fields });
+    const { version, events } = await postEvent(clerk, order, 'assign', fields);
+    expect(version).toBe(order.version);
+    expect(events.at(-1)).toMatchObject({ kind: 'note', text: fields.text });
+  });
+
   it('posts finished work as a note on an order that has become a complaint', async () => {
     const { manager, clerk, technician } = suite;
     const order = await clerk.post('/orders', { ...LEAK, priority: 'low' });

@@ -104,20 +104,23 @@ export function planResend(items, scope, localId, editedPayload) {
 }
 
 /**
- * Turns a failed item's chain into notes. An item whose command has no `toNote` stays failed.
+ * Turns a failed item's chain into notes, and discards its versioned steps that give no note. An
+ * append that gives none stays failed, as does an item whose command has no `toNote`.
  * `describeFields(fields)` returns the lines of text for an edit's fields.
  */
-export const planNotes = (items, scope, localId, describeFields) => ({
-  save: moveToEnd(
-    items,
-    getChain(items, localId).flatMap(item =>
-      commands[item.op].toNote
-        ? convertToNotes(scope, item, describeFields)
-        : {
-            ...item,
-            error: item.error ?? { code: 'version_conflict' },
-            status: hasFailed(item) ? item.status : 'conflict',
-          },
-    ),
-  ),
-});
+export function planNotes(items, scope, localId, describeFields) {
+  const chain = getChain(items, localId).flatMap(item => {
+    const notes = convertToNotes(scope, item, describeFields);
+    const isConverted =
+      notes[0].status === 'pending' ||
+      (item.version && commands[item.op].toNote);
+    return isConverted
+      ? notes
+      : {
+          ...item,
+          error: item.error ?? { code: 'version_conflict' },
+          status: hasFailed(item) ? item.status : 'conflict',
+        };
+  });
+  return { save: moveToEnd(items, chain) };
+}
