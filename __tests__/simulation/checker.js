@@ -72,7 +72,10 @@ export async function checkResponse(world, config, { status, data: text }) {
 async function readDatabase({ cluster: { server }, community: { project } }) {
   const database = {
     revisions: await server.models.execute({
-      text: 'SELECT before, after FROM revisions WHERE project_id = $1',
+      text: `SELECT before, after, ARRAY(
+          SELECT key FROM processed_commands
+          WHERE processed_commands.xmin = transaction_id) AS "commandKeys"
+        FROM revisions WHERE project_id = $1`,
       values: [project.id],
     }),
   };
@@ -104,18 +107,14 @@ function checkEffect(
 }
 
 function checkAction(world, database, entry) {
-  const { label, localId, user, isAccepted, isDiscarded, firstStatus } = entry;
-  const effects = entry.findEffects(database);
-  // The effect of the command that made a skipped step true may look like its own.
-  if (entry.isSkipped && effects.length <= 1) {
-    world.countEvent('outcomes', 'skippedAsSatisfied');
-    return false;
-  }
-  const isShown = groupByAction(user.phone.getState().queueItems).some(
+  const { label, localId, user, isAccepted, removalCause, firstStatus } = entry;
+  const effects = entry.findEffects(database, localId);
+  const failure = groupByAction(user.phone.getState().queueItems).find(
     group =>
       hasFailed(group) && group.items.some(item => item.localId === localId),
   );
-  const expectedCount = isAccepted && !isShown && !isDiscarded ? 1 : 0;
+  const isShown = Boolean(failure);
+  const expectedCount = isAccepted && !isShown && !removalCause ? 1 : 0;
   // A delayed copy of a rejected request succeeds if the cause of the rejection has gone.
   const isLateSuccess = firstStatus >= 400 && effects.length === 1;
   world.verify(
@@ -125,7 +124,10 @@ function checkAction(world, database, entry) {
   effects.forEach(effect => checkEffect(world, database, entry, effect));
   if (isAccepted) {
     const outcome = isShown ? 'shownAsNotSent' : 'applied';
-    world.countEvent('outcomes', isDiscarded ? 'discardedByUser' : outcome);
+    world.countEvent('outcomes', removalCause ?? outcome);
+  }
+  if (failure) {
+    world.countEvent('notSent', failure.causes[0].error.code);
   }
   return isShown;
 }

@@ -5,9 +5,9 @@ import { CLOSED_RECORD_LOG_STATEMENTS } from './evidence.js';
 
 // Later edits overwrite an edit, so the checker counts edits in this log.
 const REVISION_LOG_STATEMENTS = [
-  'CREATE TABLE revisions (project_id uuid, before jsonb, after jsonb)',
+  'CREATE TABLE revisions (project_id uuid, transaction_id xid, before jsonb, after jsonb)',
   `CREATE FUNCTION log_revision() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-     INSERT INTO revisions VALUES (NEW.project_id, to_jsonb(OLD), to_jsonb(NEW));
+     INSERT INTO revisions VALUES (NEW.project_id, pg_current_xact_id()::xid, to_jsonb(OLD), to_jsonb(NEW));
      RETURN NULL;
    END $$`,
   ...[

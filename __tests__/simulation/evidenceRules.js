@@ -20,10 +20,16 @@ export const EVIDENCE_COMMANDS = [
   'closeLogEntry',
   'correctLogEntry',
   'recordReceipt',
+  'recordVisit',
 ];
 
 /** The rejections that a wrong device clock can cause without any colleague's change. */
 export const CLOCK_ERROR_CODES = ['run_too_early', 'run_missed'];
+
+/** The SQL for the events of the order `row` that bear on its deadline. */
+const selectScheduleEvents = row =>
+  `jsonb_path_query_array(${row}.events::jsonb,
+    '$[*] ? (@.kind like_regex "^(schedule|nobody-home|hold|resume)$")')`;
 
 /**
  * Once a row of `table` meets the SQL `condition`, its `columns` change only in
@@ -76,7 +82,15 @@ export const CLOSED_RECORD_RULES = [
   {
     table: 'orders',
     condition: "OLD.status IN ('Verified', 'Cancelled')",
-    columns: ['status', 'creator_id', 'assignee_id', 'due_at', 'completed_at'],
+    columns: ['status', 'creator_id', 'assignee_id', 'completed_at'],
+    commands: [],
+  },
+  {
+    // A visit or a hold that arrives late is replayed at its own time.
+    table: 'orders',
+    condition: `OLD.status IN ('Verified', 'Cancelled') AND
+      ${selectScheduleEvents('OLD')} = ${selectScheduleEvents('NEW')}`,
+    columns: ['due_at'],
     commands: [],
   },
   {

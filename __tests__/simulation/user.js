@@ -16,6 +16,12 @@ const MAX_PLAN_ATTEMPT_COUNT = 5;
 // Choosing among the oldest few records makes users contend for them.
 const CANDIDATE_COUNT = 4;
 const compareByAge = createComparator({ sort: ['createdAt', 'changeSeq'] });
+// By remedy: the outcome of an item that it removes from the queue.
+const REMOVAL_CAUSES = {
+  discard: 'discardedByUser',
+  resend: 'skippedAsSatisfied',
+  postAsNote: 'skippedAsEmpty',
+};
 
 function pickWork({ random }, { roles }) {
   const entries = Object.entries(WORK).map(([name, { weights }]) => [
@@ -110,12 +116,19 @@ async function resolveFailure(world, user) {
     const [item] = group.causes;
     const remedy = workspace.canReapply(item) ? 'resend' : 'postAsNote';
     const method = user.random.drawBoolean(0.2) ? 'discard' : remedy;
+    // The app may be killed between a discard's two writes, so the ledger is updated first.
+    for (const { localId } of method === 'discard' ? group.items : []) {
+      world.ledger.get(localId).removalCause = REMOVAL_CAUSES.discard;
+    }
     const { save = [] } = (await workspace[method](item.localId)) ?? {};
     for (const { localId, status } of save) {
-      world.ledger.get(localId).isSkipped = status === 'discarded';
-    }
-    for (const { localId } of method === 'discard' ? group.items : []) {
-      world.ledger.get(localId).isDiscarded = true;
+      const entry = world.ledger.get(localId);
+      const isRemoved = status === 'discarded';
+      entry.removalCause = isRemoved ? REMOVAL_CAUSES[method] : null;
+      world.verify(
+        !isRemoved || (!entry.payload.text && entry.photoKeys.length === 0),
+        `${entry.label} lost its text or photos in ${method}`,
+      );
     }
     world.logEvent(
       'actions',

@@ -25,14 +25,18 @@ const pickOwnTask = ({ pickRecord, member }) =>
     task => isTaskOpen(task) && canCompleteTask(task, member),
   );
 
-const listAssignments = (revisions, task, member) =>
-  revisions.filter(
-    ({ before, after }) =>
-      after.id === task.id &&
-      before.assignee_id !== member.id &&
-      after.assignee_id === member.id &&
-      after.status !== 'done',
-  );
+/** An assignment carries no unique value, so the revisions that another command committed are excluded. */
+const findAssignments =
+  (task, member) =>
+  ({ revisions }, localId) =>
+    revisions.filter(
+      ({ before, after, commandKeys }) =>
+        after.id === task.id &&
+        after.assignee_id === member.id &&
+        (commandKeys.length > 0
+          ? commandKeys.includes(localId)
+          : before.assignee_id !== member.id),
+    );
 
 export const CHECK_WORK = {
   editDevice: defineEdit({ manager: 1 }, editDevice, 'locationText'),
@@ -96,7 +100,6 @@ export const CHECK_WORK = {
       );
     },
   },
-  // A guard cannot claim a task, so only this command makes one its assignee.
   reassignTask: {
     weights: { manager: 2 },
     plan({ pickRecord, isFirstAttempt }) {
@@ -112,8 +115,7 @@ export const CHECK_WORK = {
           command: assignCheckTask,
           recordId: task.id,
           payload: { assigneeId: guard.id },
-          findEffects: ({ revisions }) =>
-            listAssignments(revisions, task, guard),
+          findEffects: findAssignments(task, guard),
         }
       );
     },
@@ -174,8 +176,7 @@ export const CHECK_WORK = {
           command: assignCheckTask,
           recordId: task.id,
           payload: { assigneeId: member.id },
-          findEffects: ({ revisions }) =>
-            listAssignments(revisions, task, member),
+          findEffects: findAssignments(task, member),
         }
       );
     },

@@ -14,7 +14,8 @@ export const defineEdit = (weights, command, field, isEditable) => ({
         payload: { [field]: tag },
         findEffects: ({ revisions, orders }) => [
           ...revisions.filter(
-            ({ before, after }) => hasTag(after) && !hasTag(before),
+            ({ before, after }) =>
+              after.id === record.id && hasTag(after) && !hasTag(before),
           ),
           // The edit of a closed order is posted as a note.
           ...orders

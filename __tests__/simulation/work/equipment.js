@@ -1,6 +1,10 @@
 import { callContractor } from '@estatecrew/domain/contractors/calls.js';
 import { createDocument } from '@estatecrew/domain/documents/commands.js';
-import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
+import {
+  addMilliseconds,
+  DAY_MS,
+  MINUTE_MS,
+} from '@estatecrew/domain/core/time.js';
 import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
 
 export const EQUIPMENT_WORK = {
@@ -32,7 +36,7 @@ export const EQUIPMENT_WORK = {
         'orders',
         each => each.assigneeId && canAddEvent(each, member, { kind: 'hold' }),
       );
-      const holdUntil = addMilliseconds(now, DAY_MS + serial);
+      const holdUntil = addMilliseconds(now, DAY_MS + serial * MINUTE_MS);
       return (
         order && {
           command: callContractor,

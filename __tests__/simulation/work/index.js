@@ -8,8 +8,8 @@ import { SHIFT_WORK } from './shifts.js';
 /**
  * What users do, by name. `weights` says how often each role does it, with `any` for
  * all. `plan(context)` returns nothing, or the requests of `workspace.dispatchAll`. A
- * request's `findEffects(database)` lists its traces on the server by a value that is
- * unique to it, each with whichever of `actorId`, `at` and `photoKeys` it records.
+ * request's `findEffects(database, localId)` lists its traces on the server by a value that
+ * is unique to it, each with whichever of `actorId`, `at` and `photoKeys` it records.
  */
 export const WORK = {
   ...ORDER_WORK,
