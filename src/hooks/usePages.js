@@ -16,7 +16,7 @@ export function usePages() {
     useShallow(({ projects, records }) =>
       pages.filter(
         ({ page }) =>
-          page.isShown?.({ projects: projects ?? [], records }) ?? true,
+          page.isShown?.({ projects: projects ?? [], records, member }) ?? true,
       ),
     ),
   );

@@ -4,7 +4,7 @@ import { formatCountedLabel } from '../components/ui/CountBadge.js';
 import Icon from '../components/ui/Icon.js';
 import Touchable from '../components/ui/Touchable.js';
 import { withBadgeCount } from '../components/ui/withBadgeCount.js';
-import { COLORS, RADII } from '../constants/theme.js';
+import { COLORS, MIN_TARGET_SIZE, RADII } from '../constants/theme.js';
 
 const useNoBadgeCount = () => 0;
 const useTabCount = ({ useBadgeCount = useNoBadgeCount }) => useBadgeCount();
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 58,
+    minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

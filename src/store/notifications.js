@@ -9,6 +9,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { t } from 'i18next';
 import { selectMember, selectProject } from './selectors.js';
+import { toTextOptions } from '../utils/storedDetails.js';
 
 const STORAGE_KEY = 'notifications';
 // A reminder can be committed, and so synced, after one that was created later.
@@ -35,7 +36,7 @@ const toNotification = (item, projectId) => ({
 
 const describeReminder = reminder => ({
   ...reminder,
-  title: t(`reminderKinds.${reminder.kind}`, { replace: reminder.details }),
+  title: t(`reminderKinds.${reminder.kind}`, toTextOptions(reminder.details)),
   body: [...new Set([reminder.details.title, reminder.text])]
     .filter(Boolean)
     .join('\n'),

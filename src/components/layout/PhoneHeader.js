@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   COLORS,
   GAP,
   HEADER_GRADIENT,
+  MIN_TARGET_SIZE,
   PAGE_PADDING,
   RADII,
 } from '../../constants/theme.js';
@@ -14,9 +15,27 @@ import AppText from '../ui/AppText.js';
 import IconButton from '../ui/IconButton.js';
 import Row from './Row.js';
 
-// Beside more actions, a header below NARROW_WIDTH has no room for its subtitle.
-const MAX_ACTIONS_BESIDE_SUBTITLE = 2;
-const NARROW_WIDTH = 340;
+const MIN_TITLE_WIDTH = 110;
+const METRICS = {
+  compact: { padding: GAP, gap: 6, letterWidth: 9.5 },
+  normal: { padding: PAGE_PADDING, gap: GAP, letterWidth: 12 },
+};
+
+/** Whether the longest word of `title` fits beside `buttonCount` buttons. */
+function useFitsBesideButtons(
+  title,
+  buttonCount,
+  { padding, gap, letterWidth },
+) {
+  const { width, fontScale } = useWindowDimensions();
+  const wordWidths = (title?.match(/\w+/g) ?? []).map(
+    word => word.length * letterWidth,
+  );
+  return (
+    width - 2 * padding - buttonCount * (MIN_TARGET_SIZE + gap) >=
+    Math.max(MIN_TITLE_WIDTH, ...wordWidths) * fontScale
+  );
+}
 
 export default function PhoneHeader({
   title,
@@ -30,25 +49,37 @@ export default function PhoneHeader({
   const { Gradient } = usePlatform();
   const isCompact = useIsCompact();
   const { top } = useSafeAreaInsets();
-  const isSubtitleBelow =
-    useIsCompact(NARROW_WIDTH) && actions.length > MAX_ACTIONS_BESIDE_SUBTITLE;
-  const subtitleText = subtitle ? (
-    <AppText
-      variant="detail"
-      color={COLORS.onBrand}
-      numberOfLines={2}
-      style={isSubtitleBelow && styles.subtitleBelow}
-    >
-      {subtitle}
-    </AppText>
-  ) : null;
+  const metrics = METRICS[isCompact ? 'compact' : 'normal'];
+  const isTitleBeside = useFitsBesideButtons(
+    title,
+    actions.length + (onBack ? 1 : 0),
+    metrics,
+  );
+  const texts = (
+    <>
+      <AppText
+        variant={isCompact ? 'heading' : 'header'}
+        color={COLORS.onBrand}
+        headingLevel={1}
+        numberOfLines={2}
+        style={isCompact && styles.compactTitle}
+      >
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="detail" color={COLORS.onBrand} numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
   return (
     <Gradient
       colors={HEADER_GRADIENT}
       style={[styles.header, { paddingTop: top, paddingBottom: overlap }]}
     >
       <Row
-        gap={isCompact ? 6 : GAP}
+        gap={metrics.gap}
         style={[styles.row, isCompact && styles.compactRow, columnStyle]}
       >
         {onBack && (
@@ -59,23 +90,12 @@ export default function PhoneHeader({
             onPress={() => onBack()}
           />
         )}
-        <View style={styles.texts}>
-          <AppText
-            variant={isCompact ? 'heading' : 'header'}
-            color={COLORS.onBrand}
-            headingLevel={1}
-            numberOfLines={2}
-            style={isCompact && styles.compactTitle}
-          >
-            {title}
-          </AppText>
-          {!isSubtitleBelow && subtitleText}
-        </View>
+        <View style={styles.texts}>{isTitleBeside && texts}</View>
         {actions.map(action => (
           <IconButton key={action.label} variant="header" {...action} />
         ))}
       </Row>
-      {isSubtitleBelow && subtitleText}
+      {!isTitleBeside && <View style={styles.textsBelow}>{texts}</View>}
     </Gradient>
   );
 }
@@ -93,7 +113,7 @@ const styles = StyleSheet.create({
   },
   compactRow: { paddingHorizontal: GAP },
   compactTitle: { fontSize: 17 },
-  subtitleBelow: {
+  textsBelow: {
     marginTop: -8,
     marginBottom: GAP,
     marginHorizontal: PAGE_PADDING,

@@ -83,6 +83,8 @@ export default function Screen({
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
+            // Without a field, the content may have no other Tab stop from which keys scroll it.
+            tabIndex={form ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               columnStyle,
@@ -114,7 +116,11 @@ export default function Screen({
         {footer && (
           <View style={[columnStyle, styles.footerContent]}>
             {form && <FormError form={form} />}
-            <Row wraps gap={GAP}>
+            <Row
+              wraps
+              gap={GAP}
+              style={isWide && !isBesideList && styles.deskButtons}
+            >
               {sharesFooter ? unsentWork.renderFooter(footer) : footer}
             </Row>
           </View>
@@ -150,6 +156,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: COLORS.border,
   },
+  deskButtons: { alignSelf: 'flex-end', minWidth: 240, maxWidth: '100%' },
   footerContent: {
     gap: 8,
     paddingHorizontal: PAGE_PADDING,

@@ -169,6 +169,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   search: { flexGrow: 3, flexBasis: 190 },
-  tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  tabs: { flexShrink: 1 },
   extraControls: { width: '100%' },
 });

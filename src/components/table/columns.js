@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../constants/theme.js';
 
 const SCROLLBAR_WIDTH = 16;
+const MIN_COLUMN_COUNT = 2;
 const collator = new Intl.Collator(['zh', 'en'], { numeric: true });
 
 const isEmpty = value => (value ?? '') === '';
@@ -47,7 +48,7 @@ export function fitColumns(columns, tableWidth) {
     .sort((first, second) => (second.priority ?? 0) - (first.priority ?? 0))
     .filter(({ width }, index) => {
       remainingWidth -= width;
-      return index === 0 || remainingWidth >= 0;
+      return index < MIN_COLUMN_COUNT || remainingWidth >= 0;
     });
   return columns.filter(column => visibleColumns.includes(column));
 }

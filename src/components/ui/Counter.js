@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
   half: { flexBasis: '40%' },
   wide: {
     flexBasis: 0,
+    maxWidth: 420,
     paddingTop: GAP,
     paddingBottom: 10,
     paddingLeft: PAGE_PADDING,

@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, MIN_TARGET_SIZE, RADII } from '../../constants/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import AppText from './AppText.js';
 import { memoWithHandlers } from './memoWithHandlers.js';
 import Touchable from './Touchable.js';
 
 const Tab = memoWithHandlers(
-  ({ label, isSelected, onPress }) => (
+  ({ label, isSelected, isWide, onPress }) => (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      style={[
-        styles.tab,
-        label.includes(' ') && styles.wrappable,
-        isSelected && styles.selected,
-      ]}
+      style={[styles.tab, isWide && styles.wide, isSelected && styles.selected]}
     >
       <AppText
         variant="label"
@@ -28,15 +25,17 @@ const Tab = memoWithHandlers(
   ['onPress'],
 );
 
-/** `options` are `{ value, label }`. With `wraps`, tabs that do not fit start another row. */
-export default function SegmentedTabs({ options, value, onChange, wraps }) {
+/** `options` are `{ value, label }`. Tabs that do not fit start another row. */
+export default function SegmentedTabs({ options, value, onChange }) {
+  const isWide = useIsWide();
   return (
-    <View role="tablist" style={[styles.tabs, wraps && styles.wrapping]}>
+    <View role="tablist" style={styles.tabs}>
       {options.map(option => (
         <Tab
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
+          isWide={isWide}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -47,13 +46,13 @@ export default function SegmentedTabs({ options, value, onChange, wraps }) {
 const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
-  wrapping: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -62,8 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     borderRadius: RADII.input,
   },
-  // A tab of one word keeps its width, since shrinking would split the word.
-  wrappable: { flexShrink: 1 },
+  wide: { paddingHorizontal: 14 },
   selected: { backgroundColor: COLORS.action },
   label: { textAlign: 'center' },
 });

@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import LoadState from '../../components/layout/LoadState.js';
-import RecordList from '../../components/lists/RecordList.js';
-import Screen from '../../components/layout/Screen.js';
-import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
+import ListScreen from '../../components/lists/ListScreen.js';
+import Sheet from '../../components/sheets/Sheet.js';
 import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import AuditEntryCard from './components/AuditEntryCard.js';
+import { useAuditTable } from './hooks/useAuditTable.js';
 
 const TOPICS = Object.keys(auditTopics);
 
@@ -31,42 +32,43 @@ export default function AuditLogScreen({ route, navigation }) {
     entities.auditEntries.buildListQuery({ topic }),
   );
   const hasFailed = history.error && entries.length === 0;
+  const list = {
+    ...useListState({}),
+    tab: topic ?? 'all',
+    setTab: value => navigation.setParams({ topic: value }),
+  };
+  const [openEntry, setOpenEntry] = useState(null);
   return (
-    <Screen
+    <ListScreen
       title={t('screens.AuditLog')}
       subtitle={t('audit.subtitle')}
-      scrolls={false}
-    >
-      <RecordList
-        data={entries}
-        renderItem={renderEntry}
-        history={hasFailed ? undefined : history}
-        onRefresh={reloadEntries}
-        header={
-          <SegmentedTabs
-            options={[
-              { value: 'all', label: t('common.all') },
-              ...TOPICS.map(value => ({
-                value,
-                label: t(`audit.topics.${value}`),
-              })),
-            ]}
-            value={topic ?? 'all'}
-            onChange={value => navigation.setParams({ topic: value })}
+      list={list}
+      tabs={[
+        { value: 'all', label: t('common.all') },
+        ...TOPICS.map(value => ({ value, label: t(`audit.topics.${value}`) })),
+      ]}
+      data={entries}
+      renderItem={renderEntry}
+      cardListProps={{ onRefresh: reloadEntries }}
+      table={{ ...useAuditTable(), onOpen: setOpenEntry }}
+      history={hasFailed ? undefined : history}
+      empty={
+        hasFailed ? (
+          <LoadState error={history.error} onRetry={reloadEntries} />
+        ) : (
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t('audit.empty')}
+            hint={t('audit.emptyHint')}
           />
-        }
-        empty={
-          hasFailed ? (
-            <LoadState error={history.error} onRetry={reloadEntries} />
-          ) : (
-            <EmptyState
-              icon="shield-checkmark-outline"
-              title={t('audit.empty')}
-              hint={t('audit.emptyHint')}
-            />
-          )
-        }
-      />
-    </Screen>
+        )
+      }
+    >
+      {openEntry && (
+        <Sheet title={t('screens.AuditLog')} onClose={() => setOpenEntry(null)}>
+          <AuditEntryCard entry={openEntry} />
+        </Sheet>
+      )}
+    </ListScreen>
   );
 }

@@ -34,7 +34,6 @@ export default function ImportScreen({ route, navigation }) {
       {!source && (
         <>
           <SegmentedTabs
-            wraps
             options={targets.map(({ entity }) => ({
               value: entity,
               label: t(`sheets.${entity}`),

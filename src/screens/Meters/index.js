@@ -1,3 +1,4 @@
+import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { FEE_ROLES, FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { METER_ROLES } from '@estatecrew/domain/meters/rules.js';
 import { useMetersStatus } from './hooks/useMeters.js';
@@ -17,7 +18,12 @@ export default {
     {
       name: 'EquipmentMeters',
       path: 'equipment-meters',
-      page: { group: 'equipment', position: 80 },
+      page: {
+        group: 'equipment',
+        position: 80,
+        isShown: ({ member }) =>
+          Boolean(member) && !hasAnyRole(member, FEE_ROLES),
+      },
       pane: 'Meter',
       roles: ['repair'],
       load: () => import('./MetersScreen.js'),

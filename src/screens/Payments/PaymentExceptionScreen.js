@@ -61,7 +61,7 @@ function PaymentException({ exception }) {
     >
       <Card>
         <View>
-          <Row isSpread>
+          <Row isSpread wraps>
             <AppText variant="overline">{t('fees.fields.received')}</AppText>
             <Badge
               isUpperCase

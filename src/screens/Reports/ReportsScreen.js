@@ -56,7 +56,6 @@ export default function ReportsScreen({ navigation, route: { params = {} } }) {
       ]}
     >
       <SegmentedTabs
-        wraps
         options={sectionNames.map(value => ({
           value,
           label: t(`reports.sections.${value}`),

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import Row from '../../layout/Row.js';
-import { COLORS } from '../../../constants/theme.js';
 
 /** A label that may wrap, and a figure that never does. `children` follow the figure. */
 export default function AmountRow({
@@ -18,7 +17,7 @@ export default function AmountRow({
       </AppText>
       <AppText
         variant={isHeading ? 'title' : 'strong'}
-        color={color ?? (isHeading && COLORS.brand)}
+        color={color}
         style={styles.value}
       >
         {value}

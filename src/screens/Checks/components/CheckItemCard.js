@@ -75,7 +75,7 @@ function CheckItemCard({ form, task, item, number, isInRound }) {
       aria-label={`${number}. ${label}`}
       style={isInRound ? styles.row : [styles.card, isFailed && styles.failed]}
     >
-      <Row gap={6}>
+      <Row wraps gap={6}>
         <AppText variant="strong" style={styles.label}>
           {number}. {label}
         </AppText>
@@ -166,5 +166,5 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: COLORS.surface },
   failed: { borderColor: COLORS.danger },
   row: { gap: 8 },
-  label: { flex: 1, fontWeight: '700' },
+  label: { flexGrow: 1, flexBasis: 110, fontWeight: '700' },
 });

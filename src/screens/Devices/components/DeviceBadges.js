@@ -4,7 +4,7 @@ import Badge from '../../../components/ui/Badge.js';
 import Row from '../../../components/layout/Row.js';
 
 const STATUS_APPEARANCE = {
-  normal: { icon: 'checkmark', tone: 'green' },
+  normal: { icon: 'checkmark', tone: 'grey' },
   faulty: { icon: 'warning-outline', tone: 'red' },
   retired: { icon: 'archive-outline', tone: 'grey' },
 };

@@ -62,6 +62,6 @@ export default function DeskColumns({ cards, renderCard }) {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: GAP },
   column: { flex: 2, gap: GAP, maxWidth: 560 },
-  main: { flex: 3.3, maxWidth: 720 },
+  main: { flex: 3, maxWidth: 720 },
   empty: { position: 'absolute', width: 300 },
 });

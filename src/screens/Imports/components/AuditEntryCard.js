@@ -1,13 +1,15 @@
 import { auditTopics } from '@estatecrew/domain/registry.js';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import TintedIcon from '../../../components/ui/TintedIcon.js';
 import { useProject } from '../../../store/context.js';
-import { formatDateTime, formatShortMonth } from '../../../utils/dates.js';
-import { describeAuditDetails } from '../utils/auditText.js';
-import { formatSheetName } from '../utils/importText.js';
+import { formatDateTime } from '../../../utils/dates.js';
+import {
+  describeAuditAction,
+  describeAuditDetails,
+  formatActor,
+} from '../utils/auditText.js';
 
 const ACTION_ICONS = {
   memberRemoved: { name: 'person-remove', tone: 'red' },
@@ -19,13 +21,13 @@ const ACTION_ICONS = {
 const TOPIC_ICONS = {
   staff: { name: 'people', tone: 'cyan' },
   fees: { name: 'wallet', tone: 'green' },
+  shifts: { name: 'time', tone: 'blue' },
   files: { name: 'cloud-upload', tone: 'violet' },
 };
 
 export default function AuditEntryCard({ entry }) {
-  const { t } = useTranslation();
   const { timeZone } = useProject();
-  const { action, details, actorId, actorName, createdAt } = entry;
+  const { action, createdAt } = entry;
   const topic = Object.keys(auditTopics).find(name =>
     auditTopics[name].includes(action),
   );
@@ -38,20 +40,10 @@ export default function AuditEntryCard({ entry }) {
         {...(ACTION_ICONS[action] ?? TOPIC_ICONS[topic])}
       />
       <View style={styles.texts}>
-        <AppText variant="strong">
-          {t(`auditActions.${action}`, {
-            replace: {
-              ...details,
-              period: details.period && formatShortMonth(details.period),
-              entityName: details.entity && formatSheetName(details.entity),
-            },
-          })}
-        </AppText>
+        <AppText variant="strong">{describeAuditAction(entry)}</AppText>
         {detailText ? <AppText variant="detail">{detailText}</AppText> : null}
         <AppText variant="caption">
-          {actorName ??
-            t(actorId ? 'memberNames.unknown' : 'memberNames.system')}{' '}
-          · {formatDateTime(createdAt, timeZone)}
+          {formatActor(entry)} · {formatDateTime(createdAt, timeZone)}
         </AppText>
       </View>
     </Card>

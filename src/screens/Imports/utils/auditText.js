@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { formatRoles } from '../../../utils/roleNames.js';
+import { toTextOptions } from '../../../utils/storedDetails.js';
 import { formatTimeZone } from '../../../utils/timeZoneNames.js';
+import { formatSheetName } from './importText.js';
 
 const SETTING_LABEL_KEYS = {
   name: 'projects.name',
@@ -48,6 +50,18 @@ const DESCRIBERS = {
   recordsExported: ({ isFiltered }) =>
     isFiltered ? t('audit.filteredList') : t('audit.wholeList'),
 };
+
+export const describeAuditAction = ({ action, details }) =>
+  t(
+    `auditActions.${action}`,
+    toTextOptions({
+      ...details,
+      entityName: details.entity && formatSheetName(details.entity),
+    }),
+  );
+
+export const formatActor = ({ actorId, actorName }) =>
+  actorName ?? t(actorId ? 'memberNames.unknown' : 'memberNames.system');
 
 /** What an audit entry records beyond the sentence of its action, if anything. */
 export const describeAuditDetails = ({ action, details }) =>

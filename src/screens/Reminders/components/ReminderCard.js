@@ -11,6 +11,7 @@ import { GAP } from '../../../constants/theme.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { openRecord, openScreen } from '../../../utils/navigate.js';
+import { toTextOptions } from '../../../utils/storedDetails.js';
 import { useAppStore, useWorkspace } from '../../../store/context.js';
 import { formatSubject } from '../../../components/records/checks/checkText.js';
 import { selectIsUnread } from '../hooks/useUnreadReminders.js';
@@ -79,9 +80,9 @@ export default function ReminderCard({ reminder }) {
           {...(KIND_ICONS[kind] ?? ENTITY_ICONS[reminder.entity])}
         />
         <View style={styles.texts}>
-          <Row isSpread>
-            <AppText variant="strong">
-              {t(`reminderKinds.${kind}`, { replace: details })}
+          <Row wraps gap={4}>
+            <AppText variant="strong" style={styles.title}>
+              {t(`reminderKinds.${kind}`, toTextOptions(details))}
             </AppText>
             {isUnread && <Badge tone="blue" label={t('reminders.unread')} />}
           </Row>
@@ -103,5 +104,6 @@ export default function ReminderCard({ reminder }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
+  title: { flexGrow: 1, flexBasis: 110 },
   texts: { flex: 1, gap: 4 },
 });

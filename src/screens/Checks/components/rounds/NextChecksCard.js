@@ -17,12 +17,13 @@ import { joinParts } from '../../../../utils/text.js';
 
 const ROW_COUNTS = { phone: 2, desk: 5 };
 
-function RoundRow({ round }) {
+function RoundRow({ round, marker }) {
   const { progressText, deadlineText, actionLabel } = useRoundProgress(round);
   const onPress = () => openScreen('RoundWalk', { id: round.id });
   return (
     <AgendaRow
       {...KIND_APPEARANCE[round.kind]}
+      marker={marker}
       title={round.name}
       hint={joinParts(progressText, deadlineText)}
       action={{ label: actionLabel, onPress }}
@@ -31,13 +32,14 @@ function RoundRow({ round }) {
   );
 }
 
-function TaskRow({ task }) {
+function TaskRow({ task, marker }) {
   const { t } = useTranslation();
   const { device, location, time } = useTaskText(task);
   const onPress = () => openRecord('checkTasks', task.id);
   return (
     <AgendaRow
       {...KIND_APPEARANCE[task.kind]}
+      marker={marker}
       title={task.name}
       hint={joinParts(device || location, time)}
       action={{ label: t('checks.start'), onPress }}
@@ -50,7 +52,10 @@ function TaskRow({ task }) {
 export default function NextChecksCard() {
   const { t } = useTranslation();
   const { id, roles } = useMember();
-  const rowCount = ROW_COUNTS[useIsWide() ? 'desk' : 'phone'];
+  const isWide = useIsWide();
+  // A desk column has no room for both an icon and a button.
+  const marker = isWide ? false : undefined;
+  const rowCount = ROW_COUNTS[isWide ? 'desk' : 'phone'];
   const isOwnTask = ({ assigneeId, kind }) =>
     assigneeId ? assigneeId === id : roles.includes(KIND_ROLES[kind]);
   const entries = useGroupedTasks(useTasksToDo());
@@ -70,9 +75,9 @@ export default function NextChecksCard() {
           .slice(0, rowCount)
           .map(entry =>
             isRound(entry) ? (
-              <RoundRow key={entry.id} round={entry} />
+              <RoundRow key={entry.id} round={entry} marker={marker} />
             ) : (
-              <TaskRow key={entry.id} task={entry} />
+              <TaskRow key={entry.id} task={entry} marker={marker} />
             ),
           )}
       </AgendaCard>
