@@ -87,15 +87,18 @@ function* loadAccount(context, paidOn) {
 }
 
 function assertAccount({ billIds = [] }, { unit, chosenBills, resident }) {
+  const knownIds = new Set(chosenBills.map(({ id }) => id));
+  const unknownId = billIds.find(id => !knownIds.has(id));
   const unknownPath =
     (!unit && 'unitId') ||
-    (chosenBills.length < new Set(billIds).size && 'billIds') ||
+    (unknownId && 'billIds') ||
     (!resident && 'residentId');
   if (unknownPath) {
     throw createFieldError(
       'reference_not_found',
       unknownPath,
       `${unknownPath} is not in this project or unit`,
+      unknownPath === 'billIds' ? { unknownId } : undefined,
     );
   }
   const otherBill = chosenBills.find(bill => bill.residentId !== resident.id);

@@ -9,6 +9,7 @@ import {
 } from '@estatecrew/domain/payments/recordReceipt.js';
 import { recordPayment } from '@estatecrew/domain/payments/recordPayment.js';
 import { reverseReceipt } from '@estatecrew/domain/payments/reversals.js';
+import { changeOwner } from '@estatecrew/domain/units/ownerChanges.js';
 import { createUnit } from '@estatecrew/domain/units/units.js';
 import { expect } from 'expect';
 import { selectUnsyncedCount } from '../../../src/store/selectors.js';
@@ -218,6 +219,40 @@ describe('offline payments', () => {
       0, 2,
     ]);
     expect(phones[0].listRecords('receipts')[0].shares).toHaveLength(2);
+  });
+
+  it('holds cash that was taken for a bill which only the phone split off', async () => {
+    const { manager, clerk, accountant } = await server.createCommunity();
+    const bill = await createTestBill(manager);
+    await sendPayment(clerk, bill, 20000);
+    const phone = await createTestPhone(server).signIn(accountant);
+    await phone.dispatch(changeOwner, {
+      recordId: bill.unitId,
+      payload: {
+        name: 'Ms Lin',
+        fromDate: server.clock.getNow().slice(0, 10),
+        transfersBalance: true,
+      },
+    });
+    const account = {
+      resident: phone.listRecords('residents').find(({ fromDate }) => fromDate),
+      bills: phone.listRecords('bills').filter(({ id }) => id !== bill.id),
+    };
+    await phone.dispatch(
+      recordReceipt,
+      planReceipt(randomUUID(), account, {
+        amountCents: 30000,
+        method: 'cash',
+      }),
+    );
+    await sendPayment(clerk, bill, 30000);
+    await phone.synchronize();
+    expect(await manager.get('/payment-exceptions')).toMatchObject([
+      { amountCents: 30000, residentId: account.resident.id, status: 'open' },
+    ]);
+    expect(phone.getState().queueItems).toMatchObject([
+      { status: 'escalated' },
+    ]);
   });
 
   it('drops settled records from the cache without a handover, and keeps counting the cash', async () => {

@@ -73,9 +73,12 @@ export function planLinkRemoval(items, { save = [], ...edit } = {}) {
   return { ...edit, save: [...savedItems.values()] };
 }
 
-/** Returns `item` without the link that the server's `error` reports as unknown, or null if it cannot be dropped. */
-export function dropUnknownLink(items, item, { code, fields = {} }) {
-  const id = item.payload[Object.keys(fields)[0]];
+/**
+ * Returns `item` without the link that the server's `error` reports as unknown, or null if it
+ * cannot be dropped. For a field that holds several ids, `details.unknownId` names the link.
+ */
+export function dropUnknownLink(items, item, { code, fields = {}, details }) {
+  const id = details?.unknownId ?? item.payload[Object.keys(fields)[0]];
   const unlinked =
     code === 'reference_not_found' &&
     isUuid(id) &&
