@@ -1,10 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupByAction, hasFailed } from '../../src/store/selectors.js';
-import {
-  CLOCK_ERROR_CODES,
-  CLOSED_RECORD_RULES,
-  EVIDENCE_COMMANDS,
-} from './evidenceRules.js';
+import { CLOSED_RECORD_RULES, EVIDENCE_COMMANDS } from './evidenceRules.js';
 
 /** Statements that log each update of a closed record, with the id of its transaction. */
 export const CLOSED_RECORD_LOG_STATEMENTS = [
@@ -21,15 +17,12 @@ export const CLOSED_RECORD_LOG_STATEMENTS = [
   ),
 ];
 
-/** Checks that no evidence is under "Not sent", except through its user's removal or their own wrong clock. */
+/** Checks that no evidence is under "Not sent", except through its user's removal. */
 export function checkEvidenceIsSent({ verify, ledger }, user) {
   const groups = groupByAction(user.phone.getState().queueItems);
   for (const { causes, items } of groups.filter(hasFailed)) {
-    const [{ op, error, localId: causeId }] = causes;
-    const isExempt =
-      error.code === 'member_removed' ||
-      (CLOCK_ERROR_CODES.includes(error.code) &&
-        ledger.get(causeId).hasWrongClock);
+    const [{ op, error }] = causes;
+    const isExempt = error.code === 'member_removed';
     const entries = items
       .filter(item => EVIDENCE_COMMANDS.includes(item.op))
       .map(({ localId }) => ledger.get(localId));

@@ -23,9 +23,6 @@ export const EVIDENCE_COMMANDS = [
   'recordVisit',
 ];
 
-/** The rejections that a wrong device clock can cause without any colleague's change. */
-export const CLOCK_ERROR_CODES = ['run_too_early', 'run_missed'];
-
 /** The SQL for the events of the order `row` that bear on its deadline. */
 const selectScheduleEvents = row =>
   `jsonb_path_query_array(${row}.events::jsonb,

@@ -73,7 +73,6 @@ async function doWork(world, user, pickName = pickWork) {
       user,
       photoKeys,
       actedAt: world.cluster.server.clock.getNow(),
-      hasWrongClock: context.now !== world.cluster.server.clock.getNow(),
       isAccepted: false,
     }));
     if (entries.length > 0) {
