@@ -1,4 +1,5 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
+import { getReportPath } from '@estatecrew/domain/inbox/rules.js';
 import { getLabelText } from '@estatecrew/domain/patrol/labels.js';
 import { Router } from 'express';
 import { DEMO_STAFF } from './demo/staff.js';
@@ -9,6 +10,25 @@ export const createDevRouter = (passcodeConsole, refreshDemo) =>
     .get('/dev/passcodes', (_request, response) =>
       response.json({ data: passcodeConsole.listEntries() }),
     )
+    .get('/dev/mail', (_request, response) =>
+      response.json({
+        data: passcodeConsole.mailer
+          .listMessages()
+          .map(({ html, ...summary }) => summary),
+      }),
+    )
+    .get('/dev/mail/:id', ({ params }, response, next) => {
+      const message = passcodeConsole.mailer
+        .listMessages()
+        .find(({ id }) => id === params.id);
+      return message ? response.send(message.html) : next();
+    })
+    .get('/dev/poster', async ({ services }, response, next) => {
+      const [link] = await services.models.find('reportLinks', {
+        filter: { revokedAt: null, areaId: null, deviceId: null },
+      });
+      return link ? response.redirect(getReportPath(link)) : next();
+    })
     .post('/dev/logins/:staffKey', async ({ services, params }, response) => {
       const [user] = await services.models.find('users', {
         filter: { email: DEMO_STAFF[params.staffKey]?.email ?? '' },

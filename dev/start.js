@@ -68,3 +68,4 @@ webHandler
   .all(/^\/app\//, vite.middlewares);
 console.log(`EstateCrew is running at ${server.url}/app/`);
 console.log(`A bank file to import is at ${server.url}/dev/bank.csv`);
+console.log(`The residents' page of a poster is at ${server.url}/dev/poster`);

@@ -9,6 +9,7 @@ import { createMemoryModels } from '../memory/models.js';
 import { seedAccounts } from './accounts.js';
 import { createBankFile, seedBank } from './bank.js';
 import { seedChecks } from './checks.js';
+import { seedInbox } from './inbox.js';
 import { seedMonthEnd } from './monthEnd.js';
 import { seedGrounds } from './grounds.js';
 import { seedLogbook } from './logbook.js';
@@ -47,6 +48,7 @@ const SEEDERS = [
   seedLogbook,
   seedGrounds,
   seedRestores,
+  seedInbox,
 ];
 const REFRESHERS = [refreshFees, refreshPatrols, refreshOrders];
 

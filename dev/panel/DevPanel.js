@@ -9,6 +9,7 @@ import Touchable from '../../src/components/ui/Touchable.js';
 import { COLORS, GAP, RADII, TONES } from '../../src/constants/theme.js';
 import { useAppStore, usePlatform } from '../../src/store/context.js';
 import DevSetting from './DevSetting.js';
+import MailConsole from './MailConsole.js';
 import MovementControls from './MovementControls.js';
 import PasscodeConsole from './PasscodeConsole.js';
 import TestLogins from './TestLogins.js';
@@ -108,6 +109,9 @@ export default function DevPanel({ readGpxFile }) {
           <Field label="Test logins">
             <TestLogins showsAll onSignIn={closePanel} />
             <PasscodeConsole maxCount={3} />
+          </Field>
+          <Field label="Residents">
+            <MailConsole />
           </Field>
           <DevSetting
             label="Position and steps"

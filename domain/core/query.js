@@ -10,7 +10,10 @@
 const OPERATORS = {
   eq: operand => value => value === operand,
   ne: operand => value => value !== operand,
-  in: operand => value => operand.includes(value),
+  in(operand) {
+    const values = new Set(operand);
+    return value => values.has(value);
+  },
   lt: operand => value => value !== null && value < operand,
   lte: operand => value => value !== null && value <= operand,
   gt: operand => value => value !== null && value > operand,

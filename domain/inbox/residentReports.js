@@ -62,7 +62,10 @@ export const joinReport = defineCommand({
   path: '/resident-reports/:id/join',
   entity: 'residentReports',
   roles: DISPATCHER_ROLES,
-  schema: defineObjectField({ orderId: defineIdField().required() }),
+  schema: defineObjectField({
+    orderId: defineIdField().required(),
+    unitId: defineIdField(),
+  }),
   checksVersion: () => true,
   isSatisfied: ({ orderId }, report) => report.orderId === orderId,
   *run(context) {
@@ -79,7 +82,11 @@ export const joinReport = defineCommand({
         `orderId ${order.id} has status ${order.status}`,
       );
     }
+    if (payload.unitId) {
+      yield* records.getReferenced('units', payload.unitId, 'unitId');
+    }
     addCaller(context, order, {
+      unitId: payload.unitId,
       callerId: report.id,
       residentName: report.residentName,
       residentPhone: report.residentPhone,

@@ -58,7 +58,6 @@ const INITIAL_FIELDS = {
   residentPhone: null,
   sourceTaskId: null,
   sourceItemId: null,
-  sourceReportId: null,
   sourceRunId: null,
   sourceCheckpointId: null,
   // A copy of the check item or patrol that raised the order.

@@ -47,6 +47,7 @@ const DEFAULTS = {
   silencedUntil: null,
   callBackStatus: null,
   mergedIntoId: null,
+  sourceReportId: null,
   repeatOfId: null,
   repeatCount: 0,
   costLines: [],

@@ -9,9 +9,12 @@ import devices from '../screens/Devices/index.js';
 import documents from '../screens/Documents/index.js';
 import home from '../screens/Home/index.js';
 import imports from '../screens/Imports/index.js';
+import inbox from '../screens/Inbox/index.js';
 import logbook from '../screens/Logbook/index.js';
 import meters from '../screens/Meters/index.js';
 import monthEnd from '../screens/MonthEnd/index.js';
+import mail from '../screens/Mail/index.js';
+import notices from '../screens/Notices/index.js';
 import orders from '../screens/Orders/index.js';
 import patrol from '../screens/Patrol/index.js';
 import payments from '../screens/Payments/index.js';
@@ -84,6 +87,7 @@ export const AREAS = [
   home,
   search,
   orders,
+  inbox,
   supervision,
   patrol,
   shifts,
@@ -94,6 +98,8 @@ export const AREAS = [
   contractors,
   collection,
   units,
+  notices,
+  mail,
   bills,
   payments,
   restores,

@@ -39,6 +39,7 @@ import { formatCharge } from '../../components/records/fees/feeText.js';
 import AmountRow from '../../components/records/fees/AmountRow.js';
 import { useFormats } from '../../components/records/fees/useFormats.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import { useMailAction } from '../../components/records/mail/mailActions.js';
 import ReasonSheet from '../../components/sheets/ReasonSheet.js';
 import OrderLink from '../../components/records/orders/OrderLink.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
@@ -63,6 +64,7 @@ function BillDetail({ bill }) {
       renderBillPages(formats, [{ bill, unit, resident }]),
     ),
   );
+  const mail = useMailAction('bill', bill.id);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   const isUnpaid = bill.status === 'unpaid';
@@ -148,6 +150,7 @@ function BillDetail({ bill }) {
         </View>
       </Card>
       <BillPaymentsCard bill={bill} />
+      {mail.sheet}
       {sheet === 'adjust' && (
         <AdjustBillSheet bill={bill} onClose={closeSheet} />
       )}
@@ -181,6 +184,7 @@ function BillDetail({ bill }) {
               title: t('fees.receipt.print'),
               onPress: printBill,
             },
+            bill.status !== 'void' && mail.row,
             canManage && {
               icon: 'options',
               tone: 'green',

@@ -17,6 +17,7 @@ import { usePrintNotices } from '../../components/records/fees/usePrintNotices.j
 import { useUnitAccounts } from '../../components/records/fees/useUnitAccounts.js';
 import VisitsCard from '../../components/records/fees/VisitsCard.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
+import MailSheet from '../../components/records/mail/MailSheet.js';
 import ResidentRow from '../../components/records/units/ResidentRow.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
 import ActionSheet from '../../components/sheets/ActionSheet.js';
@@ -47,6 +48,13 @@ function AccountMenu({ account, unit, onOpenSheet, onClose }) {
           hint: t('fees.notice.printHint'),
           onPress: printNotice,
         },
+        hasDemand(account) &&
+          resident.email && {
+            icon: 'mail',
+            tone: 'blue',
+            title: t('mail.actions.demand', { count: 1 }),
+            onPress: () => onOpenSheet('mail'),
+          },
         {
           icon: 'create',
           tone: 'violet',
@@ -138,6 +146,12 @@ function Account({ resident }) {
       <VisitsCard filter={{ residentId: resident.id }} />
       {sheet === 'payment' && <PaymentSheet {...sheetProps} />}
       {sheet === 'visit' && <VisitSheet {...sheetProps} />}
+      {sheet === 'mail' && (
+        <MailSheet
+          selection={{ kind: 'demand', recordIds: [resident.id] }}
+          onClose={onClose}
+        />
+      )}
       {sheet === 'refund' && (
         <RefundCreditSheet account={account} onClose={onClose} />
       )}

@@ -18,6 +18,7 @@ import NoMatches from '../../components/lists/NoMatches.js';
 import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
 import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
+import NewMailingSheet from '../../components/records/mail/NewMailingSheet.js';
 import { useBuildingOptions } from '../../components/records/units/useBuildingOptions.js';
 import ActionSheet from '../../components/sheets/ActionSheet.js';
 import { useListState } from '../../hooks/lists/useListState.js';
@@ -118,6 +119,11 @@ const TaskList = memo(function TaskList({ onOpenSheet }) {
           label: t('common.moreActions'),
           onPress: () => onOpenSheet({ name: 'menu' }),
         },
+        isWide && {
+          icon: 'mail-outline',
+          label: t('mail.sendDemands'),
+          onPress: () => onOpenSheet({ name: 'mail' }),
+        },
         isWide &&
           canManageFees(member) && {
             icon: 'card-outline',
@@ -163,6 +169,9 @@ export default function CollectionScreen() {
       )}
       {name === 'visit' && <VisitSheet {...sheetProps} onClose={closeSheet} />}
       {name === 'instructions' && <InstructionsSheet onClose={closeSheet} />}
+      {name === 'mail' && (
+        <NewMailingSheet kind="demand" onClose={closeSheet} />
+      )}
       {name === 'menu' && (
         <ActionSheet
           onClose={closeSheet}

@@ -10,6 +10,7 @@ import Screen from '../../components/layout/Screen.js';
 import AmountRow from '../../components/records/fees/AmountRow.js';
 import { formatResident } from '../../components/records/fees/feeText.js';
 import { useFormats } from '../../components/records/fees/useFormats.js';
+import { useMailAction } from '../../components/records/mail/mailActions.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
@@ -40,6 +41,7 @@ function Statement({ resident, params }) {
     resident.id,
     period,
   );
+  const mail = useMailAction('statement', resident.id, period);
   const printStatement = useAction(() =>
     documentPrinter.printDocument(
       renderStatementPages(formats, [{ statement, unit, resident }]),
@@ -53,6 +55,7 @@ function Statement({ resident, params }) {
         formatUnitLabel(unit),
         formatResident(resident, today),
       )}
+      actions={[resident.email && mail.button]}
       footer={
         <Button
           grow
@@ -106,6 +109,7 @@ function Statement({ resident, params }) {
       ) : (
         <LoadState error={error} onRetry={reload} />
       )}
+      {mail.sheet}
     </Screen>
   );
 }

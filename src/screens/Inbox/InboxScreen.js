@@ -15,7 +15,7 @@ import { useReportTable } from './hooks/useReportTable.js';
 
 const TABS = ['new', 'handled'];
 
-const renderReport = ({ item }) => <ReportCard item={item} />;
+const renderReport = ({ item }) => <ReportCard report={item} />;
 
 export default function InboxScreen() {
   const { t } = useTranslation();

@@ -81,7 +81,6 @@ export default {
         entity: 'residentReports',
         recordId: report.id,
       }),
-      load: () => import('./components/ReportCard.js'),
     },
   ],
   supervisionActions: [

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
+import NewMailingSheet from '../../components/records/mail/NewMailingSheet.js';
 import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useProject } from '../../store/context.js';
 import MailingCard from './components/MailingCard.js';
-import NewMailingSheet from './components/NewMailingSheet.js';
 import { useMailingTable } from './hooks/useMailingTable.js';
 
 const renderMailing = ({ item }) => <MailingCard mailing={item} />;

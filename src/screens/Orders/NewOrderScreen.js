@@ -1,5 +1,6 @@
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
+import { joinReport } from '@estatecrew/domain/inbox/residentReports.js';
 import {
   addOrderEvent,
   createOrder,
@@ -16,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import AssigneeField from '../../components/forms/AssigneeField.js';
 import PhotoField from '../../components/photos/PhotoField.js';
 import RecordFormScreen from '../../components/forms/RecordFormScreen.js';
+import NoticesInForce from '../../components/records/mail/NoticesInForce.js';
 import Button from '../../components/ui/Button.js';
 import Note from '../../components/ui/Note.js';
 import { useAction } from '../../hooks/forms/useAction.js';
@@ -34,7 +36,7 @@ import { joinParts } from '../../utils/text.js';
 import OrderFields from './fields/OrderFields.js';
 import RelatedOrders from './fields/RelatedOrders.js';
 import { useOrderAssignees } from './hooks/useOrderAssignees.js';
-import { getLinkedValues } from './utils/linkedValues.js';
+import { getLinkedValues, getReportValues } from './utils/linkedValues.js';
 import { showOrderNumber } from './utils/savedOrderStore.js';
 
 const SOURCE_PARAMETERS = [
@@ -43,6 +45,7 @@ const SOURCE_PARAMETERS = [
   'sourceTaskId',
   'sourceItemId',
   'sourceLogEntryId',
+  'sourceReportId',
   'repeatOfId',
 ];
 const LINK_PARAMETERS = ['deviceId', 'unitId', ...SOURCE_PARAMETERS];
@@ -58,10 +61,12 @@ const DETAIL_PARAMETERS = [
   'unitId',
 ];
 
-/** Each detail comes from `params`, from the order that they repeat, or from their unit and device. */
+/** Each detail comes from `params`, from the order that they repeat, from their resident's report, or from their unit and device. */
 function buildPrefill(params, state, member) {
+  const reportValues = getReportValues(state, params.sourceReportId);
   const fallback =
     state.records.orders.get(params.repeatOfId) ??
+    reportValues ??
     getLinkedValues(state, params);
   const values = Object.fromEntries([
     ...DETAIL_PARAMETERS.map(name => [
@@ -76,7 +81,10 @@ function buildPrefill(params, state, member) {
       ? values.type
       : getDefaultOrderType(member),
     priority: PRIORITIES.includes(params.priority) ? params.priority : 'normal',
-    photoKeys: params.photoKeys?.split(',').filter(isUuid) ?? [],
+    photoKeys:
+      params.photoKeys?.split(',').filter(isUuid) ??
+      reportValues?.photoKeys ??
+      [],
   };
 }
 
@@ -143,7 +151,8 @@ export default function NewOrderScreen({ route: { params = {} } }) {
       title,
       description,
     } = values;
-    await workspace.dispatch(addOrderEvent, {
+    const addition = {
+      command: addOrderEvent,
       recordId: order.id,
       payload: {
         kind: 'add-caller',
@@ -153,13 +162,23 @@ export default function NewOrderScreen({ route: { params = {} } }) {
         photoKeys,
         text: [title, description].filter(Boolean).join('\n'),
       },
-    });
+    };
+    await workspace.dispatchAll([
+      values.sourceReportId
+        ? {
+            command: joinReport,
+            recordId: values.sourceReportId,
+            payload: { orderId: order.id, unitId },
+          }
+        : addition,
+    ]);
     form.reset();
     closeForm(order.id, t('orders.confirmations.add-caller'));
   });
 
   return (
     <RecordFormScreen title={t('screens.NewOrder')} form={form}>
+      <NoticesInForce unitId={values.unitId} />
       {original && (
         <Note
           text={joinParts(

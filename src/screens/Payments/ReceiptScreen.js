@@ -15,6 +15,7 @@ import AmountRow from '../../components/records/fees/AmountRow.js';
 import { formatReceiptNumber } from '../../components/records/fees/feeText.js';
 import MoneyRow from '../../components/records/fees/MoneyRow.js';
 import { useFormats } from '../../components/records/fees/useFormats.js';
+import { useMailAction } from '../../components/records/mail/mailActions.js';
 import ReasonSheet from '../../components/sheets/ReasonSheet.js';
 import AppText from '../../components/ui/AppText.js';
 import Badge from '../../components/ui/Badge.js';
@@ -23,7 +24,7 @@ import Card from '../../components/ui/Card.js';
 import Note from '../../components/ui/Note.js';
 import { COLORS, TONES } from '../../constants/theme.js';
 import { useAction } from '../../hooks/forms/useAction.js';
-import { useMember, usePlatform } from '../../store/context.js';
+import { useMember, usePlatform, useRecord } from '../../store/context.js';
 import { goBack, openRecord } from '../../utils/navigate.js';
 import { joinParts } from '../../utils/text.js';
 import { useReceiptGroup } from './hooks/useReceiptGroup.js';
@@ -49,6 +50,8 @@ function Receipt({ receipt }) {
   const isReversible =
     isManager(useMember()) && canReverse(receipt) && !texts.isTemporary;
   const [isReversing, setIsReversing] = useState(false);
+  const mail = useMailAction('receipt', receipt.id);
+  const hasAddress = Boolean(useRecord('residents', receipt.residentId)?.email);
   const printReceipt = useAction(() =>
     documentPrinter.printDocument(renderReceiptPages(formats, [group])),
   );
@@ -116,6 +119,7 @@ function Receipt({ receipt }) {
       <Card>
         <FactList facts={texts.facts} />
         {texts.isTemporary && <Note text={t('fees.receipt.temporaryNote')} />}
+        {hasAddress && <Button variant="pill" tone="blue" {...mail.button} />}
         {isReversible && (
           <Button
             variant="pill"
@@ -126,6 +130,7 @@ function Receipt({ receipt }) {
           />
         )}
       </Card>
+      {mail.sheet}
       {isReversing && (
         <ReasonSheet
           command={reverseReceipt}

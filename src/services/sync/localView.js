@@ -15,6 +15,14 @@ const lastReplays = new WeakMap();
 const resolveRead = (records, { entity, id, query }) =>
   query ? runQuery(records[entity].values(), query) : records[entity].get(id);
 
+function resolveReads(generator, readRecords) {
+  let step = generator.next();
+  while (!step.done) {
+    step = generator.next(readRecords(step.value));
+  }
+  return step.value;
+}
+
 const isReadCurrent = (records, { request, result, queriedMap }) =>
   request.query
     ? records[request.entity] === queriedMap ||
@@ -61,11 +69,20 @@ export function runLocally(
     receivedAt: null,
     epoch: null,
   });
-  let step = generator.next();
-  while (!step.done) {
-    step = generator.next(readRecords(step.value));
-  }
-  return step.value;
+  return resolveReads(generator, readRecords);
+}
+
+/** Returns the result of the domain generator `run(context)` on `records` at the time `at`. It stores nothing. */
+export function previewLocally(records, { userId, projectId }, at, run) {
+  const input = {
+    project: records.projects.get(projectId),
+    actor: records.members.get(userId),
+    at,
+    receivedAt: null,
+  };
+  return resolveReads(executeOperation(input, run), request =>
+    resolveRead(records, request),
+  ).result;
 }
 
 /** Like `runLocally`, for an item that is about to be queued. Its first replay reuses this run. */

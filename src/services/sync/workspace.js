@@ -7,7 +7,7 @@ import { createDrafts } from '../storage/drafts.js';
 import { createHistoryRecords } from './historyRecords.js';
 import { listenForSignals } from '../api/liveSignals.js';
 import { createLocalId } from '../../utils/localIds.js';
-import { replayItems } from './localView.js';
+import { previewLocally, replayItems } from './localView.js';
 import { planDispatch } from '../queue/queueItems.js';
 import { canReapply, planNotes, planResend } from '../queue/queueRemedies.js';
 import { findHeldItems, getChain } from '../queue/queueOrder.js';
@@ -200,6 +200,12 @@ export function createWorkspace({
 
     /** Loads the deferred entities. Code that reads them outside a render awaits this first. */
     loadEntities: () => cache.loadEntities(),
+
+    /** Resolves to the result of the read-only domain generator `run(context)` on the local records. */
+    async previewOperation(run) {
+      await cache.loadEntities();
+      return previewLocally(records, identity, clock.getNow(), run);
+    },
 
     /** Keeps the workspace in sync until `close`. */
     start() {

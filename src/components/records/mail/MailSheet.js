@@ -1,14 +1,14 @@
 import { createMailing } from '@estatecrew/domain/mail/mailings.js';
+import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { openRecord } from '../../../utils/navigate.js';
 import DateField from '../../forms/DateField.js';
 import FieldRow from '../../forms/FieldRow.js';
 import FormSheet from '../../sheets/FormSheet.js';
 import RecipientNote from './RecipientNote.js';
 import { useRecipientCounts } from './useRecipientCounts.js';
-import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
-import { useToday } from '../../../hooks/useToday.js';
 
 /**
  * Shows how many residents `selection`, a `createMailing` payload, will reach, then sends it

@@ -16,6 +16,7 @@ import {
 } from '../../../components/records/fees/collectorTableParts.js';
 import BillStatusBadge from '../../../components/records/fees/BillStatusBadge.js';
 import { findUnitLabel } from '../../../components/records/fees/feeText.js';
+import { createMailAction } from '../../../components/records/mail/mailActions.js';
 import VoidBillsSheet from '../components/VoidBillsSheet.js';
 
 function useBillColumns() {
@@ -91,6 +92,7 @@ export function useBillTable() {
     formatTotal: bills =>
       formatAmount(sumCents(bills, getBalanceCents), project),
     bulkActions: [
+      createMailAction('bill'),
       {
         ...createAssignAction('billIds'),
         isAllowed: isBillOpen,

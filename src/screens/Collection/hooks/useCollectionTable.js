@@ -12,6 +12,7 @@ import {
   formatVisit,
 } from '../../../components/records/fees/feeText.js';
 import { useNoticeAction } from '../../../components/records/fees/usePrintNotices.js';
+import { createMailAction } from '../../../components/records/mail/mailActions.js';
 import AppText from '../../../components/ui/AppText.js';
 import Badge from '../../../components/ui/Badge.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -115,6 +116,8 @@ export function useCollectionTable() {
       }),
     bulkActions: [
       useNoticeAction(task => [task]),
+      createMailAction('demand'),
+      createMailAction('statement'),
       canManageFees(useMember()) &&
         createAssignAction('unitIds', ({ unit }) => unit.id),
     ],

@@ -15,7 +15,7 @@ import {
 } from '../utils/reportText.js';
 import ReportBadge from './ReportBadge.js';
 
-export default function ReportCard({ item: report }) {
+export default function ReportCard({ report }) {
   const { t } = useTranslation();
   const location = useAppStore(({ records }) =>
     formatLocation(report, records),

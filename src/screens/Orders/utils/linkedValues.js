@@ -1,4 +1,5 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
+import { getReportTitle } from '@estatecrew/domain/inbox/rules.js';
 import { findDefaultAreaId } from '@estatecrew/domain/orders/locations.js';
 import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
 import { selectMember } from '../../../store/selectors.js';
@@ -17,6 +18,23 @@ export function getLinkedValues(state, { unitId, deviceId, callerResidentId }) {
     areaId: findDefaultAreaId({ device, unit }, [...areas.values()]),
     residentName: resident?.name ?? null,
     residentPhone: resident?.phone ?? null,
+  };
+}
+
+/** The values of an order made from the resident's report `reportId`, if there is one. */
+export function getReportValues({ records }, reportId) {
+  const report = records.residentReports.get(reportId);
+  if (!report) {
+    return undefined;
+  }
+  const device = records.devices.get(report.deviceId);
+  const area = records.areas.get(report.areaId);
+  return {
+    ...report,
+    type: (device && 'equipment-repair') ?? (area && 'public-area') ?? 'repair',
+    title: getReportTitle(report),
+    locationText: report.locationText ?? device?.locationText ?? area?.name,
+    areaId: report.areaId ?? device?.areaId,
   };
 }
 

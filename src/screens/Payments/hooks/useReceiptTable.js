@@ -10,6 +10,7 @@ import {
   formatReceiptNumber,
 } from '../../../components/records/fees/feeText.js';
 import ReceiptBadge from '../../../components/records/fees/ReceiptBadge.js';
+import { createMailAction } from '../../../components/records/mail/mailActions.js';
 import { useProject } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
@@ -89,6 +90,7 @@ export function useReceiptTable() {
         tone: 'blue',
         run: usePrintReceipts(),
       },
+      createMailAction('receipt'),
     ],
   };
 }

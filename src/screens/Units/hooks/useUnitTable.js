@@ -12,6 +12,7 @@ import {
   createCollectorColumn,
 } from '../../../components/records/fees/collectorTableParts.js';
 import { useNoticeAction } from '../../../components/records/fees/usePrintNotices.js';
+import { createMailAction } from '../../../components/records/mail/mailActions.js';
 
 function useUnitColumns(balances) {
   const { t } = useTranslation();
@@ -75,6 +76,7 @@ export function useUnitTable(balances, tasksByUnit) {
       ),
     bulkActions: [
       useNoticeAction(({ id }) => tasksByUnit.get(id) ?? []),
+      createMailAction('statement', ({ ownerId }) => ownerId),
       canManageFees(useMember()) && createAssignAction('unitIds'),
     ],
   };

@@ -1,17 +1,17 @@
 import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
-import ChipField from '../../../components/forms/ChipField.js';
-import PickerField from '../../../components/forms/PickerField.js';
-import SelectField from '../../../components/forms/SelectField.js';
-import MailSheet from '../../../components/records/mail/MailSheet.js';
-import { useBuildingOptions } from '../../../components/records/units/useBuildingOptions.js';
+import ChipField from '../../forms/ChipField.js';
+import PickerField from '../../forms/PickerField.js';
+import SelectField from '../../forms/SelectField.js';
+import MailSheet from './MailSheet.js';
+import { useBuildingOptions } from '../units/useBuildingOptions.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { formatMonth } from '../../../utils/dates.js';
 
 const KINDS = ['bill', 'statement', 'demand'];
 const MONTH_OFFSETS = [2, 1, 0, -1, -2, -3];
 
-export default function NewMailingSheet({ onClose }) {
+export default function NewMailingSheet({ kind = KINDS[0], onClose }) {
   const { t } = useTranslation();
   const today = useToday();
   const buildingOptions = useBuildingOptions();
@@ -21,7 +21,7 @@ export default function NewMailingSheet({ onClose }) {
   return (
     <MailSheet
       title={t('mail.new')}
-      selection={{ kind: KINDS[0], period: today.slice(0, 7), buildings: [] }}
+      selection={{ kind, period: today.slice(0, 7), buildings: [] }}
       onClose={onClose}
       renderFields={form => (
         <>
