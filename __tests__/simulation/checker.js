@@ -7,6 +7,7 @@ import {
 } from '../support/modules/ledgerInvariants.js';
 import { isRemoved } from './faults.js';
 import { mayReceive } from './visibility.js';
+import { listMeterViolations } from './work/meters.js';
 
 const TABLES = [
   'orders',
@@ -22,6 +23,8 @@ const TABLES = [
   'documents',
   ...LEDGER_TABLES,
   'visits',
+  'meters',
+  'meterReadings',
 ];
 
 const sumField = (rows, field) =>
@@ -204,6 +207,7 @@ export async function checkOutcome(world) {
     );
   }
   checkMoney(world, database);
+  listMeterViolations(database).forEach(message => verify(false, message));
   const numbers = new Set(
     database.orders.map(({ number }) => number).filter(Boolean),
   );

@@ -20,6 +20,8 @@ export const EVIDENCE_COMMANDS = [
   'closeLogEntry',
   'correctLogEntry',
   'recordReceipt',
+  'recordReading',
+  'replaceMeter',
   'recordVisit',
 ];
 

@@ -7,6 +7,8 @@ const ORDER_TYPES_BY_ROLE = {
 const isClerk = ({ roles }) => roles.includes('service');
 const isCollector = member =>
   isClerk(member) || member.roles.includes('finance');
+const isMeterReader = member =>
+  isCollector(member) || member.roles.includes('repair');
 const isAnyMember = () => true;
 const doesKind = ({ roles }, { kind }) =>
   roles.includes(kind === 'quality' ? 'quality' : 'repair');
@@ -55,6 +57,9 @@ const READ_RULES = {
   payments: isCollector,
   paymentExceptions: isCollector,
   visits: isCollector,
+  charges: isCollector,
+  meters: isMeterReader,
+  meterReadings: isMeterReader,
   templates: doesKind,
   checkTasks: (member, task) =>
     doesKind(member, task) ||

@@ -2,6 +2,7 @@ import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
 import { getDaysAgo } from '../support/modules/checks.js';
 import { createTestBill, createTestUnit } from '../support/modules/fees.js';
+import { createTestMeter } from '../support/modules/charges.js';
 import { createTestRoute } from '../support/modules/patrols.js';
 import { createTestPhone } from '../support/phone.js';
 import { checkResponse } from './checker.js';
@@ -17,6 +18,8 @@ const PATROL_TIMES = ['22:30', '23:30', '00:00', '00:30'];
 async function createRecords(server, community) {
   const { manager } = community;
   await createTestRoute(community, { times: PATROL_TIMES });
+  const { chargeId } = await createTestMeter(manager);
+  await createTestMeter(manager, { chargeId });
   await manager.post('/contractors', { name: 'Summit Lifts' });
   for (const number of ['1', '2', '3']) {
     await manager.post('/devices', {

@@ -1,6 +1,7 @@
 import { CHECK_WORK } from './checks.js';
 import { EQUIPMENT_WORK } from './equipment.js';
 import { FEE_WORK } from './fees.js';
+import { METER_WORK } from './meters.js';
 import { ORDER_WORK } from './orders.js';
 import { PATROL_WORK } from './patrol.js';
 import { SHIFT_WORK } from './shifts.js';
@@ -18,4 +19,5 @@ export const WORK = {
   ...CHECK_WORK,
   ...EQUIPMENT_WORK,
   ...FEE_WORK,
+  ...METER_WORK,
 };

@@ -6,7 +6,6 @@ import { useFormats } from '../../../components/records/fees/useFormats.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
-import { joinParts } from '../../../utils/text.js';
 
 const FIGURE_NAMES = [
   'createdCount',
@@ -77,11 +76,10 @@ export default function PreviewCard({ preview }) {
             value={formatFigure(line, 'totalCents')}
           />
           <AppText variant="detail">
-            {joinParts(
-              ...names
-                .filter(name => name !== 'totalCents')
-                .map(name => `${getLabel(name)}: ${formatFigure(line, name)}`),
-            )}
+            {names
+              .filter(name => name !== 'totalCents')
+              .map(name => `${getLabel(name)}: ${formatFigure(line, name)}`)
+              .join('\n')}
           </AppText>
         </View>
       ))}

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 260,
     gap: GAP,
     paddingHorizontal: GAP,
