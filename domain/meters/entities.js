@@ -5,7 +5,7 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
-import { toLocalDate } from '../core/time.js';
+import { toLocalDate, UNCACHED_CLOSED_AT } from '../core/time.js';
 import { buildLabelFilter } from '../units/unitSearch.js';
 import {
   ACTIVE_METER_FILTER,
@@ -70,7 +70,7 @@ export const meterReadings = defineEntity({
   path: '/meter-readings',
   readRoles: METER_ROLES,
   getAudience: () => METER_ROLES,
-  getClosedAt: reading => (isCorrectable(reading) ? null : reading.updatedAt),
+  getClosedAt: reading => (isCorrectable(reading) ? null : UNCACHED_CLOSED_AT),
   getMediaKeys: ({ photoKey }) => (photoKey ? [photoKey] : []),
   defaults: {
     nextSerialNo: null,
