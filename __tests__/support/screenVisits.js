@@ -164,6 +164,7 @@ export const SCREEN_VISITS = {
     ),
   ],
   ResidentForm: [createVisit('units/resident')],
+  CollectorCash: [createRecordVisit('cashBalances', {}, 'cash/:id')],
   HandoverDetail: [createRecordVisit('handovers', {}, 'handovers/:id')],
   UnitForm: [createVisit('units/edit')],
   UnitDetail: [createRecordVisit('units', {}, 'units/:id')],

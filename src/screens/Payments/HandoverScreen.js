@@ -6,12 +6,14 @@ import HistoryCard from '../../components/lists/HistoryCard.js';
 import { describeDifference } from '../../components/records/fees/feeText.js';
 import MoneyRow from '../../components/records/fees/MoneyRow.js';
 import Badge from '../../components/ui/Badge.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useMemberName } from '../../hooks/useMemberName.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { openRecord } from '../../utils/navigate.js';
 import CollectorCashCard from './components/CollectorCashCard.js';
+import HandoverTables from './components/HandoverTables.js';
 
 /** A manager sees every collector's cash, and anyone else their own. */
 export default function HandoverScreen() {
@@ -24,6 +26,9 @@ export default function HandoverScreen() {
     filter: { id: collectorId, entryCount: { gt: 0 } },
     sort: ['id'],
   });
+  if (useIsWide()) {
+    return <HandoverTables balances={balances} collectorId={collectorId} />;
+  }
 
   return (
     <Screen

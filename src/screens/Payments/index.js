@@ -52,8 +52,16 @@ export default {
       name: 'Handover',
       path: 'handover',
       page: { group: 'fees', position: 40 },
+      pane: true,
       roles: FEE_ROLES,
       load: () => import('./HandoverScreen.js'),
+    },
+    {
+      name: 'CollectorCash',
+      path: 'cash/:id',
+      detailOf: 'cashBalances',
+      roles: FEE_ROLES,
+      load: () => import('./CollectorCashScreen.js'),
     },
     {
       name: 'HandoverDetail',

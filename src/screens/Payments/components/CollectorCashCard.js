@@ -20,12 +20,15 @@ const renderEntry = receipt => (
 );
 
 /** `balance` is a record of `cashBalances`. */
-export default function CollectorCashCard({ balance }) {
+export default function CollectorCashCard({
+  balance,
+  isInitiallyExpanded = false,
+}) {
   const { t } = useTranslation();
   const project = useProject();
-  const canCount = isManager(useMember());
+  const canCount = isManager(useMember()) && balance.entryCount > 0;
   const name = useMemberName()(balance.id);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [isCounting, setIsCounting] = useState(false);
   const parameters = { collectorId: balance.id, cash: 'held' };
   const history = useHistoryPages('receipts', parameters, isExpanded);
@@ -71,7 +74,7 @@ export default function CollectorCashCard({ balance }) {
         />
         {balance.isUnsynced && <Note text={t('fees.handover.unsynced')} />}
       </Card>
-      {isExpanded && (
+      {isExpanded && balance.entryCount > 0 && (
         <PagedCard
           rows={entries}
           histories={[history]}

@@ -23,10 +23,11 @@ export default function ChangeOwnerSheet({ unit, prefill, onDone, onClose }) {
   const seller = useUnitAccounts(unit.id).find(
     ({ resident }) => resident.isPrimary && !resident.toDate,
   );
+  const today = useToday();
   const form = useCommandForm(changeOwner, {
     recordId: unit.id,
     draftKey: `changeOwner:${unit.id}`,
-    initialValues: { fromDate: useToday(), transfersBalance: false },
+    initialValues: { fromDate: today, transfersBalance: false },
     prefill,
     onDone() {
       showToast(t('unitResidents.ownerChanged'));
@@ -34,7 +35,7 @@ export default function ChangeOwnerSheet({ unit, prefill, onDone, onClose }) {
       onDone?.();
     },
   });
-  const { transfersBalance } = form.values;
+  const { transfersBalance, fromDate } = form.values;
   const balance = describeBalance(seller, project);
   const name = seller.resident.name ?? t('unitResidents.unknown');
 
@@ -68,6 +69,9 @@ export default function ChangeOwnerSheet({ unit, prefill, onDone, onClose }) {
             hint={t('unitResidents.transferHint')}
             onPress={() => form.setValue('transfersBalance', !transfersBalance)}
           />
+          {transfersBalance && fromDate > today && (
+            <Note text={t('unitResidents.earlyTransfer')} />
+          )}
         </>
       ) : null}
     </FormSheet>
