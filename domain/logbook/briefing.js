@@ -66,12 +66,24 @@ export function listBriefingEntries(
         (entry.lastSerial > readSerial && entry.closedAt >= oldestClosedAt)) &&
       isAddressee(entry, member),
   );
+  if (candidates.length === 0) {
+    return [];
+  }
   const unread = candidates.filter(entry =>
     isEntryUnread(entry, member.id, readSerial),
   );
-  const notes = unread.filter(isNoteOrIncident);
+  const from =
+    findPreviousDuty(calendar, member.id, now)?.endsAt ??
+    (acknowledgedAt || addMilliseconds(now, -DAY_MS));
+  // A new member is spared the notes of earlier weeks, except those addressed to their role.
+  const notesFrom = addMilliseconds(member.joinedAt, -DAY_MS);
+  const notes = unread.filter(
+    entry =>
+      isAddressed(entry) ||
+      (isNoteOrIncident(entry) && entry.updatedAt >= notesFrom),
+  );
   const duty = findCurrentDuty(calendar, member.id, now);
-  if (candidates.length === 0 || (!duty && !isGuardOrClerk(member))) {
+  if (!duty && !isGuardOrClerk(member)) {
     return sortByUrgency(notes, now);
   }
 
@@ -79,9 +91,6 @@ export function listBriefingEntries(
     ? addMilliseconds(duty.startsAt, -EARLY_ARRIVAL_MS)
     : addMilliseconds(now, -DEFAULT_SHIFT_MS);
   const hasAcknowledged = acknowledgedAt >= shiftStart;
-  const from =
-    findPreviousDuty(calendar, member.id, now)?.endsAt ??
-    (acknowledgedAt || addMilliseconds(now, -DAY_MS));
   const to = hasAcknowledged
     ? getLatest(acknowledgedAt, duty?.startsAt ?? '')
     : null;

@@ -14,6 +14,7 @@ import {
   test,
 } from '../support/fixtures.js';
 import { addPhotos } from '../support/orders.js';
+import { getRow } from '../support/tables.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
 const getInput = (page, name) => page.getByRole('textbox', { name });
@@ -97,7 +98,7 @@ test("a collector's name survives a colleague's closing, and a key takes a typed
   server.clock.setNow('2027-03-10T23:50:00.000Z');
   const { guard, clerk } = await server.createCommunity();
   const path = `/log-entries/${(await createEntry(clerk, 'parcel', 'Box')).id}`;
-  const page = await openApp(guard, { path: 'logbook' });
+  const page = await openApp(guard, { path: 'logbook?tab=open' });
   await getButton(page, 'Hand out').click();
   await getButton(page, 'Save').click();
   await expect(getText(page, 'This is required.')).toBeVisible();
@@ -143,11 +144,10 @@ test('an incident raises an order, and a manager addresses a note, sees who has 
   await typeText(page, 'Note', 'Wear a helmet');
   await page.getByRole('checkbox', { name: /technician/i }).click();
   await getButton(page, 'Save').click();
-  await page.getByRole('tab', { name: 'All entries' }).click();
-  await getText(page, 'Wear a helmet').click();
+  await getRow(page, 'Wear a helmet').click();
   await expect(getGroup(page, 'Marco Silva')).toContainText('Not read yet');
   const technicianPhone = await openApp(technician);
-  await expect(getBriefing(technicianPhone)).toContainText(/1 entry.*helmet/);
+  await expect(getBriefing(technicianPhone).getByRole('button')).toHaveText([/Wear a helmet/, /I have read this/]);
   await getButton(technicianPhone, 'I have read this').click();
   await expect(getGroup(page, 'Marco Silva')).toContainText(/Read$/);
   await expect(getGroup(page, 'Wei Zhang')).toContainText('Not read yet');
@@ -162,10 +162,51 @@ test('an incident raises an order, and a manager addresses a note, sees who has 
     /Daniel Okafor.*East gate <b>forced<\/b>.*Order raised/s,
   ]);
   await openDeskPage(page, 'Shifts', 'Who has read');
-  await expect(page.getByRole('row', { name: 'Marco Silva' })).toContainText(
-    'Up to date',
-  );
-  await expect(page.getByRole('row', { name: 'Tomas Novak' })).toContainText(
-    '1 to read',
-  );
+  await expect(getRow(page, 'Marco Silva')).toContainText('Up to date');
+  await expect(getRow(page, 'Tomas Novak')).toContainText('1 to read');
+});
+
+test("an erasure deletes the device's download of the visitor's photo", async ({
+  server,
+  openApp,
+}) => {
+  server.clock.setNow('2027-03-10T08:00:00.000Z');
+  const { project, manager, guard } = await server.createCommunity();
+  const photoKey = await guard.uploadPhoto();
+  const { id } = await createEntry(guard, 'visitor', 'Elena Petrova', {
+    photoKeys: [photoKey],
+    occurredAt: '2027-03-08T08:00:00Z',
+  });
+  // A browser keeps only the files of documents, whereas a phone keeps each photo that it shows.
+  const document = await manager.post('/documents', {
+    title: 'Pass',
+    fileKeys: [photoKey],
+  });
+  const page = await openApp(manager, { path: `documents/${document.id}` });
+  const countDownloads = () =>
+    page.evaluate(async name => {
+      const readResult = request =>
+        new Promise(resolve =>
+          request.addEventListener('success', () => resolve(request.result)),
+        );
+      const databases = await window.indexedDB.databases();
+      const database =
+        databases.some(each => each.name === name) &&
+        (await readResult(window.indexedDB.open(name)));
+      return (
+        database &&
+        readResult(
+          database.transaction('downloads').objectStore('downloads').count(),
+        )
+      );
+    }, 'estatecrew-downloads');
+  await expect.poll(countDownloads).toBe(2);
+  await page.goto(`logbook/${id}`);
+  await expect(getText(page, 'Elena Petrova')).toBeVisible();
+  await manager.patch(`/projects/${project.id}`, {
+    version: project.version,
+    visitorRetentionDays: 1,
+  });
+  await expect(getText(page, 'Details erased')).toBeVisible();
+  await expect.poll(countDownloads).toBe(0);
 });

@@ -36,6 +36,7 @@ export default function LogbookScreen() {
   const list = useListState({
     entity: logEntries,
     tabs: TABS,
+    defaultTab: 'all',
     filterNames: ['from', 'to', 'kind', 'authorId'],
   });
   const isOpenTab = list.tab === 'open';

@@ -1,12 +1,22 @@
+import { isManager } from '@estatecrew/domain/core/roles.js';
 import { LOGBOOK_ROLES } from '@estatecrew/domain/logbook/rules.js';
 import { t } from 'i18next';
-import { formatRecentTime } from '../../utils/dates.js';
+import { useMember } from '../../store/context.js';
+import { formatDateTime } from '../../utils/dates.js';
 import { joinParts } from '../../utils/text.js';
 import BriefingCard from './components/BriefingCard.js';
 import LogCard from './components/LogCard.js';
 import OpenCounter from './components/OpenCounter.js';
 import { useOverdueKeys } from './hooks/useOverdueKeys.js';
+import { KIND_APPEARANCE } from './utils/appearance.js';
+import { describeEntry, describeLentKey } from './utils/entryText.js';
 import { QUEUE_DESCRIPTIONS } from './utils/queueDescriptions.js';
+
+// A manager's Home starts with their own work, and has no room for another counter.
+const hideFromManagers = Component =>
+  function StaffContribution() {
+    return !isManager(useMember()) && <Component />;
+  };
 
 export default {
   screens: [
@@ -50,17 +60,52 @@ export default {
       name: 'logbook',
       position: 60,
       roles: LOGBOOK_ROLES,
-      Component: OpenCounter,
+      Component: hideFromManagers(OpenCounter),
     },
   ],
   homeCards: [
-    { name: 'briefing', position: -7, Component: BriefingCard },
+    {
+      name: 'briefing',
+      position: -7,
+      Component: hideFromManagers(BriefingCard),
+    },
     {
       name: 'log',
       position: 40,
       column: 'plan',
       roles: LOGBOOK_ROLES,
+      Component: hideFromManagers(LogCard),
+    },
+    {
+      name: 'managerBriefing',
+      position: 21,
+      roles: ['manager'],
+      Component: BriefingCard,
+    },
+    {
+      name: 'managerLog',
+      position: 99,
+      column: 'plan',
+      roles: ['manager'],
       Component: LogCard,
+    },
+  ],
+  searchSources: [
+    {
+      entity: 'logEntries',
+      position: 80,
+      roles: LOGBOOK_ROLES,
+      listScreen: 'Logbook',
+      hasHistory: true,
+      describeMatch: (entry, { project }) => ({
+        ...KIND_APPEARANCE[entry.kind],
+        title: describeEntry(entry).title,
+        hint: joinParts(
+          t(`logbook.kinds.${entry.kind}`),
+          describeEntry(entry).details,
+          formatDateTime(entry.createdAt, project.timeZone),
+        ),
+      }),
     },
   ],
   effects: [
@@ -89,13 +134,7 @@ export default {
       tone: 'amber',
       useItems: useOverdueKeys,
       describeItem: (entry, { project, now }) => ({
-        title: t('logbook.keyStillOut', { name: entry.text }),
-        hint: joinParts(
-          entry.personName,
-          t('logbook.due', {
-            time: formatRecentTime(entry.dueAt, project.timeZone, now),
-          }),
-        ),
+        ...describeLentKey(entry, project.timeZone, now),
         memberIds: [entry.authorId],
         since: entry.dueAt,
         entity: 'logEntries',

@@ -5,24 +5,25 @@ import {
 } from '@estatecrew/domain/logbook/briefing.js';
 import {
   canUseLogbook,
-  isAddressed,
+  isNoteOrIncident,
 } from '@estatecrew/domain/logbook/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/ui/AppText.js';
+import { StyleSheet, View } from 'react-native';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
 import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
+import { GAP } from '../../../constants/theme.js';
 import { useAction } from '../../../hooks/forms/useAction.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMember, useWorkspace } from '../../../store/context.js';
+import { openScreen } from '../../../utils/navigate.js';
 import { useBriefingSources } from '../hooks/useBriefingSources.js';
 import BriefingRow from './BriefingRow.js';
-import LogbookLink from './LogbookLink.js';
 
-const COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 2;
 const PAGE_SIZE = 30;
 
-/** What the member has to acknowledge. Addressed notes are never collapsed. */
+/** What the member has to acknowledge. Notes and incidents are never collapsed. */
 export default function BriefingCard() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -39,39 +40,42 @@ export default function BriefingCard() {
   if (entries.length === 0) {
     return null;
   }
-  const shown = entries.slice(0, entries.filter(isAddressed).length + rowCount);
-  const countText = t('logbook.entryCount', { count: entries.length });
+  const shown = entries.slice(
+    0,
+    Math.max(rowCount, entries.filter(isNoteOrIncident).length + 1),
+  );
+  const link = canUseLogbook(member) && {
+    label: t('logbook.entryCount', { count: entries.length }),
+    onPress: () => openScreen('Logbook'),
+  };
   return (
-    <Card
-      role="group"
-      aria-label={t('logbook.briefing')}
-      title={t('logbook.briefing')}
-      accessory={
-        canUseLogbook(member) ? (
-          <LogbookLink label={countText} params={{ tab: 'all' }} />
-        ) : (
-          <AppText variant="detail">{countText}</AppText>
-        )
-      }
-    >
-      {shown.map(entry => (
-        <BriefingRow key={entry.id} entry={entry} now={now} />
-      ))}
-      {shown.length < entries.length && (
+    <AgendaCard title={t('logbook.briefing')} link={link}>
+      <View style={styles.rows}>
+        {shown.map(entry => (
+          <BriefingRow key={entry.id} entry={entry} now={now} />
+        ))}
+        {shown.length < entries.length && (
+          <Button
+            variant="link"
+            label={t('logbook.showMore', {
+              remainder: entries.length - shown.length,
+            })}
+            onPress={() => setRowCount(shown.length + PAGE_SIZE)}
+            style={styles.moreLink}
+          />
+        )}
         <Button
-          variant="link"
-          label={t('logbook.showMore', {
-            remainder: entries.length - shown.length,
-          })}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          variant="pill"
+          icon="checkmark"
+          label={t('logbook.acknowledge')}
+          onPress={acknowledgeEntries}
         />
-      )}
-      <Button
-        variant="pill"
-        icon="checkmark"
-        label={t('logbook.acknowledge')}
-        onPress={acknowledgeEntries}
-      />
-    </Card>
+      </View>
+    </AgendaCard>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: GAP },
+  moreLink: { marginVertical: -GAP },
+});

@@ -14,6 +14,7 @@ import { joinParts } from '../../../utils/text.js';
 import { KIND_APPEARANCE } from '../utils/appearance.js';
 import {
   describeEntry,
+  describeLentKey,
   formatCorrections,
   formatEntryStatus,
 } from '../utils/entryText.js';
@@ -22,7 +23,6 @@ export default function BriefingRow({ entry, now }) {
   const { t } = useTranslation();
   const { timeZone } = useProject();
   const { title, details } = describeEntry(entry);
-  const formatTime = instant => formatRecentTime(instant, timeZone, now);
   const kindName = t(`logbook.kinds.${entry.kind}`);
   const additions = joinParts(details, formatCorrections(entry));
   const openEntry = () => openRecord('logEntries', entry.id);
@@ -33,7 +33,7 @@ export default function BriefingRow({ entry, now }) {
           text={joinParts(
             kindName,
             entry.authorName,
-            formatTime(entry.createdAt),
+            formatRecentTime(entry.createdAt, timeZone, now),
           )}
         >
           <AppText variant="strong">{title}</AppText>
@@ -42,19 +42,14 @@ export default function BriefingRow({ entry, now }) {
       </Touchable>
     );
   }
+  const texts =
+    entry.dueAt && isEntryOpen(entry)
+      ? describeLentKey(entry, timeZone, now)
+      : {
+          title,
+          hint: joinParts(kindName, formatEntryStatus(entry, now), additions),
+        };
   return (
-    <ListRow
-      {...KIND_APPEARANCE[entry.kind]}
-      title={title}
-      hint={joinParts(
-        kindName,
-        formatEntryStatus(entry, now),
-        additions,
-        isEntryOpen(entry) &&
-          entry.dueAt &&
-          t('logbook.due', { time: formatTime(entry.dueAt) }),
-      )}
-      onPress={openEntry}
-    />
+    <ListRow {...KIND_APPEARANCE[entry.kind]} {...texts} onPress={openEntry} />
   );
 }

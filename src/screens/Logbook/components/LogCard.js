@@ -2,22 +2,24 @@ import { LOG_KINDS } from '@estatecrew/domain/logbook/rules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row.js';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
 import AppText from '../../../components/ui/AppText.js';
-import Card from '../../../components/ui/Card.js';
 import TintedIcon from '../../../components/ui/TintedIcon.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { COLORS } from '../../../constants/theme.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { KIND_APPEARANCE } from '../utils/appearance.js';
-import LogbookLink from './LogbookLink.js';
 
 /** Starts an entry of each kind from Home. */
 export default function LogCard() {
   const { t } = useTranslation();
   return (
-    <Card
+    <AgendaCard
       title={t('logbook.log')}
-      accessory={<LogbookLink label={t('screens.Logbook')} />}
+      link={{
+        label: t('screens.Logbook'),
+        onPress: () => openScreen('Logbook'),
+      }}
     >
       <Row wraps gap={4}>
         {LOG_KINDS.map(kind => (
@@ -36,7 +38,7 @@ export default function LogCard() {
           </Touchable>
         ))}
       </Row>
-    </Card>
+    </AgendaCard>
   );
 }
 

@@ -8,7 +8,7 @@ import {
   LOG_KINDS,
 } from '@estatecrew/domain/logbook/rules.js';
 import { t } from 'i18next';
-import { formatDateTime } from '../../../utils/dates.js';
+import { formatDateTime, formatRecentTime } from '../../../utils/dates.js';
 import { formatRoles } from '../../../utils/roleNames.js';
 import { joinParts } from '../../../utils/text.js';
 
@@ -63,6 +63,16 @@ export const formatCorrections = entry =>
   listEvents(entry, 'correct')
     .map(event => formatEvent(entry, event))
     .join('\n');
+
+/** The `{ title, hint }` of a row for the open key `entry`. */
+export const describeLentKey = (entry, timeZone, now) => ({
+  title: t('logbook.keyStillOut', { name: entry.text }),
+  hint: joinParts(
+    describeEntry(entry).details,
+    t('logbook.due', { time: formatRecentTime(entry.dueAt, timeZone, now) }),
+    formatCorrections(entry),
+  ),
+});
 
 export const formatAddressees = entry =>
   isAddressed(entry) &&
