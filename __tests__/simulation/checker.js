@@ -17,6 +17,8 @@ const TABLES = [
   'shifts',
   'rotas',
   'rotaOverrides',
+  'logEntries',
+  'logAcknowledgements',
   'auditEntries',
   'checkSchedules',
   'checkTasks',

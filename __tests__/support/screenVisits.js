@@ -79,6 +79,32 @@ export const SCREEN_VISITS = {
     ),
   ],
   Shifts: [createVisit('shifts', 'commands.createShift')],
+  Logbook: [
+    createVisit('logbook', 'common.filters'),
+    createVisit('logbook?tab=open'),
+  ],
+  NewLogEntry: [
+    createVisit('logbook/new'),
+    createVisit('logbook/new?kind=key'),
+  ],
+  LogEntry: [
+    createRecordVisit('logEntries', { kind: 'incident' }, 'logbook/:id'),
+    createRecordVisit(
+      'logEntries',
+      { personName: 'Mrs Adams' },
+      'logbook/:id',
+      'logbook.correct',
+      'logbook.someoneElse',
+    ),
+  ],
+  LogReaders: [createVisit('logbook/readers')],
+  LogReader: [
+    createRecordVisit(
+      'members',
+      { name: 'Daniel Okafor' },
+      'logbook/readers/:id',
+    ),
+  ],
   Scan: [createVisit('scan')],
   Devices: [createVisit('devices')],
   DeviceForm: [createVisit('devices/edit')],

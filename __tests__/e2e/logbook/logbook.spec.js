@@ -147,7 +147,10 @@ test('an incident raises an order, and a manager addresses a note, sees who has 
   await getRow(page, 'Wear a helmet').click();
   await expect(getGroup(page, 'Marco Silva')).toContainText('Not read yet');
   const technicianPhone = await openApp(technician);
-  await expect(getBriefing(technicianPhone).getByRole('button')).toHaveText([/Wear a helmet/, /I have read this/]);
+  await expect(getBriefing(technicianPhone).getByRole('button')).toHaveText([
+    /Wear a helmet/,
+    /I have read this/,
+  ]);
   await getButton(technicianPhone, 'I have read this').click();
   await expect(getGroup(page, 'Marco Silva')).toContainText(/Read$/);
   await expect(getGroup(page, 'Wei Zhang')).toContainText('Not read yet');

@@ -2,6 +2,7 @@ import { CHECK_WORK } from './checks.js';
 import { EQUIPMENT_WORK } from './equipment.js';
 import { FEE_WORK } from './fees.js';
 import { METER_WORK } from './meters.js';
+import { LOGBOOK_WORK } from './logbook.js';
 import { ORDER_WORK } from './orders.js';
 import { PATROL_WORK } from './patrol.js';
 import { SHIFT_WORK } from './shifts.js';
@@ -16,6 +17,7 @@ export const WORK = {
   ...ORDER_WORK,
   ...PATROL_WORK,
   ...SHIFT_WORK,
+  ...LOGBOOK_WORK,
   ...CHECK_WORK,
   ...EQUIPMENT_WORK,
   ...FEE_WORK,
