@@ -35,7 +35,6 @@ import { createLazyComponent } from './createLazyComponent.js';
 const addComponent = entry => ({
   ...entry,
   ...(entry.load && { Component: createLazyComponent(entry.load) }),
-  ...(entry.loadAction && { Action: createLazyComponent(entry.loadAction) }),
 });
 
 const addComponents = area =>
@@ -52,22 +51,29 @@ const addComponents = area =>
  * the entry then has as `Component`; it stays out of the first screen's code.
  *
  * - `screens`: `{ name, path, load }`; its title is `screens.<name>`. Optional:
- *   - `page`: `{ group, position, roles?, labelKey?, isShown?({ projects }) }` makes it a tab of a sidebar entry.
+ *   - `page`: `{ group, position, roles?, labelKey?, isShown?({ projects, records, member }) }` makes it a tab of a sidebar entry.
  *   - `useBadgeCount()`: the count on its tab and its sidebar entry.
  *   - `detailOf`: the entity whose record `id` it shows. `getGroup(record)` names its sidebar entry.
  *   - `pane`: the screen that its ListScreen shows beside the table for the parameter `id`.
+ *     With `true`, it is the record screen of the parameter `entity`.
  * - `stages`: `{ name, load }`, the screens that RootNavigator shows while no project is open.
- * - `tiles`: `{ screen, params?, labelKey, icon, tone, section }`, on Home.
- * - `counters`, `homeCards`: `{ name, Component }`, on Home.
+ * - `tiles`: `{ screen, params?, labelKey, icon, tone }`, a role's daily work on a phone's Home.
+ * - `counters`, `homeCards`: `{ name, Component }`, on Home. A card without content renders nothing.
+ *   At a desk its `column` is "main" (the default), "plan" or "side", and `leadsColumn` puts it first.
+ * - `homeActions`: `{ labelKey, icon, load }`, sheets that Home's header opens at a desk.
  * - `effects`: `{ name, load }`, mounted while a project is open.
  * - `imports`: `{ entity, listScreen, listParams?, icon }`, the tabs of Import.
  * - `monthEndSteps`: `{ name, titleKey, useStatus(params), load }`. The status is `{ isDone, hint, period? }`.
  *   The component fills Month-end, given `status`, `onPeriodChange` and, on a phone, a `header`.
  * - `profileSections`: `{ name, load }`, cards on Profile.
  * - `orderFields`, `orderLinks`: `{ name, load }`, given an order's `form` or the `order`.
- * - `supervisionSections`: `{ name, titleKey, useItems(now), load }`, given each `item`.
- *   `loadAction` imports its `Action`, which stands beside the heading, given all `items`.
- *   One with `isInformational` needs no action, and is counted neither on Home nor in the badge.
+ * - `supervisionSections`: `{ name, titleKey, icon, tone, useItems(now), describeItem }`, for the board and Home.
+ *   `describeItem(item, { records, project, now })` returns `{ title, hint, memberIds?, since?, entity, recordId }`.
+ *   Optional: `openLabelKey` of the button that opens the record, `onOpen(item, workspace)`, a phone's
+ *   card as `Component`, and `isInformational`, which keeps the section off Home and out of the badge.
+ * - `supervisionActions`: `{ sections, labelKey, isAllowed?(item), requirementKey? }`, with `run(items, workspace)`
+ *   or `load`, a sheet given `{ records, onDone?, onClose }`. `scopes` default to "row" and "selection";
+ *   on a phone, "section" is beside the heading and "card" below the row.
  * - `searchSources`: `{ entity, icon, tone, listScreen, describeMatch(record, context) }`, the groups of the
  *   search, titled `search.groups.<entity>`. A match is described as `{ title, hint, accessory?, onOpen? }`,
  *   and `context` is `{ search, records, member, project, today }`. `findMatches(context)` replaces

@@ -146,7 +146,7 @@ test('sorting a long table loads its history, and the table works by keyboard', 
     ...ORDER_LIST,
     path: 'orders?tab=done',
   });
-  await expect(getText(page, 'Older records are not loaded')).toBeVisible();
+  await expect(getText(page, 'Older records are not yet loaded')).toBeVisible();
   await expect(getText(page, '100 rows')).toBeVisible();
   await sortByColumn(page, 'Title');
   await expect(getText(page, '130 rows')).toBeVisible();

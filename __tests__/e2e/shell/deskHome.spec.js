@@ -86,18 +86,27 @@ test('a manager acts on named jobs from Home, and on several from the Supervisio
   await expect(page).toHaveTitle(/^Home/);
 });
 
-test('a clerk with no jobs sees no card, and takes a payment from Home', async ({
-  community: { manager, clerk },
+test('a member with no jobs sees no card, and a clerk takes a payment from Home', async ({
+  community: { manager, clerk, inspector },
   openApp,
 }) => {
-  const page = await openApp(clerk, { viewport: DESK_VIEWPORT });
-  await expect(getText(page, 'Nothing needs you now')).toBeVisible();
+  const idlePage = await openApp(inspector, { viewport: DESK_VIEWPORT });
+  await expect(getText(idlePage, 'Nothing needs you now')).toBeVisible();
+  await manager.post('/orders', {
+    type: 'repair',
+    title: 'Leak',
+    priority: 'low',
+    assigneeId: inspector.id,
+  });
+  await expect(getButton(idlePage, 'Accept')).toBeVisible();
+  await expect(getText(idlePage, 'Nothing needs you now')).toBeHidden();
+
   const unit = await createTestUnit(manager, { room: '1204' });
   const bill = await createTestBill(manager, {
     unitId: unit.id,
     period: '2020-01',
   });
-  await expect(getText(page, 'Nothing needs you now')).toBeHidden();
+  const page = await openApp(clerk, { viewport: DESK_VIEWPORT });
   await getButton(page, 'Take payment').click();
   await page.getByRole('radio', { name: /1204/ }).click();
   await getButton(page, 'Record $500.00').click();

@@ -18,7 +18,7 @@ const LABEL_COLORS = {
   secondary: COLORS.body,
   pill: COLORS.body,
   link: COLORS.action,
-  cell: COLORS.action,
+  cell: TONES.blue.text,
 };
 const SMALL_VARIANTS = ['pill', 'header', 'cell'];
 

@@ -54,7 +54,6 @@ export default {
       labelKey: 'screens.Meters',
       icon: 'speedometer',
       tone: 'violet',
-      section: 'work',
       position: 95,
       roles: METER_ROLES,
     },
