@@ -1,12 +1,16 @@
 import { describe, it } from 'node:test';
 import { expect } from 'expect';
-import { createTestCharge, postRun } from '../../support/modules/charges.js';
+import {
+  createTestCharge,
+  postRun,
+  undoRun,
+} from '../../support/modules/charges.js';
 import {
   createResult,
   setUpImportSuite,
   UNITS,
 } from '../../support/modules/importSuite.js';
-import { postImport } from '../../support/modules/spreadsheets.js';
+import { createCsv, postImport } from '../../support/modules/spreadsheets.js';
 
 const METERS = '楼号,房间,表号,底数\n1栋,101室,007,100\n1,0102,W-2,"1,200.5"';
 
@@ -90,5 +94,31 @@ describe('imports of meters and readings', () => {
       await importReadings(meterList.replace(/,\r?$/m, ',104')),
     ).toMatchObject(createResult(1, 0, 0));
     expect(await getTotalCents()).toBe(1350);
+  });
+
+  it('bills, undoes and rolls back across several batches', async () => {
+    const file = createCsv([
+      ['Building', 'Room', 'Meter no', 'Initial reading', 'Current reading'],
+      ...Array.from({ length: 510 }, (_row, index) => [
+        2,
+        index,
+        `M-${index}`,
+        100,
+        103,
+      ]),
+    ]);
+    for (const entity of ['units', 'meters', 'meter-readings']) {
+      await postImport(accountant, entity, file);
+    }
+    const expected = { createdCount: 510, totalCents: 153_000 };
+    const run = await postRun(accountant, '2027-01');
+    expect(run).toMatchObject(expected);
+    expect((await undoRun(accountant, run)).voidedCount).toBe(510);
+    await expect(
+      postRun(accountant, '2027-01', { expectedCents: 1 }),
+    ).rejects.toThrow('preview_outdated');
+    expect(
+      await accountant.get('/billing-preview?period=2027-01'),
+    ).toMatchObject(expected);
   });
 });
