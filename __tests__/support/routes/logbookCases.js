@@ -73,6 +73,7 @@ export const LOGBOOK_CASES = [
     MANAGER,
     prepareEntry({ body: { text: 'And the gate' } }, ADDRESSED_NOTE),
   ),
+  defineCase('GET /exports/log-entries', MANAGER),
   defineCase('POST /log-acknowledgements', MEMBERS, () => ({
     body: { lastSerial: 1 },
   })),
