@@ -4,6 +4,7 @@ import {
   sendPayment,
 } from '../../support/modules/fees.js';
 import {
+  DESK_VIEWPORT,
   expect,
   getButton,
   getText,
@@ -11,6 +12,8 @@ import {
   test,
 } from '../support/fixtures.js';
 import { chooseSpreadsheet } from '../support/imports.js';
+import { expectFinishedScreen } from '../support/screenAudit.js';
+import { expectRows, getRow } from '../support/tables.js';
 
 const UNIT = { room: '1204', ownerName: 'Ana Costa', ownerPhone: '555 0101' };
 
@@ -185,4 +188,28 @@ test('at a desk, Collection sorts by debt and age and warns of a repeated refere
       (await manager.get('/residents')).map(({ name }) => name).sort(),
     )
     .toEqual(['Ana Costa', 'Ben Ito', 'Owner 102', 'Owner 103']);
+});
+
+test('at a desk, the manager counts cash from a table, and opens the handover beside it', async ({
+  community: { manager, clerk },
+  openApp,
+}) => {
+  await sendPayment(clerk, await createTestBill(manager), 50000);
+  const page = await openApp(manager, {
+    path: 'handover',
+    viewport: DESK_VIEWPORT,
+  });
+  const getEntry = name =>
+    getButton(page.getByRole('region', { name }), /^R000001/);
+  await getText(getRow(page, '$500.00'), clerk.user.name).click();
+  await expect(getEntry('Cash held')).toBeVisible();
+  await expectFinishedScreen(page, 'Cash held');
+  await getButton(getRow(page, '$500.00'), 'Count cash').click();
+  await getField(page, 'Cash counted').fill('495');
+  await getSheetButton(page, 'Record handover').click();
+  await expect(getText(page, 'Nothing to hand over')).toBeVisible();
+  await page.getByRole('tab', { name: 'Past handovers' }).click();
+  await expectRows(page, ['495.00']);
+  await getText(getRow(page, '$495.00'), clerk.user.name).click();
+  await expect(getEntry('Handover')).toBeVisible();
 });

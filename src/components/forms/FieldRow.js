@@ -6,9 +6,12 @@ import Row from '../layout/Row.js';
 const MIN_FIELD_WIDTH = 140;
 
 /** Fields side by side, which wrap where their text would not fit. */
-export default function FieldRow({ children }) {
+export default function FieldRow({
+  children,
+  minFieldWidth = MIN_FIELD_WIDTH,
+}) {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: minFieldWidth * fontScale }];
   return (
     <Row wraps gap={GAP} style={styles.row}>
       {Children.map(children, field => (

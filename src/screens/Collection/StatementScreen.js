@@ -22,6 +22,8 @@ import { joinParts } from '../../utils/text.js';
 import StatementLines from './components/StatementLines.js';
 import { useStatement } from './hooks/useStatement.js';
 
+// Fits 2026年12月31日.
+const MIN_DATE_WIDTH = 190;
 const PAGE_SIZE = 100;
 
 function Statement({ resident, params }) {
@@ -67,7 +69,7 @@ function Statement({ resident, params }) {
       }
     >
       <Card>
-        <FieldRow>
+        <FieldRow minFieldWidth={MIN_DATE_WIDTH}>
           {['from', 'to'].map(name => (
             <Field key={name} label={t(`fees.fields.${name}`)}>
               <DateInput

@@ -47,6 +47,7 @@ function createTables({ t, project, getMemberName, onCount }) {
           label: t('screens.HandoverDetail'),
           width: 140,
           priority: 1,
+          getSortValue: ({ entryCount }) => entryCount,
           render: ({ id }) => (
             <Button
               variant="pill"
