@@ -1,8 +1,10 @@
+import { commands } from '@estatecrew/domain/registry.js';
 import { expect, test, waitForScreens } from '../support/fixtures.js';
 import { getTouchPoint, touchPoints } from '../support/touches.js';
 import { DOUBLE_TAP_CASES } from './doubleTapCases.js';
 
 const DOUBLE_TAP_INTERVAL_MS = 200;
+const ID_PATTERN = /[0-9a-f-]{36}/;
 const TRACKER_PATH_PATTERN = /\/(track-points|steps)$/;
 
 /** Lists the text of each control that receives a click from now on. */
@@ -17,7 +19,17 @@ const recordClicks = page =>
     return texts;
   });
 
-/** Returns `doubleTap(locator)`, which asserts that one control was pressed and one command sent. */
+/** The name of the command that `request` sends, or the kind of its order event. */
+function getActionName(request) {
+  const route = new URL(request.url()).pathname.replace(ID_PATTERN, ':id');
+  const name = Object.values(commands).find(
+    ({ method, path }) =>
+      path === route && method === request.method().toLowerCase(),
+  )?.name;
+  return name === 'addOrderEvent' ? request.postDataJSON().kind : name;
+}
+
+/** Returns the `doubleTap` of doubleTapCases.js, which asserts that one control was pressed, and what it sent. */
 function createDoubleTap(page) {
   const requestsByKey = new Map();
   page.on('request', request => {
@@ -26,27 +38,35 @@ function createDoubleTap(page) {
       requestsByKey.set(key, request);
     }
   });
-  return async locator => {
+  return async (locator, actionName, requestCount = 1) => {
     const point = await getTouchPoint(locator);
     const clicks = await recordClicks(page);
     requestsByKey.clear();
     await touchPoints(page, [point, point], DOUBLE_TAP_INTERVAL_MS);
-    await expect.poll(() => requestsByKey.size, `${locator}`).toBe(1);
-    const [request] = requestsByKey.values();
-    expect((await request.response()).ok(), `${locator}`).toBe(true);
+    await expect
+      .poll(() => requestsByKey.size, `${locator}`)
+      .toBe(requestCount);
+    for (const request of requestsByKey.values()) {
+      expect(getActionName(request), `${locator}`).toBe(actionName);
+      expect((await request.response()).ok(), `${locator}`).toBe(true);
+    }
     expect(await clicks.jsonValue(), `${locator}`).toHaveLength(1);
-    expect(requestsByKey.size, `${locator}`).toBe(1);
+    expect(requestsByKey.size, `${locator}`).toBe(requestCount);
   };
 }
 
 for (const [title, runCase] of Object.entries(DOUBLE_TAP_CASES)) {
-  test(`a double tap acts once: ${title}`, async ({ community, openApp }) => {
+  test(`a double tap acts once: ${title}`, async ({
+    server,
+    community,
+    openApp,
+  }) => {
     async function openTouchApp(client, path, options) {
       const page = await openApp(client, { hasTouch: true, path, ...options });
       await waitForScreens(page);
       return { page, doubleTap: createDoubleTap(page) };
     }
-    await runCase(community, openTouchApp);
+    await runCase({ ...community, server }, openTouchApp);
   });
 }
 

@@ -8,7 +8,9 @@ import { SHIFT_CASES } from './doubleTaps/shifts.js';
 
 /**
  * By title: `runCase(community, openApp)`. `openApp(client, path, contextOptions)` resolves to
- * `{ page, doubleTap }`. A case calls `doubleTap(locator)` on each control that changes a record.
+ * `{ page, doubleTap }`. A case calls `doubleTap(locator, actionName, requestCount = 1)` on each
+ * control that changes a record. `actionName` is a literal: the registered command, or the kind of
+ * the order event, that the control sends.
  */
 export const DOUBLE_TAP_CASES = {
   ...ORDER_CASES,

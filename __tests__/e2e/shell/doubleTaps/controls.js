@@ -1,3 +1,4 @@
+import { createJpeg } from '../../../support/apiClient.js';
 import { getButton } from '../../support/fixtures.js';
 
 export const getSheetButton = (page, name) =>
@@ -9,6 +10,16 @@ export const getSubmitButton = page =>
 
 export const fillField = (page, name, text) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
+
+/** Gives each later file dialog of `page` one photo. */
+export async function handleFileDialogs(page) {
+  const file = {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createJpeg(),
+  };
+  page.on('filechooser', chooser => chooser.setFiles(file));
+}
 
 export async function openMenuAction(page, name) {
   await getButton(page, 'More actions').first().click();
