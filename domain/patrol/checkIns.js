@@ -16,6 +16,7 @@ import {
 } from './fields.js';
 import { hashLabelToken } from './labels.js';
 import { requestMeasurement } from './measurement.js';
+import { isQueued, listKnownRevisions, pickRouteCopy } from './revisions.js';
 import { findCheckIn, getCoveragePct, isAccurate, isInRange } from './rules.js';
 import { defineGuardCommand } from './runCommands.js';
 import { getOwnRun, isDuringRun } from './runs.js';
@@ -81,6 +82,32 @@ function* assertIssueOrder({ records, actor, receivedAt }, issueOrderId) {
   }
 }
 
+/**
+ * A queued check-in at a checkpoint that `run` lacks shows that the client had an earlier route,
+ * although its start named no `routeVersion`. Returns the run with that route's checkpoints.
+ */
+function* adoptKnownRoute(context, run) {
+  const { records, payload } = context;
+  const hasCheckedCheckpoints = ({ checkpoints }) =>
+    [payload, ...run.checkIns].every(({ checkpointId }) =>
+      checkpoints.some(({ id }) => id === checkpointId),
+    );
+  if (!isQueued(context) || hasCheckedCheckpoints(run)) {
+    return run;
+  }
+  const revisions = yield* listKnownRevisions(
+    context,
+    yield* records.get('routes', run.routeId),
+    run.isExtra ? null : run.createdAt,
+  );
+  const revision = revisions.findLast(
+    each => each.routeVersion < run.routeVersion && hasCheckedCheckpoints(each),
+  );
+  return revision
+    ? records.update('patrolRuns', run, pickRouteCopy(revision))
+    : run;
+}
+
 export const updateCheckIn = ({ records }, run, checkIn, fields) =>
   records.update('patrolRuns', run, {
     checkIns: run.checkIns.map(other =>
@@ -104,7 +131,7 @@ export const addCheckIn = defineGuardCommand({
   *run(context) {
     const { records, createId, at, receivedAt } = context;
     const { qrToken, ...fields } = context.payload;
-    const run = yield* getOwnRun(context);
+    const run = yield* adoptKnownRoute(context, yield* getOwnRun(context));
     const checkIn = {
       id: createId(),
       runId: run.id,

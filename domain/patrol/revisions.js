@@ -9,6 +9,18 @@ function toRevision(route, replacedAt) {
   return { ...fields, replacedAt };
 }
 
+export const pickRouteCopy = ({
+  routeId,
+  routeName,
+  routeVersion,
+  checkpoints,
+}) => ({
+  routeId,
+  routeName,
+  routeVersion,
+  checkpoints,
+});
+
 /** Stores the version of `route` that an edit replaces, for the phones that still have it. */
 export function insertRevision({ records, receivedAt }, route) {
   if (!route.archivedAt) {

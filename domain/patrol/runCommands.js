@@ -13,7 +13,12 @@ import { addMilliseconds, getLatest, MINUTE_MS } from '../core/time.js';
 import { loadShiftCalendar } from '../shifts/duty.js';
 import { defineAccuracyField, COORDINATE_FIELDS } from './fields.js';
 import { remeasureRun, requestMeasurement, shouldFlag } from './measurement.js';
-import { isQueued, listKnownRevisions, pickRevision } from './revisions.js';
+import {
+  isQueued,
+  listKnownRevisions,
+  pickRevision,
+  pickRouteCopy,
+} from './revisions.js';
 import { listRosteredGuardIds } from './roster.js';
 import {
   canStartRun,
@@ -48,13 +53,6 @@ export const defineGuardCommand = definition =>
     getSubstituteId: getSecondRunId,
     ...definition,
   });
-
-const pickRouteCopy = ({ routeId, routeName, routeVersion, checkpoints }) => ({
-  routeId,
-  routeName,
-  routeVersion,
-  checkpoints,
-});
 
 function insertOwnRun(context, fields) {
   const guardIds = [context.actor.id];

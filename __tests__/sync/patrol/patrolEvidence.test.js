@@ -130,6 +130,22 @@ describe('a patrol walked offline', () => {
     });
   }
 
+  it('counts on the checkpoints that its check-ins name when its start has no routeVersion', async () => {
+    const { server, manager, guard } = suite;
+    const route = await createTestRoute(suite, { times: ['08:20'] });
+    const phone = await suite.openPhone(guard);
+    const { id, checkpoints } = RUN_SOURCES['a scheduled run'](phone);
+    await CHANGES['a checkpoint is swapped'](route);
+    server.clock.advance(20 * MINUTE_MS);
+    await walkRun(phone, { id, checkpoints: [...checkpoints].reverse() });
+    server.clock.advance(HOUR_MS);
+    await phone.synchronize();
+    expect(await manager.get(`/patrol-runs/${id}`)).toMatchObject({
+      coveragePct: 100,
+      checkpoints: CHECKPOINTS,
+    });
+  });
+
   it('can still be walked at its time after a start that was too early', async () => {
     const { server, manager, guard } = suite;
     await createTestRoute(suite, { times: ['14:00'] });
