@@ -93,7 +93,6 @@ export const FEE_CASES = {
       room: '101',
       ownerName: 'Mr Wu',
     });
-    await manager.post('/visits', { unitId: unit.id, outcome: 'disputed' });
     const { page, doubleTap } = await openApp(manager, 'bills/generate');
     await fillField(page, 'Item', 'Service fee');
     await fillField(page, 'Amount', '20');
@@ -104,6 +103,7 @@ export const FEE_CASES = {
     await fillField(page, /^How to pay/, 'At the office');
     await doubleTap(getSubmitButton(page), 'setPaymentInstructions');
 
+    await manager.post('/visits', { unitId: unit.id, outcome: 'disputed' });
     await page.goto(`accounts/${unit.ownerId}`);
     await openMenuAction(page, /^End dispute/);
     await fillField(page, 'Reason', 'Agreed');

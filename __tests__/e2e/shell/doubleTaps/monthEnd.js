@@ -4,7 +4,7 @@ import { getButton } from '../../support/fixtures.js';
 import { fillField, getSheetButton } from './controls.js';
 
 export const MONTH_END_CASES = {
-  async "a manager's month-end"({ manager }, openApp) {
+  async "a manager's month-end"({ server, manager }, openApp) {
     const meter = await createTestMeter(manager);
     const { page, doubleTap } = await openApp(manager, `meters/${meter.id}`);
     await getButton(page, 'Record reading').click();
@@ -21,7 +21,9 @@ export const MONTH_END_CASES = {
     await fillField(page, "New meter's serial no.", 'N-1');
     await doubleTap(getSheetButton(page, 'Save'), 'replaceMeter');
 
-    await page.goto('month-end?step=billing&billing=2027-01');
+    await page.goto(
+      `month-end?step=billing&billing=${server.clock.getNow().slice(0, 7)}`,
+    );
     await doubleTap(getButton(page, 'Create 1 bill · $21.00'), 'runBilling');
     await getButton(page, 'Undo run').click();
     await fillField(page, 'Reason', 'Wrong rate');
