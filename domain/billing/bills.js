@@ -10,7 +10,7 @@ import {
 } from '../core/fields.js';
 import { getCompanionId } from '../core/ids.js';
 import { foldText } from '../core/text.js';
-import { DAY_MS, getLatest } from '../core/time.js';
+import { addMilliseconds, DAY_MS, getLatest } from '../core/time.js';
 import {
   defineAccountDateField,
   getEntryDate,
@@ -86,9 +86,14 @@ export const bills = defineEntity({
   getClosedAt: bill =>
     isBillOpen(bill)
       ? null
-      : getLatest(bill.updatedAt, `${bill.period}-19T00:00:00.000Z`),
-  // Shorter than a month, so that a cache holds the bills of at most two monthly runs.
-  workingSetMs: 14 * DAY_MS,
+      : getLatest(bill.updatedAt, `${bill.period}-05T00:00:00.000Z`),
+  // One of an ended month leaves after 14 days, so a cache holds the bills of at most two monthly runs.
+  buildWorkingSetFilter: now => ({
+    or: [
+      { closedAt: { gte: addMilliseconds(now, -14 * DAY_MS) } },
+      { period: { gte: addMilliseconds(now, -DAY_MS).slice(0, 7) } },
+    ],
+  }),
   defaults: bill =>
     bill.residentId ? BILL_DEFAULTS : getFormat1Defaults(bill),
   listSchema: defineObjectField({

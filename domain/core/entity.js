@@ -18,6 +18,7 @@ import { WORKING_SET_MS } from './time.js';
  *   insert, a stored response and a record that an earlier release cached.
  * - `getClosedAt(record)`: when it left the open work, or null. Stored as `closedAt`.
  * - `workingSetMs`: how long a closed record stays in a member's cache.
+ * - `buildWorkingSetFilter(now)`: a filter that it must also match to stay there.
  * - `retentionMs`: the time after `closedAt` at which the server deletes it. No sync reports
  *   that, so a synced record must have left the working set by then.
  * - `getMediaKeys(record)`: the media that its readers may read. They are images, unless `acceptsPdf`.
@@ -33,6 +34,7 @@ export const defineEntity = definition => ({
   growingFields: definition.largeFields ?? [],
   getClosedAt: () => null,
   workingSetMs: WORKING_SET_MS,
+  buildWorkingSetFilter: () => ({}),
   getMediaKeys: () => [],
   listSchema: defineObjectField({}),
   buildListQuery: () => ({ sort: ['createdAt', 'id'], isDescending: true }),

@@ -257,6 +257,7 @@ describe('offline payments', () => {
 
   it('drops settled records from the cache without a handover, and keeps counting the cash', async () => {
     const { manager, clerk } = await server.createCommunity();
+    const earlierPhone = await createTestPhone(server).signIn(manager);
     for (const [dayCount, method] of [
       [90, 'bank-transfer'],
       [90, 'cash'],
@@ -280,6 +281,8 @@ describe('offline payments', () => {
         entity => phone.listRecords(entity).length,
       ),
     ).toEqual([1, 2, 0]);
+    await earlierPhone.synchronize();
+    expect(earlierPhone.listRecords('bills')).toHaveLength(1);
     expect(getCashCents(phone)).toBe(100000);
   });
 });

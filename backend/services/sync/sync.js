@@ -48,6 +48,7 @@ async function readSnapshot({ models }, { member, sequence }, position, now) {
           ? null
           : { gte: addMilliseconds(now, -entity.workingSetMs) },
         id: isOpen ? { gt: lastId } : undefined,
+        ...(!isOpen && entity.buildWorkingSetFilter(now)),
       },
       sort: ['closedAt', 'id'],
       after: !isOpen && lastId ? [lastClosedAt, lastId] : undefined,

@@ -1,3 +1,4 @@
+import { createPredicate } from '@estatecrew/domain/core/query.js';
 import { addMilliseconds, HOUR_MS } from '@estatecrew/domain/core/time.js';
 import { deriveLedgerRecords } from '@estatecrew/domain/ledger/format1Cache.js';
 import { entities } from '@estatecrew/domain/registry.js';
@@ -20,7 +21,9 @@ const getHour = instant => Math.floor(Date.parse(instant) / HOUR_MS);
 function createExpiryTest(entity, now) {
   const oldestClosedAt =
     entities[entity] && addMilliseconds(now, -entities[entity].workingSetMs);
-  return ({ closedAt }) => closedAt && closedAt < oldestClosedAt;
+  const isKept = createPredicate(entities[entity]?.buildWorkingSetFilter(now));
+  return record =>
+    record.closedAt && (record.closedAt < oldestClosedAt || !isKept(record));
 }
 
 /**
