@@ -253,6 +253,29 @@ export const SCREEN_VISITS = {
   BankLine: ['unmatched', 'ignored'].map(status =>
     createRecordVisit('bankLines', { status }, 'bank-lines/:id'),
   ),
+  Inbox: [createVisit('inbox')],
+  ResidentReport: [
+    createRecordVisit(
+      'residentReports',
+      { status: 'new' },
+      'inbox/:id',
+      'inbox.join',
+      'inbox.decline',
+    ),
+  ],
+  Posters: [
+    createVisit(
+      'posters',
+      'commands.createReportLink',
+      'commands.setResidentSettings',
+    ),
+  ],
+  Poster: [createRecordVisit('reportLinks', {}, 'posters/:id')],
+  Notices: [createVisit('notices')],
+  NoticeForm: [createVisit('notices/edit')],
+  Notice: [createRecordVisit('notices', {}, 'notices/:id')],
+  Mailings: [createVisit('mail', 'mail.new')],
+  Mailing: [createRecordVisit('mailings', { kind: 'statement' }, 'mail/:id')],
   Reminders: [createVisit('reminders')],
   Staff: [createVisit('staff', 'staff.add')],
   MemberDetail: [

@@ -6,6 +6,7 @@ import { isUuid } from '@estatecrew/domain/core/ids.js';
 import { PHOTO_LONG_SIDE_PX } from '@estatecrew/domain/core/media.js';
 import { readPosterSubject } from '@estatecrew/domain/inbox/reportLinks.js';
 import {
+  getReportPath,
   getTrackingPath,
   MAX_REPORT_PHOTO_COUNT,
 } from '@estatecrew/domain/inbox/rules.js';
@@ -115,9 +116,12 @@ export const requireLink = entity => async (request, response, next) => {
 
 function sendReportForm(request, response, error) {
   const { submissionId } = getFormValues(request);
+  const { link } = response.locals;
   function* readForm(context) {
     return {
-      subject: yield* readPosterSubject(context, response.locals.link),
+      // A POST removes its own URL from the browser's cache, so the form posts to another.
+      action: `${getReportPath(link)}?language=${getChosenLanguage(request) ?? ''}&submit`,
+      subject: yield* readPosterSubject(context, link),
       submissionId: isUuid(submissionId) ? submissionId : randomUUID(),
       hadPhotos: request.files?.length > 0 || Boolean(error?.fields?.photos),
       photoLimits: {

@@ -21,8 +21,8 @@ export const MAIL_ROLES = {
 };
 
 /**
- * A delivery's statuses. `waiting` is over the daily limit, `cancelled` was pending
- * in a restored backup, and `skipped` no longer applied when its turn came.
+ * A delivery's statuses. `waiting` is over the daily limit, `cancelled` was stopped
+ * by hand or by a restore, and `skipped` no longer applied when its turn came.
  */
 export const DELIVERY_GROUPS = {
   pending: ['queued', 'retrying', 'waiting'],

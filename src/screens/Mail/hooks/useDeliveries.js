@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAppStore, useWorkspace } from '../../../store/context.js';
 
 const PAGE_SIZE = 50;
@@ -27,14 +27,19 @@ export function useDeliveries(
   const isOnline = useAppStore(state => state.isOnline);
   const [pageCount, setPageCount] = useState(1);
   const [outcome, setOutcome] = useState({});
+  const requestCount = useRef(0);
   useEffect(() => {
-    let isCurrent = true;
+    const requestIndex = requestCount.current++;
+    // A mailing may change faster than responses arrive, so any newer response is shown.
     fetchPages(api, { mailingId, statusGroup, search }, pageCount)
       .catch(error => ({ error }))
-      .then(result => isCurrent && setOutcome(result));
-    return () => {
-      isCurrent = false;
-    };
+      .then(result =>
+        setOutcome(shown =>
+          shown.requestIndex > requestIndex
+            ? shown
+            : { ...result, requestIndex },
+        ),
+      );
   }, [api, mailingId, changeSeq, statusGroup, search, pageCount, isOnline]);
   return { ...outcome, loadMore: () => setPageCount(pageCount + 1) };
 }
