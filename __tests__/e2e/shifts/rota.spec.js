@@ -97,7 +97,10 @@ test('a sick night guard is covered in 4 taps, the cover walks the 03:00 round, 
     },
   });
   await expect(getText(phone, 'Night round, 03:00')).toBeVisible();
-  await expect(getText(phone, 'until 07:00')).toHaveCount(1);
+  await expect(getText(phone, 'until 07:00')).toHaveText([
+    'Security guard · Night until 07:00',
+    'Security guard · until 07:00',
+  ]);
   await getButton(phone, 'Start').click();
   await getButton(phone, 'Check in').click();
   await expect(getText(phone, 'Checked in at Main gate')).toBeVisible();
