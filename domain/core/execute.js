@@ -13,6 +13,7 @@ import { createUnitOfWork } from './unitOfWork.js';
  *
  * - `project`, `actor` (a member or SYSTEM_ACTOR), `recordId`, `payload`, `target`
  * - `at`: when the user acted; `receivedAt`: the server's time, null in the app
+ * - `isQueued`: whether the request named its `occurredAt`, as a queue does; on the server only
  * - `epoch`: the database epoch, null in the app
  * - `createSecret()`: unguessable text, on the server only
  * - `canFlush`: whether the host accepts the `{ changes, rows }` that `records.flush` yields

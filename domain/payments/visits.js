@@ -63,8 +63,8 @@ function* setStanding({ records }, resident, field, standing) {
 
 /** A queued visit counts for as long as the same collector's queued money would. */
 function assertMayVisit(context) {
-  const { actor, at, receivedAt } = context;
-  if (!canCollect(actor) && !(at < receivedAt && mayCauseException(context))) {
+  const { actor, isQueued } = context;
+  if (!canCollect(actor) && !(isQueued && mayCauseException(context))) {
     throw new DomainError(
       'forbidden',
       `roles [${actor.roles}] may not run recordVisit`,

@@ -1,5 +1,4 @@
 import { describe, it } from 'node:test';
-import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { recordVisit } from '@estatecrew/domain/payments/visits.js';
 import { expect } from 'expect';
 import { editTestMember } from '../../support/modules/accounts.js';
@@ -10,12 +9,11 @@ describe('offline visits', () => {
   const suite = setUpOfflineSuite();
 
   it('stores the queued visit of a former clerk, and rejects a new one', async () => {
-    const { server, manager, clerk } = suite;
+    const { manager, clerk } = suite;
     const { unitId } = await createTestBill(manager);
     const payload = { unitId, outcome: 'disputed', note: 'Paid in May' };
     const phone = await suite.openPhone(clerk);
     await phone.dispatch(recordVisit, { payload });
-    server.clock.advance(MINUTE_MS);
     await editTestMember(manager, clerk, { roles: ['security'] });
     await phone.synchronize();
     expect(await manager.get('/visits')).toMatchObject([

@@ -62,6 +62,7 @@ function completeInput(
     payload,
     version: checksVersion ? version : undefined,
     at: getEarliest(now, getLatest(occurredAt ?? now, actor.joinedAt ?? now)),
+    isQueued: Boolean(occurredAt),
     // `rejection` commits in place of the command, which must therefore have stored nothing.
     canFlush: !command.rejection,
   });
