@@ -11,6 +11,8 @@ const MIGRATION_DIRECTORY = fileURLToPath(
 );
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 60_000;
+// The default random_page_cost describes a rotating disk.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 // Sessions run in UTC, so a timestamptz arrives as `2027-01-07 08:30:00.12+00`.
 const parseInstant = text =>
@@ -31,9 +33,7 @@ export function createPool(databaseUrl, logger, maxConnectionCount) {
     idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: STATEMENT_TIMEOUT_MS,
-    // The default random_page_cost describes a rotating disk.
-    options:
-      '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
+    options: `-c TimeZone=UTC -c DateStyle=ISO ${PLANNER_OPTIONS}`,
     types,
   });
   const logError = error =>
@@ -96,7 +96,10 @@ export async function migrateDatabase(databaseUrl) {
       `DATABASE_URL must name a reachable database: ${error.message || error.code}`,
     );
   });
-  const knex = createKnex({ client: 'pg', connection: databaseUrl });
+  const knex = createKnex({
+    client: 'pg',
+    connection: { connectionString: databaseUrl, options: PLANNER_OPTIONS },
+  });
   try {
     await lockClient.query(
       "SELECT pg_advisory_lock(hashtextextended('migrations', 0))",

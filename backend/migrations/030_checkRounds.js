@@ -1,3 +1,4 @@
+import { runBulkUpdate } from './support/bulkUpdate.js';
 import { createRecordTable } from './support/recordTable.js';
 
 export { refuseRollback as down } from './support/recordTable.js';
@@ -43,7 +44,10 @@ const addColumns = knex =>
  * assignment history beyond `past_audience`, so any revised task may once have been unassigned.
  */
 const migrateTasks = knex =>
-  knex.raw(`
+  runBulkUpdate(
+    knex,
+    ['check_tasks'],
+    `
     UPDATE check_tasks AS tasks SET
       round_id = md5(schedule_id || ':' || due_date)::uuid,
       was_unassigned = version > 1,
@@ -60,7 +64,8 @@ const migrateTasks = knex =>
       (project_id, schedule_id, withdrawn_at) IN (SELECT project_id, schedule_id, created_at FROM check_tasks)
       -- The due date has ended in every time zone.
       OR withdrawn_at >= (due_date + interval '36 hours') AT TIME ZONE 'UTC');
-  `);
+  `,
+  );
 
 const insertRounds = knex =>
   knex.raw(`

@@ -2,16 +2,11 @@ export { refuseRollback as down } from './support/recordTable.js';
 
 const TABLES_BY_TAGS = {
   '{finance,grounds}': ['projects', 'members', 'areas', 'devices', 'units'],
-  '{finance}': [
-    'bills',
-    'payments',
-    'payment_exceptions',
-    'visits',
-    'handovers',
-  ],
+  '{finance}': ['payment_exceptions', 'visits', 'handovers'],
 };
 
 // In these tables, the new roles read exactly the rows that `service` reads.
+// Migration 042 adds the tag to bills and payments, so that their rows are rewritten once.
 export async function up(knex) {
   for (const [tags, tables] of Object.entries(TABLES_BY_TAGS)) {
     for (const table of tables) {

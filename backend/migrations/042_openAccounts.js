@@ -1,4 +1,6 @@
 // Gives each unit's owner an account, with a receipt for each payment and exception and an entry for each movement.
+import { runBulkUpdate } from './support/bulkUpdate.js';
+
 export { refuseRollback as down } from './support/recordTable.js';
 
 const RECORD_COLUMNS =
@@ -54,8 +56,15 @@ const RESIDENTS = `
     WHERE has_majority AND collector_id IS NOT NULL GROUP BY 1) AS buildings
   WHERE buildings.project_id = projects.id;`;
 
+const addFinanceTag = table =>
+  ['audience', 'past_audience'].map(
+    column =>
+      `${column} = ${table}.${column} || CASE WHEN 'service' = ANY (${table}.audience) THEN '{finance}'::text[] END`,
+  );
+
 const LINKS = `
   UPDATE bills SET
+    ${addFinanceTag('bills')},
     resident_id = owner_id,
     debtor_name = owner_name,
     due_date = (period || '-01')::date + interval '1 month - 1 day',
@@ -65,6 +74,7 @@ const LINKS = `
   FROM units JOIN zones USING (project_id)
   WHERE (units.project_id, units.id) = (bills.project_id, unit_id);
   UPDATE payments SET
+    ${addFinanceTag('payments')},
     resident_id = ${toCompanionId('unit_id')},
     receipt_id = id,
     fund_id = coalesce(reversed_payment_id, id),
@@ -171,9 +181,9 @@ const BALANCES = `
 const numberRows = ([entity, table]) => `
   WITH numbered AS (
     UPDATE ${table} SET change_seq = numbers.change_seq FROM (
-      SELECT project_id, id, sequences.change_seq + row_number() OVER (PARTITION BY project_id) AS change_seq
+      SELECT project_id, ${table}.ctid AS row_id, sequences.change_seq + row_number() OVER (PARTITION BY project_id) AS change_seq
       FROM ${table} JOIN project_sequences AS sequences USING (project_id)) AS numbers
-    WHERE (numbers.project_id, numbers.id) = (${table}.project_id, ${table}.id)
+    WHERE ${table}.ctid = row_id
     RETURNING numbers.project_id, numbers.change_seq)
   UPDATE project_sequences
   SET change_seq = latest.change_seq, entity_seqs = entity_seqs || jsonb_build_object('${entity}', latest.change_seq)
@@ -188,11 +198,18 @@ const SEQUENCES = Object.entries({
   .map(numberRows)
   .join('');
 
-export const up = knex =>
-  knex.raw(`
+export async function up(knex) {
+  await knex.raw(`
     -- PostgreSQL may lack a zone name that the app knows.
     CREATE TEMPORARY TABLE zones ON COMMIT DROP AS
     SELECT project_id, coalesce(known.name, 'UTC') AS zone
     FROM projects LEFT JOIN pg_timezone_names AS known ON known.name = time_zone;
-    ${RESIDENTS} ${LINKS} ${RECEIPTS} ${BALANCES} ${SEQUENCES}
+    ANALYZE zones;
+    ${RESIDENTS}
   `);
+  await runBulkUpdate(
+    knex,
+    ['bills', 'payments', 'receipts', 'ledger_entries'],
+    `${LINKS} ${RECEIPTS} ${BALANCES} ${SEQUENCES}`,
+  );
+}

@@ -1,8 +1,9 @@
+import { runBulkUpdate } from './support/bulkUpdate.js';
+
 export { refuseRollback as down } from './support/recordTable.js';
 
-// `label_words` follows `splitWords` in domain/units/unitSearch.js.
-export const up = knex =>
-  knex.raw(String.raw`
+const addColumns = knex =>
+  knex.raw(`
     ALTER TABLE projects ADD due_hours jsonb NOT NULL DEFAULT '{"low": 72, "normal": 24, "urgent": 2}';
 
     DROP INDEX orders_by_creation;
@@ -35,7 +36,14 @@ export const up = knex =>
       ADD FOREIGN KEY (project_id, merged_into_id) REFERENCES orders,
       ADD FOREIGN KEY (project_id, repeat_of_id) REFERENCES orders,
       ADD FOREIGN KEY (project_id, bill_id) REFERENCES bills;
+  `);
 
+// `label_words` follows `splitWords` in domain/units/unitSearch.js.
+const migrateOrders = knex =>
+  runBulkUpdate(
+    knex,
+    ['orders'],
+    String.raw`
     UPDATE orders SET
       original_due_at = due_at,
       caller_count = (coalesce(resident_name, resident_phone) IS NOT NULL)::integer,
@@ -54,6 +62,13 @@ export const up = knex =>
       ALTER label_words SET NOT NULL,
       ADD search_text text GENERATED ALWAYS AS (lower(
         number || ' ' || title || ' ' || coalesce(location_text, '') || ' ' || coalesce(caller_text, '') || label_words)) STORED;
+  `,
+  );
+
+export async function up(knex) {
+  await addColumns(knex);
+  await migrateOrders(knex);
+  await knex.raw(`
     CREATE INDEX ON orders USING gin (list_grams(search_text)) WITH (gin_pending_list_limit = 256);
     CREATE INDEX orders_by_creation ON orders (project_id, created_at, id) INCLUDE (
       area_id, assignee_id, device_id, unit_id, due_at, original_due_at, accepted_at, completed_at,
@@ -62,3 +77,4 @@ export const up = knex =>
     CREATE INDEX ON orders (project_id, created_at, id) WHERE score_count > 0 OR repeat_count > 0;
     ANALYZE orders;
   `);
+}
