@@ -4,6 +4,12 @@ const toCamelCase = name =>
 // Derived from the entity's audience at each write. They filter rows and are never selected.
 const ACCESS_FIELDS = ['audience', 'pastAudience'];
 
+// JSON.parse reads an array several times faster than pg's array parser does.
+const compileSelected = (tableName, { sql, type }) =>
+  type.endsWith('[]')
+    ? `array_to_json(${tableName}.${sql})`
+    : `${tableName}.${sql}`;
+
 /** The select list of `recordColumns`, and what `toRecord` needs to convert its rows. */
 export const describeSelection = (tableName, recordColumns) => ({
   recordColumns,
@@ -11,7 +17,9 @@ export const describeSelection = (tableName, recordColumns) => ({
     recordColumns.map(({ field }) => [field, null]),
   ),
   // pg builds an object of the column names for each statement, so they share one.
-  selectList: recordColumns.map(({ sql }) => `${tableName}.${sql} AS _`).join(),
+  selectList: recordColumns
+    .map(column => `${compileSelected(tableName, column)} AS _`)
+    .join(),
 });
 
 /** A table's columns, and the fragments of SQL that list them. */
@@ -69,9 +77,11 @@ export function getColumn(table, field) {
 
 /** Converts the values of `table`'s record columns, which start at `offset` in the array `row`. */
 export function toRecord({ emptyRecord, recordColumns }, row, offset = 0) {
-  const record = { ...emptyRecord };
+  const record = Object.assign({}, emptyRecord);
   for (let index = 0; index < recordColumns.length; index++) {
-    record[recordColumns[index].field] = row[offset + index];
+    if (row[offset + index] !== null) {
+      record[recordColumns[index].field] = row[offset + index];
+    }
   }
   return record;
 }

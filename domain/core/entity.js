@@ -53,7 +53,11 @@ export function applyDefaults({ defaults }, record) {
   let completed = record;
   for (const field in values) {
     if (record[field] === undefined) {
-      completed = completed === record ? { ...record } : completed;
+      // V8 turns an object that gets many properties one at a time into a slow dictionary.
+      completed =
+        completed === record
+          ? { id: record.id, ...values, ...record }
+          : completed;
       completed[field] = values[field];
     }
   }

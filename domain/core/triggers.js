@@ -27,20 +27,29 @@ export function createTriggerRunner(triggers) {
 
   function* runRound(context) {
     const changes = context.records.listChanges();
-    for (const listed of changes) {
-      for (const trigger of triggers) {
-        const change =
-          trigger.run &&
-          trigger.entity === listed.entity &&
-          takeChange(context, trigger, listed);
-        if (change) {
-          yield* trigger.run(context, change.record, change.previous);
+    const changesByEntity = {};
+    for (const change of changes) {
+      (changesByEntity[change.entity] ??= []).push(change);
+    }
+    for (const [entity, group] of Object.entries(changesByEntity)) {
+      const entityTriggers = triggers.filter(
+        trigger => trigger.entity === entity && trigger.run,
+      );
+      for (const listed of group) {
+        for (const trigger of entityTriggers) {
+          const change = takeChange(context, trigger, listed);
+          if (change) {
+            yield* trigger.run(context, change.record, change.previous);
+          }
         }
       }
     }
-    for (const trigger of triggers.filter(({ runBatch }) => runBatch)) {
-      const batch = changes
-        .filter(({ entity }) => entity === (trigger.entity ?? entity))
+    const batchTriggers = triggers.filter(
+      ({ entity, runBatch }) =>
+        runBatch && (!entity || changesByEntity[entity]),
+    );
+    for (const trigger of batchTriggers) {
+      const batch = (trigger.entity ? changesByEntity[trigger.entity] : changes)
         .map(listed => takeChange(context, trigger, listed))
         .filter(Boolean);
       if (batch.length > 0) {

@@ -132,8 +132,8 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
     update(entity, record, fields) {
       const current = getLatestState(entity, record);
       const updatedAt = current.updatedAt > at ? current.updatedAt : at;
-      // The commit adds `changeSeq`, and V8 is slow to add a property to a spread copy.
-      const updated = Object.assign({}, current, { updatedAt }, fields);
+      // The commit adds `changeSeq`, and V8 is slow to add a property to a literal that starts with a spread.
+      const updated = { id: current.id, ...current, updatedAt, ...fields };
       successors.set(current, updated);
       return writeRecord(entity, updated, current);
     },

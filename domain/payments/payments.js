@@ -88,8 +88,8 @@ export function insertPayment(context, bill, source, fields) {
   });
   const id = fields.id ?? createId();
   return records.insert('payments', {
-    ...describeFund(source),
     fundId: source.fundId ?? source.id,
+    ...describeFund(source),
     isCredit,
     billId: bill.id,
     period: bill.period,

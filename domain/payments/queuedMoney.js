@@ -108,13 +108,13 @@ export const createNumberTakenError = ({ id, temporaryReceiptNo }) =>
 /** Returns the receipt that already holds `money`, if any. Throws if other money has its id or number. */
 export function* findRepeat({ records, payload, receivedAt }, money) {
   const { id, temporaryReceiptNo } = money;
+  let receipt = yield* records.get('receipts', id);
   // The app's numbers and ids determine each other, so it need not scan its cache for the number.
-  const [receipt] =
-    temporaryReceiptNo && receivedAt
-      ? yield* records.find('receipts', {
-          filter: { or: [{ id }, { temporaryReceiptNo }] },
-        })
-      : [yield* records.get('receipts', id)];
+  if (!receipt && temporaryReceiptNo && receivedAt) {
+    [receipt] = yield* records.find('receipts', {
+      filter: { temporaryReceiptNo },
+    });
+  }
   if (
     receipt &&
     (receipt.amountCents !== money.amountCents ||

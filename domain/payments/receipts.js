@@ -225,9 +225,9 @@ export function* postReceipt(context, resident, money, bills) {
     postedCents - advanceCents,
   );
   const receipt = yield* insertReceipt(context, {
+    postedCents,
     ...(yield* describePayer(context, resident)),
     ...money,
-    postedCents,
     advanceCents: postedCents - sumCents(shares),
     balanceCents: sumCents(openBills, getBalanceCents) - sumCents(shares),
     shares: shares.map(share =>

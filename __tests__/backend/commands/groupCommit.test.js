@@ -103,6 +103,40 @@ describeContract('group commit', { now: '2027-01-07T02:00:00Z' }, fixture => {
     });
   });
 
+  it("stores payments on one account in one commit, each with the account's balance after it", async t => {
+    const { manager, clerk, server } = fixture;
+    const bill = await createTestBill(manager, { amountCents: 500 });
+    const otherBill = await manager.post('/bills', {
+      unitId: bill.unitId,
+      period: bill.period,
+      item: 'Parking',
+      amountCents: 300,
+    });
+    const commit = t.mock.fn(server.models.commit);
+    const { responses, lockCount } = await runTogether(
+      [
+        [bill, 500],
+        [otherBill, 100],
+        [otherBill, 50],
+      ].map(([target, amountCents]) =>
+        buildRequest(
+          clerk,
+          commands.recordPayment,
+          { amountCents, method: 'cash' },
+          target,
+        ),
+      ),
+      commit,
+    );
+    expect([commit.mock.callCount(), lockCount]).toEqual([1, 0]);
+    const receipts = await Promise.all(
+      responses.map(({ data }) => clerk.get(`/receipts/${data.id}`)),
+    );
+    expect(receipts.map(({ balanceCents }) => balanceCents)).toEqual([
+      300, 200, 150,
+    ]);
+  });
+
   it('applies a repeated idempotency key once', async () => {
     const request = { ...buildOrder(fixture.clerk), idempotencyKey: 'key' };
     const { responses } = await runTogether([request, request]);

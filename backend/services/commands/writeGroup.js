@@ -6,17 +6,30 @@ import DataLoader from 'dataloader';
 const computeWrite = (write, context) =>
   write.compute(context).catch(error => ({ error }));
 
-const isIdLookup = ({ filter, ...options }) =>
-  typeof filter.id === 'string' &&
-  Object.keys({ ...filter, ...options }).length === 2;
+/** The field that `query` compares with a string, if its other conditions only require null. */
+function findLookupField({ filter, ...options }) {
+  const fields = Object.keys(filter).filter(
+    field => field !== 'projectId' && filter[field] !== null,
+  );
+  return fields.length === 1 &&
+    typeof filter[fields[0]] === 'string' &&
+    Object.keys(options).length === 0
+    ? fields[0]
+    : null;
+}
 
-/** Reads the records that a group's writes look up by id in one statement. */
-const createIdLoader = (models, entity, projectId) =>
-  new DataLoader(async ids => {
+/** Runs a group's lookups that differ from `filter` only in the value of `field` as one statement. */
+const createLookupLoader = (models, entity, filter, field) =>
+  new DataLoader(async values => {
     const records = await models.find(entity, {
-      filter: { projectId, id: ids.length === 1 ? ids[0] : { in: ids } },
+      filter: {
+        ...filter,
+        [field]: values.length === 1 ? values[0] : { in: values },
+      },
     });
-    return ids.map(id => records.filter(record => record.id === id));
+    return values.map(value =>
+      records.filter(record => record[field] === value),
+    );
   });
 
 /** The stored records of `models`, under the changes that a group has staged so far. */
@@ -24,13 +37,20 @@ function createOverlay(models) {
   const recordsByEntity = {};
   const getStaged = entity => (recordsByEntity[entity] ??= new Map());
   const storedReads = new Map();
-  const idLoaders = {};
+  const lookupLoaders = {};
 
   function findStored(entity, query) {
-    if (isIdLookup(query)) {
-      const { projectId, id } = query.filter;
-      idLoaders[entity] ??= createIdLoader(models, entity, projectId);
-      return idLoaders[entity].load(id);
+    const { filter } = query;
+    const field = findLookupField(query);
+    if (field) {
+      const loaderKey = `${entity}:${field}:${Object.keys(filter)}`;
+      lookupLoaders[loaderKey] ??= createLookupLoader(
+        models,
+        entity,
+        filter,
+        field,
+      );
+      return lookupLoaders[loaderKey].load(filter[field]);
     }
     const key = entity + JSON.stringify(query);
     if (!storedReads.has(key)) {
@@ -63,19 +83,24 @@ function createOverlay(models) {
       ),
 
     /**
-     * Returns `find` for one run of a write, which sees a staged record by its id only, and
+     * Returns `find` for one run of a write, which sees staged records only in lookups, and
      * `listStaleReads()`: its other reads whose result a staged record changes.
      */
     createReader() {
       const reads = [];
       return {
         async find(entity, query) {
-          const staged = getStaged(entity).get(query.filter.id);
-          if (staged) {
-            return runQuery([staged], query);
+          const staged = getStaged(entity);
+          if (staged.has(query.filter.id)) {
+            return runQuery([staged.get(query.filter.id)], query);
           }
           const stored = await findStored(entity, query);
-          reads.push({ staged: getStaged(entity), query, stored });
+          if (staged.size > 0 && findLookupField(query)) {
+            return stored
+              .filter(({ id }) => !staged.has(id))
+              .concat(runQuery(staged.values(), query));
+          }
+          reads.push({ staged, query, stored });
           return [...stored];
         },
         listStaleReads: () =>
@@ -119,7 +144,10 @@ export async function computeGroup(models, writes, accesses) {
     const operationId = `${userId}:${idempotencyKey}`;
     const needsRerun = firstRuns[index].reader
       .listStaleReads()
-      .some(({ query }) => typeof query.filter.id === 'string');
+      .some(
+        ({ query }) =>
+          typeof query.filter.id === 'string' || findLookupField(query),
+      );
     const { reader, outcome } = needsRerun
       ? await runWrite(write, index)
       : firstRuns[index];

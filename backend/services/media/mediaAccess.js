@@ -17,10 +17,15 @@ export async function canReadMedia(models, member, media) {
 }
 
 function listAttachmentEdits({ entity, record, previous }) {
-  const currentKeys = new Set(entities[entity].getMediaKeys(record));
-  const previousKeys = new Set(
-    previous ? entities[entity].getMediaKeys(previous) : [],
-  );
+  const { getMediaKeys } = entities[entity];
+  const keyLists = [
+    getMediaKeys(record),
+    previous ? getMediaKeys(previous) : [],
+  ];
+  if (keyLists.every(keys => keys.length === 0)) {
+    return [];
+  }
+  const [currentKeys, previousKeys] = keyLists.map(keys => new Set(keys));
   return [...new Set([...currentKeys, ...previousKeys])]
     .filter(key => key && currentKeys.has(key) !== previousKeys.has(key))
     .map(key => ({
