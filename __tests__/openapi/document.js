@@ -1,5 +1,6 @@
 import { defineEntity } from '@estatecrew/domain/core/entity.js';
 import { entities } from '@estatecrew/domain/registry.js';
+import { referToSchema } from './declaredOperations.js';
 import {
   convertDescription,
   describeArray,
@@ -10,7 +11,7 @@ import {
   STRING,
   UUID,
 } from './jsonSchema.js';
-import { OPERATIONS, PATH_SCHEMA, referToSchema } from './operations.js';
+import { OPERATIONS, PATH_SCHEMA } from './operations.js';
 
 export const DOCUMENT_URL = new URL('../../docs/openapi.json', import.meta.url);
 

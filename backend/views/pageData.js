@@ -1,10 +1,8 @@
 // Builds the templates' data. No record reaches a template, only the values that are named here.
 import { MAX_UPLOAD_BYTES } from '@estatecrew/domain/core/media.js';
+import { truncateText } from '@estatecrew/domain/core/text.js';
 import { toLocalDate, toLocalDateTime } from '@estatecrew/domain/core/time.js';
-import {
-  getTrackingPath,
-  truncateText,
-} from '@estatecrew/domain/inbox/rules.js';
+import { getTrackingPath } from '@estatecrew/domain/inbox/rules.js';
 import { readTracking } from '@estatecrew/domain/inbox/tracking.js';
 import {
   describeVisit,

@@ -1,4 +1,4 @@
-import { addMonths } from '@estatecrew/domain/charges/rules.js';
+import { addMonths } from '@estatecrew/domain/core/months.js';
 import {
   addDays,
   addMilliseconds,

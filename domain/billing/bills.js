@@ -9,6 +9,7 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { getCompanionId } from '../core/ids.js';
+import { getMonthEnd, toMonth } from '../core/months.js';
 import { foldText } from '../core/text.js';
 import { addMilliseconds, DAY_MS, getLatest } from '../core/time.js';
 import {
@@ -24,7 +25,6 @@ import {
   FEE_ROLES,
   FINANCE_ROLES,
   formatUnitLabel,
-  getPeriodEnd,
   isBillOpen,
   definePeriodField,
 } from './rules.js';
@@ -71,7 +71,7 @@ const getFormat1Defaults = ({ unitId, period, createdAt }) => ({
   ...BILL_DEFAULTS,
   residentId: getFirstOwnerId(unitId),
   debtorName: null,
-  dueDate: getPeriodEnd(period),
+  dueDate: getMonthEnd(period),
   issuedOn: createdAt.slice(0, 10),
   postedOn: createdAt.slice(0, 10),
 });
@@ -91,7 +91,7 @@ export const bills = defineEntity({
   buildWorkingSetFilter: now => ({
     or: [
       { closedAt: { gte: addMilliseconds(now, -14 * DAY_MS) } },
-      { period: { gte: addMilliseconds(now, -DAY_MS).slice(0, 7) } },
+      { period: { gte: toMonth(addMilliseconds(now, -DAY_MS)) } },
     ],
   }),
   defaults: bill =>
@@ -153,7 +153,7 @@ export function insertBill(context, id, unit, fields, extraFields) {
     amountCents,
     paidCents: 0,
     status: 'unpaid',
-    dueDate: fields.dueDate ?? getPeriodEnd(period),
+    dueDate: fields.dueDate ?? getMonthEnd(period),
     issuedOn,
     postedOn: getEntryDate(context, issuedOn, `${period}-01`),
     collectorId,
@@ -232,10 +232,10 @@ export function reviseBill(context, bill, unit, fields) {
   const hasDefaultDueDate =
     !edited.dueDate ||
     (edited.dueDate === bill.dueDate &&
-      bill.dueDate === getPeriodEnd(bill.period));
+      bill.dueDate === getMonthEnd(bill.period));
   const revised = context.records.revise('bills', bill, {
     ...fields,
-    dueDate: hasDefaultDueDate ? getPeriodEnd(edited.period) : edited.dueDate,
+    dueDate: hasDefaultDueDate ? getMonthEnd(edited.period) : edited.dueDate,
     postedOn: postEdit(context, bill, edited),
     ...getUnitCopy(unit, edited.period),
   });

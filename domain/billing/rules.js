@@ -42,10 +42,6 @@ export const canVoidBill = ({ status, paidCents, creditCents }) =>
 export const getGrossCents = ({ amountCents, adjustments }) =>
   amountCents - sumCents(adjustments);
 
-/** The last day (YYYY-MM-DD) of the month `period`. */
-export const getPeriodEnd = period =>
-  `${period}-${new Date(Date.UTC(period.slice(0, 4), period.slice(5), 0)).getUTCDate()}`;
-
 export const isBillOverdue = (bill, today) =>
   isBillOpen(bill) && bill.dueDate < today;
 

@@ -16,6 +16,7 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
+import { getMonthIndex } from '../core/months.js';
 import { createComparator } from '../core/query.js';
 import { foldText } from '../core/text.js';
 import { loadByIds } from '../ledger/lookups.js';
@@ -23,7 +24,6 @@ import { getDecimalCount, MAX_AMOUNT_CENTS } from '../money/money.js';
 import {
   CHARGE_BASES,
   defineDecimalField,
-  getMonthIndex,
   INTERVAL_MONTH_COUNTS,
   PAYER_ROLES,
 } from './rules.js';

@@ -1,4 +1,5 @@
 import { FINANCE_ROLES } from '../billing/rules.js';
+import { toMonth } from '../core/months.js';
 import {
   addMilliseconds,
   DAY_MS,
@@ -18,7 +19,7 @@ export const remindOfBilling = {
   name: 'remindOfBilling',
   *run(context) {
     const { records, project, at } = context;
-    const period = getToday(context).slice(0, 7);
+    const period = toMonth(getToday(context));
     const getReminderTime = charge =>
       fromLocalTime(
         getEarliest(`${period}-${REMINDER_DAY}`, getDueDate(charge, period)),

@@ -8,12 +8,13 @@ import {
   getUnresolvedCents,
 } from '../billing/rules.js';
 import { getCompanionId } from '../core/ids.js';
+import { addMonths, toMonth } from '../core/months.js';
 import { addDays, getLatest } from '../core/time.js';
 import { getToday, postBillEntry } from '../ledger/entries.js';
 import { findByValues, groupByField, loadByIds } from '../ledger/lookups.js';
 import { sumCents } from '../money/money.js';
 import { computeCap, computePercentage } from './amounts.js';
-import { addMonths, getDueDate } from './rules.js';
+import { getDueDate } from './rules.js';
 
 const DEFAULT_NAME = 'Late fee';
 
@@ -84,7 +85,7 @@ export function* planLateFees(context, unitIds, findCharge) {
         earlier,
       );
       const isChargedThisMonth = earlier.some(
-        ({ issuedOn }) => issuedOn.slice(0, 7) === today.slice(0, 7),
+        ({ issuedOn }) => toMonth(issuedOn) === toMonth(today),
       );
       if (amountCents > 0 && !isChargedThisMonth && !resident.dispute) {
         fees.push({ bill, charge, resident, unpaidCents, amountCents });
@@ -98,7 +99,7 @@ export function* planLateFees(context, unitIds, findCharge) {
 export function insertLateFee(context, id, run, unit, fee) {
   const { bill, charge, resident, unpaidCents, amountCents } = fee;
   const today = getToday(context);
-  const period = getLatest(run.period, today.slice(0, 7));
+  const period = getLatest(run.period, toMonth(today));
   const dueDate = getDueDate(charge, period);
   const inserted = insertBill(
     context,

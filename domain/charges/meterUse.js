@@ -1,3 +1,4 @@
+import { toMonth } from '../core/months.js';
 import { addDays, getEarliest, toLocalDate } from '../core/time.js';
 import {
   compareReadings,
@@ -15,7 +16,7 @@ function getUseSpan(previousDate, date, isFirst, intervalSpan) {
     return createSpan(previousDate, date);
   }
   const { fromDate, dayCount } = intervalSpan;
-  const startDates = [fromDate, `${date.slice(0, 7)}-01`, addDays(date, -1)];
+  const startDates = [fromDate, `${toMonth(date)}-01`, addDays(date, -1)];
   return date < addDays(fromDate, dayCount)
     ? createSpan(startDates.reduce(getEarliest), date)
     : intervalSpan;

@@ -2,6 +2,7 @@
 import { insertBill } from '../billing/bills.js';
 import { changeBillAmount } from '../billing/corrections.js';
 import { createIdSequence, deriveId } from '../core/ids.js';
+import { addMonths } from '../core/months.js';
 import { getEarliest, getLatest } from '../core/time.js';
 import { findByValues, groupByField } from '../ledger/lookups.js';
 import { sumCents } from '../money/money.js';
@@ -9,7 +10,7 @@ import { releaseToCredit } from '../payments/credits.js';
 import { loadResidentsByUnit } from '../units/payers.js';
 import { splitInteger } from './amounts.js';
 import { cancelLateFees } from './lateFees.js';
-import { addMonths, countsAsBilled } from './rules.js';
+import { countsAsBilled } from './rules.js';
 import { describeShare, splitByPayer } from './shares.js';
 
 const kind = 'proration';

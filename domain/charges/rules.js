@@ -1,5 +1,5 @@
-import { getPeriodEnd } from '../billing/rules.js';
 import { defineNumberField } from '../core/fields.js';
+import { getMonthEnd, getMonthIndex } from '../core/months.js';
 import { createComparator } from '../core/query.js';
 import { foldText } from '../core/text.js';
 import { getEarliest } from '../core/time.js';
@@ -31,15 +31,6 @@ export const defineDecimalField = (min, max, decimalCount) =>
     value => !value || Number(Number(value).toFixed(decimalCount)) === value,
   );
 
-export const getMonthIndex = period =>
-  period.slice(0, 4) * 12 + (period.slice(5, 7) - 1);
-
-/** The month (YYYY-MM) that is `monthCount` after that of `period`, which may also be a date. */
-export function addMonths(period, monthCount) {
-  const index = getMonthIndex(period) + monthCount;
-  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
-}
-
 /** The rate in force in `period`, or else the first. */
 export const getRateCents = ({ rates }, period) =>
   (rates.filter(({ fromPeriod }) => fromPeriod <= period).pop() ?? rates[0])
@@ -54,7 +45,7 @@ export function isChargeDue({ rates, intervalMonths, archivedAt }, period) {
 export const getDueDate = ({ dueDay }, period) =>
   getEarliest(
     `${period}-${String(dueDay).padStart(2, '0')}`,
-    getPeriodEnd(period),
+    getMonthEnd(period),
   );
 
 /** Returns whether a unit is in `buildings` or `unitIds`. With neither, every unit is. */
@@ -72,7 +63,7 @@ const compareCreation = createComparator({
   sort: ['createdAt', 'position', 'id'],
 });
 
-export const isOverrideInForce = ({ fromPeriod, toPeriod }, period) =>
+const isOverrideInForce = ({ fromPeriod, toPeriod }, period) =>
   (fromPeriod ?? period) <= period && period <= (toPeriod ?? period);
 
 /** The `{ quantity, discountPercent }` that one unit's `overrides` of one charge give in `period`. The latest wins. */

@@ -1,5 +1,6 @@
 import { insertBill } from '../billing/bills.js';
 import { createIdSequence } from '../core/ids.js';
+import { addMonths } from '../core/months.js';
 import { getLatest } from '../core/time.js';
 import { findByValues, groupByField } from '../ledger/lookups.js';
 import { sumCents } from '../money/money.js';
@@ -7,12 +8,7 @@ import { loadResidentsByUnit } from '../units/payers.js';
 import { getFirstOwnerId } from '../units/residents.js';
 import { insertLateFee, planLateFees } from './lateFees.js';
 import { prorateBills } from './proration.js';
-import {
-  addMonths,
-  createChargeFinder,
-  isChargeDue,
-  SKIP_CAUSES,
-} from './rules.js';
+import { createChargeFinder, isChargeDue, SKIP_CAUSES } from './rules.js';
 import { createUnitPlanner } from './unitPlan.js';
 
 const NO_RECORDS = [];

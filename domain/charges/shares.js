@@ -1,8 +1,8 @@
 // A span is `{ fromDate, dayCount, weight }`: days over which `weight` parts of an amount accrue evenly.
+import { addMonths } from '../core/months.js';
 import { addDays, DAY_MS, getElapsedMs } from '../core/time.js';
 import { getPayer } from '../units/payers.js';
 import { splitInteger } from './amounts.js';
-import { addMonths } from './rules.js';
 
 const countDays = (fromDate, endDate) =>
   getElapsedMs(fromDate, endDate) / DAY_MS;

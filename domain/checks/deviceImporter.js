@@ -1,3 +1,4 @@
+import { findArea } from '../imports/areas.js';
 import { deviceSchema } from './deviceCommands.js';
 import {
   insertDevice,
@@ -6,7 +7,6 @@ import {
   settleDeviceEdits,
 } from './devices.js';
 import { toMatchKey } from './rules.js';
-import { foldText } from '../core/text.js';
 import { toLocalDate } from '../core/time.js';
 import { formatCell, parseIdentifier } from '../imports/cells.js';
 import {
@@ -47,13 +47,6 @@ const toProjectDate = ({ project }, dateOrInstant) =>
 const loadCodeMatcher = createKeyMatcher('devices', 'codeKey', ({ code }) =>
   toMatchKey(code),
 );
-
-/** The one of `areas` that is called `name`. An archived one counts only as that of `device`. */
-const findArea = (areas, name, device) =>
-  [
-    ...areas.filter(({ id }) => id === device?.areaId),
-    ...areas.filter(({ archivedAt }) => !archivedAt),
-  ].find(area => foldText(area.name) === foldText(name));
 
 /** Returns `fields` with `areaId` in place of any `areaName`, which the match has resolved to `area`. */
 function resolveArea({ areaName, ...fields }, { area }) {

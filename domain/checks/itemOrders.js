@@ -1,17 +1,11 @@
 import { canRead } from '../core/entity.js';
 import { createFieldError } from '../core/errors.js';
+import { truncateText } from '../core/text.js';
 import { resolveOrderLink, unlinkOrder } from '../orders/links.js';
 import { findAnswer, formatLimits, formatReading } from './answers.js';
 import { deriveDeviceStatuses, getFaultyDeviceId } from './devices.js';
 import { checkTasks } from './entities.js';
 import { wasEntitledToTask } from './rules.js';
-
-function truncateText(text, maxLength) {
-  const characters = [...text];
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength - 1).join('')}…`
-    : text;
-}
 
 export const findItemOrder = (task, itemId) =>
   task.itemOrders.find(link => link.itemId === itemId);

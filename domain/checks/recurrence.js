@@ -1,7 +1,7 @@
 import { addDays } from '../core/time.js';
 
 /** The months between the occurrences of each frequency that follows the calendar. */
-export const INTERVAL_MONTHS = {
+const INTERVAL_MONTHS = {
   monthly: 1,
   quarterly: 3,
   'half-yearly': 6,

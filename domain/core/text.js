@@ -26,3 +26,17 @@ export const includesFolded = (text, search) =>
 /** One query filter for each of `fields`, which matches if that field contains `search`. */
 export const buildContainsFilters = (fields, search) =>
   fields.map(field => ({ [field]: { contains: search } }));
+
+/** `text` with at most `maxLength` code points, the last of which is an ellipsis if it was cut. */
+export function truncateText(text, maxLength) {
+  const characters = [...text];
+  return characters.length > maxLength
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
+/** A case-insensitive pattern that matches any of the regular expression `sources`. */
+export const createPattern = (...sources) => new RegExp(sources.join('|'), 'i');

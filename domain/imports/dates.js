@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { toMonth } from '../core/months.js';
 import { addDays, toLocalDate } from '../core/time.js';
 import { formatCell } from './cells.js';
 
@@ -148,6 +149,6 @@ export function createPeriodParser(column) {
     const { value, code } = month ? { value: month } : parseDate(cell);
     return code
       ? { code: code.replace('date_invalid', 'period_invalid') }
-      : { value: value.slice(0, 7) };
+      : { value: toMonth(value) };
   };
 }

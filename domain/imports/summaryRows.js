@@ -1,4 +1,5 @@
 // Recognizes the rows of a list that are no records: totals, signatures, headings and notes.
+import { createPattern } from '../core/text.js';
 import { parseScaledNumber } from '../money/parseMoney.js';
 import { formatCell, isBlankCell, isFigure } from './cells.js';
 
@@ -7,9 +8,6 @@ const COUNT =
   '\\d[\\d,.]* ?(?:units|flats|apartments|homes|houses|rooms|owners|devices|assets|items|bills|staff|people|rows|records)';
 const TOTAL = '(?:(?:grand|sub|page|overall)[ -]?)?totals?';
 const HAN_TOTAL = '合计|总计|小计|共计|累计|汇总|总数|合計|總計|小計';
-
-const createPattern = (...alternatives) =>
-  new RegExp(alternatives.join('|'), 'i');
 
 // The whole cell is a total's label, perhaps with its figure: `Total`, `合计(元)`, `Total: 60`.
 const EXACT_TOTAL_PATTERN = createPattern(

@@ -1,4 +1,5 @@
 import { defineObjectField, defineTextField } from '../core/fields.js';
+import { truncateText } from '../core/text.js';
 import { addMilliseconds, HOUR_MS } from '../core/time.js';
 
 export const REPORT_STATUSES = ['new', 'accepted', 'joined', 'declined'];
@@ -19,17 +20,6 @@ export const buildOverdueReportFilter = now => ({
   status: 'new',
   createdAt: { lt: addMilliseconds(now, -MAX_WAIT_MS) },
 });
-
-/** `text` with at most `maxLength` code points, the last of which is an ellipsis if it was cut. */
-export function truncateText(text, maxLength) {
-  const characters = [...text];
-  return characters.length > maxLength
-    ? `${characters
-        .slice(0, maxLength - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
-}
 
 /** The start of the report's description, as one line that fits an order's title. */
 export const getReportTitle = ({ description }) =>

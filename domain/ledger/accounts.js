@@ -1,11 +1,11 @@
 import {
   compareBillsByAge,
   getBalanceCents,
-  getPeriodEnd,
   getUnresolvedCents,
   isBillOpen,
   isBillOverdue,
 } from '../billing/rules.js';
+import { getMonthEnd, toMonth } from '../core/months.js';
 import { addDays, getLatest } from '../core/time.js';
 import { sumCents } from '../money/money.js';
 import { sumCredit } from '../payments/credits.js';
@@ -55,7 +55,7 @@ export function createAccountReader(
  * the bills that are due by the end of this month, less the money that an exception holds.
  */
 export function getDemand(account, today) {
-  const monthEnd = getPeriodEnd(today.slice(0, 7));
+  const monthEnd = getMonthEnd(toMonth(today));
   const bills = account.bills.filter(({ dueDate }) => dueDate <= monthEnd);
   const dueCents = sumCents(bills, getBalanceCents);
   const heldCents = Math.min(dueCents, account.heldCents);

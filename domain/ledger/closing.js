@@ -2,6 +2,7 @@ import { definePeriodField } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
 import { createFieldError, DomainError } from '../core/errors.js';
 import { defineTextField } from '../core/fields.js';
+import { toMonth } from '../core/months.js';
 import { isManager } from '../core/roles.js';
 import { getToday } from './entries.js';
 
@@ -20,7 +21,7 @@ export function resolveClosing(context) {
     return {};
   }
   if ((period ?? '') > (previousPeriod ?? '')) {
-    if (period >= getToday(context).slice(0, 7)) {
+    if (period >= toMonth(getToday(context))) {
       throw createFieldError(
         'month_not_ended',
         'closedThroughPeriod',

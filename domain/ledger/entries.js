@@ -1,10 +1,11 @@
-import { FEE_ROLES, FINANCE_ROLES, getPeriodEnd } from '../billing/rules.js';
+import { FEE_ROLES, FINANCE_ROLES } from '../billing/rules.js';
 import { defineEntity } from '../core/entity.js';
 import {
   defineDateField,
   defineIdField,
   defineObjectField,
 } from '../core/fields.js';
+import { getMonthEnd } from '../core/months.js';
 import { addDays, getLatest, toLocalDate } from '../core/time.js';
 
 /** The kinds of entry, in the order in which a statement lists those of one instant. */
@@ -54,7 +55,7 @@ export const getToday = ({ project, at }) => toLocalDate(at, project.timeZone);
 export const getEntryDate = ({ project: { closedThroughPeriod } }, ...dates) =>
   dates.reduce(
     getLatest,
-    closedThroughPeriod ? addDays(getPeriodEnd(closedThroughPeriod), 1) : '',
+    closedThroughPeriod ? addDays(getMonthEnd(closedThroughPeriod), 1) : '',
   );
 
 /** Stores an entry on the account of `residentId`. `fields.date` comes from `getEntryDate`. */

@@ -1,7 +1,7 @@
 import { hasAnyRole, isManager } from '../core/roles.js';
 
 export const LOGBOOK_ROLES = ['manager', 'service', 'security'];
-export const CLOSABLE_KINDS = ['visitor', 'parcel', 'key'];
+const CLOSABLE_KINDS = ['visitor', 'parcel', 'key'];
 export const NOTE_KINDS = ['incident', 'note'];
 export const LOG_KINDS = [...CLOSABLE_KINDS, ...NOTE_KINDS];
 export const MAX_TEXT_LENGTH = 2000;

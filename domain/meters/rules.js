@@ -21,7 +21,7 @@ export const READING_STATUSES = [
 export const VALUE_DECIMAL_COUNT = 4;
 export const VALUE_SCALE = 10 ** VALUE_DECIMAL_COUNT;
 export const MAX_VALUE = 1e9;
-export const JUMP_FACTOR = 3;
+const JUMP_FACTOR = 3;
 
 const ROUND_DAY_COUNT = 15;
 

@@ -1,6 +1,7 @@
 import { describeBill, insertBill } from '../billing/bills.js';
 import { addAuditEntry } from '../core/audit.js';
 import { deriveId } from '../core/ids.js';
+import { toMonth } from '../core/months.js';
 import { foldText } from '../core/text.js';
 import { toLocalDate } from '../core/time.js';
 import { assertUnitIsActive } from '../units/archiving.js';
@@ -40,7 +41,7 @@ export function* raiseBill(context, order, residentId) {
     deriveId(order.id, 'bill'),
     unit,
     {
-      period: toLocalDate(at, project.timeZone).slice(0, 7),
+      period: toMonth(toLocalDate(at, project.timeZone)),
       item: [order.title, number].filter(Boolean).join(' · '),
       amountCents: order.costCents,
       resident,

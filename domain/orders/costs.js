@@ -7,7 +7,7 @@ import {
   defineObjectField,
   defineTextField,
 } from '../core/fields.js';
-import { MAX_AMOUNT_CENTS } from '../money/money.js';
+import { MAX_AMOUNT_CENTS, sumCents } from '../money/money.js';
 import { getUnitResident } from '../units/residents.js';
 
 export const MAX_COST_LINE_COUNT = 30;
@@ -28,9 +28,6 @@ export const COST_FIELDS = {
   residentId: defineIdField(),
   signature: defineTextField(MAX_SIGNATURE_LENGTH).matches(/^M[ML\d ]+$/),
 };
-
-export const sumCostLines = costLines =>
-  costLines.reduce((sum, { amountCents }) => sum + amountCents, 0);
 
 function assertCosts({ unitId, isChargeable, costCents }) {
   if (costCents > MAX_AMOUNT_CENTS) {
@@ -65,7 +62,7 @@ export function* resolveCosts({ records, receivedAt }, order, payload) {
     costLines = order.costLines,
     isChargeable = !payload.costLines && order.isChargeable,
   } = payload;
-  const costCents = sumCostLines(costLines);
+  const costCents = sumCents(costLines);
   const unitId = order.unitId ?? ((isChargeable && payload.unitId) || null);
   const unit =
     isChargeable &&

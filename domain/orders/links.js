@@ -40,7 +40,7 @@ export const unlinkedField = defineArrayField(
 );
 
 /** The fields of an order, or of its payload, that replace the link `field` with the name of `record`. */
-export function getUnlinkFields({ unlinked = [] }, field, record) {
+function getUnlinkFields({ unlinked = [] }, field, record) {
   const { labelFields, dependentField } = LINKS[field];
   const label = labelFields.flatMap(name => record[name] ?? []).join(' · ');
   return {

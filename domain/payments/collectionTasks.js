@@ -1,4 +1,5 @@
-import { getPeriodEnd, isBillOpen } from '../billing/rules.js';
+import { isBillOpen } from '../billing/rules.js';
+import { getMonthEnd, toMonth } from '../core/months.js';
 import { createPredicate } from '../core/query.js';
 import { createAccountReader } from '../ledger/accounts.js';
 import { compareTenures } from '../units/payers.js';
@@ -6,8 +7,8 @@ import { createAccountMatcher, sortByLabelMatch } from '../units/unitSearch.js';
 
 /** Returns whether a bill is open and, by the end of the month of `today`, has begun or is due. */
 export function createCollectablePredicate(today) {
-  const period = today.slice(0, 7);
-  const monthEnd = getPeriodEnd(period);
+  const period = toMonth(today);
+  const monthEnd = getMonthEnd(period);
   return bill =>
     isBillOpen(bill) && (bill.period <= period || bill.dueDate <= monthEnd);
 }

@@ -3,6 +3,7 @@ import { getUnresolvedCents } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
 import { defineCommand } from '../core/command.js';
 import { DomainError } from '../core/errors.js';
+import { toMonth } from '../core/months.js';
 import { getLatest } from '../core/time.js';
 import { getToday } from '../ledger/entries.js';
 import { formatNeutralMoney, sumCents } from '../money/money.js';
@@ -67,7 +68,7 @@ function* recoverCredit(context, receipt, reversal) {
       yield* records.get('units', receipt.unitId),
       {
         resident: yield* records.get('residents', receipt.residentId),
-        period: reversal.paidOn.slice(0, 7),
+        period: toMonth(reversal.paidOn),
         item: receipt.receiptNo,
         amountCents,
         dueDate: reversal.paidOn,

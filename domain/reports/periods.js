@@ -61,6 +61,12 @@ export function getCalendarPeriod(date, { unit, offset = 0 }) {
   };
 }
 
+/** The twelve calendar months up to `date`. */
+export const getTrailingYear = date => ({
+  from: getCalendarPeriod(date, { unit: 'month', offset: -11 }).from,
+  to: date,
+});
+
 export const isSamePeriod = (first, second) =>
   first.from === second.from && first.to === second.to;
 

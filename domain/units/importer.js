@@ -1,6 +1,6 @@
 import { formatUnitLabel } from '../billing/rules.js';
 import { createIdSequence } from '../core/ids.js';
-import { foldText } from '../core/text.js';
+import { findArea } from '../imports/areas.js';
 import {
   EMAIL_ALIASES,
   loadResidentIndex,
@@ -82,11 +82,6 @@ const UNIT_FIELDS = ['floorAreaM2', 'areaName', 'note'];
 
 const hasPersonChanges = (unit, values) =>
   Object.keys(pickChanges(unit, values, PERSON_FIELDS)).length > 0;
-
-const findArea = (areas, name) =>
-  areas.find(
-    area => name && !area.archivedAt && foldText(area.name) === foldText(name),
-  );
 
 /** Returns `fields` with `areaId` in place of any `areaName`. */
 function resolveArea({ areaName, ...fields }, areas) {

@@ -1,4 +1,4 @@
-import { getPeriodEnd } from '../billing/rules.js';
+import { getMonthEnd } from '../core/months.js';
 import { createComparator } from '../core/query.js';
 import { getEarliest, getLatest } from '../core/time.js';
 import { findByValues, groupByField } from '../ledger/lookups.js';
@@ -42,7 +42,7 @@ export const getPayer = (residents, date, role = 'owner') =>
 export const getPeriodOwner = (residents, period, today) =>
   getPayer(
     residents,
-    getEarliest(getLatest(today, `${period}-01`), getPeriodEnd(period)),
+    getEarliest(getLatest(today, `${period}-01`), getMonthEnd(period)),
   );
 
 /** Returns a Map from each of `unitIds` to all its residents, former ones included. */

@@ -24,7 +24,7 @@ import {
 } from './residents.js';
 
 /** The fields of a resident that clerks change. */
-export const CONTACT_FIELDS = ['phone', 'email'];
+const CONTACT_FIELDS = ['phone', 'email'];
 
 export const residentSchema = defineObjectField({
   unitId: defineIdField().required(),

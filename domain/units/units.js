@@ -158,7 +158,7 @@ function* adoptBuildingSpelling({ records, recordId, payload }) {
 }
 
 /** Applies parsed `fields` to `unit`. It reads only if they change the building, entrance or room. */
-export function* reviseUnit(context, unit, fields) {
+function* reviseUnit(context, unit, fields) {
   const { records } = context;
   const edited = { ...unit, ...fields };
   const changes = { ...fields, ...deriveFields(edited) };

@@ -9,9 +9,7 @@ import {
   requestCompletion,
   signInAt,
 } from '../../support/modules/checks.js';
-
-const listKinds = async client =>
-  (await client.get('/reminders')).map(({ kind }) => kind).sort();
+import { listReminderKinds } from '../../support/modules/orders.js';
 
 describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
   it('makes one round of an occurrence, with one reminder when it starts and one when it is overdue', async () => {
@@ -51,11 +49,11 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
       { status: 'overdue' },
       { status: 'overdue' },
     ]);
-    expect(await listKinds(technician)).toEqual([
+    expect(await listReminderKinds(technician)).toEqual([
       'round-assign',
       'round-overdue',
     ]);
-    expect(await listKinds(manager)).toEqual(['round-overdue']);
+    expect(await listReminderKinds(manager)).toEqual(['round-overdue']);
 
     await requestCompletion(technician, tasks[3]);
     await requestCompletion(technician, tasks[4]);
@@ -120,14 +118,14 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
     expect(await manager.get('/check-rounds')).toMatchObject([
       { taskCount: 110, plan: null },
     ]);
-    expect(await listKinds(technician)).toEqual(['round-assign']);
+    expect(await listReminderKinds(technician)).toEqual(['round-assign']);
     server.clock.advance(DAY_MS);
     await manager.get('/check-rounds');
     server.clock.advance(DAY_MS);
     expect(await manager.get('/check-rounds')).toMatchObject(
       [0, 0, 110].map(missedCount => ({ taskCount: 110, missedCount })),
     );
-    expect(await listKinds(manager)).toEqual([
+    expect(await listReminderKinds(manager)).toEqual([
       'round-overdue',
       'round-overdue',
     ]);
@@ -175,7 +173,7 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
     expect(await manager.get('/check-tasks')).toMatchObject(
       obstacles.map(obstacle => ({ obstacle, status: 'open', passCount: 0 })),
     );
-    expect(await listKinds(manager)).toEqual(
+    expect(await listReminderKinds(manager)).toEqual(
       obstacles.map(obstacle => `check-${obstacle}`),
     );
     expect(

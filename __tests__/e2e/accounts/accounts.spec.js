@@ -18,21 +18,20 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
+import { getField } from '../support/locators.js';
 
 const getHeading = (page, name) =>
   page.getByRole('heading', { name, level: 1 });
 const getSheet = page => page.getByRole('dialog').last();
-const getInput = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 async function requestPasscode(page, contact) {
-  await getInput(page, 'E-mail or phone').fill(contact);
+  await getField(page, 'E-mail or phone').fill(contact);
   await getButton(page, 'Send passcode').click();
-  await expect(getInput(page, 'Passcode')).toBeFocused();
+  await expect(getField(page, 'Passcode')).toBeFocused();
 }
 
 async function submitPasscode(page, code) {
-  await getInput(page, 'Passcode').fill(code);
+  await getField(page, 'Passcode').fill(code);
   await getButton(page, 'Sign in').click();
 }
 
@@ -52,14 +51,14 @@ test('acceptance check 1: a new account creates a project, and is its manager', 
   await getButton(page, 'Send a new passcode').click();
   await expect(getText(page, 'We sent a new passcode.')).toBeVisible();
   await submitPasscode(page, readLastPasscode(server));
-  await getInput(page, 'Name').fill('Chen Jing');
+  await getField(page, 'Name').fill('Chen Jing');
   await getButton(page, 'Continue').click();
 
   await expect(
     getText(page, 'Beijing, Shanghai (UTC+08:00) · CNY · +86 (CN)'),
   ).toBeVisible();
-  await getInput(page, 'Community name').fill('Maple Court');
-  await getInput(page, 'Address').fill('2 Maple Road');
+  await getField(page, 'Community name').fill('Maple Court');
+  await getField(page, 'Address').fill('2 Maple Road');
   await getButton(page, 'Create project').click();
 
   await expect(getHeading(page, 'Maple Court')).toBeVisible();
@@ -138,10 +137,10 @@ test('a new colleague joins by invite code, and enters the project once approved
   applicant.user = await applicant.patch('/me', { name: 'Noor Haddad' });
   const phone = await openApp(applicant);
   await phone.getByRole('tab', { name: 'I have an invite code' }).click();
-  await getInput(phone, 'Invite code').fill(community.project.inviteCode);
+  await getField(phone, 'Invite code').fill(community.project.inviteCode);
   await getButton(phone, 'Join project').click();
   await expect(getText(phone, 'No project has this code')).toBeVisible();
-  await getInput(phone, 'Invite code').fill(invitation.slice(-6).toLowerCase());
+  await getField(phone, 'Invite code').fill(invitation.slice(-6).toLowerCase());
   await getButton(phone, 'Join project').click();
   await expect(getText(phone, 'Waiting for approval')).toBeVisible();
 
@@ -174,8 +173,8 @@ test("phone-only staff sign in with their manager's passcode", async ({
 }) => {
   const desk = await openApp(community.manager, { path: 'staff' });
   await getButton(desk, 'Add phone-only staff').click();
-  await getInput(desk, 'Name').fill('Li Qiang');
-  await getInput(desk, 'Phone').fill('(202) 555-0177');
+  await getField(desk, 'Name').fill('Li Qiang');
+  await getField(desk, 'Phone').fill('(202) 555-0177');
   await getButton(desk, 'Save').click();
   await expect(getText(desk, 'Choose at least one role.')).toBeVisible();
   await desk.getByRole('checkbox', { name: 'Security guard' }).click();
@@ -254,11 +253,11 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   openApp,
 }) => {
   const page = await openApp(community.manager, { path: 'settings' });
-  await getInput(page, 'Community name').fill('Riverside Park');
-  await getInput(page, 'Days to keep walked tracks').fill('three');
+  await getField(page, 'Community name').fill('Riverside Park');
+  await getField(page, 'Days to keep walked tracks').fill('three');
   await getButton(page, 'Save').click();
   await expect(getText(page, 'This is not valid.')).toBeVisible();
-  await getInput(page, 'Days to keep walked tracks').fill('90');
+  await getField(page, 'Days to keep walked tracks').fill('90');
   await getButton(page, /^Time zone/).click();
   for (const city of ['beijing', '北京']) {
     await page.getByRole('searchbox').fill(city);
@@ -272,8 +271,8 @@ test('a manager changes settings, switches project and chooses Chinese', async (
 
   await openProfileAction(page, /^Switch project/);
   await getButton(page, 'Create or join another project').click();
-  await getInput(page, 'Community name').fill('Maple Court');
-  await getInput(page, 'Address').fill('2 Maple Road');
+  await getField(page, 'Community name').fill('Maple Court');
+  await getField(page, 'Address').fill('2 Maple Road');
   await getButton(page, 'Create project').click();
   await expect(getHeading(page, 'Maple Court')).toBeVisible();
   await page.reload();
@@ -282,7 +281,7 @@ test('a manager changes settings, switches project and chooses Chinese', async (
   await expect(getHeading(page, 'Riverside Park')).toBeVisible();
 
   await openProfileAction(page, 'Edit profile');
-  await getInput(page, 'Phone').fill('202-555-0188');
+  await getField(page, 'Phone').fill('202-555-0188');
   await getButton(page, 'Save').click();
   await expect(getText(page, '+1 202 555 0188')).toBeVisible();
   await getButton(page, /^Language/).click();
@@ -299,7 +298,7 @@ test('unsynced work is reported at sign-out, and blocks account deletion', async
   const page = await openApp(manager, { path: 'areas' });
   await getButton(page, 'New area').click();
   await setOffline(page, true);
-  await getInput(page, 'Area name').fill('Tower 9');
+  await getField(page, 'Area name').fill('Tower 9');
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
   for (const action of [/^Sign out/, 'Delete account']) {

@@ -13,6 +13,7 @@ import {
   test,
 } from '../support/fixtures.js';
 import { chooseSpreadsheet } from '../support/imports.js';
+import { chooseOption } from '../support/locators.js';
 
 // Flat n of 60 is Tower 1 · 100 + n. It has 50 + n m², and uses n / 2 m³ of water.
 const createFile = (header, listCells) =>
@@ -45,7 +46,6 @@ const TRANSFERS = [
   ['2027-01-29', 'ASH LTD', '1-110', '100.00'],
 ];
 
-const chooseOption = (page, name) => page.getByRole('radio', { name }).click();
 const openStep = (page, name) => page.getByRole('tab', { name }).click();
 
 async function importFile(page, content, rowCount) {

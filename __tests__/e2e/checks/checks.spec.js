@@ -18,11 +18,7 @@ import {
   test,
 } from '../support/fixtures.js';
 import { showToCamera } from '../support/camera.js';
-
-const getGroup = (page, name) => page.getByRole('group', { name });
-const getTextbox = (scope, name) => scope.getByRole('textbox', { name });
-const chooseOption = (scope, name) =>
-  scope.getByRole('radio', { name }).click();
+import { chooseOption, getGroup, getTextbox } from '../support/locators.js';
 
 async function passItems(page, numbers) {
   for (const number of numbers) {

@@ -12,11 +12,9 @@ import {
   getText,
   test,
 } from '../support/fixtures.js';
+import { getPrintedPage } from '../support/locators.js';
 
 test.use({ entry: 'dev' });
-
-const getPrintedPage = page =>
-  page.locator('iframe').last().contentFrame().locator('body');
 
 test("a manager prints and revokes a poster, declines a report that waited, and shares a caller's link", async ({
   community: { manager },

@@ -13,17 +13,16 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
+import { getGroup, getTextbox } from '../support/locators.js';
 import { addPhotos } from '../support/orders.js';
 import { getRow } from '../support/tables.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
-const getInput = (page, name) => page.getByRole('textbox', { name });
-const getGroup = (page, name) => page.getByRole('group', { name });
 const getBriefing = page => getGroup(page, 'Since your last shift');
 
 /** Types into the field `name`, which must have the focus without a further tap. */
 async function typeText(page, name, text) {
-  await expect(getInput(page, name)).toBeFocused();
+  await expect(getTextbox(page, name)).toBeFocused();
   await page.keyboard.insertText(text);
 }
 
@@ -56,7 +55,7 @@ test('a parcel logged offline in 3 taps is handed out by the next shift in 2, an
   getTapCount = await startTapCounter(dayPage);
   await getButton(dayPage, 'Visitor').click();
   await typeText(dayPage, 'Visitor or contractor', 'Elena Petrova');
-  await getInput(dayPage, 'Unit').click();
+  await getTextbox(dayPage, 'Unit').click();
   await typeText(dayPage, 'Unit', '1204');
   await getButton(dayPage, 'Tower 3 · 1204').click();
   await getButton(dayPage, 'Save').click();
@@ -102,7 +101,7 @@ test("a collector's name survives a colleague's closing, and a key takes a typed
   await getButton(page, 'Hand out').click();
   await getButton(page, 'Save').click();
   await expect(getText(page, 'This is required.')).toBeVisible();
-  await getInput(page, 'Collected by').fill('Mr Kim');
+  await getTextbox(page, 'Collected by').fill('Mr Kim');
   await clerk.post(`${path}/close`, { text: 'Mrs Kim' });
   await expect(page.getByText('Nothing is open')).toBeAttached();
   await getButton(page, 'Save').click();
@@ -112,8 +111,8 @@ test("a collector's name survives a colleague's closing, and a key takes a typed
 
   await getButton(page, 'New entry').click();
   await page.getByRole('radio', { name: 'Key' }).click();
-  await getInput(page, 'Which key').fill('Roof key');
-  await getInput(page, 'Due back at').fill('030');
+  await getTextbox(page, 'Which key').fill('Roof key');
+  await getTextbox(page, 'Due back at').fill('030');
   await getButton(page, 'Save').click();
   await expect
     .poll(() => clerk.get('/log-entries?status=open'))

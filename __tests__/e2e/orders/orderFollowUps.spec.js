@@ -12,10 +12,10 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
+import { getTextbox } from '../support/locators.js';
 import { addPhotos, getOrderCard } from '../support/orders.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
-const getField = (scope, name) => scope.getByRole('textbox', { name });
 const getRadio = (scope, name) => scope.getByRole('radio', { name });
 
 const createUnit = (manager, room, ownerName) =>
@@ -28,7 +28,7 @@ const createUnit = (manager, room, ownerName) =>
 
 /** Types into the focused flat field, and taps the match. */
 async function chooseFlat(page, room) {
-  await expect(getField(page, 'Flat or caller')).toBeFocused();
+  await expect(getTextbox(page, 'Flat or caller')).toBeFocused();
   await page.keyboard.insertText(`3-${room}`);
   await getButton(page, new RegExp(`^Tower 3 · ${room}`)).click();
 }
@@ -80,7 +80,7 @@ test('a leak gets a Saturday visit, a hold, a signed charge, a rejection, one bi
   const getTapCount = await startTapCounter(office);
   await getButton(office, 'New order').click();
   await chooseFlat(office, '1204');
-  await expect(getField(office, 'Title')).toBeFocused();
+  await expect(getTextbox(office, 'Title')).toBeFocused();
   await office.keyboard.insertText('Ceiling leak');
   await office.getByLabel('Type').selectOption('Repair');
   await getButton(office, /^Assign to/).click();
@@ -146,15 +146,15 @@ test('a leak gets a Saturday visit, a hold, a signed charge, a rejection, one bi
 
   await setOffline(phone, true);
   await getButton(phone, 'Complete').click();
-  await getField(phone, 'Result note').fill('Replaced the valve');
+  await getTextbox(phone, 'Result note').fill('Replaced the valve');
   await addPhotos(phone, 1);
   for (const [number, label, amount] of [
     [1, 'Valve', '19.99'],
     [2, 'Labour', '30'],
   ]) {
     await getButton(phone, 'Add a part or labour').click();
-    await getField(phone, `Part or labour ${number}`).fill(label);
-    await getField(phone, `Amount ${number}`).fill(amount);
+    await getTextbox(phone, `Part or labour ${number}`).fill(label);
+    await getTextbox(phone, `Amount ${number}`).fill(amount);
   }
   await getRadio(phone, 'Resident').click();
   await getButton(phone, 'Complete order').click();
@@ -172,10 +172,10 @@ test('a leak gets a Saturday visit, a hold, a signed charge, a rejection, one bi
 
   await office.goto(`orders/${order.id}`);
   await getButton(office, 'Reject').click();
-  await getField(office, 'Reason').fill('The ceiling is not painted');
+  await getTextbox(office, 'Reason').fill('The ceiling is not painted');
   await getButton(office, 'Reject work').click();
   await getButton(phone, 'Complete').click();
-  await getField(phone, 'Result note').fill('Painted');
+  await getTextbox(phone, 'Result note').fill('Painted');
   await addPhotos(phone, 1);
   await getButton(phone, 'Complete order').click();
   await expect
@@ -262,12 +262,12 @@ test('five callers on one lift count as one fault, and are all called back', asy
     await getButton(page, 'Add this caller').click();
   }
   await getButton(page, 'New order').click();
-  await getField(page, 'Title').fill('Lift is stuck');
+  await getTextbox(page, 'Title').fill('Lift is stuck');
   await page.getByLabel('Type').selectOption('Equipment repair');
   await getButton(page, /^Device/).click();
   await getRadio(page, /Lift 2/).click();
   await expect(getText(page, /open order at this location/)).toBeInViewport();
-  await getField(page, 'Resident name').fill('Mr Baker');
+  await getTextbox(page, 'Resident name').fill('Mr Baker');
   await getButton(page, 'Save').click();
   await page.getByRole('row', { name: /Lift is stuck/ }).click();
   await getButton(page, 'More actions').click();

@@ -16,11 +16,10 @@ import {
   setServerReachable,
   test,
 } from '../support/fixtures.js';
+import { getGroup } from '../support/locators.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
 test.use({ entry: 'dev' });
-
-const getStatistic = (page, name) => page.getByRole('group', { name });
 
 async function chooseDevSetting(page, name, choice) {
   await getButton(page, 'Dev panel').click();
@@ -77,7 +76,7 @@ test('acceptance check 5: a check-in is rejected at 200 m and succeeds at 10 m',
   await jumpTo(page, 'Main gate', 10);
   await expect(getText(page, '10 m · in range')).toBeVisible();
   await getButton(page, 'Check in').click();
-  await expect(getStatistic(page, 'Coverage')).toContainText('25%');
+  await expect(getGroup(page, 'Coverage')).toContainText('25%');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
@@ -133,10 +132,10 @@ test('a round walked offline, with a reload and an issue, arrives complete two h
   await expect(getText(page, '4 unsynced items')).toBeVisible();
 
   await page.reload();
-  await expect(getStatistic(page, 'Distance')).toContainText(/1\d\d m/);
+  await expect(getGroup(page, 'Distance')).toContainText(/1\d\d m/);
   await getButton(page, 'Check in').click();
   await getButton(page, 'Simulate scanning Pump room').click();
-  await expect(getStatistic(page, 'Coverage')).toContainText('100%');
+  await expect(getGroup(page, 'Coverage')).toContainText('100%');
   await getButton(page, 'Report issue').click();
   await page.getByLabel('Title').fill('Water on the floor');
   await chooseFiles(getButton(page, 'Add photos'), [await createJpeg()]);
@@ -192,7 +191,7 @@ test('the Scan tab checks in at a label, and the site plan shows without the ser
   await page.goto('');
   await openTab(page, 'Scan');
   await getButton(page, 'Simulate scanning Main gate').click();
-  await expect(getStatistic(page, 'Coverage')).toContainText('50%');
+  await expect(getGroup(page, 'Coverage')).toContainText('50%');
   await expect
     .poll(() => manager.get(path))
     .toMatchObject({ checkIns: [{ isByLabel: true }] });

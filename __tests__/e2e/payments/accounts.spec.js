@@ -12,17 +12,15 @@ import {
   test,
 } from '../support/fixtures.js';
 import { chooseSpreadsheet } from '../support/imports.js';
+import {
+  getDialogButton,
+  getField,
+  getPrintedPage,
+} from '../support/locators.js';
 import { expectFinishedScreen } from '../support/screenAudit.js';
 import { expectRows, getRow } from '../support/tables.js';
 
 const UNIT = { room: '1204', ownerName: 'Ana Costa', ownerPhone: '555 0101' };
-
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
-const getSheetButton = (page, name) =>
-  getButton(page.getByRole('dialog'), name);
-const getPrintedPage = page =>
-  page.locator('iframe').last().contentFrame().locator('body');
 
 async function chooseMenuAction(page, name) {
   await getButton(page, 'More actions').click();
@@ -43,7 +41,7 @@ test("a flat is sold with arrears, which stay the seller's", async ({
     getText(page, /^Choose whether this corrects/).first(),
   ).toBeVisible();
   await page.getByRole('radio', { name: 'Change the owner' }).click();
-  await getSheetButton(page, 'Change owner').click();
+  await getDialogButton(page, 'Change owner').click();
   await expect(
     getButton(page, /^Ana Costa Former owner.*Owes \$500.00/),
   ).toBeVisible();
@@ -104,7 +102,7 @@ test("a year is paid ahead offline, and next month's bill arrives paid", async (
   await setOffline(page, true);
   await getButton(page, 'Record payment').click();
   await getField(page, 'Amount').fill('6500');
-  await getSheetButton(page, /^Record/).click();
+  await getDialogButton(page, /^Record/).click();
   await expect(
     getText(page, 'This is more than the balance of $500.00.'),
   ).toBeVisible();
@@ -206,7 +204,7 @@ test('at a desk, the manager counts cash from a table, and opens the handover be
   await expectFinishedScreen(page, 'Cash held');
   await getButton(getRow(page, '$500.00'), 'Count cash').click();
   await getField(page, 'Cash counted').fill('495');
-  await getSheetButton(page, 'Record handover').click();
+  await getDialogButton(page, 'Record handover').click();
   await expect(getText(page, 'Nothing to hand over')).toBeVisible();
   await page.getByRole('tab', { name: 'Past handovers' }).click();
   await expectRows(page, ['495.00']);

@@ -11,6 +11,11 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
+import {
+  getDialogButton,
+  getField,
+  getPrintedPage,
+} from '../support/locators.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
 const UNIT = {
@@ -19,15 +24,9 @@ const UNIT = {
   ownerPhone: '202 555 0155',
 };
 
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
-const getSheetButton = (page, name) =>
-  getButton(page.getByRole('dialog'), name);
-const getPrintedPage = page => page.frameLocator('iframe').locator('body');
-
 async function submitPayment(page, amount) {
   await getField(page, 'Amount').fill(amount);
-  await getSheetButton(page, /^Record/).click();
+  await getDialogButton(page, /^Record/).click();
 }
 
 test('acceptance check 10: a bill goes partial and then paid, with two receipts, and takes no more', async ({
@@ -106,7 +105,7 @@ test('two clerks take the same bill offline, and the manager settles the excepti
   await page.getByRole('radio', { name: /Feb 2027/ }).click();
   await getButton(page, 'Apply').click();
   await getButton(page, 'Record refund').click();
-  await getSheetButton(page, 'Record refund').click();
+  await getDialogButton(page, 'Record refund').click();
   await expect
     .poll(() => manager.get('/payment-exceptions'))
     .toMatchObject([{ appliedCents: 30000, refundedCents: 20000 }]);
@@ -216,7 +215,7 @@ test('a manager adds a unit, bills it by area, reverses its payment and voids th
   await getButton(page, /R000001/).click();
   await getButton(page, 'Reverse payment').click();
   await getField(page, 'Reason').fill('Wrong unit');
-  await getSheetButton(page, 'Reverse payment').click();
+  await getDialogButton(page, 'Reverse payment').click();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /R000002.*-\$10.00/)).toBeVisible();
   await getButton(page, 'More actions').click();
@@ -226,7 +225,7 @@ test('a manager adds a unit, bills it by area, reverses its payment and voids th
   await getButton(page, 'More actions').click();
   await getButton(page, 'Void bill').click();
   await getField(page, 'Reason').fill('Waived');
-  await getSheetButton(page, 'Void bill').click();
+  await getDialogButton(page, 'Void bill').click();
   await expect
     .poll(() => manager.get('/bills'))
     .toMatchObject([{ status: 'void', amountCents: 20000 }]);

@@ -11,6 +11,7 @@ import {
   openTab,
   test,
 } from '../support/fixtures.js';
+import { getDialogButton } from '../support/locators.js';
 import { expectFinishedScreen } from '../support/screenAudit.js';
 import {
   chooseFilter,
@@ -21,8 +22,6 @@ import {
 } from '../support/tables.js';
 
 const getGroup = (page, name) => page.getByRole('group', { name, exact: true });
-const getDialogButton = (page, name) =>
-  getButton(page.getByRole('dialog'), name);
 
 test('a manager acts on named jobs from Home, and on several from the Supervision table', async ({
   server,

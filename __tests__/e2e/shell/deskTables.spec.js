@@ -14,11 +14,8 @@ import {
   getText,
   test,
 } from '../support/fixtures.js';
+import { getDialogButton, getPrintedPage } from '../support/locators.js';
 import { expectRows, getRowCheckbox, sortByColumn } from '../support/tables.js';
-
-const getPrintedPage = page => page.frameLocator('iframe').locator('body');
-const getDialogButton = (page, name) =>
-  getButton(page.getByRole('dialog'), name);
 
 /** Rooms 901 and 1001 owe 90.00 and 1,000.00. Room 1002 has paid. */
 async function createBilledUnits(manager) {

@@ -13,9 +13,7 @@ import {
   setOffline,
   test,
 } from '../support/fixtures.js';
-
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
+import { getField } from '../support/locators.js';
 
 const waitForSyncedText = (page, text) =>
   page.waitForResponse(

@@ -6,10 +6,8 @@ import {
   openTab,
   test,
 } from '../support/fixtures.js';
+import { getField } from '../support/locators.js';
 import { addPhotos } from '../support/orders.js';
-
-const getInput = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 test('a groundskeeper is enrolled, finishes a rectification and a check, and sees no other work', async ({
   community: { manager, inspector, guard },
@@ -39,8 +37,8 @@ test('a groundskeeper is enrolled, finishes a rectification and a check, and see
 
   const office = await openApp(manager, { path: 'staff' });
   await getButton(office, 'Add phone-only staff').click();
-  await getInput(office, 'Name').fill('Li Qiang');
-  await getInput(office, 'Phone').fill('202 555 0178');
+  await getField(office, 'Name').fill('Li Qiang');
+  await getField(office, 'Phone').fill('202 555 0178');
   await office.getByRole('checkbox', { name: 'Grounds staff' }).click();
   await getButton(office, 'Save').click();
   await getButton(office, /^Issue passcode/).click();
@@ -56,9 +54,9 @@ test('a groundskeeper is enrolled, finishes a rectification and a check, and see
   }
 
   const page = await openApp(null, { timezoneId: 'America/New_York' });
-  await getInput(page, 'E-mail or phone').fill('202 555 0178');
+  await getField(page, 'E-mail or phone').fill('202 555 0178');
   await getButton(page, 'Send passcode').click();
-  await getInput(page, 'Passcode').fill(passcode);
+  await getField(page, 'Passcode').fill(passcode);
   await getButton(page, 'Sign in').click();
   await expect(getButton(page, /^Inspections\W+1/i)).toBeVisible();
   await expect(getText(page, /Logbook|Gate forced|West garden/)).toHaveCount(0);

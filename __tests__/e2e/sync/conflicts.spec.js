@@ -14,9 +14,9 @@ import {
   test,
   waitForScreens,
 } from '../support/fixtures.js';
+import { getTextbox } from '../support/locators.js';
 import { addPhotos } from '../support/orders.js';
 
-const getField = (page, name) => page.getByRole('textbox', { name });
 const getChanges = page => getText(page, / → /);
 
 /** Runs `change`, and waits until `page` has received a sync response that contains `text`. */
@@ -146,16 +146,16 @@ test('an unchanged Edit leaves no draft, and the edit of a closed order becomes 
   );
   const page = await openApp(community.clerk, { path: `orders/${order.id}` });
   await openMenuAction(page, /^Edit/);
-  await getField(page, 'Description').fill('x');
-  await getField(page, 'Description').fill(order.description ?? '');
+  await getTextbox(page, 'Description').fill('x');
+  await getTextbox(page, 'Description').fill(order.description ?? '');
   await getButton(page, 'Back').click();
   await applySyncedChange(page, 'Flood', () => patchOrder({ title: 'Flood' }));
   await openMenuAction(page, /^Edit/);
-  await expect(getField(page, 'Title')).toHaveValue('Flood');
+  await expect(getTextbox(page, 'Title')).toHaveValue('Flood');
   await expect(getButton(page, 'Discard draft')).toBeHidden();
 
   await setServerReachable(page, false);
-  await getField(page, 'Location').fill('Roof');
+  await getTextbox(page, 'Location').fill('Roof');
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Changes saved')).toBeVisible();
   await addEvent(community.manager, 'cancel', { text: 'Duplicate' });
@@ -182,11 +182,11 @@ test('a draft belongs to one action', async ({ community, openApp }) => {
   const openFinding = reading =>
     page.goto(`orders/new?title=Pump ${reading}&description=${reading} MPa`);
   await openFinding('0.21');
-  await getField(page, 'Description').fill('0.21 MPa, and it rattles');
-  await getField(page, 'Location').fill('Roof');
+  await getTextbox(page, 'Description').fill('0.21 MPa, and it rattles');
+  await getTextbox(page, 'Location').fill('Roof');
   await openFinding('0.12');
-  await expect(getField(page, 'Title')).toHaveValue('Pump 0.12');
-  await expect(getField(page, 'Description')).toHaveValue(
+  await expect(getTextbox(page, 'Title')).toHaveValue('Pump 0.12');
+  await expect(getTextbox(page, 'Description')).toHaveValue(
     '0.12 MPa, and it rattles',
   );
 });
@@ -200,7 +200,7 @@ test('Edit and resend shows a removed assignee, and offers None', async ({
     route.fulfill({ status: 413, contentType: 'text/html', body: '<h1>413' }),
   );
   await getButton(page, 'New order').click();
-  await getField(page, 'Title').fill('Leak');
+  await getTextbox(page, 'Title').fill('Leak');
   await getButton(page, /^Assign to/).click();
   await page.getByRole('radio', { name: 'Marco Silva' }).click();
   await addPhotos(page, 1);

@@ -1,3 +1,4 @@
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import {
   getDayEnd,
   getDayStart,
@@ -15,7 +16,6 @@ import {
 import { buildStatement, compileFilter } from '../querySql.js';
 import { DEFINITIONS } from './definitions.js';
 
-const toMonth = date => date.slice(0, 7);
 const getToday = ({ now, project }) => toLocalDate(now, project.timeZone);
 
 // Days become instants here, since PostgreSQL's time zone names and rules can differ from the app's.

@@ -25,7 +25,7 @@ const CURRENCY_ALIASES = {
   GBP: 'Sterling|Pound sterling',
 };
 
-export const DIRECTION_ALIASES = {
+const DIRECTION_ALIASES = {
   in: 'Credit|Cr|C|CRDT|In|Inflow|Incoming|Income|Deposit|Received|Receipt|Bij|Haben|Gutschrift|Eingang|Crédit|Crédito|Abono|贷|贷方|贷 Cr|收|收入|存入|转入|入账|来账',
   out: 'Debit|Dr|D|DBIT|Out|Outflow|Outgoing|Expense|Withdrawal|Sent|Af|Soll|Lastschrift|Ausgang|Débit|Débito|Debet|Cargo|借|借方|借 Dr|支|支出|支取|转出|出账|往账|不计收支',
 };

@@ -1,4 +1,5 @@
 import { defineDateField, defineObjectField } from '../../core/fields.js';
+import { createPattern } from '../../core/text.js';
 import { formatCell, maskNationalIds } from '../../imports/cells.js';
 import { defineColumns } from '../../imports/columns.js';
 import {
@@ -16,8 +17,6 @@ const CREDIT =
   'cr[eé]dit|deposit|\\bin\\b|inflow|receipts|received|haben|eingang|abono|收入|贷方|存入|转入';
 const DEBIT =
   'd[eé]b[ie]t|withdraw|\\bout\\b|outflow|\\bsoll|ausgang|cargo|支出|借方|支取|转出';
-
-const createPattern = (...sources) => new RegExp(sources.join('|'), 'i');
 
 const AMOUNT = {
   createParser: createSignedAmountParser,

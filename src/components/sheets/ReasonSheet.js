@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../ui/AppText.js';
-import FormSheet from './FormSheet.js';
-import TextField from '../forms/TextField.js';
 import { useCommandForm } from '../../hooks/forms/useCommandForm.js';
+import ReasonFormSheet from './ReasonFormSheet.js';
 
 /** Confirms an irreversible `command` on `record`. The command's payload is one text. */
 export default function ReasonSheet({
@@ -21,22 +19,9 @@ export default function ReasonSheet({
     onDone: () => onClose(),
   });
   return (
-    <FormSheet
-      title={title}
-      subtitle={subtitle}
-      form={form}
-      onClose={onClose}
-      isDestructive
-      submitLabel={title}
-    >
-      <AppText>{message}</AppText>
-      <TextField
-        form={form}
-        name={name}
-        label={t(`fees.fields.${name}`)}
-        isOptional={field.optional}
-        multiline
-      />
-    </FormSheet>
+    <ReasonFormSheet
+      {...{ form, title, subtitle, message, name, onClose }}
+      isOptional={field.optional}
+    />
   );
 }

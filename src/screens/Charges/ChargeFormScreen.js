@@ -7,6 +7,7 @@ import {
   INTERVAL_MONTH_COUNTS,
   PAYER_ROLES,
 } from '@estatecrew/domain/charges/rules.js';
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import ChipField from '../../components/forms/ChipField.js';
 import FieldRow from '../../components/forms/FieldRow.js';
@@ -32,7 +33,7 @@ const SCOPES = ['all', 'chosen'];
 function ChargeForm({ id, localId }) {
   const { t } = useTranslation();
   const project = useProject();
-  const period = useToday().slice(0, 7);
+  const period = toMonth(useToday());
   const buildingOptions = useBuildingOptions();
   const lateFeeName = t('charges.fields.lateFee');
   const form = useRecordForm({

@@ -1,4 +1,5 @@
 import { charges } from '@estatecrew/domain/charges/charges.js';
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
@@ -14,7 +15,7 @@ const TABS = ['active', 'archived'];
 
 export default function ChargesScreen() {
   const { t } = useTranslation();
-  const period = useToday().slice(0, 7);
+  const period = toMonth(useToday());
   const list = useListState({ tabs: TABS });
   return (
     <ListScreen

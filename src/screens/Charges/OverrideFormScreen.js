@@ -5,6 +5,7 @@ import {
   editChargeOverride,
 } from '@estatecrew/domain/charges/overrides.js';
 import { createScopeTest } from '@estatecrew/domain/charges/rules.js';
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FieldRow from '../../components/forms/FieldRow.js';
@@ -27,7 +28,7 @@ import { joinParts } from '../../utils/text.js';
 
 function OverrideForm({ params: { id, localId, chargeId, unitId } }) {
   const { t } = useTranslation();
-  const period = useToday().slice(0, 7);
+  const period = toMonth(useToday());
   const dispatchEach = useDispatchEach();
   const [isRemoving, setIsRemoving] = useState(false);
   const activeCharges = useRecords('charges', charges.buildListQuery({}));

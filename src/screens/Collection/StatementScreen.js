@@ -1,6 +1,6 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { renderStatementPages } from '@estatecrew/domain/ledger/printedPages.js';
-import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
+import { getTrailingYear } from '@estatecrew/domain/reports/periods.js';
 import { useState } from 'react';
 import Field, { getInputStyle } from '../../components/forms/Field.js';
 import FieldRow from '../../components/forms/FieldRow.js';
@@ -33,9 +33,7 @@ function Statement({ resident, params }) {
   const unit = useRecord('units', resident.unitId);
   const today = useToday();
   const [period, setPeriod] = useState({
-    from:
-      params.from ??
-      getCalendarPeriod(today, { unit: 'month', offset: -11 }).from,
+    from: params.from ?? getTrailingYear(today).from,
     to: params.to ?? today,
   });
   const [lineCount, setLineCount] = useState(PAGE_SIZE);

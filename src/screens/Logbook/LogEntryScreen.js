@@ -28,14 +28,14 @@ import {
 
 const SENTENCE_END_PATTERN = /[.!?](?:\s|$)|[。！？\n]/;
 
-const truncateText = (text, length) => [...text].slice(0, length).join('');
+const sliceCodePoints = (text, length) => [...text].slice(0, length).join('');
 
 const openOrderForm = incident =>
   openScreen('NewOrder', {
     sourceLogEntryId: incident.id,
     type: incident.unitId ? 'repair' : 'public-area',
-    title: truncateText(incident.text.split(SENTENCE_END_PATTERN)[0], 60),
-    description: truncateText(
+    title: sliceCodePoints(incident.text.split(SENTENCE_END_PATTERN)[0], 60),
+    description: sliceCodePoints(
       `${incident.text}\n${formatCorrections(incident)}`.trim(),
       1000,
     ),

@@ -6,13 +6,13 @@ import EmptyState from '../../components/lists/EmptyState.js';
 import AppText from '../../components/ui/AppText.js';
 import { useAction } from '../../hooks/forms/useAction.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { useServerQuery } from '../../hooks/useServerData.js';
 import { useProject, useStoreApi } from '../../store/context.js';
 import { pushScreen } from '../../utils/navigate.js';
 import LoadedFigures from './components/LoadedFigures.js';
 import PeriodPicker from '../../components/periods/PeriodPicker.js';
 import PortfolioCards from './components/PortfolioCards.js';
 import PortfolioTable from './components/PortfolioTable.js';
-import { useFigures } from './hooks/useFigures.js';
 import { usePeriod } from '../../components/periods/usePeriod.js';
 
 const fetchPortfolio = (api, period) => api.get('/portfolio', period);
@@ -24,7 +24,11 @@ export default function PortfolioScreen({
   const { t } = useTranslation();
   const project = useProject();
   const period = usePeriod(params);
-  const { data: response, error, reload } = useFigures(fetchPortfolio, period);
+  const {
+    data: response,
+    error,
+    reload,
+  } = useServerQuery(fetchPortfolio, [period], { keepsDataOnError: true });
   const selectProject = useAction(useStoreApi().getState().selectProject);
   const Content = useIsWide() ? PortfolioTable : PortfolioCards;
   return (

@@ -5,6 +5,7 @@ import axios from 'axios';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const MAX_FOREIGN_RETRY_AFTER_MS = 60_000;
+const MAX_PAGE_SIZE = 200;
 const RESPONSE_KEYS = ['data', 'key', 'changes', 'columns', 'accessToken'];
 
 /** Whether repeating the request that failed with `error` may succeed. */
@@ -97,6 +98,20 @@ export function createApiClient({
     headers,
     request: sendRequest,
     get: (url, params) => sendRequest({ url, params }),
+    /** Follows a list's cursor to its end, or until it has `minCount` records. Resolves to `{ data, hasMore }`. */
+    async getPages(url, params, minCount = Infinity) {
+      const data = [];
+      let cursor;
+      do {
+        const page = await sendRequest({
+          url,
+          params: { limit: MAX_PAGE_SIZE, ...params, cursor },
+        });
+        data.push(...page.data);
+        cursor = page.nextCursor;
+      } while (cursor && data.length < minCount);
+      return { data, hasMore: Boolean(cursor) };
+    },
     post: (url, data, idempotencyKey) =>
       sendRequest({ method: 'post', url, data, idempotencyKey }),
     /** Posts `fields` as a multipart form. */

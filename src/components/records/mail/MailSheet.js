@@ -1,5 +1,5 @@
 import { createMailing } from '@estatecrew/domain/mail/mailings.js';
-import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
+import { getTrailingYear } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -25,8 +25,7 @@ export default function MailSheet({
   const today = useToday();
   const form = useCommandForm(createMailing, {
     initialValues: {
-      from: getCalendarPeriod(today, { unit: 'month', offset: -11 }).from,
-      to: today,
+      ...getTrailingYear(today),
       ...selection,
     },
     onDone({ id }) {

@@ -1,4 +1,4 @@
-import { getCalendarPeriod } from '@estatecrew/domain/reports/periods.js';
+import { addMonths, toMonth } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import ChipField from '../../forms/ChipField.js';
 import PickerField from '../../forms/PickerField.js';
@@ -15,13 +15,11 @@ export default function NewMailingSheet({ kind = KINDS[0], onClose }) {
   const { t } = useTranslation();
   const today = useToday();
   const buildingOptions = useBuildingOptions();
-  const periods = MONTH_OFFSETS.map(offset =>
-    getCalendarPeriod(today, { unit: 'month', offset }).from.slice(0, 7),
-  );
+  const periods = MONTH_OFFSETS.map(offset => addMonths(today, offset));
   return (
     <MailSheet
       title={t('mail.new')}
-      selection={{ kind, period: today.slice(0, 7), buildings: [] }}
+      selection={{ kind, period: toMonth(today), buildings: [] }}
       onClose={onClose}
       renderFields={form => (
         <>

@@ -1,3 +1,4 @@
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import DateField from '../../../components/forms/DateField.js';
 import TextField from '../../../components/forms/TextField.js';
@@ -18,7 +19,7 @@ export default function ChargeFields({ form }) {
         form={form}
         name="period"
         label={t('fees.fields.period')}
-        hint={t('fees.bills.periodHint', { example: useToday().slice(0, 7) })}
+        hint={t('fees.bills.periodHint', { example: toMonth(useToday()) })}
         keyboardType="numbers-and-punctuation"
       />
       <TextField form={form} name="item" label={t('fees.fields.item')} />

@@ -1,9 +1,7 @@
 import { voidBill } from '@estatecrew/domain/billing/corrections.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/ui/AppText.js';
-import FormSheet from '../../../components/sheets/FormSheet.js';
-import TextField from '../../../components/forms/TextField.js';
+import ReasonFormSheet from '../../../components/sheets/ReasonFormSheet.js';
 import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
 import { useProject } from '../../../store/context.js';
@@ -24,20 +22,12 @@ export default function VoidBillsSheet({ bills, onDone, onClose }) {
     },
   });
   return (
-    <FormSheet
-      isDestructive
+    <ReasonFormSheet
       title={t('desk.bills.voidTitle', { count: bills.length })}
+      message={t('desk.bills.voidMessage', { amount })}
       submitLabel={t('desk.bills.void')}
       form={form}
       onClose={onClose}
-    >
-      <AppText>{t('desk.bills.voidMessage', { amount })}</AppText>
-      <TextField
-        form={form}
-        name="reason"
-        label={t('fees.fields.reason')}
-        multiline
-      />
-    </FormSheet>
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { addDays } from '@estatecrew/domain/core/time.js';
+import { addMonths } from '@estatecrew/domain/core/months.js';
 import { BILL_STATUSES, FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +13,16 @@ const RECENT_MONTH_COUNT = 6;
 /** The FilterSheet filters of the bill list. Periods are the recent months and those of the known bills. */
 export function useBillFilters() {
   const { t } = useTranslation();
-  const midMonth = `${useToday().slice(0, 7)}-15`;
+  const today = useToday();
   const bills = useRecordMap('bills');
   const periods = useMemo(() => {
     const recentPeriods = Array.from(
       { length: RECENT_MONTH_COUNT },
-      (_value, index) => addDays(midMonth, -30 * index).slice(0, 7),
+      (_value, index) => addMonths(today, -index),
     );
     const knownPeriods = Array.from(bills.values(), bill => bill.period);
     return [...new Set(recentPeriods.concat(knownPeriods))].sort().reverse();
-  }, [bills, midMonth]);
+  }, [bills, today]);
   return [
     {
       name: 'status',

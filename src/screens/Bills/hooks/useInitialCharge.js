@@ -1,3 +1,4 @@
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useToday.js';
@@ -16,5 +17,5 @@ export function useInitialCharge() {
       (first, second) => counts.get(second) - counts.get(first),
     )[0];
   });
-  return { period: useToday().slice(0, 7), item };
+  return { period: toMonth(useToday()), item };
 }

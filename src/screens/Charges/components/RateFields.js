@@ -1,4 +1,4 @@
-import { addMonths } from '@estatecrew/domain/charges/rules.js';
+import { addMonths } from '@estatecrew/domain/core/months.js';
 import { getLatest } from '@estatecrew/domain/core/time.js';
 import { useTranslation } from 'react-i18next';
 import FieldRow from '../../../components/forms/FieldRow.js';

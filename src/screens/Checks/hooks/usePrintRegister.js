@@ -106,14 +106,10 @@ function renderTotals(tasks) {
 
 /** Adds the round's tasks that have left the cache to `localTasks`. */
 async function loadAllTasks(api, round, localTasks) {
-  const tasks = [];
-  let cursor = localTasks.length < round.taskCount ? undefined : null;
-  while (cursor !== null) {
-    const parameters = { roundId: round.id, cursor, limit: 200 };
-    const page = await api.get('/check-tasks', parameters);
-    tasks.push(...page.data);
-    cursor = page.nextCursor;
-  }
+  const tasks =
+    localTasks.length < round.taskCount
+      ? (await api.getPages('/check-tasks', { roundId: round.id })).data
+      : [];
   const entries = [...tasks, ...localTasks].map(task => [task.id, task]);
   return [...new Map(entries).values()];
 }

@@ -3,6 +3,7 @@ import {
   getBalanceCents,
   isBillOverdue,
 } from '@estatecrew/domain/billing/rules.js';
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { createCollectablePredicate } from '@estatecrew/domain/payments/collectionTasks.js';
 import { useMemo } from 'react';
 import { useToday } from '../../../hooks/useToday.js';
@@ -10,7 +11,7 @@ import { useMember, useRecordMap } from '../../../store/context.js';
 
 /** A clerk without accounts of their own counts those that have no collector. */
 function summarizeBills(bills, member, today) {
-  const period = today.slice(0, 7);
+  const period = toMonth(today);
   const isCollectable = createCollectablePredicate(today);
   const countsAll = canManageFees(member);
   const ownIds = new Set();

@@ -1,39 +1,27 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
-import {
-  buildUnitFilter,
-  sortByLabelMatch,
-} from '@estatecrew/domain/units/unitSearch.js';
 import { useTranslation } from 'react-i18next';
-import Field from '../../../components/forms/Field.js';
 import TextField from '../../../components/forms/TextField.js';
 import ListRow from '../../../components/lists/ListRow.js';
+import SelectedUnitField from '../../../components/records/units/SelectedUnitField.js';
+import { useUnitMatches } from '../../../components/records/units/useUnitMatches.js';
 import AppText from '../../../components/ui/AppText.js';
-import IconButton from '../../../components/ui/IconButton.js';
-import { useRecords } from '../../../hooks/useRecords.js';
-import { useMember, useRecord } from '../../../store/context.js';
-
-const MAX_MATCH_COUNT = 4;
+import { useRecord } from '../../../store/context.js';
 
 function UnitMatches({ search, onSelect }) {
   const { t } = useTranslation();
-  const units = useRecords('units', {
-    filter: { archivedAt: null, ...buildUnitFilter(search, useMember()) },
-    sort: ['sortKey'],
-  });
+  const units = useUnitMatches(search);
   if (units.length === 0) {
     return <AppText variant="detail">{t('logbook.noUnit')}</AppText>;
   }
-  return sortByLabelMatch(units, search)
-    .slice(0, MAX_MATCH_COUNT)
-    .map(unit => (
-      <ListRow
-        key={unit.id}
-        isFilled
-        title={formatUnitLabel(unit)}
-        hint={unit.ownerName}
-        onPress={() => onSelect(unit.id)}
-      />
-    ));
+  return units.map(unit => (
+    <ListRow
+      key={unit.id}
+      isFilled
+      title={formatUnitLabel(unit)}
+      hint={unit.ownerName}
+      onPress={() => onSelect(unit.id)}
+    />
+  ));
 }
 
 /** Finds the form's `unitId` from typed text, with the matches in place, which saves the taps of a sheet. */
@@ -49,19 +37,10 @@ export default function UnitSearchField({ form, autoFocus }) {
   }
 
   return unit ? (
-    <Field label={label} error={form.getError('unitId')}>
-      <ListRow
-        icon="home-outline"
-        title={formatUnitLabel(unit)}
-        accessory={
-          <IconButton
-            icon="close"
-            label={t('orders.clearUnit')}
-            onPress={() => selectUnit(null)}
-          />
-        }
-      />
-    </Field>
+    <SelectedUnitField
+      {...{ form, unit, label }}
+      onClear={() => selectUnit(null)}
+    />
   ) : (
     <>
       <TextField

@@ -21,7 +21,6 @@ import {
   formatEvent,
 } from '../utils/entryText.js';
 
-const PAGE_SIZE = 200;
 const MAX_ENTRY_COUNT = 2000;
 const COLUMN_NAMES = ['createdAt', 'kind', 'text', 'status'];
 const STYLE = `
@@ -32,24 +31,11 @@ const STYLE = `
 `;
 
 /** Fetches the newest matches, more than MAX_ENTRY_COUNT if there are that many. Resolves to null offline. */
-async function fetchEntries(api, parameters) {
-  const entries = [];
-  let cursor;
-  try {
-    do {
-      const page = await api.get(logEntries.path, {
-        ...parameters,
-        cursor,
-        limit: PAGE_SIZE,
-      });
-      entries.push(...page.data);
-      cursor = page.nextCursor;
-    } while (cursor && entries.length <= MAX_ENTRY_COUNT);
-  } catch (error) {
-    return error.code === 'offline' ? null : Promise.reject(error);
-  }
-  return entries;
-}
+const fetchEntries = (api, parameters) =>
+  api.getPages(logEntries.path, parameters, MAX_ENTRY_COUNT + 1).then(
+    ({ data }) => data,
+    error => (error.code === 'offline' ? null : Promise.reject(error)),
+  );
 
 function renderCells(entry, timeZone, now) {
   const { title, details } = describeEntry(entry);

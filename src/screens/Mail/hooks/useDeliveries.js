@@ -3,19 +3,13 @@ import { useAppStore, useWorkspace } from '../../../store/context.js';
 
 const PAGE_SIZE = 50;
 
-async function fetchPages(api, parameters, pageCount) {
-  const deliveries = [];
-  let cursor;
-  do {
-    const page = await api.get('/mail-deliveries', {
-      ...parameters,
-      cursor,
-      limit: PAGE_SIZE,
-    });
-    deliveries.push(...page.data);
-    cursor = page.nextCursor;
-  } while (cursor && deliveries.length < pageCount * PAGE_SIZE);
-  return { deliveries, hasMore: Boolean(cursor) };
+async function fetchDeliveries(api, parameters, pageCount) {
+  const { data, hasMore } = await api.getPages(
+    '/mail-deliveries',
+    { ...parameters, limit: PAGE_SIZE },
+    pageCount * PAGE_SIZE,
+  );
+  return { deliveries: data, hasMore };
 }
 
 /** Returns `{ deliveries, hasMore, error, loadMore }`. Deliveries are not synced, so each change of `mailing` reloads them. */
@@ -31,7 +25,7 @@ export function useDeliveries(
   useEffect(() => {
     const requestIndex = requestCount.current++;
     // A mailing may change faster than responses arrive, so any newer response is shown.
-    fetchPages(api, { mailingId, statusGroup, search }, pageCount)
+    fetchDeliveries(api, { mailingId, statusGroup, search }, pageCount)
       .catch(error => ({ error }))
       .then(result =>
         setOutcome(shown =>

@@ -1,3 +1,4 @@
+import { toMonth } from '@estatecrew/domain/core/months.js';
 import { meters as meterEntity } from '@estatecrew/domain/meters/entities.js';
 import { getRoundStart } from '@estatecrew/domain/meters/rules.js';
 import { useMemo } from 'react';
@@ -35,7 +36,7 @@ export function useMetersStatus() {
   const { t } = useTranslation();
   const { meters, isRead } = useMeters();
   const runs = useRecords('billingRuns', {
-    filter: { period: useToday().slice(0, 7), undoneAt: null },
+    filter: { period: toMonth(useToday()), undoneAt: null },
   });
   const reviews = useRecords('meterReadings', { filter: { status: 'review' } });
   const readCount = meters.filter(isRead).length;

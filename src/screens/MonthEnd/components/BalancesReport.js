@@ -12,6 +12,7 @@ import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
 import ChipGroup from '../../../components/ui/ChipGroup.js';
 import { useExport } from '../../../hooks/lists/useExport.js';
+import { useServerData } from '../../../hooks/useServerData.js';
 import { useProject } from '../../../store/context.js';
 import { formatAmount } from '../../../utils/money.js';
 import { openScreen } from '../../../utils/navigate.js';
@@ -22,7 +23,6 @@ import {
   useBalanceRows,
 } from '../hooks/useBalanceRows.js';
 import { usePrintBalances } from '../hooks/usePrintBalances.js';
-import { useServerData } from '../hooks/useServerData.js';
 
 function FigureGrid({ row, figures }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
-import { getPeriodEnd } from '@estatecrew/domain/billing/rules.js';
-import { addMonths } from '@estatecrew/domain/charges/rules.js';
+import { addMonths, getMonthEnd } from '@estatecrew/domain/core/months.js';
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { updateProject } from '@estatecrew/domain/projects/settings.js';
 import { useState } from 'react';
@@ -26,7 +25,7 @@ export default function ClosingStep({ header, status, onPeriodChange }) {
   const [sheet, setSheet] = useState(null);
   const { period, isDone, hasEnded, openLineCount } = status;
   const month = formatMonth(period);
-  const dates = { from: `${period}-01`, to: getPeriodEnd(period) };
+  const dates = { from: `${period}-01`, to: getMonthEnd(period) };
   const openSheet = name => setSheet({ name, version: project.version });
   const closeSheet = () => setSheet(null);
   const saveClosing = payload =>

@@ -1,4 +1,4 @@
-import { addMonths } from '@estatecrew/domain/charges/rules.js';
+import { addMonths } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row.js';
 import AppText from '../../../components/ui/AppText.js';

@@ -1,5 +1,8 @@
-import { getPeriodEnd } from '@estatecrew/domain/billing/rules.js';
-import { addMonths } from '@estatecrew/domain/charges/rules.js';
+import {
+  addMonths,
+  getMonthEnd,
+  toMonth,
+} from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -37,9 +40,9 @@ export function useClosingStatus(params) {
   const { t } = useTranslation();
   const period = useMonth(params.closing, -1);
   const isDone = period <= (useProject().closedThroughPeriod ?? '');
-  const hasEnded = period < useToday().slice(0, 7);
+  const hasEnded = period < toMonth(useToday());
   const openLineCount = useRecords('bankLines', {
-    filter: { closedAt: null, date: { lte: getPeriodEnd(period) } },
+    filter: { closedAt: null, date: { lte: getMonthEnd(period) } },
   }).length;
   const state =
     (isDone && 'closed') ||

@@ -1,4 +1,4 @@
-import { sumCostLines } from '@estatecrew/domain/orders/costs.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row.js';
@@ -26,7 +26,7 @@ export function CostTotal({ costLines, isChargeable }) {
       label={
         isChargeable ? t('orders.costs.chargedTotal') : t('orders.costs.total')
       }
-      amountCents={sumCostLines(costLines)}
+      amountCents={sumCents(costLines)}
     />
   );
 }

@@ -2,15 +2,11 @@ import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { extractDigits, includesFolded } from '@estatecrew/domain/core/text.js';
 import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
 import { isResidentOn } from '@estatecrew/domain/units/payers.js';
-import {
-  buildUnitFilter,
-  sortByLabelMatch,
-} from '@estatecrew/domain/units/unitSearch.js';
 import { useTranslation } from 'react-i18next';
-import Field from '../../../components/forms/Field.js';
 import TextField from '../../../components/forms/TextField.js';
 import ListRow from '../../../components/lists/ListRow.js';
-import IconButton from '../../../components/ui/IconButton.js';
+import SelectedUnitField from '../../../components/records/units/SelectedUnitField.js';
+import { useUnitMatches } from '../../../components/records/units/useUnitMatches.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import {
@@ -21,7 +17,6 @@ import {
 import { joinParts } from '../../../utils/text.js';
 import { getLinkedValues, replaceFilledValues } from '../utils/linkedValues.js';
 
-const MAX_MATCH_COUNT = 4;
 const PHONE_PATTERN = /^([\s+()-]*\d){7,}$/;
 
 /** The order's field that takes `text` when no unit is chosen for it. */
@@ -62,24 +57,19 @@ function ResidentMatches({ unit, search, onSelect }) {
 
 function UnitMatches({ search, onSelect }) {
   const member = useMember();
-  const units = useRecords('units', {
-    filter: { archivedAt: null, ...buildUnitFilter(search, member) },
-    sort: ['sortKey'],
-  });
-  return sortByLabelMatch(units, search)
-    .slice(0, MAX_MATCH_COUNT)
-    .map(unit =>
-      canReadAllResidents(member) ? (
-        <ResidentMatches key={unit.id} {...{ unit, search, onSelect }} />
-      ) : (
-        <ListRow
-          key={unit.id}
-          isFilled
-          title={formatUnitLabel(unit)}
-          onPress={() => onSelect(unit.id)}
-        />
-      ),
-    );
+  const units = useUnitMatches(search);
+  return units.map(unit =>
+    canReadAllResidents(member) ? (
+      <ResidentMatches key={unit.id} {...{ unit, search, onSelect }} />
+    ) : (
+      <ListRow
+        key={unit.id}
+        isFilled
+        title={formatUnitLabel(unit)}
+        onPress={() => onSelect(unit.id)}
+      />
+    ),
+  );
 }
 
 /** Finds the form's `unitId` by a label, name or phone, and fills in what follows from it. `onSelect` follows a choice. */
@@ -113,20 +103,10 @@ export default function CallerField({ form, autoFocus, onSelect }) {
 
   if (unit) {
     return (
-      <Field label={label} error={form.getError('unitId')}>
-        <ListRow
-          icon="home-outline"
-          tone="blue"
-          title={formatUnitLabel(unit)}
-          accessory={
-            <IconButton
-              icon="close"
-              label={t('orders.clearUnit')}
-              onPress={() => selectUnit(null)}
-            />
-          }
-        />
-      </Field>
+      <SelectedUnitField
+        {...{ form, unit, label }}
+        onClear={() => selectUnit(null)}
+      />
     );
   }
   return (

@@ -1,4 +1,4 @@
-import { sumCostLines } from '@estatecrew/domain/orders/costs.js';
+import { sumCents } from '@estatecrew/domain/money/money.js';
 import { t } from 'i18next';
 import { formatDevice } from '../../../components/records/checks/checkText.js';
 import { findUnitLabel } from '../../../components/records/fees/feeText.js';
@@ -39,7 +39,7 @@ function describeRecord(order, { records, project }) {
     score: order.score,
     costs:
       order.costLines?.length &&
-      formatAmount(sumCostLines(order.costLines), project),
+      formatAmount(sumCents(order.costLines), project),
     targetOrderId: records.orders.get(order.targetOrderId ?? order.mergedIntoId)
       ?.title,
   };

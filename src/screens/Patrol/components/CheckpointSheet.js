@@ -6,12 +6,9 @@ import ChipField from '../../../components/forms/ChipField.js';
 import Sheet from '../../../components/sheets/Sheet.js';
 import TextField from '../../../components/forms/TextField.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
+import { parseNumberText } from '../../../utils/formNumbers.js';
 import CoordinateFields from './CoordinateFields.js';
-import {
-  formatCoordinates,
-  parseCoordinates,
-  parseNumberField,
-} from '../utils/coordinates.js';
+import { formatCoordinates, parseCoordinates } from '../utils/coordinates.js';
 
 /** Edits `checkpoint`, which is new unless `onRemove` is given. */
 export default function CheckpointSheet({
@@ -33,7 +30,7 @@ export default function CheckpointSheet({
     toPayload: values => ({
       ...values,
       ...parseCoordinates(values),
-      radiusM: parseNumberField(values.radiusM, 'radiusM') ?? DEFAULT_RADIUS_M,
+      radiusM: parseNumberText(values.radiusM, 'radiusM') ?? DEFAULT_RADIUS_M,
     }),
     onSubmit: onSave,
   });

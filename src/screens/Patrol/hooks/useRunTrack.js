@@ -4,18 +4,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { usePatrolStore } from '../../../hooks/usePatrolStore.js';
 import { useAppStore, useWorkspace } from '../../../store/context.js';
 
-const PAGE_SIZE = 200;
-
-async function fetchTrackPoints(api, runId, cursor) {
-  const { data, nextCursor } = await api.get(trackBatches.path, {
-    runId,
-    cursor,
-    limit: PAGE_SIZE,
-  });
-  const points = data.flatMap(batch => batch.points);
-  return nextCursor
-    ? points.concat(await fetchTrackPoints(api, runId, nextCursor))
-    : points;
+async function fetchTrackPoints(api, runId) {
+  const { data } = await api.getPages(trackBatches.path, { runId });
+  return data.flatMap(batch => batch.points);
 }
 
 /** Returns `{ track, error }`: the measured track of `run` from the server, or else from this device. */

@@ -1,5 +1,4 @@
-import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
-import { createFieldError } from '@estatecrew/domain/core/errors.js';
+import { parseNumberText } from '../../../utils/formNumbers.js';
 
 const PAIR_PATTERN =
   /^\s*([^\s,，;]+\.\d+°?\s*[NS]?)[\s,，;]+([^\s,，;]+\.\d+°?\s*[EW]?)\s*$/i;
@@ -15,23 +14,11 @@ export function splitCoordinates(text) {
   return lat ? { lat, lng } : null;
 }
 
-/** The number typed into the field at `path`, or null if that is blank. */
-export function parseNumberField(text, path) {
-  if (!text?.trim()) {
-    return null;
-  }
-  const { value, errorCode } = parseDecimal(text);
-  if (errorCode) {
-    throw createFieldError(errorCode, path, `${path} is not a decimal number`);
-  }
-  return value;
-}
-
 /** Parses decimal degrees, which may end in a degree sign and a hemisphere. `prefix` is their form path. */
 export function parseCoordinates(values, prefix = '') {
   function parseDegrees(name, negativePattern, suffixPattern) {
     const text = values[name]?.trim() ?? '';
-    const degrees = parseNumberField(
+    const degrees = parseNumberText(
       text.replace(suffixPattern, '').replace(',', '.'),
       prefix + name,
     );

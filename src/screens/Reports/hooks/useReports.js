@@ -1,4 +1,4 @@
-import { useFigures } from './useFigures.js';
+import { useServerQuery } from '../../../hooks/useServerData.js';
 
 /** Resolves to the reports of `names` by name. `query` is the period, with an optional `include`. */
 export async function fetchReports(api, names, query) {
@@ -11,6 +11,8 @@ export async function fetchReports(api, names, query) {
 }
 
 export function useReports(names, query) {
-  const { data, ...state } = useFigures(fetchReports, names, query);
+  const { data, ...state } = useServerQuery(fetchReports, [names, query], {
+    keepsDataOnError: true,
+  });
   return { reports: data, ...state };
 }

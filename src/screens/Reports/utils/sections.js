@@ -12,7 +12,7 @@ import patrols from '../sections/patrols.js';
  * A panel shows `figures` by `dimension`: a stacked chart if it has `colors`, and
  * otherwise a table whose bars draw `barFigure`, by default the first figure.
  */
-export const SECTIONS = { orders, patrols, checks, equipment, fees };
+const SECTIONS = { orders, patrols, checks, equipment, fees };
 
 export const SECTION_NAMES = Object.keys(SECTIONS);
 
