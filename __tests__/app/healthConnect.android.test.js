@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from '@estatecrew/domain/core/time.js';
 import { Linking, NativeModules } from 'react-native';
-import { healthConnect } from '../../src/platform/healthConnect.js';
+import { healthConnect } from '../../src/platform/steps/healthConnect.js';
 import { setStepSamples } from './support/device.js';
 
 const { HealthConnect } = NativeModules;

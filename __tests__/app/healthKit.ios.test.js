@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { healthKit } from '../../src/platform/healthKit.js';
+import { healthKit } from '../../src/platform/steps/healthKit.js';
 import { setStepSamples } from './support/device.js';
 
 const { CoreModule, QuantityTypeModule } = NativeModules;

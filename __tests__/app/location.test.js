@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { NativeModules } from 'react-native';
 import '../../src/utils/i18n.js';
-import { createLocationProvider } from '../../src/platform/locationProvider.js';
+import { createLocationProvider } from '../../src/platform/location/locationProvider.js';
 import { createNotifier } from '../../src/platform/notifier.js';
 import { readAccurateFix } from '../../src/screens/Patrol/utils/accurateFix.js';
 import { createPositionWatch } from '../../src/services/patrol/positionWatch.js';

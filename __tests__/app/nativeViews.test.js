@@ -13,7 +13,7 @@ import PlanView from '../../src/components/maps/PlanView.js';
 import Sheet from '../../src/components/sheets/Sheet.js';
 import '../../src/utils/i18n.js';
 import { createPhonePlatform } from '../../src/platform/index.js';
-import { MapsKeyContext } from '../../src/platform/MapView.js';
+import { MapsKeyContext } from '../../src/platform/views/MapView.js';
 import { getAppStore } from '../../src/store/appStore.js';
 import { PlatformContext } from '../../src/store/context.js';
 import { isAndroid } from './support/device.js';

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import { NativeModules } from 'react-native';
-import { stepCounter } from '../../src/platform/stepCounter.js';
+import { stepCounter } from '../../src/platform/steps/stepCounter.js';
 import { setStepSamples } from './support/device.js';
 
 const from = Date.parse('2026-03-02T22:00:00Z');

@@ -1,5 +1,5 @@
 import { DomainError } from '../core/errors.js';
-import { formatPlainNumber, parseDecimal } from './decimals.js';
+import { formatPlainNumber, parseDecimal } from '../core/decimals.js';
 
 const MAX_STORED_READING_COUNT = 50;
 const NOT_APPLICABLE = { isNotApplicable: true, value: null, pass: null };

@@ -8,8 +8,8 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 import { rethrowAs } from './adapterError.js';
-import { locationPermission, toStatus } from './locationPermission.js';
-import { healthStore } from './stepCounter.js';
+import { locationPermission, toStatus } from './location/locationPermission.js';
+import { healthStore } from './steps/stepCounter.js';
 
 const CAMERA = Platform.select({
   android: PERMISSIONS.ANDROID.CAMERA,

@@ -3,21 +3,21 @@ import { Platform } from 'react-native';
 import { io } from 'socket.io-client';
 import { createProcessCoordinator } from '../services/storage/processCoordinator.js';
 import { backgroundTasks } from './backgroundTasks.js';
-import DateInput from './DateInput.js';
+import DateInput from './views/DateInput.js';
 import { devicePermissions } from './devicePermissions.js';
 import { createDeviceStorage } from './deviceStorage.js';
 import { documentPrinter } from './documentPrinter.js';
 import { filePicker } from './filePicker.js';
-import Gradient from './Gradient.js';
-import { createLocationProvider, isAppVisible } from './locationProvider.js';
-import MapView from './MapView.js';
-import NestableModal from './NestableModal.js';
+import Gradient from './views/Gradient.js';
+import { createLocationProvider, isAppVisible } from './location/locationProvider.js';
+import MapView from './views/MapView.js';
+import NestableModal from './views/NestableModal.js';
 import { network } from './network.js';
 import { createNotifier } from './notifier.js';
 import { photoPicker } from './photoPicker.js';
 import { photoStore } from './photoStore.js';
-import QrScanner from './QrScanner.js';
-import { stepCounter } from './stepCounter.js';
+import QrScanner from './views/QrScanner.js';
+import { stepCounter } from './steps/stepCounter.js';
 import { createTokenStore } from './tokenStore.js';
 
 export function createPhonePlatform() {

@@ -5,7 +5,7 @@ import {
   ensureReminderChannel,
   scheduleNotifications,
 } from './notifications.js';
-import { WATCHDOG_NOTIFICATION_ID } from './trackingWatchdog.js';
+import { WATCHDOG_NOTIFICATION_ID } from './location/trackingWatchdog.js';
 
 async function showNotification(notification) {
   const channelId = await ensureReminderChannel();

@@ -11,8 +11,8 @@ import { subscribeToAccessLoss } from '../store/accessLoss.js';
 import { getAppStore } from '../store/appStore.js';
 import { updateNotifications } from '../store/notifications.js';
 import { clearDownloads } from './files.js';
-import { MapsKeyContext } from './MapView.js';
-import { runTrackingTask } from './trackingService.js';
+import { MapsKeyContext } from './views/MapView.js';
+import { runTrackingTask } from './location/trackingService.js';
 
 /** Shares the screens' store, and so its locks: the two never send the queue at the same time. */
 async function synchronizeInBackground(platform) {

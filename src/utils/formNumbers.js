@@ -1,7 +1,7 @@
 import {
   formatPlainNumber,
   parseDecimal,
-} from '@estatecrew/domain/checks/decimals.js';
+} from '@estatecrew/domain/core/decimals.js';
 import { createFieldError } from '@estatecrew/domain/core/errors.js';
 
 export const toNumberText = number => formatPlainNumber(number ?? '');

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 export const readText = filePath => readFileSync(filePath, 'utf8');
 
-export const ADAPTER_SOURCE = readdirSync('src/platform')
+export const ADAPTER_SOURCE = readdirSync('src/platform', { recursive: true })
+  .filter(name => name.endsWith('.js'))
   .map(name => readText(`src/platform/${name}`))
   .join('\n');
 

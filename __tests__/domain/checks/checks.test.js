@@ -5,7 +5,7 @@ import {
   keepLatestReadings,
   listReadings,
 } from '@estatecrew/domain/checks/answers.js';
-import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
+import { parseDecimal } from '@estatecrew/domain/core/decimals.js';
 import {
   getLatestOccurrence,
   getNextOccurrence,

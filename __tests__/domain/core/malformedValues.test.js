@@ -1,6 +1,6 @@
 import { describe, it } from 'node:test';
 import { parsePhone } from '@estatecrew/domain/accounts/phones.js';
-import { parseDecimal } from '@estatecrew/domain/checks/decimals.js';
+import { parseDecimal } from '@estatecrew/domain/core/decimals.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import {
   defineBooleanField,

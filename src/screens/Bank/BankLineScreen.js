@@ -10,7 +10,7 @@ import SubmitButton from '../../components/forms/SubmitButton.js';
 import ConnectionNote from '../../components/layout/ConnectionNote.js';
 import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
-import AmountRow from '../../components/records/fees/AmountRow.js';
+import AmountRow from '../../components/lists/AmountRow.js';
 import Button from '../../components/ui/Button.js';
 import { useAction } from '../../hooks/forms/useAction.js';
 import { useForm } from '../../hooks/forms/useForm.js';

@@ -32,13 +32,13 @@ import {
 } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
-import AssignCollectorSheet from '../../components/records/fees/AssignCollectorSheet.js';
-import BillStatusBadge from '../../components/records/fees/BillStatusBadge.js';
+import AssignCollectorSheet from '../../components/records/bills/AssignCollectorSheet.js';
+import BillStatusBadge from '../../components/records/bills/BillStatusBadge.js';
 import FactList from '../../components/lists/FactList.js';
 import { formatCharge } from '../../components/records/fees/feeText.js';
-import AmountRow from '../../components/records/fees/AmountRow.js';
-import { useFormats } from '../../components/records/fees/useFormats.js';
-import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import AmountRow from '../../components/lists/AmountRow.js';
+import { useFormats } from '../../hooks/useFormats.js';
+import PaymentSheet from '../../components/records/payments/PaymentSheet.js';
 import { useMailAction } from '../../components/records/mail/mailActions.js';
 import ReasonSheet from '../../components/sheets/ReasonSheet.js';
 import OrderLink from '../../components/records/orders/OrderLink.js';

@@ -19,8 +19,8 @@ import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useProject, useRecordMap } from '../../store/context.js';
 import { toggleItem } from '../../utils/lists.js';
 import { formatAmount } from '../../utils/money.js';
-import AssignCollectorSheet from '../../components/records/fees/AssignCollectorSheet.js';
-import BillCard from '../../components/records/fees/BillCard.js';
+import AssignCollectorSheet from '../../components/records/bills/AssignCollectorSheet.js';
+import BillCard from '../../components/records/bills/BillCard.js';
 import { useBillFilters } from './hooks/useBillFilters.js';
 import { useBillTable } from './hooks/useBillTable.js';
 

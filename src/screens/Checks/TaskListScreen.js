@@ -11,7 +11,7 @@ import { useListState } from '../../hooks/lists/useListState.js';
 import { openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { SCREEN_KINDS } from '../../components/records/checks/appearance.js';
-import CheckCard from '../../components/records/checks/CheckCard.js';
+import CheckCard from './components/CheckCard.js';
 import { useCheckTable } from './hooks/useCheckTable.js';
 import { TASK_TABS, useTaskList } from './hooks/useTaskList.js';
 

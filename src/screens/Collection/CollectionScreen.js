@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import NoMatches from '../../components/lists/NoMatches.js';
-import PaymentSheet from '../../components/records/fees/PaymentSheet.js';
+import PaymentSheet from '../../components/records/payments/PaymentSheet.js';
 import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import VisitSheet from '../../components/records/fees/VisitSheet.js';
 import NewMailingSheet from '../../components/records/mail/NewMailingSheet.js';

@@ -9,7 +9,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
 import FactList from '../../components/lists/FactList.js';
 import HistoryCard from '../../components/lists/HistoryCard.js';
-import { useFormats } from '../../components/records/fees/useFormats.js';
+import { useFormats } from '../../hooks/useFormats.js';
 import UnitLink from '../../components/records/units/UnitLink.js';
 import ActionSheet from '../../components/sheets/ActionSheet.js';
 import ExportSheet from '../../components/sheets/ExportSheet.js';

@@ -7,7 +7,7 @@ import Screen from '../../components/layout/Screen.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import PhotoField from '../../components/photos/PhotoField.js';
 import { findUnitLabel } from '../../components/records/fees/feeText.js';
-import { useFormats } from '../../components/records/fees/useFormats.js';
+import { useFormats } from '../../hooks/useFormats.js';
 import AppText from '../../components/ui/AppText.js';
 import Badge from '../../components/ui/Badge.js';
 import Button from '../../components/ui/Button.js';

@@ -7,7 +7,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
 import HistoryCard from '../../components/lists/HistoryCard.js';
 import ListRow from '../../components/lists/ListRow.js';
-import { useFormats } from '../../components/records/fees/useFormats.js';
+import { useFormats } from '../../hooks/useFormats.js';
 import { useMailAction } from '../../components/records/mail/mailActions.js';
 import Button from '../../components/ui/Button.js';
 import { useAction } from '../../hooks/forms/useAction.js';

@@ -3,7 +3,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import { useAppStore, useMember, useRecord } from '../../store/context.js';
 import { selectOwnRun } from '../../store/patrolSelectors.js';
 import ActiveRun from './components/ActiveRun.js';
-import RunReport from './components/RunReport.js';
+import RunReport from './components/report/RunReport.js';
 
 export default function PatrolRunScreen({ route: { params } }) {
   const { t } = useTranslation();

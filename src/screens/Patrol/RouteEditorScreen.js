@@ -31,8 +31,8 @@ import { goBack } from '../../utils/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
 import { pickChangedFields } from '../../utils/changedFields.js';
-import CheckpointsField from './components/CheckpointsField.js';
-import RouteLabels from './components/RouteLabels.js';
+import CheckpointsField from './components/routes/CheckpointsField.js';
+import RouteLabels from './components/routes/RouteLabels.js';
 
 const EMPTY_ROUTE = { name: '', checkpoints: [], times: [], guardIds: [] };
 

@@ -22,8 +22,8 @@ import { usePhotoSource } from '../../hooks/usePhotoSource.js';
 import { goBack } from '../../utils/navigate.js';
 import { useWorkspace } from '../../store/context.js';
 import { showToast } from '../../store/toasts.js';
-import AnchorPicker from './components/AnchorPicker.js';
-import CoordinateFields from './components/CoordinateFields.js';
+import AnchorPicker from './components/routes/AnchorPicker.js';
+import CoordinateFields from './components/routes/CoordinateFields.js';
 import { formatCoordinates, parseCoordinates } from './utils/coordinates.js';
 import { useSitePlan } from './components/RouteMap.js';
 

@@ -8,7 +8,7 @@ import {
   describeDifference,
   listMethodOptions,
 } from '../../components/records/fees/feeText.js';
-import ReceiptsCard from '../../components/records/fees/ReceiptsCard.js';
+import ReceiptsCard from '../../components/records/payments/ReceiptsCard.js';
 import AppText from '../../components/ui/AppText.js';
 import Badge from '../../components/ui/Badge.js';
 import Card from '../../components/ui/Card.js';

@@ -4,7 +4,7 @@ import Screen from '../../components/layout/Screen.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import HistoryCard from '../../components/lists/HistoryCard.js';
 import { describeDifference } from '../../components/records/fees/feeText.js';
-import MoneyRow from '../../components/records/fees/MoneyRow.js';
+import MoneyRow from '../../components/lists/MoneyRow.js';
 import Badge from '../../components/ui/Badge.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useMemberName } from '../../hooks/useMemberName.js';

@@ -20,7 +20,7 @@ import { formatAmount } from '../../utils/money.js';
 import ApplyExceptionSheet from './components/ApplyExceptionSheet.js';
 import FactList from '../../components/lists/FactList.js';
 import { formatMethod } from '../../components/records/fees/feeText.js';
-import ReceiptsCard from '../../components/records/fees/ReceiptsCard.js';
+import ReceiptsCard from '../../components/records/payments/ReceiptsCard.js';
 import CreditExceptionSheet from './components/CreditExceptionSheet.js';
 import RefundExceptionSheet from './components/RefundExceptionSheet.js';
 import UnitLink from '../../components/records/units/UnitLink.js';

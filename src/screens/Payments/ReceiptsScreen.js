@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import { listMethodOptions } from '../../components/records/fees/feeText.js';
-import ReceiptCard from '../../components/records/fees/ReceiptCard.js';
+import ReceiptCard from '../../components/records/payments/ReceiptCard.js';
 import { listDateFilters } from '../../components/sheets/FilterSheet.js';
 import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useListState } from '../../hooks/lists/useListState.js';

@@ -4,7 +4,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import Row from '../../components/layout/Row.js';
 import Screen from '../../components/layout/Screen.js';
 import FactList from '../../components/lists/FactList.js';
-import AmountRow from '../../components/records/fees/AmountRow.js';
+import AmountRow from '../../components/lists/AmountRow.js';
 import {
   formatCharge,
   formatMethod,

@@ -23,7 +23,7 @@ import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useMember, useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
-import AmountRow from '../../components/records/fees/AmountRow.js';
+import AmountRow from '../../components/lists/AmountRow.js';
 import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import { useBuildingOptions } from '../../components/records/units/useBuildingOptions.js';
 import { useUnitTable } from './hooks/useUnitTable.js';

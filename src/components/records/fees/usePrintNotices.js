@@ -2,7 +2,7 @@ import { renderDemandNotices } from '@estatecrew/domain/ledger/printedPages.js';
 import { getDemand } from '@estatecrew/domain/ledger/accounts.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { usePlatform, useStoreApi } from '../../../store/context.js';
-import { useFormats } from './useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 
 const MAX_NOTICE_COUNT = 500;
 

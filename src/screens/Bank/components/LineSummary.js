@@ -1,7 +1,7 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row.js';
-import MoneyRow from '../../../components/records/fees/MoneyRow.js';
+import MoneyRow from '../../../components/lists/MoneyRow.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import InfoRow from '../../../components/ui/InfoRow.js';

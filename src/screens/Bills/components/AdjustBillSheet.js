@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AmountField from '../../../components/forms/AmountField.js';
 import ChipField from '../../../components/forms/ChipField.js';
 import TextField from '../../../components/forms/TextField.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import { formatCharge } from '../../../components/records/fees/feeText.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';

@@ -4,7 +4,7 @@ import {
   formatMethod,
   formatReceiptNumber,
 } from '../../../components/records/fees/feeText.js';
-import MoneyRow from '../../../components/records/fees/MoneyRow.js';
+import MoneyRow from '../../../components/lists/MoneyRow.js';
 import { formatDate } from '../../../utils/dates.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';

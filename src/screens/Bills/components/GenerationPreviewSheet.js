@@ -11,7 +11,7 @@ import { useProject } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import { formatCharge } from '../../../components/records/fees/feeText.js';
 
 /** Shows the `summary` of a dry run of `generateBills`, and runs its `payload` on confirmation. */

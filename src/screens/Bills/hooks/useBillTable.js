@@ -13,8 +13,8 @@ import { formatAmount } from '../../../utils/money.js';
 import {
   createAssignAction,
   createCollectorColumn,
-} from '../../../components/records/fees/collectorTableParts.js';
-import BillStatusBadge from '../../../components/records/fees/BillStatusBadge.js';
+} from '../../../components/records/bills/collectorTableParts.js';
+import BillStatusBadge from '../../../components/records/bills/BillStatusBadge.js';
 import { findUnitLabel } from '../../../components/records/fees/feeText.js';
 import { createMailAction } from '../../../components/records/mail/mailActions.js';
 import VoidBillsSheet from '../components/VoidBillsSheet.js';

@@ -1,6 +1,6 @@
 import { getRateCents } from '@estatecrew/domain/charges/rules.js';
 import Row from '../../../components/layout/Row.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import Badge from '../../../components/ui/Badge.js';
 import Card from '../../../components/ui/Card.js';
 import InfoRow from '../../../components/ui/InfoRow.js';

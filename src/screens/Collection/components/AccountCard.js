@@ -1,8 +1,8 @@
 import { isBillOverdue } from '@estatecrew/domain/billing/rules.js';
 import AccountNotes from '../../../components/records/fees/AccountNotes.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
-import BillRow from '../../../components/records/fees/BillRow.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
+import BillRow from '../../../components/records/bills/BillRow.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
 import { COLORS, TONES } from '../../../constants/theme.js';

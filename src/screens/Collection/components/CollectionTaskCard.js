@@ -16,8 +16,8 @@ import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 import CallButton from '../../../components/records/units/CallButton.js';
 import AccountNotes from '../../../components/records/fees/AccountNotes.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
-import BillStatusBadge from '../../../components/records/fees/BillStatusBadge.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
+import BillStatusBadge from '../../../components/records/bills/BillStatusBadge.js';
 import {
   formatCharge,
   formatResident,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../../components/layout/Row.js';
 import AgendaCard from '../../../components/lists/AgendaCard.js';
-import MoneyRow from '../../../components/records/fees/MoneyRow.js';
+import MoneyRow from '../../../components/lists/MoneyRow.js';
 import { useUnitAccounts } from '../../../components/records/fees/useUnitAccounts.js';
 import CallButton from '../../../components/records/units/CallButton.js';
 import { useRecords } from '../../../hooks/useRecords.js';

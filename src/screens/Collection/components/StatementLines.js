@@ -1,7 +1,7 @@
 import { describeEntry } from '@estatecrew/domain/ledger/descriptions.js';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../../components/layout/Row.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import AppText from '../../../components/ui/AppText.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { COLORS, MIN_TARGET_SIZE } from '../../../constants/theme.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import PaymentSheet from '../../../components/records/fees/PaymentSheet.js';
+import PaymentSheet from '../../../components/records/payments/PaymentSheet.js';
 import { useUnitAccounts } from '../../../components/records/fees/useUnitAccounts.js';
 import { useUnitOptionProps } from '../../../components/records/units/useUnitOptionProps.js';
 import OptionSheet from '../../../components/sheets/OptionSheet.js';

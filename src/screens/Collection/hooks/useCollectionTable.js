@@ -6,7 +6,7 @@ import { DAY_MS, getElapsedMs } from '@estatecrew/domain/core/time.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createAssignAction } from '../../../components/records/fees/collectorTableParts.js';
+import { createAssignAction } from '../../../components/records/bills/collectorTableParts.js';
 import {
   formatResidentRole,
   formatVisit,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Field, { getInputStyle } from '../../../components/forms/Field.js';
-import CheckRow from '../../../components/records/fees/CheckRow.js';
+import CheckboxRow from '../../../components/forms/CheckboxRow.js';
 import Card from '../../../components/ui/Card.js';
 import ChipGroup from '../../../components/ui/ChipGroup.js';
 import Note from '../../../components/ui/Note.js';
@@ -72,7 +72,7 @@ export default function NameChangesCard({ importState }) {
           {preview.samples.updated
             .filter(({ note }) => NOTES.includes(note))
             .map(row => (
-              <CheckRow
+              <CheckboxRow
                 key={row.rowNumber}
                 isChecked={replacementRows.includes(row.rowNumber)}
                 label={row.label}

@@ -1,7 +1,7 @@
 import { PREVIEW_ROW_COUNT } from '@estatecrew/domain/imports/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import { useProject } from '../../../store/context.js';

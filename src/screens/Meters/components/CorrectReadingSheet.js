@@ -4,7 +4,7 @@ import {
 } from '@estatecrew/domain/meters/readingCommands.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import Button from '../../../components/ui/Button.js';

@@ -1,7 +1,7 @@
 import { formatMeasure } from '@estatecrew/domain/charges/descriptions.js';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import InfoRow from '../../../components/ui/InfoRow.js';

@@ -3,7 +3,7 @@ import { isAccepted, isCorrectable } from '@estatecrew/domain/meters/rules.js';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/lists/ListRow.js';
 import PhotoGrid from '../../../components/photos/PhotoGrid.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import IconButton from '../../../components/ui/IconButton.js';
 import Note from '../../../components/ui/Note.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';

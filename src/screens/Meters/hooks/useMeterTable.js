@@ -3,7 +3,7 @@ import { formatMeasure } from '@estatecrew/domain/charges/descriptions.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findUnitLabel } from '../../../components/records/fees/feeText.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import { useMember, useRecordMap } from '../../../store/context.js';
 import MeterBadge from '../components/MeterBadge.js';
 import RemoveMetersSheet from '../components/RemoveMetersSheet.js';

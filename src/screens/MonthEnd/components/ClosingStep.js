@@ -14,7 +14,7 @@ import { formatMonth } from '../../../utils/dates.js';
 import { openScreen } from '../../../utils/navigate.js';
 import BalancesReport from './BalancesReport.js';
 import MonthStepper from './MonthStepper.js';
-import ServerReasonSheet from './ServerReasonSheet.js';
+import ServerReasonSheet from '../../../components/sheets/ServerReasonSheet.js';
 
 export default function ClosingStep({ header, status, onPeriodChange }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../../components/layout/Row.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';

@@ -2,13 +2,13 @@ import { undoBillingRun } from '@estatecrew/domain/charges/runs.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/lists/ListRow.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
 import { useServerCommand } from '../../../hooks/forms/useServerCommand.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { joinParts } from '../../../utils/text.js';
-import ServerReasonSheet from './ServerReasonSheet.js';
+import ServerReasonSheet from '../../../components/sheets/ServerReasonSheet.js';
 
 /** The `runs` of one period, each with Undo until it is undone. */
 export default function RunsCard({ runs }) {

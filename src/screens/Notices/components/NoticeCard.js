@@ -3,7 +3,7 @@ import {
   formatNoticeDates,
 } from '@estatecrew/domain/mail/printedPages.js';
 import Row from '../../../components/layout/Row.js';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import InfoRow from '../../../components/ui/InfoRow.js';

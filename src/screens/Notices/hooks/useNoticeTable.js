@@ -7,7 +7,7 @@ import {
   isNoticeCurrent,
 } from '@estatecrew/domain/notices/rules.js';
 import { useMemo } from 'react';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import { useToday } from '../../../hooks/useToday.js';
 import NoticeBadge from '../components/NoticeBadge.js';
 import WithdrawSheet from '../components/WithdrawSheet.js';

@@ -6,7 +6,7 @@ import {
 } from '@estatecrew/domain/patrol/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AssignRunSheet from '../../../components/records/patrol/AssignRunSheet.js';
+import AssignRunSheet from '../components/AssignRunSheet.js';
 import RunStatusBadge, {
   getDisplayStatus,
 } from '../../../components/records/patrol/RunStatusBadge.js';

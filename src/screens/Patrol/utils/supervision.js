@@ -116,7 +116,7 @@ export const SUPERVISION_ACTIONS = [
   {
     sections: ['uncoveredRuns'],
     labelKey: 'patrol.uncovered.action',
-    load: () => import('../../../components/records/patrol/AssignRunSheet.js'),
+    load: () => import('../components/AssignRunSheet.js'),
   },
   { ...REVIEW_ACTION, scopes: ['selection'], labelKey: 'patrol.review.mark' },
   { ...REVIEW_ACTION, scopes: ['section'], labelKey: 'patrol.review.all' },

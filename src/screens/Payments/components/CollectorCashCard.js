@@ -3,8 +3,8 @@ import { receipts as receiptEntity } from '@estatecrew/domain/payments/receipts.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PagedCard from '../../../components/lists/PagedCard.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
-import ReceiptRow from '../../../components/records/fees/ReceiptRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
+import ReceiptRow from '../../../components/records/payments/ReceiptRow.js';
 import Button from '../../../components/ui/Button.js';
 import Card from '../../../components/ui/Card.js';
 import Note from '../../../components/ui/Note.js';

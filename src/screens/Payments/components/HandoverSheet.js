@@ -12,7 +12,7 @@ import {
   tryParsing,
 } from '../../../utils/money.js';
 import AmountField from '../../../components/forms/AmountField.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import { describeDifference } from '../../../components/records/fees/feeText.js';
 
 export default function HandoverSheet({

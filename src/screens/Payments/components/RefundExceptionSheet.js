@@ -2,7 +2,7 @@ import { getUnresolvedCents } from '@estatecrew/domain/billing/rules.js';
 import { refundException } from '@estatecrew/domain/payments/exceptions.js';
 import { useTranslation } from 'react-i18next';
 import TextField from '../../../components/forms/TextField.js';
-import PaidByField from '../../../components/records/fees/PaidByField.js';
+import PaidByField from '../../../components/records/payments/PaidByField.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import AppText from '../../../components/ui/AppText.js';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';

@@ -1,7 +1,7 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
 import { renderReceiptPages } from '@estatecrew/domain/ledger/printedPages.js';
 import { useEffect, useMemo } from 'react';
-import { useFormats } from '../../../components/records/fees/useFormats.js';
+import { useFormats } from '../../../hooks/useFormats.js';
 import {
   usePlatform,
   useRecordMap,

@@ -9,7 +9,7 @@ import {
   formatMethod,
   formatReceiptNumber,
 } from '../../../components/records/fees/feeText.js';
-import ReceiptBadge from '../../../components/records/fees/ReceiptBadge.js';
+import ReceiptBadge from '../../../components/records/payments/ReceiptBadge.js';
 import { createMailAction } from '../../../components/records/mail/mailActions.js';
 import { useProject } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';

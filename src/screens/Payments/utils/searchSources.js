@@ -1,7 +1,7 @@
 import { FEE_ROLES } from '@estatecrew/domain/billing/rules.js';
 import { parseReceiptNumber } from '@estatecrew/domain/payments/receiptSearch.js';
 import { formatReceiptNumber } from '../../../components/records/fees/feeText.js';
-import ReceiptBadge from '../../../components/records/fees/ReceiptBadge.js';
+import ReceiptBadge from '../../../components/records/payments/ReceiptBadge.js';
 import { formatDate } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';

@@ -2,8 +2,8 @@ import { getBaseFigure, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { useRecord } from '../../../store/context.js';
 import TaskCard from '../../../components/records/checks/TaskCard.js';
-import BillCard from '../../../components/records/fees/BillCard.js';
-import ReceiptCard from '../../../components/records/fees/ReceiptCard.js';
+import BillCard from '../../../components/records/bills/BillCard.js';
+import ReceiptCard from '../../../components/records/payments/ReceiptCard.js';
 import OrderCard from '../../../components/records/orders/OrderCard.js';
 import RunCard from '../../../components/records/patrol/RunCard.js';
 

@@ -7,7 +7,7 @@ import { formatPeriod } from '../../../components/periods/periodText.js';
 import ChipField from '../../../components/forms/ChipField.js';
 import DraftNote from '../../../components/forms/DraftNote.js';
 import TextField from '../../../components/forms/TextField.js';
-import CheckRow from '../../../components/records/fees/CheckRow.js';
+import CheckboxRow from '../../../components/forms/CheckboxRow.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import { useForm } from '../../../hooks/forms/useForm.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -96,7 +96,7 @@ export default function PrintSheet({
         name="comment"
         label={t('reports.print.comment')}
       />
-      <CheckRow
+      <CheckboxRow
         label={t('reports.print.names')}
         hint={t('reports.print.namesHint')}
         isChecked={form.values.showsNames}

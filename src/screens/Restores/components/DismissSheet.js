@@ -1,6 +1,6 @@
 import { dismissRecoveredReceipts } from '@estatecrew/domain/restores/decisions.js';
 import { useTranslation } from 'react-i18next';
-import ServerReasonSheet from '../../MonthEnd/components/ServerReasonSheet.js';
+import ServerReasonSheet from '../../../components/sheets/ServerReasonSheet.js';
 import { useDecision } from '../hooks/useDecision.js';
 
 export default function DismissSheet({ records, onDone, onClose }) {

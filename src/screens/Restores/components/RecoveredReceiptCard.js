@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/layout/Row.js';
-import AmountRow from '../../../components/records/fees/AmountRow.js';
+import AmountRow from '../../../components/lists/AmountRow.js';
 import { formatMethod } from '../../../components/records/fees/feeText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Card from '../../../components/ui/Card.js';

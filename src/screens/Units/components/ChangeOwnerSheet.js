@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import DateField from '../../../components/forms/DateField.js';
 import DraftNote from '../../../components/forms/DraftNote.js';
 import TextField from '../../../components/forms/TextField.js';
-import CheckRow from '../../../components/records/fees/CheckRow.js';
+import CheckboxRow from '../../../components/forms/CheckboxRow.js';
 import { useUnitAccounts } from '../../../components/records/fees/useUnitAccounts.js';
 import FormSheet from '../../../components/sheets/FormSheet.js';
 import Note from '../../../components/ui/Note.js';
@@ -63,7 +63,7 @@ export default function ChangeOwnerSheet({ unit, prefill, onDone, onClose }) {
       {balance ? (
         <>
           <Note tone="blue" text={joinParts(name, balance)} />
-          <CheckRow
+          <CheckboxRow
             isChecked={transfersBalance}
             label={t('unitResidents.transfer')}
             hint={t('unitResidents.transferHint')}

@@ -10,7 +10,7 @@ import { formatAmount, formatNumberInput } from '../../../utils/money.js';
 import {
   createAssignAction,
   createCollectorColumn,
-} from '../../../components/records/fees/collectorTableParts.js';
+} from '../../../components/records/bills/collectorTableParts.js';
 import { useNoticeAction } from '../../../components/records/fees/usePrintNotices.js';
 import { createMailAction } from '../../../components/records/mail/mailActions.js';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import PanZoomView from '../../../components/maps/PanZoomView.js';
-import PlanMarker from '../../../components/maps/PlanMarker.js';
-import { TONES } from '../../../constants/theme.js';
+import PanZoomView from '../../../../components/maps/PanZoomView.js';
+import PlanMarker from '../../../../components/maps/PlanMarker.js';
+import { TONES } from '../../../../constants/theme.js';
 
 const clampFraction = value => Math.min(1, Math.max(0, value));
 

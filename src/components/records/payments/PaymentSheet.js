@@ -34,14 +34,14 @@ import DraftNote from '../../forms/DraftNote.js';
 import PickerField from '../../forms/PickerField.js';
 import TextField from '../../forms/TextField.js';
 import FormSheet from '../../sheets/FormSheet.js';
-import AccountNotes from './AccountNotes.js';
-import AmountRow from './AmountRow.js';
+import AccountNotes from '../fees/AccountNotes.js';
+import AmountRow from '../../lists/AmountRow.js';
 import BillChecklist from './BillChecklist.js';
-import CheckRow from './CheckRow.js';
-import { formatResident, listMethodOptions } from './feeText.js';
-import PayerField from './PayerField.js';
+import CheckboxRow from '../../forms/CheckboxRow.js';
+import { formatResident, listMethodOptions } from '../fees/feeText.js';
+import PayerField from '../fees/PayerField.js';
 import RepeatedReferenceNote from './RepeatedReferenceNote.js';
-import { useUnitAccounts } from './useUnitAccounts.js';
+import { useUnitAccounts } from '../fees/useUnitAccounts.js';
 
 /** Returns `{ amountCents, advanceCents }`. Only `values.isAdvance` allows more than the balance of `bills`. */
 function parseAmounts(values, bills, project) {
@@ -184,7 +184,7 @@ export default function PaymentSheet({
         value={formatAmount(sumCents(chosenBills, getBalanceCents), project)}
       />
       <AmountField form={form} />
-      <CheckRow
+      <CheckboxRow
         isChecked={values.isAdvance}
         label={t('fees.fields.advance')}
         value={

@@ -7,33 +7,33 @@ import {
 } from '@estatecrew/domain/patrol/rules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/ui/AppText.js';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import DeferredContent from '../../../components/layout/DeferredContent.js';
-import InfoRow from '../../../components/ui/InfoRow.js';
-import Note from '../../../components/ui/Note.js';
-import AssignRunSheet from '../../../components/records/patrol/AssignRunSheet.js';
-import Screen from '../../../components/layout/Screen.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { useMember, useProject } from '../../../store/context.js';
+import AppText from '../../../../components/ui/AppText.js';
+import Button from '../../../../components/ui/Button.js';
+import Card from '../../../../components/ui/Card.js';
+import DeferredContent from '../../../../components/layout/DeferredContent.js';
+import InfoRow from '../../../../components/ui/InfoRow.js';
+import Note from '../../../../components/ui/Note.js';
+import AssignRunSheet from '../AssignRunSheet.js';
+import Screen from '../../../../components/layout/Screen.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { useMember, useProject } from '../../../../store/context.js';
 import {
   formatDateTime,
   formatDuration,
   formatTime,
-} from '../../../utils/dates.js';
-import { joinParts } from '../../../utils/text.js';
+} from '../../../../utils/dates.js';
+import { joinParts } from '../../../../utils/text.js';
 import CheckInList from './CheckInList.js';
-import ReviewSheet from './ReviewSheet.js';
-import RouteMap from './RouteMap.js';
+import ReviewSheet from '../ReviewSheet.js';
+import RouteMap from '../RouteMap.js';
 import RunFacts from './RunFacts.js';
-import RunOrders from './RunOrders.js';
-import RunStatistics from './RunStatistics.js';
-import { useRunTrack } from '../hooks/useRunTrack.js';
+import RunOrders from '../RunOrders.js';
+import RunStatistics from '../RunStatistics.js';
+import { useRunTrack } from '../../hooks/useRunTrack.js';
 import {
   useCanStartRun,
   useStartRun,
-} from '../../../components/records/patrol/useStartRun.js';
+} from '../../../../components/records/patrol/useStartRun.js';
 
 /** A run that the user is not walking: its plan before the start, and its record afterwards. */
 export default function RunReport({ run }) {

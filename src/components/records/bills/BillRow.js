@@ -6,8 +6,8 @@ import { useToday } from '../../../hooks/useToday.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
 import BillStatusBadge from './BillStatusBadge.js';
-import { formatCharge, formatDueDate } from './feeText.js';
-import MoneyRow from './MoneyRow.js';
+import { formatCharge, formatDueDate } from '../fees/feeText.js';
+import MoneyRow from '../../lists/MoneyRow.js';
 
 export default function BillRow({ bill, showsDebtor }) {
   const today = useToday();

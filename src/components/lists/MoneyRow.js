@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../ui/AppText.js';
-import ListRow from '../../lists/ListRow.js';
-import { COLORS } from '../../../constants/theme.js';
-import { useProject } from '../../../store/context.js';
-import { formatAmount } from '../../../utils/money.js';
+import AppText from '../ui/AppText.js';
+import ListRow from './ListRow.js';
+import { COLORS } from '../../constants/theme.js';
+import { useProject } from '../../store/context.js';
+import { formatAmount } from '../../utils/money.js';
 
 /** A ListRow that ends in `amountCents`, above `badge`. */
 export default function MoneyRow({ amountCents, badge, ...rowProps }) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../ui/AppText.js';
-import Row from '../../layout/Row.js';
+import AppText from '../ui/AppText.js';
+import Row from '../layout/Row.js';
 
 /** A label that may wrap, and a figure that never does. `children` follow the figure. */
 export default function AmountRow({

@@ -7,8 +7,8 @@ import Card from '../../ui/Card.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useRecord } from '../../../store/context.js';
 import BillStatusBadge from './BillStatusBadge.js';
-import { formatCharge } from './feeText.js';
-import MoneyRow from './MoneyRow.js';
+import { formatCharge } from '../fees/feeText.js';
+import MoneyRow from '../../lists/MoneyRow.js';
 
 /** With a boolean `isSelected` the card is a checkbox. */
 export default function BillCard({

@@ -1,14 +1,14 @@
 import { checkpointSchema } from '@estatecrew/domain/patrol/routeCommands.js';
 import { DEFAULT_RADIUS_M } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/ui/Button.js';
-import ChipField from '../../../components/forms/ChipField.js';
-import Sheet from '../../../components/sheets/Sheet.js';
-import TextField from '../../../components/forms/TextField.js';
-import { useForm } from '../../../hooks/forms/useForm.js';
-import { parseNumberText } from '../../../utils/formNumbers.js';
+import Button from '../../../../components/ui/Button.js';
+import ChipField from '../../../../components/forms/ChipField.js';
+import Sheet from '../../../../components/sheets/Sheet.js';
+import TextField from '../../../../components/forms/TextField.js';
+import { useForm } from '../../../../hooks/forms/useForm.js';
+import { parseNumberText } from '../../../../utils/formNumbers.js';
 import CoordinateFields from './CoordinateFields.js';
-import { formatCoordinates, parseCoordinates } from '../utils/coordinates.js';
+import { formatCoordinates, parseCoordinates } from '../../utils/coordinates.js';
 
 /** Edits `checkpoint`, which is new unless `onRemove` is given. */
 export default function CheckpointSheet({

@@ -1,17 +1,17 @@
 import { getDistanceM } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Badge from '../../../components/ui/Badge.js';
-import Card from '../../../components/ui/Card.js';
-import PhotoGrid from '../../../components/photos/PhotoGrid.js';
-import { useProject } from '../../../store/context.js';
-import { formatTime } from '../../../utils/dates.js';
-import { joinParts } from '../../../utils/text.js';
-import CheckpointRow from './CheckpointRow.js';
+import Badge from '../../../../components/ui/Badge.js';
+import Card from '../../../../components/ui/Card.js';
+import PhotoGrid from '../../../../components/photos/PhotoGrid.js';
+import { useProject } from '../../../../store/context.js';
+import { formatTime } from '../../../../utils/dates.js';
+import { joinParts } from '../../../../utils/text.js';
+import CheckpointRow from '../CheckpointRow.js';
 import {
   describeReceipt,
   formatMeters,
-} from '../../../components/records/patrol/runText.js';
+} from '../../../../components/records/patrol/runText.js';
 
 function CheckInRow({ run, checkpoint, index }) {
   const { t } = useTranslation();

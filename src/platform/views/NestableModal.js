@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { Modal as NativeModal, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useSystemScreenCount } from './systemScreens.js';
+import { useSystemScreenCount } from '../systemScreens.js';
 
 const IsNestedContext = createContext(false);
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, MIN_TARGET_SIZE } from '../../../constants/theme.js';
-import AppText from '../../ui/AppText.js';
-import Icon from '../../ui/Icon.js';
-import Touchable from '../../ui/Touchable.js';
-import AmountRow from './AmountRow.js';
+import { COLORS, MIN_TARGET_SIZE } from '../../constants/theme.js';
+import AppText from '../ui/AppText.js';
+import Icon from '../ui/Icon.js';
+import Touchable from '../ui/Touchable.js';
+import AmountRow from '../lists/AmountRow.js';
 
 /** A checkbox with a `label`, and an optional `hint` and figure `value`. */
-export default function CheckRow({
+export default function CheckboxRow({
   isChecked,
   label,
   hint,

@@ -4,7 +4,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import { buildNotification, ensureChannel } from './notifications.js';
+import { buildNotification, ensureChannel } from '../notifications.js';
 
 let isRunning = false;
 let finishTask = null;

@@ -12,8 +12,8 @@ import { toggleItem } from '../../../utils/lists.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 import Button from '../../ui/Button.js';
-import CheckRow from './CheckRow.js';
-import { formatCharge, formatDueDate } from './feeText.js';
+import CheckboxRow from '../../forms/CheckboxRow.js';
+import { formatCharge, formatDueDate } from '../fees/feeText.js';
 
 const INITIAL_ROW_COUNT = 4;
 
@@ -39,7 +39,7 @@ export default function BillChecklist({ bills, billIds, shares, onChange }) {
   return (
     <View role="group" aria-label={t('screens.Bills')}>
       {bills.length > INITIAL_ROW_COUNT && (
-        <CheckRow
+        <CheckboxRow
           isChecked={isComplete}
           label={t('fees.payment.allBills', { billCount: bills.length })}
           onPress={() => {
@@ -49,7 +49,7 @@ export default function BillChecklist({ bills, billIds, shares, onChange }) {
         />
       )}
       {rows.map(bill => (
-        <CheckRow
+        <CheckboxRow
           key={bill.id}
           isChecked={billIds.includes(bill.id)}
           label={formatCharge(bill)}

@@ -2,9 +2,9 @@ import gcoord from 'gcoord';
 import { Fragment, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, Polyline } from 'react-native-maps';
-import AppText from '../components/ui/AppText.js';
-import { COLORS, RADII, TONES } from '../constants/theme.js';
-import { useProject } from '../store/context.js';
+import AppText from '../../components/ui/AppText.js';
+import { COLORS, RADII, TONES } from '../../constants/theme.js';
+import { useProject } from '../../store/context.js';
 
 const MIN_SPAN_DEGREES = 0.002;
 const SPAN_MARGIN_FACTOR = 1.5;

@@ -6,19 +6,19 @@ import {
   START_WINDOW_MS,
 } from '@estatecrew/domain/patrol/rules.js';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/ui/Card.js';
-import InfoRow from '../../../components/ui/InfoRow.js';
-import Note from '../../../components/ui/Note.js';
-import { useMemberName } from '../../../hooks/useMemberName.js';
-import { useProject } from '../../../store/context.js';
-import { formatTime } from '../../../utils/dates.js';
-import { joinParts } from '../../../utils/text.js';
-import GuardNames from '../../../components/records/patrol/GuardNames.js';
-import RunBadges from '../../../components/records/patrol/RunBadges.js';
+import Card from '../../../../components/ui/Card.js';
+import InfoRow from '../../../../components/ui/InfoRow.js';
+import Note from '../../../../components/ui/Note.js';
+import { useMemberName } from '../../../../hooks/useMemberName.js';
+import { useProject } from '../../../../store/context.js';
+import { formatTime } from '../../../../utils/dates.js';
+import { joinParts } from '../../../../utils/text.js';
+import GuardNames from '../../../../components/records/patrol/GuardNames.js';
+import RunBadges from '../../../../components/records/patrol/RunBadges.js';
 import {
   describeFlag,
   describeReceipt,
-} from '../../../components/records/patrol/runText.js';
+} from '../../../../components/records/patrol/runText.js';
 
 /** The guards, times, warnings and review of `run`. */
 export default function RunFacts({ run, now }) {

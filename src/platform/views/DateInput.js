@@ -6,12 +6,12 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import Button from '../components/ui/Button.js';
-import ChoiceText from '../components/ui/ChoiceText.js';
-import Sheet from '../components/sheets/Sheet.js';
-import Touchable from '../components/ui/Touchable.js';
-import { COLORS } from '../constants/theme.js';
-import { formatDate } from '../utils/dates.js';
+import Button from '../../components/ui/Button.js';
+import ChoiceText from '../../components/ui/ChoiceText.js';
+import Sheet from '../../components/sheets/Sheet.js';
+import Touchable from '../../components/ui/Touchable.js';
+import { COLORS } from '../../constants/theme.js';
+import { formatDate } from '../../utils/dates.js';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 

@@ -1,13 +1,13 @@
 import { replaceCheckpointLabel } from '@estatecrew/domain/patrol/routeCommands.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import ListRow from '../../../components/lists/ListRow.js';
-import { useWorkspace } from '../../../store/context.js';
-import { showToast } from '../../../store/toasts.js';
-import { usePrintLabels } from '../hooks/usePrintLabels.js';
+import Button from '../../../../components/ui/Button.js';
+import Card from '../../../../components/ui/Card.js';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet.js';
+import ListRow from '../../../../components/lists/ListRow.js';
+import { useWorkspace } from '../../../../store/context.js';
+import { showToast } from '../../../../store/toasts.js';
+import { usePrintLabels } from '../../hooks/usePrintLabels.js';
 
 /** The labels of the saved route's indoor checkpoints. */
 export default function RouteLabels({ route }) {

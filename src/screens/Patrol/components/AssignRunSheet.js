@@ -8,8 +8,8 @@ import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useShiftCalendar } from '../../../hooks/useShiftCalendar.js';
 import { useWorkspace } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
-import OptionFormSheet from '../../sheets/OptionFormSheet.js';
-import { describeRuns } from './runText.js';
+import OptionFormSheet from '../../../components/sheets/OptionFormSheet.js';
+import { describeRuns } from '../../../components/records/patrol/runText.js';
 
 /** Gives the unstarted `runs` to one guard. Those on duty at the first run's time come first. */
 export default function AssignRunSheet({ records: runs, onDone, onClose }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../utils/dates.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { joinParts } from '../../../utils/text.js';
-import { formatMethod, formatReceiptNumber } from './feeText.js';
-import MoneyRow from './MoneyRow.js';
+import { formatMethod, formatReceiptNumber } from '../fees/feeText.js';
+import MoneyRow from '../../lists/MoneyRow.js';
 import ReceiptBadge from './ReceiptBadge.js';
 
 export default function ReceiptRow({

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import Button from '../../../components/ui/Button.js';
-import FieldRow from '../../../components/forms/FieldRow.js';
-import FormError from '../../../components/forms/FormError.js';
-import TextField from '../../../components/forms/TextField.js';
-import { useForm } from '../../../hooks/forms/useForm.js';
-import { usePermissionGate } from '../../../hooks/usePermissionGate.js';
-import { usePlatform } from '../../../store/context.js';
-import { readAccurateFix } from '../utils/accurateFix.js';
-import { formatCoordinates, splitCoordinates } from '../utils/coordinates.js';
+import Button from '../../../../components/ui/Button.js';
+import FieldRow from '../../../../components/forms/FieldRow.js';
+import FormError from '../../../../components/forms/FormError.js';
+import TextField from '../../../../components/forms/TextField.js';
+import { useForm } from '../../../../hooks/forms/useForm.js';
+import { usePermissionGate } from '../../../../hooks/usePermissionGate.js';
+import { usePlatform } from '../../../../store/context.js';
+import { readAccurateFix } from '../../utils/accurateFix.js';
+import { formatCoordinates, splitCoordinates } from '../../utils/coordinates.js';
 
 /** Edits the texts `lat` and `lng` below the form path `prefix`. */
 export default function CoordinateFields({ form, prefix = '' }) {

@@ -1,7 +1,7 @@
 import { reasonSchema } from '@estatecrew/domain/billing/bills.js';
-import ConnectionNote from '../../../components/layout/ConnectionNote.js';
-import ReasonFormSheet from '../../../components/sheets/ReasonFormSheet.js';
-import { useForm } from '../../../hooks/forms/useForm.js';
+import ConnectionNote from '../layout/ConnectionNote.js';
+import ReasonFormSheet from './ReasonFormSheet.js';
+import { useForm } from '../../hooks/forms/useForm.js';
 
 /** Asks for the reason of an action that needs the server, and passes it to `onSubmit`. */
 export default function ServerReasonSheet({

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@estatecrew/domain/core/time.js';
 import notifee from '@notifee/react-native';
 import { t } from 'i18next';
-import { scheduleNotifications } from './notifications.js';
+import { scheduleNotifications } from '../notifications.js';
 
 export const WATCHDOG_NOTIFICATION_ID = 'tracking-stopped';
 const POSTPONE_INTERVAL_MS = MINUTE_MS;

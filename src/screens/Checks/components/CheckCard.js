@@ -1,6 +1,6 @@
 import { isRound } from '@estatecrew/domain/checks/rounds/progress.js';
-import RoundCard from './RoundCard.js';
-import TaskCard from './TaskCard.js';
+import RoundCard from '../../../components/records/checks/RoundCard.js';
+import TaskCard from '../../../components/records/checks/TaskCard.js';
 
 /** The card of an entry of `groupByRound`. */
 export default function CheckCard({ item }) {

@@ -4,7 +4,7 @@ import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { joinParts } from '../../../utils/text.js';
 import Note from '../../ui/Note.js';
-import { formatReceiptNumber } from './feeText.js';
+import { formatReceiptNumber } from '../fees/feeText.js';
 
 /** Warns if a transfer other than `receiptId` has `reference`. Offline it knows only the cached ones. */
 export default function RepeatedReferenceNote({ reference, receiptId }) {

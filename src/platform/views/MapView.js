@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { Platform } from 'react-native';
 import { hasGmsSync } from 'react-native-device-info';
-import PlanView from '../components/maps/PlanView.js';
+import PlanView from '../../components/maps/PlanView.js';
 import StreetMap from './StreetMap.js';
 
 /** Whether the Android build has a Google Maps key. MainActivity reports it, so it always matches the manifest. */

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../components/ui/Button.js';
-import Card from '../../../components/ui/Card.js';
-import Field from '../../../components/forms/Field.js';
-import Icon from '../../../components/ui/Icon.js';
-import IconButton from '../../../components/ui/IconButton.js';
-import ListRow from '../../../components/lists/ListRow.js';
-import Row from '../../../components/layout/Row.js';
-import { COLORS } from '../../../constants/theme.js';
-import { moveItem } from '../../../utils/lists.js';
-import { createLocalId } from '../../../utils/localIds.js';
-import { joinParts } from '../../../utils/text.js';
+import Button from '../../../../components/ui/Button.js';
+import Card from '../../../../components/ui/Card.js';
+import Field from '../../../../components/forms/Field.js';
+import Icon from '../../../../components/ui/Icon.js';
+import IconButton from '../../../../components/ui/IconButton.js';
+import ListRow from '../../../../components/lists/ListRow.js';
+import Row from '../../../../components/layout/Row.js';
+import { COLORS } from '../../../../constants/theme.js';
+import { moveItem } from '../../../../utils/lists.js';
+import { createLocalId } from '../../../../utils/localIds.js';
+import { joinParts } from '../../../../utils/text.js';
 import CheckpointSheet from './CheckpointSheet.js';
-import RouteMap from './RouteMap.js';
-import { formatMeters } from '../../../components/records/patrol/runText.js';
+import RouteMap from '../RouteMap.js';
+import { formatMeters } from '../../../../components/records/patrol/runText.js';
 
 /** Edits the form's ordered `checkpoints`, on the map and in a list. */
 export default function CheckpointsField({ form }) {
