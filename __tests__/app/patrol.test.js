@@ -211,7 +211,7 @@ test('steps are read once a minute while the app is visible, never in the backgr
   );
 });
 
-test('a guard is told when the app is killed during a run, which resumes at the next launch', async () => {
+test('a guard is notified when the app is killed during a run, which resumes at the next launch', async () => {
   const { run, path } = await startRun();
   emitPosition(CHECKPOINTS[0]);
   setAppState('background');

@@ -13,7 +13,7 @@ const app = setUpApp(() => import('../../index.js'));
 const getPathRoot = screenName =>
   SCREENS.find(({ name }) => name === screenName).path.split('/')[0];
 
-/** For a path with an `:id`, one record in each status. Other parameters get a value that no screen knows. */
+/** For a path with an `:id`, one record in each status. Other parameters get a value that no screen recognizes. */
 function listParameters({ name, path }) {
   const [, parameterName] = path.match(/:(\w+)/) ?? [];
   const entity = SCREENS.find(

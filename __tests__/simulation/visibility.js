@@ -10,7 +10,7 @@ const isCollector = member =>
 const isMeterReader = member =>
   isCollector(member) || member.roles.includes('repair');
 const isAnyMember = () => true;
-const doesKind = ({ roles }, { kind }) =>
+const hasRoleForKind = ({ roles }, { kind }) =>
   roles.includes(kind === 'quality' ? 'quality' : 'repair');
 
 // Managers see everything, and nobody else sees an entity that is absent here.
@@ -60,12 +60,12 @@ const READ_RULES = {
   charges: isCollector,
   meters: isMeterReader,
   meterReadings: isMeterReader,
-  templates: doesKind,
+  templates: hasRoleForKind,
   checkTasks: (member, task) =>
-    doesKind(member, task) ||
+    hasRoleForKind(member, task) ||
     [task.assigneeId, task.doneById].includes(member.id),
   checkRounds: (member, round) =>
-    doesKind(member, round) || round.assigneeIds.includes(member.id),
+    hasRoleForKind(member, round) || round.assigneeIds.includes(member.id),
   routes: ({ id }, { guardIds, coverGuardIds }) =>
     [...guardIds, ...coverGuardIds].includes(id),
   patrolRuns: ({ id }, { status, guardId, guardIds, rosteredGuardIds }) =>

@@ -26,7 +26,7 @@ import { submitReport } from '../services/inbox/submitReport.js';
 import { getFileName } from '../services/media/media.js';
 import { getRecord } from '../services/sync/reads.js';
 import {
-  describeRefusal,
+  describeRejection,
   readSharedData,
   readTrackingData,
 } from '../views/pageData.js';
@@ -84,7 +84,7 @@ async function sendProjectView(request, response, name, readData, error) {
   );
   sendView(request, response, name, {
     ...data,
-    ...describeRefusal(formats.t, rejection),
+    ...describeRejection(formats.t, rejection),
     values: getFormValues(request),
   });
 }

@@ -78,8 +78,8 @@ export function* readTrackingData(context, formats, link) {
   };
 }
 
-/** The texts of a form's rejection: `refusal` for the whole form, and `errors` by field. */
-export function describeRefusal(t, error) {
+/** The texts of a form's rejection: `formError` for the whole form, and `errors` by field. */
+export function describeRejection(t, error) {
   const errors = Object.fromEntries(
     Object.entries(error?.fields ?? {}).map(([name, { code, max }]) => [
       name,
@@ -91,14 +91,14 @@ export function describeRefusal(t, error) {
         : t(`errors.${code}`, { max }),
     ]),
   );
-  const refusalKeys = error?.fields
+  const messageKeys = error?.fields
     ? 'errors.validation_failed'
-    : [`publicPages.refusals.${error?.code}`, 'publicPages.failure.hint'];
+    : [`publicPages.rejections.${error?.code}`, 'publicPages.failure.hint'];
   return {
     errors,
-    refusal:
+    formError:
       error &&
-      t(refusalKeys, {
+      t(messageKeys, {
         minutes: Math.ceil(error.details?.retryAfterSeconds / 60),
       }),
   };

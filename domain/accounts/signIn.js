@@ -22,7 +22,7 @@ export const definePasscodeField = () => defineStringField(normalizeCode);
 export const definePersonNameField = () => defineTextField(60);
 
 /** The country of `timeZone`. The region of `locale` selects among several. */
-export function guessCountry(timeZone, locale = '') {
+export function inferCountry(timeZone, locale = '') {
   const countries = moment.tz.zone(timeZone)?.countries() ?? [];
   const region = locale.match(/-([A-Z]{2})\b/)?.[1];
   return (

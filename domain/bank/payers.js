@@ -55,7 +55,7 @@ export function* rememberPayers(context, lines) {
   yield* rematchPayers(context, changedIds);
 }
 
-/** Reversing a line's receipt unmatches the line, and forgets that its payer pays that account. */
+/** Reversing a line's receipt unmatches the line, and unlinks its payer from that account. */
 export const unmatchReversedLine = {
   entity: 'receipts',
   *run(context, receipt, previous) {

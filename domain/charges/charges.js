@@ -147,7 +147,7 @@ function* assertValid(context, charge) {
   }
 }
 
-/** Refuses an edit that would detach the charge's meters, or shift its intervals over billed months. */
+/** Rejects an edit that would detach the charge's meters, or shift its intervals over billed months. */
 function* assertScheduleKept({ records }, charge, edited) {
   const getPhase = ({ rates, intervalMonths }) =>
     getMonthIndex(rates[0].fromPeriod) % intervalMonths;

@@ -119,7 +119,7 @@ export const createCheckTask = defineCommand({
     const { templateId, templateVersion } = payload;
     const assigneeId =
       payload.assigneeId ?? (isManager(actor) ? null : actor.id);
-    // A check that its author started from a cache is evidence: no later change refuses it.
+    // A check that its author started from a cache is evidence: no later change rejects it.
     const isEvidence =
       assigneeId === actor.id && Boolean(templateVersion || at < receivedAt);
     const author = isEvidence ? includeFormerRoles(actor, at) : actor;

@@ -25,7 +25,7 @@ import { hasAnyRole } from './roles.js';
  *
  * - `dropLink(payload, record)`: the payload without its link to `record`, or null if it needs
  *   that link. It is called when the user's own creation of `record` has failed, which would
- *   otherwise hold the command, or when the server does not know it. `record` may have only `id`.
+ *   otherwise hold the command, or when it is absent from the server. `record` may have only `id`.
  * - `isResentAfterRestore`: whether it takes money, which the app reports after a database restore.
  * - `overtakesRetries`: whether it is sent while commands on a record that it names are retried.
  * - `isSatisfied(payload, target, actor)`: whether `target` is already in the state that the

@@ -12,7 +12,7 @@ export const pickChanges = (record, values, fields) =>
 
 /** Rejects the row, for the cause `code` in the column of `field`. */
 export function rejectRow(code, field, details) {
-  throw createFieldError(code, field, `${field} is refused: ${code}`, details);
+  throw createFieldError(code, field, `${field} is rejected: ${code}`, details);
 }
 
 /** The `{ field, code, details }` of a row's rejection. Any other `error` is rethrown. */

@@ -71,7 +71,7 @@ function* remindOfEntry(context, { id, text, unitLabel }, kind, roles) {
   });
 }
 
-/** Returns `payload` with the label of the refused `record` in its text, in place of `unitId`. */
+/** Returns `payload` with the label of the rejected `record` in its text, in place of `unitId`. */
 function dropLink(payload, record) {
   const text = joinParts(payload.text, formatUnitLabel(record)) || '?';
   return payload.unitId === record.id

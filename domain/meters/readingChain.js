@@ -61,7 +61,7 @@ export function openChain(context, storedMeter, storedReadings) {
   }
 
   /** The derived fields of a reading that is not in the chain, for its position in time. */
-  function judgeReading(reading) {
+  function evaluateReading(reading) {
     const next = findNext(reading);
     const { serialNo } = next ?? meter;
     const start = {
@@ -119,7 +119,7 @@ export function openChain(context, storedMeter, storedReadings) {
   /** Accepts the readings in review that now fit. */
   function reviewReadings() {
     for (const reading of listReadings(({ status }) => status === 'review')) {
-      const fields = judgeReading(reading);
+      const fields = evaluateReading(reading);
       if (!fields.fault) {
         linkReading(
           keepReading(records.update('meterReadings', reading, fields)),
@@ -157,11 +157,11 @@ export function openChain(context, storedMeter, storedReadings) {
 
   function correctReviewed(reading, values) {
     const fields = { ...values, seenSerialNo: null };
-    const judged = judgeReading({ ...reading, ...fields });
-    assertFit({ ...reading, ...fields, ...judged }, 'value');
+    const evaluated = evaluateReading({ ...reading, ...fields });
+    assertFit({ ...reading, ...fields, ...evaluated }, 'value');
     linkReading(
       keepReading(
-        records.revise('meterReadings', reading, { ...fields, ...judged }),
+        records.revise('meterReadings', reading, { ...fields, ...evaluated }),
       ),
     );
   }
@@ -179,7 +179,7 @@ export function openChain(context, storedMeter, storedReadings) {
         receivedAt,
         ...fields,
       };
-      return { ...reading, ...judgeReading(reading) };
+      return { ...reading, ...evaluateReading(reading) };
     },
 
     /** Stores the result of `draftReading`. */

@@ -20,7 +20,7 @@ const EVIDENCE = {
   checksVisibility: false,
 };
 
-/** Stores a reading of the target. The app refuses one that does not fit, and the server keeps it for review. */
+/** Stores a reading of the target. The app rejects one that does not fit, and the server keeps it for review. */
 function* storeReading(context, fields, path) {
   const { target, payload, at, receivedAt, createId } = context;
   // The latest reading depends on no other, so the app replays a long round without queries.

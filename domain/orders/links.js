@@ -64,7 +64,7 @@ export const unlinkOrder = ({ records }, order, field, record) =>
     ),
   );
 
-/** Returns the `createOrder` payload without its link to `record`, whose creation the server refused. */
+/** Returns the `createOrder` payload without its link to `record`, whose creation the server rejected. */
 export function dropLink(payload, record) {
   const field = LINK_FIELDS.find(name => payload[name] === record.id);
   return field
@@ -74,7 +74,7 @@ export function dropLink(payload, record) {
 
 /**
  * For a trigger on orders: returns the record that `order[field]` names, or null if there is none to link.
- * A new order loses a link whose record fails `canLink`. An edit with such a link is refused, and so,
+ * A new order loses a link whose record fails `canLink`. An edit with such a link is rejected, and so,
  * on the server, is an id that the project does not have.
  */
 export function* resolveOrderLink(

@@ -57,7 +57,7 @@ function* assertCanMerge(context, duplicate, target) {
 }
 
 /** Gives `target` the callers and photos of `duplicate`, the higher priority and the earlier deadline. */
-function* absorbDuplicate(context, target, duplicate) {
+function* mergeDuplicate(context, target, duplicate) {
   const priority = PRIORITIES.findLast(name =>
     [target.priority, duplicate.priority].includes(name),
   );
@@ -103,7 +103,7 @@ export const mergeOrder = defineCommand({
       'targetOrderId',
     );
     yield* assertCanMerge(context, duplicate, target);
-    yield* absorbDuplicate(context, target, duplicate);
+    yield* mergeDuplicate(context, target, duplicate);
     addAuditEntry(context, 'orderMerged', {
       number: duplicate.number,
       targetNumber: target.number,

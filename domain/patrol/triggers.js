@@ -9,7 +9,7 @@ import { canPatrol, findCheckIn, wasEntitledToRun } from './rules.js';
 import { closeRun, findOwnRun } from './runs.js';
 import { scheduleAllRuns } from './schedule.js';
 
-/** The actor's run of `runId`, or else that run itself. The server refuses one that the actor was never entitled to. */
+/** The actor's run of `runId`, or else that run itself. The server rejects one that the actor was never entitled to. */
 function* findSourceRun(context, runId) {
   const { records, actor, receivedAt } = context;
   const run = yield* records.get('patrolRuns', runId);

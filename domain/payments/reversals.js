@@ -17,7 +17,7 @@ const REVERSAL_KINDS = { receipt: 'reversal', refund: 'refund-reversal' };
 export const canReverse = ({ kind, reversalId, amountCents, heldCents }) =>
   kind in REVERSAL_KINDS && !reversalId && heldCents !== amountCents;
 
-/** Lists the `{ payment, amountCents }` that `receipt` has in bills. The app knows only its direct shares. */
+/** Lists the `{ payment, amountCents }` that `receipt` has in bills. The app caches only its direct shares. */
 function* listShares(context, receipt) {
   return context.receivedAt
     ? yield* findNetShares(context, { fundId: receipt.id })

@@ -1,7 +1,7 @@
 import countryToCurrency from 'country-to-currency';
 import moment from 'moment-timezone';
 import { COUNTRIES, defineCountryField } from '../accounts/phones.js';
-import { guessCountry, normalizeCode } from '../accounts/signIn.js';
+import { inferCountry, normalizeCode } from '../accounts/signIn.js';
 import { FINANCE_ROLES } from '../billing/rules.js';
 import { addAuditEntry } from '../core/audit.js';
 import { assertCommandRole, defineCommand } from '../core/command.js';
@@ -79,7 +79,7 @@ export function deriveOrderPrefix(name) {
 /** Returns `{ timeZone, country, currency }`; each that `given` lacks follows from the one before. */
 export function completeRegion(given) {
   const timeZone = given.timeZone ?? 'UTC';
-  const country = [given.country, guessCountry(timeZone), 'US'].find(code =>
+  const country = [given.country, inferCountry(timeZone), 'US'].find(code =>
     COUNTRIES.includes(code),
   );
   const currency = given.currency ?? countryToCurrency[country] ?? 'USD';

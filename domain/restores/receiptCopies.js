@@ -1,4 +1,4 @@
-// A receipt copy is all that a phone knows of money that it sent: see `copySchema`.
+// A receipt copy is what a phone stores about a receipt that it sent: see `copySchema`.
 import { PAYMENT_METHODS } from '../billing/rules.js';
 import {
   defineArrayField,

@@ -9,7 +9,10 @@ import { createDeviceStorage } from './deviceStorage.js';
 import { documentPrinter } from './documentPrinter.js';
 import { filePicker } from './filePicker.js';
 import Gradient from './views/Gradient.js';
-import { createLocationProvider, isAppVisible } from './location/locationProvider.js';
+import {
+  createLocationProvider,
+  isAppVisible,
+} from './location/locationProvider.js';
 import MapView from './views/MapView.js';
 import NestableModal from './views/NestableModal.js';
 import { network } from './network.js';

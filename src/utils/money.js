@@ -43,7 +43,11 @@ export function parseAmountField(values, name, options) {
     ? parse(text, { ...options, locale: getNumberLocale() })
     : { code: 'required' };
   if (code) {
-    throw createFieldError(code, name, `${name} "${text}" is refused: ${code}`);
+    throw createFieldError(
+      code,
+      name,
+      `${name} "${text}" is rejected: ${code}`,
+    );
   }
   return value;
 }

@@ -173,7 +173,7 @@ describe('bank lines', () => {
     expect((await manager.get(`/bills/${bill.id}`)).status).toBe('paid');
   });
 
-  it('remembers a payer for one account, and forgets it on a reversal', async () => {
+  it('links a payer to one account, and unlinks it on a reversal', async () => {
     const [line, openLine, cashLine] = await importLines(
       ['Oak Lettings', 'a'],
       ['Oak Lettings', 'b'],

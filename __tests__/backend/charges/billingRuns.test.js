@@ -248,7 +248,7 @@ describeContract('billing runs', { now: '2027-01-03T09:00:00Z' }, fixture => {
     expect(await listBillTexts(manager)).toEqual([]);
   });
 
-  it('refuses a charge that is ambiguous, or whose intervals would shift over billed months', async () => {
+  it('rejects a charge that is ambiguous, or whose intervals would shift over billed months', async () => {
     const { manager } = fixture;
     await createUnit('Ana');
     await createTestCharge(manager, { name: 'Lift' });

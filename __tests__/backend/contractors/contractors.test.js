@@ -135,7 +135,7 @@ describe('contractors', () => {
     expect((await readReport('contractors', '2027-03-10')).total.calls).toBe(1);
   });
 
-  it("refuses a step before the call, and a call on a colleague's order", async () => {
+  it("rejects a step before the call, and a call on a colleague's order", async () => {
     const { manager, technician, secondTechnician } = suite;
     const [device] = await createDevices(manager, 1);
     const contractor = await manager.post('/contractors', {

@@ -133,7 +133,7 @@ describeContract('documents', { now: '2027-03-01T08:00:00Z' }, fixture => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF);
   });
 
-  it('refuses a PDF in a photo field', async () => {
+  it('rejects a PDF in a photo field', async () => {
     const { manager } = fixture;
     const response = await manager.request('POST', '/orders', {
       type: 'repair',

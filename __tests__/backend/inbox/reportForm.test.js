@@ -48,7 +48,7 @@ const countRows = async entity =>
   ).length;
 
 /** Asserts a rejected form that names `cause` and still holds TYPED. */
-function expectRefusal(response, status, cause) {
+function expectRejection(response, status, cause) {
   expect(response.status).toBe(status);
   [cause, ...Object.values(TYPED)].forEach(text =>
     expect(response.text).toContain(text),
@@ -215,7 +215,7 @@ it('keeps what was typed in a rejected form, names the cause and stores nothing'
     [{ photos: [photo, hugeImage] }, 413, 'A photo is too large'],
     [{ photos: [Buffer.alloc(11 * 2 ** 20)] }, 413, 'up to 10 MB'],
   ]) {
-    expectRefusal(
+    expectRejection(
       await sendReport(server, poster, { ...TYPED, ...fields }),
       status,
       cause,
@@ -260,7 +260,7 @@ it('rejects an over-limit body before it has arrived', async () => {
     '--b\r\nContent-Disposition: form-data; name="photos"; filename="a.jpg"\r\n\r\nabc',
   );
   const [response] = await once(request, 'response');
-  expectRefusal(
+  expectRejection(
     { status: response.statusCode, text: await readText(response) },
     413,
     'too large',
@@ -274,12 +274,12 @@ it('takes 20 reports an hour from one address for each project, and counts no re
   for (const fields of [first, first, ...Array(19).fill({})]) {
     expect((await sendReport(server, poster, fields)).status).toBe(303);
   }
-  const refused = await sendReport(server, poster, {
+  const rejection = await sendReport(server, poster, {
     ...TYPED,
     photos: [await createJpeg()],
   });
-  expectRefusal(refused, 429, 'Try again in 60 min');
-  expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(3500);
+  expectRejection(rejection, 429, 'Try again in 60 min');
+  expect(Number(rejection.headers.get('retry-after'))).toBeGreaterThan(3500);
   expect([
     await countRows('residentReports'),
     await countRows('media'),
@@ -316,7 +316,7 @@ it('holds at most 500 unhandled reports', async () => {
     [1, 2, 3].map(() => sendReport(server, poster)),
   );
   expect(responses.map(({ status }) => status).sort()).toEqual([303, 429, 429]);
-  expectRefusal(
+  expectRejection(
     await sendReport(server, poster, {
       ...TYPED,
       photos: [await createJpeg()],
@@ -343,12 +343,12 @@ it("keeps a stranger's text as text on pages and in exports", async () => {
     residentName: '@SUM(A1)',
   };
   const { location } = await sendReport(server, poster, fields);
-  const refused = await sendReport(server, poster, {
+  const rejection = await sendReport(server, poster, {
     ...fields,
     residentPhone: MARKUP,
     submissionId: MARKUP,
   });
-  for (const page of [await readPage(server, location), refused.text]) {
+  for (const page of [await readPage(server, location), rejection.text]) {
     expect(page).toContain(
       '&lt;script&gt;alert(1)&lt;/script&gt;&lt;%= 7*7 %&gt;{{max}}$t(common.save)',
     );

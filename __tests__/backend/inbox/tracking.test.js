@@ -94,11 +94,11 @@ describeContract(
 
       order = await doWork(order);
       expect(order.callBackStatus).toBe('due');
-      const refused = await sendScore(server, trackingPath, {
+      const rejection = await sendScore(server, trackingPath, {
         score: 6,
         comment: 'Still drips',
       });
-      expect([refused.status, refused.text]).toEqual([
+      expect([rejection.status, rejection.text]).toEqual([
         422,
         expect.stringContaining('Still drips'),
       ]);

@@ -51,10 +51,10 @@ function createModel() {
 }
 
 async function takeMoney(
-  { manager, tables, model, today, pick, cents },
+  { manager, tables, model, today, pickRow, cents },
   isQueued,
 ) {
-  const { id: residentId, unitId } = pick(tables.residents);
+  const { id: residentId, unitId } = pickRow(tables.residents);
   const bills = tables.bills.filter(
     (bill, index) => bill.residentId === residentId && (cents + index) % 3 > 0,
   );
@@ -88,8 +88,8 @@ async function takeMoney(
 }
 
 /** Settles an open exception by `action`, and resolves to it with the `receipt` that this made. */
-async function settleException({ manager, tables, pick }, action, body) {
-  const exception = pick(tables.paymentExceptions.filter(getHeld));
+async function settleException({ manager, tables, pickRow }, action, body) {
+  const exception = pickRow(tables.paymentExceptions.filter(getHeld));
   if (!exception) {
     return {};
   }
@@ -107,8 +107,8 @@ async function settleException({ manager, tables, pick }, action, body) {
 
 // Each resolves to a truthy value if it found something to act on.
 const ACTIONS = {
-  async bill({ manager, tables, model, today, pick, cents }) {
-    const { id: residentId, unitId } = pick(tables.residents);
+  async bill({ manager, tables, model, today, pickRow, cents }) {
+    const { id: residentId, unitId } = pickRow(tables.residents);
     const period = `2027-0${1 + (cents % 6)}`;
     const { id } = await createTestBill(manager, {
       unitId,
@@ -121,8 +121,10 @@ const ACTIONS = {
   },
   receipt: step => takeMoney(step, false),
   queuedReceipt: step => takeMoney(step, true),
-  async adjustment({ manager, tables, model, today, pick, cents }) {
-    const bill = pick(tables.bills.filter(({ status }) => status !== 'void'));
+  async adjustment({ manager, tables, model, today, pickRow, cents }) {
+    const bill = pickRow(
+      tables.bills.filter(({ status }) => status !== 'void'),
+    );
     const amountCents =
       bill && (cents % 2 ? cents : -Math.min(cents, getBalance(bill)));
     if (amountCents) {
@@ -140,8 +142,8 @@ const ACTIONS = {
     }
     return amountCents;
   },
-  async void({ manager, tables, model, today, pick }) {
-    const bill = pick(
+  async void({ manager, tables, model, today, pickRow }) {
+    const bill = pickRow(
       tables.bills.filter(
         each => each.status !== 'void' && each.paidCents === each.creditCents,
       ),
@@ -158,10 +160,10 @@ const ACTIONS = {
     }
     return bill;
   },
-  async reversal({ manager, tables, model, today, pick }) {
+  async reversal({ manager, tables, model, today, pickRow }) {
     const isStanding = ({ id, reversalId }) =>
       model.receipts.has(id) && !reversalId;
-    const receipt = pick(
+    const receipt = pickRow(
       tables.receipts.filter(
         each => isStanding(each) && each.heldCents !== each.amountCents,
       ),
@@ -187,8 +189,8 @@ const ACTIONS = {
       Math.abs(receipt.amountCents) - (exception?.refundedCents ?? 0);
     return true;
   },
-  async refund({ manager, tables, model, today, pick, cents }) {
-    const credit = pick(tables.credits.filter(each => each.remainingCents));
+  async refund({ manager, tables, model, today, pickRow, cents }) {
+    const credit = pickRow(tables.credits.filter(each => each.remainingCents));
     if (credit) {
       const { residentId } = credit;
       const amountCents = Math.min(cents, credit.remainingCents);
@@ -247,8 +249,8 @@ const ACTIONS = {
     }
     return exception;
   },
-  async sale({ manager, tables, model, today, pick, cents }) {
-    const unit = pick(tables.units);
+  async sale({ manager, tables, model, today, pickRow, cents }) {
+    const unit = pickRow(tables.units);
     const transfersBalance = cents % 3 > 0;
     const { ownerId } = await postVersioned(
       manager,
@@ -350,10 +352,10 @@ describeBackends('the ledger', server => {
         Object.values(tables).forEach(rows =>
           rows.sort((first, second) => first.changeSeq - second.changeSeq),
         );
-        const pick = rows => rows[index % rows.length];
+        const pickRow = rows => rows[index % rows.length];
         const today = toDate(dayIndex);
         if (
-          await ACTIONS[name]({ manager, tables, model, today, pick, cents })
+          await ACTIONS[name]({ manager, tables, model, today, pickRow, cents })
         ) {
           seenCases.add(name);
         }

@@ -200,18 +200,20 @@ describeContract(
         advanceCents: 80000,
       });
       const bill = await addBill({});
-      const refund = amountCents =>
+      const requestRefund = amountCents =>
         manager.post(`/residents/${residentId}/refunds`, {
           amountCents,
           method: 'cash',
           ...REASON,
         });
-      await expect(refund(30001)).rejects.toThrow('refund_exceeds_credit');
+      await expect(requestRefund(30001)).rejects.toThrow(
+        'refund_exceeds_credit',
+      );
       await manager.post(
-        `/receipts/${(await refund(30000)).id}/reverse`,
+        `/receipts/${(await requestRefund(30000)).id}/reverse`,
         REASON,
       );
-      await refund(10000);
+      await requestRefund(10000);
       expect([
         await readCashCents(manager),
         await readCashCents(clerk),
@@ -233,7 +235,7 @@ describeContract(
       const { unitId, bills, addBill } = await createAccount({});
       await createTestReceipt(clerk, unitId, 20000);
       const path = `/bills/${bills[0].id}`;
-      const adjust = amountCents =>
+      const requestAdjustment = amountCents =>
         postVersioned(accountant, path, 'adjustments', {
           amountCents,
           ...REASON,
@@ -241,13 +243,15 @@ describeContract(
       await expect(
         postVersioned(accountant, path, 'void', REASON),
       ).rejects.toThrow('bill_has_payments');
-      await expect(adjust(-30001)).rejects.toThrow('adjustment_too_large');
-      await expect(adjust(0)).rejects.toThrow('validation_failed');
-      expect(await adjust(500)).toMatchObject({
+      await expect(requestAdjustment(-30001)).rejects.toThrow(
+        'adjustment_too_large',
+      );
+      await expect(requestAdjustment(0)).rejects.toThrow('validation_failed');
+      expect(await requestAdjustment(500)).toMatchObject({
         amountCents: 50500,
         status: 'partial',
       });
-      expect(await adjust(-30500)).toMatchObject({
+      expect(await requestAdjustment(-30500)).toMatchObject({
         amountCents: 20000,
         status: 'paid',
         adjustments: [{ amountCents: 500 }, { amountCents: -30500, ...REASON }],
@@ -353,7 +357,7 @@ describeContract(
       expect(await readCashCents(clerk)).toBe(0);
     });
 
-    it("holds all of a removed clerk's receipt, and refuses an unknown unit or bill", async () => {
+    it("holds all of a removed clerk's receipt, and rejects an unknown unit or bill", async () => {
       const { manager, clerk, project } = fixture;
       const { unitId, bills } = await createAccount({});
       for (const [id, billIds] of [
@@ -427,7 +431,7 @@ describeContract(
       );
     });
 
-    it('warns of a repeated bank reference, and refuses a transfer of the year 1027', async () => {
+    it('warns of a repeated bank reference, and rejects a transfer of the year 1027', async () => {
       const { clerk } = fixture;
       const { unitId, bills } = await createAccount({});
       const method = 'bank-transfer';

@@ -63,7 +63,7 @@ async function startFaultySmtp() {
   return smtp;
 }
 
-it('delivers 1,200 statements from two processes through an SMTP server that refuses, hangs and restarts', async testContext => {
+it('delivers 1,200 statements from two processes through an SMTP server that rejects, hangs and restarts', async testContext => {
   const smtp = await startFaultySmtp();
   const server = await startProductionServer({
     SMTP_URL: `smtp://127.0.0.1:${smtp.port}`,

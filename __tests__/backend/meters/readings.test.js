@@ -88,7 +88,7 @@ describeContract('meter readings', { now: getTime('01') }, fixture => {
     expect((await postRun(manager, '2027-01')).totalCents).toBe(5250);
   });
 
-  it('never refuses a late reading, and never counts its use twice', async () => {
+  it('never rejects a late reading, and never counts its use twice', async () => {
     const { manager, technician } = fixture;
     const meter = await createTestMeter(manager);
     const sendLate = async (value, day) =>

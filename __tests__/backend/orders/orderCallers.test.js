@@ -169,7 +169,7 @@ describeContract('callers', { now: '2030-03-04T10:00:00.000Z' }, fixture => {
     expect((await manager.get('/audit-log'))[0].action).toBe('orderMerged');
   });
 
-  test('a merge is refused for started work, a closed target, or a complaint that would gain readers', async () => {
+  test('a merge is rejected for started work, a closed target, or a complaint that would gain readers', async () => {
     const { clerk, guard } = fixture;
     const open = await postOrder(clerk);
     const complaint = await postOrder(clerk, { type: 'complaint' });

@@ -89,14 +89,15 @@ describeBackends('patrol history', server => {
       checkpoints: [CHECKPOINTS[0]],
     });
     for (const path of ['/patrol-runs', `/patrol-runs/${run.id}/start`]) {
-      const send = (client, body) =>
+      const sendRequest = (client, body) =>
         client.request('POST', path, { routeId: route.id, ...body });
       expect(
-        (await send(secondGuard, { occurredAt, routeVersion: 1 })).status,
+        (await sendRequest(secondGuard, { occurredAt, routeVersion: 1 }))
+          .status,
       ).toBe(404);
-      expect((await send(guard)).status).toBe(404);
+      expect((await sendRequest(guard)).status).toBe(404);
       expect(
-        (await send(guard, { occurredAt })).body.data.checkpoints,
+        (await sendRequest(guard, { occurredAt })).body.data.checkpoints,
       ).toHaveLength(4);
     }
   });

@@ -74,7 +74,7 @@ describeBackends('the rota', server => {
     ]).toEqual([[day.id], []]);
   });
 
-  test('bad input is refused with its cause', async () => {
+  test('bad input is rejected with its cause', async () => {
     await setRota(guard, [night]);
     await manager.patch(`/shifts/${day.id}`, { version: 1, isArchived: true });
     const rota = { memberId: guard.id, startDate: TODAY };

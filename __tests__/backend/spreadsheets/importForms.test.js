@@ -212,7 +212,7 @@ describe('unreadable files', () => {
     ],
   ];
   for (const [code, description, content] of FILES) {
-    it(`refuses ${description} with ${code}`, () =>
+    it(`rejects ${description} with ${code}`, () =>
       expect(parseContent('units', content)).rejects.toMatchObject({ code }));
   }
 

@@ -89,7 +89,7 @@ describe('imports', () => {
     expect(await manager.get('/audit-log')).toEqual([]);
   });
 
-  it('rolls back every batch for a rejected row, unless told to skip it', async () => {
+  it('rolls back every batch for a rejected row, unless skipRefusedRows is set', async () => {
     const rows = createUnitRows(1500);
     const text = createCsv([...rows, rows[1], [9, 1, '']]);
     const errors = [

@@ -248,13 +248,13 @@ describeContract('residents', { now: '2027-03-10T08:00:00.000Z' }, fixture => {
         await createUnit({ building, entrance, room: '501' });
       }
     }
-    const search = async text =>
+    const searchUnits = async text =>
       (
         await fixture.clerk.get(`/units?search=${encodeURIComponent(text)}`)
       ).map(unit => unit.building + unit.entrance);
-    expect(await search('7-7-501')).toEqual(['77']);
-    expect(await search('6栋7单元5')).toEqual(['67']);
-    expect(await search('7-501')).toEqual(['57', '67', '75', '76', '77']);
-    expect(await search('7 %')).toEqual([]);
+    expect(await searchUnits('7-7-501')).toEqual(['77']);
+    expect(await searchUnits('6栋7单元5')).toEqual(['67']);
+    expect(await searchUnits('7-501')).toEqual(['57', '67', '75', '76', '77']);
+    expect(await searchUnits('7 %')).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, it } from 'node:test';
 import { formatPhone, parsePhone } from '@estatecrew/domain/accounts/phones.js';
-import { guessCountry } from '@estatecrew/domain/accounts/signIn.js';
+import { inferCountry } from '@estatecrew/domain/accounts/signIn.js';
 import { parseInput } from '@estatecrew/domain/core/fields.js';
 import {
   completeSettings,
@@ -32,7 +32,7 @@ describe('project defaults', () => {
       ['America/Toronto', 'en-CA', 'CA'],
       ['UTC', 'zh-Hans-CN', 'CN'],
     ]) {
-      expect(guessCountry(timeZone, locale)).toBe(expected);
+      expect(inferCountry(timeZone, locale)).toBe(expected);
     }
   });
 

@@ -201,7 +201,7 @@ test('the Scan tab checks in at a label, and the site plan shows without the ser
   await expect(sitePlan).toBeAttached();
 });
 
-test("a guard's extra round exists once it starts, and a refused check-in names its cause", async ({
+test("a guard's extra round exists once it starts, and a rejected check-in names its cause", async ({
   community,
   openApp,
 }) => {

@@ -121,7 +121,7 @@ export async function openDeskPage(page, groupName, tabName) {
   await getPageTabs(page).getByRole('tab', { name: tabName }).click();
 }
 
-/** Clicks `button` and answers its file dialog with `buffers`. */
+/** Clicks `button` and selects `buffers` in its file dialog. */
 export async function chooseFiles(
   button,
   buffers,

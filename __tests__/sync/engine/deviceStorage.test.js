@@ -155,7 +155,7 @@ describe('device storage', () => {
     await phone.synchronize();
     expect(phone.getState().queueItems).toEqual([]);
     expect(await suite.manager.get('/orders')).toHaveLength(orderCount);
-    // On a frozen clock: one for the first answer, and one for each of the last five.
+    // On a frozen clock: one for the first response, and one for each of the last five.
     expect(writeCount).toBeLessThanOrEqual(6);
   });
 

@@ -130,7 +130,7 @@ describe('the logbook on phones', () => {
     expect(phone.listRecords('logEntries')).toEqual([]);
   });
 
-  it('names a unit in words if the server refused its creation', async () => {
+  it('names a unit in words if the server rejected its creation', async () => {
     const payload = { building: 'A', room: '7' };
     const phone = await suite.openPhone(suite.manager);
     await suite.manager.post('/units', payload);

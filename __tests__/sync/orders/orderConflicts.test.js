@@ -55,7 +55,7 @@ describe('conflicts and rejections of queued order work', () => {
     ]);
   });
 
-  it('sends a new order whose source the server does not know', async () => {
+  it('sends a new order whose source is absent from the server', async () => {
     const phone = await suite.openPhone(suite.guard);
     const order = await queueOrder(phone, { sourceRunId: randomUUID() });
     await phone.synchronize();

@@ -12,7 +12,7 @@ import { startTestServer } from '../../support/server.js';
 
 let server, community, run, path, phone, phones;
 
-/** A test phone with a position source and a step counter that answers `stepReading`. */
+/** A test phone with a position source and a step counter that returns `stepReading`. */
 async function createGuardPhone(client, clockErrorMs = 0) {
   const device = Object.assign(createTestPhone(server), {
     clockErrorMs,

@@ -151,7 +151,7 @@ describe('offline payments', () => {
   });
 
   for (const command of [recordReceipt, recordPayment]) {
-    it(`passes the cash of ${command.name} on a refused unit to the manager`, async () => {
+    it(`passes the cash of ${command.name} on a rejected unit to the manager`, async () => {
       const { manager, accountant } = await server.createCommunity();
       const phone = await createTestPhone(server).signIn(accountant);
       const address = { building: 'Tower 3', room: '101' };

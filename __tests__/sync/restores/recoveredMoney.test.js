@@ -303,7 +303,7 @@ describe('money after a restore', () => {
     }
 
     /** Has the clerk of `admitClerk()` send 500 and queue 200 after a backup, which is then restored. */
-    async function loseClerk(admitClerk) {
+    async function restoreWithoutClerk(admitClerk) {
       const bill = await createTestBill(suite.manager);
       const restore = await suite.takeBackup();
       const phone = await openPhone(await admitClerk());
@@ -331,7 +331,7 @@ describe('money after a restore', () => {
         if (hasAccount) {
           await signInUser(suite.server, { email });
         }
-        const loss = await loseClerk(() => admitByEmail(email));
+        const loss = await restoreWithoutClerk(() => admitByEmail(email));
         if (!hasAccount) {
           await loss.phone.signIn(await signInAgain(suite.secondClerk));
         }
@@ -351,7 +351,7 @@ describe('money after a restore', () => {
 
     it('keeps them by phone number once the manager has added it again', async () => {
       const number = createPhone();
-      const loss = await loseClerk(() => admitByPhone(number));
+      const loss = await restoreWithoutClerk(() => admitByPhone(number));
       await loss.phone.signIn(await admitByPhone(number));
       await expectRecovery(loss);
     });

@@ -38,7 +38,7 @@ function maySignsBeInverted(rows, amounts, provenSigns) {
 
 /**
  * Returns `getSign(amount, rowNumber)` for a single column of amounts: 1 for money in, -1 for
- * money out, and 0 where the file leaves that open. `unsignedSign` is the manager's answer.
+ * money out, and 0 where the file leaves that open. `unsignedSign` is the user's choice.
  */
 function createSignReader(table, unsignedSign, options) {
   const { rows, indexes, headerRow } = table;

@@ -5,7 +5,7 @@ import Row from '../layout/Row.js';
 
 const MIN_FIELD_WIDTH = 140;
 
-/** Fields side by side, which wrap where their text would not fit. */
+/** Fields in one row, which wrap where their text would not fit. */
 export default function FieldRow({
   children,
   minFieldWidth = MIN_FIELD_WIDTH,

@@ -129,7 +129,7 @@ export function useForm({
   const clearError = path =>
     setError(current => clearFieldError(current, path));
 
-  function restart(nextValues) {
+  function replaceValues(nextValues) {
     isSubmitting.current = false;
     formik.resetForm({ values: nextValues });
     setHasRestoredDraft(false);
@@ -172,9 +172,9 @@ export function useForm({
     },
     hasPendingInput: pendingInputCount > 0,
     /** Starts again from `nextValues`, and leaves the drafts as they are. The same event may change `draftKey`. */
-    restart,
+    replaceValues,
     reset() {
-      restart(initialValues);
+      replaceValues(initialValues);
       removeDraft();
     },
   };

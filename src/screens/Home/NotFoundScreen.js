@@ -4,7 +4,7 @@ import EmptyState from '../../components/lists/EmptyState.js';
 import Screen from '../../components/layout/Screen.js';
 import { openScreen } from '../../utils/navigate.js';
 
-/** Answers a URL that names none of the member's screens. */
+/** Shown for a URL that names none of the member's screens. */
 export default function NotFoundScreen() {
   const { t } = useTranslation();
   return (

@@ -51,7 +51,7 @@ function buildReportItems(copies, now) {
 
 /**
  * The acknowledged commands that took money, under the project's `storage`. An entry's
- * `copy` keeps what `cache` knows of its receipt, since a sign-out clears the cache.
+ * `copy` keeps the state of its receipt in `cache`, since a sign-out clears the cache.
  */
 export function createRestoreJournal({ storage, queue, cache }) {
   const journal = storage.getScope(SCOPE_NAME);

@@ -5,7 +5,7 @@ const SCAN_LIFETIME_MS = 2 * HOUR_MS;
 
 const useScanStore = create(() => ({ deviceId: null, expiryTime: 0 }));
 
-/** Remembers the device whose label the camera has just read. Null forgets it. */
+/** Stores the device whose label was scanned last. Null clears it. */
 export const setScannedDevice = deviceId =>
   useScanStore.setState({
     deviceId,

@@ -5,7 +5,7 @@ import { joinParts } from '../../../utils/text.js';
 import Note from '../../ui/Note.js';
 import { formatVisit } from './feeText.js';
 
-/** What a collector must know before asking `account` for money: what is held, disputed or promised. */
+/** The held money, dispute and promise of `account`. */
 export default function AccountNotes({ account: { heldCents, resident } }) {
   const { t } = useTranslation();
   const project = useProject();

@@ -6,7 +6,7 @@ import { joinParts } from '../../../utils/text.js';
 import Note from '../../ui/Note.js';
 import { formatReceiptNumber } from '../fees/feeText.js';
 
-/** Warns if a transfer other than `receiptId` has `reference`. Offline it knows only the cached ones. */
+/** Warns if a transfer other than `receiptId` has `reference`. Offline it checks only the cached receipts. */
 export default function RepeatedReferenceNote({ reference, receiptId }) {
   const { t } = useTranslation();
   useHistoryPages('receipts', { reference, method: 'bank-transfer' });

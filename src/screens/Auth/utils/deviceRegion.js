@@ -1,4 +1,4 @@
-import { guessCountry } from '@estatecrew/domain/accounts/signIn.js';
+import { inferCountry } from '@estatecrew/domain/accounts/signIn.js';
 import moment from 'moment-timezone';
 
 export function getDeviceRegion() {
@@ -6,5 +6,5 @@ export function getDeviceRegion() {
     Intl.DateTimeFormat().resolvedOptions();
   // moment's own guess matches by offset, which turns UTC into Africa/Abidjan.
   const timeZone = moment.tz.zone(zoneName)?.name ?? moment.tz.guess();
-  return { timeZone, country: guessCountry(timeZone, locale) };
+  return { timeZone, country: inferCountry(timeZone, locale) };
 }

@@ -62,7 +62,7 @@ export function useCheckForm(task, { passesByDefault, onDone }) {
     isLabelScanned,
     errorSummary: summarizeError(task, form),
     loadTask: nextTask =>
-      form.restart({
+      form.replaceValues({
         ...NO_INPUT,
         ...workspace.drafts.get(getDraftKey(nextTask.id)),
         task: nextTask,

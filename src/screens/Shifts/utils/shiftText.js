@@ -17,7 +17,7 @@ export const formatDay = date =>
 
 /** A shift's name cut to fit a phone's cell: its initials, or else its first characters. */
 export function abbreviateName(name) {
-  const fits = text =>
+  const fitsCell = text =>
     text.replace(WIDE_CHARACTER_PATTERN, '..').length <= MAX_SHORT_NAME_WIDTH;
   const words = name.split(/\s+/);
   const characters =
@@ -27,7 +27,7 @@ export function abbreviateName(name) {
   return [
     name,
     ...[3, 2].map(count => characters.slice(0, count).join('')),
-  ].find(fits);
+  ].find(fitsCell);
 }
 
 export const getShiftTone = ({ shifts }, shiftId) =>

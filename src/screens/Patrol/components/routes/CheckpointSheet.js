@@ -8,7 +8,10 @@ import TextField from '../../../../components/forms/TextField.js';
 import { useForm } from '../../../../hooks/forms/useForm.js';
 import { parseNumberText } from '../../../../utils/formNumbers.js';
 import CoordinateFields from './CoordinateFields.js';
-import { formatCoordinates, parseCoordinates } from '../../utils/coordinates.js';
+import {
+  formatCoordinates,
+  parseCoordinates,
+} from '../../utils/coordinates.js';
 
 /** Edits `checkpoint`, which is new unless `onRemove` is given. */
 export default function CheckpointSheet({

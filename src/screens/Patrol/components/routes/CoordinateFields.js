@@ -8,7 +8,10 @@ import { useForm } from '../../../../hooks/forms/useForm.js';
 import { usePermissionGate } from '../../../../hooks/usePermissionGate.js';
 import { usePlatform } from '../../../../store/context.js';
 import { readAccurateFix } from '../../utils/accurateFix.js';
-import { formatCoordinates, splitCoordinates } from '../../utils/coordinates.js';
+import {
+  formatCoordinates,
+  splitCoordinates,
+} from '../../utils/coordinates.js';
 
 /** Edits the texts `lat` and `lng` below the form path `prefix`. */
 export default function CoordinateFields({ form, prefix = '' }) {
