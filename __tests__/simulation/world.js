@@ -3,6 +3,7 @@ import { DEMO_STAFF } from '../../dev/demo/staff.js';
 import { getDaysAgo } from '../support/modules/checks.js';
 import { createTestBill, createTestUnit } from '../support/modules/fees.js';
 import { createTestMeter } from '../support/modules/charges.js';
+import { createTestReport } from '../support/modules/inbox.js';
 import { createTestRoute } from '../support/modules/patrols.js';
 import { createTestPhone } from '../support/phone.js';
 import { checkResponse } from './checker.js';
@@ -28,6 +29,7 @@ async function createRecords(server, community) {
       maintIntervalDays: 30,
       lastMaintAt: getDaysAgo(server, 31),
     });
+    await createTestReport(manager);
     const unit = await createTestUnit(manager, {
       room: number,
       ownerName: 'Mr Wu',

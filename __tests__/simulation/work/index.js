@@ -1,6 +1,7 @@
 import { CHECK_WORK } from './checks.js';
 import { EQUIPMENT_WORK } from './equipment.js';
 import { FEE_WORK } from './fees.js';
+import { INBOX_WORK } from './inbox.js';
 import { METER_WORK } from './meters.js';
 import { LOGBOOK_WORK } from './logbook.js';
 import { ORDER_WORK } from './orders.js';
@@ -21,5 +22,6 @@ export const WORK = {
   ...CHECK_WORK,
   ...EQUIPMENT_WORK,
   ...FEE_WORK,
+  ...INBOX_WORK,
   ...METER_WORK,
 };
