@@ -209,7 +209,7 @@ const ACTIONS = {
     return credit;
   },
   async exceptionToBill(step) {
-    const bill = step.pick(step.tables.bills.filter(getBalance));
+    const bill = step.pickRow(step.tables.bills.filter(getBalance));
     const { exception, receipt } = bill
       ? await settleException(step, 'apply', { billId: bill.id })
       : {};
@@ -224,7 +224,7 @@ const ACTIONS = {
     return exception;
   },
   async exceptionToCredit(step) {
-    const residentId = step.pick(step.tables.residents).id;
+    const residentId = step.pickRow(step.tables.residents).id;
     const { exception, receipt } = await settleException(step, 'credit', {
       residentId,
     });
