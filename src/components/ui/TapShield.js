@@ -42,6 +42,10 @@ export default function TapShield() {
           onStartShouldSetResponder={() => true}
           // A browser picks a tap's target at its end, so the view must outlast the touch.
           onResponderGrant={() => scheduleExpiry(TAP_DURATION_MS)}
+          // Cancels the touch's click, which a slow render can delay beyond the expiry.
+          onResponderRelease={event =>
+            event.cancelable && event.preventDefault()
+          }
         />
       </View>
     )
