@@ -36,3 +36,17 @@ export function* findMembersOnDuty(context, roles, at) {
     .map(({ memberId }) => calendar.members.get(memberId))
     .filter(member => member.roles.some(role => roles.includes(role)));
 }
+
+/** Lists the `rotaOverrides` by which one active colleague covers `memberId` on `date`. */
+export function* findCovers({ records }, memberId, date) {
+  const overrides = yield* records.find('rotaOverrides', {
+    filter: { date, removedAt: null },
+  });
+  const cover = overrides.find(({ coveredMemberIds }) =>
+    coveredMemberIds.includes(memberId),
+  );
+  const colleague = cover && (yield* records.get('members', cover.memberId));
+  return colleague?.status === 'active'
+    ? overrides.filter(({ absenceId }) => absenceId === cover.absenceId)
+    : [];
+}

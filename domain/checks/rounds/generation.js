@@ -1,6 +1,7 @@
 import { createIdSequence } from '../../core/ids.js';
 import { addDays } from '../../core/time.js';
 import { findMemberIds } from '../../projects/members.js';
+import { findCovers } from '../../shifts/duty.js';
 import { getLatestOccurrence, getNextOccurrence } from '../recurrence.js';
 import { getToday, KIND_ROLES } from '../rules.js';
 import {
@@ -123,9 +124,13 @@ function* fillRound(context, round) {
   const taskWeight = TASK_WEIGHT + plan.template.items.length;
   const limit = Math.ceil(MAX_BATCH_WEIGHT / taskWeight);
   const subjects = yield* findSubjects(context, plan, limit);
-  const { assigneeId } = yield* records.get('checkSchedules', scheduleId);
+  const schedule = yield* records.get('checkSchedules', scheduleId);
+  const covers = schedule.assigneeId
+    ? yield* findCovers(context, schedule.assigneeId, dueDate)
+    : [];
+  const assigneeId = covers[0]?.memberId ?? schedule.assigneeId;
   const createTaskId = createIdSequence(createId());
-  for (const subject of subjects) {
+  const tasks = subjects.map(subject =>
     insertTask(context, plan.template, {
       ...subject,
       id: createTaskId(),
@@ -134,6 +139,11 @@ function* fillRound(context, round) {
       scheduleId,
       assigneeId,
       dueDate,
+    }),
+  );
+  for (const cover of covers) {
+    records.update('rotaOverrides', cover, {
+      movedTaskIds: [...cover.movedTaskIds, ...tasks.map(({ id }) => id)],
     });
   }
   if (subjects.length === limit) {
