@@ -1,4 +1,7 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import react from '@vitejs/plugin-react';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
@@ -18,14 +21,26 @@ const jsxInJavaScript = {
       : null,
 };
 
+// Brotli's highest quality takes seconds, so the server cannot apply it to a response.
+const precompressEntry = {
+  name: 'precompress-entry',
+  apply: (_config, { mode }) => mode === 'production',
+  async writeBundle({ dir }, bundle) {
+    const { fileName } = Object.values(bundle).find(({ isEntry }) => isEntry);
+    const file = path.join(dir, fileName);
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file)));
+  },
+};
+
 // Every request costs the page time, so screens share chunks, listed in the order in which
 // they load. A chunk also takes those of its dependencies that no earlier one has.
 const chunkGroups = [
   { name: 'start', tags: ['$initial'] },
-  // Home requests its cards and the areas' effects at once.
+  { name: 'home', test: /(ActiveRun|NextRun)Card/ },
+  // The areas' effects are requested together, once the first screen is drawn.
   {
-    name: 'home',
-    test: /(ActiveRun|Supervision|NotificationOffer)Card|OrderSheetHost|PatrolTracking|NotificationEffect/,
+    name: 'effects',
+    test: /SheetHost|OrderNumberBanner|PatrolTracking|NotificationEffect|VisitorPhotoCleanup|SearchDialog/,
   },
   { name: 'orders', test: /screens[\\/](Home|Orders|Supervision)/ },
   { name: 'patrol', test: /screens[\\/]Patrol/ },
@@ -40,6 +55,7 @@ const serviceWorkerOptions = {
   manifest: false,
   workbox: {
     globPatterns: ['**/*'],
+    globIgnores: ['**/*.br'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
@@ -51,7 +67,7 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   publicDir: resolvePath('web/public'),
   cacheDir: resolvePath('node_modules/.vite'),
-  plugins: [jsxInJavaScript, react(), VitePWA(serviceWorkerOptions)],
+  plugins: [jsxInJavaScript, react(), precompressEntry, VitePWA(serviceWorkerOptions)],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

@@ -25,11 +25,20 @@ const CONTENT_SECURITY_POLICY = {
   },
 };
 
+const ASSET_CACHING = { immutable: true, maxAge: '1y' };
+const BROTLI_HEADERS = {
+  'Content-Encoding': 'br',
+  'Content-Type': 'text/javascript; charset=utf-8',
+  Vary: 'Accept-Encoding',
+};
+
 const requireRevalidation = response =>
   response.setHeader('Cache-Control', 'no-cache');
 
 /** Serves the browser build in `buildDirectory` under /app/, with its page for every screen's URL. */
 export function createWebConsole(buildDirectory) {
+  const assetDirectory = path.join(buildDirectory, 'assets');
+
   function sendPage(_request, response, next) {
     requireRevalidation(response);
     response.sendFile('index.html', { root: buildDirectory }, error => {
@@ -44,16 +53,31 @@ export function createWebConsole(buildDirectory) {
     });
   }
 
+  /** Sends the script's `.br` file if the build has one, and the client accepts it. */
+  function sendPrecompressed(request, response, next) {
+    if (!request.acceptsEncodings('br')) {
+      next();
+      return;
+    }
+    response.sendFile(
+      `${request.params.name}.js.br`,
+      { ...ASSET_CACHING, root: assetDirectory, headers: BROTLI_HEADERS },
+      error => {
+        if (error && error.code !== 'ECONNABORTED') {
+          next([403, 404].includes(error.status) ? undefined : error);
+        }
+      },
+    );
+  }
+
   const appRouter = express
     .Router()
     .use(helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }))
+    .get('/assets/:name.js', sendPrecompressed)
     // An asset's name holds the hash of its content. A missing one is a 404, not the page.
     .use(
       '/assets',
-      express.static(path.join(buildDirectory, 'assets'), {
-        immutable: true,
-        maxAge: '1y',
-      }),
+      express.static(assetDirectory, ASSET_CACHING),
       (_request, _response, next) => next('router'),
     )
     .use(express.static(buildDirectory, { setHeaders: requireRevalidation }))

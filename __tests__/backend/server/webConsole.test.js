@@ -2,6 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { expect } from 'expect';
 import { createWebConsole } from '../../../backend/routes/webConsole.js';
 import { startTestServer } from '../../support/server.js';
@@ -55,6 +56,26 @@ describe('web console', () => {
       'public, max-age=31536000, immutable',
     );
     expect(headers.get('content-encoding')).toMatch(/^(gzip|br)$/);
+  });
+
+  it('serves a precompressed script only to a client that accepts Brotli', async () => {
+    const file = path.join(buildDirectory, 'assets/index-3c4d.js');
+    await writeFile(file, 'plain');
+    await writeFile(`${file}.br`, brotliCompressSync('precompressed'));
+    for (const [encoding, expectedText] of [
+      ['gzip, br', 'precompressed'],
+      ['gzip', 'plain'],
+    ]) {
+      const response = await fetch(`${server.url}/app/assets/index-3c4d.js`, {
+        headers: { 'Accept-Encoding': encoding },
+      });
+      expect(await response.text()).toBe(expectedText);
+      expect(Object.fromEntries(response.headers)).toMatchObject({
+        'cache-control': 'public, max-age=31536000, immutable',
+        'content-type': 'text/javascript; charset=utf-8',
+        vary: 'Accept-Encoding',
+      });
+    }
   });
 
   it('responds to a missing asset with an uncached 404', async () => {

@@ -21,6 +21,8 @@ export default async function buildApp() {
     await build({
       configFile: resolvePath('vite.config.js'),
       root,
+      // The same code as in production mode, without the seconds that precompression takes.
+      mode: 'test',
       logLevel: 'error',
       build: { outDir: outputDirectory, reportCompressedSize: false },
     });

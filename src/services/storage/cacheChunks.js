@@ -17,6 +17,10 @@ const DEFERRABLE_ENTITIES = [
   'meters',
   'meterReadings',
   'bankLines',
+  'reminders',
+  'logEntries',
+  'devices',
+  'checkTasks',
 ];
 
 export const createEmptyRecords = () =>

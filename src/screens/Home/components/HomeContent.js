@@ -1,5 +1,6 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { memo, Suspense } from 'react';
+import DeferredContent from '../../../components/layout/DeferredContent.js';
 import { CounterGrid } from '../../../components/ui/Counter.js';
 import { useContributions } from '../../../hooks/useContributions.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
@@ -35,7 +36,7 @@ function HomeContent() {
         <>
           {upperCards.map(renderContribution)}
           <WorkAreasCard />
-          {cards.slice(upperCards.length).map(renderContribution)}
+          <DeferredContent>{cards.slice(upperCards.length).map(renderContribution)}</DeferredContent>
         </>
       )}
     </>
