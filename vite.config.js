@@ -28,7 +28,10 @@ const precompressEntry = {
   async writeBundle({ dir }, bundle) {
     const { fileName } = Object.values(bundle).find(({ isEntry }) => isEntry);
     const file = path.join(dir, fileName);
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file)));
+    await writeFile(
+      `${file}.br`,
+      await promisify(brotliCompress)(await readFile(file)),
+    );
   },
 };
 
@@ -67,7 +70,12 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   publicDir: resolvePath('web/public'),
   cacheDir: resolvePath('node_modules/.vite'),
-  plugins: [jsxInJavaScript, react(), precompressEntry, VitePWA(serviceWorkerOptions)],
+  plugins: [
+    jsxInJavaScript,
+    react(),
+    precompressEntry,
+    VitePWA(serviceWorkerOptions),
+  ],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,

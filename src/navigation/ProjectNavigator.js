@@ -35,7 +35,10 @@ const THEME = {
 const SCREEN_OPTIONS = { headerShown: false };
 // A browser keeps the layout of the screen below such a screen, so saving the form returns to it sooner.
 const OPTIONS_BY_SCREEN = Platform.select({
-  web: { NewOrder: { presentation: 'transparentModal' } },
+  web: {
+    NewOrder: { presentation: 'transparentModal' },
+    NewLogEntry: { presentation: 'transparentModal' },
+  },
   default: {},
 });
 

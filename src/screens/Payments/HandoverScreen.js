@@ -1,5 +1,6 @@
 import { isManager } from '@estatecrew/domain/core/roles.js';
 import { useTranslation } from 'react-i18next';
+import DeferredContent from '../../components/layout/DeferredContent.js';
 import Screen from '../../components/layout/Screen.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import HistoryCard from '../../components/lists/HistoryCard.js';
@@ -14,6 +15,12 @@ import { formatDateTime } from '../../utils/dates.js';
 import { openRecord } from '../../utils/navigate.js';
 import CollectorCashCard from './components/CollectorCashCard.js';
 import HandoverTables from './components/HandoverTables.js';
+
+const FIRST_CARD_COUNT = 6;
+
+const renderBalance = balance => (
+  <CollectorCashCard key={balance.id} balance={balance} />
+);
 
 /** A manager sees every collector's cash, and anyone else their own. */
 export default function HandoverScreen() {
@@ -35,9 +42,10 @@ export default function HandoverScreen() {
       title={t('screens.Handover')}
       subtitle={t('fees.handover.subtitle')}
     >
-      {balances.map(balance => (
-        <CollectorCashCard key={balance.id} balance={balance} />
-      ))}
+      {balances.slice(0, FIRST_CARD_COUNT).map(renderBalance)}
+      <DeferredContent>
+        {balances.slice(FIRST_CARD_COUNT).map(renderBalance)}
+      </DeferredContent>
       {balances.length === 0 && (
         <EmptyState
           icon="cash-outline"

@@ -3,9 +3,6 @@ import {
   FINANCE_ROLES,
   formatUnitLabel,
 } from '@estatecrew/domain/billing/rules.js';
-import { groupByField } from '@estatecrew/domain/ledger/lookups.js';
-import { sumCents } from '@estatecrew/domain/money/money.js';
-import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { sortByLabelMatch } from '@estatecrew/domain/units/unitSearch.js';
 import { units as unitEntity } from '@estatecrew/domain/units/units.js';
 import { useMemo } from 'react';
@@ -16,7 +13,6 @@ import InfoRow from '../../components/ui/InfoRow.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import { useExport } from '../../hooks/lists/useExport.js';
-import { useToday } from '../../hooks/useToday.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../utils/navigate.js';
@@ -24,8 +20,8 @@ import { useMember, useProject } from '../../store/context.js';
 import { formatAmount } from '../../utils/money.js';
 import { joinParts } from '../../utils/text.js';
 import AmountRow from '../../components/lists/AmountRow.js';
-import { useCollectionTasks } from '../../components/records/fees/useCollectionTasks.js';
 import { useBuildingOptions } from '../../components/records/units/useBuildingOptions.js';
+import { useUnitBalances } from './hooks/useUnitBalances.js';
 import { useUnitTable } from './hooks/useUnitTable.js';
 
 export default function UnitsScreen() {
@@ -45,26 +41,12 @@ export default function UnitsScreen() {
     () => (search ? sortByLabelMatch(matches, search) : matches),
     [matches, search],
   );
-  const today = useToday();
   const { exportAction, exportSheet } = useExport({
     entity: 'residents',
     parameters: {},
     roles: FINANCE_ROLES,
   });
-  const tasks = useCollectionTasks();
-  const tasksByUnit = useMemo(() => groupByField(tasks, 'unitId'), [tasks]);
-  const balances = useMemo(
-    () =>
-      new Map(
-        Array.from(tasksByUnit, ([id, unitTasks]) => [
-          id,
-          sumCents(unitTasks, task =>
-            hasMovedOut(task.resident, today) ? 0 : task.balanceCents,
-          ),
-        ]).filter(([, cents]) => cents > 0),
-      ),
-    [tasksByUnit, today],
-  );
+  const balances = useUnitBalances();
   return (
     <ListScreen
       title={t('screens.Units')}
@@ -98,7 +80,7 @@ export default function UnitsScreen() {
       searchPlaceholder={t('fees.units.search')}
       exportProps={{ entity: 'units', roles: FINANCE_ROLES }}
       data={units}
-      table={useUnitTable(balances, tasksByUnit)}
+      table={useUnitTable(balances)}
       empty={
         <EmptyState
           icon="business-outline"

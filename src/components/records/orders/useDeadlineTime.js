@@ -1,29 +1,52 @@
-import { addMilliseconds } from '@estatecrew/domain/core/time.js';
-import { OPEN_STATUSES } from '@estatecrew/domain/orders/rules.js';
+import {
+  addMilliseconds,
+  getEarliest,
+  getLatest,
+} from '@estatecrew/domain/core/time.js';
+import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
 import { useSyncExternalStore } from 'react';
-import { useRecords } from '../../../hooks/useRecords.js';
-import { useWorkspace } from '../../../store/context.js';
+import {
+  useAppStore,
+  useStoreApi,
+  useWorkspace,
+} from '../../../store/context.js';
 
 const CHECK_INTERVAL_MS = 1000;
-const OPEN_QUERY = { filter: { status: { in: OPEN_STATUSES } } };
 const TIME_FIELDS = ['nearDueAt', 'dueAt', 'holdUntil'];
 const EPOCH = new Date(0).toISOString();
+
+// Home has some twenty readers of the same orders.
+const spansByRecordMap = new WeakMap();
 
 function subscribeToClock(listener) {
   const timer = setInterval(listener, CHECK_INTERVAL_MS);
   return () => clearInterval(timer);
 }
 
-function findLatestPassedTime(orders, now) {
-  let latestTime = EPOCH;
-  for (const order of orders) {
-    for (const field of TIME_FIELDS) {
-      if (order[field] > latestTime && order[field] < now) {
-        latestTime = order[field];
+/** The deadlines of the open `orders` on either side of `now`. `nextTime` is null if all have passed. */
+function findSpan(orders, now) {
+  let passedTime = EPOCH;
+  let nextTime = null;
+  for (const order of orders.values()) {
+    for (const field of isOrderOpen(order) ? TIME_FIELDS : []) {
+      const time = order[field] ?? EPOCH;
+      if (time < now) {
+        passedTime = getLatest(passedTime, time);
+      } else {
+        nextTime = getEarliest(nextTime ?? time, time);
       }
     }
   }
-  return latestTime;
+  return { passedTime, nextTime };
+}
+
+function findLatestPassedTime(orders, now) {
+  let span = spansByRecordMap.get(orders);
+  if (!span || now <= span.passedTime || now > (span.nextTime ?? now)) {
+    span = findSpan(orders, now);
+    spansByRecordMap.set(orders, span);
+  }
+  return span.passedTime;
 }
 
 /**
@@ -31,10 +54,13 @@ function findLatestPassedTime(orders, now) {
  * when a deadline passes, so counters and lists that use it agree and render no more often.
  */
 export function useDeadlineTime() {
+  const store = useStoreApi();
   const workspace = useWorkspace();
-  const orders = useRecords('orders', OPEN_QUERY);
-  const passedTime = useSyncExternalStore(subscribeToClock, () =>
-    findLatestPassedTime(orders, workspace.getNow()),
+  const selectPassedTime = ({ records }) =>
+    findLatestPassedTime(records.orders, workspace.getNow());
+  // The clock causes the render, which reads the screen's own copy of the orders.
+  useSyncExternalStore(subscribeToClock, () =>
+    selectPassedTime(store.getState()),
   );
-  return addMilliseconds(passedTime, 1);
+  return addMilliseconds(useAppStore(selectPassedTime), 1);
 }

@@ -36,7 +36,9 @@ function HomeContent() {
         <>
           {upperCards.map(renderContribution)}
           <WorkAreasCard />
-          <DeferredContent>{cards.slice(upperCards.length).map(renderContribution)}</DeferredContent>
+          <DeferredContent>
+            {cards.slice(upperCards.length).map(renderContribution)}
+          </DeferredContent>
         </>
       )}
     </>

@@ -19,6 +19,24 @@ const renderEntry = receipt => (
   <ReceiptRow key={receipt.id} receipt={receipt} />
 );
 
+function HeldEntries({ collectorId }) {
+  const { t } = useTranslation();
+  const parameters = { collectorId, cash: 'held' };
+  const history = useHistoryPages('receipts', parameters);
+  const entries = useRecords(
+    'receipts',
+    receiptEntity.buildListQuery(parameters),
+  );
+  return (
+    <PagedCard
+      rows={entries}
+      histories={[history]}
+      emptyText={t('fees.handover.entriesUnavailable')}
+      renderRow={renderEntry}
+    />
+  );
+}
+
 /** `balance` is a record of `cashBalances`. */
 export default function CollectorCashCard({
   balance,
@@ -30,12 +48,6 @@ export default function CollectorCashCard({
   const name = useMemberName()(balance.id);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [isCounting, setIsCounting] = useState(false);
-  const parameters = { collectorId: balance.id, cash: 'held' };
-  const history = useHistoryPages('receipts', parameters, isExpanded);
-  const entries = useRecords(
-    'receipts',
-    receiptEntity.buildListQuery(parameters),
-  );
 
   return (
     <>
@@ -75,12 +87,7 @@ export default function CollectorCashCard({
         {balance.isUnsynced && <Note text={t('fees.handover.unsynced')} />}
       </Card>
       {isExpanded && balance.entryCount > 0 && (
-        <PagedCard
-          rows={entries}
-          histories={[history]}
-          emptyText={t('fees.handover.entriesUnavailable')}
-          renderRow={renderEntry}
-        />
+        <HeldEntries collectorId={balance.id} />
       )}
       {isCounting && (
         <HandoverSheet

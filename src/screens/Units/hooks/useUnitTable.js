@@ -2,9 +2,12 @@ import {
   canManageFees,
   formatUnitLabel,
 } from '@estatecrew/domain/billing/rules.js';
+import { groupByField } from '@estatecrew/domain/ledger/lookups.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
+import { listCollectionTasks } from '@estatecrew/domain/payments/collectionTasks.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useProject, useRecordMap } from '../../../store/context.js';
 import { formatAmount, formatNumberInput } from '../../../utils/money.js';
 import {
@@ -62,8 +65,29 @@ function useUnitColumns(balances) {
   );
 }
 
-/** The unit list's RecordTable props. `balances` holds what each unit's current residents owe, and `tasksByUnit` all its debtors. */
-export function useUnitTable(balances, tasksByUnit) {
+/** Returns `listDebtors(unit)`. Only a selection calls it, so its first call builds the accounts. */
+function useDebtorReader() {
+  const units = useRecordMap('units');
+  const residents = useRecordMap('residents');
+  const bills = useRecordMap('bills');
+  const credits = useRecordMap('credits');
+  const paymentExceptions = useRecordMap('paymentExceptions');
+  const today = useToday();
+  return useMemo(() => {
+    const records = { units, residents, bills, credits, paymentExceptions };
+    let tasksByUnit = null;
+    return ({ id }) => {
+      tasksByUnit ??= groupByField(
+        listCollectionTasks(records, today),
+        'unitId',
+      );
+      return tasksByUnit.get(id) ?? [];
+    };
+  }, [units, residents, bills, credits, paymentExceptions, today]);
+}
+
+/** The unit list's RecordTable props. `balances` comes from useUnitBalances. */
+export function useUnitTable(balances) {
   const { t } = useTranslation();
   const project = useProject();
   return {
@@ -75,7 +99,7 @@ export function useUnitTable(balances, tasksByUnit) {
         project,
       ),
     bulkActions: [
-      useNoticeAction(({ id }) => tasksByUnit.get(id) ?? []),
+      useNoticeAction(useDebtorReader()),
       createMailAction('statement', ({ ownerId }) => ownerId),
       canManageFees(useMember()) && createAssignAction('unitIds'),
     ],
