@@ -9,6 +9,7 @@ import {
   formatNeutralMoney,
   sumCents,
 } from '../money/money.js';
+import { findPeriodBills } from './periodBills.js';
 import { FINANCE_ROLES } from './rules.js';
 import { loadPeriodOwners } from '../units/residents.js';
 import { defineHundredthsField } from '../units/units.js';
@@ -23,16 +24,12 @@ export function computeAreaCharge(rateCentsPerM2, floorAreaM2) {
 }
 
 /** Returns the `charges` of `units`, each `{ unit, amountCents }`, and the counts of the skipped units. */
-function* planCharges({ records, payload }, units) {
-  const { period, item, rateCentsPerM2 } = payload;
-  const periodBills = yield* records.find('bills', {
-    filter: {
-      period,
-      unitId: { in: units.map(({ id }) => id) },
-      status: { ne: 'void' },
-    },
-  });
-  const billedKeys = new Set(periodBills.map(getBillKey));
+function* planCharges(context, units) {
+  const { period, item, rateCentsPerM2, amountCents } = context.payload;
+  const periodBills = yield* findPeriodBills(context, units, period);
+  const billedKeys = new Set(
+    periodBills.filter(({ status }) => status !== 'void').map(getBillKey),
+  );
   const unbilledUnits = units.filter(
     unit => !billedKeys.has(getBillKey({ unitId: unit.id, period, item })),
   );
@@ -40,10 +37,9 @@ function* planCharges({ records, payload }, units) {
     .map(unit => ({
       unit,
       amountCents:
-        payload.amountCents ??
-        computeAreaCharge(rateCentsPerM2, unit.floorAreaM2 ?? 0),
+        amountCents ?? computeAreaCharge(rateCentsPerM2, unit.floorAreaM2 ?? 0),
     }))
-    .filter(({ amountCents }) => amountCents > 0);
+    .filter(charge => charge.amountCents > 0);
   return {
     charges,
     alreadyBilledCount: units.length - unbilledUnits.length,

@@ -1,7 +1,9 @@
 import { insertBill } from '../billing/bills.js';
+import { findPeriodBills } from '../billing/periodBills.js';
 import { createIdSequence } from '../core/ids.js';
 import { addMonths } from '../core/months.js';
 import { getLatest } from '../core/time.js';
+import { getToday } from '../ledger/entries.js';
 import { findByValues, groupByField } from '../ledger/lookups.js';
 import { sumCents } from '../money/money.js';
 import { loadResidentsByUnit } from '../units/payers.js';
@@ -32,7 +34,8 @@ function addToTotals(totals, bills) {
 }
 
 /** Reads what all batches of `run` share. Each of `lines` is a charge that is due, with its results so far. */
-function* loadRunState({ records, project }, run) {
+function* loadRunState(context, run) {
+  const { records, project } = context;
   const charges = yield* records.find('charges', {
     filter: { archivedAt: null },
     sort: ['name', 'id'],
@@ -40,8 +43,13 @@ function* loadRunState({ records, project }, run) {
   const overrides = yield* records.find('chargeOverrides', {
     filter: { closedAt: null },
   });
+  const overdueBills = yield* records.find('bills', {
+    filter: { closedAt: null, dueDate: { lt: getToday(context) } },
+    limit: 1,
+  });
   return {
     ...run,
+    hasOverdueBills: overdueBills.length > 0,
     overridesByUnit: groupByField(overrides, 'unitId'),
     findCharge: createChargeFinder(charges),
     hasLateFees: charges.some(({ lateFee }) => lateFee),
@@ -87,9 +95,10 @@ function* loadFacts(context, state, units) {
   const previousPeriods = id
     ? []
     : [...lines, lateFeeLine].map(line => line.previousPeriod);
-  const bills = yield* findByValues(context, 'bills', 'unitId', unitIds, {
-    period: { in: [period, ...previousPeriods] },
-  });
+  const bills = [];
+  for (const billedPeriod of new Set([period, ...previousPeriods])) {
+    bills.push(...(yield* findPeriodBills(context, units, billedPeriod)));
+  }
   addStoredBills(state, bills);
   const meteredIds = hasCharge('basis', 'meter') ? unitIds : [];
   const [billsByUnit, metersByUnit, readingsByUnit] = [
@@ -152,9 +161,10 @@ function* applyPlan(context, state, unit, charge, plan) {
 function* billBatch(context, state, units) {
   const getFacts = yield* loadFacts(context, state, units);
   const unitsById = new Map(units.map(unit => [unit.id, unit]));
-  const fees = state.hasLateFees
-    ? yield* planLateFees(context, [...unitsById.keys()], state.findCharge)
-    : [];
+  const fees =
+    state.hasLateFees && state.hasOverdueBills
+      ? yield* planLateFees(context, [...unitsById.keys()], state.findCharge)
+      : [];
   addToTotals(state.lateFeeLine.totals, fees);
   for (const unit of units) {
     for (const { charge, planUnit, totals, unitIdsByCause } of state.lines) {

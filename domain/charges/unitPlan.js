@@ -124,11 +124,11 @@ export function createUnitPlanner(project, charge, period) {
     }
     const split = { totalCents, spans, payerRole };
     const parts = listShares(split, facts.unit, facts.residents).map(share => ({
-      ...share,
       amountCents: share.cents,
       payerShare: describeShare(split, share),
+      ...share,
     }));
-    return { ...plan, calculation, parts, dueDate };
+    return { calculation, parts, dueDate, ...plan };
   }
 
   return function planUnit(facts) {

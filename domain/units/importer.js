@@ -179,10 +179,10 @@ export const unitImporter = {
         rejectRow('entrance_missing', 'room');
       }
       return {
-        ...match,
         key: getMatchKey(address),
         building,
         id: createUnitId(),
+        ...match,
       };
     };
   },

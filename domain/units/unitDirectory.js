@@ -2,7 +2,6 @@ import { formatUnitLabel } from '../billing/rules.js';
 import { rejectRow } from '../imports/changes.js';
 import { getBuildingKey, getLabelWords, getUnitKey } from './unitSearch.js';
 
-const PAGE_SIZE = 2000;
 // The room -101 is in a basement, and is not 101.
 const BASEMENT_PATTERN = /^[-−－]\d/;
 
@@ -78,7 +77,7 @@ export function* loadUnitDirectory({ records }) {
   const entranceKeys = new Set();
   yield* records.forEachBatch(
     'units',
-    { sort: ['sortKey'], limit: PAGE_SIZE },
+    { sort: ['sortKey'] },
     function* collectUnits(batch) {
       units.push(...batch);
       // Computing all keys at once would block the event loop in a large project.

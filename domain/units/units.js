@@ -78,10 +78,10 @@ export const units = defineEntity({
   redact: (unit, member) =>
     canReadFees(member) ? unit : { ...unit, ...EMPTY_PRIVATE_FIELDS },
   defaults: ({ id }) => ({
-    ...EMPTY_PRIVATE_FIELDS,
-    ownerId: getFirstOwnerId(id),
     areaId: null,
     archivedAt: null,
+    ...EMPTY_PRIVATE_FIELDS,
+    ownerId: getFirstOwnerId(id),
   }),
   listSchema: defineObjectField({
     status: defineEnumField(['archived']),
