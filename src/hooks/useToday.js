@@ -1,13 +1,11 @@
 import { getLatest, toLocalDate } from '@estatecrew/domain/core/time.js';
 import { useSyncExternalStore } from 'react';
 import { useAppStore, useProject, useWorkspace } from '../store/context.js';
+import { createClockSubscription } from './useNow.js';
 
 const CHECK_INTERVAL_MS = 30_000;
 
-function subscribeToClock(listener) {
-  const timer = setInterval(listener, CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+const subscribeToClock = createClockSubscription(CHECK_INTERVAL_MS);
 
 /** Today's date (YYYY-MM-DD) in the project's time zone. It causes a render only when the date changes. */
 export function useToday() {

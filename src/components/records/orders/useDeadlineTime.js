@@ -5,6 +5,7 @@ import {
 } from '@estatecrew/domain/core/time.js';
 import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
 import { useSyncExternalStore } from 'react';
+import { createClockSubscription } from '../../../hooks/useNow.js';
 import {
   useAppStore,
   useStoreApi,
@@ -18,10 +19,7 @@ const EPOCH = new Date(0).toISOString();
 // Home has some twenty readers of the same orders.
 const spansByRecordMap = new WeakMap();
 
-function subscribeToClock(listener) {
-  const timer = setInterval(listener, CHECK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+const subscribeToClock = createClockSubscription(CHECK_INTERVAL_MS);
 
 /** The deadlines of the open `orders` on either side of `now`. `nextTime` is null if all have passed. */
 function findSpan(orders, now) {
