@@ -52,6 +52,7 @@ export async function startServer({ socketAdapter, ...dependencies }) {
   return {
     services,
     httpServer,
+    mailWorker,
     url,
     /** Stops listening, and resolves once the requests, cron work and mail in progress have ended. */
     async close() {

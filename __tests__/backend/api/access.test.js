@@ -85,6 +85,19 @@ function getOutcome({ isListing }, { target }, response) {
     : 'allowed';
 }
 
+/** As `sendRequest`, but the body of a sync holds its later pages too. */
+async function fetchWholeResponse(client, request) {
+  const response = await sendRequest(client, request);
+  const { hasMore, cursor } = response.body.data ?? response.body;
+  if (request.path === '/sync' && hasMore) {
+    const query = { ...request.query, cursor };
+    response.body.nextPage = (
+      await fetchWholeResponse(client, { ...request, query })
+    ).body;
+  }
+  return response;
+}
+
 /** Sends `request` as `callerName`, asserts that the response leaks no secret, and returns its outcome. */
 async function callRoute(
   fixture,
@@ -93,7 +106,7 @@ async function callRoute(
   callerName,
   client = fixture.callers[callerName],
 ) {
-  const response = await sendRequest(client, request);
+  const response = await fetchWholeResponse(client, request);
   const leaks = findSecrets(fixture, response)
     .filter(([, , readers]) => !readers.includes(callerName))
     .map(([name]) => `${name} sent to ${callerName}`);

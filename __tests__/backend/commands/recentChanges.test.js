@@ -47,7 +47,10 @@ describeContract(
       const { mock } = t.mock.method(server.models, 'findWithPastAudience');
       expect(await pullPages()).toEqual([
         [[order], undefined],
-        [[{ ...order, residentName: null }], undefined],
+        [
+          [{ ...order, residentName: null, callers: [], callerText: null }],
+          undefined,
+        ],
         [undefined, undefined],
       ]);
       expect(mock.calls.map(call => call.arguments[0])).toEqual(['orders']);

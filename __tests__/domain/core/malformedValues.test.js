@@ -14,6 +14,7 @@ import { MAX_AMOUNT_CENTS } from '@estatecrew/domain/money/money.js';
 import { parseMoney } from '@estatecrew/domain/money/parseMoney.js';
 import { definePeriodField } from '@estatecrew/domain/billing/rules.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
+import { isPlaceholder } from '@estatecrew/domain/imports/cells.js';
 import { parseSheets } from '@estatecrew/domain/imports/rows.js';
 import { defineTimeOfDayField } from '@estatecrew/domain/patrol/fields.js';
 import { commands } from '@estatecrew/domain/registry.js';
@@ -167,32 +168,67 @@ describe('parsers on malformed text', () => {
     locale: 'zh-CN',
   };
 
-  for (const { entity, importer } of Object.values(entitySheets).filter(
+  /** Calls `checkResult(result, cellsByHeader)` for sheets of one random row under the importer's field names. */
+  function assertParsedRows(importer, checkResult) {
+    const headers = importer.columns.map(({ field }) => field);
+    const size = { minLength: headers.length, maxLength: headers.length + 1 };
+    assertProperty(fc.array(cellArbitrary, size), cells => {
+      const rows = [
+        { rowNumber: 1, cells: headers },
+        { rowNumber: 2, cells },
+      ];
+      checkResult(
+        parseSheets(importer, [{ name: null, rows }], { project }),
+        new Map(headers.map((header, index) => [header, cells[index]])),
+      );
+    });
+  }
+
+  const { bankLines, ...columnSheets } = entitySheets;
+
+  for (const { entity, importer } of Object.values(columnSheets).filter(
     sheet => sheet.importer,
   )) {
     it(`gives each cell of imported ${entity} either a valid value or an error`, () => {
-      const { columns } = importer;
-      const header = {
-        rowNumber: 1,
-        cells: columns.map(({ field }) => field),
-      };
-      const size = { minLength: columns.length, maxLength: columns.length + 1 };
-      assertProperty(fc.array(cellArbitrary, size), cells => {
-        const sheets = [
-          { name: null, rows: [header, { rowNumber: 2, cells }] },
-        ];
-        const { rows, columnErrors } = parseSheets(importer, sheets, {
-          project,
-        });
+      assertParsedRows(importer, ({ layout, rows, columnErrors }, cells) => {
         expect(columnErrors).toEqual([]);
-        return rows.every(({ values, errors }) =>
-          columns.every(({ field, schema }) =>
-            field in values
-              ? (schema?.isValidSync(values[field]) ?? true)
-              : errors.some(error => error.field === field && error.code),
-          ),
+        // An optional column is not chosen if its cells are of another kind.
+        const chosenFields = layout.fields.filter(({ header }) =>
+          cells.has(header),
         );
+        expect(chosenFields).not.toHaveLength(0);
+        for (const { values, errors } of rows.filter(row => !row.skipReason)) {
+          const invalidFields = chosenFields.filter(({ field, header }) => {
+            if (!(field in values)) {
+              return !errors.some(error => error.field === field && error.code);
+            }
+            const { schema } = importer.columns.find(
+              column => column.field === field,
+            );
+            // An empty cell is null even in a required column, since it changes no stored record.
+            const isEmpty =
+              values[field] === null && isPlaceholder(cells.get(header));
+            return !isEmpty && schema && !schema.isValidSync(values[field]);
+          });
+          expect(
+            invalidFields.map(({ field }) => [field, values[field]]),
+          ).toEqual([]);
+        }
       });
     });
   }
+
+  it('makes a valid transfer of each bank row, or says why not', () => {
+    assertParsedRows(bankLines.importer, ({ rows, columnErrors }) => {
+      const errors = [...columnErrors, ...rows.flatMap(row => row.errors)];
+      expect(errors.filter(({ code }) => !code)).toEqual([]);
+      for (const { values } of rows.filter(
+        row => !row.skipReason && row.errors.length === 0,
+      )) {
+        expect(Number.isSafeInteger(values.amountCents)).toBe(true);
+        expect(values.amountCents).toBeGreaterThan(0);
+        expect(values.date).toMatch(/^\d{4}-\d\d-\d\d$/);
+      }
+    });
+  });
 });

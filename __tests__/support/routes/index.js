@@ -53,6 +53,8 @@ export function setUpRouteSuite(options) {
   };
   before(async () => {
     suite.server = await startTestServer(options);
+    // Deliveries would change tables while a test compares fingerprints.
+    await suite.server.mailWorker.stop();
     suite.server.clock.setNow(NOW, { isFrozen: true });
     suite.fixture = await createFixturePair(suite.server);
     suite.readFingerprints = await createFingerprintReader(suite.server);

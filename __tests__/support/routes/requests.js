@@ -62,13 +62,13 @@ export const sendRequest = (
   );
 
 // A rejected sign-in or invite code is counted.
-const UNWATCHED_TABLE = 'attempt_counts';
+const UNWATCHED_TABLES = ['attempt_counts', 'rate_limits'];
 
 /** Returns a function that reads a fingerprint of each table, which any write changes. */
 export async function createFingerprintReader({ models }) {
   const tables = await models.execute({
-    text: 'SELECT tablename FROM pg_tables WHERE schemaname = current_schema() AND tablename <> $1',
-    values: [UNWATCHED_TABLE],
+    text: 'SELECT tablename FROM pg_tables WHERE schemaname = current_schema() AND tablename <> ALL ($1)',
+    values: [UNWATCHED_TABLES],
   });
   const columns = tables.map(
     ({ tablename }) =>
