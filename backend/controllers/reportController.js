@@ -6,6 +6,7 @@ import {
   parseInput,
   defineTextField,
 } from '@estatecrew/domain/core/fields.js';
+import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { getReportRoles, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import {
@@ -72,7 +73,8 @@ export const summarySchema = defineObjectField({
 });
 
 async function readPreviousTotal(models, reportRequest) {
-  const period = getPreviousPeriod(reportRequest.period);
+  const today = toLocalDate(reportRequest.now, reportRequest.project.timeZone);
+  const period = getPreviousPeriod(reportRequest.period, today);
   return {
     ...period,
     total: await readTotal(models, { ...reportRequest, period }),

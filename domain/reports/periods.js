@@ -74,18 +74,19 @@ export const isSamePeriod = (first, second) =>
 export const isCalendarUnit = (period, unit) =>
   isSamePeriod(period, getCalendarPeriod(period.from, { unit }));
 
-/** The period that ends the day before `period`: as many whole months, or else as many days. */
-export function getPreviousPeriod({ from, to }) {
+/**
+ * The period that ends the day before `period`: as many whole months, or else as many days. While
+ * `period` is unfinished, the result `isPartial` and ends on the day that corresponds to `today`.
+ */
+export function getPreviousPeriod({ from, to }, today) {
   const start = moment.utc(from);
   const end = moment.utc(to).add(1, 'day');
   const unit = start.date() === 1 && end.date() === 1 ? 'months' : 'days';
-  return {
-    from: start
-      .clone()
-      .subtract(end.diff(start, unit), unit)
-      .format('YYYY-MM-DD'),
-    to: addDays(from, -1),
-  };
+  const subtractPeriod = date =>
+    moment.utc(date).subtract(end.diff(start, unit), unit).format('YYYY-MM-DD');
+  return from <= today && today < to
+    ? { from: subtractPeriod(from), to: subtractPeriod(today), isPartial: true }
+    : { from: subtractPeriod(from), to: addDays(from, -1) };
 }
 
 export const listDates = ({ from, to }) =>

@@ -135,6 +135,30 @@ describe('the portfolio', () => {
     );
   });
 
+  test('an unfinished month is compared with what had been paid by the same day', async () => {
+    const { manager, clerk } = fixture;
+    setTime('03-10 23:30');
+    const bill = await createTestBill(manager, { period: '2026-03' });
+    await sendPayment(clerk, bill, 20000);
+    setTime('03-11 00:30');
+    await sendPayment(clerk, bill, 30000);
+    const readPrevious = async report =>
+      (await readSummary(manager, report, { from: '2026-04-01', to: '2026-04-30', include: 'previous' })).previous;
+
+    setTime('04-10 23:30');
+    expect(await readPrevious('bills')).toEqual({
+      from: '2026-03-01',
+      to: '2026-03-10',
+      isPartial: true,
+      total: { billedCents: 50000, collectedCents: 20000, outstandingCents: 30000, collectionRate: 0.4 },
+    });
+    expect((await readPrevious('payments')).total.receivedCents).toBe(20000);
+
+    setTime('05-01 00:30');
+    expect((await readPrevious('bills')).total.collectedCents).toBe(50000);
+    expect(await readPrevious('payments')).toEqual({ ...MARCH, total: { receivedCents: 50000 } });
+  });
+
   test("the demo's rows and previous totals equal its reports", async () => {
     const { server } = fixture;
     await seedDemoCommunity(server);
@@ -160,7 +184,15 @@ describe('the portfolio', () => {
           include: 'previous',
         });
         expect([name, row[name]]).toEqual([name, total[figure]]);
-        expect(april.previous).toEqual({ ...MARCH, total });
+        const firstDay = { from: MARCH.from, to: MARCH.from };
+        expect(april.previous).toEqual({
+          ...firstDay,
+          isPartial: true,
+          total:
+            report === 'bills'
+              ? expect.objectContaining({ billedCents: total.billedCents })
+              : (await readSummary(client, report, firstDay)).total,
+        });
       }
     }
   });
@@ -174,8 +206,21 @@ test('the previous period has as many whole months, or else as many days', () =>
     ['2027-03-01', '2027-03-10', '2027-02-19 2027-02-28'],
     ['2027-03-31', '2027-03-31', '2027-03-30 2027-03-30'],
   ]) {
-    expect(Object.values(getPreviousPeriod({ from, to })).join(' ')).toBe(
+    expect(Object.values(getPreviousPeriod({ from, to }, '2030-01-01')).join(' ')).toBe(
       expected,
     );
+  }
+});
+
+test('the previous period of an unfinished one ends on the corresponding day', () => {
+  for (const [from, to, today, expected] of [
+    ['2027-03-01', '2027-03-31', '2027-03-01', '2027-02-01'],
+    ['2027-03-01', '2027-03-31', '2027-03-30', '2027-02-28'],
+    ['2027-04-01', '2027-04-30', '2027-04-30', '2027-03-31'],
+    ['2027-01-01', '2027-03-31', '2027-02-10', '2026-11-10'],
+    ['2028-01-01', '2028-12-31', '2028-02-29', '2027-02-28'],
+    ['2027-03-11', '2027-03-20', '2027-03-13', '2027-03-03'],
+  ]) {
+    expect(getPreviousPeriod({ from, to }, today).to).toBe(expected);
   }
 });

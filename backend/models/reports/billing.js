@@ -11,6 +11,15 @@ const BILL_TABLE = {
 
 const bills = {
   ...BILL_TABLE,
+  // A bill belongs to a whole month, so a partial period instead omits the payments after its end.
+  partialTable: `(
+    SELECT project_id, period, status, amount_cents, NULL AS closed_at,
+           paid_cents - coalesce(later_cents, 0) AS paid_cents
+    FROM bills LEFT JOIN (
+      SELECT bill_id AS id, sum(amount_cents) AS later_cents FROM payments
+      WHERE project_id = $projectId AND paid_on > $to GROUP BY bill_id
+    ) AS later_payments USING (id)
+  ) AS bills`,
   scope: "period BETWEEN $fromMonth AND $toMonth AND status <> 'void'",
   figures: {
     billedCents: { value: 'amount_cents' },

@@ -75,12 +75,14 @@ export function compileSummary(request) {
   ].map(text => buildReportStatement(request, () => text));
 }
 
-/** A statement whose one row has the figures of the total. */
+/** A statement whose one row has the figures of the total. A partial period reads `partialTable`, if there is one. */
 export function compileTotal(request) {
   const definition = DEFINITIONS[request.reportName];
+  const { table, partialTable = table, scope } = definition;
+  const source = { table: request.period.isPartial ? partialTable : table, scope };
   return buildReportStatement(
     request,
-    () => `SELECT ${compileFigures(definition)} ${compileSource(definition)}`,
+    () => `SELECT ${compileFigures(definition)} ${compileSource(source)}`,
   );
 }
 
