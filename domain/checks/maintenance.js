@@ -4,6 +4,7 @@ import { createIdSequence } from '../core/ids.js';
 import { getLatest } from '../core/time.js';
 import { findMemberIds } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
+import { addMovedTasks, findCovers } from '../shifts/duty.js';
 import { findAnswer } from './answers.js';
 import { settleDeviceEdits } from './devices.js';
 import { getNextMaintDate, getToday } from './rules.js';
@@ -15,6 +16,17 @@ import {
   summarizeTask,
 } from './tasks.js';
 
+/** Maps each `maintAssigneeId` of `devices` to today's `findCovers`. */
+function* findAssigneeCovers(context, devices) {
+  const covers = new Map();
+  for (const { maintAssigneeId: id } of devices) {
+    if (!covers.has(id)) {
+      covers.set(id, id ? yield* findCovers(context, id, getToday(context)) : []);
+    }
+  }
+  return covers;
+}
+
 function* insertIntervalTasks(context, devices) {
   const { records, createId } = context;
   const templates = yield* records.find('templates', {
@@ -24,7 +36,8 @@ function* insertIntervalTasks(context, devices) {
   const activeTemplates = templates.filter(({ archivedAt }) => !archivedAt);
   const subjects = yield* buildDeviceSubjects(context, devices);
   const createTaskId = createIdSequence(createId());
-  return devices.map((device, index) => {
+  const covers = yield* findAssigneeCovers(context, devices);
+  const tasks = devices.map((device, index) => {
     // Archiving every maintenance template must not stop maintenance.
     const template =
       activeTemplates.find(({ id }) => id === device.maintTemplateId) ??
@@ -35,10 +48,18 @@ function* insertIntervalTasks(context, devices) {
       ...subjects[index],
       id: createTaskId(),
       origin: 'interval',
-      assigneeId: device.maintAssigneeId,
+      assigneeId: covers.get(device.maintAssigneeId)[0]?.memberId ?? device.maintAssigneeId,
       dueDate: device.nextMaintDate,
     });
   });
+  for (const [assigneeId, assigneeCovers] of covers) {
+    yield* addMovedTasks(
+      context,
+      assigneeCovers,
+      tasks.filter((_task, index) => devices[index].maintAssigneeId === assigneeId),
+    );
+  }
+  return tasks;
 }
 
 export const createMaintenanceTasks = {

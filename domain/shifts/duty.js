@@ -50,3 +50,13 @@ export function* findCovers({ records }, memberId, date) {
     ? overrides.filter(({ absenceId }) => absenceId === cover.absenceId)
     : [];
 }
+
+/** Records `tasks` on each of `covers`, so that undoing the absence can return them. */
+export function* addMovedTasks({ records }, covers, tasks) {
+  for (const { id } of covers) {
+    const cover = yield* records.get('rotaOverrides', id);
+    records.update('rotaOverrides', cover, {
+      movedTaskIds: [...cover.movedTaskIds, ...tasks.map(task => task.id)],
+    });
+  }
+}

@@ -1,7 +1,7 @@
 import { createIdSequence } from '../../core/ids.js';
 import { addDays } from '../../core/time.js';
 import { findMemberIds } from '../../projects/members.js';
-import { findCovers } from '../../shifts/duty.js';
+import { addMovedTasks, findCovers } from '../../shifts/duty.js';
 import { getLatestOccurrence, getNextOccurrence } from '../recurrence.js';
 import { getToday, KIND_ROLES } from '../rules.js';
 import {
@@ -141,11 +141,7 @@ function* fillRound(context, round) {
       dueDate,
     }),
   );
-  for (const cover of covers) {
-    records.update('rotaOverrides', cover, {
-      movedTaskIds: [...cover.movedTaskIds, ...tasks.map(({ id }) => id)],
-    });
-  }
+  yield* addMovedTasks(context, covers, tasks);
   if (subjects.length === limit) {
     const after = [subjects.at(-1).deviceId];
     updateRound(context, round, {
