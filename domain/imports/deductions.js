@@ -1,7 +1,7 @@
 // What a fee ledger deducts outside its Paid column: discounts, and payments in other columns, in remarks or on rows of their own.
 import { sumCents } from '../money/money.js';
 import { getMatchKey } from '../units/unitDirectory.js';
-import { formatCell } from './cells.js';
+import { formatCell, isPlaceholder } from './cells.js';
 import {
   holdsStatuses,
   isAmountCell,
@@ -17,9 +17,16 @@ const PAYMENT_PATTERN =
 const PAID_TOTAL_PATTERN = /total|to date|合计|总|累计/i;
 const PAID_REMARK_PATTERN =
   /^(?:(?:fully |part(?:ly)? )?paid|settled)\b|^已[缴交付收结]/i;
+// Columns that are filled only when something is paid, and do not say how much.
+const PAYMENT_DETAIL_PATTERN =
+  /\b(?:receipt|rcpt)\b|\b(?:paid (?:to|by|via)|(?:received|collected) by|cashier|che(?:que|ck) ?(?:no|number)|transaction (?:id|no|number))\b|收[据據]|收[款费費]人|收款单号|交易(?:流水|单)?号/i;
+const NEGATION_PATTERN = /^(?:0|no?|false|unpaid|not .*|否|未.*)$/i;
 
 const isPaidRemark = cell => PAID_REMARK_PATTERN.test(formatCell(cell));
 const parseRemark = cell => ({ value: isPaidRemark(cell) ? Infinity : 0 });
+const parsePaymentDetail = cell => ({
+  value: isPlaceholder(cell) || NEGATION_PATTERN.test(formatCell(cell)) ? 0 : Infinity,
+});
 
 /** A cell such as `10%` deducts an unknown amount, which is Infinity. */
 function createDeductionParser(column) {
@@ -78,22 +85,29 @@ export function inferStatusColumn(table, options) {
     : { ...table, indexes: new Map(table.indexes).set('status', index) };
 }
 
+/** Lists the `{ index, createParser }` of the unmatched columns that show a payment without its amount. */
+function listPaymentSigns(table, options) {
+  const isDetail = header => PAYMENT_DETAIL_PATTERN.test(header);
+  const indexes = lacksPaymentColumn(table, options)
+    ? listUnmatchedIndexes(table, (cells, header) => isDetail(header) ? cells.length > 0 : cells.some(isPaidRemark))
+    : [];
+  return indexes.map(index => ({
+    index,
+    createParser: () => isDetail(table.headers[index]) ? parsePaymentDetail : parseRemark,
+  }));
+}
+
 /** Returns `table`, whose rows then have the sum of its deduction columns as `values.deductedCents`. */
 export function addDeductionColumns(table, options) {
   const amountIndexes = listDeductionIndexes(table, options);
-  const remarkIndexes = lacksPaymentColumn(table, options)
-    ? listUnmatchedIndexes(table, cells => cells.some(isPaidRemark))
-    : [];
-  const deductions = (
-    amountIndexes.length > 0 ? amountIndexes : remarkIndexes
-  ).map(index => ({
-    field: `deduction${index}`,
-    index,
-    createParser:
-      amountIndexes.length > 0 ? createDeductionParser : () => parseRemark,
-  }));
+  const isAmount = ({ index }) => amountIndexes.includes(index);
+  const deductions = [
+    ...amountIndexes.map(index => ({ index, createParser: createDeductionParser })),
+    ...listPaymentSigns(table, options).filter(column => !isAmount(column)),
+  ].map(column => ({ ...column, field: `deduction${column.index}` }));
   function addDeduction(row) {
-    const filled = deductions.filter(({ field }) => row.values[field]);
+    const candidates = deductions.filter(({ field }) => row.values[field]);
+    const filled = candidates.some(isAmount) ? candidates.filter(isAmount) : candidates;
     const deductedCents = sumCents(filled, ({ field }) => row.values[field]);
     return filled.length === 0
       ? row

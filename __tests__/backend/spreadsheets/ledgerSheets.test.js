@@ -93,6 +93,34 @@ describe('sheets that could invent a debt or a unit', () => {
       'Flat,Amount,Let\n101,80,Y': 'Fee 8000',
     }));
 
+  it('rejects a row whose only sign of payment is a receipt number or a payee', () =>
+    expectPreviews('bills', FEE, {
+      ...Object.fromEntries(
+        [
+          ['Receipt no', '17'],
+          ['Receipt number', '17'],
+          ['Receipt #', '17'],
+          ['Receipt', 'R-17'],
+          ['收据号', '0017'],
+          ['Paid to', 'Amina'],
+          ['Received by', 'Amina'],
+          ['收款人', '王芳'],
+        ].map(([header, cell]) => [
+          `Flat,Amount,${header}\n101,80,${cell}\n102,80,`,
+          `Fee 8000,deduction_unclear ${header}`,
+        ]),
+      ),
+      'Flat,Amount,Receipt no\n101,80,17\n102,80,-': 'Fee 8000,deduction_unclear Receipt no',
+      'Flat,Amount,Cash,Receipt no\n101,80,80,17\n102,80,,18': 'settled,deduction_unclear Receipt no',
+      'Flat,Amount,Paid,Receipt no\n101,80,30,17': 'Fee 5000',
+      'Flat,Amount,Collector\n101,80,Amina': 'Fee 8000',
+    }));
+
+  it('rejects such a row in a sheet with a column for each charge', () =>
+    expectPreviews('bills', MONTH, {
+      'Flat,Fee,Water,Receipt no\n101,80,5,17\n102,80,,': 'Fee 8000,deduction_unclear Receipt no',
+    }));
+
   it('takes no meter value or permit number for a charge', () =>
     expectPreviews('bills', MONTH, {
       'Flat,Water prev,Water curr,Water units,Water,Parking permit\n101,410,422,12,20,4471':
