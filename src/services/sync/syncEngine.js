@@ -1,6 +1,7 @@
 import { decodeColumns } from '@estatecrew/domain/core/columns.js';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { coalesceCalls } from './coalesceCalls.js';
+import { createLateSuccessCheck } from '../queue/lateSuccesses.js';
 import { listUnsentItems } from '../queue/queueOrder.js';
 import { createQueueSender } from '../queue/queueSender.js';
 import { createRestoreJournal } from '../queue/restoreJournal.js';
@@ -41,12 +42,14 @@ export function createSyncEngine({
   clock,
   platform,
   storage,
+  userId,
   onPage,
   onPushed,
   onStatus,
 }) {
   const { coordinator } = platform;
   const journal = createRestoreJournal({ storage, queue, cache });
+  const requeueLateSuccesses = createLateSuccessCheck({ queue, cache, userId });
   const runPull = createRetryGate(platform);
   const pulls = { failureCount: 0, error: null, timer: null };
   const pushes = { ...pulls };
@@ -163,6 +166,10 @@ export function createSyncEngine({
       page = await fetching;
     }
     await deleteSettledItems(settledItems);
+    if (!isClosed && (await requeueLateSuccesses())) {
+      requeueCount++;
+      requestPush();
+    }
   }
 
   async function refreshCache() {

@@ -58,13 +58,14 @@ export function createWorkspace({
     clearTimeout(replayTimer);
     replayTimer = null;
     const queueItems = queue.getItems();
-    const { isComplete, serverTime } = cache.getState();
+    const { isComplete, serverTime, publicUrl = null } = cache.getState();
     records = replayItems(getServerRecords(), identity, queueItems);
     publishState({
       records,
       queueItems,
       hasWorkingSet: isComplete,
       lastSyncAt: serverTime,
+      publicUrl,
     });
   }
 
@@ -141,6 +142,7 @@ export function createWorkspace({
     platform,
     clock,
     storage,
+    userId,
     onPushed: () => replayTimer && publishRecords(),
     onStatus: publishState,
     onPage(page) {
