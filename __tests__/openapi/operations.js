@@ -201,6 +201,7 @@ const PROJECT_OPERATIONS = [
       hasMore: BOOLEAN,
       resetRequired: BOOLEAN,
       hasLostCommits: BOOLEAN,
+      publicUrl: STRING,
       serverTime: INSTANT,
     }),
   },

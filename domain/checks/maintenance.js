@@ -21,7 +21,10 @@ function* findAssigneeCovers(context, devices) {
   const covers = new Map();
   for (const { maintAssigneeId: id } of devices) {
     if (!covers.has(id)) {
-      covers.set(id, id ? yield* findCovers(context, id, getToday(context)) : []);
+      covers.set(
+        id,
+        id ? yield* findCovers(context, id, getToday(context)) : [],
+      );
     }
   }
   return covers;
@@ -48,7 +51,9 @@ function* insertIntervalTasks(context, devices) {
       ...subjects[index],
       id: createTaskId(),
       origin: 'interval',
-      assigneeId: covers.get(device.maintAssigneeId)[0]?.memberId ?? device.maintAssigneeId,
+      assigneeId:
+        covers.get(device.maintAssigneeId)[0]?.memberId ??
+        device.maintAssigneeId,
       dueDate: device.nextMaintDate,
     });
   });
@@ -56,7 +61,9 @@ function* insertIntervalTasks(context, devices) {
     yield* addMovedTasks(
       context,
       assigneeCovers,
-      tasks.filter((_task, index) => devices[index].maintAssigneeId === assigneeId),
+      tasks.filter(
+        (_task, index) => devices[index].maintAssigneeId === assigneeId,
+      ),
     );
   }
   return tasks;

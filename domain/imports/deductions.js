@@ -25,7 +25,10 @@ const NEGATION_PATTERN = /^(?:0|no?|false|unpaid|not .*|否|未.*)$/i;
 const isPaidRemark = cell => PAID_REMARK_PATTERN.test(formatCell(cell));
 const parseRemark = cell => ({ value: isPaidRemark(cell) ? Infinity : 0 });
 const parsePaymentDetail = cell => ({
-  value: isPlaceholder(cell) || NEGATION_PATTERN.test(formatCell(cell)) ? 0 : Infinity,
+  value:
+    isPlaceholder(cell) || NEGATION_PATTERN.test(formatCell(cell))
+      ? 0
+      : Infinity,
 });
 
 /** A cell such as `10%` deducts an unknown amount, which is Infinity. */
@@ -89,11 +92,14 @@ export function inferStatusColumn(table, options) {
 function listPaymentSigns(table, options) {
   const isDetail = header => PAYMENT_DETAIL_PATTERN.test(header);
   const indexes = lacksPaymentColumn(table, options)
-    ? listUnmatchedIndexes(table, (cells, header) => isDetail(header) ? cells.length > 0 : cells.some(isPaidRemark))
+    ? listUnmatchedIndexes(table, (cells, header) =>
+        isDetail(header) ? cells.length > 0 : cells.some(isPaidRemark),
+      )
     : [];
   return indexes.map(index => ({
     index,
-    createParser: () => isDetail(table.headers[index]) ? parsePaymentDetail : parseRemark,
+    createParser: () =>
+      isDetail(table.headers[index]) ? parsePaymentDetail : parseRemark,
   }));
 }
 
@@ -102,12 +108,17 @@ export function addDeductionColumns(table, options) {
   const amountIndexes = listDeductionIndexes(table, options);
   const isAmount = ({ index }) => amountIndexes.includes(index);
   const deductions = [
-    ...amountIndexes.map(index => ({ index, createParser: createDeductionParser })),
+    ...amountIndexes.map(index => ({
+      index,
+      createParser: createDeductionParser,
+    })),
     ...listPaymentSigns(table, options).filter(column => !isAmount(column)),
   ].map(column => ({ ...column, field: `deduction${column.index}` }));
   function addDeduction(row) {
     const candidates = deductions.filter(({ field }) => row.values[field]);
-    const filled = candidates.some(isAmount) ? candidates.filter(isAmount) : candidates;
+    const filled = candidates.some(isAmount)
+      ? candidates.filter(isAmount)
+      : candidates;
     const deductedCents = sumCents(filled, ({ field }) => row.values[field]);
     return filled.length === 0
       ? row

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { getAppStore } from './appStore.js';
-import { selectMember, selectProject } from './selectors.js';
+import { selectMember, selectProject, selectPublicUrl } from './selectors.js';
 
 export const PlatformContext = createContext(null);
 
@@ -21,6 +21,8 @@ export function useAppStore(selector) {
 export const useWorkspace = () => useAppStore(state => state.workspace);
 
 export const useProject = () => useAppStore(selectProject);
+
+export const usePublicUrl = () => useAppStore(selectPublicUrl);
 
 /** The signed-in user's membership of the open project. */
 export const useMember = () => useAppStore(selectMember);

@@ -9,6 +9,7 @@ export const NO_WORKSPACE = {
   queueItems: [],
   hasWorkingSet: false,
   lastSyncAt: null,
+  publicUrl: null,
   syncError: null,
   isRemoved: false,
 };

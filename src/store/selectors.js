@@ -15,6 +15,10 @@ export {
 export const selectProject = ({ records, projectId }) =>
   records.projects.get(projectId);
 
+/** The origin of links for other people: the server's `PUBLIC_URL`, or else the address that this app uses. */
+export const selectPublicUrl = ({ publicUrl, settings }) =>
+  publicUrl ?? settings.serverUrl;
+
 export const selectMember = ({ records, session }) =>
   records.members.get(session?.user.id);
 

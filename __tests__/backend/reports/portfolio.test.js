@@ -143,20 +143,34 @@ describe('the portfolio', () => {
     setTime('03-11 00:30');
     await sendPayment(clerk, bill, 30000);
     const readPrevious = async report =>
-      (await readSummary(manager, report, { from: '2026-04-01', to: '2026-04-30', include: 'previous' })).previous;
+      (
+        await readSummary(manager, report, {
+          from: '2026-04-01',
+          to: '2026-04-30',
+          include: 'previous',
+        })
+      ).previous;
 
     setTime('04-10 23:30');
     expect(await readPrevious('bills')).toEqual({
       from: '2026-03-01',
       to: '2026-03-10',
       isPartial: true,
-      total: { billedCents: 50000, collectedCents: 20000, outstandingCents: 30000, collectionRate: 0.4 },
+      total: {
+        billedCents: 50000,
+        collectedCents: 20000,
+        outstandingCents: 30000,
+        collectionRate: 0.4,
+      },
     });
     expect((await readPrevious('payments')).total.receivedCents).toBe(20000);
 
     setTime('05-01 00:30');
     expect((await readPrevious('bills')).total.collectedCents).toBe(50000);
-    expect(await readPrevious('payments')).toEqual({ ...MARCH, total: { receivedCents: 50000 } });
+    expect(await readPrevious('payments')).toEqual({
+      ...MARCH,
+      total: { receivedCents: 50000 },
+    });
   });
 
   test("the demo's rows and previous totals equal its reports", async () => {
@@ -206,9 +220,9 @@ test('the previous period has as many whole months, or else as many days', () =>
     ['2027-03-01', '2027-03-10', '2027-02-19 2027-02-28'],
     ['2027-03-31', '2027-03-31', '2027-03-30 2027-03-30'],
   ]) {
-    expect(Object.values(getPreviousPeriod({ from, to }, '2030-01-01')).join(' ')).toBe(
-      expected,
-    );
+    expect(
+      Object.values(getPreviousPeriod({ from, to }, '2030-01-01')).join(' '),
+    ).toBe(expected);
   }
 });
 

@@ -44,35 +44,52 @@ describeContract('a cover', { now: '2027-01-07T08:00:00.000Z' }, fixture => {
   });
 });
 
-describeContract('a maintenance interval', { now: '2027-01-07T08:00:00.000Z' }, fixture => {
-  test("gives its task to the absent assignee's cover, on that day only", async () => {
-    const { server, manager, technician, guard } = fixture;
-    const { day } = await createTestShifts(fixture);
-    await createTestRota(fixture, technician, '2027-01-07', [day]);
-    const devices = [];
-    for (const [code, maintIntervalDays, assignee] of [
-      ['P-1', 1, technician],
-      ['P-2', 1, manager],
-      ['P-3', 2, technician],
-    ]) {
-      devices.push(await manager.post('/devices', { ...PUMP, code, maintIntervalDays, maintAssigneeId: assignee.id }));
-    }
-    await manager.post('/rota-overrides', {
-      memberId: technician.id,
-      date: '2027-01-08',
-      shiftId: null,
-      coverMemberId: guard.id,
-    });
+describeContract(
+  'a maintenance interval',
+  { now: '2027-01-07T08:00:00.000Z' },
+  fixture => {
+    test("gives its task to the absent assignee's cover, on that day only", async () => {
+      const { server, manager, technician, guard } = fixture;
+      const { day } = await createTestShifts(fixture);
+      await createTestRota(fixture, technician, '2027-01-07', [day]);
+      const devices = [];
+      for (const [code, maintIntervalDays, assignee] of [
+        ['P-1', 1, technician],
+        ['P-2', 1, manager],
+        ['P-3', 2, technician],
+      ]) {
+        devices.push(
+          await manager.post('/devices', {
+            ...PUMP,
+            code,
+            maintIntervalDays,
+            maintAssigneeId: assignee.id,
+          }),
+        );
+      }
+      await manager.post('/rota-overrides', {
+        memberId: technician.id,
+        date: '2027-01-08',
+        shiftId: null,
+        coverMemberId: guard.id,
+      });
 
-    server.clock.advance(DAY_MS);
-    await manager.get('/check-tasks');
-    server.clock.advance(DAY_MS);
-    const listedTasks = await manager.get('/check-tasks');
-    const tasks = devices.map(({ id }) => listedTasks.find(({ deviceId }) => deviceId === id));
-    expect(tasks.map(({ assigneeId }) => assigneeId)).toEqual([guard.id, manager.id, technician.id]);
-    expect(await listReminderKinds(guard)).toContain('check-assign');
-    expect(
-      await manager.get(`/rota-overrides?memberId=${guard.id}`),
-    ).toMatchObject([{ movedTaskIds: [tasks[0].id] }]);
-  });
-});
+      server.clock.advance(DAY_MS);
+      await manager.get('/check-tasks');
+      server.clock.advance(DAY_MS);
+      const listedTasks = await manager.get('/check-tasks');
+      const tasks = devices.map(({ id }) =>
+        listedTasks.find(({ deviceId }) => deviceId === id),
+      );
+      expect(tasks.map(({ assigneeId }) => assigneeId)).toEqual([
+        guard.id,
+        manager.id,
+        technician.id,
+      ]);
+      expect(await listReminderKinds(guard)).toContain('check-assign');
+      expect(
+        await manager.get(`/rota-overrides?memberId=${guard.id}`),
+      ).toMatchObject([{ movedTaskIds: [tasks[0].id] }]);
+    });
+  },
+);

@@ -110,15 +110,18 @@ describe('sheets that could invent a debt or a unit', () => {
           `Fee 8000,deduction_unclear ${header}`,
         ]),
       ),
-      'Flat,Amount,Receipt no\n101,80,17\n102,80,-': 'Fee 8000,deduction_unclear Receipt no',
-      'Flat,Amount,Cash,Receipt no\n101,80,80,17\n102,80,,18': 'settled,deduction_unclear Receipt no',
+      'Flat,Amount,Receipt no\n101,80,17\n102,80,-':
+        'Fee 8000,deduction_unclear Receipt no',
+      'Flat,Amount,Cash,Receipt no\n101,80,80,17\n102,80,,18':
+        'settled,deduction_unclear Receipt no',
       'Flat,Amount,Paid,Receipt no\n101,80,30,17': 'Fee 5000',
       'Flat,Amount,Collector\n101,80,Amina': 'Fee 8000',
     }));
 
   it('rejects such a row in a sheet with a column for each charge', () =>
     expectPreviews('bills', MONTH, {
-      'Flat,Fee,Water,Receipt no\n101,80,5,17\n102,80,,': 'Fee 8000,deduction_unclear Receipt no',
+      'Flat,Fee,Water,Receipt no\n101,80,5,17\n102,80,,':
+        'Fee 8000,deduction_unclear Receipt no',
     }));
 
   it('takes no meter value or permit number for a charge', () =>

@@ -1,12 +1,14 @@
-import { it } from 'node:test';
+import { describe, it } from 'node:test';
 import { declineReport } from '@estatecrew/domain/inbox/residentReports.js';
 import { createMailing } from '@estatecrew/domain/mail/mailings.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { expect } from 'expect';
+import { selectPublicUrl } from '../../../src/store/selectors.js';
 import { createJpeg } from '../../support/apiClient.js';
 import { createTestBill, createTestUnit } from '../../support/modules/fees.js';
 import { createTestReport, readPage } from '../../support/modules/inbox.js';
 import { waitUntilMailed } from '../../support/modules/mail.js';
+import { dropRequest } from '../../support/networkFaults.js';
 import {
   listGroupStatuses,
   queueOrder,
@@ -80,4 +82,22 @@ it('mails a receipt that was taken offline, with its final number', async () => 
   expect(server.mailer.listMessages()).toMatchObject([
     { to: 'ana@example.com', html: expect.stringContaining(receiptNo) },
   ]);
+});
+
+describe('the origin of posters and shared links', () => {
+  it("is PUBLIC_URL once that is set, also after an offline restart, and otherwise the app's server", async context => {
+    const phone = await suite.openPhone(suite.manager);
+    const { serverUrl } = phone.getState().workspace.api;
+    expect(selectPublicUrl(phone.getState())).toBe(serverUrl);
+
+    const { config } = suite.server.services;
+    config.publicUrl = 'https://crew.example.com';
+    context.after(() => delete config.publicUrl);
+    await phone.synchronize();
+    expect(selectPublicUrl(phone.getState())).toBe('https://crew.example.com');
+
+    phone.intercept = dropRequest;
+    await phone.restart();
+    expect(selectPublicUrl(phone.getState())).toBe('https://crew.example.com');
+  });
 });

@@ -79,7 +79,10 @@ export function compileSummary(request) {
 export function compileTotal(request) {
   const definition = DEFINITIONS[request.reportName];
   const { table, partialTable = table, scope } = definition;
-  const source = { table: request.period.isPartial ? partialTable : table, scope };
+  const source = {
+    table: request.period.isPartial ? partialTable : table,
+    scope,
+  };
   return buildReportStatement(
     request,
     () => `SELECT ${compileFigures(definition)} ${compileSource(source)}`,

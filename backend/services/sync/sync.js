@@ -167,6 +167,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
       (removedIds[entity.name] ??= []).push(record.id);
     }
   }
+  const { publicUrl } = services.config;
   const nextPosition = { ...identity, ...next };
   const body = {
     // Later pulls are too small to gain from columns.
@@ -180,6 +181,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     hasMore: Boolean(next.stage) || next.changeSeq < sequence.changeSeq,
     resetRequired,
     ...(hasLostCommits && { hasLostCommits }),
+    ...(publicUrl && { publicUrl }),
     serverTime: now,
   };
   return { body, isSnapshot };

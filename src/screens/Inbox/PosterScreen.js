@@ -8,7 +8,7 @@ import RecordLoader from '../../components/layout/RecordLoader.js';
 import Screen from '../../components/layout/Screen.js';
 import Button from '../../components/ui/Button.js';
 import { useAction } from '../../hooks/forms/useAction.js';
-import { useWorkspace } from '../../store/context.js';
+import { usePublicUrl } from '../../store/context.js';
 import MissingPhoneNote from './components/MissingPhoneNote.js';
 import PosterCard from './components/PosterCard.js';
 import RevokeSheet from './components/RevokeSheet.js';
@@ -18,7 +18,7 @@ const CODE_SIZE = 220;
 
 function Poster({ link }) {
   const { t } = useTranslation();
-  const url = useWorkspace().api.serverUrl + getReportPath(link);
+  const url = usePublicUrl() + getReportPath(link);
   const printPosters = useAction(usePrintPosters());
   const openPage = useAction(() => Linking.openURL(url));
   const [isRevoking, setIsRevoking] = useState(false);

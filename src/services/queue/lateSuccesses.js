@@ -4,7 +4,11 @@ import { collectIds } from './queueLinks.js';
 import { hasFailed } from './queueOrder.js';
 
 /** Whether `serverRecords` hold the record that the item creates, or the entry that it adds to its target. */
-function hasOwnEffect(serverRecords, userId, { op, entity, recordId, localId }) {
+function hasOwnEffect(
+  serverRecords,
+  userId,
+  { op, entity, recordId, localId },
+) {
   const record = serverRecords[entity].get(recordId);
   // An entry has the first id that the command gets from `createId`.
   return commands[op].hasTarget

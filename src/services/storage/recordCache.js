@@ -79,6 +79,7 @@ export function createRecordCache(storage) {
     resetRequired,
     serverTime,
     epochId,
+    publicUrl,
   }) {
     if (resetRequired) {
       chunks = createCacheChunks(storage, chunks.countChunks());
@@ -102,6 +103,7 @@ export function createRecordCache(storage) {
       isComplete: !hasMore || (state.isComplete && !resetRequired),
       serverTime,
       epochId,
+      publicUrl,
     };
   }
 

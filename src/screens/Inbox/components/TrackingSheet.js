@@ -13,6 +13,7 @@ import { useAction } from '../../../hooks/forms/useAction.js';
 import {
   usePlatform,
   useProject,
+  usePublicUrl,
   useWorkspace,
 } from '../../../store/context.js';
 import { describeError } from '../../../utils/errorText.js';
@@ -23,6 +24,7 @@ function CallerLink({ order, caller }) {
   const { t } = useTranslation();
   const { copyText } = usePlatform();
   const workspace = useWorkspace();
+  const publicUrl = usePublicUrl();
   const { name } = useProject();
   const [{ url, error, isCopied }, setState] = useState({});
   const fetchLink = useAction(() =>
@@ -32,8 +34,7 @@ function CallerLink({ order, caller }) {
         payload: { callerId: caller.id },
       })
       .then(
-        link =>
-          setState({ url: workspace.api.serverUrl + getTrackingPath(link) }),
+        link => setState({ url: publicUrl + getTrackingPath(link) }),
         linkError => setState({ error: linkError }),
       ),
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   usePlatform,
   useProject,
+  usePublicUrl,
   useStoreApi,
-  useWorkspace,
 } from '../../../store/context.js';
 import {
   createPrintablePage,
@@ -26,11 +26,11 @@ const POSTER_STYLE = `
 export function usePrintPosters() {
   const { t } = useTranslation();
   const { documentPrinter } = usePlatform();
-  const { api } = useWorkspace();
+  const publicUrl = usePublicUrl();
   const store = useStoreApi();
   const project = useProject();
   function renderPoster(link) {
-    const url = api.serverUrl + getReportPath(link);
+    const url = publicUrl + getReportPath(link);
     const subject = findSubject(link, store.getState().records);
     return [
       subject && html`<h2>${subject}</h2>`,

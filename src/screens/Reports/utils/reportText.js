@@ -54,7 +54,9 @@ export const getPanelTitle = ({ report, dimension }) =>
   t(`reports.panels.${report}.${dimension}`);
 
 export const formatComparison = ({ previous }) =>
-  previous.isPartial ? t('reports.comparedWithPart', { period: formatPeriod(previous) }) : t('reports.comparedWith', { period: formatPeriod(previous) });
+  previous.isPartial
+    ? t('reports.comparedWithPart', { period: formatPeriod(previous) })
+    : t('reports.comparedWith', { period: formatPeriod(previous) });
 
 /** The short name of an interval on a chart's axis. */
 export function formatTick({ from, unit }) {

@@ -11,6 +11,7 @@ import { useIsWide } from '../../../hooks/useIsWide.js';
 import {
   usePlatform,
   useProject,
+  usePublicUrl,
   useWorkspace,
 } from '../../../store/context.js';
 import { showToast } from '../../../store/toasts.js';
@@ -21,6 +22,7 @@ export default function InviteCard() {
   const { copyText } = usePlatform();
   const { api, synchronize } = useWorkspace();
   const { id, name, inviteCode } = useProject();
+  const publicUrl = usePublicUrl();
   const isWide = useIsWide();
   const [isRotating, setIsRotating] = useState(false);
 
@@ -28,7 +30,7 @@ export default function InviteCard() {
     const message = t('staff.invitation', {
       name,
       inviteCode,
-      url: `${api.serverUrl}/app/`,
+      url: `${publicUrl}/app/`,
     });
     if (copyText) {
       await copyText(message);
