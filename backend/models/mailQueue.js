@@ -1,5 +1,5 @@
 // pg-boss holds one job for each pending row of mail_deliveries. The table's triggers insert it
-// (migrations/091_mail.js), so a job commits in the same statement as its cause.
+// (migrations/035_mail.js), so a job commits in the same statement as its cause.
 import PgBoss from 'pg-boss';
 
 const QUEUE_NAME = 'mail';

@@ -82,7 +82,7 @@ test('a leak gets a Saturday visit, a hold, a signed charge, a rejection, one bi
   await chooseFlat(office, '1204');
   await expect(getTextbox(office, 'Title')).toBeFocused();
   await office.keyboard.insertText('Ceiling leak');
-  await office.getByLabel('Type').selectOption('Repair');
+  await office.getByLabel('Type', { exact: true }).selectOption('Repair');
   await getButton(office, /^Assign to/).click();
   await getRadio(office, technician.user.name).click();
   await getButton(office, 'Save').click();
@@ -263,7 +263,9 @@ test('five callers on one lift count as one fault, and are all called back', asy
   }
   await getButton(page, 'New order').click();
   await getTextbox(page, 'Title').fill('Lift is stuck');
-  await page.getByLabel('Type').selectOption('Equipment repair');
+  await page
+    .getByLabel('Type', { exact: true })
+    .selectOption('Equipment repair');
   await getButton(page, /^Device/).click();
   await getRadio(page, /Lift 2/).click();
   await expect(getText(page, /open order at this location/)).toBeInViewport();

@@ -38,7 +38,7 @@ test('acceptance check 6: 1,000 m with 200 steps is flagged', async ({
   await guard.post(`${path}/finish`, { steps: 200 });
 
   const page = await openApp(manager);
-  await getButton(page, 'Patrols to review 1').click();
+  await getButton(page, 'All 1').click();
   await getText(
     page,
     'possible non-walking patrol: 1,000 m, 200 steps, about 1,429 expected',
