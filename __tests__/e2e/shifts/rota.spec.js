@@ -101,7 +101,10 @@ test('a sick night guard is covered in 4 taps, the cover walks the 03:00 round, 
     'Security guard · Night until 07:00',
     'Security guard · until 07:00',
   ]);
-  await getButton(phone, 'Start').click();
+  await getButton(
+    phone.getByRole('group', { name: 'Night round, 03:00' }),
+    'Start',
+  ).click();
   await getButton(phone, 'Check in').click();
   await expect(getText(phone, 'Checked in at Main gate')).toBeVisible();
   await getButton(phone, 'Finish').click();
