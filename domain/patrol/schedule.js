@@ -246,3 +246,16 @@ export function* scheduleAllRuns(context) {
     yield* scheduleRuns(context, ...routes);
   }
 }
+
+/** On the server, inserts the runs that fell due while it was down. */
+export function* backfillRuns(context) {
+  const { records, receivedAt } = context;
+  const routes = receivedAt
+    ? yield* records.find('routes', {
+        filter: { archivedAt: null, scheduledThrough: { lt: receivedAt } },
+      })
+    : [];
+  if (routes.length > 0) {
+    yield* scheduleRuns(context, ...routes);
+  }
+}

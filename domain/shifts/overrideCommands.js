@@ -1,5 +1,4 @@
 import { addAuditEntry } from '../core/audit.js';
-import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
   defineArrayField,
@@ -12,6 +11,7 @@ import { getDayStart } from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import { listOverrides } from './calendar.js';
+import { defineDutyCommand } from './command.js';
 import { listCoverableDuties } from './cover.js';
 import { loadShiftCalendar } from './duty.js';
 import { getCurrentShift } from './rotaCommands.js';
@@ -83,7 +83,7 @@ function* assertConsistent(context) {
  * absence, whose shifts go to `coverMemberId`. `movedTaskIds` records the checks that the
  * app reassigned with them, so that undoing the absence can return them.
  */
-export const createRotaOverride = defineCommand({
+export const createRotaOverride = defineDutyCommand({
   name: 'createRotaOverride',
   path: '/rota-overrides',
   entity: 'rotaOverrides',
@@ -150,7 +150,7 @@ export const createRotaOverride = defineCommand({
 });
 
 /** Undoes an override. The cover of an absence is removed with it. */
-export const removeRotaOverride = defineCommand({
+export const removeRotaOverride = defineDutyCommand({
   name: 'removeRotaOverride',
   path: '/rota-overrides/:id/remove',
   entity: 'rotaOverrides',

@@ -1,5 +1,4 @@
 import { addAuditEntry } from '../core/audit.js';
-import { defineCommand } from '../core/command.js';
 import { createFieldError } from '../core/errors.js';
 import {
   defineArrayField,
@@ -11,6 +10,7 @@ import { getLatest } from '../core/time.js';
 import { getActiveMember } from '../projects/members.js';
 import { addReminders } from '../reminders/reminders.js';
 import { MAX_CYCLE_DAY_COUNT } from './calendar.js';
+import { defineDutyCommand } from './command.js';
 
 /** Returns the unarchived shift that the payload field at `path` refers to. */
 export function* getCurrentShift({ records }, shiftId, path) {
@@ -40,7 +40,7 @@ function* endMemberRotas({ records }, memberId, endDate) {
 }
 
 /** Replaces the member's cycle from `startDate`, which is the date of `shiftIds[0]`. */
-export const createRota = defineCommand({
+export const createRota = defineDutyCommand({
   name: 'createRota',
   path: '/rotas',
   entity: 'rotas',
@@ -72,7 +72,7 @@ export const createRota = defineCommand({
 });
 
 /** Takes the target's member off the rota from `endDate`. */
-export const endRota = defineCommand({
+export const endRota = defineDutyCommand({
   name: 'endRota',
   path: '/rotas/:id/end',
   entity: 'rotas',

@@ -8,6 +8,7 @@ import {
 } from '../core/fields.js';
 import { toLocalDate } from '../core/time.js';
 import { defineTimeOfDayField } from '../patrol/fields.js';
+import { defineDutyCommand } from './command.js';
 
 const shiftSchema = defineObjectField({
   name: defineTextField(60).required(),
@@ -73,7 +74,7 @@ export const createShift = defineCommand({
   },
 });
 
-export const editShift = defineCommand({
+export const editShift = defineDutyCommand({
   name: 'editShift',
   method: 'patch',
   path: '/shifts/:id',

@@ -198,6 +198,25 @@ describeBackends('the rota', server => {
     ]);
   });
 
+  test('runs that fell due during downtime follow the rota of their time', async () => {
+    for (const changeRota of [
+      () => setRota(guard, [day]),
+      () => overrideDay(guard, { date: '2027-01-10' }),
+      ({ id, version }) =>
+        manager.post(`/rotas/${id}/end`, { version, endDate: TODAY }),
+    ]) {
+      await createCommunity();
+      const rota = await setRota(guard, [night]);
+      await setRota(secondGuard, [day]);
+      server.clock.advance(5 * DAY_MS);
+      await changeRota(rota);
+      expect(await listRosters('from=2027-01-11&to=2027-01-11')).toEqual([
+        [guard.id],
+        [secondGuard.id],
+      ]);
+    }
+  });
+
   test("a cover gets the absent guard's runs and their route, until the absence is undone", async () => {
     await community.editRoute({ guardIds: [guard.id], times: ['03:00'] });
     await setRota(guard, [night]);
