@@ -6,7 +6,10 @@ import {
 } from '@estatecrew/domain/patrol/rules.js';
 import { isOffSick } from '@estatecrew/domain/shifts/cover.js';
 import { t } from 'i18next';
-import { describeProgress } from '../../../components/records/patrol/runText.js';
+import {
+  describeFlag,
+  describeProgress,
+} from '../../../components/records/patrol/runText.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useShiftCalendar } from '../../../hooks/useShiftCalendar.js';
 import {
@@ -73,7 +76,7 @@ const describeRunToReview = (run, { project, now }) => ({
     time: formatRecentTime(run.scheduledAt, project.timeZone, now),
   }),
   hint: joinParts(
-    run.flagged && t('patrol.flagged'),
+    run.flagged && describeFlag(run),
     run.startedAt ? describeProgress(run) : t('patrol.statuses.missed'),
   ),
   since: run.scheduledAt,
