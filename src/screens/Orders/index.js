@@ -1,5 +1,7 @@
 import { runQuery } from '@estatecrew/domain/core/query.js';
+import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { buildViewQuery } from '@estatecrew/domain/orders/views.js';
+import { useMember } from '../../store/context.js';
 import { listDeadlines } from './utils/deadlines.js';
 import { LaterTodayCard, NextJobCard } from './cards/DayCards.js';
 import { TodaysVisitsCard, WaitingCard } from './cards/OfficeCards.js';
@@ -13,7 +15,10 @@ import {
 import { useOrderCount } from './hooks/useOrderView.js';
 import { SEARCH_SOURCES } from './utils/searchSources.js';
 
-const useBadgeCount = () => useOrderCount('unassigned');
+function useBadgeCount() {
+  const unassignedCount = useOrderCount('unassigned');
+  return hasAnyRole(useMember(), ['service', 'repair']) ? unassignedCount : 0;
+}
 
 const countOpenWork = (records, userId) =>
   runQuery(
