@@ -57,6 +57,19 @@ function* removeOverride(context, override) {
   );
 }
 
+/** Restores the covers that an undone absence took from its member, for colleagues who are still absent. */
+function* restoreCovers({ records }, { memberId, date, createdAt }) {
+  const covers = yield* records.find('rotaOverrides', {
+    filter: { date, memberId, absenceId: { ne: null }, removedAt: createdAt },
+  });
+  for (const cover of covers) {
+    const absence = yield* records.get('rotaOverrides', cover.absenceId);
+    if (absence && !absence.removedAt) {
+      records.revise('rotaOverrides', cover, { removedAt: null });
+    }
+  }
+}
+
 function* assertConsistent(context) {
   const { memberId, shiftId, isAdditional, coverMemberId } = context.payload;
   if (isAdditional && !shiftId) {
@@ -165,6 +178,9 @@ export const removeRotaOverride = defineDutyCommand({
       addAuditEntry(context, 'rotaOverrideRemoved', { memberId, name, date });
       remindOfOverride(context, target, 'shift-reassign');
       yield* removeOverride(context, target);
+      if (!target.shiftId) {
+        yield* restoreCovers(context, target);
+      }
     }
     return target;
   },

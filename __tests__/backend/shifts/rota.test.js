@@ -44,6 +44,20 @@ describeBackends('the rota', server => {
   const requestOutcome = async (...request) =>
     getOutcome(await manager.request(...request));
 
+  test("undoing a cover's own absence restores their cover", async () => {
+    const listNightDuties = () => manager.get('/duty?at=2027-01-08T03:00:00Z');
+    await setRota(guard, buildFourOnTwoOff(night));
+    await overrideDay(guard, { coverMemberId: secondGuard.id });
+    server.clock.advance(MINUTE_MS);
+    const absence = await overrideDay(secondGuard);
+    expect(await listNightDuties()).toEqual([]);
+    server.clock.advance(MINUTE_MS);
+    await manager.post(`/rota-overrides/${absence.id}/remove`);
+    expect(await listNightDuties()).toEqual([
+      { memberId: secondGuard.id, shiftId: night.id },
+    ]);
+  });
+
   test('/duty follows cycles and overrides, and a new cycle leaves earlier dates', async () => {
     const listShiftIds = async time =>
       (await community.groundskeeper.get(`/duty?at=2027-01-${time}:00Z`)).map(
