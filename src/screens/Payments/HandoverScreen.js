@@ -31,7 +31,8 @@ export default function HandoverScreen() {
   const collectorId = isManager(member) ? undefined : member.id;
   const balances = useRecords('cashBalances', {
     filter: { id: collectorId, entryCount: { gt: 0 } },
-    sort: ['id'],
+    sort: ['cashCents', 'id'],
+    isDescending: true,
   });
   if (useIsWide()) {
     return <HandoverTables balances={balances} collectorId={collectorId} />;

@@ -83,7 +83,10 @@ export const FEE_CASES = {
     await fillField(page, 'Reason', 'Paid twice');
     await doubleTap(getSubmitButton(page), 'refundCredit');
     await page.goto('handover');
-    await getButton(page, 'Count cash').first().click();
+    await getButton(
+      page.getByRole('group', { name: 'Amina Yusuf' }),
+      'Count cash',
+    ).click();
     await fillField(page, 'Cash counted', '500');
     await doubleTap(getSubmitButton(page), 'recordHandover');
   },
