@@ -145,9 +145,12 @@ describe('imported bills, devices and members', () => {
       status: 'active',
       isManaged: true,
     });
+    // One import logs the rename and the roles at the same instant.
     expect(
-      (await manager.get('/audit-log?topic=staff')).map(({ action }) => action),
-    ).toEqual(['memberRenamed', 'rolesChanged', 'memberAdded']);
+      (await manager.get('/audit-log?topic=staff'))
+        .map(({ action }) => action)
+        .sort(),
+    ).toEqual(['memberAdded', 'memberRenamed', 'rolesChanged']);
   });
 
   it('grants no access that the Staff screen would have to', async () => {
