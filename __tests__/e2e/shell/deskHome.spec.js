@@ -124,7 +124,12 @@ test("at 900 px each entry's tabs fit one row, and staff are changed together", 
   for (const name of ['Equipment', 'Fees', 'Settings']) {
     await openTab(page, name);
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
-    expect((await getPageTabs(page).boundingBox()).height).toBeLessThan(60);
+    // The tabs are mounted again once the screen's code has loaded.
+    await expect
+      .poll(
+        async () => (await getPageTabs(page).boundingBox())?.height ?? Infinity,
+      )
+      .toBeLessThan(60);
   }
   const listMembers = async () =>
     (await manager.get('/members')).filter(({ id }) =>
