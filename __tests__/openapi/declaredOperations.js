@@ -7,6 +7,7 @@ import {
   defineObjectField,
   defineStringField,
 } from '@estatecrew/domain/core/fields.js';
+import { defineSortSchema } from '@estatecrew/domain/lists/sorts.js';
 import { entitySheets } from '@estatecrew/domain/spreadsheets/registry.js';
 import { fileSchema } from '../../backend/controllers/spreadsheetController.js';
 import { importSchema } from '../../backend/services/spreadsheets/importOptions.js';
@@ -134,6 +135,7 @@ export const describeReads = ({
     roles,
     query: listSchema
       .concat(pageSchema)
+      .concat(defineSortSchema(name))
       .shape(
         largeFields.length > 0 ? { include: defineEnumField(largeFields) } : {},
       ),

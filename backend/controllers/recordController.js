@@ -3,6 +3,11 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { parseInput } from '@estatecrew/domain/core/fields.js';
 import { getMemberTags } from '@estatecrew/domain/core/roles.js';
+import { getPosition } from '@estatecrew/domain/core/sortKeys.js';
+import {
+  defineSortSchema,
+  findListSort,
+} from '@estatecrew/domain/lists/sorts.js';
 import { findIndexFilter } from '../services/sync/indexFilters.js';
 import { decodeCursor, encodeCursor } from '../services/sync/cursors.js';
 import {
@@ -43,6 +48,16 @@ function listOmittedFields({ largeFields }, include = '') {
   return largeFields.filter(field => !includedFields.includes(field));
 }
 
+/** Resolves to the `orderBy` of the parameter `sort`, or to undefined for the list's own order. */
+async function findOrderBy(models, projectId, entity, query) {
+  const { sort } = parseInput(defineSortSchema(entity.name), query);
+  const listSort = findListSort(entity.name, sort);
+  return listSort?.createOrderBy(
+    listSort.lookupEntity &&
+      (await findRecords(models, projectId, listSort.lookupEntity)),
+  );
+}
+
 export const listRecords = entity => async (request, response) => {
   const { services, access, query } = request;
   const { member, project } = access;
@@ -59,6 +74,9 @@ export const listRecords = entity => async (request, response) => {
     entity.name,
     parameters.search,
   );
+  const orderBy =
+    query.sort &&
+    (await findOrderBy(services.models, project.id, entity, query));
   const records = await findRecords(services.models, project.id, entity.name, {
     omittedFields: listOmittedFields(entity, query.include),
     ...listQuery,
@@ -66,8 +84,11 @@ export const listRecords = entity => async (request, response) => {
       ...(indexFilter ? { and: [indexFilter, filter] } : filter),
       audience: { overlaps: getMemberTags(member) },
     },
+    orderBy,
     sort,
-    after: query.cursor ? decodeCursor(query.cursor, sort.length) : undefined,
+    after: query.cursor
+      ? decodeCursor(query.cursor, sort.length + (orderBy ? 1 : 0))
+      : undefined,
     limit: limit + 1,
   });
   const page = records.slice(0, limit);
@@ -75,7 +96,7 @@ export const listRecords = entity => async (request, response) => {
     data: page.map(record => redactRecord(entity, record, member)),
     nextCursor:
       records.length > limit
-        ? encodeCursor(sort.map(field => page.at(-1)[field]))
+        ? encodeCursor(getPosition({ orderBy, sort }, page.at(-1)))
         : null,
   });
 };

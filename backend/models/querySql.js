@@ -1,4 +1,5 @@
 import { listConditions } from '@estatecrew/domain/core/query.js';
+import { TEXT_KEY_LENGTH } from '@estatecrew/domain/core/sortKeys.js';
 import { getColumn } from './schema.js';
 
 const OPERATORS = {
@@ -61,8 +62,69 @@ export function compileFilter(table, filter, bind) {
 const listSortColumns = (table, sort = []) =>
   sort.map(field => `${table.name}.${compileOrdered(getColumn(table, field))}`);
 
-export const compileOrder = (table, { sort, isDescending }) =>
-  `ORDER BY ${listSortColumns(table, sort).map(column => (isDescending ? `${column} DESC` : column))}`;
+const listSortTerms = (table, { sort, isDescending }) =>
+  listSortColumns(table, sort).map(column =>
+    isDescending ? `${column} DESC` : column,
+  );
+
+export const compileOrder = (table, query) =>
+  `ORDER BY ${listSortTerms(table, query)}`;
+
+const compileIndex = conditions =>
+  `CASE ${conditions.map((condition, index) => `WHEN ${condition} THEN ${index}`).join(' ')} END`;
+
+/** Compiles a key of domain/core/sortKeys.js. */
+function compileKey(table, key, bind) {
+  const compile = operand => compileKey(table, operand, bind);
+  if (typeof key !== 'object') {
+    return typeof key === 'number'
+      ? `${bind(key)}::bigint`
+      : compileOrdered(getColumn(table, key));
+  }
+  const operators = {
+    text: operand =>
+      `nullif(lower(left(${compile(operand)}::text, ${TEXT_KEY_LENGTH}) COLLATE "C"), '')`,
+    lookup: ([operand, texts]) =>
+      `(${bind(JSON.stringify(texts))}::jsonb ->> (${compile(operand)})::text) COLLATE "C"`,
+    when: ([filter, operand]) =>
+      `CASE WHEN ${compileFilter(table, filter, bind)} THEN ${compile(operand)} END`,
+    firstMatch: filters =>
+      compileIndex(filters.map(filter => compileFilter(table, filter, bind))),
+    firstPositive: operands =>
+      compileIndex(operands.map(operand => `${compile(operand)} > 0`)),
+    firstItem: field => `${getColumn(table, field).sql}[1] COLLATE "C"`,
+    property: ([field, name]) =>
+      `(${getColumn(table, field).sql} ->> ${bind(name)}::text)::bigint`,
+    coalesce: operands => `coalesce(${operands.map(compile)})`,
+    sum: operands => operands.map(compile).join(' + '),
+    difference: operands => operands.map(compile).join(' - '),
+    ratio: ([first, second]) =>
+      `${compile(first)}::float8 / nullif(${compile(second)}, 0)`,
+  };
+  const [[operator, operand]] = Object.entries(key);
+  return `(${operators[operator](operand)})`;
+}
+
+const compileAfter = (table, { sort, isDescending }, values, bind) =>
+  `(${listSortColumns(table, sort)}) ${isDescending ? '<' : '>'} (${values.map(value => bind(value))})`;
+
+/** The condition of `after` and the ORDER BY clause of a query with `orderBy`. */
+function compileKeyOrder(table, query, bind) {
+  const { orderBy, after } = query;
+  const key = compileKey(table, orderBy.key, bind);
+  const order = `ORDER BY ${key} ${orderBy.isDescending ? 'DESC' : 'ASC'} NULLS LAST, ${listSortTerms(table, query)}`;
+  if (!after) {
+    return order;
+  }
+  const [value, ...sortValues] = after;
+  const isLaterTie = compileAfter(table, query, sortValues, bind);
+  if (value === null) {
+    return `AND ${key} IS NULL AND ${isLaterTie} ${order}`;
+  }
+  const placeholder = bind(value);
+  return `AND CASE WHEN ${key} = ${placeholder} THEN ${isLaterTie}
+    ELSE coalesce(${key} ${orderBy.isDescending ? '<' : '>'} ${placeholder}, true) END ${order}`;
+}
 
 /** Compiles a query of domain/core/query.js on the rows of `source`. */
 export function compileQuery(
@@ -72,12 +134,15 @@ export function compileQuery(
   bind,
   source = table.name,
 ) {
-  const { filter, sort, isDescending, after, limit } = query;
+  const { filter, orderBy, sort, after, limit } = query;
   return [
     `SELECT ${selectList} FROM ${source} WHERE ${compileFilter(table, filter, bind)}`,
-    after &&
-      `AND (${listSortColumns(table, sort)}) ${isDescending ? '<' : '>'} (${after.map(value => bind(value))})`,
-    sort?.length > 0 && compileOrder(table, query),
+    ...(orderBy
+      ? [compileKeyOrder(table, query, bind)]
+      : [
+          after && `AND ${compileAfter(table, query, after, bind)}`,
+          sort?.length > 0 && compileOrder(table, query),
+        ]),
     limit && `LIMIT ${bind(limit)}`,
   ]
     .filter(Boolean)

@@ -67,6 +67,10 @@ export async function searchRows(selectUnprepared, table, query, selectList) {
     selectUnprepared(
       buildStatement(bind => compile(table, query, selectList, bind)),
     );
+  // No index gives the first rows by `orderBy`.
+  if (query.orderBy) {
+    return selectRows(compileIndexSearch);
+  }
   const rows = await selectRows(compileProbe);
   return rows.at(-1)?.at(-1) === PROBE_ROW_COUNT
     ? selectRows(compileIndexSearch)

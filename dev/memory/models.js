@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
-import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
+import { createPredicate } from '@estatecrew/domain/core/query.js';
+import { runOrderedQuery } from '@estatecrew/domain/core/sortKeys.js';
 import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createMemoryMailQueue } from './mailQueue.js';
@@ -28,7 +29,7 @@ export function createMemoryModels() {
     const rows = isKeyLookup
       ? [getTable(name).get(getRowKey(query.filter))].filter(Boolean)
       : getTable(name).values();
-    return runQuery(rows, query);
+    return runOrderedQuery(rows, query);
   }
 
   const findFirst = (name, filter) =>

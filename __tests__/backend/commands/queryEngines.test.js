@@ -1,5 +1,8 @@
 import { it } from 'node:test';
-import { runQuery } from '@estatecrew/domain/core/query.js';
+import {
+  getPosition,
+  runOrderedQuery,
+} from '@estatecrew/domain/core/sortKeys.js';
 import { expect } from 'expect';
 import fc from 'fast-check';
 import pino from 'pino';
@@ -82,6 +85,9 @@ const rows = fc
       {
         ...mapValues(VALUES, allowNull),
         tags: allowNull(tags),
+        totals: allowNull(
+          fc.record({ cash: VALUES.count }, { noNullPrototype: true }),
+        ),
         label: VALUES.name,
         createdAt: VALUES.dueAt,
       },
@@ -91,9 +97,39 @@ const rows = fc
   )
   .map((row, id) => ({ id, ...row }));
 
+const numberKeys = fc.constantFrom('count', 2, {
+  property: ['totals', 'cash'],
+});
+const textKeys = fc.constantFrom('name', 'label', { firstItem: 'tags' });
+const numberPairs = fc.tuple(numberKeys, numberKeys);
+const keys = fc.oneof(
+  fc.constantFrom('count', 'name', 'dueAt', 'dueDate'),
+  fc.record({ text: textKeys }),
+  fc.record({
+    lookup: fc.tuple(
+      textKeys,
+      fc.constant({ a: 'é', A: 'Z', 水: 'b', repair: 'Z' }),
+    ),
+  }),
+  fc.record({
+    when: fc.tuple(createFilter(1), fc.oneof(numberKeys, textKeys)),
+  }),
+  fc.record({
+    firstMatch: fc.array(createFilter(0), { minLength: 1, maxLength: 3 }),
+  }),
+  fc.record({ coalesce: fc.tuple(textKeys, textKeys) }),
+  ...['firstPositive', 'coalesce', 'sum', 'difference', 'ratio'].map(operator =>
+    fc.record({ [operator]: numberPairs }),
+  ),
+);
+
 const queries = fc
   .record({
     filter: createFilter(2),
+    orderBy: fc.option(fc.record({ key: keys, isDescending: fc.boolean() }), {
+      nil: undefined,
+      freq: 2,
+    }),
     sort: fc
       .shuffledSubarray(['label', 'createdAt'])
       .map(fields => [...fields, 'id']),
@@ -103,7 +139,7 @@ const queries = fc
   })
   .map(({ lastRow, ...query }) => ({
     ...query,
-    after: lastRow && query.sort.map(field => lastRow[field]),
+    after: lastRow && getPosition(query, lastRow),
   }));
 
 it('a query returns the same records in memory and in PostgreSQL', async t => {
@@ -111,13 +147,13 @@ it('a query returns the same records in memory and in PostgreSQL', async t => {
   const pool = createPool(databaseUrl, pino({ level: 'error' }));
   t.after(() => pool.end().then(drop));
   await pool.query(`CREATE TABLE samples (id integer, name text, count bigint, due_at timestamptz,
-    due_date date, is_open boolean, tags text[], label text, created_at timestamptz)`);
+    due_date date, is_open boolean, tags text[], totals jsonb, label text, created_at timestamptz)`);
   const models = await createModels(pool);
   await Promise.all(rows.map(row => models.insert('samples', row)));
   let partialResultCount = 0;
   await fc.assert(
     fc.asyncProperty(queries, async query => {
-      const expected = runQuery(rows, query);
+      const expected = runOrderedQuery(rows, query);
       expect(await models.find('samples', query)).toEqual(expected);
       partialResultCount += expected.length % rows.length > 0 ? 1 : 0;
     }),

@@ -127,14 +127,16 @@ test('bulk actions take the orders that allow them, and name the rest', async ({
     });
 });
 
-test('sorting a long table loads its history, and the table works by keyboard', async ({
+const padNumber = number => String(number).padStart(3, '0');
+
+test('the server sorts a long table, and the table works by keyboard', async ({
   server,
   community,
   openApp,
 }) => {
   for (let number = 1; number <= 130; number++) {
     await createOrderInStatus(community, 'Cancelled', {
-      title: `Job ${number}.`,
+      title: `Job ${padNumber(number)}.`,
     });
   }
   // Each request renews the token before it would expire.
@@ -149,8 +151,14 @@ test('sorting a long table loads its history, and the table works by keyboard', 
   await expect(getText(page, 'Older records are not yet loaded')).toBeVisible();
   await expect(getText(page, '100 rows')).toBeVisible();
   await sortByColumn(page, 'Title');
+  await expect(getText(page, 'Sorted across all records')).toBeVisible();
+  await expect(getRows(page).first()).toContainText('Job 001.');
+  await expect(getText(page, '100 rows')).toBeVisible();
+  await page.getByRole('rowgroup').evaluate(element => {
+    element.scrollTop = element.scrollHeight;
+  });
   await expect(getText(page, '130 rows')).toBeVisible();
-  await expect(getText(page, /older records/i)).toBeHidden();
+  await expect(getText(page, 'Sorted across all records')).toBeHidden();
   expect(await getRows(page).count()).toBeLessThan(40);
 
   const pressKeys = async (...keys) => {
@@ -159,13 +167,13 @@ test('sorting a long table loads its history, and the table works by keyboard', 
     }
   };
   await getButton(page, 'Due').press('Tab');
-  await expect(getRow(page, 'Job 1.')).toBeFocused();
-  await expect(getRow(page, 'Job 1.')).not.toHaveCSS('outline-style', 'none');
+  await expect(getRow(page, 'Job 001.')).toBeFocused();
+  await expect(getRow(page, 'Job 001.')).not.toHaveCSS('outline-style', 'none');
   await pressKeys('Space', 'ArrowDown', 'ArrowDown', 'Shift+ArrowDown');
   await expect(page.getByRole('row', { selected: true })).toContainText([
-    'Job 1.',
-    'Job 3.',
-    'Job 4.',
+    'Job 001.',
+    'Job 003.',
+    'Job 004.',
   ]);
   await expect(getText(page, '3 of 130 selected')).toBeVisible();
   await pressKeys('ControlOrMeta+a');
@@ -183,13 +191,15 @@ test('sorting a long table loads its history, and the table works by keyboard', 
     element.scrollTop = element.scrollHeight / 2;
   });
   await expect(getRows(page)).toContainText(
-    [66, 67, 68, 69, 70, 71, 72, 73, 129].map(number => `Job ${number}.`),
+    [66, 67, 68, 69, 70, 71, 72, 73, 129].map(
+      number => `Job ${padNumber(number)}.`,
+    ),
   );
-  await expect(getRow(page, 'Job 66.')).toBeInViewport({ ratio: 1 });
+  await expect(getRow(page, 'Job 066.')).toBeInViewport({ ratio: 1 });
   expect(await reusedRow.evaluate(({ isConnected }) => isConnected)).toBe(true);
   await expect(getRow(page, 'Job 129.')).toBeFocused();
-  await getRowCheckbox(page, 'Job 70.').click();
+  await getRowCheckbox(page, 'Job 070.').click();
   await expect(page.getByRole('row', { selected: true })).toContainText(
-    'Job 70.',
+    'Job 070.',
   );
 });

@@ -6,13 +6,13 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Row from '../layout/Row.js';
 
-/** A notice that the table lacks older records. It loads all pages of `history` on request, or at once if the table `isSorted`. */
+/** A notice that the table lacks older records. It loads all pages of `history` on request, or at once if the table `needsAllPages`. */
 export default function HistoryNote({
-  history: { hasMore, isLoading, error, loadMore },
-  isSorted,
+  history: { hasMore, isLoading, isSortedByServer, isPaged, error, loadMore },
+  needsAllPages,
 }) {
   const { t } = useTranslation();
-  const [isRequested, setIsRequested] = useState(isSorted);
+  const [isRequested, setIsRequested] = useState(needsAllPages);
   useEffect(() => {
     if (isRequested && hasMore) {
       loadMore();
@@ -26,6 +26,7 @@ export default function HistoryNote({
   const errorState = error?.code === 'offline' ? 'offline' : 'failed';
   const state =
     (error && errorState) ||
+    (isSortedByServer && isPaged && 'sorted') ||
     (isLoading || isLoadingAll ? 'loading' : 'partial');
   return (
     <Row isSpread style={styles.note}>

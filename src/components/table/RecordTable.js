@@ -14,7 +14,7 @@ import { useSelection } from './useSelection.js';
  * - `columns` (memoized) are `{ name, label, width, grow, priority, isNumeric }` with these
  *   functions of a record: `getText` or `render`, `getHint`, and `getSortValue`, which
  *   defaults to `getText`. The first column's text names the row.
- * - `bulkActions` are SelectionBar's, and `history` comes from useHistoryPages.
+ * - `bulkActions` are SelectionBar's, and `history` comes from useListHistory or useHistoryPages.
  * - `formatTotal(rows)` is the text that ends the table, for the selected rows or else for all.
  * - `onOpen(record)` opens a row. `openId` is the one shown beside the table until `onClose`.
  */
@@ -27,7 +27,11 @@ export default function RecordTable({
   ...gridProps
 }) {
   const { columns, sort } = gridProps;
+  const sortRows = history?.sortRows;
   const rows = useMemo(() => {
+    if (sortRows) {
+      return sortRows(data);
+    }
     const column = columns.find(
       candidate => getSortDirection(candidate, sort) !== 'none',
     );
@@ -38,7 +42,8 @@ export default function RecordTable({
           getSortDirection(column, sort),
         )
       : data;
-  }, [data, columns, sort]);
+  }, [data, columns, sort, sortRows]);
+  const isInServerOrder = rows === data || history?.isSortedByServer;
   const selection = useSelection(rows);
   return (
     <View style={styles.table}>
@@ -47,9 +52,9 @@ export default function RecordTable({
           {...gridProps}
           rows={rows}
           selection={selection}
-          // Only in the list's own order do older records belong at the end.
+          // Only in the server's order do older records belong at the end.
           onEndReached={
-            rows === data && history?.hasMore ? history.loadMore : undefined
+            isInServerOrder && history?.hasMore ? history.loadMore : undefined
           }
         />
       ) : (
@@ -58,7 +63,11 @@ export default function RecordTable({
         </View>
       )}
       {history && (
-        <HistoryNote key={sort} history={history} isSorted={rows !== data} />
+        <HistoryNote
+          key={sort}
+          history={history}
+          needsAllPages={!isInServerOrder}
+        />
       )}
       <SelectionBar
         rowCount={rows.length}

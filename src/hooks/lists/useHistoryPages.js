@@ -2,14 +2,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppStore, useWorkspace } from '../../store/context.js';
 
 const FIRST_PAGE_SIZE = 100;
-// The server's maximum, because a sorted table requests every page.
+// The server's maximum.
 const PAGE_SIZE = 200;
 const DEBOUNCE_MS = 250;
 
 /**
  * Pages the entity's list from the server into the local records, for history
  * beyond the working set. Pass the result to RecordList as `history`. A failed
- * page is requested again when the connection returns.
+ * page is requested again when the connection returns. `lastRecord` ends the loaded
+ * pages while more remain, and `isPaged` says that the first page was not the only one.
  */
 export function useHistoryPages(entity, parameters, isEnabled = true) {
   const workspace = useWorkspace();
@@ -38,8 +39,17 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
             limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
           })
           .then(
-            ({ nextCursor }) => updateResult({ nextCursor }),
-            error => updateResult({ error, nextCursor: cursor }),
+            ({ data, nextCursor }) =>
+              updateResult({
+                nextCursor,
+                lastRecord: nextCursor && data.at(-1),
+              }),
+            error =>
+              updateResult({
+                error,
+                nextCursor: cursor,
+                lastRecord: currentRequest?.lastRecord,
+              }),
           ),
       currentRequest ? 0 : DEBOUNCE_MS,
     );
@@ -56,7 +66,12 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
       ? outcome
       : null;
   const loadMore = () =>
-    current && setRequest({ parameterText, cursor: current.nextCursor });
+    current &&
+    setRequest({
+      parameterText,
+      cursor: current.nextCursor,
+      lastRecord: current.lastRecord,
+    });
   const retryFailedPage = useEffectEvent(() => current?.error && loadMore());
   useEffect(() => {
     if (isOnline) {
@@ -68,6 +83,9 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
     isLoading: isEnabled && !current,
     isLoadingMore: isEnabled && !current && Boolean(currentRequest),
     hasMore: Boolean(current?.nextCursor && !current.error),
+    isPaged:
+      isEnabled && Boolean(current?.nextCursor ?? currentRequest?.cursor),
+    lastRecord: (current ?? currentRequest)?.lastRecord,
     error: current?.error,
     loadMore,
   };

@@ -11,7 +11,7 @@ import ActionSheet from '../../components/sheets/ActionSheet.js';
 import Button from '../../components/ui/Button.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -38,7 +38,7 @@ export default function BillsScreen() {
   const closeSheet = () => setSheet(null);
   const { parameters } = list;
   const bills = useRecords('bills', billEntity.buildListQuery(parameters));
-  const history = useHistoryPages('bills', parameters, !isBillOpen(parameters));
+  const history = useListHistory('bills', parameters, !isBillOpen(parameters));
 
   const createAction = (name, icon, tone, onPress) => ({
     icon,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import RoundCard from '../../components/records/checks/RoundCard.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject } from '../../store/context.js';
@@ -26,7 +26,7 @@ export default function RoundListScreen() {
         'checkRounds',
         checkRounds.buildListQuery(list.parameters),
       )}
-      history={useHistoryPages('checkRounds', list.parameters)}
+      history={useListHistory('checkRounds', list.parameters)}
       renderItem={renderRound}
       table={useCheckTable(t('screens.CheckRounds'), COLUMN_NAMES)}
       empty={

@@ -6,7 +6,7 @@ import EmptyState from '../../components/lists/EmptyState.js';
 import LoadState from '../../components/layout/LoadState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import Sheet from '../../components/sheets/Sheet.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import AuditEntryCard from './components/AuditEntryCard.js';
@@ -22,7 +22,7 @@ export default function AuditLogScreen({ route, navigation }) {
   // The log is not synced. A changed parameter makes its pages load again.
   const [reloadCount, setReloadCount] = useState(0);
   const reloadEntries = () => setReloadCount(reloadCount + 1);
-  const history = useHistoryPages(
+  const history = useListHistory(
     'auditEntries',
     { topic, reloadCount },
     useIsFocused(),

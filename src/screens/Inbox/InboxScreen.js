@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import Button from '../../components/ui/Button.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember } from '../../store/context.js';
@@ -23,7 +23,7 @@ export default function InboxScreen() {
   const list = useListState({ tabs: TABS });
   const parameters = { ...list.parameters, status: list.tab };
   const isHandled = list.tab === 'handled';
-  const history = useHistoryPages('residentReports', parameters, isHandled);
+  const history = useListHistory('residentReports', parameters, isHandled);
   return (
     <ListScreen
       title={t('screens.Inbox')}

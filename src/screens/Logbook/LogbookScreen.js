@@ -10,7 +10,7 @@ import {
   listFilterLabels,
 } from '../../components/sheets/FilterSheet.js';
 import Button from '../../components/ui/Button.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
@@ -48,7 +48,7 @@ export default function LogbookScreen() {
     'logEntries',
     logEntries.buildListQuery(parameters, { project }),
   );
-  const history = useHistoryPages('logEntries', parameters, !isOpenTab);
+  const history = useListHistory('logEntries', parameters, !isOpenTab);
   const filters = [
     ...listDateFilters(),
     {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import NewMailingSheet from '../../components/records/mail/NewMailingSheet.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useMember, useProject } from '../../store/context.js';
@@ -34,7 +34,7 @@ export default function MailingListScreen() {
         },
       ]}
       data={useRecords('mailings', mailings.buildListQuery(list.parameters))}
-      history={useHistoryPages('mailings', list.parameters)}
+      history={useListHistory('mailings', list.parameters)}
       renderItem={renderMailing}
       table={useMailingTable()}
       empty={

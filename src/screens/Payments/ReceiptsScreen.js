@@ -6,7 +6,7 @@ import ListScreen from '../../components/lists/ListScreen.js';
 import { listMethodOptions } from '../../components/records/fees/feeText.js';
 import ReceiptCard from '../../components/records/payments/ReceiptCard.js';
 import { listDateFilters } from '../../components/sheets/FilterSheet.js';
-import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../hooks/lists/useListHistory.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useStaffFilterOptions } from '../../hooks/lists/useStaffFilterOptions.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -41,7 +41,7 @@ export default function ReceiptsScreen() {
       searchPlaceholder={t('fees.receipt.search')}
       exportProps={{ entity: 'receipts', roles: FINANCE_ROLES }}
       data={useRecords('receipts', receiptEntity.buildListQuery(parameters))}
-      history={useHistoryPages('receipts', parameters)}
+      history={useListHistory('receipts', parameters)}
       table={useReceiptTable()}
       renderItem={renderReceipt}
       empty={

@@ -3,7 +3,7 @@ import {
   useGroupedTasks,
   useListedTasks,
 } from '../../../components/records/checks/useTasksToDo.js';
-import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../../hooks/lists/useListHistory.js';
 
 const TAB_PARAMETERS = {
   todo: TO_DO_PARAMETERS,
@@ -33,7 +33,7 @@ export function useTaskList(tab, listParameters) {
   const overdue = useOpenEntries(getParameters('overdue'));
   const openEntries = { todo, overdue }[tab];
   const tasks = useListedTasks(parameters);
-  const history = useHistoryPages('checkTasks', parameters, !openEntries);
+  const history = useListHistory('checkTasks', parameters, !openEntries);
   return {
     entries: openEntries ?? tasks,
     parameters,

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listDateFilters } from '../../../components/sheets/FilterSheet.js';
 import { useAreaOptions } from '../../../hooks/forms/useAreaOptions.js';
-import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../../hooks/lists/useListHistory.js';
 import { useListState } from '../../../hooks/lists/useListState.js';
 import { useStaffFilterOptions } from '../../../hooks/lists/useStaffFilterOptions.js';
 import { useRecords } from '../../../hooks/useRecords.js';
@@ -59,7 +59,7 @@ export function useOrderList() {
     },
     parameters,
     orders: useRecords('orders', buildQuery()),
-    history: useHistoryPages(
+    history: useListHistory(
       'orders',
       { ...parameters, createdBefore },
       tab === 'done' || tab === 'all',

@@ -3,7 +3,7 @@ import { patrolRuns } from '@estatecrew/domain/patrol/entities.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/lists/EmptyState.js';
-import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../../hooks/lists/useListHistory.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useProject } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
@@ -15,7 +15,7 @@ export default function RunHistory({ list, ...screenProps }) {
   const { t } = useTranslation();
   const project = useProject();
   const parameters = { ...list.filterValues, view: 'history' };
-  const history = useHistoryPages('patrolRuns', parameters);
+  const history = useListHistory('patrolRuns', parameters);
   const runs = useRecords(
     'patrolRuns',
     patrolRuns.buildListQuery(parameters, { project }),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/lists/EmptyState.js';
 import ListScreen from '../../../components/lists/ListScreen.js';
-import { useHistoryPages } from '../../../hooks/lists/useHistoryPages.js';
+import { useListHistory } from '../../../hooks/lists/useListHistory.js';
 import { useListState } from '../../../hooks/lists/useListState.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useRecords } from '../../../hooks/useRecords.js';
@@ -20,7 +20,7 @@ export default function HandoverTables({ balances, collectorId }) {
   const counted = balances.find(({ id }) => id === countedId);
   const list = useListState({ tabs: ['held', 'past'] });
   const isPast = list.tab === 'past';
-  const history = useHistoryPages('handovers', { collectorId }, isPast);
+  const history = useListHistory('handovers', { collectorId }, isPast);
   const handovers = useRecords('handovers', {
     filter: { collectorId },
     sort: ['createdAt', 'id'],

@@ -11,13 +11,13 @@ import { formatDateTime } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
 
 function createTables({ t, project, getMemberName, onCount }) {
-  const createNameColumn = (name, labelKey, priority) => ({
+  const createNameColumn = (name, field, labelKey, priority) => ({
     name,
     label: t(labelKey),
     width: 130,
     grow: 2,
     priority,
-    getText: record => getMemberName(record[name]),
+    getText: record => getMemberName(record[field]),
   });
   const createAmountColumn = (name, getCents, priority) => ({
     name,
@@ -38,7 +38,7 @@ function createTables({ t, project, getMemberName, onCount }) {
       formatTotal: formatSum(getHeldCents),
       columns: [
         {
-          ...createNameColumn('id', 'fees.fields.collector', 3),
+          ...createNameColumn('id', 'id', 'fees.fields.collector', 3),
           getHint: ({ entryCount }) =>
             t('fees.handover.entries', { count: entryCount }),
         },
@@ -73,8 +73,13 @@ function createTables({ t, project, getMemberName, onCount }) {
             formatDateTime(createdAt, project.timeZone),
           getSortValue: ({ createdAt }) => createdAt,
         },
-        createNameColumn('collectorId', 'fees.fields.collector', 4),
-        createNameColumn('managerId', 'fees.handover.countedBy', 0),
+        createNameColumn(
+          'collector',
+          'collectorId',
+          'fees.fields.collector',
+          4,
+        ),
+        createNameColumn('manager', 'managerId', 'fees.handover.countedBy', 0),
         {
           name: 'difference',
           label: t('fees.handover.difference'),
