@@ -10,6 +10,23 @@ import { routers } from './routes/index.js';
 import publicPages from './routes/publicPages.js';
 import { createServices } from './services/index.js';
 
+// The API sends no documents, so it omits the headers that configure one.
+const API_SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+};
+
 /**
  * Builds the API from `{ models, mailer, passcodeConsole, mediaStore, clock, logger,
  * config }`. `webHandler` serves the browser app. Handlers find the services on
@@ -36,7 +53,7 @@ export function createApp({ webHandler, ...dependencies }) {
     app.use(webHandler);
   }
   app.use(publicPages);
-  app.use(helmet(), (_request, response, next) => {
+  app.use(helmet(API_SECURITY_HEADERS), (_request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });

@@ -5,6 +5,7 @@ import checks from './checks/index.js';
 import contractors from './contractors/index.js';
 import { defineAuditEntries } from './core/audit.js';
 import { counters } from './core/sequences.js';
+import { indexTriggers } from './core/triggers.js';
 import { media } from './core/media.js';
 import ledger from './ledger/index.js';
 import documents from './documents/index.js';
@@ -83,5 +84,5 @@ export const entities = indexByName([
   ...collectDefinitions('entities'),
 ]);
 export const commands = indexByName(collectDefinitions('commands'));
-export const triggers = collectDefinitions('triggers');
+export const triggers = indexTriggers(collectDefinitions('triggers'));
 export const jobs = collectDefinitions('jobs');

@@ -25,7 +25,7 @@ export function createTableModel(execute, schema) {
   const selectUnprepared = statement =>
     execute({ ...statement, name: null, rowMode: 'array' });
 
-  // A query with only equalities is prepared. Any other is planned for its values,
+  // A query with only equalities or `isPrepared` is prepared. Any other is planned for its values,
   // since a project, role or search term may match a few rows or most.
   function selectRows(table, query, selectList) {
     if (query.searchTerms && query.limit) {
@@ -34,7 +34,7 @@ export function createTableModel(execute, schema) {
     const statement = buildStatement(bind =>
       compileQuery(table, query, selectList, bind),
     );
-    return hasOnlyEqualities(query)
+    return query.isPrepared || hasOnlyEqualities(query)
       ? execute({ ...statement, rowMode: 'array' })
       : selectUnprepared(statement);
   }

@@ -4,13 +4,13 @@ import dutyRoutes from './dutyRoutes.js';
 import healthRoutes from './healthRoutes.js';
 import mailRoutes from './mailRoutes.js';
 import mediaRoutes from './mediaRoutes.js';
-import recordRoutes from './recordRoutes.js';
+import { routeRecordRequest } from './recordRoutes.js';
 import reportRoutes from './reportRoutes.js';
 import spreadsheetRoutes from './spreadsheetRoutes.js';
 import statementRoutes from './statementRoutes.js';
 
 export const routers = [
-  recordRoutes,
+  routeRecordRequest,
   mediaRoutes,
   reportRoutes,
   statementRoutes,

@@ -13,11 +13,21 @@ import {
 } from '../middlewares/access.js';
 import { runDueJobs } from '../middlewares/dueJobs.js';
 
-// The routes that the domain's entities and commands declare.
-const router = Router().get('/sync', requireMember(), runDueJobs, syncRecords);
+/** The routes that the domain's entities and commands declare, in one router for each first path segment. */
+export const recordRouters = new Map();
 
+const getFirstSegment = path => path.split('/', 2)[1]?.toLowerCase();
+
+function addRoute(method, path, ...handlers) {
+  const segment = getFirstSegment(path);
+  const router = recordRouters.get(segment) ?? Router();
+  recordRouters.set(segment, router[method](path, ...handlers));
+}
+
+addRoute('get', '/sync', requireMember(), runDueJobs, syncRecords);
 for (const command of Object.values(commands)) {
-  router[command.method](
+  addRoute(
+    command.method,
     command.path,
     authenticateRequest,
     requireProjectRoute,
@@ -26,8 +36,12 @@ for (const command of Object.values(commands)) {
 }
 for (const entity of Object.values(entities).filter(({ path }) => path)) {
   const guards = [requireMember(entity.readRoles), runDueJobs];
-  router.get(entity.path, guards, listRecords(entity));
-  router.get(`${entity.path}/:id`, guards, showRecord(entity));
+  addRoute('get', entity.path, guards, listRecords(entity));
+  addRoute('get', `${entity.path}/:id`, guards, showRecord(entity));
 }
 
-export default router;
+/** A router tests its routes in turn, and these are over 200. */
+export function routeRecordRequest(request, response, next) {
+  const router = recordRouters.get(getFirstSegment(request.path));
+  return router ? router(request, response, next) : next();
+}

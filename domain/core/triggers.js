@@ -1,59 +1,66 @@
 const MAX_TRIGGER_DEPTH = 8;
+const NO_TRIGGERS = [];
+
+/** Returns `{ recordTriggers, batchTriggers }`, the first by entity. Each trigger has its `index` in `triggers`. */
+export function indexTriggers(triggers) {
+  const recordTriggers = new Map();
+  const batchTriggers = [];
+  triggers.forEach(({ entity, run, runBatch }, index) => {
+    if (run) {
+      const others = recordTriggers.get(entity) ?? NO_TRIGGERS;
+      recordTriggers.set(entity, [...others, { index, run }]);
+    } else {
+      batchTriggers.push({ index, entity, runBatch });
+    }
+  });
+  return { recordTriggers, batchTriggers };
+}
 
 /**
- * Returns the generator `runTriggers(context)`, which runs `triggers` on the changes in
- * `context.records`, and again on what they change. A trigger that runs again on a record gets
- * the state that it last saw as `previous`.
+ * Returns the generator `runTriggers(context)`, which runs the triggers of `indexTriggers` on the
+ * changes in `context.records`, and again on what they change. A trigger that runs again on a
+ * record gets the state that it last saw as `previous`.
  */
-export function createTriggerRunner(triggers) {
-  // By trigger: the state that it last saw of each change's record.
+export function createTriggerRunner({ recordTriggers, batchTriggers }) {
+  // By change: the state of its record that each trigger last saw, at the trigger's index.
   const seenStates = new Map();
 
-  /** Returns the record's change since `trigger` last saw it, or null. */
-  function takeChange({ records }, trigger, { entity, record: { id } }) {
+  /** Returns the record's change since the trigger at `index` last saw it, or null. */
+  function takeChange({ records }, index, { entity, record: { id } }) {
     // A flush inside a trigger has run every trigger on the changes that it removed.
     const change = records.getChange(entity, id);
-    if (!seenStates.has(trigger)) {
-      seenStates.set(trigger, new Map());
-    }
-    const states = seenStates.get(trigger);
-    const previous = states.get(change) ?? change?.previous;
+    const states = seenStates.get(change) ?? [];
+    const previous = states[index] ?? change?.previous;
     if (!change || previous === change.record) {
       return null;
     }
-    states.set(change, change.record);
+    states[index] = change.record;
+    seenStates.set(change, states);
     return { entity, record: change.record, previous };
   }
 
   function* runRound(context) {
     const changes = context.records.listChanges();
-    const changesByEntity = {};
-    for (const change of changes) {
-      (changesByEntity[change.entity] ??= []).push(change);
-    }
-    for (const [entity, group] of Object.entries(changesByEntity)) {
-      const entityTriggers = triggers.filter(
-        trigger => trigger.entity === entity && trigger.run,
-      );
-      for (const listed of group) {
-        for (const trigger of entityTriggers) {
-          const change = takeChange(context, trigger, listed);
-          if (change) {
-            yield* trigger.run(context, change.record, change.previous);
-          }
+    const changedEntities = new Set();
+    for (const listed of changes) {
+      changedEntities.add(listed.entity);
+      for (const { index, run } of recordTriggers.get(listed.entity) ??
+        NO_TRIGGERS) {
+        const change = takeChange(context, index, listed);
+        if (change) {
+          yield* run(context, change.record, change.previous);
         }
       }
     }
-    const batchTriggers = triggers.filter(
-      ({ entity, runBatch }) =>
-        runBatch && (!entity || changesByEntity[entity]),
-    );
-    for (const trigger of batchTriggers) {
-      const batch = (trigger.entity ? changesByEntity[trigger.entity] : changes)
-        .map(listed => takeChange(context, trigger, listed))
-        .filter(Boolean);
-      if (batch.length > 0) {
-        yield* trigger.runBatch(context, batch);
+    for (const { index, entity, runBatch } of batchTriggers) {
+      if (!entity || changedEntities.has(entity)) {
+        const batch = changes
+          .filter(listed => !entity || listed.entity === entity)
+          .map(listed => takeChange(context, index, listed))
+          .filter(Boolean);
+        if (batch.length > 0) {
+          yield* runBatch(context, batch);
+        }
       }
     }
   }

@@ -1,4 +1,5 @@
 import { canRead } from '../core/entity.js';
+import { loadByIds } from '../ledger/lookups.js';
 
 // These kinds say only that work was taken from the reader, so their heading stays.
 const REASSIGNMENT_PATTERN = /reassign$/;
@@ -7,17 +8,14 @@ const hasLostTag = (currentTags, previousTags) =>
   previousTags.some(tag => !currentTags.includes(tag));
 
 /** Returns the records with `ids` by id. It reads only those that the operation has not written. */
-function* indexRecords({ records }, entity, ids) {
-  const index = new Map(
-    ids.map(id => [id, records.getChange(entity, id)?.record]),
+function* indexRecords(context, entity, ids) {
+  const getWritten = id => context.records.getChange(entity, id)?.record;
+  const index = yield* loadByIds(
+    context,
+    entity,
+    ids.filter(id => !getWritten(id)),
   );
-  const missingIds = [...index.keys()].filter(id => !index.get(id));
-  if (missingIds.length > 0) {
-    const filter = { id: { in: missingIds } };
-    for (const record of yield* records.find(entity, { filter })) {
-      index.set(record.id, record);
-    }
-  }
+  ids.filter(getWritten).forEach(id => index.set(id, getWritten(id)));
   return index;
 }
 
@@ -67,12 +65,12 @@ export const redactReminders = {
     }
     const listRecords = isSelected =>
       changes.filter(isSelected).map(({ record }) => record);
-    yield* redactBatch(
-      context,
-      listRecords(
-        ({ entity, previous }) => entity === 'reminders' && !previous,
-      ),
+    const added = listRecords(
+      ({ entity, previous }) => entity === 'reminders' && !previous,
     );
+    if (added.length > 0) {
+      yield* redactBatch(context, added);
+    }
     const causesByField = {
       userId: listRecords(
         ({ entity, record, previous }) =>

@@ -36,13 +36,14 @@ describeContract(
     });
 
     it('stops a cycle of triggers, and stores nothing', async t => {
-      triggers.push({
-        entity: 'areas',
+      const areaTriggers = triggers.recordTriggers.get('areas');
+      areaTriggers.push({
+        index: 100,
         *run({ records }, area) {
           records.update('areas', area, { name: `${area.name}!` });
         },
       });
-      t.after(() => triggers.pop());
+      t.after(() => areaTriggers.pop());
       await expect(
         runOperation(function* insertArea({ records }) {
           records.insert('areas', {

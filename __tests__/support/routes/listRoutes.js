@@ -1,4 +1,5 @@
 import { routers } from '../../../backend/routes/index.js';
+import { recordRouters } from '../../../backend/routes/recordRoutes.js';
 
 const listLayerRoutes = ({ route, handle }) =>
   route
@@ -9,4 +10,6 @@ const listLayerRoutes = ({ route, handle }) =>
 
 /** Lists what the API's routers serve, as in `GET /orders/:id`, in alphabetical order. */
 export const listRoutes = () =>
-  routers.flatMap(handle => listLayerRoutes({ handle })).sort();
+  [...recordRouters.values(), ...routers]
+    .flatMap(handle => listLayerRoutes({ handle }))
+    .sort();

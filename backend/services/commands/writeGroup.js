@@ -18,6 +18,9 @@ function findLookupField({ filter, ...options }) {
     : null;
 }
 
+const isRecordLookup = query =>
+  typeof query.filter.id === 'string' || findLookupField(query);
+
 /** Runs a group's lookups that differ from `filter` only in the value of `field` as one statement. */
 const createLookupLoader = (models, entity, filter, field) =>
   new DataLoader(async values => {
@@ -26,6 +29,7 @@ const createLookupLoader = (models, entity, filter, field) =>
         ...filter,
         [field]: values.length === 1 ? values[0] : { in: values },
       },
+      isPrepared: true,
     });
     return values.map(value =>
       records.filter(record => record[field] === value),
@@ -84,12 +88,16 @@ function createOverlay(models) {
 
     /**
      * Returns `find` for one run of a write, which sees staged records only in lookups, and
-     * `listStaleReads()`: its other reads whose result a staged record changes.
+     * `listStaleReads()`: its other reads whose result a staged record changes. A read of a
+     * counter first awaits `predecessor`, the staging of the previous write.
      */
-    createReader() {
+    createReader(predecessor) {
       const reads = [];
       return {
         async find(entity, query) {
+          if (entity === 'counters') {
+            await predecessor;
+          }
           const staged = getStaged(entity);
           if (staged.has(query.filter.id)) {
             return runQuery([staged.get(query.filter.id)], query);
@@ -119,9 +127,9 @@ function createOverlay(models) {
  * Computes one project's `writes` as if each ran after the commit of those before it, and
  * returns their outcomes. `accesses` holds the result of `readAccess` for each.
  *
- * All run concurrently, so that their reads share statements. One that read a record which an earlier
- * one changes, such as a counter, runs again on the changed record. One that depends on an
- * earlier one in any other way gets an `error`.
+ * All run concurrently, so that their reads share statements, and take counters in order. One that
+ * read a record which an earlier one changes runs again on the changed record. One that depends on
+ * an earlier one in any other way gets an `error`.
  */
 export async function computeGroup(models, writes, accesses) {
   if (writes.length === 1) {
@@ -131,42 +139,42 @@ export async function computeGroup(models, writes, accesses) {
   const overlay = createOverlay(models);
   const operationIds = new Set();
 
-  async function runWrite(write, index) {
-    const reader = overlay.createReader();
-    const context = { models: reader, access: accesses[index] };
-    return { reader, outcome: await computeWrite(write, context) };
-  }
-
-  const firstRuns = await Promise.all(writes.map(runWrite));
-  const outcomes = [];
-  for (const [index, write] of writes.entries()) {
+  /** Resolves to the write's outcome, after `predecessor` and with its own changes staged. */
+  async function stageWrite(write, index, predecessor) {
+    const access = accesses[index];
+    let reader = overlay.createReader(predecessor);
+    let outcome = await computeWrite(write, { models: reader, access });
+    await predecessor;
+    let staleReads = reader.listStaleReads();
+    if (staleReads.some(({ query }) => isRecordLookup(query))) {
+      reader = overlay.createReader();
+      outcome = await computeWrite(write, { models: reader, access });
+      staleReads = reader.listStaleReads();
+    }
     const { projectId, userId, idempotencyKey } = write.request;
     const operationId = `${userId}:${idempotencyKey}`;
-    const needsRerun = firstRuns[index].reader
-      .listStaleReads()
-      .some(
-        ({ query }) =>
-          typeof query.filter.id === 'string' || findLookupField(query),
-      );
-    const { reader, outcome } = needsRerun
-      ? await runWrite(write, index)
-      : firstRuns[index];
     const { changes = [] } = outcome;
-    const isDependent =
-      reader.listStaleReads().length > 0 ||
+    if (
+      staleReads.length > 0 ||
       overlay.isStaged('projects', projectId) ||
       overlay.isStaged('members', userId) ||
       (idempotencyKey && operationIds.has(operationId)) ||
-      !changes.every(overlay.canMerge);
-    if (isDependent) {
-      outcomes.push({
+      !changes.every(overlay.canMerge)
+    ) {
+      return {
         error: new Error(`Write ${index} depends on an uncommitted write`),
-      });
-    } else {
-      overlay.stageChanges(changes);
-      operationIds.add(operationId);
-      outcomes.push(outcome);
+      };
     }
+    overlay.stageChanges(changes);
+    operationIds.add(operationId);
+    return outcome;
   }
-  return outcomes;
+
+  let latestStaging;
+  return Promise.all(
+    writes.map(
+      (write, index) =>
+        (latestStaging = stageWrite(write, index, latestStaging)),
+    ),
+  );
 }
