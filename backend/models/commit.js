@@ -1,7 +1,18 @@
-import { buildStatement, compileInsert } from './querySql.js';
+import { compileInsert } from './insertSql.js';
+import { buildStatement } from './querySql.js';
 
-// Updates sort before inserts, so that a new row can take a unique value that an updated row releases.
-const getGroupKey = ({ table, isInsert }) => `${Number(isInsert)}:${table}`;
+/** Groups `writes` by table. Updates come first, so that a new row can take a unique value that an updated row releases. */
+function groupWrites(writes) {
+  const groupsByKind = [{}, {}];
+  for (const write of writes) {
+    (groupsByKind[Number(write.isInsert)][write.table] ??= []).push(write);
+  }
+  return groupsByKind.flatMap(groups =>
+    Object.keys(groups)
+      .sort()
+      .map(table => groups[table]),
+  );
+}
 
 /** Compiles a statement that returns a row if it advances the project's sequence from `expectedChangeSeq`. */
 function compileGuard({ sequence, expectedChangeSeq }, bind) {
@@ -28,14 +39,10 @@ function compileGuard({ sequence, expectedChangeSeq }, bind) {
  */
 export const compileCommit = (schema, changeSet) =>
   buildStatement(bind => {
-    const { writes } = changeSet;
     const guard = compileGuard(changeSet, bind);
-    const groupKeys = [...new Set(writes.map(getGroupKey))].sort();
-    const steps = groupKeys.map((key, index) => {
-      const group = writes.filter(write => getGroupKey(write) === key);
+    const steps = groupWrites(changeSet.writes).map((group, index) => {
       const table = schema[group[0].table];
-      const rows = group.map(({ row }) => row);
-      return `write${index} AS (${compileInsert(table, rows, bind)}
+      return `write${index} AS (${compileInsert(table, group, bind)}
         WHERE EXISTS (TABLE guard)
         ${group[0].isInsert ? '' : table.upsertClause} RETURNING 1)`;
     });

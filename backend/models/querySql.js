@@ -148,12 +148,3 @@ export function compileQuery(
     .filter(Boolean)
     .join(' ');
 }
-
-/** Compiles an INSERT of `rows` from one JSON parameter. A field without a column throws. */
-export function compileInsert(table, rows, bind) {
-  rows.forEach(row =>
-    Object.keys(row).forEach(field => getColumn(table, field)),
-  );
-  return `INSERT INTO ${table.name} (${table.insertList})
-    SELECT * FROM json_to_recordset(${bind(JSON.stringify(rows))}) AS input (${table.inputList})`;
-}

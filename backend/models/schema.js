@@ -2,7 +2,7 @@ const toCamelCase = name =>
   name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
 
 // Derived from the entity's audience at each write. They filter rows and are never selected.
-const ACCESS_FIELDS = ['audience', 'pastAudience'];
+const AUDIENCE_COLUMNS = ['audience', 'past_audience'];
 
 // JSON.parse reads an array several times faster than pg's array parser does.
 const compileSelected = (tableName, { sql, type }) =>
@@ -25,14 +25,14 @@ export const describeSelection = (tableName, recordColumns) => ({
 /** A table's columns, and the fragments of SQL that list them. */
 function describeTable(row) {
   const allColumns = row.columns.map(({ name, ...column }) => ({
+    name,
     field: toCamelCase(name),
+    isAudience: AUDIENCE_COLUMNS.includes(name),
     sql: `"${name}"`,
     ...column,
   }));
   const columns = allColumns.filter(({ isGenerated }) => !isGenerated);
-  const recordColumns = columns.filter(
-    ({ field }) => !ACCESS_FIELDS.includes(field),
-  );
+  const recordColumns = columns.filter(({ isAudience }) => !isAudience);
   const assignments = recordColumns
     .filter(({ field }) => field !== 'id' && field !== 'projectId')
     .map(({ sql }) => `${sql} = excluded.${sql}`);
@@ -43,7 +43,6 @@ function describeTable(row) {
     filterColumns: new Map(allColumns.map(column => [column.field, column])),
     ...describeSelection(row.name, recordColumns),
     insertList: columns.map(({ sql }) => sql).join(),
-    inputList: columns.map(({ field, type }) => `"${field}" ${type}`).join(),
     upsertClause: `ON CONFLICT (project_id, id) DO UPDATE SET ${assignments}, audience = excluded.audience,
       past_audience = ${row.name}.past_audience
         || ARRAY(SELECT tag FROM (SELECT unnest(excluded.audience) AS tag) AS tags WHERE tag <> ALL (${row.name}.past_audience))`,

@@ -1,10 +1,6 @@
 import { listConditions } from '@estatecrew/domain/core/query.js';
-import {
-  buildStatement,
-  compileFilter,
-  compileInsert,
-  compileQuery,
-} from './querySql.js';
+import { compileInsert } from './insertSql.js';
+import { buildStatement, compileFilter, compileQuery } from './querySql.js';
 import { describeSelection, getColumn, toRecord } from './schema.js';
 import { searchRows } from './searches.js';
 
@@ -86,7 +82,9 @@ export function createTableModel(execute, schema) {
     },
 
     insert: (name, row) =>
-      execute(buildStatement(bind => compileInsert(schema[name], [row], bind))),
+      execute(
+        buildStatement(bind => compileInsert(schema[name], [{ row }], bind)),
+      ),
 
     /** Returns the updated rows. */
     update(name, filter, fields) {

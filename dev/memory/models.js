@@ -113,14 +113,15 @@ export function createMemoryModels() {
           `${duplicate.table} already has id ${duplicate.row.id}`,
         );
       }
-      for (const { table, row } of writes) {
+      for (const { table, row, audience = row.audience } of writes) {
         const pastAudience =
           getTable(table).get(getRowKey(row))?.pastAudience ?? [];
         getTable(table).set(
           getRowKey(row),
           copyRow({
             ...row,
-            pastAudience: [...new Set(pastAudience.concat(row.audience))],
+            audience,
+            pastAudience: [...new Set(pastAudience.concat(audience))],
           }),
         );
       }

@@ -142,7 +142,7 @@ export const getBillKey = ({ unitId, period, item }) =>
 export function insertBill(context, id, unit, fields, extraFields) {
   const { period, item, amountCents, resident } = fields;
   const { collectorId = unit.collectorId, entryKind = 'bill' } = fields;
-  const issuedOn = getToday(context);
+  const { issuedOn = getToday(context) } = fields;
   const bill = context.records.insert('bills', {
     id,
     unitId: unit.id,

@@ -98,6 +98,7 @@ export const generateBills = defineCommand({
           });
         }
       },
+      { isIndependent: true },
     );
     if (!dryRun && summary.billCount > 0) {
       addAuditEntry(context, 'billsGenerated', {

@@ -36,6 +36,7 @@ function addToTotals(totals, bills) {
 /** Reads what all batches of `run` share. Each of `lines` is a charge that is due, with its results so far. */
 function* loadRunState(context, run) {
   const { records, project } = context;
+  const issuedOn = getToday(context);
   const charges = yield* records.find('charges', {
     filter: { archivedAt: null },
     sort: ['name', 'id'],
@@ -44,11 +45,12 @@ function* loadRunState(context, run) {
     filter: { closedAt: null },
   });
   const overdueBills = yield* records.find('bills', {
-    filter: { closedAt: null, dueDate: { lt: getToday(context) } },
+    filter: { closedAt: null, dueDate: { lt: issuedOn } },
     limit: 1,
   });
   return {
     ...run,
+    issuedOn,
     hasOverdueBills: overdueBills.length > 0,
     overridesByUnit: groupByField(overrides, 'unitId'),
     findCharge: createChargeFinder(charges),
@@ -134,7 +136,7 @@ function* loadFacts(context, state, units) {
 }
 
 function* applyPlan(context, state, unit, charge, plan) {
-  const { id: billingRunId, period, createBillId } = state;
+  const { id: billingRunId, period, issuedOn, createBillId } = state;
   const { parts = [], readings = [], calculation } = plan;
   for (const { resident, amountCents, fromDate, payerShare } of parts) {
     const dueDate = getLatest(plan.dueDate, parts.length > 1 ? fromDate : '');
@@ -142,7 +144,7 @@ function* applyPlan(context, state, unit, charge, plan) {
       context,
       createBillId(),
       unit,
-      { period, item: charge.name, amountCents, resident, dueDate },
+      { period, item: charge.name, amountCents, resident, dueDate, issuedOn },
       { chargeId: charge.id, billingRunId, calculation, payerShare },
     );
   }
@@ -230,6 +232,8 @@ export function* billPeriod(context, run) {
         limit: getBatchSize(state.lines.length),
       },
       units => billBatch(context, state, units),
+      // A batch reads and writes only the accounts and meters of its own units.
+      { isIndependent: true },
     );
   }
   return summarizeRun(state);

@@ -73,9 +73,9 @@ function measureMeters(project, { meters, readings }, intervalSpan) {
   );
   if (unbilled.length > 0) {
     return {
-      ...measureUse(project, meters, unbilled, intervalSpan),
       readings: unbilled,
       cause: hasUnreadMeter ? 'meterLeftOut' : undefined,
+      ...measureUse(project, meters, unbilled, intervalSpan),
     };
   }
   if (readings.length > 0) {

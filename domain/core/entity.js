@@ -44,7 +44,9 @@ export const defineEntity = definition => ({
       ? record
       : definition.redact(record, member, current),
   getAudience: record =>
-    [...new Set(definition.getAudience(record))].filter(Boolean),
+    definition
+      .getAudience(record)
+      .filter((tag, index, tags) => tag && tags.indexOf(tag) === index),
 });
 
 /** Returns `record` with the entity's `defaults` for the fields that it lacks. */

@@ -81,8 +81,9 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
     /**
      * Runs the generator `visitBatch(batch)` on all matches of `query`, `query.limit` at a time,
      * and flushes between batches. `query.sort` must be unique, and `visitBatch` must not change it.
+     * `flushOptions` are those of `flush`.
      */
-    *forEachBatch(entity, query, visitBatch) {
+    *forEachBatch(entity, query, visitBatch, flushOptions) {
       const { sort = ['id'], limit = BATCH_SIZE } = query;
       let { after } = query;
       do {
@@ -97,19 +98,24 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
           yield* visitBatch(batch);
         }
         if (after) {
-          yield* records.flush();
+          yield* records.flush(flushOptions);
         }
       } while (after);
     },
 
     /**
      * On the server, stores the writes so far in the operation's open transaction and removes them
-     * from `listChanges()`. Later reads see them, and a later error rolls them back.
+     * from `listChanges()`. Later reads see them, and a later error rolls them back. With
+     * `isIndependent`, the operation never again reads these records, and need not wait for them.
      */
-    *flush() {
+    *flush({ isIndependent = false } = {}) {
       if (runTriggers && rows.length + records.listChanges().length > 0) {
         yield* runTriggers();
-        yield { changes: records.listChanges(), rows: rows.splice(0) };
+        yield {
+          changes: records.listChanges(),
+          rows: rows.splice(0),
+          isIndependent,
+        };
         changesByEntity.clear();
       }
     },
@@ -121,6 +127,7 @@ export function createUnitOfWork({ entities, projectId, at, runTriggers }) {
         applyDefaults(entities[entity], {
           projectId,
           version: 1,
+          closedAt: null,
           createdAt: at,
           updatedAt: at,
           ...fields,

@@ -31,28 +31,29 @@ const COST_EVENT_FIELDS = {
   'waive-charge': { text: null },
 };
 
-const overwriteEvent = (event, fields = {}) =>
-  Object.keys(fields).some(field => field in event)
+const CREATOR_MASK = { fields: COST_FIELDS, fieldsByKind: COST_EVENT_FIELDS };
+const READER_MASK = {
+  fields: { ...COST_FIELDS, ...RESIDENT_FIELDS },
+  fieldsByKind: { ...COST_EVENT_FIELDS, ...RESIDENT_EVENT_FIELDS },
+};
+
+const overwriteEvent = (event, fields) =>
+  fields && Object.keys(fields).some(field => field in event)
     ? { ...event, ...fields }
     : event;
-
-const overwriteFields = (order, fields, fieldsByKind) => ({
-  ...order,
-  ...fields,
-  ...(order.events && {
-    events: order.events.map(event =>
-      overwriteEvent(event, fieldsByKind[event.kind]),
-    ),
-  }),
-});
 
 /** For a member outside the office: costs are the assignee's alone, and residents also the creator's. */
 export function redactOrder(order, member, { creatorId, assigneeId }) {
   if (assigneeId === member.id) {
     return order;
   }
-  const withoutCosts = overwriteFields(order, COST_FIELDS, COST_EVENT_FIELDS);
-  return creatorId === member.id
-    ? withoutCosts
-    : overwriteFields(withoutCosts, RESIDENT_FIELDS, RESIDENT_EVENT_FIELDS);
+  const { fields, fieldsByKind } =
+    creatorId === member.id ? CREATOR_MASK : READER_MASK;
+  const redacted = { ...order, ...fields };
+  if (order.events) {
+    redacted.events = order.events.map(event =>
+      overwriteEvent(event, fieldsByKind[event.kind]),
+    );
+  }
+  return redacted;
 }

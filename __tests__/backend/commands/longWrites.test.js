@@ -106,6 +106,36 @@ it('commits or rolls back batches, plain rows and further statements together', 
   ]);
 });
 
+it('stores independent batches all or none, whichever step fails', async () => {
+  const insertAreas = finishOperation =>
+    runOperation(function* insertBatches(context) {
+      for (const name of 'abc') {
+        insertArea(context, name);
+        yield* context.records.flush({ isIndependent: true });
+      }
+      return yield* finishOperation(context);
+    });
+  await expect(
+    insertAreas(function* throwError() {
+      throw new RangeError('after the last flush');
+    }),
+  ).rejects.toThrow('after the last flush');
+  await expect(
+    insertAreas(function* insertInvalidBatch(context) {
+      insertArea(context, null);
+      yield* context.records.flush({ isIndependent: true });
+      insertArea(context, 'd');
+    }),
+  ).rejects.toThrow('null value');
+  expect(await listAreaNames()).toEqual([]);
+  const areaCount = await insertAreas(function* countAreas(context) {
+    insertArea(context, 'd');
+    yield* context.records.flush();
+    return (yield* context.records.find('areas')).length;
+  });
+  expect([areaCount, await listAreaNames()]).toEqual([4, [...'abcd']]);
+});
+
 it("serves reads and other projects while another process holds projects' locks", async () => {
   const others = await repeatInParallel(REQUEST_COUNT, () =>
     server.createCommunity(),

@@ -11,22 +11,29 @@ export function buildChangeSet(projectId, previousSequence, changes) {
     changeSeq: expectedChangeSeq,
     entitySeqs: { ...previousSequence?.entitySeqs },
   };
-  const writesByKey = new Map();
+  const writes = [];
+  const writesByEntity = {};
   for (const { entity, record, previous } of changes) {
     const { isSynced, getAudience } = entities[entity];
     record.changeSeq = isSynced ? ++sequence.changeSeq : null;
     if (isSynced) {
       sequence.entitySeqs[entity] = record.changeSeq;
     }
-    const key = entity + record.id;
+    const writesById = (writesByEntity[entity] ??= new Map());
     const audience = getAudience(record);
-    writesByKey.set(key, {
-      table: entity,
-      isInsert: writesByKey.get(key)?.isInsert ?? !previous,
-      row: { audience, pastAudience: audience, ...record },
-    });
+    if (writesById.has(record.id)) {
+      Object.assign(writesById.get(record.id), { row: record, audience });
+    } else {
+      const write = {
+        table: entity,
+        isInsert: !previous,
+        row: record,
+        audience,
+      };
+      writesById.set(record.id, write);
+      writes.push(write);
+    }
   }
-  const writes = [...writesByKey.values()];
   // An update overwrites what was read, so it is guarded even if its record is not synced.
   if (
     sequence.changeSeq === expectedChangeSeq &&
@@ -42,15 +49,10 @@ export function buildChangeSet(projectId, previousSequence, changes) {
 }
 
 /**
- * Stores the `changes` and `listRows()` of `outcomes` in one statement, and returns the project's
- * new sequence. Throws if the stored sequence is past `previousSequence`.
+ * Starts the one statement that stores the `changes` and `listRows()` of `outcomes`. Returns the
+ * project's new `sequence`, and `completion`, which rejects if the stored one is past `previousSequence`.
  */
-export async function commitOutcomes(
-  models,
-  projectId,
-  previousSequence,
-  outcomes,
-) {
+export function startCommit(models, projectId, previousSequence, outcomes) {
   const changeSet = buildChangeSet(
     projectId,
     previousSequence,
@@ -60,10 +62,15 @@ export async function commitOutcomes(
   changeSet.writes = changeSet.writes.concat(
     outcomes.flatMap(outcome => outcome.listRows()),
   );
-  if (changeSet.writes.length > 0 && !(await models.commit(changeSet))) {
-    throw new Error(
-      `Project ${projectId} is locked or past changeSeq ${changeSet.expectedChangeSeq}`,
-    );
+  async function storeWrites() {
+    if (changeSet.writes.length > 0 && !(await models.commit(changeSet))) {
+      throw new Error(
+        `Project ${projectId} is locked or past changeSeq ${changeSet.expectedChangeSeq}`,
+      );
+    }
   }
-  return changeSet.sequence ?? previousSequence;
+  return {
+    sequence: changeSet.sequence ?? previousSequence,
+    completion: storeWrites(),
+  };
 }

@@ -2,12 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { executeOperation } from '@estatecrew/domain/core/execute.js';
 import { SYSTEM_ACTOR } from '@estatecrew/domain/core/roles.js';
-import { entities } from '@estatecrew/domain/registry.js';
 import AsyncLock from 'async-lock';
 import pLimit from 'p-limit';
 import { attachMedia } from '../media/mediaAccess.js';
 import { resolveReads } from '../sync/reads.js';
-import { commitOutcomes } from './changeSet.js';
+import { createBatchWriter } from './batchWriter.js';
 import { createWriteQueue } from './writeQueue.js';
 
 // Each holds a connection for seconds.
@@ -17,14 +16,6 @@ const FLUSH_REQUIRED = { changes: [], listRows: () => [] };
 class FlushRequiredError extends Error {}
 
 const createSecret = () => randomBytes(16).toString('base64url');
-
-/** Changes with the same key cause the same live update. */
-function getSignalKey({ entity, record, previous }) {
-  const { getAudience } = entities[entity];
-  return entity === 'members'
-    ? record.id
-    : `${entity}:${getAudience(record)}:${previous && getAudience(previous)}`;
-}
 
 /** The write pipeline. Every change to a project's records goes through `runWrite`. */
 export function createTransactionService({ models, clock, changeEvents }) {
@@ -89,22 +80,25 @@ export function createTransactionService({ models, clock, changeEvents }) {
 
   async function commitBatches(request, execute, locked) {
     const access = await locked.readAccess(request);
-    let { sequence } = access;
-    const signalledChanges = new Map();
-    async function commitBatch(batch) {
-      sequence = await commitOutcomes(locked, request.projectId, sequence, [
-        batch,
-      ]);
-      for (const change of batch.changes) {
-        const key = getSignalKey(change);
-        signalledChanges.set(key, signalledChanges.get(key) ?? change);
-      }
+    const writer = createBatchWriter({
+      models,
+      locked,
+      projectId: request.projectId,
+      sequence: access.sequence,
+    });
+    try {
+      const outcome = await computeOutcome(
+        request,
+        execute,
+        { models: writer, access },
+        writer.storeBatch,
+      );
+      await writer.storeBatch(outcome);
+      await request.beforeCommit?.(locked, outcome.getResult());
+      return { ...outcome, changes: writer.listSignalledChanges() };
+    } finally {
+      await writer.waitUntilIdle();
     }
-    const reader = { models: locked, access };
-    const outcome = await computeOutcome(request, execute, reader, commitBatch);
-    await commitBatch(outcome);
-    await request.beforeCommit?.(locked, outcome.getResult());
-    return { ...outcome, changes: [...signalledChanges.values()] };
   }
 
   async function commitWrite(request, execute) {

@@ -1,4 +1,4 @@
-import { commitOutcomes } from './changeSet.js';
+import { startCommit } from './changeSet.js';
 import { advanceAccess, copyCounters, getChangeSeq } from './latestCommit.js';
 import { computeGroup } from './writeGroup.js';
 
@@ -29,12 +29,13 @@ async function commitGroup(models, writes, { isLocked, latestCommit }) {
       : models.find(entity, query);
   const outcomes = await computeGroup({ find: findRecords }, writes, accesses);
   const successes = outcomes.filter(({ error }) => !error);
-  const sequence = await commitOutcomes(
+  const { sequence, completion } = startCommit(
     models,
     writes[0].request.projectId,
     access.sequence,
     successes,
   );
+  await completion;
   for (const { entity, record } of successes.flatMap(
     ({ changes }) => changes,
   )) {
