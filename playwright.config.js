@@ -4,6 +4,8 @@ import { findChromium } from './__tests__/support/chromium.js';
 export default defineConfig({
   testDir: '__tests__/e2e',
   globalSetup: './__tests__/e2e/support/buildApp.js',
+  // Node runs every module as it is written.
+  build: { external: ['**/*.js'] },
   reporter: 'list',
   fullyParallel: true,
   workers: '75%',
@@ -11,6 +13,9 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    // The shell draws no browser window, which costs as much as a short test.
+    launchOptions: {
+      executablePath: findChromium(['chromium-headless-shell']),
+    },
   },
 });

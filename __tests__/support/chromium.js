@@ -3,9 +3,12 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+/** CHROMIUM_PATH, or else the first of `preferredNames` and EXECUTABLE_NAMES that is on PATH. */
+export function findChromium(preferredNames = []) {
+  const candidates = [...preferredNames, ...EXECUTABLE_NAMES].flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory =>
+      path.join(directory, name),
+    ),
   );
   const executablePath =
     process.env.CHROMIUM_PATH || candidates.find(existsSync);
