@@ -1,3 +1,4 @@
+import { createComparator } from '../core/query.js';
 import {
   addMilliseconds,
   DAY_MS,
@@ -30,6 +31,9 @@ export const isEntryUnread = (entry, memberId, readSerial) =>
 export const getLastSerial = records =>
   records.reduce((serial, { lastSerial }) => Math.max(serial, lastSerial), 0);
 
+// Serials follow the order of receipt, which is arbitrary for entries made offline.
+const compareByUpdate = createComparator({ sort: ['updatedAt', 'lastSerial'] });
+
 function sortByUrgency(entries, now) {
   const getRank = entry =>
     [
@@ -41,7 +45,7 @@ function sortByUrgency(entries, now) {
     ].findIndex(matches => matches(entry, now));
   return entries.sort(
     (first, second) =>
-      getRank(first) - getRank(second) || second.lastSerial - first.lastSerial,
+      getRank(first) - getRank(second) || compareByUpdate(second, first),
   );
 }
 

@@ -99,6 +99,20 @@ describe('the logbook on phones', () => {
     });
   });
 
+  it('briefs on the latest entry first, whichever was received first', async () => {
+    const { guard, clerk, secondGuard } = suite;
+    const phone = await suite.openPhone(guard);
+    phone.isOnline = false;
+    await queueEntry(phone, 'parcel', 'Early');
+    setTime('10T09:00');
+    await createEntry(clerk, 'parcel', 'Late');
+    await reconnectPhone(phone);
+    expect(await readBriefing(await suite.openPhone(secondGuard))).toEqual([
+      'Late',
+      'Early',
+    ]);
+  });
+
   it('sends an incident with its order and their shared photo', async () => {
     const phone = await suite.openPhone(suite.guard);
     phone.isOnline = false;
