@@ -13,6 +13,9 @@ const SPENDING_PATTERN =
   /withdrawal|(?:pos|card|debit) purchase|^bank (?:fee|charge)|取款|消费|^手续费|^支出|^转出/i;
 const INCOME_PATTERN =
   /(?:transfer|payment|received) from|payment received|^(?:cash )?deposit|^转入|^存入/i;
+// Money out has such notes too, so they count only where nothing else tells.
+const LIKELY_INCOME_PATTERN =
+  /\b(?:flat|unit|apt|apartment|room|tower|block)\b\.? ?\d|(?<![\d-])\d\d?-\d{3,4}(?![\d-])|\d ?[室栋]|物业费|管理费|^refund|^interest|退款|利息/i;
 const CURRENCY_TITLE_PATTERN =
   /(?:currency|währung|币种|币别)[: ]+\[?(\p{L}+)/iu;
 
@@ -20,20 +23,31 @@ const hasMatch = ({ cells }, pattern) =>
   cells.some(cell => pattern.test(formatShortCell(cell)));
 
 /**
- * Whether a minus may mark money in, as on a card's statement: the `provenSigns` of the running
- * balance, or the rows' notes, contradict the signs of `amounts` more often than they confirm them.
+ * Whether a minus may mark money in, as on a card's statement. The `provenSigns` of the running
+ * balance and the rows' notes confirm or contradict the signs of `amounts`. Without either, a
+ * community's account is expected to have no more lines of money out than of money in.
  */
 function maySignsBeInverted(rows, amounts, provenSigns) {
-  const noteSigns = rows.map(
-    row => hasMatch(row, INCOME_PATTERN) - hasMatch(row, SPENDING_PATTERN),
-  );
   const sumAgreement = signs =>
     amounts.reduce(
       (sum, amount, index) =>
         sum + (amount ? (amount.sign || 1) * signs[index] : 0),
       0,
     );
-  return sumAgreement(provenSigns) < 0 || sumAgreement(noteSigns) < 0;
+  const agreements = [
+    provenSigns,
+    rows.map(
+      row => hasMatch(row, INCOME_PATTERN) - hasMatch(row, SPENDING_PATTERN),
+    ),
+  ].map(sumAgreement);
+  if (agreements.some(Boolean)) {
+    return agreements.some(agreement => agreement < 0);
+  }
+  return (
+    (sumAgreement(rows.map(row => hasMatch(row, LIKELY_INCOME_PATTERN))) ||
+      amounts.filter(amount => amount?.sign > 0).length ||
+      sumAgreement(rows.map(() => 1))) < 0
+  );
 }
 
 /**
