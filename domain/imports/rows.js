@@ -47,6 +47,9 @@ function selectRows(table) {
     ) {
       return [];
     }
+    if (summaryKind === 'unclear') {
+      return { ...row, isUnclear: true };
+    }
     if (summaryKind) {
       return { ...row, summaryKind };
     }
@@ -81,15 +84,25 @@ function parseFixedValues({ columns, headerRow }, options) {
 function parseRows(table, fixedValues, options) {
   const { columns, headers, indexes, rows, finishRow = row => row } = table;
   const width = table.headerRow.cells.length;
-  const parsedRows = rows.map(({ rowNumber, cells, summaryKind }) => ({
-    rowNumber,
-    values: { ...fixedValues },
+  function listRowErrors(cells, isUnclear) {
+    if (isUnclear) {
+      const index = cells.findIndex(cell => !isBlankCell(cell));
+      const text = quoteCell(cells[index]);
+      return [{ columnName: headers[index], text, code: 'row_unclear' }];
+    }
     // An unquoted delimiter, as in `1,200.00`, pushes a line's last value past the header.
-    errors: isBlankCell(cells[width])
+    return isBlankCell(cells[width])
       ? []
-      : [{ columnName: formatColumnLetters(width), code: 'row_too_wide' }],
-    ...(summaryKind && { isSummary: true, skipReason: summaryKind }),
-  }));
+      : [{ columnName: formatColumnLetters(width), code: 'row_too_wide' }];
+  }
+  const parsedRows = rows.map(
+    ({ rowNumber, cells, summaryKind, isUnclear }) => ({
+      rowNumber,
+      values: { ...fixedValues },
+      errors: listRowErrors(cells, isUnclear),
+      ...(summaryKind && { isSummary: true, skipReason: summaryKind }),
+    }),
+  );
   const unknownValues = columns
     .filter(({ field }) => indexes.has(field))
     .flatMap(column => parseColumn(column, table, parsedRows, options));

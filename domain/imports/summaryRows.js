@@ -44,6 +44,9 @@ const MAX_FOOTER_ROW_COUNT = 5;
 const MIN_SUMMED_ROW_COUNT = 3;
 const HEADING_PATTERN =
   /^(?:\S+ floor|(?:floor|level|block|building|tower|phase|entrance|wing) \w+|第?[\d一二三四五六七八九十a-z]+(?:[层栋幢座期]|号楼|单元)):?$/i;
+const PREMISES_PATTERN =
+  /\b(?:flat|unit|apartment|studio|penthouse|basement|attic|loft|shop|store|kiosk|garage|cottage|lodge|annexe?|\w*house|office)\b|[室房铺库店楼]$/i;
+const NAME_PATTERN = /^\(?(?:\p{sc=Han}{2,}|\p{L}[\p{L}\p{M} .,'’-]{2,})\)?$/u;
 const MIN_SENTENCE_WORD_COUNT = 4;
 const SAMPLED_ROW_COUNT = 200;
 const ANY_LABEL_PATTERN = createPattern(
@@ -69,10 +72,12 @@ const toLabel = cell =>
 const countWords = cell =>
   toLabel(cell).match(/\p{sc=Han}{1,2}|[^\s\p{sc=Han}]+/gu)?.length ?? 1;
 
+const isAloneAt = (cells, index) =>
+  cells.every((cell, each) => each === index || isBlankCell(cell));
+
 /** Returns whether a row's only cell, in the key column `index`, is a heading or a sentence unlike the other keys. */
 function createCaptionTest(rows, index) {
-  const isAlone = cells =>
-    cells.every((cell, each) => each === index || isBlankCell(cell));
+  const isAlone = cells => isAloneAt(cells, index);
   const wordCounts = rows
     .slice(0, SAMPLED_ROW_COUNT)
     .filter(({ cells }) => !isAlone(cells))
@@ -158,8 +163,41 @@ function isTotalLabel(label, column, row) {
 }
 
 /**
- * Returns `getSummaryKind(rowIndex)`, which gives `total` or `note` for such a row of the
- * table, and otherwise undefined. A label counts by the column that it stands in.
+ * Maps the index of each row that may hold only a signatory's name to its kind. Such rows end a table
+ * whose keys have digits. One is a `note` after a blank row or beside a footer, and otherwise `unclear`.
+ */
+function findSignatoryRows(rows, keyIndex, getLabelledKind) {
+  const isName = ({ cells }) =>
+    isAloneAt(cells, keyIndex) && NAME_PATTERN.test(toLabel(cells[keyIndex]));
+  let start = rows.length;
+  while (start > 0 && (isName(rows[start - 1]) || getLabelledKind(start - 1))) {
+    start--;
+  }
+  const recordRows = rows.slice(0, start).slice(-SAMPLED_ROW_COUNT);
+  const numberedRows = recordRows.filter(({ cells }) =>
+    /\d/.test(formatCell(cells[keyIndex])),
+  );
+  const kinds = new Map();
+  if (2 * numberedRows.length > recordRows.length) {
+    const footerIndexes = [...rows.keys()].slice(start);
+    for (const rowIndex of footerIndexes) {
+      const { cells, rowNumber } = rows[rowIndex];
+      const isDetached =
+        rowNumber - rows[start - 1].rowNumber > rowIndex - start + 1 ||
+        (start < rowIndex && getLabelledKind(start)) ||
+        (rowIndex + 1 < rows.length &&
+          getLabelledKind(rowIndex + 1) === 'note');
+      if (!PREMISES_PATTERN.test(toLabel(cells[keyIndex]))) {
+        kinds.set(rowIndex, isDetached ? 'note' : 'unclear');
+      }
+    }
+  }
+  return kinds;
+}
+
+/**
+ * Returns `getSummaryKind(rowIndex)`, which gives `total` or `note` for such a row of the table,
+ * `unclear` for a lone name, and otherwise undefined. A label counts by the column that it stands in.
  */
 export function createSummaryDetector({ columns, indexes, rows }) {
   const columnsByIndex = new Map(
@@ -181,7 +219,7 @@ export function createSummaryDetector({ columns, indexes, rows }) {
   );
   const isCaption = createCaptionTest(rows, keyIndex);
 
-  return rowIndex => {
+  function getLabelledKind(rowIndex) {
     const { cells } = rows[rowIndex];
     const isFilled = index => !isBlankCell(cells[index]);
     const isText = index => isFilled(index) && !isFigure(cells[index]);
@@ -236,5 +274,8 @@ export function createSummaryDetector({ columns, indexes, rows }) {
       !hasIdentifier &&
       ![...cells.keys()].some(isText);
     return isUnlabelledTotal ? 'total' : undefined;
-  };
+  }
+
+  const signatoryKinds = findSignatoryRows(rows, keyIndex, getLabelledKind);
+  return rowIndex => getLabelledKind(rowIndex) ?? signatoryKinds.get(rowIndex);
 }

@@ -73,6 +73,36 @@ describe('totals, signatures and notes', () => {
       expect(reasons).toEqual(expected);
     });
   }
+
+  it("makes no unit of a signatory's name in the column of a single block's flats", async () => {
+    const expected = {
+      '\nMaria Lopez,': 'note',
+      '\n张伟,\n(J. O’Neill),': 'note note',
+      'Prepared by,\nMaria Lopez,': 'note note',
+      'Total,2\nMaria Lopez,': 'total note',
+      'Maria Lopez,\nTreasurer,': 'note note',
+      'Maria Lopez,': 'row_unclear',
+      'Bellevue,\n2A,Cy': 'unit unit',
+      'Bellevue,Cy': 'unit',
+      'Penthouse,\nTotal,3': 'unit total',
+      '\n2A,\nGF,\n商铺,': 'unit unit unit',
+    };
+    const outcomes = {};
+    for (const footer of Object.keys(expected)) {
+      const { rows } = await parseContent(
+        'units',
+        `Flat,Owner\n1A,Ana\n1B,Ben\n${footer}`,
+        { fixedValues: { building: 'A' } },
+      );
+      outcomes[footer] = rows
+        .slice(2)
+        .map(
+          ({ skipReason, errors }) => skipReason ?? errors[0]?.code ?? 'unit',
+        )
+        .join(' ');
+    }
+    expect(outcomes).toEqual(expected);
+  });
 });
 
 describe('headers', () => {
