@@ -1,5 +1,5 @@
 import { defineEntity } from '@estatecrew/domain/core/entity.js';
-import { entities } from '@estatecrew/domain/registry.js';
+import { commands, entities } from '@estatecrew/domain/registry.js';
 import { referToSchema } from './declaredOperations.js';
 import {
   convertDescription,
@@ -24,12 +24,13 @@ const describeParameter = (name, location, description) => ({
   schema: convertDescription({ ...description, nullable: false }),
 });
 
-function listParameters({ scope, query }, method, path) {
+function listParameters({ name: operationName, scope, query }, method, path) {
   const sharedNames = [
     ...(path.match(/(?<=:)\w+/g) ?? []),
     scope === 'project' && 'projectId',
     path === '/sync' && 'appVersion',
     scope !== 'public' && method !== 'GET' && 'idempotencyKey',
+    Object.hasOwn(commands, operationName) && 'idempotencyAttempt',
   ];
   return [
     ...sharedNames
@@ -144,6 +145,11 @@ export async function buildDocument(models) {
           name: 'Idempotency-Key',
           in: 'header',
           schema: { ...STRING, maxLength: 200 },
+        },
+        idempotencyAttempt: {
+          name: 'Idempotency-Attempt',
+          in: 'header',
+          schema: { type: 'integer', minimum: 0, maximum: 9999 },
         },
       },
       responses: {

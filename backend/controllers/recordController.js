@@ -132,6 +132,7 @@ export const runCommand = command => async (request, response) => {
     userId: request.access.user.id,
     projectId: request.projectId,
     idempotencyKey: request.idempotencyKey,
+    isAttempt: request.isAttempt,
     recordId: request.params.id,
     body: request.body ?? {},
     knownAccess: request.access,

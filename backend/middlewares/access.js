@@ -1,5 +1,6 @@
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { isUuid } from '@estatecrew/domain/core/ids.js';
+import { getAttemptKey } from '../services/commands/attempts.js';
 import {
   assertMembership,
   assertNotSuspended,
@@ -7,12 +8,13 @@ import {
 
 const IDEMPOTENCY_KEY_PATTERN = /^[\x20-\x7e]{1,200}$/;
 
-/** Sets `request.access` (see models/access.js), `request.projectId` and `request.idempotencyKey`. */
+/** Sets `request.access` (see models/access.js), `projectId`, `idempotencyKey` and `isAttempt`. */
 export async function authenticateRequest(request, response, next) {
   const {
     authorization,
     'x-project-id': projectId,
     'idempotency-key': idempotencyKey,
+    'idempotency-attempt': attempt,
   } = request.headers;
   if (
     idempotencyKey !== undefined &&
@@ -24,12 +26,15 @@ export async function authenticateRequest(request, response, next) {
     );
   }
   request.projectId = isUuid(projectId) ? projectId.toLowerCase() : undefined;
-  request.idempotencyKey = idempotencyKey;
+  request.isAttempt = attempt !== undefined;
+  request.idempotencyKey = request.isAttempt
+    ? getAttemptKey(idempotencyKey, attempt)
+    : idempotencyKey;
   request.access = await request.services.tokens.authenticateToken(
     authorization?.match(/^Bearer (\S+)$/i)?.[1],
     {
       projectId: request.projectId,
-      idempotencyKey,
+      idempotencyKey: request.idempotencyKey,
     },
   );
   // The app compares it between responses to detect a restore from backup.

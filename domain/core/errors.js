@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   member_removed: 403,
   not_found: 404,
   version_conflict: 409,
+  attempt_rejected: 409,
   too_large: 413,
   unsupported_media: 415,
   project_suspended: 423,

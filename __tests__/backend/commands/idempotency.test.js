@@ -32,6 +32,30 @@ describeContract('idempotency', { now: '2027-01-07T02:00:00Z' }, fixture => {
       })
     )[0];
 
+  it('ends a numbered attempt at its rejection, and lets the next one succeed once', async () => {
+    const { manager, clerk } = fixture;
+    const bill = await createTestBill(manager);
+    const sendAttempt = (attempt, amountCents) =>
+      sendPayment(
+        clerk,
+        bill,
+        amountCents,
+        {},
+        { ...KEY, 'Idempotency-Attempt': attempt },
+      );
+    expect((await sendAttempt('0', bill.amountCents + 1)).status).toBe(422);
+    expect(await readRow()).toMatchObject({ status: 422 });
+    expect((await readRow()).reply ?? null).toBeNull();
+    const first = await sendAttempt('1', 100);
+    expect(first.status).toBe(201);
+    expect((await sendAttempt('1', 100)).body).toEqual(first.body);
+    expect((await sendAttempt('0', 100)).body.error.code).toBe(
+      'attempt_rejected',
+    );
+    expect((await sendAttempt('01', 100)).status).toBe(400);
+    expect((await manager.get(`/bills/${bill.id}`)).paidCents).toBe(100);
+  });
+
   it('rejects a key that is reused on another bill or amount', async () => {
     const { manager, clerk } = fixture;
     const bills = [

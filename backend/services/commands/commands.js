@@ -18,7 +18,12 @@ import {
 import { deriveId } from '@estatecrew/domain/core/ids.js';
 import { getEarliest, getLatest } from '@estatecrew/domain/core/time.js';
 import { assertMembership } from '../projects/membership.js';
-import { hashRequest, runIdempotentWrite } from './idempotency.js';
+import { endsAttempt, getBaseKey } from './attempts.js';
+import {
+  hashRequest,
+  runIdempotentWrite,
+  storeRejection,
+} from './idempotency.js';
 
 const envelopeSchema = defineObjectField({
   id: defineIdField(),
@@ -55,7 +60,7 @@ function completeInput(
       `version is required by ${command.name}`,
     );
   }
-  const operationId = `${actor.id}:${idempotencyKey}`;
+  const operationId = `${actor.id}:${getBaseKey(idempotencyKey)}`;
   return Object.assign(input, {
     operationId,
     recordId: recordId ?? id ?? deriveId(operationId),
@@ -98,26 +103,29 @@ function* executeWithRejection(command, input) {
 export function createCommandService({ transactions }) {
   /**
    * Resolves to `{ status, data }`. `request` is `{ command, userId, projectId, body }`,
-   * with any of `recordId`, `idempotencyKey` and `knownAccess`.
+   * with any of `recordId`, `idempotencyKey`, `knownAccess` and `isAttempt` (see attempts.js).
    */
   function runCommand(request) {
     const { command, body } = request;
     let parsedBody;
     const getParsedBody = () => (parsedBody ??= parseBody(command, body));
     const getHash = () => hashCommand(request, getParsedBody());
-    return runIdempotentWrite(
-      transactions,
-      { name: command.name, getHash, ...request },
-      input => {
-        if (!command.rejection || !input.actor?.joinedAt) {
-          assertMembership(input.actor);
-          assertCommandRole(command, input.actor);
-        }
-        return executeWithRejection(
-          command,
-          completeInput(input, request, getParsedBody()),
-        );
-      },
+    const write = { name: command.name, getHash, ...request };
+    let member;
+    return runIdempotentWrite(transactions, write, input => {
+      member = input.actor;
+      if (!command.rejection || !input.actor?.joinedAt) {
+        assertMembership(input.actor);
+        assertCommandRole(command, input.actor);
+      }
+      return executeWithRejection(
+        command,
+        completeInput(input, request, getParsedBody()),
+      );
+    }).catch(error =>
+      request.isAttempt && endsAttempt(error, member)
+        ? storeRejection(transactions, write, error)
+        : Promise.reject(error),
     );
   }
 

@@ -4,6 +4,7 @@ import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { addMilliseconds, DAY_MS } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import stringify from 'safe-stable-stringify';
+import { buildRejectionRow, isRejectionRow } from './attempts.js';
 
 export const RESPONSE_RETENTION_MS = 60 * DAY_MS;
 const COMPACTION_BATCH_SIZE = 500;
@@ -67,6 +68,12 @@ function redactResponse({ status, entity, data }, member, current) {
 
 function* readStoredResponse(request, { member, processedCommand }) {
   const { projectId, requestHash, reply, status } = processedCommand;
+  if (isRejectionRow(processedCommand)) {
+    throw new DomainError(
+      'attempt_rejected',
+      `this Idempotency-Attempt was rejected with status ${status}: send the next one`,
+    );
+  }
   if (
     projectId !== request.projectId ||
     (reply && reply.command !== request.name) ||
@@ -117,6 +124,24 @@ export const runIdempotentWrite = (transactions, request, execute) =>
           : rows,
     };
   });
+
+/** Stores that `error` rejected the attempt, and throws it. If a copy of the request has succeeded meanwhile, resolves to its response. */
+export async function storeRejection(transactions, request, error) {
+  const response = await transactions.runWrite(
+    { ...request, knownAccess: undefined },
+    function* rejectOnce(_input, access) {
+      const { processedCommand } = access;
+      const hasSucceeded =
+        processedCommand && !isRejectionRow(processedCommand);
+      return {
+        result: hasSucceeded && (yield* readStoredResponse(request, access)),
+        changes: [],
+        rows: processedCommand ? [] : [buildRejectionRow(request, error)],
+      };
+    },
+  );
+  return response || Promise.reject(error);
+}
 
 /** Reduces each expired response to its key, request hash, status, id and version. */
 export async function compactResponses(models, now, signal) {

@@ -132,20 +132,28 @@ export function createApiClient({
   };
 }
 
-/** Sends a domain command and resolves to `{ status, data }`. */
-export const sendCommand = (
-  api,
-  command,
-  { localId, recordId, payload, version, occurredAt },
-) =>
-  api.request({
-    method: command.method,
-    url: command.path.replace(':id', recordId),
-    data: {
-      ...payload,
-      id: command.hasTarget ? undefined : recordId,
-      version,
-      occurredAt,
-    },
-    idempotencyKey: localId,
-  });
+/**
+ * Sends a domain command and resolves to `{ status, data }`. A rejection is final for its
+ * `attempt`, so that no delayed copy can succeed after the user has seen it.
+ */
+export function sendCommand(api, command, item, attempt = 0) {
+  const { localId, recordId, payload, version, occurredAt } = item;
+  return api
+    .request({
+      method: command.method,
+      url: command.path.replace(':id', recordId),
+      data: {
+        ...payload,
+        id: command.hasTarget ? undefined : recordId,
+        version,
+        occurredAt,
+      },
+      headers: { 'Idempotency-Attempt': attempt },
+      idempotencyKey: localId,
+    })
+    .catch(error =>
+      error.code === 'attempt_rejected'
+        ? sendCommand(api, command, item, attempt + 1)
+        : Promise.reject(error),
+    );
+}
