@@ -1,6 +1,6 @@
 import { defineEntity } from './entity.js';
 import { deriveId } from './ids.js';
-import { toLocalDate } from './time.js';
+import { getLatest, toLocalDate } from './time.js';
 
 // No project's calendar is ahead of this zone's.
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
@@ -23,16 +23,26 @@ function* incrementCounter(records, name, width) {
 // A restored counter repeats the values taken after the backup. Each restore has a random epoch id.
 const getEpochTag = epoch => `-${epoch.id.slice(0, 6).toUpperCase()}`;
 
+/** The database's epoch, or one of the project's own if it has lost commits. */
+const getSerialEpoch = ({ epoch, project: { commitsLostAt } }) =>
+  commitsLostAt
+    ? {
+        id: deriveId(epoch.id, commitsLostAt),
+        restoredAt: getLatest(commitsLostAt, epoch.restoredAt ?? ''),
+      }
+    : epoch;
+
 /**
  * Takes the next value of the project's gapless sequence `name`, padded to
  * `width` digits, and followed by the epoch's tag in a restored database. Only
  * the server numbers records: in the app this returns null.
  */
-export function* takeSerial({ records, epoch }, name, width) {
-  if (!epoch) {
+export function* takeSerial(context, name, width) {
+  if (!context.epoch) {
     return null;
   }
-  const digits = yield* incrementCounter(records, name, width);
+  const epoch = getSerialEpoch(context);
+  const digits = yield* incrementCounter(context.records, name, width);
   return epoch.restoredAt ? digits + getEpochTag(epoch) : digits;
 }
 
@@ -41,10 +51,12 @@ export function* takeSerial({ records, epoch }, name, width) {
  * YYYYMMDD and four or more digits. In a restored database, the epoch's tag follows
  * for each date that had begun by the restore. In the app this returns null.
  */
-export function* takeDailySerial({ records, epoch, project, at }, name) {
-  if (!epoch) {
+export function* takeDailySerial(context, name) {
+  if (!context.epoch) {
     return null;
   }
+  const { records, project, at } = context;
+  const epoch = getSerialEpoch(context);
   const date = toLocalDate(at, project.timeZone);
   const day = date.replace(/-/g, '');
   const serial = day + (yield* incrementCounter(records, `${name}:${day}`, 4));

@@ -11,6 +11,8 @@ export const projects = defineEntity({
     visitorRetentionDays: DEFAULT_VISITOR_RETENTION_DAYS,
     suspendedAt: null,
     lastRestore: null,
+    // When a phone last proved that the database had lost commits without `restore:finish`.
+    commitsLostAt: null,
     closedThroughPeriod: null,
     paymentInstructions: null,
     officePhone: null,

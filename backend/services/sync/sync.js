@@ -4,6 +4,11 @@ import { getMemberTags } from '@estatecrew/domain/core/roles.js';
 import { addMilliseconds } from '@estatecrew/domain/core/time.js';
 import { entities } from '@estatecrew/domain/registry.js';
 import { decodeCursor, encodeCursor } from './cursors.js';
+import {
+  compareHistory,
+  recordLostCommits,
+  signPosition,
+} from './lostCommits.js';
 import { findRecords } from './reads.js';
 import { compareChanges, listChangedEntities } from './recentChanges.js';
 
@@ -17,7 +22,11 @@ const CURSOR_FIELDS = [
   'lastClosedAt',
   'lastId',
   'dataVersion',
+  'commitsLostAt',
+  'signature',
 ];
+// A cursor of 1.0.0 ends before `dataVersion`, and one of 2.0.0 after it.
+const CURSOR_LENGTHS = [7, 8, CURSOR_FIELDS.length];
 const syncedEntities = Object.values(entities).filter(
   ({ isSynced }) => isSynced,
 );
@@ -107,19 +116,25 @@ async function readChanges({ models, recentChanges }, access, { changeSeq }) {
 }
 
 function parsePosition(cursor) {
-  // A cursor of format 1 has no `dataVersion`.
-  const values = decodeCursor(
-    cursor,
-    CURSOR_FIELDS.length,
-    CURSOR_FIELDS.length - 1,
-  );
+  const values = decodeCursor(cursor, ...CURSOR_LENGTHS);
   return Object.fromEntries(
-    CURSOR_FIELDS.map((field, index) => [field, values[index]]),
+    CURSOR_FIELDS.map((field, index) => [field, values[index] ?? null]),
   );
 }
 
 /** Returns the `body` of `GET /sync`. With `resetRequired`, the page is the first of a new working set. */
-export async function readSyncPage(services, access, { cursor, encoding }) {
+export async function readSyncPage(
+  services,
+  knownAccess,
+  { cursor, encoding },
+) {
+  const given = cursor ? parsePosition(cursor) : null;
+  const history = compareHistory(given, knownAccess);
+  const hasLostCommits = Boolean(history);
+  const access =
+    history === 'ahead'
+      ? await recordLostCommits(services, knownAccess, given)
+      : knownAccess;
   const now = services.clock.getNow();
   const { member, sequence, epoch } = access;
   const identity = {
@@ -127,24 +142,13 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
     projectId: member.projectId,
     roles: member.roles.toSorted().join(),
     dataVersion: services.models.dataVersion,
+    commitsLostAt: access.project.commitsLostAt ?? null,
   };
-  const given = cursor ? parsePosition(cursor) : null;
   const resetRequired =
     given !== null &&
     (Object.keys(identity).some(field => given[field] !== identity[field]) ||
       !Number.isSafeInteger(given.changeSeq) ||
       given.changeSeq > sequence.changeSeq);
-  // Only a snapshot or a failover moves a sequence back within an epoch.
-  const hasLostCommits =
-    given?.epochId === epoch.id &&
-    given.projectId === member.projectId &&
-    given.changeSeq > sequence.changeSeq;
-  if (hasLostCommits) {
-    services.logger.error(
-      { projectId: member.projectId },
-      'cursor is ahead of the database',
-    );
-  }
   const position =
     given && !resetRequired
       ? given
@@ -169,6 +173,7 @@ export async function readSyncPage(services, access, { cursor, encoding }) {
   }
   const { publicUrl } = services.config;
   const nextPosition = { ...identity, ...next };
+  nextPosition.signature = signPosition(services.config, nextPosition);
   const body = {
     // Later pulls are too small to gain from columns.
     ...(encoding === 'columns' && isSnapshot
