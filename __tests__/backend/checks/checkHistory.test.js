@@ -5,7 +5,7 @@ import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { expect } from 'expect';
 import { createAdjustableClock } from '../../../dev/adjustableClock.js';
 import { createTestClient } from '../../support/apiClient.js';
-import { getFixturePath, readFormat1Fixture } from '../../support/format1.js';
+import { getFixturePath, readFixture } from '../../support/storedFormats.js';
 import {
   createDevices,
   createSchedule,
@@ -162,7 +162,7 @@ describe('checks in reports, history and files', () => {
 });
 
 it('migrates superseded occurrences of format 1 to missed, and gives each occurrence a round', async context => {
-  const { projectId, staff, savedAt } = readFormat1Fixture('responses');
+  const { projectId, staff, savedAt } = readFixture('format1', 'responses');
   const clock = createAdjustableClock();
   clock.setNow(savedAt, { isFrozen: true });
   const withdrawTasks = (kind, dueDate, time) => `

@@ -6,7 +6,7 @@ import {
   fetchAllRecords,
   getFixturePath,
   startFixtureServer,
-} from '../../support/format1.js';
+} from '../../support/storedFormats.js';
 
 // This dump precedes migration 008.
 const expected = JSON.parse(

@@ -5,13 +5,15 @@ import { getOrderWords } from '@estatecrew/domain/orders/search.js';
 import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
 import {
-  readFormat1Fixture,
+  readFixture,
   startFixtureServer,
-} from '../../support/format1.js';
+} from '../../support/storedFormats.js';
 
 test('a format 1 order gets the same new fields in the database as in a cache', async context => {
-  const { savedAt, projectId, staff, records } =
-    readFormat1Fixture('responses');
+  const { savedAt, projectId, staff, records } = readFixture(
+    'format1',
+    'responses',
+  );
   const server = await startFixtureServer('format1', savedAt);
   context.after(() => server.close());
   const manager = createTestClient({

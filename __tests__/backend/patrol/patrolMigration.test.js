@@ -2,11 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
-import { getFixturePath, readFormat1Fixture } from '../../support/format1.js';
+import { getFixturePath, readFixture } from '../../support/storedFormats.js';
 import { listRuns } from '../../support/modules/patrols.js';
 import { startTestServer } from '../../support/server.js';
 
-const { projectId, staff, savedAt } = readFormat1Fixture('responses');
+const { projectId, staff, savedAt } = readFixture('format1', 'responses');
 
 // What release 1.0.0 stored when a manager removed the first checkpoint, and left only `guardId` on the routes.
 const buildEditSql = guardId => `

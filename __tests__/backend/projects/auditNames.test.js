@@ -2,7 +2,7 @@ import { it } from 'node:test';
 import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
 import { describeContract } from '../../support/contractSuite.js';
-import { startFixtureServer } from '../../support/format1.js';
+import { startFixtureServer } from '../../support/storedFormats.js';
 import {
   addManagedGuard,
   createPhone,

@@ -5,13 +5,13 @@ import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
 import {
   fetchAllRecords,
-  openFormat1Phone,
-  readFormat1Fixture,
+  openFixturePhone,
+  readFixture,
   startFixtureServer,
-} from '../../support/format1.js';
+} from '../../support/storedFormats.js';
 
-const expected = readFormat1Fixture('responses');
-const storedPhones = readFormat1Fixture('phones');
+const expected = readFixture('format1', 'responses');
+const storedPhones = readFixture('format1', 'phones');
 
 describe('a community and its five phones as release 1.0.0 stored them', () => {
   let server;
@@ -69,7 +69,7 @@ describe('a community and its five phones as release 1.0.0 stored them', () => {
 
   for (const [staffKey, stored] of Object.entries(storedPhones)) {
     it(`opens the ${staffKey}'s cache and queue offline`, async () => {
-      const phone = await openFormat1Phone(server, staffKey);
+      const phone = await openFixturePhone(server, 'format1', staffKey);
       expect(phone.getState().queueItems).toHaveLength(stored.queueItemCount);
       for (const [entity, count] of Object.entries(stored.recordCounts)) {
         expect([entity, phone.listRecords(entity).length]).toEqual([
@@ -83,7 +83,7 @@ describe('a community and its five phones as release 1.0.0 stored them', () => {
   it('applies the queued work of every module once, also when it is sent twice', async () => {
     const staffKeys = Object.keys(storedPhones);
     for (const staffKey of [...staffKeys, ...staffKeys]) {
-      const phone = await openFormat1Phone(server, staffKey);
+      const phone = await openFixturePhone(server, 'format1', staffKey);
       phone.isOnline = true;
       await phone.synchronize();
       expect([staffKey, phone.getState().queueItems]).toEqual([staffKey, []]);

@@ -9,16 +9,19 @@ import { formatPaymentReference } from '@estatecrew/domain/units/paymentReferenc
 import { expect } from 'expect';
 import { createTestClient } from '../../support/apiClient.js';
 import {
-  openFormat1Phone,
-  readFormat1Fixture,
+  openFixturePhone,
+  readFixture,
   startFixtureServer,
-} from '../../support/format1.js';
+} from '../../support/storedFormats.js';
 import {
   listLedgerViolations,
   readLedgerTables,
 } from '../../support/modules/ledgerInvariants.js';
 
-const { projectId, savedAt, staff, records } = readFormat1Fixture('responses');
+const { projectId, savedAt, staff, records } = readFixture(
+  'format1',
+  'responses',
+);
 const payments = records['/payments'];
 const exceptions = records['/payment-exceptions'];
 
@@ -113,7 +116,7 @@ describe('the money of format 1', () => {
   });
 
   it("collects on the clerk's old cache offline, and delivers that and the old queue once", async () => {
-    const phone = await openFormat1Phone(server, 'clerk');
+    const phone = await openFixturePhone(server, 'format1', 'clerk');
     const getCashCents = () =>
       phone.getState().records.cashBalances.get(staff.clerk.user.id).cashCents;
     const { units, residents, bills } = phone.getState().records;

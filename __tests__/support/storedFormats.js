@@ -13,9 +13,9 @@ import { startTestServer } from './server.js';
 export const getFixturePath = (...names) =>
   path.join(import.meta.dirname, '../fixtures', ...names);
 
-export const readFormat1Fixture = (name, serverUrl = '') =>
+export const readFixture = (directoryName, name, serverUrl = '') =>
   JSON.parse(
-    gunzipSync(readFileSync(getFixturePath('format1', `${name}.json.gz`)))
+    gunzipSync(readFileSync(getFixturePath(directoryName, `${name}.json.gz`)))
       .toString()
       .replaceAll('SERVER_URL', serverUrl),
   );
@@ -41,9 +41,9 @@ export async function startFixtureServer(directoryName, now) {
   return server;
 }
 
-/** Starts the app offline on the format 1 storage of `staffKey`. */
-export async function openFormat1Phone(server, staffKey) {
-  const stored = readFormat1Fixture('phones', server.url)[staffKey];
+/** Starts the app offline on the storage of `staffKey` in the fixture `directoryName`. */
+export async function openFixturePhone(server, directoryName, staffKey) {
+  const stored = readFixture(directoryName, 'phones', server.url)[staffKey];
   const phone = createTestPhone(server);
   phone.isOnline = false;
   Object.entries(stored.values).forEach(entry =>
