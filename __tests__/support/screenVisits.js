@@ -64,6 +64,7 @@ export const SCREEN_VISITS = {
     createRecordVisit('patrolRuns', { flagged: true }, 'patrols/:id'),
   ],
   Routes: [createVisit('routes')],
+  Route: [createRecordVisit('routes', {}, 'routes/:id')],
   RouteEditor: [
     createRecordVisit('routes', {}, 'route-editor/:id', 'routes.addCheckpoint'),
   ],

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useCallback } from 'react';
 import { useRecordMap } from '../store/context.js';
 
 /** The member's `name`, or their contact detail while `name` is null. */
@@ -15,5 +16,8 @@ export function formatMemberName(member) {
 /** Returns `getMemberName(userId)`. */
 export function useMemberName() {
   const members = useRecordMap('members');
-  return userId => formatMemberName(members.get(userId));
+  return useCallback(
+    userId => formatMemberName(members.get(userId)),
+    [members],
+  );
 }

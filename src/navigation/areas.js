@@ -55,7 +55,7 @@ const addComponents = area =>
  *   - `useBadgeCount()`: the count on its tab and its sidebar entry.
  *   - `detailOf`: the entity whose record `id` it shows. `getGroup(record)` names its sidebar entry.
  *   - `pane`: the screen that its ListScreen shows beside the table for the parameter `id`.
- *     With `true`, it is the record screen of the parameter `entity`.
+ *     With `true`, it is the record screen of the parameter `entity`. `paneParams` make it list a record that is opened from Home.
  * - `stages`: `{ name, load }`, the screens that RootNavigator shows while no project is open.
  * - `tiles`: `{ screen, params?, labelKey, icon, tone }`, a role's daily work on a phone's Home.
  * - `counters`, `homeCards`: `{ name, Component }`, on Home. A card without content renders nothing.

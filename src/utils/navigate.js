@@ -2,8 +2,10 @@ import {
   createNavigationContainerRef,
   StackActions,
 } from '@react-navigation/native';
+import { Dimensions } from 'react-native';
 import { TABS } from '../constants/screens.js';
-import { getRecordScreen } from './screenRegistry.js';
+import { WIDE_LAYOUT_WIDTH } from '../constants/theme.js';
+import { getRecordScreen, listPaneOwners } from './screenRegistry.js';
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -33,8 +35,28 @@ export function pushScreen(name, params) {
 export const replaceScreen = (name, params) =>
   navigationRef.dispatch(StackActions.replace(name, params));
 
+/** At a desk, opens a record beside the member's first list of `entity`. `getListParams(list)` gives that list's parameters. */
+export function openListedRecord(entity, id, getListParams) {
+  const { routeNames } = navigationRef.getRootState();
+  const list =
+    Dimensions.get('window').width >= WIDE_LAYOUT_WIDTH &&
+    listPaneOwners(entity).find(
+      ({ name }) => isTabScreen(name) || routeNames.includes(name),
+    );
+  if (list) {
+    pushScreen(list.name, {
+      ...(getListParams?.(list) ?? list.paneParams),
+      id,
+    });
+  } else {
+    openScreen(getRecordScreen(entity), { id });
+  }
+}
+
 export const openRecord = (entity, id) =>
-  openScreen(getRecordScreen(entity), { id });
+  navigationRef.getCurrentRoute().name === 'Home'
+    ? openListedRecord(entity, id)
+    : openScreen(getRecordScreen(entity), { id });
 
 export const goBack = () =>
   navigationRef.canGoBack() ? navigationRef.goBack() : openScreen('Home');

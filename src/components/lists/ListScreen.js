@@ -74,33 +74,38 @@ export default function ListScreen({
     history,
     empty: hasFilters || list.parameters.search ? noMatches : empty,
   };
-  const controls = (
+  const hasControls = Boolean(
+    searchPlaceholder || tabs || (isWide && filters) || extraControls,
+  );
+  const controls = (hasControls || header) && (
     <>
       {header}
-      <View style={[styles.controls, isWide && styles.wideControls]}>
-        {searchPlaceholder && (
-          <View style={isWide && styles.search}>
-            <SearchBar
-              value={list.search}
-              onChange={list.setSearch}
-              placeholder={searchPlaceholder}
-            />
-          </View>
-        )}
-        {tabs && (
-          <View style={isWide && styles.tabs}>
-            <SegmentedTabs
-              options={tabs}
-              value={list.tab}
-              onChange={list.setTab}
-            />
-          </View>
-        )}
-        {isWide && filters && <FilterChips {...filterProps} />}
-        {extraControls && (
-          <View style={styles.extraControls}>{extraControls}</View>
-        )}
-      </View>
+      {hasControls && (
+        <View style={[styles.controls, isWide && styles.wideControls]}>
+          {searchPlaceholder && (
+            <View style={isWide && styles.search}>
+              <SearchBar
+                value={list.search}
+                onChange={list.setSearch}
+                placeholder={searchPlaceholder}
+              />
+            </View>
+          )}
+          {tabs && (
+            <View style={isWide && styles.tabs}>
+              <SegmentedTabs
+                options={tabs}
+                value={list.tab}
+                onChange={list.setTab}
+              />
+            </View>
+          )}
+          {isWide && filters && <FilterChips {...filterProps} />}
+          {extraControls && (
+            <View style={styles.extraControls}>{extraControls}</View>
+          )}
+        </View>
+      )}
     </>
   );
   return (

@@ -16,6 +16,7 @@ import { useSelection } from './useSelection.js';
  *   defaults to `getText`. The first column's text names the row.
  * - `bulkActions` are SelectionBar's, and `history` comes from useListHistory or useHistoryPages.
  * - `formatTotal(rows)` is the text that ends the table, for the selected rows or else for all.
+ *   Without it or `bulkActions`, rows cannot be selected.
  * - `onOpen(record)` opens a row. `openId` is the one shown beside the table until `onClose`.
  */
 export default function RecordTable({
@@ -44,7 +45,10 @@ export default function RecordTable({
       : data;
   }, [data, columns, sort, sortRows]);
   const isInServerOrder = rows === data || history?.isSortedByServer;
-  const selection = useSelection(rows);
+  const selection = useSelection(
+    rows,
+    Boolean(formatTotal || bulkActions?.some(Boolean)),
+  );
   return (
     <View style={styles.table}>
       {rows.length > 0 ? (

@@ -1,5 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -75,6 +82,29 @@ export default function TableGrid({
     }
   }, [cursor, isScreenFocused, openId]);
 
+  // A record that is opened from elsewhere may lie far down its list.
+  const openIndex = useMemo(
+    () => (openId ? rows.findIndex(({ id }) => id === openId) : -1),
+    [rows, openId],
+  );
+  const revealOpenRow = useEffectEvent(() => {
+    if (
+      cursor?.id !== openId &&
+      (openIndex < topIndex || openIndex >= topIndex + pageSize - 1)
+    ) {
+      scrollView.current.scrollTo({
+        y: (openIndex - Math.floor(pageSize / 3)) * rowHeight,
+        animated: false,
+      });
+    }
+  });
+  const isOpenRowListed = openIndex >= 0;
+  useEffect(() => {
+    if (isOpenRowListed) {
+      revealOpenRow();
+    }
+  }, [openId, isOpenRowListed, height]);
+
   function handleScroll({ nativeEvent: { contentOffset } }) {
     const index =
       Math.round(contentOffset.y / rowHeight / STEP_ROW_COUNT) * STEP_ROW_COUNT;
@@ -134,7 +164,9 @@ export default function TableGrid({
         record={record}
         index={index}
         height={rowHeight}
-        isSelected={selection.selectedIds.has(record.id)}
+        isSelected={
+          selection.isEnabled ? selection.selectedIds.has(record.id) : undefined
+        }
         isOpen={record.id === openId}
         tabIndex={index === cursorIndex ? 0 : -1}
         onKeyDown={event => handleKeyDown(event, index)}
@@ -158,13 +190,14 @@ export default function TableGrid({
     <View
       role="grid"
       aria-label={label}
-      aria-multiselectable
+      aria-multiselectable={selection.isEnabled}
       aria-rowcount={rows.length + 1}
       style={styles.grid}
     >
       <TableHeader
         {...headerProps}
         columns={visibleColumns}
+        isSelectable={selection.isEnabled}
         scrollbarWidth={Math.max(0, width - contentWidth)}
         checked={
           selectedCount === rows.length || (selectedCount > 0 && 'mixed')

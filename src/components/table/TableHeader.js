@@ -18,6 +18,7 @@ function TableHeader({
   columns,
   sort,
   onSort,
+  isSelectable,
   checked,
   onToggleAll,
   scrollbarWidth,
@@ -25,13 +26,17 @@ function TableHeader({
   const { t } = useTranslation();
   return (
     <View role="row" aria-rowindex={1} style={styles.row}>
-      <View role="gridcell">
-        <Checkbox
-          label={t('desk.table.selectAll')}
-          checked={checked}
-          onPress={onToggleAll}
-        />
-      </View>
+      {isSelectable ? (
+        <View role="gridcell">
+          <Checkbox
+            label={t('desk.table.selectAll')}
+            checked={checked}
+            onPress={onToggleAll}
+          />
+        </View>
+      ) : (
+        <View style={styles.inset} />
+      )}
       {columns.map(column => {
         const direction = getSortDirection(column, sort);
         const isSorted = direction !== 'none';
@@ -79,6 +84,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
     backgroundColor: COLORS.lightFill,
   },
+  inset: { width: 8 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { memoWithHandlers } from '../ui/memoWithHandlers.js';
 import Checkbox from './Checkbox.js';
 import TableCells from './TableCells.js';
 
+/** `isSelected` is undefined in a table without selection. */
 function TableRow({
   columns,
   record,
@@ -31,14 +32,18 @@ function TableRow({
         isOpen && styles.openRow,
       ]}
     >
-      <View role="gridcell" style={styles.checkboxCell}>
-        <Checkbox
-          label={t('desk.table.select', { name: columns[0].getText(record) })}
-          checked={isSelected}
-          tabIndex={-1}
-          onPress={onToggle}
-        />
-      </View>
+      {isSelected === undefined ? (
+        <View style={styles.inset} />
+      ) : (
+        <View role="gridcell" style={styles.checkboxCell}>
+          <Checkbox
+            label={t('desk.table.select', { name: columns[0].getText(record) })}
+            checked={isSelected}
+            tabIndex={-1}
+            onPress={onToggle}
+          />
+        </View>
+      )}
       <TableCells columns={columns} record={record} />
     </Pressable>
   );
@@ -61,5 +66,6 @@ const styles = StyleSheet.create({
   hoveredRow: { backgroundColor: COLORS.lightFill },
   selectedRow: { backgroundColor: COLORS.page },
   openRow: { backgroundColor: TONES.blue.fill },
+  inset: { width: 8 },
   checkboxCell: { justifyContent: 'center' },
 });

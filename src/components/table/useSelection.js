@@ -1,12 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 
-/** The selection among `rows`. A record that is not among them is never part of `selectedRows`. */
-export function useSelection(rows) {
+/** The selection among `rows`. A record that is not among them is never part of `selectedRows`, and none is unless it `isEnabled`. */
+export function useSelection(rows, isEnabled) {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
   const anchorId = useRef(null);
   const selectedRows = useMemo(
-    () => rows.filter(({ id }) => selectedIds.has(id)),
-    [rows, selectedIds],
+    () => (isEnabled ? rows.filter(({ id }) => selectedIds.has(id)) : []),
+    [rows, selectedIds, isEnabled],
   );
 
   function setRangeSelected(fromIndex, toIndex, isSelected) {
@@ -19,6 +19,7 @@ export function useSelection(rows) {
   }
 
   return {
+    isEnabled,
     selectedIds,
     selectedRows,
     setRangeSelected,

@@ -28,6 +28,7 @@ export default {
       page: { group: 'fees', position: 10, labelKey: 'fees.tiles.Collection' },
       roles: FEE_ROLES,
       pane: 'Account',
+      paneParams: { tab: 'all' },
       load: () => import('./CollectionScreen.js'),
     },
     {

@@ -33,6 +33,7 @@ export default {
       path: 'orders',
       page: { group: 'orders', position: 10 },
       pane: 'OrderDetail',
+      paneParams: { tab: 'all' },
       useBadgeCount,
       load: () => import('./OrderListScreen.js'),
     },

@@ -4,18 +4,17 @@ import Badge from '../../components/ui/Badge.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import EmptyState from '../../components/lists/EmptyState.js';
-import InfoRow from '../../components/ui/InfoRow.js';
 import ListRow from '../../components/lists/ListRow.js';
-import RecordList from '../../components/lists/RecordList.js';
+import ListScreen from '../../components/lists/ListScreen.js';
 import Row from '../../components/layout/Row.js';
-import Screen from '../../components/layout/Screen.js';
+import { useListState } from '../../hooks/lists/useListState.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { openRecord, openScreen } from '../../utils/navigate.js';
 import { useProject } from '../../store/context.js';
-import { formatList } from '../../utils/text.js';
-import GuardNames from '../../components/records/patrol/GuardNames.js';
-import { formatWeekdays } from '../../components/records/patrol/runText.js';
-import { usePrintLabels } from './hooks/usePrintLabels.js';
+import RouteFacts from './components/routes/RouteFacts.js';
+import { hasLabels, usePrintLabels } from './hooks/usePrintLabels.js';
+import { useRouteTable } from './hooks/useRouteTable.js';
 
 function RouteCard({ route }) {
   const { t } = useTranslation();
@@ -24,8 +23,7 @@ function RouteCard({ route }) {
     <Card
       onPress={() => openRecord('routes', route.id)}
       actions={
-        !route.archivedAt &&
-        route.checkpoints.some(({ isIndoor }) => isIndoor) && (
+        hasLabels(route) && (
           <Button
             grow
             variant="pill"
@@ -47,21 +45,7 @@ function RouteCard({ route }) {
         </Row>
       )}
       <AppText variant="title">{route.name}</AppText>
-      <InfoRow
-        icon="location-outline"
-        text={t('routes.checkpointCount', { count: route.checkpoints.length })}
-      />
-      <InfoRow
-        icon="time-outline"
-        text={formatList(route.times) || t('routes.noTimes')}
-      />
-      {route.times.length > 0 && (
-        <InfoRow
-          icon="calendar-outline"
-          text={formatWeekdays(route.weekdays)}
-        />
-      )}
-      <GuardNames guardIds={route.guardIds} />
+      <RouteFacts route={route} />
     </Card>
   );
 }
@@ -71,43 +55,50 @@ const renderRoute = ({ item }) => <RouteCard route={item} />;
 export default function RouteListScreen() {
   const { t } = useTranslation();
   const routes = useRecords('routes', { sort: ['name', 'id'] });
+  const isWide = useIsWide();
+  const openSitePlan = () => openScreen('SitePlan');
   return (
-    <Screen
+    <ListScreen
       title={t('screens.Routes')}
       subtitle={useProject().name}
-      scrolls={false}
-      width="wide"
+      actions={[
+        isWide && {
+          icon: 'image-outline',
+          label: t('screens.SitePlan'),
+          onPress: openSitePlan,
+        },
+      ]}
       addAction={{
         label: t('routes.add'),
         onPress: () => openScreen('RouteEditor'),
       }}
-    >
-      <RecordList
-        isGrid
-        data={[
-          ...routes.filter(({ archivedAt }) => !archivedAt),
-          ...routes.filter(({ archivedAt }) => archivedAt),
-        ]}
-        renderItem={renderRoute}
-        header={
+      list={useListState({})}
+      data={[
+        ...routes.filter(({ archivedAt }) => !archivedAt),
+        ...routes.filter(({ archivedAt }) => archivedAt),
+      ]}
+      renderItem={renderRoute}
+      table={useRouteTable()}
+      header={
+        !isWide && (
           <Card>
             <ListRow
               icon="image-outline"
               tone="violet"
               title={t('screens.SitePlan')}
               hint={t('sitePlan.hint')}
-              onPress={() => openScreen('SitePlan')}
+              onPress={openSitePlan}
             />
           </Card>
-        }
-        empty={
-          <EmptyState
-            icon="map-outline"
-            title={t('routes.empty')}
-            hint={t('routes.emptyHint')}
-          />
-        }
-      />
-    </Screen>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="map-outline"
+          title={t('routes.empty')}
+          hint={t('routes.emptyHint')}
+        />
+      }
+    />
   );
 }

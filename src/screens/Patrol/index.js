@@ -40,8 +40,15 @@ export default {
       name: 'Routes',
       path: 'routes',
       page: { group: 'patrol', position: 20 },
+      pane: 'Route',
       roles: MANAGERS,
       load: () => import('./RouteListScreen.js'),
+    },
+    {
+      name: 'Route',
+      path: 'routes/:id',
+      roles: MANAGERS,
+      load: () => import('./RouteScreen.js'),
     },
     {
       name: 'RouteEditor',

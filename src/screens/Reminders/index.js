@@ -8,6 +8,7 @@ export default {
     {
       name: 'Reminders',
       path: 'reminders',
+      pane: true,
       useBadgeCount,
       load: () => import('./RemindersScreen.js'),
     },

@@ -50,6 +50,7 @@ export default function ReportRecordsScreen({ route: { params } }) {
     <Screen
       actions={[isLoaded && exportAction]}
       scrolls={false}
+      width="table"
       title={
         section ? t(`reports.sections.${section}`) : t('screens.ReportRecords')
       }

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Screen from '../../components/layout/Screen.js';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListRow from '../../components/lists/ListRow.js';
-import RecordList from '../../components/lists/RecordList.js';
+import ListScreen from '../../components/lists/ListScreen.js';
 import Card from '../../components/ui/Card.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useShiftCalendar } from '../../hooks/useShiftCalendar.js';
 import { useProject } from '../../store/context.js';
 import { joinParts } from '../../utils/text.js';
 import ShiftSheet from './components/ShiftSheet.js';
+import { useShiftTable } from './hooks/useShiftTable.js';
 import {
   formatShiftTimes,
   getShiftTone,
@@ -36,31 +37,28 @@ export default function ShiftsScreen() {
     </Card>
   );
   return (
-    <Screen
+    <ListScreen
       title={t('screens.Shifts')}
       subtitle={useProject().name}
-      width="wide"
-      scrolls={false}
       addAction={{
         label: t('commands.createShift'),
         onPress: () => setEditedShift(NEW_SHIFT),
       }}
+      list={useListState({})}
+      table={{ ...useShiftTable(calendar), onOpen: setEditedShift }}
+      data={listCurrentShifts(calendar)}
+      renderItem={renderShift}
+      empty={
+        <EmptyState
+          icon="time-outline"
+          title={t('shifts.empty')}
+          hint={t('shifts.emptyHint')}
+        />
+      }
     >
-      <RecordList
-        isGrid
-        data={listCurrentShifts(calendar)}
-        renderItem={renderShift}
-        empty={
-          <EmptyState
-            icon="time-outline"
-            title={t('shifts.empty')}
-            hint={t('shifts.emptyHint')}
-          />
-        }
-      />
       {editedShift && (
         <ShiftSheet shift={editedShift} onClose={() => setEditedShift(null)} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

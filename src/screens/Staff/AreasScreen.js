@@ -6,14 +6,15 @@ import EmptyState from '../../components/lists/EmptyState.js';
 import FormSheet from '../../components/sheets/FormSheet.js';
 import IconButton from '../../components/ui/IconButton.js';
 import ListRow from '../../components/lists/ListRow.js';
-import RecordList from '../../components/lists/RecordList.js';
+import ListScreen from '../../components/lists/ListScreen.js';
 import Row from '../../components/layout/Row.js';
-import Screen from '../../components/layout/Screen.js';
 import TextField from '../../components/forms/TextField.js';
 import { useAction } from '../../hooks/forms/useAction.js';
 import { useCommandForm } from '../../hooks/forms/useCommandForm.js';
+import { useListState } from '../../hooks/lists/useListState.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProject, useWorkspace } from '../../store/context.js';
+import { useAreaTable } from './hooks/useAreaTable.js';
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
@@ -86,28 +87,25 @@ export default function AreasScreen() {
   );
 
   return (
-    <Screen
+    <ListScreen
       title={t('screens.Areas')}
       subtitle={useProject().name}
-      scrolls={false}
-      width="wide"
       addAction={{ label: t('areas.add'), onPress: () => setEditedArea({}) }}
+      list={useListState({})}
+      table={{ ...useAreaTable(), onOpen: setEditedArea }}
+      data={areas}
+      renderItem={renderArea}
+      empty={
+        <EmptyState
+          icon="layers-outline"
+          title={t('areas.empty')}
+          hint={t('areas.emptyHint')}
+        />
+      }
     >
-      <RecordList
-        isGrid
-        data={areas}
-        renderItem={renderArea}
-        empty={
-          <EmptyState
-            icon="layers-outline"
-            title={t('areas.empty')}
-            hint={t('areas.emptyHint')}
-          />
-        }
-      />
       {editedArea && (
         <AreaSheet area={editedArea} onClose={() => setEditedArea(null)} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

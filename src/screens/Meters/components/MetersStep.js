@@ -5,7 +5,8 @@ import EmptyState from '../../../components/lists/EmptyState.js';
 import ListPanel from '../../../components/lists/ListPanel.js';
 import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
-import { openRecord, openScreen } from '../../../utils/navigate.js';
+import { useLocalPane } from '../../../hooks/lists/useLocalPane.js';
+import { openScreen } from '../../../utils/navigate.js';
 import { useMeters } from '../hooks/useMeters.js';
 import { useMeterTable } from '../hooks/useMeterTable.js';
 import MeterCard from './MeterCard.js';
@@ -16,6 +17,7 @@ export default function MetersStep({ header }) {
   const { meters, getState } = useMeters();
   const hasMeters = meters.length > 0;
   const table = useMeterTable(getState);
+  const { pane, tableProps } = useLocalPane('Meter');
   return (
     <ListPanel
       data={useMemo(
@@ -25,7 +27,8 @@ export default function MetersStep({ header }) {
           ),
         [meters, getState],
       )}
-      table={{ ...table, onOpen: ({ id }) => openRecord('meters', id) }}
+      table={{ ...table, ...tableProps }}
+      pane={pane}
       renderItem={({ item }) => (
         <MeterCard meter={item} state={getState(item)} />
       )}

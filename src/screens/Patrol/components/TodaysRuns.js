@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/ui/Button.js';
 import EmptyState from '../../../components/lists/EmptyState.js';
+import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { openScreen } from '../../../utils/navigate.js';
@@ -54,6 +55,7 @@ export default function TodaysRuns(screenProps) {
     filter: { archivedAt: null },
     sort: ['name', 'id'],
   }).filter(route => canStartRun(route, member));
+  const isWide = useIsWide();
   const hasRoutes = routes.length > 0;
   const isWalking = useAppStore(state => Boolean(selectActiveRun(state)));
   const [isChoosingRoute, setIsChoosingRoute] = useState(false);
@@ -63,11 +65,12 @@ export default function TodaysRuns(screenProps) {
     <RunList
       {...screenProps}
       actions={[
-        isManager(member) && {
-          icon: 'map-outline',
-          label: t('routes.edit'),
-          onPress: () => openScreen('Routes'),
-        },
+        !isWide &&
+          isManager(member) && {
+            icon: 'map-outline',
+            label: t('routes.edit'),
+            onPress: () => openScreen('Routes'),
+          },
       ]}
       addAction={
         hasRoutes &&

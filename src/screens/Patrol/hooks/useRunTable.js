@@ -40,7 +40,7 @@ function buildColumns({ t, timeZone, members, now }) {
     {
       name: 'route',
       label: t('columns.routeName'),
-      width: 150,
+      width: 140,
       grow: 4,
       priority: 5,
       getText: run => run.routeName,
@@ -50,7 +50,7 @@ function buildColumns({ t, timeZone, members, now }) {
     {
       name: 'scheduledAt',
       label: t('columns.scheduledAt'),
-      width: 140,
+      width: 160,
       priority: 4,
       getText: run => formatDateTime(run.scheduledAt, timeZone),
       getSortValue: run => Date.parse(run.scheduledAt),
@@ -71,7 +71,7 @@ function buildColumns({ t, timeZone, members, now }) {
     {
       name: 'status',
       label: t('patrol.filters.status'),
-      width: 130,
+      width: 124,
       priority: 3,
       getSortValue: run => t(`patrol.statuses.${getDisplayStatus(run, now)}`),
       render: run => <RunStatusBadge run={run} now={now} />,

@@ -1,4 +1,3 @@
-import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText.js';
@@ -8,13 +7,15 @@ import RecentTime from '../../../components/ui/RecentTime.js';
 import Row from '../../../components/layout/Row.js';
 import TintedIcon from '../../../components/ui/TintedIcon.js';
 import { GAP } from '../../../constants/theme.js';
-import { useAction } from '../../../hooks/forms/useAction.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
-import { openRecord, openScreen } from '../../../utils/navigate.js';
-import { toTextOptions } from '../../../utils/storedDetails.js';
-import { useAppStore, useWorkspace } from '../../../store/context.js';
-import { formatSubject } from '../../../components/records/checks/checkText.js';
+import { useAppStore } from '../../../store/context.js';
+import { useOpenReminder } from '../hooks/useReminderActions.js';
 import { selectIsUnread } from '../hooks/useUnreadReminders.js';
+import {
+  formatHeading,
+  formatReminderSubject,
+  getFurtherText,
+} from '../utils/reminderText.js';
 
 const KIND_ICONS = {
   urgent: { name: 'warning', tone: 'red' },
@@ -36,6 +37,10 @@ const ENTITY_ICONS = {
   checkSchedules: { name: 'calendar', tone: 'red' },
   patrolRuns: { name: 'walk', tone: 'violet' },
   logEntries: { name: 'book', tone: 'amber' },
+  documents: { name: 'document-text', tone: 'amber' },
+  residentReports: { name: 'file-tray', tone: 'blue' },
+  recoveredReceipts: { name: 'receipt', tone: 'amber' },
+  rotas: { name: 'time', tone: 'violet' },
   charges: { name: 'receipt', tone: 'amber' },
   units: { name: 'wallet', tone: 'green' },
   paymentExceptions: { name: 'wallet', tone: 'red' },
@@ -43,37 +48,17 @@ const ENTITY_ICONS = {
 
 export default function ReminderCard({ reminder }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
   const getMemberName = useMemberName();
-  const { kind, details, text, actorId } = reminder;
+  const { kind, actorId } = reminder;
   const actorName = actorId && getMemberName(actorId);
   const isUnread = useAppStore(state => selectIsUnread(state, reminder));
-  // A schedule's tasks share one name, and differ only in their device or area.
-  const subject = useAppStore(({ records }) => {
-    const round = records.checkRounds.get(reminder.recordId);
-    if (round) {
-      return t('rounds.progress', { replace: round });
-    }
-    const task =
-      !details.taskCount && records.checkTasks.get(reminder.recordId);
-    return task ? formatSubject(task, records) : details.title;
-  });
-  const openReminder = useAction(async () => {
-    if (kind === 'orders-due') {
-      openScreen('OrderView', { view: 'due' });
-    } else if (kind === 'month-unbilled') {
-      openScreen('MonthEnd', { step: 'billing', billing: details.period });
-    } else {
-      openRecord(reminder.entity, reminder.recordId);
-    }
-    if (isUnread) {
-      await workspace.dispatch(markRemindersRead, {
-        payload: { ids: [reminder.id] },
-      });
-    }
-  });
+  const subject = useAppStore(({ records }) =>
+    formatReminderSubject(reminder, records),
+  );
+  const text = getFurtherText(reminder, subject, actorName);
+  const openReminder = useOpenReminder();
   return (
-    <Card onPress={openReminder}>
+    <Card onPress={() => openReminder(reminder)}>
       <Row gap={GAP} style={styles.row}>
         <TintedIcon
           name="notifications"
@@ -82,12 +67,12 @@ export default function ReminderCard({ reminder }) {
         <View style={styles.texts}>
           <Row wraps gap={4}>
             <AppText variant="strong" style={styles.title}>
-              {t(`reminderKinds.${kind}`, toTextOptions(details))}
+              {formatHeading(reminder)}
             </AppText>
             {isUnread && <Badge tone="blue" label={t('reminders.unread')} />}
           </Row>
           {subject ? <AppText>{subject}</AppText> : null}
-          {text && text !== subject && text !== actorName ? (
+          {text ? (
             <AppText variant="detail" numberOfLines={3}>
               {text}
             </AppText>

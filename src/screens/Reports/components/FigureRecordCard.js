@@ -1,21 +1,14 @@
-import { getBaseFigure, REPORTS } from '@estatecrew/domain/reports/catalog.js';
 import { openRecord } from '../../../utils/navigate.js';
-import { useRecord } from '../../../store/context.js';
 import TaskCard from '../../../components/records/checks/TaskCard.js';
 import BillCard from '../../../components/records/bills/BillCard.js';
 import ReceiptCard from '../../../components/records/payments/ReceiptCard.js';
 import OrderCard from '../../../components/records/orders/OrderCard.js';
 import RunCard from '../../../components/records/patrol/RunCard.js';
+import { getCentsReader, getReportEntity } from '../utils/figureRecords.js';
 
-/** The card that `item` has in its own module. A bill shows its share of the figure. */
-export default function FigureRecordCard({
-  selection: { report, figure },
-  item,
-}) {
-  const { entity, figures } = REPORTS[report];
-  // The local copy follows the actions taken on the card.
-  const record = useRecord(entity, item.id) ?? item;
-  switch (entity) {
+/** The card that `record` has in its own module. A bill shows its share of the figure. */
+export default function FigureRecordCard({ selection, record }) {
+  switch (getReportEntity(selection)) {
     case 'orders':
       return <OrderCard order={record} />;
     case 'patrolRuns':
@@ -28,7 +21,7 @@ export default function FigureRecordCard({
       return (
         <BillCard
           bill={record}
-          amountCents={figures[getBaseFigure(report, figure)].getCents(record)}
+          amountCents={getCentsReader(selection)(record)}
           onPress={() => openRecord('bills', record.id)}
         />
       );

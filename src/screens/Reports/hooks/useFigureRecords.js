@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useAppStore, useWorkspace } from '../../../store/context.js';
 
-const PAGE_SIZE = 50;
+const FIRST_PAGE_SIZE = 50;
+const PAGE_SIZE = 200;
 
 /**
  * Pages the records behind one figure, which must not change while the caller is
@@ -29,7 +30,10 @@ export function useFigureRecords({ report, figure, dimension, key, from, to }) {
     if (isLoading) {
       const query = { figure, dimension, key, from, to, cursor };
       api
-        .get(`/reports/${report}/records`, { ...query, limit: PAGE_SIZE })
+        .get(`/reports/${report}/records`, {
+          ...query,
+          limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
+        })
         .then(
           ({ data, nextCursor }) =>
             updateState(state => ({

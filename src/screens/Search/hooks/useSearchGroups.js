@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useContributions } from '../../../hooks/useContributions.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useAppStore, useMember, useProject } from '../../../store/context.js';
-import { openRecord, pushScreen } from '../../../utils/navigate.js';
+import { openListedRecord, pushScreen } from '../../../utils/navigate.js';
 
 export const MAX_GROUP_SIZE = 5;
 
@@ -24,7 +24,10 @@ function buildGroup(source, context) {
     key: `${entity}-${record.id}`,
     icon,
     tone,
-    onOpen: () => openRecord(entity, record.id),
+    onOpen: () =>
+      openListedRecord(entity, record.id, ({ name }) =>
+        name === listScreen ? { search } : undefined,
+      ),
     ...describeMatch(record, context),
   }));
   if (
