@@ -68,7 +68,7 @@ const OPERATORS = {
 };
 
 /** Creates the function that returns the value of `key` for a record. */
-export function createKeyReader(key) {
+function createKeyReader(key) {
   if (typeof key === 'object') {
     const [[operator, operand]] = Object.entries(key);
     return OPERATORS[operator](operand);

@@ -141,7 +141,6 @@ export default function ListScreen({
         </View>
       ) : (
         <RecordList
-          isGrid
           header={controls}
           renderItem={renderItem}
           {...listProps}

@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { startTransition, Suspense, use, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, GAP, PAGE_PADDING } from '../../constants/theme.js';
-import { useIsWide } from '../../hooks/useIsWide.js';
 import { useWorkspace } from '../../store/context.js';
 import HistoryFooter from './HistoryFooter.js';
 import LoadState from '../layout/LoadState.js';
@@ -30,16 +29,9 @@ const Suspend = () => use(PENDING_PROMISE);
 
 /**
  * A virtualized list with pull to refresh. `history` comes from useHistoryPages. Rows
- * are recycled. With `isGrid` a wide screen has two columns.
+ * are recycled.
  */
-export default function RecordList({
-  header,
-  empty,
-  history,
-  isGrid,
-  ...props
-}) {
-  const hasColumns = useIsWide() && isGrid;
+export default function RecordList({ header, empty, history, ...props }) {
   const workspace = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
   // A browser gives the rows of a covered screen no height, so FlashList would render all of them.
@@ -52,21 +44,10 @@ export default function RecordList({
     setIsRefreshing(false);
   }
 
-  const gridProps = hasColumns && {
-    numColumns: 2,
-    renderItem: row => (
-      <View style={row.index % 2 ? styles.rightCell : styles.leftCell}>
-        {props.renderItem(row)}
-      </View>
-    ),
-  };
-
   return (
     <Suspense>
       {isCovered && <Suspend />}
       <FlashList
-        // A change of `numColumns` alone keeps each card at the height of its former row.
-        key={hasColumns ? 'grid' : 'list'}
         keyExtractor={getId}
         renderScrollComponent={SCROLL_COMPONENT}
         drawDistance={DRAW_DISTANCE}
@@ -88,7 +69,6 @@ export default function RecordList({
         refreshing={isRefreshing}
         onRefresh={refreshRecords}
         {...props}
-        {...gridProps}
       />
     </Suspense>
   );
@@ -103,8 +83,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.page,
   },
   header: { gap: GAP, marginBottom: GAP },
-  leftCell: { paddingRight: GAP / 2 },
-  rightCell: { paddingLeft: GAP / 2 },
   separator: { height: GAP },
   footer: { marginTop: GAP },
 });

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/ui/AppText.js';
 import Button from '../../../components/ui/Button.js';
+import { defineAmountValue } from '../../../components/table/columnValues.js';
 import { useProject } from '../../../store/context.js';
 import { formatDayAndMonth } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
@@ -57,9 +58,7 @@ function useLineColumns({ formatUnits, formatResult }, onOpen) {
           width: 96,
           grow: 0,
           priority: 3,
-          isNumeric: true,
-          getText: ({ amountCents }) => formatAmount(amountCents, project),
-          getSortValue: ({ amountCents }) => amountCents,
+          ...defineAmountValue(({ amountCents }) => amountCents, project),
         },
         {
           name: 'unit',

@@ -7,6 +7,7 @@ import {
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineAmountValue } from '../../../components/table/columnValues.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
 import { formatDate, formatShortMonth } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
@@ -29,9 +30,7 @@ function useBillColumns() {
       name,
       width: 110,
       priority,
-      isNumeric: true,
-      getText: bill => formatAmount(getCents(bill), project),
-      getSortValue: getCents,
+      ...defineAmountValue(getCents, project),
     });
     return [
       {

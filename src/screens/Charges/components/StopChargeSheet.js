@@ -1,24 +1,13 @@
 import { editCharge } from '@estatecrew/domain/charges/charges.js';
-import { useTranslation } from 'react-i18next';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
-import { formatList } from '../../../utils/text.js';
+import ConfirmEachSheet from '../../../components/sheets/ConfirmEachSheet.js';
 
-export default function StopChargeSheet({ records, onDone, onClose }) {
-  const { t } = useTranslation();
-  const dispatchEach = useDispatchEach();
+export default function StopChargeSheet(props) {
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('charges.stopTitle', {
-        names: formatList(records.map(({ name }) => name)),
-      })}
-      message={t('charges.stopMessage')}
-      confirmLabel={t('charges.stop')}
-      onConfirm={() =>
-        dispatchEach(editCharge, records, { isArchived: true }).then(onDone)
-      }
-      onClose={onClose}
+    <ConfirmEachSheet
+      {...props}
+      command={editCharge}
+      payload={{ isArchived: true }}
+      labelKey="charges.stop"
     />
   );
 }

@@ -21,7 +21,7 @@ export default function DeviceMenuSheet({ device, onRetire, onClose }) {
   const actions = [
     {
       name: 'edit',
-      icon: 'pencil',
+      icon: 'create',
       tone: 'blue',
       onPress: () => openScreen('DeviceForm', { id: device.id }),
     },

@@ -1,19 +1,12 @@
 import { withdrawDocument } from '@estatecrew/domain/documents/commands.js';
-import { useTranslation } from 'react-i18next';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
+import ConfirmEachSheet from '../../../components/sheets/ConfirmEachSheet.js';
 
-export default function WithdrawSheet({ records, onDone, onClose }) {
-  const { t } = useTranslation();
-  const dispatchEach = useDispatchEach();
+export default function WithdrawSheet(props) {
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('documents.withdrawTitle', { count: records.length })}
-      message={t('documents.withdrawMessage')}
-      confirmLabel={t('documents.withdraw')}
-      onConfirm={() => dispatchEach(withdrawDocument, records).then(onDone)}
-      onClose={onClose}
+    <ConfirmEachSheet
+      {...props}
+      command={withdrawDocument}
+      labelKey="documents.withdraw"
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useProject } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import {
   describeAuditAction,
   describeAuditDetails,
@@ -32,8 +32,7 @@ export function useAuditTable() {
         name: 'time',
         label: t('desk.board.time'),
         width: 150,
-        getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-        getSortValue: ({ createdAt }) => Date.parse(createdAt),
+        ...defineInstantValue('createdAt', timeZone),
       },
     ],
     [t, timeZone],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import { getPosterScope } from '../components/PosterCard.js';
 import RevokeSheet from '../components/RevokeSheet.js';
 import { findSubject } from '../utils/reportText.js';
@@ -30,8 +30,7 @@ export function usePosterTable() {
         {
           name: 'createdAt',
           width: 160,
-          getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-          getSortValue: ({ createdAt }) => createdAt,
+          ...defineInstantValue('createdAt', timeZone),
         },
       ].map(column => ({
         ...column,

@@ -4,8 +4,8 @@ import {
 } from '@estatecrew/domain/inbox/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import DeclineSheet from '../components/DeclineSheet.js';
 import ReportBadge from '../components/ReportBadge.js';
 import { formatLocation } from '../utils/reportText.js';
@@ -37,8 +37,7 @@ export function useReportTable() {
           name: 'receivedAt',
           width: 160,
           priority: 1,
-          getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-          getSortValue: ({ createdAt }) => createdAt,
+          ...defineInstantValue('createdAt', timeZone),
         },
         {
           name: 'status',

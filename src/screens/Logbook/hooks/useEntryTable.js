@@ -1,8 +1,8 @@
 import { isEntryOpen } from '@estatecrew/domain/logbook/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useProject } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import { joinParts } from '../../../utils/text.js';
 import CloseSheet from '../components/CloseSheet.js';
 import { KindBadge, StatusBadge } from '../components/EntryBadges.js';
@@ -36,8 +36,7 @@ export function useEntryTable() {
           name: 'createdAt',
           width: 165,
           priority: 3,
-          getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-          getSortValue: ({ createdAt }) => createdAt,
+          ...defineInstantValue('createdAt', timeZone),
         },
         {
           name: 'authorName',

@@ -1,10 +1,10 @@
 import { stopMailing } from '@estatecrew/domain/mail/deliveries.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import MailingBadge, {
   countAddressees,
   getMailingState,
@@ -31,8 +31,7 @@ export function useMailingTable() {
           name: 'sentAt',
           width: 160,
           priority: 2,
-          getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-          getSortValue: ({ createdAt }) => createdAt,
+          ...defineInstantValue('createdAt', timeZone),
         },
         {
           name: 'sender',

@@ -1,21 +1,13 @@
 import { editMeter } from '@estatecrew/domain/meters/meterCommands.js';
-import { useTranslation } from 'react-i18next';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
+import ConfirmEachSheet from '../../../components/sheets/ConfirmEachSheet.js';
 
-export default function RemoveMetersSheet({ records, onDone, onClose }) {
-  const { t } = useTranslation();
-  const dispatchEach = useDispatchEach();
+export default function RemoveMetersSheet(props) {
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('meters.removeTitle', { count: records.length })}
-      message={t('meters.removeMessage')}
-      confirmLabel={t('meters.remove')}
-      onConfirm={() =>
-        dispatchEach(editMeter, records, { isArchived: true }).then(onDone)
-      }
-      onClose={onClose}
+    <ConfirmEachSheet
+      {...props}
+      command={editMeter}
+      payload={{ isArchived: true }}
+      labelKey="meters.remove"
     />
   );
 }

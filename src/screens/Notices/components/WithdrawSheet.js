@@ -1,19 +1,12 @@
 import { withdrawNotice } from '@estatecrew/domain/notices/notices.js';
-import { useTranslation } from 'react-i18next';
-import ConfirmSheet from '../../../components/sheets/ConfirmSheet.js';
-import { useDispatchEach } from '../../../hooks/forms/useDispatchEach.js';
+import ConfirmEachSheet from '../../../components/sheets/ConfirmEachSheet.js';
 
-export default function WithdrawSheet({ records, onDone, onClose }) {
-  const { t } = useTranslation();
-  const dispatchEach = useDispatchEach();
+export default function WithdrawSheet(props) {
   return (
-    <ConfirmSheet
-      isDestructive
-      title={t('notices.withdrawTitle', { count: records.length })}
-      message={t('notices.withdrawMessage')}
-      confirmLabel={t('notices.withdraw')}
-      onConfirm={() => dispatchEach(withdrawNotice, records).then(onDone)}
-      onClose={onClose}
+    <ConfirmEachSheet
+      {...props}
+      command={withdrawNotice}
+      labelKey="notices.withdraw"
     />
   );
 }

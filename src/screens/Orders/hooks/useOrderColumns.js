@@ -6,6 +6,7 @@ import {
 } from '@estatecrew/domain/orders/rules.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
 import { formatDateTime } from '../../../utils/dates.js';
@@ -89,8 +90,7 @@ export function useOrderColumns({ isCallBack } = {}) {
             label: t('columns.completedAt'),
             width: 150,
             priority: 2,
-            getText: order => formatDateTime(order.completedAt, timeZone),
-            getSortValue: order => Date.parse(order.completedAt),
+            ...defineInstantValue('completedAt', timeZone),
           }
         : {
             name: 'due',

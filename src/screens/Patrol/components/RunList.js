@@ -6,7 +6,6 @@ import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useRunTable } from '../hooks/useRunTable.js';
 
 const CARD_LIST_PROPS = {
-  isGrid: false,
   getItemType: ({ heading }) => (heading ? 'heading' : 'run'),
 };
 

@@ -11,10 +11,10 @@ import RunStatusBadge, {
   getDisplayStatus,
 } from '../../../components/records/patrol/RunStatusBadge.js';
 import { formatMeters } from '../../../components/records/patrol/runText.js';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMember, useProject, useRecordMap } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import { formatList, joinParts } from '../../../utils/text.js';
 import ReviewSheet from '../components/ReviewSheet.js';
 
@@ -52,8 +52,7 @@ function buildColumns({ t, timeZone, members, now }) {
       label: t('columns.scheduledAt'),
       width: 160,
       priority: 4,
-      getText: run => formatDateTime(run.scheduledAt, timeZone),
-      getSortValue: run => Date.parse(run.scheduledAt),
+      ...defineInstantValue('scheduledAt', timeZone),
     },
     {
       name: 'guard',

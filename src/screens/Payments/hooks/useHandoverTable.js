@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { describeDifference } from '../../../components/records/fees/feeText.js';
 import Badge from '../../../components/ui/Badge.js';
 import Button from '../../../components/ui/Button.js';
+import {
+  defineAmountValue,
+  defineInstantValue,
+} from '../../../components/table/columnValues.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useProject } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
 
 function createTables({ t, project, getMemberName, onCount }) {
@@ -24,9 +27,7 @@ function createTables({ t, project, getMemberName, onCount }) {
     label: t(`fees.handover.${name}`),
     width: 135,
     priority,
-    isNumeric: true,
-    getText: record => formatAmount(getCents(record), project),
-    getSortValue: getCents,
+    ...defineAmountValue(getCents, project),
   });
   const formatSum = getCents => rows =>
     formatAmount(sumCents(rows, getCents), project);
@@ -69,9 +70,7 @@ function createTables({ t, project, getMemberName, onCount }) {
           label: t('fees.fields.time'),
           width: 150,
           priority: 5,
-          getText: ({ createdAt }) =>
-            formatDateTime(createdAt, project.timeZone),
-          getSortValue: ({ createdAt }) => createdAt,
+          ...defineInstantValue('createdAt', project.timeZone),
         },
         createNameColumn(
           'collector',

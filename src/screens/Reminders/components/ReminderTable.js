@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListScreen from '../../../components/lists/ListScreen.js';
 import Badge from '../../../components/ui/Badge.js';
+import { defineInstantValue } from '../../../components/table/columnValues.js';
 import { useListState } from '../../../hooks/lists/useListState.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import { useAppStore, useProject } from '../../../store/context.js';
-import { formatDateTime } from '../../../utils/dates.js';
 import { openRecord } from '../../../utils/navigate.js';
 import { listPaneOwners } from '../../../utils/screenRegistry.js';
 import { joinParts } from '../../../utils/text.js';
@@ -51,8 +51,7 @@ function useColumns(unreadIds) {
         label: t('desk.board.time'),
         width: 160,
         priority: 1,
-        getText: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-        getSortValue: ({ createdAt }) => createdAt,
+        ...defineInstantValue('createdAt', timeZone),
       },
       {
         name: 'status',

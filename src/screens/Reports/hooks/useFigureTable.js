@@ -11,6 +11,7 @@ import {
 import OrderStatusBadge from '../../../components/records/orders/OrderStatusBadge.js';
 import RunStatusBadge from '../../../components/records/patrol/RunStatusBadge.js';
 import ReceiptBadge from '../../../components/records/payments/ReceiptBadge.js';
+import { defineAmountValue } from '../../../components/table/columnValues.js';
 import { useMemberName } from '../../../hooks/useMemberName.js';
 import {
   useProject,
@@ -123,9 +124,7 @@ export function useFigureTable({ report, figure }) {
         label: t('fees.fields.amount'),
         width: 120,
         priority: 3,
-        isNumeric: true,
-        getText: record => formatAmount(getCents(record), project),
-        getSortValue: getCents,
+        ...defineAmountValue(getCents, project),
       },
     ];
     return {

@@ -5,6 +5,7 @@ import {
   formatCharge,
   formatMethod,
 } from '../../../components/records/fees/feeText.js';
+import { defineAmountValue } from '../../../components/table/columnValues.js';
 import { useProject } from '../../../store/context.js';
 import { formatDate } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
@@ -63,18 +64,14 @@ const createColumns = (t, project) => [
     label: t('fees.fields.amount'),
     width: 100,
     priority: 1,
-    isNumeric: true,
-    getText: ({ amountCents }) => formatAmount(amountCents, project),
-    getSortValue: ({ amountCents }) => amountCents,
+    ...defineAmountValue(({ amountCents }) => amountCents, project),
   },
   {
     name: 'net',
     label: t('restores.net'),
     width: 120,
     priority: 3,
-    isNumeric: true,
-    getText: copy => formatAmount(getNetCents(copy), project),
-    getSortValue: getNetCents,
+    ...defineAmountValue(getNetCents, project),
   },
 ];
 

@@ -11,7 +11,6 @@ import { useSupervisionActions } from '../hooks/useSupervisionActions.js';
 import SupervisionRow from './SupervisionRow.js';
 
 const CARD_LIST_PROPS = {
-  isGrid: false,
   getItemType: ({ section }) => section?.name ?? 'heading',
 };
 
