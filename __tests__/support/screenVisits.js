@@ -69,7 +69,7 @@ export const SCREEN_VISITS = {
     createRecordVisit('routes', {}, 'route-editor/:id', 'routes.addCheckpoint'),
   ],
   SitePlan: [createVisit('site-plan')],
-  Rota: [createVisit('rota')],
+  Rota: [createVisit('rota'), createVisit('rota?date=2100-01-04')],
   RotaChange: [createRecordVisit('rotaOverrides', {}, 'rota/changes/:id')],
   RotaCycle: [
     createRecordVisit(

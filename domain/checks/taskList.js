@@ -19,6 +19,9 @@ const SEARCH_FIELDS = [
   'locationText',
 ];
 
+// Many open tasks share a date, and Home shows only the first of them.
+const SORTS = { done: ['doneAt', 'id'], pending: ['dueDate', 'name', 'id'] };
+
 export const taskListSchema = defineObjectField({
   // `pending` is open or overdue.
   status: defineEnumField([...TASK_STATUSES, 'pending']),
@@ -73,6 +76,6 @@ export const buildTaskListQuery = (
       ...(search?.split(/\s+/).map(buildWordFilter) ?? []),
     ].filter(Boolean),
   },
-  sort: [status === 'done' ? 'doneAt' : 'dueDate', 'id'],
+  sort: SORTS[status] ?? ['dueDate', 'id'],
   isDescending: status !== 'pending' && !scope,
 });

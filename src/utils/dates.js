@@ -26,6 +26,21 @@ export const formatDate = date => formatLocalText(date, 'date');
 /** Formats a calendar date without its year. */
 export const formatDayAndMonth = date => formatLocalText(date, 'dayAndMonth');
 
+/** Formats the calendar dates `from` through `to`, with a shared year given once. */
+export function formatDateRange(from, to) {
+  if (from === to) {
+    return formatDate(from);
+  }
+  const dates = { from: formatDate(from), to: formatDate(to) };
+  return from.slice(0, 4) === to.slice(0, 4)
+    ? t('dates.rangeInYear', {
+        ...dates,
+        shortFrom: formatDayAndMonth(from),
+        shortTo: formatDayAndMonth(to),
+      })
+    : t('reports.range', dates);
+}
+
 /** Formats a month (YYYY-MM). */
 export const formatMonth = month => formatLocalText(month, 'month');
 

@@ -119,6 +119,9 @@ test('a clerk finds each kind of record by keyboard, older ones from the server,
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL(new RegExp(`units/${unit.id}`));
   await expect(dialog).toBeHidden();
+  await expect(
+    page.getByRole('row').and(page.locator('[aria-current]')),
+  ).toContainText('Tower 3 · 1204');
 
   await setOffline(page, true);
   await page.keyboard.press('Meta+k');

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@estatecrew/domain/core/time.js';
+import { HOUR_MS, toLocalDate } from '@estatecrew/domain/core/time.js';
 import { createApplicant } from '../../support/modules/accounts.js';
 import { createTestBill, createTestUnit } from '../../support/modules/fees.js';
 import { createOrderInStatus } from '../../support/modules/orders.js';
@@ -83,10 +83,20 @@ test('a manager acts on named jobs from Home, and on several from the Supervisio
   await expectRows(page, ['Gate', 'Pump']);
   await page.goBack();
   await expect(page).toHaveTitle(/^Home/);
+
+  await getButton(getGroup(page, 'Pump leaks'), /^Pump leaks/).click();
+  await expect(pane).toContainText('Pump leaks');
+  await expect(getRow(page, 'Pump leaks')).toHaveAttribute(
+    'aria-current',
+    'true',
+  );
+  await page.goBack();
+  await expect(page).toHaveTitle(/^Home/);
 });
 
-test('a member with no jobs sees no card, and a clerk takes a payment from Home', async ({
-  community: { manager, clerk, inspector },
+test('a member with no jobs sees no card, and a clerk takes a payment from Home and sees the largest promises', async ({
+  server,
+  community: { project, manager, clerk, inspector },
   openApp,
 }) => {
   const idlePage = await openApp(inspector, { viewport: DESK_VIEWPORT });
@@ -112,6 +122,19 @@ test('a member with no jobs sees no card, and a clerk takes a payment from Home'
   await expect
     .poll(() => manager.get(`/bills/${bill.id}`))
     .toMatchObject({ status: 'paid' });
+
+  await openTab(page, 'Home');
+  for (const amountCents of [200, 400, 100, 300]) {
+    const { unitId } = await createTestBill(manager, { amountCents });
+    await clerk.post('/visits', {
+      unitId,
+      outcome: 'promised',
+      promisedOn: toLocalDate(server.clock.getNow(), project.timeZone),
+    });
+  }
+  await expect(getGroup(page, 'Promised for today')).toHaveText(
+    /All 4.*\$4\.00.*\$3\.00.*\$2\.00[^$]*$/,
+  );
 });
 
 test("at 900 px each entry's tabs fit one row, and staff are changed together", async ({

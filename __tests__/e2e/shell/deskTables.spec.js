@@ -6,7 +6,11 @@ import {
   sendPayment,
 } from '../../support/modules/fees.js';
 import { postOrder } from '../../support/modules/orders.js';
-import { createTestRun } from '../../support/modules/patrols.js';
+import {
+  CHECKPOINTS,
+  createTestRoute,
+  createTestRun,
+} from '../../support/modules/patrols.js';
 import {
   DESK_VIEWPORT,
   expect,
@@ -15,7 +19,13 @@ import {
   test,
 } from '../support/fixtures.js';
 import { getDialogButton, getPrintedPage } from '../support/locators.js';
-import { expectRows, getRowCheckbox, sortByColumn } from '../support/tables.js';
+import {
+  expectRows,
+  getRow,
+  getRowCheckbox,
+  sortByColumn,
+} from '../support/tables.js';
+import { navigateInPage } from '../support/tour.js';
 
 /** Rooms 901 and 1001 owe 90.00 and 1,000.00. Room 1002 has paid. */
 async function createBilledUnits(manager) {
@@ -115,6 +125,50 @@ test('selected devices get labels or are retired, and a search drops the selecti
   await getButton(page, 'Print their labels').click();
   await expect(getPrintedPage(page)).toContainText('GATE-1');
   await expect(getPrintedPage(page)).not.toContainText('LIFT');
+});
+
+test('routes, areas, reminders and the records of a figure are tables', async ({
+  community,
+  openApp,
+}) => {
+  const { manager, clerk } = community;
+  await createTestRoute(community, { name: 'Day round' });
+  await createTestRoute(community, {
+    checkpoints: [{ ...CHECKPOINTS[0], name: 'Pump room', isIndoor: true }],
+  });
+  const area = await manager.post('/areas', { name: 'Lobby' });
+  await createTestUnit(manager, { areaId: area.id });
+  await postOrder(clerk, { title: 'Burst pipe', priority: 'urgent' });
+  const page = await openApp(manager, {
+    path: 'routes',
+    viewport: DESK_VIEWPORT,
+  });
+  const getPane = name => page.getByRole('region', { name, exact: true });
+
+  await getRowCheckbox(page, 'all').click();
+  await getButton(page, 'Print labels').click();
+  await expect(getPrintedPage(page)).toContainText('Pump room');
+  await expect(getText(page, '1 of 2 was left out')).toBeVisible();
+  await getRow(page, 'Night round').click();
+  await expect(getPane('Route')).toContainText('1. Pump room');
+
+  await navigateInPage(page, 'areas');
+  await expectRows(page, ['Lobby10$']);
+  await getRowCheckbox(page, 'Lobby').click();
+  await getButton(page, 'Archive').click();
+  await expectRows(page, ['LobbyArchived']);
+
+  await navigateInPage(page, 'reminders');
+  await expect(getRow(page, 'Burst pipe')).toContainText('Unread');
+  await getRow(page, 'Burst pipe').click();
+  await expect(getPane('Order')).toContainText('Burst pipe');
+  await expect(getRow(page, 'Burst pipe')).not.toContainText('Unread');
+
+  await navigateInPage(page, 'reports/orders/created');
+  await expect(page.getByRole('grid', { name: 'Orders' })).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+  await getRow(page, 'Burst pipe').click();
+  await expect(getPane('Order')).toContainText('Burst pipe');
 });
 
 test('a manager exports each list as its URL filters it', async ({

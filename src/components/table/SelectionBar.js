@@ -66,45 +66,49 @@ export default function SelectionBar({
     outcome?.skipped.length === selectedRows.length &&
     outcome.skipped.every(({ id }) => selection.selectedIds.has(id));
   return (
-    <View style={[styles.bar, hasSelection && styles.activeBar]}>
+    <View
+      style={rowCount > 0 && [styles.bar, hasSelection && styles.activeBar]}
+    >
       {hasSelection && isOutcomeCurrent && (
         <Note role="alert" text={outcome.text} />
       )}
-      <Row wraps style={styles.row}>
-        <AppText
-          aria-live="polite"
-          variant={hasSelection ? 'label' : 'detail'}
-          style={styles.count}
-        >
-          {hasSelection
-            ? t('desk.table.selected', {
-                selectedCount: selectedRows.length,
-                total: rowCount,
-              })
-            : t('desk.table.rows', { count: rowCount })}
-        </AppText>
-        {total ? <AppText variant="strong">{total}</AppText> : null}
-        {hasSelection && (
-          <>
-            {offeredActions.map((action, index) => (
-              <Button
-                key={index}
-                variant="pill"
-                label={action.label}
-                icon={action.icon}
-                tone={action.tone}
-                onPress={() => startAction(action)}
-                style={styles.action}
+      {rowCount > 0 && (
+        <Row wraps style={styles.row}>
+          <AppText
+            aria-live="polite"
+            variant={hasSelection ? 'label' : 'detail'}
+            style={styles.count}
+          >
+            {hasSelection
+              ? t('desk.table.selected', {
+                  selectedCount: selectedRows.length,
+                  total: rowCount,
+                })
+              : t('desk.table.rows', { count: rowCount })}
+          </AppText>
+          {total ? <AppText variant="strong">{total}</AppText> : null}
+          {hasSelection && (
+            <>
+              {offeredActions.map((action, index) => (
+                <Button
+                  key={index}
+                  variant="pill"
+                  label={action.label}
+                  icon={action.icon}
+                  tone={action.tone}
+                  onPress={() => startAction(action)}
+                  style={styles.action}
+                />
+              ))}
+              <IconButton
+                icon="close"
+                label={t('desk.table.clearSelection')}
+                onPress={() => selectOnly([])}
               />
-            ))}
-            <IconButton
-              icon="close"
-              label={t('desk.table.clearSelection')}
-              onPress={() => selectOnly([])}
-            />
-          </>
-        )}
-      </Row>
+            </>
+          )}
+        </Row>
+      )}
       {request?.action.renderSheet({
         records: request.records,
         onDone: () => finishAction(request),

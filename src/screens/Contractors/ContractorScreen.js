@@ -50,7 +50,7 @@ function ContractorDetail({ contractor }) {
       subtitle={trade}
       actions={[
         canManage && {
-          icon: 'pencil',
+          icon: 'create-outline',
           label: t('devices.actions.edit'),
           onPress: () => openScreen('ContractorForm', { id }),
         },

@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/lists/EmptyState.js';
 import ListScreen from '../../components/lists/ListScreen.js';
 import { useDocuments } from '../../components/records/documents/useDocuments.js';
+import { sortByValues } from '../../components/table/columns.js';
 import { useHistoryPages } from '../../hooks/lists/useHistoryPages.js';
 import { useListState } from '../../hooks/lists/useListState.js';
 import { useProject } from '../../store/context.js';
@@ -19,6 +21,7 @@ export default function DocumentListScreen() {
   const parameters = { ...list.parameters, status: list.tab };
   const isPast = list.tab === 'past';
   const history = useHistoryPages('documents', parameters, isPast);
+  const documents = useDocuments(parameters);
   return (
     <ListScreen
       title={t('screens.Documents')}
@@ -26,7 +29,16 @@ export default function DocumentListScreen() {
       list={list}
       tabs={TABS.map(value => ({ value, label: t(`documents.tabs.${value}`) }))}
       searchPlaceholder={t('documents.search')}
-      data={useDocuments(parameters)}
+      data={useMemo(
+        () =>
+          isPast
+            ? documents
+            : sortByValues(
+                documents,
+                documents.map(({ expiresOn }) => expiresOn),
+              ),
+        [documents, isPast],
+      )}
       history={isPast ? history : undefined}
       renderItem={renderDocument}
       table={useDocumentTable()}

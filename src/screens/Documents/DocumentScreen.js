@@ -43,7 +43,7 @@ function DocumentDetail({ document }) {
       title={document.title}
       actions={[
         canManage && {
-          icon: 'pencil',
+          icon: 'create-outline',
           label: t('devices.actions.edit'),
           onPress: () => openScreen('DocumentForm', { id }),
         },

@@ -14,7 +14,8 @@ import PosterCard from './components/PosterCard.js';
 import RevokeSheet from './components/RevokeSheet.js';
 import { usePrintPosters } from './hooks/usePrintPosters.js';
 
-const CODE_SIZE = 220;
+// It fits a card of the narrowest screen.
+const CODE_SIZE = 180;
 
 function Poster({ link }) {
   const { t } = useTranslation();

@@ -70,7 +70,7 @@ export default function NoticeFormScreen({ route: { params = {} } }) {
           />
         )}
         <Field hint={t('notices.datesHint')}>
-          <FieldRow>
+          <FieldRow minFieldWidth={180}>
             <DateField {...bindField('fromDate')} />
             <DateField {...bindField('toDate')} isOptional />
           </FieldRow>

@@ -36,7 +36,7 @@ function Notice({ notice }) {
       actions={[
         isOffice &&
           !notice.withdrawnAt && {
-            icon: 'pencil',
+            icon: 'create-outline',
             label: t('notices.edit'),
             onPress: () => openScreen('NoticeForm', { id }),
           },

@@ -20,7 +20,7 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import { useShiftCalendar } from '../../hooks/useShiftCalendar.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useMember, useProject, useRecord } from '../../store/context.js';
-import { formatDate, formatDayAndMonth } from '../../utils/dates.js';
+import { formatDateRange } from '../../utils/dates.js';
 import { openScreen } from '../../utils/navigate.js';
 import DaySheet from './components/DaySheet.js';
 import WeekGrid from './components/WeekGrid.js';
@@ -74,7 +74,7 @@ export default function RotaScreen({ route: { params = {} } }) {
   const [openDay, setOpenDay] = useState(null);
   const printRota = usePrintRota();
   const hasShifts = calendar.shifts.size > 0;
-  const period = `${formatDayAndMonth(from)} – ${formatDate(to)}`;
+  const period = formatDateRange(from, to);
   const renderStep = (icon, label, dayCount) => (
     <IconButton
       isRepeatable
@@ -106,7 +106,7 @@ export default function RotaScreen({ route: { params = {} } }) {
     >
       {hasShifts ? (
         <View style={[styles.page, isWide && styles.widePage]}>
-          <Row style={!isWide && styles.periodRow}>
+          <Row wraps style={!isWide && styles.periodRow}>
             {renderStep('chevron-back', t('rota.previousWeek'), -7)}
             {renderStep('chevron-forward', t('rota.nextWeek'), 7)}
             <AppText variant="strong" headingLevel={2} style={styles.period}>
@@ -150,5 +150,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, gap: GAP, paddingHorizontal: 6, paddingVertical: GAP },
   widePage: { paddingHorizontal: PAGE_PADDING, paddingBottom: PAGE_PADDING },
   periodRow: { paddingHorizontal: 10 },
-  period: { flex: 1 },
+  period: { flexGrow: 1, flexBasis: 100 },
 });

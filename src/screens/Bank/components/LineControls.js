@@ -13,7 +13,7 @@ import { useForm } from '../../../hooks/forms/useForm.js';
 import { useExport } from '../../../hooks/lists/useExport.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useProject } from '../../../store/context.js';
-import { formatDate, formatDayAndMonth } from '../../../utils/dates.js';
+import { formatDateRange } from '../../../utils/dates.js';
 import { formatAmount } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 import { useBankActions } from '../hooks/useBankActions.js';
@@ -39,10 +39,7 @@ function StatementField({ list: { statements, statement, selectStatement } }) {
         },
         ...statements.map(({ id, fileName, fromDate, toDate, totalCents }) => ({
           value: id,
-          label: joinParts(
-            `${formatDayAndMonth(fromDate)} – ${formatDate(toDate)}`,
-            fileName,
-          ),
+          label: joinParts(formatDateRange(fromDate, toDate), fileName),
           hint: formatAmount(totalCents, project),
         })),
       ]}

@@ -80,30 +80,32 @@ function CheckItemCard({ form, task, item, number, isInRound }) {
           {number}. {label}
         </AppText>
         {isFailed && answerType === 'number' && <ResultBadge pass={false} />}
-        {!hasEvidenceFields && !isInRound && (
-          <IconButton
-            icon="create-outline"
-            label={t('checks.addEvidence')}
-            color={COLORS.action}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        <ItemToggle
-          {...bindField('isNotApplicable')}
-          value
-          label={t('checks.notApplicableShort')}
-          icon="checkmark"
-          tone="grey"
-        />
-        {isInRound && answerType === 'passfail' && (
+        <Row gap={6}>
+          {!hasEvidenceFields && !isInRound && (
+            <IconButton
+              icon="create-outline"
+              label={t('checks.addEvidence')}
+              color={COLORS.action}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
           <ItemToggle
-            {...bindField('value')}
-            value="fail"
-            label={t('checks.answers.fail')}
-            icon="close"
-            tone="red"
+            {...bindField('isNotApplicable')}
+            value
+            label={t('checks.notApplicableShort')}
+            icon="checkmark"
+            tone="grey"
           />
-        )}
+          {isInRound && answerType === 'passfail' && (
+            <ItemToggle
+              {...bindField('value')}
+              value="fail"
+              label={t('checks.answers.fail')}
+              icon="close"
+              tone="red"
+            />
+          )}
+        </Row>
       </Row>
       {!isInRound && answerType === 'passfail' && (
         <PassFailField {...bindField('value')} label={label} />

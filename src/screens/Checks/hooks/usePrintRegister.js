@@ -18,7 +18,7 @@ import {
   useProject,
   useWorkspace,
 } from '../../../store/context.js';
-import { formatDate, formatDateTime } from '../../../utils/dates.js';
+import { formatDateRange, formatDateTime } from '../../../utils/dates.js';
 import {
   createPrintablePage,
   html,
@@ -126,7 +126,6 @@ export function usePrintRegister(round, localTasks) {
     const signerIds = [
       ...new Set(tasks.map(task => getLastVisit(task)?.actorId)),
     ].filter(Boolean);
-    const dates = [...new Set([round.startDate, round.dueDate])];
     const body = [
       renderTotals(tasks),
       renderTable(
@@ -146,7 +145,7 @@ export function usePrintRegister(round, localTasks) {
         title: round.name,
         subtitle: joinParts(
           t('rounds.register'),
-          dates.map(formatDate).join(' – '),
+          formatDateRange(round.startDate, round.dueDate),
         ),
         style: STYLE,
         body,

@@ -21,7 +21,7 @@ const ACTION_ICONS = {
 const TOPIC_ICONS = {
   staff: { name: 'people', tone: 'cyan' },
   fees: { name: 'wallet', tone: 'green' },
-  shifts: { name: 'time', tone: 'blue' },
+  rota: { name: 'time', tone: 'blue' },
   files: { name: 'cloud-upload', tone: 'violet' },
 };
 

@@ -8,6 +8,6 @@ export const KIND_APPEARANCE = {
 
 export const EVENT_APPEARANCE = {
   close: { icon: 'checkmark-circle-outline', tone: 'green' },
-  correct: { icon: 'pencil-outline', tone: 'amber' },
+  correct: { icon: 'create-outline', tone: 'amber' },
   order: { icon: 'clipboard-outline', tone: 'blue' },
 };

@@ -29,6 +29,7 @@ export default function ReadingRow({ reading, measureUnit, onCorrect }) {
               })
             : value,
           isAccepted(reading) &&
+            !(nextSerialNo && reading.use === 0) &&
             `+${formatMeasure(formats, reading.use, measureUnit)}`,
         )}
         hint={joinParts(

@@ -1,5 +1,6 @@
 import { addMonths } from '@estatecrew/domain/core/months.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Row from '../../../components/layout/Row.js';
 import AppText from '../../../components/ui/AppText.js';
 import IconButton from '../../../components/ui/IconButton.js';
@@ -18,7 +19,7 @@ export default function MonthStepper({ period, onChange }) {
     />
   );
   return (
-    <Row gap={GAP}>
+    <Row gap={GAP} style={styles.row}>
       {renderButton(-1, 'chevron-back', t('monthEnd.previousMonth'))}
       <AppText variant="section" headingLevel={2}>
         {formatMonth(period)}
@@ -27,3 +28,5 @@ export default function MonthStepper({ period, onChange }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexShrink: 1 } });
