@@ -3,7 +3,11 @@ import { seedDemoCommunity } from '../../../dev/demo/index.js';
 import { ensureTemplate } from '../../support/database.js';
 import { startProductionServer } from '../../support/productionServer.js';
 
-const server = await startProductionServer({}, await ensureTemplate());
+// The Node tests run at the same time, and need most of PostgreSQL's connections.
+const server = await startProductionServer(
+  { DATABASE_POOL_SIZE: '4' },
+  await ensureTemplate(),
+);
 
 const HANDLERS = {
   createCommunity: () => server.createCommunity(),

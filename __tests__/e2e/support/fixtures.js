@@ -14,6 +14,14 @@ const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 const isApiUrl = ({ pathname }) => !pathname.startsWith('/app');
 
+// Every test downloads the whole app, whose compression takes as long as the test's requests.
+function skipCompression(request, _response, next) {
+  if (request.path.startsWith('/app/')) {
+    delete request.headers['accept-encoding'];
+  }
+  next();
+}
+
 export const test = baseTest.extend({
   /** A key of BUILDS: `test.use({ entry: 'dev' })`. */
   entry: ['production', { scope: 'worker', option: true }],
@@ -23,6 +31,7 @@ export const test = baseTest.extend({
       const webHandler = Router();
       const server = await startTestServer({ webHandler });
       webHandler.use(
+        skipCompression,
         createDevRouter(server.passcodeConsole),
         createWebConsole(BUILDS[entry].outputDirectory),
       );

@@ -54,12 +54,21 @@ function findBrokenWords() {
   return brokenWords;
 }
 
+/** An empty script if each frame has axe from an earlier audit. Loading it costs more than an audit. */
+async function getAxeSource(page) {
+  const results = await Promise.all(
+    page.frames().map(frame => frame.evaluate(() => 'axe' in window)),
+  );
+  return results.every(Boolean) ? ';' : undefined;
+}
+
 /** Waits until `page` has loaded, then checks accessibility, overflow, broken words and raw values. `name` labels a failure. */
 export async function expectFinishedScreen(page, name) {
   await expect(
     page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
   ).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
+  const axeSource = await getAxeSource(page);
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
