@@ -2,6 +2,7 @@ import pino from 'pino';
 import { startServer } from '../../backend/listen.js';
 import { startTestServer } from '../support/server.js';
 import { CLOSED_RECORD_LOG_STATEMENTS } from './evidence.js';
+import { createPreparingPool } from './preparingPool.js';
 
 // Later edits overwrite an edit, so the checker counts edits in this log.
 const REVISION_LOG_STATEMENTS = [
@@ -18,6 +19,15 @@ const REVISION_LOG_STATEMENTS = [
     'units',
     'residents',
     'bills',
+    'projects',
+    'areas',
+    'shifts',
+    'templates',
+    'contractors',
+    'documents',
+    'notices',
+    'charge_overrides',
+    'meters',
   ].map(
     table => `CREATE TRIGGER log_revision AFTER UPDATE ON ${table} FOR EACH ROW
       WHEN (OLD.version <> NEW.version) EXECUTE FUNCTION log_revision()`,
@@ -38,7 +48,10 @@ const SLOW_COMMIT_STATEMENTS = [
 export async function startCluster() {
   const errors = [];
   const logger = pino({ level: 'error' }, { write: line => errors.push(line) });
-  const server = await startTestServer({ logger });
+  const server = await startTestServer({
+    logger,
+    wrapPool: createPreparingPool,
+  });
   for (const text of [
     ...REVISION_LOG_STATEMENTS,
     ...CLOSED_RECORD_LOG_STATEMENTS,

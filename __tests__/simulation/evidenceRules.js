@@ -20,6 +20,8 @@ export const EVIDENCE_COMMANDS = [
   'closeLogEntry',
   'correctLogEntry',
   'recordReceipt',
+  'recordPayment',
+  'reportReceipts',
   'recordReading',
   'replaceMeter',
   'recordVisit',

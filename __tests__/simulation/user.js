@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DomainError } from '@estatecrew/domain/core/errors.js';
 import { createComparator } from '@estatecrew/domain/core/query.js';
+import { isRetryable } from '../../src/services/api/apiClient.js';
 import {
   groupByAction,
   hasFailed,
@@ -9,8 +10,9 @@ import {
 import { createJpeg } from '../support/apiClient.js';
 import { checkEvidenceIsSent } from './evidence.js';
 import { MANAGER_CHANGES } from './evidenceRules.js';
-import { WORK } from './work/index.js';
+import { OFFICE_WORK, WORK } from './work/index.js';
 
+const ALL_WORK = { ...WORK, ...OFFICE_WORK };
 const PHOTO = new Blob([await createJpeg('steelblue', 8, 8)]);
 const MAX_PLAN_ATTEMPT_COUNT = 5;
 // Choosing among the oldest few records makes users contend for them.
@@ -23,8 +25,8 @@ const REMOVAL_CAUSES = {
   postAsNote: 'skippedAsEmpty',
 };
 
-function pickWork({ random }, { roles }) {
-  const entries = Object.entries(WORK).map(([name, { weights }]) => [
+function pickWork({ random }, { roles }, choices = WORK) {
+  const entries = Object.entries(choices).map(([name, { weights }]) => [
     name,
     Math.max(...['any', ...roles].map(role => weights[role] ?? 0)),
   ]);
@@ -60,25 +62,45 @@ function createWorkContext(user, photoKeys) {
   };
 }
 
+/** Sends `entry`, and once more under its key after a failure. Without a final response it `isUncertain`. */
+async function runOnServer(workspace, entry) {
+  const sendRequest = () =>
+    workspace.runOnServer(entry.command, { recordId: entry.localId, ...entry });
+  await sendRequest()
+    .catch(error =>
+      isRetryable(error) ? sendRequest() : Promise.reject(error),
+    )
+    .catch(error => {
+      // A 401 says nothing of the first request.
+      entry.isUncertain = isRetryable(error) || error.status === 401;
+      throw error;
+    });
+}
+
 /** Dispatches one piece of work that the user's roles and cache allow, and enters it in the ledger. */
 async function doWork(world, user, pickName = pickWork) {
   const photoKeys = [];
   const context = createWorkContext(user, photoKeys);
   for (let attempt = 0; attempt < MAX_PLAN_ATTEMPT_COUNT; attempt++) {
     const name = pickName(user, context.member);
-    const entries = [WORK[name].plan(context) || []].flat().map(request => ({
-      ...request,
-      localId: randomUUID(),
-      label: `${user.key} ${name} (${context.tag})`,
-      user,
-      photoKeys,
-      actedAt: world.cluster.server.clock.getNow(),
-      isAccepted: false,
-    }));
+    const entries = [ALL_WORK[name]?.plan(context) || []]
+      .flat()
+      .map(request => ({
+        ...request,
+        localId: randomUUID(),
+        label: `${user.key} ${name} (${context.tag})`,
+        user,
+        photoKeys,
+        actedAt: world.cluster.server.clock.getNow(),
+        isAccepted: false,
+      }));
     if (entries.length > 0) {
       entries.forEach(entry => world.ledger.set(entry.localId, entry));
       try {
-        await user.phone.getState().workspace.dispatchAll(entries);
+        const { workspace } = user.phone.getState();
+        await (ALL_WORK[name].needsServer
+          ? runOnServer(workspace, entries[0])
+          : workspace.dispatchAll(entries));
       } catch (error) {
         world.logEvent(
           'rejectedByApp',
@@ -103,6 +125,9 @@ async function doWork(world, user, pickName = pickWork) {
 
 const makeManagerChange = (world, user) =>
   doWork(world, user, ({ random }) => random.pickItem(MANAGER_CHANGES));
+
+const doOfficeWork = (world, user) =>
+  doWork(world, user, (_user, member) => pickWork(user, member, OFFICE_WORK));
 
 /** Presses a button of a conflict or a "Not sent" card, if there is one. */
 async function resolveFailure(world, user) {
@@ -168,6 +193,9 @@ export async function takeTurn(world, user) {
   const steps = Array(random.drawInteger(1, 3)).fill(doWork);
   if (user.key === 'manager') {
     steps.push(makeManagerChange);
+  }
+  if (['manager', 'accountant'].includes(user.key)) {
+    steps.push(doOfficeWork);
   }
   for (const step of random.drawBoolean(0.4)
     ? [resolveFailure, ...steps]

@@ -1,45 +1,15 @@
 import { DAY_MS } from '@estatecrew/domain/core/time.js';
 import { DEMO_STAFF } from '../../dev/demo/staff.js';
-import { getDaysAgo } from '../support/modules/checks.js';
-import { createTestBill, createTestUnit } from '../support/modules/fees.js';
-import { createTestMeter } from '../support/modules/charges.js';
-import { createTestReport } from '../support/modules/inbox.js';
-import { createTestRoute } from '../support/modules/patrols.js';
 import { createTestPhone } from '../support/phone.js';
 import { checkResponse } from './checker.js';
 import { createFaultyNetwork } from './network.js';
 import { createRandom } from './random.js';
+import { createRecords } from './records.js';
 
 // A seed lasts 45 minutes on average, so most cross midnight and a patrol's start window.
 const START_TIME = '2027-03-10T23:30:00Z';
 // The 22:30 run is missed by START_TIME.
 const SETUP_TIME = '2027-03-10T22:00:00Z';
-const PATROL_TIMES = ['22:30', '23:30', '00:00', '00:30'];
-
-async function createRecords(server, community) {
-  const { manager } = community;
-  await createTestRoute(community, { times: PATROL_TIMES });
-  const { chargeId } = await createTestMeter(manager);
-  await createTestMeter(manager, { chargeId });
-  await manager.post('/contractors', { name: 'Summit Lifts' });
-  for (const number of ['1', '2', '3']) {
-    await manager.post('/devices', {
-      code: `PUMP-${number}`,
-      name: 'Pump',
-      maintIntervalDays: 30,
-      lastMaintAt: getDaysAgo(server, 31),
-    });
-    await createTestReport(manager);
-    const unit = await createTestUnit(manager, {
-      room: number,
-      ownerName: 'Mr Wu',
-      ownerPhone: '202 555 0150',
-    });
-    for (const period of ['2027-01', '2027-02']) {
-      await createTestBill(manager, { unitId: unit.id, period });
-    }
-  }
-}
 
 /**
  * A new community with a phone for each member. `ledger` is the checker's own record

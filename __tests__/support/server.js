@@ -21,7 +21,7 @@ import { createMigratedDatabase, createTestDatabase } from './database.js';
 /** The `backend` values of `startTestServer`. A contract suite runs on both. */
 export const BACKENDS = ['postgres', 'memory'];
 
-async function openPostgresStorage(logger, fillDatabase) {
+async function openPostgresStorage(logger, fillDatabase, wrapPool) {
   const { databaseUrl, drop } = await (fillDatabase
     ? createTestDatabase()
     : createMigratedDatabase());
@@ -36,7 +36,7 @@ async function openPostgresStorage(logger, fillDatabase) {
   return {
     databaseUrl,
     mediaDirectory,
-    models: await createModels(pool),
+    models: await createModels(wrapPool(pool)),
     mediaStore: createDiskMediaStore(mediaDirectory),
     async dispose() {
       await pool.end();
@@ -91,13 +91,14 @@ export async function startTestServer({
   backend = 'postgres',
   config,
   fillDatabase,
+  wrapPool = pool => pool,
   ...overrides
 } = {}) {
   const logger = pino({ level: 'error' });
   const { dispose, ...storage } =
     backend === 'memory'
       ? { models: createMemoryModels(), mediaStore: createMemoryMediaStore() }
-      : await openPostgresStorage(logger, fillDatabase);
+      : await openPostgresStorage(logger, fillDatabase, wrapPool);
   const passcodeConsole = createPasscodeConsole();
   const dependencies = {
     ...storage,

@@ -8,16 +8,18 @@ import {
 import {
   canClaimTask,
   canCompleteTask,
+  canWithdrawTask,
   isTaskOpen,
 } from '@estatecrew/domain/checks/rules.js';
 import { createCheckSchedule } from '@estatecrew/domain/checks/schedules.js';
 import {
   assignCheckTask,
   createCheckTask,
+  withdrawCheckTask,
 } from '@estatecrew/domain/checks/taskCommands.js';
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
 import { buildAnswers } from '../../support/modules/checks.js';
-import { defineEdit } from './edits.js';
+import { defineChange, defineEdit } from './shapes.js';
 
 const pickOwnTask = ({ pickRecord, member }) =>
   pickRecord(
@@ -120,6 +122,10 @@ export const CHECK_WORK = {
       );
     },
   },
+  withdrawTask: defineChange({ manager: 1, quality: 1 }, withdrawCheckTask, {
+    isTarget: (task, member) =>
+      isTaskOpen(task) && canWithdrawTask(task, member),
+  }),
   raiseItemOrder: {
     weights: { repair: 1, quality: 1 },
     plan(context) {

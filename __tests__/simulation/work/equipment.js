@@ -1,4 +1,8 @@
-import { callContractor } from '@estatecrew/domain/contractors/calls.js';
+import {
+  callContractor,
+  canRecordStep,
+  recordContractorStep,
+} from '@estatecrew/domain/contractors/calls.js';
 import { createDocument } from '@estatecrew/domain/documents/commands.js';
 import {
   addMilliseconds,
@@ -6,6 +10,7 @@ import {
   MINUTE_MS,
 } from '@estatecrew/domain/core/time.js';
 import { canAddEvent } from '@estatecrew/domain/orders/rules.js';
+import { defineChange } from './shapes.js';
 
 export const EQUIPMENT_WORK = {
   addDocument: {
@@ -29,6 +34,11 @@ export const EQUIPMENT_WORK = {
       };
     },
   },
+  recordArrival: defineChange({ repair: 2, service: 2 }, recordContractorStep, {
+    isTarget: (order, member) =>
+      order.contractorCalledAt && canRecordStep(order, member),
+    buildPayload: () => ({ step: 'arrived' }),
+  }),
   callContractor: {
     weights: { repair: 1, service: 1 },
     plan({ pickRecord, member, now, serial }) {

@@ -14,6 +14,8 @@ import {
   creditException,
   refundException,
 } from '@estatecrew/domain/payments/exceptions.js';
+import { formatTemporaryNumber } from '@estatecrew/domain/payments/queuedMoney.js';
+import { recordPayment } from '@estatecrew/domain/payments/recordPayment.js';
 import {
   planReceipt,
   recordReceipt,
@@ -30,7 +32,7 @@ import {
   editResident,
 } from '@estatecrew/domain/units/residentCommands.js';
 import { editUnit } from '@estatecrew/domain/units/units.js';
-import { defineEdit } from './edits.js';
+import { defineEdit } from './shapes.js';
 
 /** Work that runs `command` on a record that matches `isTarget`. `buildRequest(record, context)` completes the request. */
 const defineRecordWork = (weights, command, isTarget, buildRequest) => ({
@@ -46,6 +48,13 @@ const findByReason =
   tag =>
   ({ receipts }) =>
     receipts.filter(({ reason }) => reason === tag);
+
+const findReceipts =
+  (field, value) =>
+  ({ receipts }) =>
+    receipts
+      .filter(receipt => receipt[field] === value)
+      .map(({ collectorId, at }) => ({ actorId: collectorId, at }));
 
 const isOpen = ({ status }) => status === 'open';
 
@@ -169,14 +178,26 @@ export const FEE_WORK = {
           ...planReceipt(newId, { resident, bills }, money),
           command: recordReceipt,
           cashCents: amountCents,
-          findEffects: ({ receipts }) =>
-            receipts
-              .filter(({ id }) => id === newId)
-              .map(({ collectorId, at }) => ({ actorId: collectorId, at })),
+          findEffects: findReceipts('id', newId),
         }
       );
     },
   },
+  // As the app of 1.0.0 queued it.
+  payBill: defineRecordWork(
+    { service: 1 },
+    recordPayment,
+    isBillOpen,
+    (bill, { random, newId }) => {
+      const amountCents = random.drawInteger(1, getBalanceCents(bill));
+      const temporaryReceiptNo = formatTemporaryNumber(newId);
+      return {
+        payload: { amountCents, method: 'cash', temporaryReceiptNo },
+        cashCents: amountCents,
+        findEffects: findReceipts('temporaryReceiptNo', temporaryReceiptNo),
+      };
+    },
+  ),
   reverseReceipt: defineRecordWork(
     { manager: 2 },
     reverseReceipt,

@@ -2,21 +2,21 @@ import {
   declineReport,
   joinReport,
 } from '@estatecrew/domain/inbox/residentReports.js';
+import { stopMailing } from '@estatecrew/domain/mail/deliveries.js';
 import { createMailing } from '@estatecrew/domain/mail/mailings.js';
-import { createNotice } from '@estatecrew/domain/notices/notices.js';
+import {
+  createNotice,
+  editNotice,
+  withdrawNotice,
+} from '@estatecrew/domain/notices/notices.js';
 import { isOrderOpen } from '@estatecrew/domain/orders/rules.js';
+import { defineChange, defineCreation, defineEdit } from './shapes.js';
 
 const WEIGHTS = { service: 1 };
 
 const isUnhandled = ({ status }) => status === 'new';
 
-const planCreation = (command, recordId, payload) => ({
-  command,
-  recordId,
-  payload,
-  findEffects: database =>
-    database[command.entity].filter(({ id }) => id === recordId),
-});
+const isPosted = ({ withdrawnAt }) => !withdrawnAt;
 
 export const INBOX_WORK = {
   declineReport: {
@@ -61,15 +61,18 @@ export const INBOX_WORK = {
     },
   },
 
-  createNotice: {
-    weights: WEIGHTS,
-    plan: ({ newId, tag }) =>
-      planCreation(createNotice, newId, { title: tag, text: 'No water' }),
-  },
+  createNotice: defineCreation(WEIGHTS, createNotice, ({ tag }) => ({
+    title: tag,
+    text: 'No water',
+  })),
+  editNotice: defineEdit(WEIGHTS, editNotice, 'text', isPosted),
+  withdrawNotice: defineChange(WEIGHTS, withdrawNotice, {
+    isTarget: isPosted,
+    isDone: notice => !isPosted(notice),
+  }),
 
-  mailStatements: {
-    weights: WEIGHTS,
-    plan: ({ newId }) =>
-      planCreation(createMailing, newId, { kind: 'statement' }),
-  },
+  mailStatements: defineCreation(WEIGHTS, createMailing, () => ({
+    kind: 'statement',
+  })),
+  stopMailing: defineChange(WEIGHTS, stopMailing, {}),
 };

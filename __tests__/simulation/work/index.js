@@ -4,8 +4,11 @@ import { FEE_WORK } from './fees.js';
 import { INBOX_WORK } from './inbox.js';
 import { METER_WORK } from './meters.js';
 import { LOGBOOK_WORK } from './logbook.js';
+import { MONTH_END_WORK } from './monthEnd.js';
 import { ORDER_WORK } from './orders.js';
 import { PATROL_WORK } from './patrol.js';
+import { RESTORE_WORK } from './restores.js';
+import { SET_UP_WORK } from './setUp.js';
 import { SHIFT_WORK } from './shifts.js';
 
 /**
@@ -13,6 +16,7 @@ import { SHIFT_WORK } from './shifts.js';
  * all. `plan(context)` returns nothing, or the requests of `workspace.dispatchAll`. A
  * request's `findEffects(database, localId)` lists its traces on the server by a value that
  * is unique to it, each with whichever of `actorId`, `at` and `photoKeys` it records.
+ * With `needsServer` the request is not queued, but sent through `workspace.runOnServer`.
  */
 export const WORK = {
   ...ORDER_WORK,
@@ -24,4 +28,8 @@ export const WORK = {
   ...FEE_WORK,
   ...INBOX_WORK,
   ...METER_WORK,
+  ...RESTORE_WORK,
 };
+
+/** As WORK, for what managers and finance staff do less often. Each of their turns adds one. */
+export const OFFICE_WORK = { ...SET_UP_WORK, ...MONTH_END_WORK };

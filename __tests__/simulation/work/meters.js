@@ -1,8 +1,10 @@
 import {
   correctReading,
+  discardReading,
   recordReading,
   replaceMeter,
 } from '@estatecrew/domain/meters/readingCommands.js';
+import { defineChange } from './shapes.js';
 
 /** A value above `base` whose decimals are unique to the action. */
 const drawValue = ({ random, serial }, base) =>
@@ -54,6 +56,10 @@ export const METER_WORK = {
       initialValue: 0,
     }),
   ),
+  discardReading: defineChange({ repair: 1, finance: 1 }, discardReading, {
+    isTarget: ({ status }) => status === 'unbilled',
+    isDone: ({ status }) => status === 'discarded',
+  }),
   correctReading: {
     weights: { repair: 1, finance: 1 },
     plan({ pickRecord, isFirstAttempt, member }) {

@@ -15,7 +15,8 @@ import {
   PRIORITIES,
   SCORES,
 } from '@estatecrew/domain/orders/rules.js';
-import { defineEdit } from './edits.js';
+import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
+import { defineEdit, findCommits } from './shapes.js';
 
 const RESIDENT = { residentName: 'Mrs Chen', residentPhone: '202 555 0199' };
 
@@ -122,6 +123,28 @@ export const ORDER_WORK = {
     'resume',
   ]),
   answerCaller: defineEvent({ service: 3, manager: 1 }, ['add-caller', 'rate']),
+  readReminder: {
+    weights: { any: 1 },
+    plan({ pickRecord, member }) {
+      const reminder = pickRecord(
+        'reminders',
+        ({ userId, readAt, isUnsynced }) =>
+          userId === member.id && !readAt && !isUnsynced,
+      );
+      return (
+        reminder && {
+          command: markRemindersRead,
+          payload: { ids: [reminder.id] },
+          findEffects: (database, localId) =>
+            findCommits(database, localId).filter(() =>
+              database.reminders.some(
+                ({ id, readAt }) => id === reminder.id && readAt,
+              ),
+            ),
+        }
+      );
+    },
+  },
   mergeOrder: {
     weights: { manager: 1 },
     plan({ pickRecord, member, isFirstAttempt }) {

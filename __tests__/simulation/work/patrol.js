@@ -1,15 +1,22 @@
 import { createOrder } from '@estatecrew/domain/orders/commands.js';
-import { addCheckIn } from '@estatecrew/domain/patrol/checkIns.js';
+import {
+  addCheckIn,
+  addCheckInPhoto,
+} from '@estatecrew/domain/patrol/checkIns.js';
 import { editRoute } from '@estatecrew/domain/patrol/routeCommands.js';
 import { getStartState } from '@estatecrew/domain/patrol/rules.js';
 import {
   addTrackPoints,
   createPatrolRun,
   finishPatrolRun,
+  reportPatrolSteps,
   startPatrolRun,
 } from '@estatecrew/domain/patrol/runCommands.js';
 import { getLocation } from '../../support/modules/patrols.js';
-import { defineEdit } from './edits.js';
+import { defineChange, defineEdit } from './shapes.js';
+
+// A late count of steps is the first one plus this, so that both stay recognizable.
+const LATE_STEP_COUNT = 100_000;
 
 /** Work on a run that the guard has started. `plan` also gets one of its checkpoints, and the run. */
 const defineRunWork = (weight, command, plan) => ({
@@ -35,7 +42,12 @@ export const listGuardIds = ({ listRecords }) =>
     .filter(({ roles }) => roles.includes('security'))
     .map(({ id }) => id);
 
-const renameRoute = defineEdit({ manager: 1 }, editRoute, 'name');
+const renameRoute = defineEdit(
+  { manager: 1 },
+  editRoute,
+  'name',
+  ({ checkpoints }) => !checkpoints[0].isIndoor,
+);
 
 /** A route edit with the fields of `buildFields(route, context)`. Its new name identifies it. */
 const defineRouteEdit = buildFields => ({
@@ -173,7 +185,35 @@ export const PATROL_WORK = {
     payload: { steps: serial },
     findEffects: ({ patrolRuns }) =>
       patrolRuns
-        .filter(({ steps }) => steps === serial)
+        .filter(({ steps }) => steps % LATE_STEP_COUNT === serial)
         .map(run => ({ actorId: run.guardId, at: run.finishedAt })),
   })),
+  reportSteps: defineChange({ security: 2 }, reportPatrolSteps, {
+    isTarget: ({ guardId, steps }, member) => guardId === member.id && steps,
+    buildPayload: (_context, { steps }) => ({ steps: steps + LATE_STEP_COUNT }),
+  }),
+  addCheckInPhoto: {
+    weights: { security: 2 },
+    plan({ pickRecord, member, takePhotos }) {
+      const run = pickRecord(
+        'patrolRuns',
+        ({ guardId, checkIns }) => guardId === member.id && checkIns.length > 0,
+      );
+      if (!run || run.checkIns[0].photoKey) {
+        return null;
+      }
+      const photoKeys = takePhotos(1);
+      const [{ checkpointId }] = run.checkIns;
+      return {
+        command: addCheckInPhoto,
+        recordId: run.id,
+        payload: { checkpointId, photoKey: photoKeys[0] },
+        findEffects: ({ patrolRuns }) =>
+          patrolRuns
+            .flatMap(({ checkIns }) => checkIns)
+            .filter(({ photoKey }) => photoKey === photoKeys[0])
+            .map(() => ({ photoKeys })),
+      };
+    },
+  },
 };

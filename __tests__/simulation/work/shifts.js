@@ -4,41 +4,30 @@ import { createRotaOverride } from '@estatecrew/domain/shifts/overrideCommands.j
 import { createRota } from '@estatecrew/domain/shifts/rotaCommands.js';
 import { createShift } from '@estatecrew/domain/shifts/shiftCommands.js';
 import { listGuardIds } from './patrol.js';
+import { defineCreation } from './shapes.js';
 
 // The night shift of this date includes the whole of most seeds.
 const DATE = '2027-03-10';
 
 /** A manager's work that creates a record with the payload of `buildPayload(context, guardId)`, if there is one. */
-const defineCreation = (command, buildPayload) => ({
-  weights: { manager: 1 },
-  plan(context) {
-    const { newId, random } = context;
-    const guardId = random.pickItem(listGuardIds(context));
-    const payload = guardId && buildPayload(context, guardId);
-    return (
-      payload && {
-        command,
-        recordId: newId,
-        payload,
-        findEffects: database =>
-          database[command.entity].filter(({ id }) => id === newId),
-      }
-    );
-  },
-});
+const defineRotaWork = (command, buildPayload) =>
+  defineCreation({ manager: 1 }, command, context => {
+    const guardId = context.random.pickItem(listGuardIds(context));
+    return guardId && buildPayload(context, guardId);
+  });
 
 export const SHIFT_WORK = {
-  createShift: defineCreation(createShift, ({ tag, random }) => ({
+  createShift: defineRotaWork(createShift, ({ tag, random }) => ({
     name: tag,
     startTime: '19:00',
     endTime: random.pickItem(['00:15', '07:00']),
   })),
-  createRota: defineCreation(createRota, ({ pickRecord }, memberId) => ({
+  createRota: defineRotaWork(createRota, ({ pickRecord }, memberId) => ({
     memberId,
     startDate: DATE,
     shiftIds: [pickRecord('shifts')?.id ?? null, null],
   })),
-  markAbsence: defineCreation(createRotaOverride, (context, memberId) => ({
+  markAbsence: defineRotaWork(createRotaOverride, (context, memberId) => ({
     memberId,
     date: DATE,
     isSick: true,
