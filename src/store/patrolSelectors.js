@@ -12,7 +12,7 @@ function listActiveRuns(recordMap) {
 
 /** The signed-in user's active run, if any. */
 export const selectActiveRun = ({ records, session }) =>
-  listActiveRuns(records.patrolRuns).find(
+  listActiveRuns(records.patrolRuns.openPart).find(
     ({ guardId }) => guardId === session?.user.id,
   );
 

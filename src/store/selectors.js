@@ -22,15 +22,20 @@ export const selectPublicUrl = ({ publicUrl, settings }) =>
 export const selectMember = ({ records, session }) =>
   records.members.get(session?.user.id);
 
+const excludesClosed = filter =>
+  filter?.closedAt === null || Boolean(filter?.and?.some(excludesClosed));
+
 /**
  * Creates a selector of the result of `query` on `entity`. It tests only the pages
  * that changed since its last call, and returns the same array while its matches are the same.
+ * With `closedAt: null`, it does not wait for the closed records to load.
  */
 export function createQuerySelector(entity, { filter, ...order }) {
   const isMatch = createPredicate(filter);
+  const isOpenOnly = excludesClosed(filter);
   let last = { pages: [], pageMatches: [], matches: [], result: [] };
   return ({ records: { [entity]: recordMap } }) => {
-    const { pages } = recordMap;
+    const { pages } = isOpenOnly ? recordMap.openPart : recordMap;
     if (pages !== last.pages) {
       const pageMatches = pages.map((page, index) =>
         page === last.pages[index]

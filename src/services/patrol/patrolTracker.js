@@ -186,9 +186,10 @@ export function createPatrolTracker({
     }
   }
 
-  /** Runs `work` after all earlier work, once the stored recordings are loaded. */
+  /** Runs `work` after all earlier work, once the runs and the stored recordings are loaded. */
   const runExclusive = work =>
     coordinator.runExclusive(`${workspace.storage.prefix}tracker`, async () => {
+      await workspace.loadEntities(['patrolRuns']);
       recordings ??= new Map(
         (await loadRecordings(workspace)).map(recording => [
           recording.runId,

@@ -4,8 +4,9 @@ import { RecordMap } from './recordMap.js';
 
 const CHUNK_SIZE = 40;
 // One read's chunks are parsed without a pause for input.
-const CHUNKS_PER_READ = 25;
-// The app starts without these if they take more than one read.
+const CHUNKS_PER_READ = 10;
+const MAX_EAGER_CLOSED_CHUNK_COUNT = 3;
+// The app starts without these if their open records take more than one read.
 const DEFERRABLE_ENTITIES = [
   'units',
   'residents',
@@ -22,6 +23,8 @@ const DEFERRABLE_ENTITIES = [
   'devices',
   'checkTasks',
 ];
+// The app starts with the open records of these, but without many closed ones.
+const HISTORY_ENTITIES = ['orders', 'patrolRuns'];
 
 export const createEmptyRecords = () =>
   Object.fromEntries(
@@ -30,11 +33,11 @@ export const createEmptyRecords = () =>
 
 /**
  * The cached `records`, and the numbered chunks of `storage` that hold them. A chunk has one
- * entity's records. The first `write` overwrites `staleChunkCount` stored chunks.
+ * entity's open or closed records, or both if release 2.0.0 or earlier wrote it. The first `write` overwrites `staleChunkCount` stored chunks.
  */
 export function createCacheChunks(storage, staleChunkCount = 0) {
   let records = createEmptyRecords();
-  // `{ index, entity, ids }`. `ids` is null until the chunk is read.
+  // `{ index, entity, isClosed, ids }`. `ids` is null until the chunk is read.
   const chunks = Array.from({ length: staleChunkCount }, (_, index) => ({
     index,
     entity: null,
@@ -46,8 +49,8 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
   const loaders = new Map();
 
   /** Indexes a stored chunk, and returns its records. */
-  function addChunk(index, { entity, items }) {
-    const chunk = { index, entity, ids: new Set() };
+  function addChunk(index, { entity, isClosed = false, items }) {
+    const chunk = { index, entity, isClosed, ids: new Set() };
     const entityChunks = (chunksByRecord[entity] ??= new Map());
     chunks[index] = chunk;
     return items.map(record => {
@@ -62,8 +65,8 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
     records = { ...records, [entity]: map.withRecords(items) };
   }
 
-  async function readEntity(entity, indexes) {
-    let map = RecordMap.from();
+  async function readEntity(entity, indexes, openPart) {
+    let map = openPart ?? RecordMap.from();
     for (let start = 0; start < indexes.length; start += CHUNKS_PER_READ) {
       const stored = await storage.readMany(
         indexes.slice(start, start + CHUNKS_PER_READ),
@@ -78,11 +81,13 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
     return map;
   }
 
-  function deferEntity(entity, indexes) {
+  /** Leaves the chunks `indexes` unread. If they are the closed ones, the open records stay readable. */
+  function deferChunks(entity, indexes, isClosed) {
+    const openPart = isClosed ? (records[entity] ?? RecordMap.from()) : null;
     let loading = null;
     let outcome = {};
     const loadEntity = () =>
-      (loading ??= readEntity(entity, indexes).then(
+      (loading ??= readEntity(entity, indexes, openPart).then(
         map => {
           outcome = { map };
           loaders.delete(entity);
@@ -100,20 +105,27 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
       return outcome.map.readContents();
     }
     for (const index of indexes) {
-      chunks[index] = { index, entity, ids: null };
+      chunks[index] = { index, entity, isClosed, ids: null };
     }
     loaders.set(entity, loadEntity);
-    records = { ...records, [entity]: new RecordMap(readContents) };
+    records = {
+      ...records,
+      [entity]: new RecordMap(readContents, () => outcome.map ?? openPart),
+    };
   }
 
-  /** Yields the chunk for each further record of `entity`, in one pass over the chunks. */
-  function* findChunksWithSpace(entity) {
+  /** Yields the chunk for each further closed or open record of `entity`, in one pass over the chunks. */
+  function* findChunksWithSpace(entity, isClosed) {
     for (let index = 0; ; index++) {
       const chunk = (chunks[index] ??= { index, ids: new Set() });
       if (chunk.ids?.size === 0) {
-        chunk.entity = entity;
+        Object.assign(chunk, { entity, isClosed });
       }
-      while (chunk.entity === entity && chunk.ids.size < CHUNK_SIZE) {
+      while (
+        chunk.entity === entity &&
+        chunk.isClosed === isClosed &&
+        chunk.ids.size < CHUNK_SIZE
+      ) {
         yield chunk;
       }
     }
@@ -127,32 +139,45 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
     const map = records[entity] ?? RecordMap.from();
     records = { ...records, [entity]: map.withEdits(edits) };
     const entityChunks = (chunksByRecord[entity] ??= new Map());
-    const chunksWithSpace = findChunksWithSpace(entity);
+    const openChunks = findChunksWithSpace(entity, false);
+    const closedChunks = findChunksWithSpace(entity, true);
     for (const [id, record] of edits) {
-      const chunk =
-        entityChunks.get(id) ?? (record && chunksWithSpace.next().value);
+      const isClosed = Boolean(record?.closedAt);
+      let chunk = entityChunks.get(id);
+      if (chunk && (!record || chunk.isClosed !== isClosed)) {
+        entityChunks.delete(id);
+        chunk.ids.delete(id);
+        unsavedChunks.add(chunk);
+        chunk = null;
+      }
       if (record) {
+        chunk ??= (isClosed ? closedChunks : openChunks).next().value;
         entityChunks.set(id, chunk);
         chunk.ids.add(id);
-      } else {
-        entityChunks.delete(id);
-        chunk?.ids.delete(id);
-      }
-      if (chunk) {
         unsavedChunks.add(chunk);
       }
     }
   }
 
+  /** The chunks that the next start leaves unread: all of an entity's, or its closed ones. */
   function describeLayout() {
-    const deferredEntries = DEFERRABLE_ENTITIES.map(name => [
-      name,
-      chunks.filter(({ entity }) => entity === name).map(({ index }) => index),
-    ]).filter(([, indexes]) => indexes.length > CHUNKS_PER_READ);
-    return {
-      chunkCount: chunks.length,
-      deferredIndexes: Object.fromEntries(deferredEntries),
-    };
+    const deferredIndexes = {};
+    const closedIndexes = {};
+    for (const name of [...DEFERRABLE_ENTITIES, ...HISTORY_ENTITIES]) {
+      const indexes = chunks
+        .filter(({ entity }) => entity === name)
+        .map(({ index }) => index);
+      const closed = indexes.filter(index => chunks[index].isClosed);
+      if (
+        DEFERRABLE_ENTITIES.includes(name) &&
+        indexes.length - closed.length > CHUNKS_PER_READ
+      ) {
+        deferredIndexes[name] = indexes;
+      } else if (closed.length > MAX_EAGER_CLOSED_CHUNK_COUNT) {
+        closedIndexes[name] = closed;
+      }
+    }
+    return { chunkCount: chunks.length, deferredIndexes, closedIndexes };
   }
 
   return {
@@ -164,9 +189,11 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
     applyEdits,
 
     /** Reads the chunks of a stored layout, except the deferred ones. Resolves to false if one is missing. */
-    async read({ chunkCount, deferredIndexes = {} }) {
+    async read({ chunkCount, deferredIndexes = {}, closedIndexes = {} }) {
       const indexes = Array.from({ length: chunkCount }, (_, index) => index);
-      const deferred = new Set(Object.values(deferredIndexes).flat());
+      const deferred = new Set(
+        [deferredIndexes, closedIndexes].flatMap(Object.values).flat(),
+      );
       const [keys, stored] = await Promise.all([
         storage.listKeys().then(list => new Set(list)),
         storage.readMany(indexes.filter(index => !deferred.has(index))),
@@ -183,7 +210,12 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
       Object.entries(itemsByEntity)
         .filter(([, items]) => items.length > 0)
         .forEach(entry => addRecords(...entry));
-      Object.entries(deferredIndexes).forEach(entry => deferEntity(...entry));
+      Object.entries(deferredIndexes).forEach(entry =>
+        deferChunks(...entry, false),
+      );
+      Object.entries(closedIndexes).forEach(entry =>
+        deferChunks(...entry, true),
+      );
       return true;
     },
 
@@ -197,9 +229,10 @@ export function createCacheChunks(storage, staleChunkCount = 0) {
     /** Stores the edited chunks, in one transaction with the values by key of `getValues(layout)`. */
     async write(getValues) {
       const values = getValues(describeLayout());
-      for (const { index, entity, ids } of unsavedChunks) {
+      for (const { index, entity, isClosed, ids } of unsavedChunks) {
         values[index] = {
           entity,
+          isClosed,
           items: Array.from(ids, id => records[entity].get(id)),
         };
       }

@@ -26,9 +26,13 @@ function editContents(contents, edits) {
 
 /** An entity's records by id: an immutable Map whose versions share their unchanged pages. */
 export class RecordMap {
-  /** `readContents()` returns `{ slots, pages, size }`. While they are loading, it throws a promise. */
-  constructor(readContents) {
+  /**
+   * `readContents()` returns `{ slots, pages, size }`. While they are loading, it throws a
+   * promise, and `findOpenPart()` may return a loaded RecordMap with every open record.
+   */
+  constructor(readContents, findOpenPart) {
     this.readContents = readContents;
+    this.findOpenPart = findOpenPart;
   }
 
   static from(records = []) {
@@ -46,6 +50,11 @@ export class RecordMap {
     return this.withEdits(records.map(record => [record.id, record]));
   }
 
+  /** A version with at least the open records, which does not wait for the closed ones. */
+  get openPart() {
+    return this.findOpenPart?.() ?? this;
+  }
+
   /** Arrays of records, with gaps. */
   get pages() {
     return this.readContents().pages;
@@ -56,6 +65,10 @@ export class RecordMap {
   }
 
   get(id) {
+    const record = this.findOpenPart?.()?.get(id);
+    if (record || !id) {
+      return record;
+    }
     const { slots, pages } = this.readContents();
     const slot = slots.get(id);
     return slot === undefined

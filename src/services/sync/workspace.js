@@ -200,8 +200,8 @@ export function createWorkspace({
       await replayWhenLoaded();
     },
 
-    /** Loads the deferred entities. Code that reads them outside a render awaits this first. */
-    loadEntities: () => cache.loadEntities(),
+    /** Loads the deferred entities in `names`, by default all. Code that reads them outside a render awaits this first. */
+    loadEntities: cache.loadEntities,
 
     /** Resolves to the result of the read-only domain generator `run(context)` on the local records. */
     async previewOperation(run) {

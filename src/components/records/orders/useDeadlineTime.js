@@ -55,7 +55,7 @@ export function useDeadlineTime() {
   const store = useStoreApi();
   const workspace = useWorkspace();
   const selectPassedTime = ({ records }) =>
-    findLatestPassedTime(records.orders, workspace.getNow());
+    findLatestPassedTime(records.orders.openPart, workspace.getNow());
   // The clock causes the render, which reads the screen's own copy of the orders.
   useSyncExternalStore(subscribeToClock, () =>
     selectPassedTime(store.getState()),

@@ -6,7 +6,7 @@ import { useRecords } from '../../../hooks/useRecords.js';
 export function useOrderAssignees(type) {
   const { t } = useTranslation();
   const openOrders = useRecords('orders', {
-    filter: { status: { in: OPEN_STATUSES } },
+    filter: { closedAt: null, status: { in: OPEN_STATUSES } },
   });
   return {
     preferredRole: type === 'complaint' ? 'service' : 'repair',

@@ -1,3 +1,4 @@
+import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { getDayEnd } from '@estatecrew/domain/core/time.js';
 import {
   buildViewQuery,
@@ -10,15 +11,25 @@ import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMember, useProject } from '../../../store/context.js';
 
+// The office also calls back about orders that have been verified.
+const CALL_BACK_VIEWS = ['call-backs', 'unreached'];
+
 function useViewQuery(view) {
   const today = useToday();
   const { timeZone } = useProject();
   const dayEnd = useMemo(() => getDayEnd(today, timeZone), [today, timeZone]);
-  return buildViewQuery(view, {
-    member: useMember(),
+  const member = useMember();
+  const { filter, sort } = buildViewQuery(view, {
+    member,
     now: useDeadlineTime(),
     dayEnd,
   });
+  const hasClosedOrders =
+    CALL_BACK_VIEWS.includes(view) && hasAnyRole(member, ['service']);
+  return {
+    filter: hasClosedOrders ? filter : { closedAt: null, ...filter },
+    sort,
+  };
 }
 
 /** The orders of `view`, or only those of `assigneeId`. */

@@ -61,6 +61,7 @@ export default function NextRunCard() {
   const isWalking = useAppStore(state => Boolean(selectActiveRun(state)));
   const runs = useRecords('patrolRuns', {
     filter: {
+      closedAt: null,
       status: 'scheduled',
       rosteredGuardIds: { overlaps: [useMember().id] },
     },

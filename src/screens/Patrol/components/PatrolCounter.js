@@ -9,7 +9,7 @@ export default function PatrolCounter() {
   return (
     <Counter
       label={t('patrol.counter')}
-      value={useTodaysRuns(useNow()).open.length}
+      value={useTodaysRuns(useNow(), { closedAt: null }).open.length}
       onPress={() => openScreen('Patrol')}
     />
   );

@@ -10,14 +10,15 @@ import { useMember, useProject } from '../../../store/context.js';
 
 /**
  * Today's runs and those of the next 12 hours: the member's `open` ones by time, the open
- * ones that the rota gives to `colleagues`, and the `past` ones latest first.
+ * ones that the rota gives to `colleagues`, and the `past` ones latest first. `filter` narrows them.
  */
-export function useTodaysRuns(now) {
+export function useTodaysRuns(now, filter) {
   const project = useProject();
   const member = useMember();
+  const query = patrolRuns.buildListQuery({ view: 'today' }, { project, now });
   const runs = useRecords('patrolRuns', {
-    ...patrolRuns.buildListQuery({ view: 'today' }, { project, now }),
-    isDescending: false,
+    filter: { ...filter, ...query.filter },
+    sort: query.sort,
   });
   const isOwn = run =>
     isManager(member) || listResponsibleGuardIds(run).includes(member.id);

@@ -22,6 +22,7 @@ import { joinParts } from '../../../utils/text.js';
 const useRunsToReview = () =>
   useRecords('patrolRuns', {
     filter: {
+      closedAt: null,
       or: [{ flagged: true }, { review: null, coveragePct: { lt: 100 } }],
     },
     sort: ['scheduledAt', 'id'],
@@ -36,7 +37,7 @@ function useUncoveredRuns(now) {
   const calendar = useShiftCalendar();
   const hasRota = useRecords('rotas', { filter: { endDate: null } }).length > 0;
   return useRecords('patrolRuns', {
-    filter: { status: 'scheduled' },
+    filter: { closedAt: null, status: 'scheduled' },
     sort: ['scheduledAt', 'id'],
   })
     .filter(
