@@ -1,8 +1,8 @@
 import { createPredicate } from '@estatecrew/domain/core/query.js';
 import { orders } from '@estatecrew/domain/orders/entity.js';
 import {
+  buildOverdueFilter,
   buildSupervisionFilter,
-  getDeadlineState,
 } from '@estatecrew/domain/orders/rules.js';
 import { markRemindersRead } from '@estatecrew/domain/reminders/reminders.js';
 import { t } from 'i18next';
@@ -41,10 +41,11 @@ const defineDeadlineSection = (state, fields) => ({
   Component: SupervisedOrderCard,
   useItems() {
     const now = useDeadlineTime();
+    const isOverdue = createPredicate(buildOverdueFilter(now));
     return useRecords(
       'orders',
       orders.buildListQuery({ statusGroup: 'supervision' }, { now }),
-    ).filter(order => getDeadlineState(order, now) === state);
+    ).filter(order => isOverdue(order) === (state === 'overdue'));
   },
   describeItem: (order, { now }) =>
     describeOrder(order, formatCountdown(order, state, now), order.dueAt),
