@@ -53,14 +53,30 @@ const replaceNonScalar = (schema, value) =>
     ? {}
     : value;
 
-/** An optional string, trimmed and passed through `normalize`. A blank one becomes null. */
-export const defineStringField = (normalize = text => text) =>
+const createStringSchema = normalize =>
   yup
     .string()
     .transform((_value, input) =>
       typeof input === 'string' ? normalize(input.trim()) || null : input,
     )
     .nullable();
+
+// Schemas are immutable, so fields share them. Each call of a yup method copies its schema.
+const STRING_SCHEMA = createStringSchema(text => text);
+const ID_SCHEMA = createStringSchema(text => text.toLowerCase()).test(
+  'uuid',
+  id => !id || isUuid(id),
+);
+const BOOLEAN_SCHEMA = yup
+  .boolean()
+  .transform(keepInput)
+  .transform(omitNull)
+  .nullable();
+const NUMBER_SCHEMA = yup.number().transform(keepInput).nullable();
+
+/** An optional string, trimmed and passed through `normalize`. A blank one becomes null. */
+export const defineStringField = normalize =>
+  normalize ? createStringSchema(normalize) : STRING_SCHEMA;
 
 /** Free text of at most `max` code points. */
 export const defineTextField = max =>
@@ -79,19 +95,13 @@ export const defineTextField = max =>
     },
   });
 
-export const defineIdField = () =>
-  defineStringField(text => text.toLowerCase()).test(
-    'uuid',
-    id => !id || isUuid(id),
-  );
+export const defineIdField = () => ID_SCHEMA;
 
 export const defineEnumField = values => defineStringField().oneOf(values);
 
-export const defineBooleanField = () =>
-  yup.boolean().transform(keepInput).transform(omitNull).nullable();
+export const defineBooleanField = () => BOOLEAN_SCHEMA;
 
-export const defineNumberField = (min, max) =>
-  yup.number().transform(keepInput).nullable().min(min).max(max);
+export const defineNumberField = (min, max) => NUMBER_SCHEMA.min(min).max(max);
 
 export const defineIntegerField = (min, max) =>
   defineNumberField(min, max).integer();
@@ -107,21 +117,23 @@ function normalizeInstant(input) {
   return isInstant(text) ? new Date(text).toISOString() : input;
 }
 
+const INSTANT_SCHEMA = defineStringField(normalizeInstant).test(
+  'instant',
+  text => !text || isInstant(text),
+);
+
 /** An ISO 8601 time with an offset, normalized to UTC. */
-export const defineInstantField = () =>
-  defineStringField(normalizeInstant).test(
-    'instant',
-    text => !text || isInstant(text),
-  );
+export const defineInstantField = () => INSTANT_SCHEMA;
+
+const DATE_SCHEMA = defineStringField().test(
+  'date',
+  text =>
+    !text ||
+    (/^[12]/.test(text) && moment.utc(text, 'YYYY-MM-DD', true).isValid()),
+);
 
 /** A calendar date, YYYY-MM-DD. */
-export const defineDateField = () =>
-  defineStringField().test(
-    'date',
-    text =>
-      !text ||
-      (/^[12]/.test(text) && moment.utc(text, 'YYYY-MM-DD', true).isValid()),
-  );
+export const defineDateField = () => DATE_SCHEMA;
 
 export const defineArrayField = (itemSchema, max) =>
   yup

@@ -36,12 +36,16 @@ export function listCollectionTasks({ units, residents, ...records }, today) {
   records.bills.forEach(
     bill => isBillOpen(bill) && debtorIds.add(bill.residentId),
   );
-  return Array.from(debtorIds, id => residents.get(id))
-    .filter(resident => units.has(resident?.unitId))
-    .map(resident =>
-      Object.assign(getAccount(resident), { unit: units.get(resident.unitId) }),
-    )
-    .sort(compareTasks);
+  const tasks = [];
+  residents.forEach(resident => {
+    const unit = debtorIds.has(resident.id) && units.get(resident.unitId);
+    if (unit) {
+      const task = getAccount(resident);
+      task.unit = unit;
+      tasks.push(task);
+    }
+  });
+  return tasks.sort(compareTasks);
 }
 
 export const TASK_STATES = {

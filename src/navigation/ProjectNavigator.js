@@ -107,8 +107,6 @@ export default function ProjectNavigator({ initialState }) {
     [screens, isWide],
   );
   const content = useRef(null);
-  const [routes, setRoutes] = useState([]);
-  const updateRoutes = () => setRoutes(navigationRef.getRootState().routes);
   const [firstScreen, setFirstScreen] = useState(null);
   usePreloading(screens.find(({ name }) => name === firstScreen)?.Component);
 
@@ -127,14 +125,12 @@ export default function ProjectNavigator({ initialState }) {
         startTransition(() =>
           setFirstScreen(navigationRef.getCurrentRoute().name),
         );
-        updateRoutes();
       }}
-      onStateChange={updateRoutes}
     >
       <View style={styles.layout}>
         {isWide && (
           <Suspense>
-            <Sidebar routes={routes} onLeave={() => content.current.focus()} />
+            <Sidebar onLeave={() => content.current.focus()} />
           </Suspense>
         )}
         <View ref={content} role="main" tabIndex={-1} style={styles.content}>

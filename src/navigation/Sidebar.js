@@ -21,13 +21,13 @@ import SearchButton from './SearchButton.js';
 import SidebarItem from './SidebarItem.js';
 import { useActiveGroup } from './useActiveGroup.js';
 
-/** `routes` is the stack. `onLeave` moves the keyboard focus to the screen. */
-export default function Sidebar({ routes, onLeave }) {
+/** `onLeave` moves the keyboard focus to the screen. */
+export default function Sidebar({ onLeave }) {
   const { t } = useTranslation();
   const project = useProject();
   const member = useMember();
   const allPages = usePages();
-  const activeGroup = useActiveGroup(routes);
+  const activeGroup = useActiveGroup();
   const [isSkipFocused, setIsSkipFocused] = useState(false);
 
   function openPage(name) {

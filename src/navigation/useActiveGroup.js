@@ -1,12 +1,24 @@
-import { findFocusedRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useAppStore } from '../store/context.js';
+import { navigationRef } from '../utils/navigate.js';
 import { findScreen } from '../utils/screenRegistry.js';
 import { AREAS } from './areas.js';
 
-/** The sidebar entry of the top screen in `routes`: its own, its record's, or that of its area's first page. */
-export function useActiveGroup(routes) {
-  const topRoute = routes.at(-1);
-  const route = topRoute?.state ? findFocusedRoute(topRoute.state) : topRoute;
+function useCurrentRoute() {
+  const [route, setRoute] = useState();
+  useEffect(() => {
+    const updateRoute = () => setRoute(navigationRef.getCurrentRoute());
+    if (navigationRef.isReady()) {
+      updateRoute();
+    }
+    return navigationRef.addListener('state', updateRoute);
+  }, []);
+  return route;
+}
+
+/** The sidebar entry of the top screen: its own, its record's, or that of its area's first page. */
+export function useActiveGroup() {
+  const route = useCurrentRoute();
   const screen = findScreen(route?.name);
   const recordGroup = useAppStore(({ records }) => {
     const record =

@@ -1,7 +1,8 @@
-import { after, before, it } from 'node:test';
+import { after, before, describe, it } from 'node:test';
 import { recordPayment } from '@estatecrew/domain/payments/recordPayment.js';
 import { expect } from 'expect';
 import { isPendingRead } from '../../../src/services/storage/recordMap.js';
+import { createQuerySelector } from '../../../src/store/selectors.js';
 import { createBilledUnits } from '../../support/modules/largeCommunity.js';
 import { postOrder } from '../../support/modules/orders.js';
 import { createTestPhone } from '../../support/phone.js';
@@ -104,4 +105,63 @@ it('reports a failed read of a deferred entity, and reads it again later', async
   t.mock.restoreAll();
   await loadEntities();
   expect(phone.listRecords('units')).toHaveLength(UNIT_COUNT);
+});
+
+describe('many closed orders', () => {
+  const CLOSED_COUNT = 130;
+  const selectOpenOrders = () =>
+    createQuerySelector('orders', { filter: { closedAt: null } })(
+      phone.getState(),
+    );
+  const cancelOrder = ({ id, version }) =>
+    manager.post(`/orders/${id}/events`, {
+      kind: 'cancel',
+      text: 'A duplicate',
+      version,
+    });
+  const loadOrders = async () => {
+    await phone.getState().workspace.loadEntities(['orders']);
+    return phone.listRecords('orders');
+  };
+  let openOrder;
+  before(async () => {
+    [openOrder] = await manager.get('/orders');
+    const orders = await Promise.all(
+      Array.from({ length: CLOSED_COUNT }, () => postOrder(manager)),
+    );
+    // The phone first stores them among the open ones.
+    await phone.synchronize();
+    await Promise.all(orders.map(cancelOrder));
+    await phone.synchronize();
+  });
+
+  it('starts with the open orders, and loads the closed ones at their first read', async () => {
+    await phone.restart();
+    expect(selectOpenOrders()).toMatchObject([{ id: openOrder.id }]);
+    expect(phone.getState().records.orders.get(openOrder.id).status).toBe(
+      'New',
+    );
+    const pendingRead = catchRead('orders');
+    expect(isPendingRead(pendingRead)).toBe(true);
+    await pendingRead;
+    expect(phone.listRecords('orders')).toHaveLength(CLOSED_COUNT + 1);
+  });
+
+  it('opens a cache of release 2.0.0, whose chunks mix both, and moves an order that closes', async () => {
+    await phone.restart();
+    for (const [key, text] of phone.storedValues) {
+      if (key.includes('|cache|')) {
+        const { isClosed, closedIndexes, ...value } = JSON.parse(text);
+        phone.storedValues.set(key, JSON.stringify(value));
+      }
+    }
+    await phone.restart();
+    expect(phone.listRecords('orders')).toHaveLength(CLOSED_COUNT + 1);
+
+    await cancelOrder(openOrder);
+    await phone.synchronize();
+    await phone.restart();
+    expect(selectOpenOrders()).toEqual([]);
+    expect(await loadOrders()).toHaveLength(CLOSED_COUNT + 1);
+  });
 });

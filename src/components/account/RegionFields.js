@@ -4,7 +4,6 @@ import {
 } from '@estatecrew/domain/accounts/phones.js';
 import { includesFolded } from '@estatecrew/domain/core/text.js';
 import { CURRENCIES } from '@estatecrew/domain/projects/settings.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   formatTimeZone,
@@ -43,7 +42,7 @@ export const describeRegion = ({ timeZone, currency, country }) =>
 
 export default function RegionFields({ form }) {
   const { t } = useTranslation();
-  const [zoneOptions] = useState(() => listZoneOptions(form.values.timeZone));
+  const { timeZone } = form.values;
   return (
     <>
       <SelectField
@@ -51,7 +50,8 @@ export default function RegionFields({ form }) {
         name="timeZone"
         label={t('projects.timeZone')}
         hint={t('projects.timeZoneHint')}
-        options={zoneOptions}
+        options={listOptions([timeZone], formatTimeZone)}
+        listSheetOptions={() => listZoneOptions(timeZone)}
         matchesSearch={matchesZone}
       />
       <SelectField

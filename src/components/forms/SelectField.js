@@ -25,11 +25,15 @@ function useMissingOptions(selectedValues, options) {
     }));
 }
 
-/** Picks one or several records in an OptionSheet. `onSelect` follows each change. */
+/**
+ * Picks one or several records in an OptionSheet. `onSelect` follows each change.
+ * With `listSheetOptions()`, which runs when the sheet opens, `options` need only name the selection.
+ */
 export default function SelectField({
   form,
   name,
   options: availableOptions,
+  listSheetOptions,
   matchesSearch,
   sortMatches,
   placeholder,
@@ -38,6 +42,7 @@ export default function SelectField({
 }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const [sheetOptions, setSheetOptions] = useState(null);
   const { label, isOptional } = fieldProps;
   const value = form.getValue(name) ?? null;
   const error = form.getError(name);
@@ -54,7 +59,10 @@ export default function SelectField({
     <Field {...fieldProps} error={error}>
       <Touchable
         aria-label={`${label}: ${text}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          setSheetOptions(listSheetOptions?.());
+          setIsOpen(true);
+        }}
         style={getInputStyle(error)}
       >
         <ChoiceText
@@ -67,9 +75,10 @@ export default function SelectField({
         <OptionSheet
           title={label}
           options={
-            isOptional && selection && !Array.isArray(value)
+            sheetOptions ??
+            (isOptional && selection && !Array.isArray(value)
               ? [{ value: null, label: t('common.none') }, ...options]
-              : options
+              : options)
           }
           matchesSearch={matchesSearch}
           sortMatches={sortMatches}

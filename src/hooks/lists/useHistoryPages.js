@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppStore, useWorkspace } from '../../store/context.js';
 
 const FIRST_PAGE_SIZE = 100;
@@ -18,6 +18,7 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
   const parameterText = JSON.stringify(parameters);
   const [request, setRequest] = useState(null);
   const [outcome, setOutcome] = useState(null);
+  const hasRequested = useRef(false);
   const currentRequest =
     request?.parameterText === parameterText ? request : null;
 
@@ -51,8 +52,10 @@ export function useHistoryPages(entity, parameters, isEnabled = true) {
                 lastRecord: currentRequest?.lastRecord,
               }),
           ),
-      currentRequest ? 0 : DEBOUNCE_MS,
+      // Only a change of `parameters` may be one of several keystrokes.
+      currentRequest || !hasRequested.current ? 0 : DEBOUNCE_MS,
     );
+    hasRequested.current = true;
     return () => {
       isCurrent = false;
       clearTimeout(timer);

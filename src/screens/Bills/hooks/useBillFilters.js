@@ -20,8 +20,9 @@ export function useBillFilters() {
       { length: RECENT_MONTH_COUNT },
       (_value, index) => addMonths(today, -index),
     );
-    const knownPeriods = Array.from(bills.values(), bill => bill.period);
-    return [...new Set(recentPeriods.concat(knownPeriods))].sort().reverse();
+    const knownPeriods = new Set(recentPeriods);
+    bills.forEach(bill => knownPeriods.add(bill.period));
+    return [...knownPeriods].sort().reverse();
   }, [bills, today]);
   return [
     {

@@ -11,10 +11,13 @@ export function useUnitBalances() {
   const today = useToday();
   return useMemo(() => {
     const balances = new Map();
+    const formerIds = new Set();
+    residents.forEach(
+      resident => hasMovedOut(resident, today) && formerIds.add(resident.id),
+    );
     for (const bill of bills.values()) {
       const cents = getBalanceCents(bill);
-      const resident = cents > 0 && residents.get(bill.residentId);
-      if (resident && !hasMovedOut(resident, today)) {
+      if (cents > 0 && !formerIds.has(bill.residentId)) {
         balances.set(bill.unitId, (balances.get(bill.unitId) ?? 0) + cents);
       }
     }
