@@ -11,8 +11,8 @@ const MIGRATION_DIRECTORY = fileURLToPath(
 );
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 60_000;
-// The default random_page_cost describes a rotating disk.
-const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+// The default random_page_cost describes a rotating disk, and the default work_mem holds no sums of 20,000 accounts.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
 
 // Sessions run in UTC, so a timestamptz arrives as `2027-01-07 08:30:00.12+00`.
 const parseInstant = text =>

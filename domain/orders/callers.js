@@ -34,11 +34,11 @@ export const listCallersToCall = ({ callers }) =>
       (first, second) => Boolean(first.calledAt) - Boolean(second.calledAt),
     );
 
-function getCallBackStatus(order) {
-  if (!order.completedAt || order.callers.length === 0) {
+function getCallBackStatus({ completedAt }, callers) {
+  if (!completedAt || callers.length === 0) {
     return null;
   }
-  const [next] = listCallersToCall(order);
+  const [next] = listCallersToCall({ callers });
   if (!next) {
     return 'done';
   }
@@ -57,7 +57,7 @@ function getCallerFields(order, callers) {
     callers,
     callerCount: callers.length,
     callerText: texts.filter(Boolean).join('\n') || null,
-    callBackStatus: getCallBackStatus({ ...order, callers }),
+    callBackStatus: getCallBackStatus(order, callers),
     scoreCount: scores.length,
     scoreTotal: scores.reduce((sum, score) => sum + score, 0),
   };
@@ -70,7 +70,7 @@ const replaceCaller = ({ callers }, caller) =>
 
 /** The fields that make the order's own resident its first caller. */
 export function getResidentFields(order) {
-  const { id, callers, residentName, residentPhone, unitId } = order;
+  const { id, callers = [], residentName, residentPhone, unitId } = order;
   const stored = callers.find(caller => caller.id === id);
   const own = {
     ...INITIAL_CALLER,

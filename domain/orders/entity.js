@@ -66,10 +66,10 @@ const getDefaults = order =>
   order.labelWords
     ? DEFAULTS
     : {
-        ...getResidentFields({ ...order, callers: [] }),
-        ...DEFAULTS,
         originalDueAt: order.dueAt,
         labelWords: getOrderWords(order),
+        ...getResidentFields(order),
+        ...DEFAULTS,
       };
 
 const READER_ROLES = {

@@ -59,9 +59,9 @@ export function compileSummary(request) {
   const definition = DEFINITIONS[request.reportName];
   const { dimensions } = definition;
   const names = Object.keys(dimensions);
-  // Intervals or assignees would multiply the rollup's groups until they spill to disk.
+  // Intervals, assignees or accounts would multiply the rollup's groups until they spill to disk.
   const needsOwnScan = name =>
-    ['interval', 'assignee'].includes(name) ||
+    ['interval', 'assignee', 'account'].includes(name) ||
     dimensions[name].join ||
     dimensions[name].ranking;
   return [
