@@ -33,7 +33,8 @@ import units from './units/index.js';
  * - `jobs`: `{ name, watches, *run(context) }`, idempotent work that the server
  *   runs for each project: each minute, and before a read once a record of an
  *   entity in `watches` has changed. One that returns `{ hasMore: true }` runs
- *   again in a new transaction;
+ *   again in a new transaction. With `followsCalendar`, only a new local date or
+ *   hour gives it other work, so it runs each quarter hour and when the project changes;
  * - `auditActions`: its actions by topic. Those under `other` have no filter;
  * - `reminderKinds`.
  */

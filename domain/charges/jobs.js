@@ -17,6 +17,7 @@ const REMINDER_TIME = '08:00';
 /** Reminds once of a month without a run: on the 5th, or on a charge's earlier due day. */
 export const remindOfBilling = {
   name: 'remindOfBilling',
+  followsCalendar: true,
   *run(context) {
     const { records, project, at } = context;
     const period = toMonth(getToday(context));

@@ -25,7 +25,7 @@ const updateStatus = (context, task) =>
 export const markOverdueTasks = {
   name: 'markOverdueTasks',
   // A task is inserted with the right status, so only the date or the time zone changes it.
-  watches: ['projects'],
+  followsCalendar: true,
   *run(context) {
     const filter = buildOutdatedStatusFilter(getToday(context));
     const summaries = [];
@@ -44,7 +44,7 @@ export const markOverdueTasks = {
 /** As `markOverdueTasks`, with one reminder for each round, and a commit for each batch of its tasks. */
 export const markOverdueRounds = {
   name: 'markOverdueRounds',
-  watches: ['projects'],
+  followsCalendar: true,
   *run(context) {
     const { records } = context;
     const today = getToday(context);

@@ -71,6 +71,7 @@ function* insertIntervalTasks(context, devices) {
 
 export const createMaintenanceTasks = {
   name: 'createMaintenanceTasks',
+  followsCalendar: true,
   watches: ['devices'],
   *run(context) {
     const filter = {

@@ -6,6 +6,7 @@ import { buildExpiringFilter, getDaysLeft, getReminderStage } from './rules.js';
 /** Reminds the managers once at each stage. A document that skips stages gets only the latest. */
 export const remindOfExpiry = {
   name: 'remindOfExpiry',
+  followsCalendar: true,
   watches: ['documents'],
   *run(context) {
     const { records, project, at } = context;

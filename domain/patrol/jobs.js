@@ -9,7 +9,7 @@ const MAX_EXPIRED_RUN_COUNT = 20;
 
 export const schedulePatrolRuns = {
   name: 'schedulePatrolRuns',
-  watches: ['projects'],
+  followsCalendar: true,
   run: scheduleAllRuns,
 };
 

@@ -12,6 +12,17 @@ const MAX_WAIT_MS = 8000;
 const getRetryDelayMs = failureCount =>
   failureCount < 2 ? 0 : Math.min(HOUR_MS, MINUTE_MS * 2 ** (failureCount - 2));
 
+// Every time zone's offset is a multiple of it.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** Text that changes whenever `job` may have new work. */
+function describeInputs({ followsCalendar, watches = [] }, entitySeqs, now) {
+  const [intervalMs, entityNames] = followsCalendar
+    ? [QUARTER_HOUR_MS, ['projects', ...watches]]
+    : [MINUTE_MS, watches];
+  return `${Math.floor(Date.parse(now) / intervalMs)}:${entityNames.map(name => entitySeqs[name])}`;
+}
+
 function createSignal() {
   const signal = {};
   signal.promise = new Promise(resolve => {
@@ -67,14 +78,14 @@ export function createJobService({ transactions, clock, logger }) {
     failureCount > 0 &&
     Math.abs(getElapsedMs(failedAt, now)) < getRetryDelayMs(failureCount);
 
-  /** Runs the job unless it has run this minute on the same watched records. Returns whether it waited. */
+  /** Runs the job unless it has run on the same inputs. Returns whether it waited. */
   async function runDueJob(job, { projectId, entitySeqs }, now) {
     const key = `${projectId}:${job.name}`;
     if (!states.has(key)) {
       states.set(key, { failureCount: 0 });
     }
     const state = states.get(key);
-    const inputs = `${now.slice(0, 16)}:${job.watches?.map(entity => entitySeqs[entity])}`;
+    const inputs = describeInputs(job, entitySeqs, now);
     const hasOtherRun = Boolean(state.run);
     while (state.run) {
       const { completion, blocked, batched } = state.run;

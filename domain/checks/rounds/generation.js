@@ -161,6 +161,7 @@ function* fillRound(context, round) {
 
 export const createScheduledTasks = {
   name: 'createScheduledTasks',
+  followsCalendar: true,
   watches: ['checkSchedules'],
   *run(context) {
     const { records } = context;
