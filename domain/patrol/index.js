@@ -26,7 +26,12 @@ import {
   startPatrolRun,
 } from './runCommands.js';
 import { createSitePlan, removeSitePlan } from './sitePlans.js';
-import { linkOrderToRun, reassignPatrols, rosterRuns } from './triggers.js';
+import {
+  linkOrderToRun,
+  moveCoveredRuns,
+  reassignPatrols,
+  rosterRuns,
+} from './triggers.js';
 
 export default {
   entities: [routes, routeRevisions, patrolRuns, trackBatches, sitePlans],
@@ -46,7 +51,7 @@ export default {
     createSitePlan,
     removeSitePlan,
   ],
-  triggers: [linkOrderToRun, reassignPatrols, rosterRuns],
+  triggers: [linkOrderToRun, reassignPatrols, moveCoveredRuns, rosterRuns],
   jobs: [
     schedulePatrolRuns,
     advancePatrolRuns,

@@ -10,6 +10,22 @@ import { getGuard } from './routeCommands.js';
 import { canAssignRun, canReviewRun } from './rules.js';
 import { addFormerGuards, remindOfRun, scheduleRuns } from './schedule.js';
 
+export function giveRun(context, run, { id, name }) {
+  const revised = context.records.revise(
+    'patrolRuns',
+    run,
+    addFormerGuards(run, { assignedGuardId: id, rosteredGuardIds: [id] }),
+  );
+  remindOfRun(context, revised, [id], 'patrol-assign');
+  addAuditEntry(context, 'patrolRunAssigned', {
+    runId: run.id,
+    memberId: id,
+    name,
+    routeName: run.routeName,
+  });
+  return revised;
+}
+
 /** Gives an unstarted run to one guard, whatever the route and the rota say later. */
 export const assignPatrolRun = defineCommand({
   name: 'assignPatrolRun',
@@ -27,19 +43,8 @@ export const assignPatrolRun = defineCommand({
         `run ${target.id} is started, missed or a guard's own extra run`,
       );
     }
-    const { id, name } = yield* getGuard(context, payload.guardId, 'guardId');
-    const run = records.revise(
-      'patrolRuns',
-      target,
-      addFormerGuards(target, { assignedGuardId: id, rosteredGuardIds: [id] }),
-    );
-    remindOfRun(context, run, [id], 'patrol-assign');
-    addAuditEntry(context, 'patrolRunAssigned', {
-      runId: run.id,
-      memberId: id,
-      name,
-      routeName: run.routeName,
-    });
+    const guard = yield* getGuard(context, payload.guardId, 'guardId');
+    const run = giveRun(context, target, guard);
     if (receivedAt) {
       yield* scheduleRuns(context, yield* records.get('routes', run.routeId));
     }

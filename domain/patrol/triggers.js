@@ -4,8 +4,14 @@ import { unlinkOrder } from '../orders/links.js';
 import { findSuccessorId } from '../projects/members.js';
 import { updateCheckIn } from './checkIns.js';
 import { patrolRuns } from './entities.js';
+import { giveRun } from './managerCommands.js';
 import { reviseRoute } from './routeCommands.js';
-import { canPatrol, findCheckIn, wasEntitledToRun } from './rules.js';
+import {
+  canAssignRun,
+  canPatrol,
+  findCheckIn,
+  wasEntitledToRun,
+} from './rules.js';
 import { closeRun, findOwnRun } from './runs.js';
 import { scheduleAllRuns } from './schedule.js';
 
@@ -99,6 +105,46 @@ export const reassignPatrols = {
       yield* reviseRoute(context, route, { guardIds });
     }
     yield* scheduleAllRuns(context);
+  },
+};
+
+/** Gives `toId` those of `runIds` that can still be started and belong only to one of `fromIds`. */
+function* moveRuns(context, runIds, fromIds, toId) {
+  const { records, at, receivedAt } = context;
+  const guard = yield* records.get('members', toId);
+  for (const runId of canPatrol(guard) ? runIds : []) {
+    const run = yield* records.get('patrolRuns', runId);
+    if (
+      run &&
+      canAssignRun(run, receivedAt ?? at) &&
+      run.rosteredGuardIds.length === 1 &&
+      fromIds.includes(run.rosteredGuardIds[0])
+    ) {
+      giveRun(context, run, guard);
+    }
+  }
+}
+
+/** Gives a cover their `movedRunIds`, and returns them when the cover is removed. */
+export const moveCoveredRuns = {
+  entity: 'rotaOverrides',
+  *runBatch(context, changes) {
+    const covers = changes
+      .filter(
+        ({ record, previous }) =>
+          record.movedRunIds.length > 0 &&
+          (!previous || record.removedAt !== previous.removedAt),
+      )
+      .map(({ record }) => record);
+    // Returns come first, since a new cover may replace a removed one in the same write.
+    for (const cover of covers.filter(({ removedAt }) => removedAt)) {
+      const { movedRunIds, memberId, coveredMemberIds } = cover;
+      yield* moveRuns(context, movedRunIds, [memberId], coveredMemberIds[0]);
+    }
+    for (const cover of covers.filter(({ removedAt }) => !removedAt)) {
+      const { movedRunIds, memberId, coveredMemberIds } = cover;
+      yield* moveRuns(context, movedRunIds, coveredMemberIds, memberId);
+    }
   },
 };
 

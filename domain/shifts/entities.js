@@ -36,6 +36,7 @@ export const rotaOverrides = defineEntity({
   name: 'rotaOverrides',
   path: '/rota-overrides',
   getAudience: ({ removedAt }) => (removedAt ? [] : ROLES),
+  defaults: { movedRunIds: [] },
   // `findPreviousDuty` reads one cycle back, which is longer than a closed record stays cached.
   getClosedAt: ({ date, removedAt }) =>
     removedAt ?? addMilliseconds(date, MAX_CYCLE_DAY_COUNT * DAY_MS),

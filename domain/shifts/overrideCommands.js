@@ -18,6 +18,9 @@ import { getCurrentShift } from './rotaCommands.js';
 
 export const MAX_MOVED_TASK_COUNT = 500;
 
+const defineMovedIdsField = () =>
+  defineArrayField(defineIdField().required(), MAX_MOVED_TASK_COUNT);
+
 function remindOfOverride(context, { id, memberId }, kind) {
   addReminders(context, [memberId], {
     kind,
@@ -94,7 +97,8 @@ function* assertConsistent(context) {
 /**
  * Replaces a member's shift on `date`, or with `isAdditional` adds one. A null `shiftId` is an
  * absence, whose shifts go to `coverMemberId`. `movedTaskIds` records the checks that the
- * app reassigned with them, so that undoing the absence can return them.
+ * app reassigned with them, so that undoing the absence can return them. `movedRunIds` are
+ * runs that the rota no longer decides, which the cover holds while the absence lasts.
  */
 export const createRotaOverride = defineDutyCommand({
   name: 'createRotaOverride',
@@ -108,14 +112,17 @@ export const createRotaOverride = defineDutyCommand({
     isAdditional: defineBooleanField(),
     isSick: defineBooleanField(),
     coverMemberId: defineIdField(),
-    movedTaskIds: defineArrayField(
-      defineIdField().required(),
-      MAX_MOVED_TASK_COUNT,
-    ),
+    movedTaskIds: defineMovedIdsField(),
+    movedRunIds: defineMovedIdsField(),
   }),
   *run(context) {
     const { project, recordId, createId } = context;
-    const { coverMemberId, movedTaskIds = [], ...fields } = context.payload;
+    const {
+      coverMemberId,
+      movedTaskIds = [],
+      movedRunIds = [],
+      ...fields
+    } = context.payload;
     const { memberId, date, shiftId, isAdditional, isSick } = fields;
     const { name } = yield* getActiveMember(context, memberId, 'memberId');
     const shift =
@@ -150,6 +157,7 @@ export const createRotaOverride = defineDutyCommand({
         absenceId: recordId,
         coveredMemberIds: [memberId, ...duty.coveredMemberIds],
         movedTaskIds,
+        movedRunIds,
       });
     }
     addAuditEntry(context, shift ? 'rotaShiftGiven' : 'rotaAbsenceMarked', {

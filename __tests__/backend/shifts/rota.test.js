@@ -257,6 +257,40 @@ describeBackends('the rota', server => {
     expect(await countReminders(secondGuard, 'shift-reassign')).toBe(1);
   });
 
+  test('a run that was given by hand or is due follows the cover, and returns when the absence is undone', async () => {
+    await community.editRoute({
+      guardIds: [guard.id],
+      times: ['03:00', '05:00'],
+    });
+    await setRota(guard, [night]);
+    const [dueRun, givenRun] = await listRuns(manager);
+    await manager.post(`/patrol-runs/${givenRun.id}/assign`, {
+      version: givenRun.version,
+      guardId: guard.id,
+    });
+    server.clock.setNow('2027-01-08T03:10:00Z');
+    const listGuardIds = async () => (await listRosters()).slice(0, 2).flat();
+    const coverGuard = ({ id }) =>
+      overrideDay(guard, {
+        coverMemberId: id,
+        movedRunIds: [dueRun.id, givenRun.id],
+      });
+    await coverGuard(manager);
+    const absence = await coverGuard(secondGuard);
+    expect(await listGuardIds()).toEqual([secondGuard.id, secondGuard.id]);
+    expect(await secondGuard.get('/routes')).toHaveLength(1);
+
+    await manager.post(`/rota-overrides/${absence.id}/remove`);
+    expect(await listGuardIds()).toEqual([guard.id, guard.id]);
+    expect(await secondGuard.get('/routes')).toEqual([]);
+
+    const secondAbsence = await coverGuard(secondGuard);
+    server.clock.advance(HOUR_MS);
+    await manager.post(`/rota-overrides/${secondAbsence.id}/remove`);
+    // The cover missed the first run while it was theirs.
+    expect(await listGuardIds()).toEqual([secondGuard.id, guard.id]);
+  });
+
   test('cover reaches runs that are created later, and passes to a second cover', async () => {
     await community.editRoute({ guardIds: [guard.id], times: ['03:00'] });
     await setRota(guard, [night]);

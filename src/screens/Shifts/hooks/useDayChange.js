@@ -1,6 +1,5 @@
 import { isTaskOpen } from '@estatecrew/domain/checks/rules.js';
 import { assignCheckTask } from '@estatecrew/domain/checks/taskCommands.js';
-import { assignPatrolRun } from '@estatecrew/domain/patrol/managerCommands.js';
 import { canAssignRun } from '@estatecrew/domain/patrol/rules.js';
 import {
   getShiftPeriod,
@@ -20,10 +19,19 @@ import { useWorkspace } from '../../../store/context.js';
 const isRosterFixed = (run, now) =>
   Boolean(run.assignedGuardId) || run.scheduledAt <= now;
 
-const isCoverableRun = (run, memberId, now) =>
-  canAssignRun(run, now) &&
-  (run.rosteredGuardIds.includes(memberId) ||
-    (run.guardIds.includes(memberId) && !isRosterFixed(run, now)));
+/** A fixed run that a colleague shares stays with that colleague. */
+function isCoverableRun(run, memberId, covers, now) {
+  const [guardId, otherGuardId] = run.rosteredGuardIds;
+  const isOwn = isRosterFixed(run, now)
+    ? !otherGuardId &&
+      (guardId === memberId ||
+        covers.some(
+          cover =>
+            cover.memberId === guardId && cover.movedRunIds.includes(run.id),
+        ))
+    : [...run.rosteredGuardIds, ...run.guardIds].includes(memberId);
+  return isOwn && canAssignRun(run, now);
+}
 
 const buildTaskRequests = (tasks, assigneeId) =>
   tasks
@@ -59,7 +67,7 @@ export function useDayChange(calendar, memberId, date) {
       duties.some(
         ({ startsAt, endsAt }) =>
           run.scheduledAt >= startsAt && run.scheduledAt < endsAt,
-      ) && isCoverableRun(run, memberId, workspace.getNow()),
+      ) && isCoverableRun(run, memberId, covers, workspace.getNow()),
   );
   const dueTasks = useRecords('checkTasks', {
     filter: { closedAt: null, dueDate: date > today ? date : { lte: date } },
@@ -79,19 +87,14 @@ export function useDayChange(calendar, memberId, date) {
   function saveOverride(fields) {
     const { coverMemberId } = fields;
     const movedTaskIds = coverMemberId ? tasks.map(({ id }) => id) : [];
-    const fixedRuns = runs.filter(
-      run => coverMemberId && isRosterFixed(run, workspace.getNow()),
-    );
+    const movedRunIds = runs
+      .filter(run => coverMemberId && isRosterFixed(run, workspace.getNow()))
+      .map(({ id }) => id);
     return workspace.dispatchAll([
       {
         command: createRotaOverride,
-        payload: { memberId, date, movedTaskIds, ...fields },
+        payload: { memberId, date, movedTaskIds, movedRunIds, ...fields },
       },
-      ...fixedRuns.map(({ id }) => ({
-        command: assignPatrolRun,
-        recordId: id,
-        payload: { guardId: coverMemberId },
-      })),
       ...(fields.isAdditional
         ? []
         : buildTaskRequests(tasks, coverMemberId ?? memberId)),
