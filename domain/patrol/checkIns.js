@@ -82,6 +82,18 @@ function* assertIssueOrder({ records, actor, receivedAt }, issueOrderId) {
   }
 }
 
+/** The id of an order from this checkpoint that arrived before its check-in, as a new order may. */
+function* findEarlyOrderId({ records }, run, { id }) {
+  const [order] = findCheckIn(run, id)
+    ? []
+    : yield* records.find('orders', {
+        filter: { sourceRunId: run.id, sourceCheckpointId: id },
+        sort: ['createdAt', 'id'],
+        limit: 1,
+      });
+  return order?.id ?? null;
+}
+
 /**
  * A queued check-in at a checkpoint that `run` lacks shows that the client had an earlier route,
  * although its start named no `routeVersion`. Returns the run with that route's checkpoints.
@@ -173,6 +185,8 @@ export const addCheckIn = defineGuardCommand({
     }
     if (checkIn.issueOrderId) {
       yield* assertIssueOrder(context, checkIn.issueOrderId);
+    } else {
+      checkIn.issueOrderId = yield* findEarlyOrderId(context, run, checkpoint);
     }
     checkIn.isByLabel = checkpoint.isIndoor;
     checkIn.isPositionVerified = verifyPosition(checkpoint, checkIn);

@@ -49,6 +49,25 @@ describeBackends('patrol runs', server => {
     return guard.post(`${path}/finish`, finishBody);
   }
 
+  test('a check-in names the order from its checkpoint, whichever arrives first', async () => {
+    const postOrder = index =>
+      guard.post('/orders', {
+        ...ORDER,
+        sourceRunId: run.id,
+        sourceCheckpointId: run.checkpoints[index].id,
+      });
+    const earlyOrder = await postOrder(0);
+    await guard.post(`${path}/start`);
+    await guard.post(`${path}/check-ins`, buildCheckIn(run, 0));
+    server.clock.advance(MINUTE_MS);
+    await guard.post(`${path}/check-ins`, buildCheckIn(run, 1));
+    const lateOrder = await postOrder(1);
+    expect((await guard.get(path)).checkIns).toMatchObject([
+      { issueOrderId: earlyOrder.id },
+      { issueOrderId: lateOrder.id },
+    ]);
+  });
+
   test('the server repeats the check-in test and counts distinct checkpoints', async () => {
     const checkInPath = `${path}/check-ins`;
     expect(await requestOutcome(guard, checkInPath, buildCheckIn(run, 0))).toBe(
