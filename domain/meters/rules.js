@@ -59,6 +59,43 @@ export const isJump = (use, usualUse) =>
   usualUse !== null &&
   toScaledValue(use) > JUMP_FACTOR * toScaledValue(usualUse);
 
+/** The usual use of a meter without a history: that of the latest readings of the `meters` of its charge. */
+export const getChargeUse = (meters, chargeId) =>
+  getUsualUse(
+    meters
+      .filter(meter => meter.chargeId === chargeId)
+      .map(({ recentUses }) => recentUses.at(-1)),
+  );
+
+/** Matches a superset of the readings that `listDoubtfulReadings` returns. */
+export const DOUBTFUL_FILTER = {
+  or: [
+    { status: 'review' },
+    { status: 'unbilled', isJump: true },
+    { status: 'unbilled', previousAt: null },
+  ],
+};
+
+/**
+ * Those of `readings` that are in review, or are an unbilled jump. A meter's first is compared
+ * with the other `meters` here, since it may have been stored before their readings.
+ */
+export function listDoubtfulReadings(readings, meters) {
+  const usesByCharge = new Map();
+  function isFirstJump({ chargeId, use, previousAt }) {
+    if (!previousAt && !usesByCharge.has(chargeId)) {
+      usesByCharge.set(chargeId, getChargeUse(meters, chargeId));
+    }
+    return !previousAt && isJump(use, usesByCharge.get(chargeId));
+  }
+  return readings.filter(
+    reading =>
+      reading.status === 'review' ||
+      (reading.status === 'unbilled' &&
+        (reading.isJump || isFirstJump(reading))),
+  );
+}
+
 /** A meter that was read since this instant counts as read on `today`. */
 export const getRoundStart = (today, { timeZone }) =>
   getDayStart(addDays(today, -ROUND_DAY_COUNT), timeZone);

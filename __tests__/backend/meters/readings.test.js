@@ -1,6 +1,7 @@
 import { it } from 'node:test';
 import { renderBillPages } from '@estatecrew/domain/ledger/printedPages.js';
 import { getTranslator } from '@estatecrew/domain/locales/translators.js';
+import { listDoubtfulReadings } from '@estatecrew/domain/meters/rules.js';
 import { createFormats } from '@estatecrew/domain/printing/formats.js';
 import { expect } from 'expect';
 import { describeContract } from '../../support/contractSuite.js';
@@ -86,6 +87,24 @@ describeContract('meter readings', { now: getTime('01') }, fixture => {
       initialValue: 105,
     });
     expect((await postRun(manager, '2027-01')).totalCents).toBe(5250);
+  });
+
+  it("doubts a meter's first reading by the other meters, although it arrived before theirs", async () => {
+    const { manager, technician } = fixture;
+    const { chargeId, unitId } = await createTestMeter(manager);
+    const readings = [];
+    for (const value of [4700, 12, 15, 9]) {
+      const meter = await manager.post('/meters', {
+        chargeId,
+        unitId,
+        serialNo: `W-${value}`,
+        initialValue: 0,
+      });
+      readings.push(await postReading(technician, meter, value));
+    }
+    expect(
+      listDoubtfulReadings(readings, await manager.get('/meters')),
+    ).toEqual([readings[0]]);
   });
 
   it('never rejects a late reading, and never counts its use twice', async () => {

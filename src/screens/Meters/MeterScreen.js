@@ -25,6 +25,7 @@ import CorrectReadingSheet from './components/CorrectReadingSheet.js';
 import ReadingRow from './components/ReadingRow.js';
 import RemoveMetersSheet from './components/RemoveMetersSheet.js';
 import ReplaceMeterSheet from './components/ReplaceMeterSheet.js';
+import { useDoubtfulReadings } from './hooks/useMeters.js';
 import { getMeterTitle } from './utils/meterText.js';
 
 function Meter({ meter }) {
@@ -40,6 +41,7 @@ function Meter({ meter }) {
     dispatchEach(editMeter, [meter], { isArchived: false }),
   );
   const { id, serialNo, lastValue, measureUnit, archivedAt } = meter;
+  const doubtfulReadings = useDoubtfulReadings();
   const usualUse = getUsualUse(meter.recentUses);
   return (
     <Screen
@@ -100,6 +102,7 @@ function Meter({ meter }) {
             key={row.id}
             reading={row}
             measureUnit={measureUnit}
+            isDoubtful={doubtfulReadings.some(each => each.id === row.id)}
             onCorrect={setReading}
           />
         )}

@@ -10,7 +10,12 @@ import { useMemberName } from '../../../hooks/useMemberName.js';
 import { joinParts } from '../../../utils/text.js';
 
 /** One reading of a meter's history, which `onCorrect` opens while it can be corrected. */
-export default function ReadingRow({ reading, measureUnit, onCorrect }) {
+export default function ReadingRow({
+  reading,
+  measureUnit,
+  isDoubtful,
+  onCorrect,
+}) {
   const { t } = useTranslation();
   const formats = useFormats();
   const getMemberName = useMemberName();
@@ -51,7 +56,7 @@ export default function ReadingRow({ reading, measureUnit, onCorrect }) {
       {status === 'review' && (
         <Note tone="red" text={t(`meters.faults.${fault}`)} />
       )}
-      {status === 'unbilled' && reading.isJump && (
+      {status === 'unbilled' && isDoubtful && (
         <Note text={t('imports.notes.jump')} />
       )}
       {photoKey && <PhotoGrid photoKeys={[photoKey]} />}

@@ -4,6 +4,7 @@ import {
   recordReading,
 } from '@estatecrew/domain/meters/readingCommands.js';
 import {
+  getChargeUse,
   getUsualUse,
   isJump,
   READING_SORT,
@@ -19,15 +20,11 @@ import { parseValueField } from '../utils/meterText.js';
 export const hasInput = ({ value, photoKeys }) =>
   Boolean(value) || photoKeys.length > 0;
 
-/** A meter without a history is compared with the latest use of its charge's other `meters`. */
 const findUsualUse = (meter, earlierUses, meters) =>
   getUsualUse(earlierUses) ??
-  getUsualUse(
-    meters
-      .filter(
-        ({ id, chargeId }) => id !== meter.id && chargeId === meter.chargeId,
-      )
-      .map(({ recentUses }) => recentUses.at(-1)),
+  getChargeUse(
+    meters.filter(({ id }) => id !== meter.id),
+    meter.chargeId,
   );
 
 /**
