@@ -17,6 +17,7 @@ import {
 import { defineColumns, defineTerms } from '../imports/columns.js';
 import { createDateParser } from '../imports/dates.js';
 import { createDayCountParser } from '../imports/numbers.js';
+import { insertArea, MAX_AREA_NAME_LENGTH } from '../projects/areas.js';
 
 const STATUS_ALIASES = {
   normal:
@@ -48,14 +49,23 @@ const loadCodeMatcher = createKeyMatcher('devices', 'codeKey', ({ code }) =>
   toMatchKey(code),
 );
 
-/** Returns `fields` with `areaId` in place of any `areaName`, which the match has resolved to `area`. */
-function resolveArea({ areaName, ...fields }, { area }) {
-  if (areaName && !area) {
-    rejectRow('unit_area_unknown', 'areaName');
+/** Calls `saveDevice` with `areaId` in place of any `areaName`, and inserts an area that the project lacks. */
+function saveWithArea(context, { areaName, ...fields }, match, saveDevice) {
+  if (areaName === undefined) {
+    return saveDevice(fields);
   }
-  return areaName === undefined
-    ? fields
-    : { ...fields, areaId: area?.id ?? null };
+  const { area, state } = match;
+  if (!areaName || area) {
+    return saveDevice({ ...fields, areaId: area?.id ?? null });
+  }
+  if (areaName.length > MAX_AREA_NAME_LENGTH) {
+    rejectRow('too_long', 'areaName', { max: MAX_AREA_NAME_LENGTH });
+  }
+  const id = context.createId();
+  const device = saveDevice({ ...fields, areaId: id });
+  state.areas.push(insertArea(context, id, areaName));
+  state.newAreaIds.add(id);
+  return device;
 }
 
 export const deviceImporter = {
@@ -123,11 +133,21 @@ export const deviceImporter = {
   }),
   keyField: 'code',
   formatLabel: ({ code }) => code,
-  getNote: ({ status }, device) =>
-    status && status !== device.status ? 'faultyByOrder' : undefined,
+  getNote({ status }, device, { state }) {
+    if (status && status !== device.status) {
+      return 'faultyByOrder';
+    }
+    return state.newAreaIds.has(device.areaId) ? 'newArea' : undefined;
+  },
 
-  loadState: ({ records }) => records.find('areas'),
-  *loadMatcher(context, rows, areas) {
+  *loadState({ records }) {
+    return {
+      areas: [...(yield* records.find('areas'))],
+      newAreaIds: new Set(),
+    };
+  },
+  *loadMatcher(context, rows, state) {
+    const { areas } = state;
     const matchCode = yield* loadCodeMatcher(context, rows);
     return row => {
       const { key, record: device } = matchCode(row);
@@ -136,13 +156,16 @@ export const deviceImporter = {
       return {
         key,
         device,
+        state,
         area: areaName ? findArea(areas, areaName, device) : null,
         record: device && { ...device, areaName: storedArea?.name ?? null },
       };
     };
   },
   createRecord: (context, values, match) =>
-    insertDevice(context, context.createId(), resolveArea(values, match)),
+    saveWithArea(context, values, match, fields =>
+      insertDevice(context, context.createId(), fields),
+    ),
   listChanges(context, values, { record, area }) {
     const { lastMaintAt, ...edits } = {
       ...values,
@@ -164,7 +187,9 @@ export const deviceImporter = {
     );
   },
   *updateRecord(context, changes, match) {
-    reviseDevice(context, match.device, resolveArea(changes, match));
+    saveWithArea(context, changes, match, fields =>
+      reviseDevice(context, match.device, fields),
+    );
   },
   finishBatch: settleDeviceEdits,
 };

@@ -120,7 +120,7 @@ function* applyRow(context, run, row, match) {
 /** Describes an applied row by its record as the import leaves it, so that the preview equals the result. */
 function describeAppliedRow(
   { records },
-  { importer, entity, options },
+  { importer, entity, options, state },
   row,
   result,
 ) {
@@ -139,6 +139,7 @@ function describeAppliedRow(
       importer.getNote?.(row.values, saved, {
         previous,
         options,
+        state,
         rowNumber: row.rowNumber,
       }),
     values,

@@ -6,7 +6,12 @@ import {
   defineTextField,
 } from '../core/fields.js';
 
-const nameField = defineTextField(60);
+export const MAX_AREA_NAME_LENGTH = 60;
+
+const nameField = defineTextField(MAX_AREA_NAME_LENGTH);
+
+export const insertArea = ({ records }, id, name) =>
+  records.insert('areas', { id, name, archivedAt: null });
 
 function* assertNameIsFree({ records }, { id, name }) {
   const others = yield* records.find('areas', {
@@ -30,7 +35,7 @@ export const createArea = defineCommand({
   *run(context) {
     const area = { id: context.recordId, name: context.payload.name };
     yield* assertNameIsFree(context, area);
-    return context.records.insert('areas', { ...area, archivedAt: null });
+    return insertArea(context, area.id, area.name);
   },
 });
 

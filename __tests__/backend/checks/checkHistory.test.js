@@ -58,7 +58,7 @@ describe('checks in reports, history and files', () => {
     );
   });
 
-  it("imports a device's area by its name, and names one that the community lacks", async () => {
+  it("imports a device's area by its name, and adds one that the community lacks", async () => {
     const { manager } = suite;
     const tower = await manager.post('/areas', { name: 'Tower 1' });
     const garage = await manager.post('/areas', { name: '地库' });
@@ -71,9 +71,18 @@ describe('checks in reports, history and files', () => {
     expect(
       await importDevices('设备编号,区域\nA,TOWER 1\nB,地库'),
     ).toMatchObject({ unchangedCount: 1, updatedCount: 1 });
-    expect((await importDevices('Code,Area\nA,Roof')).errors).toEqual([
-      { rowNumber: 2, columnName: 'Area', code: 'unit_area_unknown' },
-    ]);
+    const roofText = 'Code,Area\nA,Roof\nB,roof';
+    const findRoofs = async () =>
+      (await manager.get('/areas')).filter(({ name }) => /roof/i.test(name));
+    await importDevices(roofText, { dryRun: true });
+    expect(await findRoofs()).toEqual([]);
+    expect(
+      (await importDevices(`Code,Area\nA,${'x'.repeat(61)}`)).errors,
+    ).toMatchObject([{ columnName: 'Area', code: 'too_long' }]);
+    await importDevices(roofText);
+    const [roof, ...otherRoofs] = await findRoofs();
+    expect([await listAreaIds(), otherRoofs]).toEqual([[roof.id, roof.id], []]);
+    await importDevices('Code,Area\nB,地库');
     await editRecord(manager, '/areas', garage, { isArchived: true });
     await importDevices('Code,Area\nA,\nB,地库', { clearsEmptyCells: true });
     expect(await listAreaIds()).toEqual([null, garage.id]);
