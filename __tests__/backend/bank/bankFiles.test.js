@@ -35,6 +35,10 @@ const FILES = {
     'Value date,Narrative,Withdrawals,Deposits\n13/01/27,GIRO,,10.00\n,TOWER 3 1204\n14/01/27,FEE,1.00,\n,MONTHLY',
     ['01-13 1000 GIRO TOWER 3 1204'],
   ],
+  'numbered references': [
+    'Date,Reference,Debit Amount,Credit Amount,Transaction Ref1,Transaction Ref2\n13 Jan 2027,ICT,,10.00,ANA RUIZ,3-1204',
+    ['01-13 1000 ICT · ANA RUIZ · 3-1204'],
+  ],
   'no header': [
     '13.01.2027;"Ana, 3-101";10,50;USD\n14.01.2027;Lifts, Ltd;-5,00;USD',
     ['01-13 1050 Ana, 3-101'],

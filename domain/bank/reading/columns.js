@@ -35,7 +35,7 @@ export const TEXT_FIELDS = ['text', 'reference', 'memo'];
 const MEMO_ALIASES =
   'memo|note|notes|remark|remarks|message|message for payee|comment|comments|purpose|remittance information|additional information|附言|交易附言|客户附言|用途|备注|客户摘要|留言|交易详情|verwendungszweck|mededelingen|mededeling|vrije mededeling|communication|közlemény';
 const NOTE_HEADER_PATTERN =
-  /descri|narrat|remark|beschreib|omschrijving|zweck|\bnotes?\b|摘要|附言|备注|用途/i;
+  /descri|narrat|remark|beschreib|omschrijving|zweck|\bnotes?\b|\bref(?:erence)? ?\d\b|摘要|附言|备注|用途/i;
 
 const DEFINITIONS = {
   date: {
