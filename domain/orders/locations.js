@@ -36,15 +36,28 @@ export function isSameLocation(first, second) {
     : isSubset(tokens[0], tokens[1]) || isSubset(tokens[1], tokens[0]);
 }
 
+const BUILDING_WORD_PATTERN = /^\s*(?:block|blk|tower|building|bldg)\b/i;
+
+/** The area with the name of `building`, or else the only one that adds a word such as `Block` to it. */
+function findBuildingArea(building, areas) {
+  const key = getBuildingKey(building);
+  const matches = areas.filter(
+    ({ name, archivedAt }) =>
+      !archivedAt &&
+      [name, name.replace(BUILDING_WORD_PATTERN, '')]
+        .map(getBuildingKey)
+        .includes(key),
+  );
+  return matches.length === 1
+    ? matches[0]
+    : matches.find(({ name }) => getBuildingKey(name) === key);
+}
+
 /** The area of a device or a unit. A unit without one has the area that is named like its building. */
 export const findDefaultAreaId = ({ device, unit }, areas) =>
   device?.areaId ??
   unit?.areaId ??
-  (unit &&
-    areas.find(
-      ({ name, archivedAt }) =>
-        !archivedAt && getBuildingKey(name) === getBuildingKey(unit.building),
-    )?.id) ??
+  (unit && findBuildingArea(unit.building, areas)?.id) ??
   null;
 
 const RELATIONS = ['same', 'building', 'recent'];

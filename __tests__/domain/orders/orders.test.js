@@ -1,6 +1,9 @@
 import { test } from 'node:test';
 import { listOrderActions } from '@estatecrew/domain/orders/actions.js';
-import { isSameLocation } from '@estatecrew/domain/orders/locations.js';
+import {
+  findDefaultAreaId,
+  isSameLocation,
+} from '@estatecrew/domain/orders/locations.js';
 import { expect } from 'expect';
 
 for (const [first, second, expected] of [
@@ -96,5 +99,18 @@ for (const [role, status, assigneeId, expected] of [
     expect(listOrderActions(order, { id: 'self', roles: [role] })).toEqual(
       expected,
     );
+  });
+}
+
+for (const [building, names, expected] of [
+  ['A', ['Block A', 'Block B'], 'Block A'],
+  ['3', ['Tower 3', 'Tower 13'], 'Tower 3'],
+  ['3', ['Tower 3', '3栋'], '3栋'],
+  ['3', ['Tower 3', 'Block 3'], null],
+  ['Tower 3', ['Block 3'], null],
+]) {
+  test(`building "${building}" has the area ${expected} among ${names}`, () => {
+    const areas = names.map(name => ({ id: name, name }));
+    expect(findDefaultAreaId({ unit: { building } }, areas)).toBe(expected);
   });
 }
