@@ -1,6 +1,7 @@
 // Each template takes the result of `createFormats` and plain records, and returns `{ title, html }`.
 import { formatUnitLabel, getBalanceCents } from '../billing/rules.js';
 import { listCalculationFacts } from '../charges/descriptions.js';
+import { sumCents } from '../money/money.js';
 import { joinParts } from '../printing/formats.js';
 import { html, renderFacts, renderTable } from '../printing/html.js';
 import { INK, renderPage } from '../printing/page.js';
@@ -110,7 +111,7 @@ export function renderReceiptPages(formats, groups) {
   );
 }
 
-function renderBill(formats, { bill, unit, resident }) {
+function renderBill(formats, { bill, payerBills = [], unit, resident }) {
   const { t, formatDate } = formats;
   const lines = listBillLines(formats, bill);
   const balance = lines.pop();
@@ -137,11 +138,17 @@ function renderBill(formats, { bill, unit, resident }) {
       lines.map(({ label, amountCents }) => [label, amountCents]),
     ),
     renderTotal(formats, balance.label, balance.amountCents),
+    payerBills.length > 1 &&
+      renderTotal(
+        formats,
+        t('fees.bills.payerTotal', { billCount: payerBills.length }),
+        sumCents(payerBills, getBalanceCents),
+      ),
     balance.amountCents > 0 && renderInstructions(formats, resident),
   ];
 }
 
-/** One sheet for each `{ bill, unit, resident }` of `bills`. */
+/** One sheet for each `{ bill, unit, resident }` of `bills`. `payerBills` are those that go out with it. */
 export const renderBillPages = (formats, bills) =>
   renderSheets(
     formats,

@@ -76,10 +76,10 @@ const LETTERS = {
         delivery.recordIds,
         { residentId: delivery.residentId },
       );
-      return bills
+      const payerBills = bills
         .filter(({ status }) => status !== 'void')
-        .sort(compareBillsByAge)
-        .map(bill => ({ bill, ...addressee }));
+        .sort(compareBillsByAge);
+      return payerBills.map(bill => ({ bill, payerBills, ...addressee }));
     },
     renderSheets: renderBillPages,
   },

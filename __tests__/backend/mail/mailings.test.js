@@ -104,6 +104,9 @@ describeContract(
       const mail = await takeMessages();
       expect(Object.keys(mail)).toEqual(['ana@example.com', 'tom@example.com']);
       expect(mail['ana@example.com'].html).toMatch(/Parking.*Property fee/s);
+      expect(mail['ana@example.com'].html).toMatch(
+        /To pay for all 2 bills\D+1,000\.00/,
+      );
       expect(mail['ana@example.com'].html).not.toMatch(
         /Water|Later|Tom Lee|Ben/,
       );

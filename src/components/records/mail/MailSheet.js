@@ -3,6 +3,7 @@ import { getTrailingYear } from '@estatecrew/domain/reports/periods.js';
 import { useTranslation } from 'react-i18next';
 import { useCommandForm } from '../../../hooks/forms/useCommandForm.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { showToast } from '../../../store/toasts.js';
 import { openRecord } from '../../../utils/navigate.js';
 import DateField from '../../forms/DateField.js';
 import FieldRow from '../../forms/FieldRow.js';
@@ -12,7 +13,8 @@ import { useRecipientCounts } from './useRecipientCounts.js';
 
 /**
  * Shows how many residents `selection`, a `createMailing` payload, will reach, then sends it
- * and opens its deliveries. `renderFields(form)` adds fields that edit the selection.
+ * and opens its deliveries. One receipt stays open instead, since it is often mailed at a door, offline.
+ * `renderFields(form)` adds fields that edit the selection.
  */
 export default function MailSheet({
   selection,
@@ -31,7 +33,11 @@ export default function MailSheet({
     onDone({ id }) {
       onClose();
       onDone?.();
-      openRecord('mailings', id);
+      if (kind === 'receipt' && counts.mailCount === 1 && !counts.printCount) {
+        showToast(t('mail.queued'));
+      } else {
+        openRecord('mailings', id);
+      }
     },
   });
   const { kind, recordIds } = form.values;
