@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { formatDuration } from '../../utils/dates.js';
 import { joinParts } from '../../utils/text.js';
 import InboxCounter from './components/InboxCounter.js';
+import NewReportsCard from './components/NewReportsCard.js';
 import { useNewReportCount, useOverdueReports } from './hooks/useNewReports.js';
 import {
   findSubject,
@@ -51,6 +52,14 @@ export default {
       roles: ['service'],
       position: 60,
       Component: InboxCounter,
+    },
+  ],
+  homeCards: [
+    {
+      name: 'newReports',
+      roles: ['service'],
+      position: 44,
+      Component: NewReportsCard,
     },
   ],
   orderLinks: [

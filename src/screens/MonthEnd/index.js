@@ -1,4 +1,5 @@
 import { FINANCE_ROLES } from '@estatecrew/domain/billing/rules.js';
+import MonthEndCard from './components/MonthEndCard.js';
 import { useBillingStatus, useClosingStatus } from './hooks/useStepStatuses.js';
 
 export default {
@@ -16,6 +17,15 @@ export default {
       page: { group: 'reports', position: 20 },
       roles: FINANCE_ROLES,
       load: () => import('./BalancesScreen.js'),
+    },
+  ],
+  homeCards: [
+    {
+      name: 'monthEnd',
+      roles: FINANCE_ROLES,
+      position: 69,
+      column: 'plan',
+      Component: MonthEndCard,
     },
   ],
   monthEndSteps: [

@@ -3,6 +3,7 @@ import {
   canManageFees,
   formatUnitLabel,
 } from '@estatecrew/domain/billing/rules.js';
+import { hasAnyRole } from '@estatecrew/domain/core/roles.js';
 import { sumCents } from '@estatecrew/domain/money/money.js';
 import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { useState } from 'react';
@@ -84,7 +85,8 @@ function UnitSummary({ unit, accounts }) {
 function UnitDetail({ unit }) {
   const { t } = useTranslation();
   const project = useProject();
-  const canManage = canManageFees(useMember());
+  const member = useMember();
+  const canManage = canManageFees(member);
   const accounts = useUnitAccounts(unit.id);
   const today = useToday();
   const payer =
@@ -159,7 +161,8 @@ function UnitDetail({ unit }) {
         filter={filter}
         title={t('screens.Orders')}
         icon="construct"
-        emptyText={t('fees.units.noOrders')}
+        // Finance staff see only their own orders, so the unit may have others.
+        emptyText={hasAnyRole(member, ['service']) && t('fees.units.noOrders')}
         renderRow={renderOrder}
       />
       {sheet === 'payment' && <PaymentSheet {...sheetProps} />}

@@ -4,8 +4,9 @@ import { useRecords } from '../../../hooks/useRecords.js';
 
 const NEW_QUERY = residentReports.buildListQuery({ status: 'new' });
 
-export const useNewReportCount = () =>
-  useRecords('residentReports', NEW_QUERY).length;
+export const useNewReports = () => useRecords('residentReports', NEW_QUERY);
+
+export const useNewReportCount = () => useNewReports().length;
 
 export const useOverdueReports = now =>
   useRecords('residentReports', {

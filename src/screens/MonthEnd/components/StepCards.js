@@ -13,6 +13,7 @@ import {
 } from '../../../constants/theme.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { joinParts } from '../../../utils/text.js';
+import { formatStepTitle } from '../utils/stepText.js';
 
 const SELECTED_TONE = { fill: COLORS.action, text: COLORS.onBrand };
 
@@ -47,10 +48,7 @@ export default function StepCards({ steps, selectedName, onSelect }) {
       {steps.map(
         ({ name, titleKey, status: { isDone, hint, period } }, index) => {
           const isSelected = name === selectedName;
-          const title = t(titleKey, {
-            month:
-              period && t('dates.monthNames').split(',')[period.slice(5) - 1],
-          });
+          const title = formatStepTitle(titleKey, period);
           return (
             <Touchable
               key={name}

@@ -72,6 +72,14 @@ function UnitMatches({ search, onSelect }) {
   );
 }
 
+/** The units that a resident's report names by its location, or else by its phone. */
+function ReportMatches({ values: { locationText, residentPhone }, onSelect }) {
+  const location = locationText?.trim() ?? '';
+  const hasLocationMatch = useUnitMatches(location).length > 0 && location;
+  const search = hasLocationMatch ? location : residentPhone?.trim();
+  return search ? <UnitMatches search={search} onSelect={onSelect} /> : null;
+}
+
 /** Finds the form's `unitId` by a label, name or phone, and fills in what follows from it. `onSelect` follows a choice. */
 export default function CallerField({ form, autoFocus, onSelect }) {
   const { t } = useTranslation();
@@ -93,6 +101,11 @@ export default function CallerField({ form, autoFocus, onSelect }) {
     replaceFilledValues(form, previousValues, nextValues);
     Object.entries(link).forEach(entry => form.setValue(...entry));
     form.setValue('callerSearch', undefined);
+  }
+
+  function selectMatch(unitId, residentId) {
+    selectUnit(unitId, residentId);
+    onSelect?.();
   }
 
   function keepText() {
@@ -126,14 +139,9 @@ export default function CallerField({ form, autoFocus, onSelect }) {
               : t('orders.unitPlaceholder')
           }
         />
-        {search ? (
-          <UnitMatches
-            search={search}
-            onSelect={(unitId, residentId) => {
-              selectUnit(unitId, residentId);
-              onSelect?.();
-            }}
-          />
+        {search ? <UnitMatches search={search} onSelect={selectMatch} /> : null}
+        {!search && form.values.sourceReportId ? (
+          <ReportMatches values={form.values} onSelect={selectMatch} />
         ) : null}
         {search ? (
           <ListRow

@@ -1,0 +1,54 @@
+import { isChargeDue } from '@estatecrew/domain/charges/rules.js';
+import { addMonths, toMonth } from '@estatecrew/domain/core/months.js';
+import { toLocalDate } from '@estatecrew/domain/core/time.js';
+import { useTranslation } from 'react-i18next';
+import AgendaCard from '../../../components/lists/AgendaCard.js';
+import AgendaRow from '../../../components/lists/AgendaRow.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useToday } from '../../../hooks/useToday.js';
+import { useProject } from '../../../store/context.js';
+import { openScreen } from '../../../utils/navigate.js';
+import { useBillingStatus } from '../hooks/useStepStatuses.js';
+import { formatStepTitle } from '../utils/stepText.js';
+
+/** The month to bill and the month to close, in a community with standing charges. */
+export default function MonthEndCard() {
+  const { t } = useTranslation();
+  const { closedThroughPeriod, timeZone } = useProject();
+  const charges = useRecords('charges', { filter: { archivedAt: null } });
+  const billing = useBillingStatus({});
+  const lastPeriod = addMonths(useToday(), -1);
+  const steps = [
+    !billing.isDone &&
+      charges.some(charge => isChargeDue(charge, billing.period)) && {
+        title: formatStepTitle('monthEnd.billing.title', billing.period),
+        icon: 'receipt-outline',
+        // Month-end opens at its first open step, since readings and transfers change the bills.
+        params: {},
+      },
+    lastPeriod > (closedThroughPeriod ?? '') &&
+      charges.some(
+        ({ createdAt }) =>
+          toMonth(toLocalDate(createdAt, timeZone)) <= lastPeriod,
+      ) && {
+        title: formatStepTitle('monthEnd.closing.title', lastPeriod),
+        icon: 'lock-closed-outline',
+        params: { step: 'closing' },
+      },
+  ].filter(Boolean);
+  return (
+    steps.length > 0 && (
+      <AgendaCard title={t('screens.MonthEnd')}>
+        {steps.map(({ title, icon, params }) => (
+          <AgendaRow
+            key={icon}
+            icon={icon}
+            tone="green"
+            title={title}
+            onPress={() => openScreen('MonthEnd', params)}
+          />
+        ))}
+      </AgendaCard>
+    )
+  );
+}
