@@ -158,7 +158,9 @@ test('an incident raises an order, and a manager addresses a note, sees who has 
   await expect(getText(technicianPhone, /^For: /)).toBeVisible();
   await expect(getButton(technicianPhone, 'Add a correction')).toBeHidden();
 
-  await page.getByPlaceholder('Search unit, name or text').fill('gate');
+  await page
+    .getByRole('searchbox', { name: 'Search unit, name or text' })
+    .fill('gate');
   await getButton(page, 'Print').click();
   await expect(page.frameLocator('iframe').locator('tbody tr')).toHaveText([
     /Daniel Okafor.*East gate <b>forced<\/b>.*Order raised/s,

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { build } from 'vite';
 
 const resolvePath = relativePath =>
   path.join(import.meta.dirname, '../../..', relativePath);
@@ -17,6 +16,8 @@ export const BUILDS = {
 };
 
 export default async function buildApp() {
+  // Every worker imports this module for BUILDS.
+  const { build } = await import('vite');
   for (const { root, outputDirectory } of Object.values(BUILDS)) {
     await build({
       configFile: resolvePath('vite.config.js'),

@@ -22,6 +22,14 @@ function skipCompression(request, _response, next) {
   next();
 }
 
+/** Runs in each document, and signs the profile in once. `storageState` would open a further page for that. */
+function storeSession({ origin, session }) {
+  if (window.origin === origin && !localStorage.getItem('test.hasStarted')) {
+    localStorage.setItem('test.hasStarted', 'true');
+    localStorage.setItem('estatecrew.session', JSON.stringify(session));
+  }
+}
+
 export const test = baseTest.extend({
   /** A key of BUILDS: `test.use({ entry: 'dev' })`. */
   entry: ['production', { scope: 'worker', option: true }],
@@ -53,20 +61,19 @@ export const test = baseTest.extend({
         user: client.user,
         signedInAt: server.clock.getNow(),
       };
-      const localStorage = session
-        ? [{ name: 'estatecrew.session', value: JSON.stringify(session) }]
-        : [];
       const context = await browser.newContext({
         baseURL: `${server.url}/app/`,
         viewport: PHONE_VIEWPORT,
         serviceWorkers: 'block',
-        storageState: {
-          cookies: [],
-          origins: [{ origin: server.url, localStorage }],
-        },
         ...contextOptions,
       });
       contexts.push(context);
+      if (session) {
+        await context.addInitScript(storeSession, {
+          origin: server.url,
+          session,
+        });
+      }
       context.on('weberror', webError => errors.push(webError.error().stack));
       context.on('console', message => {
         if (
