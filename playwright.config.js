@@ -8,7 +8,7 @@ export default defineConfig({
   build: { external: ['**/*.js'] },
   reporter: 'list',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
