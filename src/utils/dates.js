@@ -31,14 +31,14 @@ export function formatDateRange(from, to) {
   if (from === to) {
     return formatDate(from);
   }
-  const dates = { from: formatDate(from), to: formatDate(to) };
-  return from.slice(0, 4) === to.slice(0, 4)
+  const year = from.slice(0, 4);
+  return to.startsWith(year)
     ? t('dates.rangeInYear', {
-        ...dates,
-        shortFrom: formatDayAndMonth(from),
-        shortTo: formatDayAndMonth(to),
+        year,
+        from: formatDayAndMonth(from),
+        to: formatDayAndMonth(to),
       })
-    : t('reports.range', dates);
+    : t('reports.range', { from: formatDate(from), to: formatDate(to) });
 }
 
 /** Formats a month (YYYY-MM). */

@@ -3,13 +3,12 @@ import { useDispatchEach } from '../../hooks/forms/useDispatchEach.js';
 import { formatList } from '../../utils/text.js';
 import ConfirmSheet from './ConfirmSheet.js';
 
-/**
- * Confirms a destructive `command` on each of `records`. `labelKey` is the locale key of its button,
- * and with "Title" and "Message" appended, of its texts. The title may use `count` and `names`.
- */
+/** Confirms a destructive `command` on each of `records`. The text of `titleKey` may use `count` and `names`. */
 export default function ConfirmEachSheet({
   command,
   payload,
+  titleKey,
+  messageKey,
   labelKey,
   records,
   onDone,
@@ -20,11 +19,11 @@ export default function ConfirmEachSheet({
   return (
     <ConfirmSheet
       isDestructive
-      title={t(`${labelKey}Title`, {
+      title={t(titleKey, {
         count: records.length,
         names: formatList(records.map(({ name }) => name)),
       })}
-      message={t(`${labelKey}Message`)}
+      message={t(messageKey)}
       confirmLabel={t(labelKey)}
       onConfirm={() => dispatchEach(command, records, payload).then(onDone)}
       onClose={onClose}

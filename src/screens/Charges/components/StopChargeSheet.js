@@ -7,7 +7,9 @@ export default function StopChargeSheet(props) {
       {...props}
       command={editCharge}
       payload={{ isArchived: true }}
-      labelKey="charges.stop"
+      titleKey={'charges.stopTitle'}
+      messageKey={'charges.stopMessage'}
+      labelKey={'charges.stop'}
     />
   );
 }

@@ -7,7 +7,9 @@ export default function ArchiveSheet(props) {
       {...props}
       command={editContractor}
       payload={{ isArchived: true }}
-      labelKey="contractors.archive"
+      titleKey={'contractors.archiveTitle'}
+      messageKey={'contractors.archiveMessage'}
+      labelKey={'contractors.archive'}
     />
   );
 }

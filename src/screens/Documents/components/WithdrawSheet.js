@@ -6,7 +6,9 @@ export default function WithdrawSheet(props) {
     <ConfirmEachSheet
       {...props}
       command={withdrawDocument}
-      labelKey="documents.withdraw"
+      titleKey={'documents.withdrawTitle'}
+      messageKey={'documents.withdrawMessage'}
+      labelKey={'documents.withdraw'}
     />
   );
 }

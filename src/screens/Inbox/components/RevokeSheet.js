@@ -6,7 +6,9 @@ export default function RevokeSheet(props) {
     <ConfirmEachSheet
       {...props}
       command={revokeReportLink}
-      labelKey="posters.revoke"
+      titleKey={'posters.revokeTitle'}
+      messageKey={'posters.revokeMessage'}
+      labelKey={'posters.revoke'}
     />
   );
 }

@@ -7,7 +7,9 @@ export default function RemoveMetersSheet(props) {
       {...props}
       command={editMeter}
       payload={{ isArchived: true }}
-      labelKey="meters.remove"
+      titleKey={'meters.removeTitle'}
+      messageKey={'meters.removeMessage'}
+      labelKey={'meters.remove'}
     />
   );
 }

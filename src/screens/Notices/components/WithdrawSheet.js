@@ -6,7 +6,9 @@ export default function WithdrawSheet(props) {
     <ConfirmEachSheet
       {...props}
       command={withdrawNotice}
-      labelKey="notices.withdraw"
+      titleKey={'notices.withdrawTitle'}
+      messageKey={'notices.withdrawMessage'}
+      labelKey={'notices.withdraw'}
     />
   );
 }
