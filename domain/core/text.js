@@ -11,11 +11,14 @@ const MIN_PHONE_DIGIT_COUNT = 4;
 export const isPhoneText = text =>
   PHONE_PATTERN.test(foldText(text).replace('(+', '('));
 
-/** The digits to look for if `search` can be a phone number, or else null. The last nine match with or without a country code or trunk prefix. */
+/** The last eight digits, which match with or without a calling code or trunk prefix. Some national numbers have no more. */
+export const getPhoneKey = phone => extractDigits(phone ?? '').slice(-8);
+
+/** The digits to look for if `search` can be a phone number, or else null. */
 export function parsePhoneSearch(search) {
-  const digits = extractDigits(search);
+  const digits = getPhoneKey(search);
   return isPhoneText(search) && digits.length >= MIN_PHONE_DIGIT_COUNT
-    ? digits.slice(-9)
+    ? digits
     : null;
 }
 

@@ -1,7 +1,7 @@
 import { formatUnitLabel } from '../billing/rules.js';
 import { createFieldError } from '../core/errors.js';
 import { createComparator } from '../core/query.js';
-import { extractDigits, foldText } from '../core/text.js';
+import { foldText, getPhoneKey } from '../core/text.js';
 import { addMilliseconds, WORKING_SET_MS } from '../core/time.js';
 import { createAccountReader, getDemand } from '../ledger/accounts.js';
 import { getToday } from '../ledger/entries.js';
@@ -92,9 +92,6 @@ function* selectHouseholds(context, buildings) {
     resident,
   }));
 }
-
-// The last nine digits match with or without a country code or trunk prefix.
-const getPhoneKey = phone => extractDigits(phone ?? '').slice(-9);
 
 /** The one of `residents` who has the caller's name, or else their phone. */
 const findCallerResident = (residents, { residentName, residentPhone }) =>

@@ -1,5 +1,5 @@
 import { createFieldError } from '../core/errors.js';
-import { foldText } from '../core/text.js';
+import { foldText, getPhoneKey } from '../core/text.js';
 import { findMemberIds } from '../projects/members.js';
 import { remindOfOrder } from './reminders.js';
 import { MAX_LOW_SCORE } from './rules.js';
@@ -99,7 +99,7 @@ function isSamePerson(first, second) {
     ({ residentName, residentPhone, unitId }) =>
       [
         foldText(residentName ?? ''),
-        getPhoneDigits(residentPhone) ?? unitId,
+        getPhoneKey(residentPhone) || unitId,
       ].join(),
   );
   return (

@@ -1,4 +1,5 @@
 import { test } from 'node:test';
+import { parsePhoneSearch } from '@estatecrew/domain/core/text.js';
 import { formatPaymentReference } from '@estatecrew/domain/units/paymentReferences.js';
 import {
   getLabelWords,
@@ -42,3 +43,13 @@ test("no wrong or swapped character turns a payment reference into another accou
     );
   expect(mistypedCodes.filter(code => knownCodes.has(code))).toEqual([]);
 });
+
+for (const [search, storedDigits] of [
+  ['+65 9123 0012', '91230012'],
+  ['+86 139 1234 5678', '13912345678'],
+  ['+44 7700 900123', '07700900123'],
+]) {
+  test(`a search for ${search} finds the national number ${storedDigits}`, () => {
+    expect(storedDigits).toContain(parsePhoneSearch(search));
+  });
+}

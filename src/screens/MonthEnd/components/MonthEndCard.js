@@ -39,15 +39,18 @@ export default function MonthEndCard() {
   return (
     steps.length > 0 && (
       <AgendaCard title={t('screens.MonthEnd')}>
-        {steps.map(({ title, icon, params }) => (
-          <AgendaRow
-            key={icon}
-            icon={icon}
-            tone="green"
-            title={title}
-            onPress={() => openScreen('MonthEnd', params)}
-          />
-        ))}
+        {steps.map(({ params, ...row }) => {
+          const onPress = () => openScreen('MonthEnd', params);
+          return (
+            <AgendaRow
+              {...row}
+              key={row.icon}
+              tone="green"
+              action={{ label: t('desk.board.open'), onPress }}
+              onPress={onPress}
+            />
+          );
+        })}
       </AgendaCard>
     )
   );

@@ -30,7 +30,7 @@ function usePendingSteps() {
     {
       view: 'unassigned',
       actionNames: ['assign', 'claim'],
-      roles: ['service', 'repair'],
+      roles: ['service', 'repair', 'quality'],
     },
     { view: 'unverified', actionNames: ['verify'] },
     { view: 'unbilled', actionNames: ['confirm-charge'], roles: ['service'] },

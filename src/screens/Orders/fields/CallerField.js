@@ -1,5 +1,9 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
-import { extractDigits, includesFolded } from '@estatecrew/domain/core/text.js';
+import {
+  extractDigits,
+  getPhoneKey,
+  includesFolded,
+} from '@estatecrew/domain/core/text.js';
 import { canReadAllResidents } from '@estatecrew/domain/orders/rules.js';
 import { isResidentOn } from '@estatecrew/domain/units/payers.js';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +37,7 @@ function getTextFieldName(text, isOffice) {
 const matchesResident = ({ name, phone }, search) =>
   includesFolded(name ?? '', search) ||
   (PHONE_PATTERN.test(search) &&
-    extractDigits(phone ?? '').includes(extractDigits(search).slice(-9)));
+    extractDigits(phone ?? '').includes(getPhoneKey(search)));
 
 /** One row for each current resident of `unit`, or only for those whom `search` names. */
 function ResidentMatches({ unit, search, onSelect }) {

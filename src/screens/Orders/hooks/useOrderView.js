@@ -26,8 +26,15 @@ function useViewQuery(view) {
   });
   const hasClosedOrders =
     CALL_BACK_VIEWS.includes(view) && hasAnyRole(member, ['service']);
+  // An inspector also reads public-area orders, but assigns only rectifications.
+  const hasOnlyRectifications =
+    view === 'unassigned' && !hasAnyRole(member, ['service', 'repair']);
   return {
-    filter: hasClosedOrders ? filter : { closedAt: null, ...filter },
+    filter: {
+      ...(!hasClosedOrders && { closedAt: null }),
+      ...(hasOnlyRectifications && { type: 'quality-rectify' }),
+      ...filter,
+    },
     sort,
   };
 }
