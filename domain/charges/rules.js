@@ -1,5 +1,10 @@
 import { defineNumberField } from '../core/fields.js';
-import { getMonthEnd, getMonthIndex } from '../core/months.js';
+import {
+  addMonths,
+  getMonthEnd,
+  getMonthIndex,
+  toMonth,
+} from '../core/months.js';
 import { createComparator } from '../core/query.js';
 import { foldText } from '../core/text.js';
 import { getEarliest } from '../core/time.js';
@@ -40,6 +45,28 @@ export const getRateCents = ({ rates }, period) =>
 export function isChargeDue({ rates, intervalMonths, archivedAt }, period) {
   const monthCount = getMonthIndex(period) - getMonthIndex(rates[0].fromPeriod);
   return !archivedAt && monthCount >= 0 && monthCount % intervalMonths === 0;
+}
+
+/** The open months, from the first of `runs` through that of `today`, in which one of `charges` is due and no run stands. */
+export function listUnbilledPeriods({
+  charges,
+  runs,
+  closedThroughPeriod,
+  today,
+}) {
+  const lastPeriod = toMonth(today);
+  const firstPeriod = runs
+    .map(({ period }) => period)
+    .reduce(getEarliest, lastPeriod);
+  return Array.from(
+    { length: getMonthIndex(lastPeriod) - getMonthIndex(firstPeriod) + 1 },
+    (_, index) => addMonths(firstPeriod, index),
+  ).filter(
+    period =>
+      period > (closedThroughPeriod ?? '') &&
+      charges.some(charge => isChargeDue(charge, period)) &&
+      !runs.some(run => run.period === period && !run.undoneAt),
+  );
 }
 
 export const getDueDate = ({ dueDay }, period) =>

@@ -23,7 +23,7 @@ export default function ClosingStep({ header, status, onPeriodChange }) {
   const sendUpdate = useServerCommand(updateProject);
   // It keeps the version that the user saw, so that a colleague's closing meanwhile is a conflict.
   const [sheet, setSheet] = useState(null);
-  const { period, isDone, hasEnded, openLineCount } = status;
+  const { period, isDone, hasEnded, openLineCount, unbilledPeriods } = status;
   const month = formatMonth(period);
   const dates = { from: `${period}-01`, to: getMonthEnd(period) };
   const openSheet = name => setSheet({ name, version: project.version });
@@ -68,6 +68,15 @@ export default function ClosingStep({ header, status, onPeriodChange }) {
           onConfirm={() => saveClosing({ closedThroughPeriod: period })}
           onClose={closeSheet}
         >
+          {unbilledPeriods.length > 0 && (
+            <Note
+              text={t('monthEnd.closing.unbilledMonths', {
+                months: unbilledPeriods
+                  .map(each => formatMonth(each))
+                  .join(t('common.listSeparator')),
+              })}
+            />
+          )}
           {openLineCount > 0 && (
             <Note
               text={t('monthEnd.closing.openLines', { count: openLineCount })}

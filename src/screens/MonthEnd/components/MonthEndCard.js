@@ -1,4 +1,3 @@
-import { isChargeDue } from '@estatecrew/domain/charges/rules.js';
 import { addMonths, toMonth } from '@estatecrew/domain/core/months.js';
 import { toLocalDate } from '@estatecrew/domain/core/time.js';
 import { useTranslation } from 'react-i18next';
@@ -8,24 +7,23 @@ import { useRecords } from '../../../hooks/useRecords.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useProject } from '../../../store/context.js';
 import { openScreen } from '../../../utils/navigate.js';
-import { useBillingStatus } from '../hooks/useStepStatuses.js';
+import { useUnbilledPeriods } from '../hooks/useStepStatuses.js';
 import { formatStepTitle } from '../utils/stepText.js';
 
-/** The month to bill and the month to close, in a community with standing charges. */
+/** The earliest month to bill and the month to close, in a community with standing charges. */
 export default function MonthEndCard() {
   const { t } = useTranslation();
   const { closedThroughPeriod, timeZone } = useProject();
   const charges = useRecords('charges', { filter: { archivedAt: null } });
-  const billing = useBillingStatus({});
+  const [period] = useUnbilledPeriods();
   const lastPeriod = addMonths(useToday(), -1);
   const steps = [
-    !billing.isDone &&
-      charges.some(charge => isChargeDue(charge, billing.period)) && {
-        title: formatStepTitle('monthEnd.billing.title', billing.period),
-        icon: 'receipt-outline',
-        // Month-end opens at its first open step, since readings and transfers change the bills.
-        params: {},
-      },
+    period && {
+      title: formatStepTitle('monthEnd.billing.title', period),
+      icon: 'receipt-outline',
+      // This month starts at the first open step, since readings and transfers change its bills.
+      params: period > lastPeriod ? {} : { step: 'billing', billing: period },
+    },
     lastPeriod > (closedThroughPeriod ?? '') &&
       charges.some(
         ({ createdAt }) =>

@@ -1,3 +1,4 @@
+import { listUnbilledPeriods } from '@estatecrew/domain/charges/rules.js';
 import {
   addMonths,
   getMonthEnd,
@@ -17,6 +18,14 @@ function useMonth(parameter, monthOffset) {
     ? parameter
     : addMonths(today, monthOffset);
 }
+
+export const useUnbilledPeriods = () =>
+  listUnbilledPeriods({
+    charges: useRecords('charges', { filter: { archivedAt: null } }),
+    runs: useRecords('billingRuns', {}),
+    closedThroughPeriod: useProject().closedThroughPeriod,
+    today: useToday(),
+  });
 
 export function useBillingStatus(params) {
   const { t } = useTranslation();
@@ -44,15 +53,18 @@ export function useClosingStatus(params) {
   const openLineCount = useRecords('bankLines', {
     filter: { closedAt: null, date: { lte: getMonthEnd(period) } },
   }).length;
+  const unbilledPeriods = useUnbilledPeriods().filter(each => each <= period);
   const state =
     (isDone && 'closed') ||
     (!hasEnded && 'running') ||
+    (unbilledPeriods.length > 0 && 'unbilled') ||
     (openLineCount > 0 ? 'waiting' : 'ready');
   return {
     period,
     isDone,
     hasEnded,
     openLineCount,
+    unbilledPeriods,
     hint: t(`monthEnd.closing.states.${state}`),
   };
 }
