@@ -291,7 +291,12 @@ export const SCREEN_VISITS = {
   ProjectSettings: [createVisit('settings')],
   Import: [createVisit('import')],
   AuditLog: [createVisit('audit-log')],
-  Reports: [createVisit('reports', 'reports.print.action')],
+  Reports: [
+    createVisit('reports', 'reports.print.action'),
+    ...['equipment', 'fees'].map(name =>
+      createVisit(`reports?section=${name}`),
+    ),
+  ],
   Portfolio: [createVisit('portfolio')],
   ReportRecords: [createVisit('reports/orders/created')],
   Profile: [createVisit('profile', 'profile.language')],

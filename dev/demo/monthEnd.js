@@ -4,6 +4,7 @@ import {
   addMilliseconds,
   fromLocalTime,
   HOUR_MS,
+  MINUTE_MS,
   toLocalDate,
 } from '@estatecrew/domain/core/time.js';
 import { commands } from '@estatecrew/domain/registry.js';
@@ -110,7 +111,8 @@ export async function seedMonthEnd(demo) {
   }
   await runCommand(
     'technician',
-    at,
+    // The clock runs on from `at`, so the same instant could precede this meter's reading.
+    addMilliseconds(at, MINUTE_MS),
     commands.replaceMeter,
     {
       finalValue:

@@ -1,4 +1,5 @@
 // Each template takes the result of `createFormats` and plain records, and returns `{ title, html }`.
+import { formatPhone } from '../accounts/phones.js';
 import { formatUnitLabel, getBalanceCents } from '../billing/rules.js';
 import { listCalculationFacts } from '../charges/descriptions.js';
 import { sumCents } from '../money/money.js';
@@ -204,7 +205,7 @@ function renderNotice(formats, { account, unit, collector }, today) {
       payer: account.resident.name,
       date: formatDate(today),
       payBy: formatDate(payBy),
-      contact: joinParts(collector?.name, collector?.phone),
+      contact: joinParts(collector?.name, formatPhone(collector?.phone)),
     }),
     html`<p>${t('fees.notice.opening')}</p>`,
     renderMoneyTable(

@@ -10,9 +10,17 @@ const POSTER_STYLE = `
   h1 { margin-top: 6mm; font-size: 48px; line-height: 1.15; }
   .message { white-space: pre-line; }
   .message.short { font-size: 32px; }
+  .message.long { font-size: 15px; }
 `;
-// A longer text would not fit one sheet in the large type.
-const MAX_SHORT_TEXT_LENGTH = 300;
+// A longer text would not fit one sheet in that size of type. A Chinese character is as wide as two.
+const MAX_TEXT_WIDTHS = { short: 300, medium: 1100, long: Infinity };
+
+function getSizeClass(text) {
+  const width = text.replace(/[\u2e80-\uffff]/g, '..').length;
+  return Object.keys(MAX_TEXT_WIDTHS).find(
+    name => width <= MAX_TEXT_WIDTHS[name],
+  );
+}
 
 const renderOffice = ({ t, project: { officePhone } }) =>
   officePhone &&
@@ -51,7 +59,6 @@ export function describeVisit({ t, project, formatDateTime }, visit) {
 /** One sheet of `notice` for each text in `addressees`, or one poster without them. */
 export function renderNoticePages(formats, notice, addressees) {
   const { t, project, language } = formats;
-  const isShort = notice.text.length <= MAX_SHORT_TEXT_LENGTH;
   return renderPage({
     project,
     language,
@@ -63,7 +70,7 @@ export function renderNoticePages(formats, notice, addressees) {
         [t('notices.fields.buildings'), formatBuildings(formats, notice)],
         [t('notices.fields.dates'), formatNoticeDates(formats, notice)],
       ]),
-      html`<p class="message ${isShort && 'short'}">${notice.text}</p>`,
+      html`<p class="message ${getSizeClass(notice.text)}">${notice.text}</p>`,
       renderOffice(formats),
     ]),
   });

@@ -38,8 +38,11 @@ export const renderFacts = rows =>
       )}
   </dl>`;
 
-/** `columns` are `{ label, isNumeric }`, and `rows` are arrays of cells. */
-export function renderTable(columns, rows) {
+/**
+ * `columns` are `{ label, isNumeric }`, and `rows` are arrays of cells. `closing` follows on the last row's
+ * sheet. It is part of the table, because Chromium otherwise leaves it alone after a table of several sheets.
+ */
+export function renderTable(columns, rows, closing) {
   const getClass = index => (columns[index].isNumeric ? 'numeric' : '');
   return html`<table>
     <thead>
@@ -54,6 +57,12 @@ export function renderTable(columns, rows) {
             ${cells.map((cell, index) => html`<td class="${getClass(index)}">${cell}</td>`)}
           </tr>`,
       )}
+      ${
+        closing &&
+        html`<tr class="closing">
+          <td colspan="${columns.length}">${closing}</td>
+        </tr>`
+      }
     </tbody>
   </table>`;
 }

@@ -27,13 +27,21 @@ const PAGE_STYLE = `
   th, td { padding: 6px 8px; border-bottom: 1px solid ${INK.border}; text-align: left; vertical-align: top; }
   th { background: ${INK.fill}; overflow-wrap: normal; }
   .numeric { text-align: right; white-space: nowrap; }
+  .closing { break-before: avoid; }
+  table .closing td { padding: 0; border: 0; white-space: normal; }
   footer { display: flex; gap: 8mm; padding-top: 13mm; break-before: avoid; break-inside: avoid; }
   footer div { flex: 1; padding-top: 4px; border-top: 1px solid ${INK.detail}; }
 `;
 
+// A first sheet has no number, so a document of one sheet shows none.
+const NUMBERING_STYLE = `
+  @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px system-ui, sans-serif; } }
+  @page :first { @bottom-right { content: none; } }
+`;
+
 /**
  * A `{ title, html }` document to print or mail. `body` comes from `html`, and `style` is further CSS.
- * Each of `bodies` starts a sheet with its own header.
+ * Each of `bodies` starts a sheet with its own header. The sheets of a single one are numbered.
  */
 export function renderPage({
   language,
@@ -54,7 +62,7 @@ export function renderPage({
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>
-        ${trustMarkup(`<style>${PAGE_STYLE}${style}</style>`)}
+        ${trustMarkup(`<style>${PAGE_STYLE}${bodies.length === 1 ? NUMBERING_STYLE : ''}${style}</style>`)}
       </head>
       <body>
         ${bodies.map(content => [header, content])}

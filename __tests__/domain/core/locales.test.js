@@ -220,6 +220,11 @@ const VALUES_BY_PREFIX = {
   reminderKinds,
   auditActions,
   'audit.topics': Object.keys(auditTopics),
+  // A panel by interval is a chart, which has no column for it.
+  'reports.dimensions': listCaptures(
+    appSource,
+    /dimension: '(?!interval)(\w+)'/g,
+  ),
   roles: ROLES,
   'orders.types': ORDER_TYPES,
   'orders.priorities': PRIORITIES,

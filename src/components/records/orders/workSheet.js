@@ -109,8 +109,10 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
           ${renderPhotos(event.photoKeys)}
         </figure>`,
     );
-  const signers = SIGNERS.filter(
-    name => name !== 'resident' || !order.signature,
+  const signatures = renderSignatures(
+    SIGNERS.filter(name => name !== 'resident' || !order.signature).map(name =>
+      t(`orders.workSheet.signatures.${name}`),
+    ),
   );
   return createPrintablePage({
     project,
@@ -130,9 +132,9 @@ function createWorkSheet(order, { project, records, renderPhotos }) {
           getName(event.actorId),
           event.text,
         ]),
+        photos.length === 0 && signatures,
       )}
-      ${photos.length > 0 && html`<h2>${t('photos.label')}</h2>`} ${photos}
-      ${renderSignatures(signers.map(name => t(`orders.workSheet.signatures.${name}`)))}`,
+      ${photos.length > 0 && [html`<h2>${t('photos.label')}</h2>`, photos, signatures]}`,
   });
 }
 

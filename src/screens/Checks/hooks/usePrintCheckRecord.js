@@ -86,9 +86,14 @@ export function usePrintCheckRecord(task) {
         task.items.map((item, index) =>
           renderItemRow(task, item, index + 1, renderPhotos),
         ),
+        [
+          renderPhotos(task.photoKeys),
+          renderSignatures([
+            t('checks.fields.doneById'),
+            t('checks.reviewedBy'),
+          ]),
+        ],
       ),
-      renderPhotos(task.photoKeys),
-      renderSignatures([t('checks.fields.doneById'), t('checks.reviewedBy')]),
     ];
     await documentPrinter.printDocument(
       createPrintablePage({

@@ -30,6 +30,8 @@ import { joinParts } from '../../../utils/text.js';
 
 const COLUMN_NAMES = ['device', 'place', 'result', 'findings', 'checkedBy'];
 const STYLE = `
+  table { table-layout: fixed; }
+  th:nth-child(3) { width: 13%; }
   td { font-size: 12px; overflow-wrap: break-word; }
   .fail { color: ${COLORS.danger}; font-weight: 700; }
   footer { flex-wrap: wrap; row-gap: 13mm; }
@@ -131,13 +133,13 @@ export function usePrintRegister(round, localTasks) {
       renderTable(
         COLUMN_NAMES.map(name => ({ label: t(`rounds.columns.${name}`) })),
         tasks.map(task => renderRow(task, getMemberName, project.timeZone)),
+        renderSignatures([
+          ...(signerIds.length > 0 ? signerIds : [null]).map(id =>
+            joinParts(t('checks.fields.doneById'), id && getMemberName(id)),
+          ),
+          t('checks.reviewedBy'),
+        ]),
       ),
-      renderSignatures([
-        ...(signerIds.length > 0 ? signerIds : [null]).map(id =>
-          joinParts(t('checks.fields.doneById'), id && getMemberName(id)),
-        ),
-        t('checks.reviewedBy'),
-      ]),
     ];
     await documentPrinter.printDocument(
       createPrintablePage({

@@ -40,7 +40,6 @@ const ANONYMOUS_DIMENSIONS = [
 ];
 
 const STYLE = `
-  @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 10px system-ui, sans-serif; } }
   body { font-size: 12px; }
   h2 { font-size: 19px; }
   h3 { margin: 14px 0 4px; font-size: 13px; color: ${COLORS.title}; break-after: avoid; }
