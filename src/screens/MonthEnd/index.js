@@ -23,7 +23,7 @@ export default {
     {
       name: 'monthEnd',
       roles: FINANCE_ROLES,
-      position: 69,
+      position: 48,
       column: 'plan',
       Component: MonthEndCard,
     },
