@@ -9,11 +9,16 @@ import {
   defineTextField,
 } from '../core/fields.js';
 import { deriveId } from '../core/ids.js';
+import { truncateText } from '../core/text.js';
 import { insertOrder } from '../orders/commands.js';
+import { joinParts } from '../printing/formats.js';
+import { findMemberIds } from '../projects/members.js';
+import { addReminders } from '../reminders/reminders.js';
 import {
   findAnswer,
   gradeAnswers,
   keepLatestReadings,
+  listFailedItems,
   listReadings,
 } from './answers.js';
 import { addAttempt } from './attempts.js';
@@ -86,6 +91,24 @@ function* settleItemOrders(context, device, task) {
         buildItemOrder(task, item, answer, device),
       );
     }
+  }
+}
+
+/** An inspection raises no order by itself, so the managers hear of failed items that have none. */
+function* remindOfFailures(context, task) {
+  const labels = listFailedItems(task)
+    .filter(({ id }) => !findItemOrder(task, id))
+    .map(({ label }) => label);
+  if (task.kind === 'equipment-inspection' && labels.length > 0) {
+    addReminders(context, yield* findMemberIds(context, ['manager']), {
+      kind: 'check-failed',
+      entity: 'checkTasks',
+      recordId: task.id,
+      text: truncateText(
+        joinParts(task.deviceCode, ...labels),
+        MAX_ANSWER_LENGTH,
+      ),
+    });
   }
 }
 
@@ -189,6 +212,7 @@ export const completeCheckTask = defineCommand({
       yield* recordOnDevice(context, device, task);
     }
     yield* settleItemOrders(context, device, task);
+    yield* remindOfFailures(context, task);
     return task;
   },
 });

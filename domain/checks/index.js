@@ -88,6 +88,7 @@ export default {
     'check-assign-batch',
     'check-overdue',
     'check-overdue-batch',
+    'check-failed',
     'check-missing',
     'check-no-access',
     'check-not-applicable',

@@ -53,7 +53,10 @@ describeContract('check rounds', { now: '2027-02-01T08:00:00Z' }, fixture => {
       'round-assign',
       'round-overdue',
     ]);
-    expect(await listReminderKinds(manager)).toEqual(['round-overdue']);
+    expect(await listReminderKinds(manager)).toEqual([
+      'check-failed',
+      'round-overdue',
+    ]);
 
     await requestCompletion(technician, tasks[3]);
     await requestCompletion(technician, tasks[4]);

@@ -63,6 +63,27 @@ describeContract('check tasks', { now: '2027-03-10T08:00:00Z' }, fixture => {
     });
   });
 
+  it('tells the managers of a failed inspection item that has no order', async () => {
+    const { manager, technician } = fixture;
+    const failures = [
+      { value: 'fail', note: 'Drips' },
+      { value: '0.1', note: 'Low' },
+    ];
+    const task = await createTask(manager);
+    await technician.post('/orders', {
+      ...REPAIR,
+      sourceTaskId: task.id,
+      sourceItemId: task.items[1].id,
+    });
+    await requestCompletion(technician, task, failures);
+    await requestCompletion(technician, await createTask(manager));
+    expect(
+      (await manager.get('/reminders')).filter(
+        ({ kind }) => kind === 'check-failed',
+      ),
+    ).toMatchObject([{ recordId: task.id, text: 'No leaks' }]);
+  });
+
   it('derives pass from the value, whatever the client claims', async () => {
     const { manager, technician } = fixture;
     const { body } = await requestCompletion(
