@@ -3,6 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import react from '@vitejs/plugin-react';
+import moment from 'moment-timezone/moment-timezone-utils.js';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
@@ -19,6 +20,25 @@ const jsxInJavaScript = {
     id.endsWith('.js') && !id.includes('/node_modules/')
       ? transformWithOxc(code, id, { lang: 'jsx' })
       : null,
+};
+
+// The library's clock changes reach from 1835 to 2499. Outside these years, the nearest offset applies.
+const TIME_ZONE_YEARS = [2000, 2100];
+
+const trimTimeZones = {
+  name: 'trim-time-zones',
+  enforce: 'pre',
+  load: {
+    filter: { id: /moment-timezone[\\/]data[\\/]packed[\\/]latest\.json$/ },
+    async handler(id) {
+      const { pack, unpack, filterYears } = moment.tz;
+      const data = JSON.parse(await readFile(id));
+      const zones = data.zones.map(zone =>
+        pack(filterYears(unpack(zone), ...TIME_ZONE_YEARS)),
+      );
+      return JSON.stringify({ ...data, zones });
+    },
+  },
 };
 
 // Brotli's highest quality takes seconds, so the server cannot apply it to a response.
@@ -73,6 +93,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     jsxInJavaScript,
     react(),
+    trimTimeZones,
     precompressEntry,
     VitePWA(serviceWorkerOptions),
   ],

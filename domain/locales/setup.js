@@ -5,6 +5,9 @@ export const createOptions = () => ({
   resources: {},
   // There is one namespace, so no key needs to be scanned for another.
   nsSeparator: false,
+  // Every key is a path, so none needs to be tested for being a sentence or a flat key.
+  keySeparator: '.',
+  ignoreJSONStructure: false,
   interpolation: { escapeValue: false },
 });
 

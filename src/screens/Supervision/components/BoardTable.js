@@ -10,15 +10,24 @@ import { joinParts } from '../../../utils/text.js';
 import { useRowDescriber } from '../hooks/useRowDescriber.js';
 import { useSupervisionActions } from '../hooks/useSupervisionActions.js';
 
-const createColumns = ({ t, timeZone, now, actions }) => [
+function formatSince({ since }, timeZone, now) {
+  return (
+    since &&
+    (since.includes('T')
+      ? formatRecentTime(since, timeZone, now)
+      : formatDate(since))
+  );
+}
+
+const createColumns = ({ t, timeZone, now, actions, describeRow }) => [
   {
     name: 'title',
     label: t('desk.board.subject'),
     width: 200,
     grow: 8,
     priority: 4,
-    getText: ({ title }) => title,
-    getHint: ({ hint }) => hint,
+    getText: row => describeRow(row).title,
+    getHint: row => describeRow(row).hint,
   },
   {
     name: 'reason',
@@ -39,18 +48,17 @@ const createColumns = ({ t, timeZone, now, actions }) => [
     label: t('desk.board.people'),
     width: 130,
     priority: 1,
-    getText: ({ people }) => people,
+    getText: row => describeRow(row).people,
   },
   {
     name: 'time',
     label: t('desk.board.time'),
     width: 135,
-    getSortValue: ({ since }) => since && Date.parse(since),
-    getText: ({ since }) =>
-      since &&
-      (since.includes('T')
-        ? formatRecentTime(since, timeZone, now)
-        : formatDate(since)),
+    getSortValue: row => {
+      const { since } = describeRow(row);
+      return since && Date.parse(since);
+    },
+    getText: row => formatSince(describeRow(row), timeZone, now),
   },
   {
     name: 'action',
@@ -60,7 +68,11 @@ const createColumns = ({ t, timeZone, now, actions }) => [
     priority: 3,
     getSortValue: row => actions.getRowButton(row).label,
     render: row => (
-      <Button variant="cell" tabIndex={-1} {...actions.getRowButton(row)} />
+      <Button
+        variant="cell"
+        tabIndex={-1}
+        {...actions.getRowButton(describeRow(row))}
+      />
     ),
   },
 ];
@@ -75,12 +87,15 @@ export default function BoardTable({ sections, now, ...screenProps }) {
     setParams({ entity, id }),
   );
   const { search = '' } = screenProps.list.parameters;
+  // Only a search or a sort needs the texts of the rows that are out of view.
+  const describeRow = useRowDescriber(now);
+  const matchesSearch = ({ title, hint, people }) =>
+    includesFolded(joinParts(title, hint, people), search);
   const rows = sections
     .flatMap(section => section.rows)
-    .map(useRowDescriber(now))
-    .filter(({ title, hint, people }) =>
-      includesFolded(joinParts(title, hint, people), search),
-    );
+    .filter(row => !search || matchesSearch(describeRow(row)));
+  const openRow =
+    params?.id && rows.find(row => describeRow(row).recordId === params.id);
   return (
     <ListScreen
       {...screenProps}
@@ -88,12 +103,10 @@ export default function BoardTable({ sections, now, ...screenProps }) {
       data={rows}
       table={{
         label: screenProps.title,
-        columns: createColumns({ t, timeZone, now, actions }),
+        columns: createColumns({ t, timeZone, now, actions, describeRow }),
         bulkActions: actions.bulkActions,
-        openId:
-          rows.find(({ recordId }) => recordId === params?.id)?.id ??
-          params?.id,
-        onOpen: actions.openRow,
+        openId: openRow?.id ?? params?.id,
+        onOpen: row => actions.openRow(describeRow(row)),
       }}
     >
       {actions.sheet}
