@@ -86,6 +86,19 @@ export class RecordMap {
     return contents.records.values();
   }
 
+  /** Lists the records that match, without copying the others. */
+  filter(isMatch) {
+    const matches = [];
+    for (const page of this.pages) {
+      for (const record of page) {
+        if (record && isMatch(record)) {
+          matches.push(record);
+        }
+      }
+    }
+    return matches;
+  }
+
   keys() {
     return Array.from(this.values(), ({ id }) => id).values();
   }

@@ -3,7 +3,7 @@ import {
   executeCommand,
   executeOperation,
 } from '@estatecrew/domain/core/execute.js';
-import { runQuery } from '@estatecrew/domain/core/query.js';
+import { createPredicate, runQuery } from '@estatecrew/domain/core/query.js';
 import { commands } from '@estatecrew/domain/registry.js';
 import { shallow } from 'zustand/vanilla/shallow';
 import { listUnsentItems } from '../queue/queueOrder.js';
@@ -12,8 +12,13 @@ import { isPendingRead } from '../storage/recordMap.js';
 // By queue item: the `reads` of its last run, and the `changes` and `writes` that followed from them.
 const lastReplays = new WeakMap();
 
-const resolveRead = (records, { entity, id, query }) =>
-  query ? runQuery(records[entity].values(), query) : records[entity].get(id);
+function resolveRead(records, { entity, id, query }) {
+  if (!query) {
+    return records[entity].get(id);
+  }
+  const { filter, ...order } = query;
+  return runQuery(records[entity].filter(createPredicate(filter)), order);
+}
 
 function resolveReads(generator, readRecords) {
   let step = generator.next();
@@ -23,11 +28,18 @@ function resolveReads(generator, readRecords) {
   return step.value;
 }
 
-const isReadCurrent = (records, { request, result, queriedMap }) =>
-  request.query
-    ? records[request.entity] === queriedMap ||
-      shallow(resolveRead(records, request), result)
-    : resolveRead(records, request) === result;
+/** Whether each of `reads` still has its result. The queries, which scan their entity, are tested last. */
+const areReadsCurrent = (records, reads) =>
+  reads.every(
+    ({ request, result }) =>
+      request.query || resolveRead(records, request) === result,
+  ) &&
+  reads.every(
+    ({ request, result, queriedMap }) =>
+      !request.query ||
+      records[request.entity] === queriedMap ||
+      shallow(resolveRead(records, request), result),
+  );
 
 /**
  * Runs a queue item's command on `records`, and returns `{ result, changes }` or throws
@@ -126,7 +138,7 @@ function* executeQueued(command, input) {
 /** Lists the `{ entity, record }` that `item` writes. Its command runs again only if what it read has changed. */
 function listWrites(records, identity, item, isUnsynced) {
   let replay = lastReplays.get(item);
-  if (!replay?.reads.every(read => isReadCurrent(records, read))) {
+  if (!replay || !areReadsCurrent(records, replay.reads)) {
     const reads = [];
     const changes =
       tryLocally(records, identity, item, { execute: executeQueued, reads }) ??

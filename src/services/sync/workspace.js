@@ -15,7 +15,8 @@ import { createRecordCache } from '../storage/recordCache.js';
 import { isPendingRead } from '../storage/recordMap.js';
 import { createSyncEngine } from './syncEngine.js';
 
-const REPLAY_DELAY_MS = 500;
+// While a long queue is sent, the engine pulls every 2 s, which replays it sooner.
+const REPLAY_DELAY_MS = 2500;
 
 /**
  * One user's cache, queue and drafts for one project, in `storage`. It reports
