@@ -42,7 +42,8 @@ function* loadSelection(context, entity, recordIds) {
 }
 
 /** Returns the residents of the active units in `buildings`, former ones included. */
-function* loadBuildingResidents({ records }, buildings = []) {
+function* loadBuildingResidents(context, buildings = []) {
+  const { records } = context;
   const units = yield* records.find('units', { filter: { archivedAt: null } });
   const names = [...new Set(units.map(({ building }) => building))];
   const unknown = buildings.find(
@@ -60,9 +61,11 @@ function* loadBuildingResidents({ records }, buildings = []) {
   const unitIds = new Set(
     units.filter(unit => selectedNames.has(unit.building)).map(({ id }) => id),
   );
-  return (yield* records.find('residents')).filter(({ unitId }) =>
-    unitIds.has(unitId),
-  );
+  return buildings.length > 0
+    ? yield* findByValues(context, 'residents', 'unitId', unitIds)
+    : (yield* records.find('residents')).filter(({ unitId }) =>
+        unitIds.has(unitId),
+      );
 }
 
 /** Makes one recipient of the `items` of each account. */
