@@ -92,6 +92,8 @@ function compileKey(table, key, bind) {
       compileIndex(filters.map(filter => compileFilter(table, filter, bind))),
     firstPositive: operands =>
       compileIndex(operands.map(operand => `${compile(operand)} > 0`)),
+    suffix: ([field, offset]) =>
+      `substr(${compile(field)}, ${bind(offset + 1)}::integer)`,
     firstItem: field => `${getColumn(table, field).sql}[1] COLLATE "C"`,
     property: ([field, name]) =>
       `(${getColumn(table, field).sql} ->> ${bind(name)}::text)::bigint`,

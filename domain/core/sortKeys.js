@@ -55,6 +55,11 @@ const OPERATORS = {
   firstPositive: combineKeys(values =>
     toPosition(values.findIndex(value => value > 0)),
   ),
+  /** The text in `field` after its first `offset` characters, which are ASCII. */
+  suffix:
+    ([field, offset]) =>
+    record =>
+      record[field]?.slice(offset) ?? null,
   firstItem: field => record => record[field]?.[0] ?? null,
   /** The integer `name` of the object in `field`. */
   property:

@@ -30,16 +30,20 @@ export const includesFolded = (text, search) =>
 export const buildContainsFilters = (fields, search) =>
   fields.map(field => ({ [field]: { contains: search } }));
 
-/** `text` with at most `maxLength` code points, the last of which is an ellipsis if it was cut. */
+/** `text` with at most `maxLength` code points, the last of which is an ellipsis if it was cut. A short Latin word is not split. */
 export function truncateText(text, maxLength) {
   const characters = [...text];
-  return characters.length > maxLength
-    ? `${characters
-        .slice(0, maxLength - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
+  if (characters.length <= maxLength) {
+    return text;
+  }
+  const start = characters.slice(0, maxLength - 1).join('');
+  const splitsWord = /\w/.test(characters[maxLength - 1]);
+  return `${(splitsWord ? start.replace(/ \w{1,15}$/, '') : start).trimEnd()}…`;
 }
+
+/** The width of `text` in Latin letters. A Chinese character is as wide as two. */
+export const measureText = text =>
+  (text ?? '').replace(/[\u2e80-\uffff]/g, '..').length;
 
 /** A case-insensitive pattern that matches any of the regular expression `sources`. */
 export const createPattern = (...sources) => new RegExp(sources.join('|'), 'i');

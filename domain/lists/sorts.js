@@ -43,7 +43,8 @@ export const LIST_SORTS = {
     },
   },
   bills: {
-    unit: lookUpUnit('unitId'),
+    // A bill's `sortKey` is six digits for its period, a space, and its unit's.
+    unit: { suffix: ['sortKey', 7] },
     period: 'period',
     item: { text: 'item' },
     dueDate: 'dueDate',

@@ -1,4 +1,5 @@
 // As ledger/printedPages.js: each template serves both the printed sheet and the mail.
+import { measureText } from '../core/text.js';
 import { toLocalDateTime } from '../core/time.js';
 import { formatLocalText } from '../printing/formats.js';
 import { html, renderFacts } from '../printing/html.js';
@@ -12,11 +13,11 @@ const POSTER_STYLE = `
   .message.short { font-size: 32px; }
   .message.long { font-size: 15px; }
 `;
-// A longer text would not fit one sheet in that size of type. A Chinese character is as wide as two.
+// A longer text would not fit one sheet in that size of type.
 const MAX_TEXT_WIDTHS = { short: 300, medium: 1100, long: Infinity };
 
 function getSizeClass(text) {
-  const width = text.replace(/[\u2e80-\uffff]/g, '..').length;
+  const width = measureText(text);
   return Object.keys(MAX_TEXT_WIDTHS).find(
     name => width <= MAX_TEXT_WIDTHS[name],
   );

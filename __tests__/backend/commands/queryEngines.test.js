@@ -88,6 +88,7 @@ const rows = fc
         totals: allowNull(
           fc.record({ cash: VALUES.count }, { noNullPrototype: true }),
         ),
+        code: VALUES.name.map(text => `${text.length} ${text}`),
         label: VALUES.name,
         createdAt: VALUES.dueAt,
       },
@@ -100,7 +101,12 @@ const rows = fc
 const numberKeys = fc.constantFrom('count', 2, {
   property: ['totals', 'cash'],
 });
-const textKeys = fc.constantFrom('name', 'label', { firstItem: 'tags' });
+const textKeys = fc.constantFrom(
+  'name',
+  'label',
+  { firstItem: 'tags' },
+  { suffix: ['code', 2] },
+);
 const numberPairs = fc.tuple(numberKeys, numberKeys);
 const keys = fc.oneof(
   fc.constantFrom('count', 'name', 'dueAt', 'dueDate'),
@@ -147,7 +153,7 @@ it('a query returns the same records in memory and in PostgreSQL', async t => {
   const pool = createPool(databaseUrl, pino({ level: 'error' }));
   t.after(() => pool.end().then(drop));
   await pool.query(`CREATE TABLE samples (id integer, name text, count bigint, due_at timestamptz,
-    due_date date, is_open boolean, tags text[], totals jsonb, label text, created_at timestamptz)`);
+    due_date date, is_open boolean, tags text[], totals jsonb, code text, label text, created_at timestamptz)`);
   const models = await createModels(pool);
   await Promise.all(rows.map(row => models.insert('samples', row)));
   let partialResultCount = 0;

@@ -1,4 +1,5 @@
 // Runs in the spreadsheet worker.
+import { measureText } from '@estatecrew/domain/core/text.js';
 import { formatDecimal } from '@estatecrew/domain/money/money.js';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -23,10 +24,6 @@ const getCellStyles = currency => ({
   date: { type: Date, format: 'yyyy-mm-dd' },
   time: { type: Date, format: 'yyyy-mm-dd hh:mm' },
 });
-
-// A Chinese character is two digits wide.
-const measureText = text =>
-  (text ?? '').replace(/[\u2e80-\uffff]/g, '00').length;
 
 export default function writeWorkbook({
   name,

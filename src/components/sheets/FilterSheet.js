@@ -52,7 +52,7 @@ export default function FilterSheet({ filters, values, onChange, onClose }) {
       }
     >
       {dateFilters.length > 0 && (
-        <FieldRow>
+        <FieldRow hasDates>
           {dateFilters.map(({ name, label }) => (
             <Field key={name} label={label}>
               <DateInput

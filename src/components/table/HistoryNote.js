@@ -22,30 +22,28 @@ export default function HistoryNote({
   if (!hasMore && !isLoading && !error) {
     return null;
   }
-  const isLoadingAll = isRequested && !error;
   const errorState = error?.code === 'offline' ? 'offline' : 'failed';
   const state =
     (error && errorState) ||
     (isSortedByServer && isPaged && 'sorted') ||
-    (isLoading || isLoadingAll ? 'loading' : 'partial');
+    (isLoading || isRequested ? 'loading' : 'partial');
   return (
     <Row isSpread style={styles.note}>
       <AppText variant="detail" color={TONES.amber.text}>
         {t(`desk.table.history.${state}`)}
       </AppText>
-      <Button
-        variant="link"
-        label={
-          isLoadingAll ? t('desk.table.stopLoading') : t('desk.table.loadAll')
-        }
-        onPress={() => {
-          setIsRequested(!isLoadingAll);
-          if (error) {
-            loadMore();
+      {state !== 'offline' && (
+        <Button
+          variant="link"
+          label={
+            error
+              ? t('common.retry')
+              : t(isRequested ? 'desk.table.stopLoading' : 'desk.table.loadAll')
           }
-        }}
-        style={styles.button}
-      />
+          onPress={() => (error ? loadMore() : setIsRequested(!isRequested))}
+          style={styles.button}
+        />
+      )}
     </Row>
   );
 }
@@ -53,8 +51,8 @@ export default function HistoryNote({
 const styles = StyleSheet.create({
   note: {
     minHeight: MIN_TARGET_SIZE,
-    paddingLeft: GAP,
+    paddingHorizontal: GAP,
     backgroundColor: COLORS.note,
   },
-  button: { flexShrink: 0 },
+  button: { flexShrink: 0, marginRight: -GAP },
 });

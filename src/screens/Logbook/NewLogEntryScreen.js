@@ -65,7 +65,7 @@ function DueFields({ form }) {
   const { t } = useTranslation();
   return (
     <Field hint={t('logbook.dueHint', { hours: DEFAULT_KEY_HOURS })}>
-      <FieldRow>
+      <FieldRow hasDates>
         <TextField
           form={form}
           name="dueTime"

@@ -70,7 +70,7 @@ export default function NoticeFormScreen({ route: { params = {} } }) {
           />
         )}
         <Field hint={t('notices.datesHint')}>
-          <FieldRow minFieldWidth={180}>
+          <FieldRow hasDates>
             <DateField {...bindField('fromDate')} />
             <DateField {...bindField('toDate')} isOptional />
           </FieldRow>

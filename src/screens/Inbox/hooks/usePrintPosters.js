@@ -15,8 +15,8 @@ import {
 import { findSubject } from '../utils/reportText.js';
 
 const POSTER_STYLE = `
-  body { font-size: 20px; text-align: center; }
-  h1 { margin-top: 4mm; font-size: 42px; line-height: 1.2; text-wrap: balance; }
+  body { font-size: 20px; text-align: center; text-wrap: balance; }
+  h1 { margin-top: 4mm; font-size: 42px; line-height: 1.2; }
   h2 { font-size: 30px; }
   svg { display: block; width: 115mm; margin: 6mm auto; }
   .address { font-size: 14px; }

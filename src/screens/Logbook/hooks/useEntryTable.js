@@ -18,7 +18,7 @@ export function useEntryTable() {
         {
           name: 'text',
           width: 200,
-          grow: 5,
+          grow: 12,
           priority: 5,
           getText: entry => describeEntry(entry).title,
           getHint: entry =>
@@ -26,21 +26,21 @@ export function useEntryTable() {
         },
         {
           name: 'kind',
-          width: 115,
+          width: 105,
           priority: 2,
           getSortValue: ({ kind }) => t(`logbook.kinds.${kind}`),
           render: ({ kind }) => <KindBadge kind={kind} />,
         },
-        { name: 'unitLabel', width: 140, getText: entry => entry.unitLabel },
+        { name: 'unitLabel', width: 120, getText: entry => entry.unitLabel },
         {
           name: 'createdAt',
-          width: 165,
+          width: 155,
           priority: 3,
           ...defineInstantValue('createdAt', timeZone),
         },
         {
           name: 'authorName',
-          width: 140,
+          width: 125,
           priority: 1,
           getText: entry => entry.authorName,
         },

@@ -25,7 +25,7 @@ const MAX_ENTRY_COUNT = 2000;
 const COLUMN_NAMES = ['createdAt', 'kind', 'text', 'status'];
 const STYLE = `
   table { table-layout: fixed; }
-  th:nth-child(1) { width: 19%; }
+  th:nth-child(1) { width: 22%; }
   th:nth-child(2), th:nth-child(4) { width: 10%; }
   td div, td small { display: block; white-space: pre-line; }
 `;

@@ -1,11 +1,10 @@
+import { measureText } from '@estatecrew/domain/core/text.js';
 import { getWeekday } from '@estatecrew/domain/patrol/rules.js';
 import { formatShortWeekday } from '../../../components/records/patrol/runText.js';
 import { formatDayAndMonth } from '../../../utils/dates.js';
 
 const SHIFT_TONES = ['amber', 'green', 'violet', 'blue', 'cyan'];
-// In Latin letters. A Chinese character is as wide as two.
 const MAX_SHORT_NAME_WIDTH = 5;
-const WIDE_CHARACTER_PATTERN = /[\u2e80-\u{10ffff}]/gu;
 
 export const formatShiftTimes = ({ startTime, endTime }) =>
   `${startTime}–${endTime}`;
@@ -17,8 +16,7 @@ export const formatDay = date =>
 
 /** A shift's name cut to fit a phone's cell: its initials, or else its first characters. */
 export function abbreviateName(name) {
-  const fitsCell = text =>
-    text.replace(WIDE_CHARACTER_PATTERN, '..').length <= MAX_SHORT_NAME_WIDTH;
+  const fitsCell = text => measureText(text) <= MAX_SHORT_NAME_WIDTH;
   const words = name.split(/\s+/);
   const characters =
     words.length > 1
