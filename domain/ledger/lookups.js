@@ -2,8 +2,9 @@
 export function groupByField(items, field) {
   const groups = new Map();
   for (const item of items) {
-    if (groups.has(item[field])) {
-      groups.get(item[field]).push(item);
+    const group = groups.get(item[field]);
+    if (group) {
+      group.push(item);
     } else {
       groups.set(item[field], [item]);
     }

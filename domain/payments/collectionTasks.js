@@ -32,17 +32,12 @@ export function listCollectionTasks({ units, residents, ...records }, today) {
     ),
     today,
   );
-  const debtorIds = new Set();
-  records.bills.forEach(
-    bill => isBillOpen(bill) && debtorIds.add(bill.residentId),
-  );
   const tasks = [];
   residents.forEach(resident => {
-    const unit = debtorIds.has(resident.id) && units.get(resident.unitId);
-    if (unit) {
-      const task = getAccount(resident);
-      task.unit = unit;
-      tasks.push(task);
+    const account = getAccount(resident);
+    account.unit = account.bills.length > 0 && units.get(resident.unitId);
+    if (account.unit) {
+      tasks.push(account);
     }
   });
   return tasks.sort(compareTasks);
