@@ -95,8 +95,9 @@ function* findEarlyOrderId({ records }, run, { id }) {
 }
 
 /**
- * A queued check-in at a checkpoint that `run` lacks shows that the client had an earlier route,
- * although its start named no `routeVersion`. Returns the run with that route's checkpoints.
+ * A queued check-in at a checkpoint that `run` lacks shows that the client had another route: an earlier
+ * one, if its start named no `routeVersion`, or a later one, which a sync brought while its start was
+ * unsent. Returns the run with that route's checkpoints, or with that one added if it has walked both.
  */
 function* adoptKnownRoute(context, run) {
   const { records, payload } = context;
@@ -112,11 +113,27 @@ function* adoptKnownRoute(context, run) {
     yield* records.get('routes', run.routeId),
     run.isExtra ? null : run.createdAt,
   );
-  const revision = revisions.findLast(
-    each => each.routeVersion < run.routeVersion && hasCheckedCheckpoints(each),
+  const laterRevisions = revisions.filter(
+    ({ routeVersion }, index) =>
+      routeVersion > run.routeVersion &&
+      run.startedAt < run.startReceivedAt &&
+      revisions[index - 1]?.replacedAt <= run.startReceivedAt,
   );
-  return revision
-    ? records.update('patrolRuns', run, pickRouteCopy(revision))
+  const revision =
+    revisions.findLast(
+      each =>
+        each.routeVersion < run.routeVersion && hasCheckedCheckpoints(each),
+    ) ?? laterRevisions.find(hasCheckedCheckpoints);
+  if (revision) {
+    return records.update('patrolRuns', run, pickRouteCopy(revision));
+  }
+  const added = laterRevisions
+    .flatMap(({ checkpoints }) => checkpoints)
+    .find(({ id }) => id === payload.checkpointId);
+  return added
+    ? records.update('patrolRuns', run, {
+        checkpoints: [...run.checkpoints, added],
+      })
     : run;
 }
 

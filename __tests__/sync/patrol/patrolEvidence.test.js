@@ -15,10 +15,12 @@ import {
   getLocation,
   listRuns,
 } from '../../support/modules/patrols.js';
+import { dropRequest } from '../../support/networkFaults.js';
 import {
   queueOrder,
   resolveFirstGroup,
   setUpOfflineSuite,
+  synchronizeWith,
 } from '../../support/offline.js';
 
 const ROOF = { name: 'Roof', ...getLocation(900) };
@@ -98,6 +100,40 @@ describe('a patrol walked offline', () => {
         ]);
       });
     }
+  }
+
+  for (const [earlierCount, checkpointCount] of [
+    [0, 4],
+    [1, 5],
+  ]) {
+    it(`keeps a check-in at a checkpoint that a sync brought while the start and ${earlierCount} check-ins were unsent`, async () => {
+      const route = await createTestRoute(suite, { times: ['08:20'] });
+      const phone = await suite.openPhone(suite.guard);
+      const getRun = () => RUN_SOURCES['a scheduled run'](phone);
+      const { id: recordId, routeVersion, checkpoints } = getRun();
+      const queueCheckIn = ({ id, lat, lng }) =>
+        phone.dispatch(addCheckIn, {
+          recordId,
+          payload: { checkpointId: id, lat, lng, accuracyM: 5 },
+        });
+      await phone.dispatch(startPatrolRun, {
+        recordId,
+        payload: { routeVersion },
+      });
+      await Promise.all(checkpoints.slice(0, earlierCount).map(queueCheckIn));
+      await CHANGES['a checkpoint is swapped'](route);
+      await synchronizeWith(phone, /^\/patrol-runs/, dropRequest);
+      await queueCheckIn(
+        getRun().checkpoints.find(({ name }) => name === ROOF.name),
+      );
+      suite.server.clock.advance(MINUTE_MS);
+
+      await phone.synchronize();
+      expect(phone.getState().queueItems).toEqual([]);
+      const run = await suite.manager.get(`/patrol-runs/${recordId}`);
+      expect(run.checkIns).toHaveLength(earlierCount + 1);
+      expect(run.checkpoints).toHaveLength(checkpointCount);
+    });
   }
 
   for (const [time, errorHours, status] of [
