@@ -243,7 +243,8 @@ describe('malformed requests', () => {
   });
 
   it('GET /sync gives no 5xx for its own cursor with values replaced', async () => {
-    const { manager } = suite.fixture;
+    const { manager, create } = await suite.getFixture({ isIsolated: true });
+    await Promise.all(['/orders', '/bills'].map(path => create(path)));
     const { cursor } = await manager.get('/sync');
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
     const replacements = fc.oneof(

@@ -32,10 +32,10 @@ export function compareHistory(given, { epoch, project, sequence }) {
 export async function recordLostCommits(services, access, given) {
   const { config, logger, models, transactions } = services;
   const { projectId, id: userId } = access.member;
-  logger.error({ projectId }, 'cursor is ahead of the database');
   if (given.signature !== signPosition(config, given)) {
     return access;
   }
+  logger.error({ projectId }, 'cursor is ahead of the database');
   await transactions.runOperation(
     { projectId },
     function* setLossTime({ records, project, at }) {
