@@ -40,7 +40,13 @@ export async function ensureDatabase(name, templateName = 'template1') {
   return getDatabaseUrl(name);
 }
 
-export const dropDatabase = name =>
-  runAdminStatement(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`,
+/** `WITH (FORCE)` fails for a user who is no superuser while autovacuum works in the database. */
+export async function dropDatabase(name) {
+  await runAdminStatement(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(name)} AND usename = current_user`,
   );
+  await runAdminStatement(
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`,
+  );
+}

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { after, describe } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
+const environment = { ...process.env };
 const { files, claimDirectory } = JSON.parse(process.env.TEST_PLAN);
 
 function claimFile(index) {
@@ -31,5 +32,8 @@ const runFile = file =>
 for (const [index, file] of files.entries()) {
   if (claimFile(index)) {
     await runFile(file);
+    // A build with Vite sets NODE_ENV.
+    Object.keys(process.env).forEach(name => delete process.env[name]);
+    Object.assign(process.env, environment);
   }
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@estatecrew/domain/core/time.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { checkOutcome } from './checker.js';
 import { startCluster } from './cluster.js';
 import { checkClosedRecords, checkEvidenceIsSent } from './evidence.js';
@@ -56,6 +57,14 @@ async function synchronizePhones(world, synchronize = synchronizePhone) {
   }
 }
 
+/** The mail worker changes a mailing at any time until then. */
+async function isMailSent({ cluster, community }) {
+  const mailings = await cluster.server.models.find('mailings', {
+    filter: { projectId: community.project.id, closedAt: null },
+  });
+  return mailings.length === 0;
+}
+
 async function clearFaults(world) {
   world.isHealthy = true;
   // Exceeds every Retry-After.
@@ -72,6 +81,7 @@ async function clearFaults(world) {
   // sends the last queues, and the third propagates their effects.
   await synchronizePhones(world, ({ phone }) => phone.synchronize());
   await synchronizePhones(world);
+  await waitUntil(() => isMailSent(world));
   await synchronizePhones(world);
 }
 

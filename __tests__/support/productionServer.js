@@ -13,7 +13,7 @@ import { createDiskMediaStore } from '../../backend/services/media/diskMediaStor
 import { createServices } from '../../backend/services/index.js';
 import { createTestClient } from './apiClient.js';
 import { startMailbox } from './mailbox.js';
-import { createTestDatabase } from './database.js';
+import { createTestDatabase, ensureTemplate } from './database.js';
 import { createTestCommunity } from './server.js';
 
 const SERVER_PATH = path.join(import.meta.dirname, '../../backend/server.js');
@@ -75,14 +75,16 @@ async function spawnServer(environment, commandPrefix = []) {
 }
 
 /**
- * Starts the production server on an empty database, a media directory and an SMTP
+ * Starts the production server on a new database, a media directory and an SMTP
  * `mailbox` of its own. `settings` adds or replaces environment variables. The
  * result has the properties of `spawnServer`'s, and `services` in this process on
- * the same storage, for seeding and inspection. With `templateName`, the database
- * starts as a copy of that one.
+ * the same storage, for seeding and inspection. The database starts as a copy of
+ * `templateName`, by default a migrated one.
  */
 export async function startProductionServer(settings, templateName) {
-  const { databaseUrl, drop } = await createTestDatabase(templateName);
+  const { databaseUrl, drop } = await createTestDatabase(
+    templateName ?? (await ensureTemplate()),
+  );
   const mediaDirectory = await mkdtemp(
     path.join(tmpdir(), 'estatecrew-media-'),
   );

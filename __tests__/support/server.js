@@ -40,7 +40,12 @@ async function openPostgresStorage(logger, fillDatabase, wrapPool) {
     mediaStore: createDiskMediaStore(mediaDirectory),
     async dispose() {
       await pool.end();
-      await Promise.all([drop(), rm(mediaDirectory, { recursive: true })]);
+      const dropping = drop();
+      await rm(mediaDirectory, { recursive: true });
+      // A drop waits for a checkpoint. A worker of runner/ starts its next file meanwhile, and exits after it.
+      if (!process.env.TEST_PLAN) {
+        await dropping;
+      }
     },
   };
 }

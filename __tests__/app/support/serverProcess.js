@@ -1,13 +1,9 @@
 // Runs in a child process, because the server's ES modules do not load under React Native's Jest preset.
 import { seedDemoCommunity } from '../../../dev/demo/index.js';
-import { ensureTemplate } from '../../support/database.js';
 import { startProductionServer } from '../../support/productionServer.js';
 
 // The Node tests run at the same time, and need most of PostgreSQL's connections.
-const server = await startProductionServer(
-  { DATABASE_POOL_SIZE: '4' },
-  await ensureTemplate(),
-);
+const server = await startProductionServer({ DATABASE_POOL_SIZE: '4' });
 
 const HANDLERS = {
   createCommunity: () => server.createCommunity(),
