@@ -4,8 +4,9 @@ import { listIntervals } from '@estatecrew/domain/reports/periods.js';
 import { formatPeriod } from '../../../components/periods/periodText.js';
 import { describeGroup, formatTick, getFormat } from './reportText.js';
 
+const collator = new Intl.Collator(undefined, { numeric: true });
 const compareLabels = (first, second) =>
-  first.label.localeCompare(second.label, undefined, { numeric: true });
+  collator.compare(first.label, second.label);
 
 /** A panel's groups in display order, each with `label`. Intervals and ages include the empty ones. */
 export function listPanelRows(

@@ -6,7 +6,14 @@ import { formatMemberName } from '../../../hooks/useMemberName.js';
 import { formatDuration } from '../../../utils/dates.js';
 import { formatAmount, getNumberLocale } from '../../../utils/money.js';
 
-export const formatNumber = value => value.toLocaleString(getNumberLocale());
+const numberFormats = {};
+
+export function formatNumber(value) {
+  const locale = getNumberLocale();
+  return (numberFormats[locale] ??= new Intl.NumberFormat(locale)).format(
+    value,
+  );
+}
 
 /** Rounds to a tenth of a percent, but never to 0% or 100%. */
 function formatRate(rate) {
