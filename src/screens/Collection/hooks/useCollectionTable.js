@@ -22,11 +22,15 @@ import { formatAmount } from '../../../utils/money.js';
 
 function LastContact({ task: { resident, lastVisit, heldCents } }) {
   const { t } = useTranslation();
+  const today = useToday();
   if (heldCents > 0) {
     return <Badge tone="amber" label={t('fees.fields.held')} />;
   }
   if (resident.dispute) {
     return <Badge tone="red" label={t('fees.collection.states.disputed')} />;
+  }
+  if (resident.promise?.promisedOn < today) {
+    return <Badge tone="amber" label={t('fees.visit.promiseBroken')} />;
   }
   if (resident.promise) {
     const date = formatDayAndMonth(resident.promise.promisedOn);
