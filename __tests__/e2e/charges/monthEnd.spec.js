@@ -134,6 +134,8 @@ test('a new community bills, collects and closes its first month', async ({
     createFile(['Meter no', 'Last reading'], flat => [`W-${flat}`, 100]),
     60,
   );
+  // Import takes readings once the list has its meters.
+  await expect(getText(page, 'Tower 1 · 104')).toBeVisible();
   await getButton(page, 'Import').click();
   await importFile(
     page,

@@ -10,6 +10,7 @@ import {
   getButton,
   getText,
   PHONE_VIEWPORT,
+  setOffline,
   test,
 } from '../support/fixtures.js';
 import {
@@ -202,4 +203,9 @@ test('the server sorts a long table, and the table works by keyboard', async ({
   await expect(page.getByRole('row', { selected: true })).toContainText(
     'Job 070.',
   );
+
+  await setOffline(page, true);
+  await sortByColumn(page, 'Title');
+  await expect(getText(page, 'cover only these rows')).toBeVisible();
+  await expect(getRows(page).first()).toContainText('Job 130.');
 });

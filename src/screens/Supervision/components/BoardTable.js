@@ -32,7 +32,7 @@ const createColumns = ({ t, timeZone, now, actions, describeRow }) => [
   {
     name: 'reason',
     label: t('desk.board.reason'),
-    width: 185,
+    width: 210,
     priority: 2,
     getSortValue: ({ section }) => t(section.titleKey),
     render: ({ section }) => (
