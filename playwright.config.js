@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './__tests__/support/chromium.js';
 
@@ -8,7 +9,8 @@ export default defineConfig({
   build: { external: ['**/*.js'] },
   reporter: 'list',
   fullyParallel: true,
-  workers: '100%',
+  // Tests also wait. Each worker's server holds up to 10 of PostgreSQL's default 100 connections.
+  workers: Math.min(availableParallelism() + 1, 8),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
