@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   memo,
@@ -9,12 +9,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/theme.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { ScreenStoreContext } from '../store/context.js';
-import { joinParts } from '../utils/text.js';
 import { useContributions } from '../hooks/useContributions.js';
 import { buildLinking } from './linking.js';
 import { isTabScreen, navigationRef } from '../utils/navigate.js';
@@ -22,6 +20,7 @@ import { addStackPaneHistory, addTabPaneHistory } from './paneHistory.js';
 import ScreenLayout from './ScreenLayout.js';
 import Sidebar from './Sidebar.js';
 import TabBar from './TabBar.js';
+import TitledContainer from './TitledContainer.js';
 import { usePreloading } from './usePreloading.js';
 import { useScreenStore } from './useScreenStore.js';
 import { useTabs } from './useTabs.js';
@@ -99,7 +98,6 @@ const Effects = memo(function Effects() {
 });
 
 export default function ProjectNavigator({ initialState }) {
-  const { t } = useTranslation();
   const isWide = useIsWide();
   const screens = useContributions('screens');
   const linking = useMemo(
@@ -111,15 +109,10 @@ export default function ProjectNavigator({ initialState }) {
   usePreloading(screens.find(({ name }) => name === firstScreen)?.Component);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
+    <TitledContainer
       theme={THEME}
       linking={linking}
       initialState={initialState}
-      documentTitle={{
-        formatter: (_options, route) =>
-          joinParts(route && t(`screens.${route.name}`), t('app.name')),
-      }}
       onReady={() => {
         // The first screen is drawn before the effects' code is requested.
         startTransition(() =>
@@ -138,7 +131,7 @@ export default function ProjectNavigator({ initialState }) {
         </View>
       </View>
       {firstScreen && <Effects />}
-    </NavigationContainer>
+    </TitledContainer>
   );
 }
 
