@@ -70,9 +70,11 @@ async function runOnServer(workspace, entry) {
     .catch(error =>
       isRetryable(error) ? sendRequest() : Promise.reject(error),
     )
-    .catch(error => {
+    .catch(async error => {
       // A 401 says nothing of the first request.
       entry.isUncertain = isRetryable(error) || error.status === 401;
+      // The failure started a pull, which must end before the next round moves the frozen clock.
+      await workspace.synchronize();
       throw error;
     });
 }
