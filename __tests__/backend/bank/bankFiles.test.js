@@ -63,17 +63,17 @@ const FILES = {
     'Date,Amount,Balance\n2027-01-13,5.00,95.00\n2027-01-14,-10.00,105.00',
     ['sign_ambiguous', 'sign_ambiguous'],
   ],
-  'mostly negative amounts that nothing confirms': [
-    'Date,Details,Amount\n2027-01-13,Ana,-10.00\n2027-01-14,Ben,-20.00\n2027-01-15,Lifts,5.00',
-    ['sign_ambiguous', 'sign_ambiguous', 'sign_ambiguous'],
+  'only negative amounts, which nothing confirms': [
+    'Date,Details,Amount\n2027-01-13,Ana,-10.00\n2027-01-14,Ben,-20.00',
+    ['sign_ambiguous', 'sign_ambiguous'],
   ],
   'a negative amount that names a flat': [
     'Date,Details,Amount\n2027-01-13,Ana 3-1204,-10.00\n2027-01-15,Lifts,5.00',
     ['sign_ambiguous', 'sign_ambiguous'],
   ],
-  'mostly negative amounts whose notes confirm them': [
-    'Date,Details,Amount\n2027-01-13,Lifts,-10.00\n2027-01-14,Water,-20.00\n2027-01-15,Flat 12,5.00',
-    ['01-15 500 Flat 12'],
+  'mostly negative amounts that nothing contradicts': [
+    'Date,Details,Amount\n2027-01-13,Lifts,-10.00\n2027-01-14,Water,-20.00\n2027-01-15,Ana,5.00',
+    ['01-15 500 Ana'],
   ],
   'unknown marks of direction': [
     'Date,Amount,T\n2027-01-13,10.00,K\n2027-01-14,5.00,U',

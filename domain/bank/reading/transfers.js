@@ -15,7 +15,7 @@ const INCOME_PATTERN =
   /(?:transfer|payment|received) from|payment received|^(?:cash )?deposit|^转入|^存入/i;
 // Money out has such notes too, so they count only where nothing else tells.
 const LIKELY_INCOME_PATTERN =
-  /\b(?:flat|unit|apt|apartment|room|tower|block)\b\.? ?\d|(?<![\d-])\d\d?-\d{3,4}(?![\d-])|\d ?[室栋]|物业费|管理费|^refund|^interest|退款|利息/i;
+  /\b(?:flat|unit|apt|apartment|room|tower|block)\b\.? ?\d|(?<![\d-])\d\d?-\d{3,4}(?![\d-])|\d ?[室栋]|物业费|管理费/i;
 const CURRENCY_TITLE_PATTERN =
   /(?:currency|währung|币种|币别)[: ]+\[?(\p{L}+)/iu;
 
@@ -25,7 +25,7 @@ const hasMatch = ({ cells }, pattern) =>
 /**
  * Whether a minus may mark money in, as on a card's statement. The `provenSigns` of the running
  * balance and the rows' notes confirm or contradict the signs of `amounts`. Without either, a
- * community's account is expected to have no more lines of money out than of money in.
+ * minus marks money out, unless the lines that name a flat have one, or all lines do.
  */
 function maySignsBeInverted(rows, amounts, provenSigns) {
   const sumAgreement = signs =>
@@ -44,9 +44,8 @@ function maySignsBeInverted(rows, amounts, provenSigns) {
     return agreements.some(agreement => agreement < 0);
   }
   return (
-    (sumAgreement(rows.map(row => hasMatch(row, LIKELY_INCOME_PATTERN))) ||
-      amounts.filter(amount => amount?.sign > 0).length ||
-      sumAgreement(rows.map(() => 1))) < 0
+    sumAgreement(rows.map(row => hasMatch(row, LIKELY_INCOME_PATTERN))) < 0 ||
+    amounts.every(amount => !amount || amount.sign < 0)
   );
 }
 
