@@ -17,7 +17,8 @@ test('an accountant imports a bank file, posts it despite a lost response, split
   openApp,
 }) => {
   const unit = await createTestUnit(manager, { room: '101' });
-  await createTestUnit(manager, { room: '102' });
+  const neighbour = await createTestUnit(manager, { room: '102' });
+  await createTestBill(manager, { unitId: neighbour.id, amountCents: 2000 });
   await createTestBill(manager, { unitId: unit.id });
   const page = await openApp(accountant, { path: 'month-end?step=bank' });
   await page.setViewportSize({ width: 1280, height: 800 });
@@ -51,11 +52,13 @@ test('an accountant imports a bank file, posts it despite a lost response, split
 
   await getButton(page, 'Choose unit').first().click();
   const pane = page.getByRole('region', { name: 'Bank line' });
-  await pane.getByRole('radio', { name: 'Tower 3 · 101' }).click();
-  await getButton(pane, 'Split with another unit').click();
   await pane.getByRole('radio', { name: 'Tower 3 · 102' }).click();
-  await pane.getByRole('textbox', { name: 'Amount' }).first().fill('60');
-  await pane.getByRole('textbox', { name: 'Amount' }).last().fill('30');
+  await getButton(pane, 'Split with another unit').click();
+  const amounts = pane.getByRole('textbox', { name: 'Amount' });
+  await expect(amounts.first()).toHaveValue('20.00');
+  await amounts.first().fill('30');
+  await pane.getByRole('radio', { name: 'Tower 3 · 101' }).click();
+  await expect(amounts.last()).toHaveValue('60.00');
   await getButton(pane, 'Post').click();
   await expect(getGroup('Posted 2 · $690.00')).toBeVisible();
 

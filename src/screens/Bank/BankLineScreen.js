@@ -67,11 +67,12 @@ function OpenLine({ line, screenProps }) {
     onSubmit: request => postLines([request]),
   });
   const { parts } = form.values;
-  const assignedCents = sumCents(
-    [...parts.keys()],
-    index =>
-      tryParsing(() => parsePartAmount(parts[index], index, project)) ?? 0,
+  const amounts = parts.map(
+    (part, index) =>
+      tryParsing(() => parsePartAmount(part, index, project)) ?? 0,
   );
+  const unassignedCents =
+    getUnpostedCents(line) - sumCents(amounts, cents => cents);
   return (
     <Screen
       {...screenProps}
@@ -91,12 +92,18 @@ function OpenLine({ line, screenProps }) {
       <ConnectionNote />
       <LineSummary line={line} />
       {parts.map((_part, index) => (
-        <PartFields key={index} form={form} line={line} index={index} />
+        <PartFields
+          key={index}
+          form={form}
+          line={line}
+          index={index}
+          availableCents={unassignedCents + amounts[index]}
+        />
       ))}
       {parts.length > 1 && (
         <AmountRow
           label={t('bank.unassigned')}
-          value={formatAmount(getUnpostedCents(line) - assignedCents, project)}
+          value={formatAmount(unassignedCents, project)}
         />
       )}
       {parts.length < MAX_PART_COUNT && (

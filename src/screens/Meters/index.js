@@ -55,6 +55,7 @@ export default {
       icon: 'speedometer',
       tone: 'violet',
       position: 95,
+      isShown: ({ records }) => records.meters.size > 0,
       roles: METER_ROLES,
     },
   ],

@@ -1,5 +1,6 @@
 import { formatUnitLabel } from '@estatecrew/domain/billing/rules.js';
 import { getPayer } from '@estatecrew/domain/units/payers.js';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import AmountField from '../../../components/forms/AmountField.js';
 import Field from '../../../components/forms/Field.js';
@@ -11,7 +12,7 @@ import Card from '../../../components/ui/Card.js';
 import ChipGroup from '../../../components/ui/ChipGroup.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useProject, useRecordMap } from '../../../store/context.js';
-import { formatAmount } from '../../../utils/money.js';
+import { formatAmount, formatAmountInput } from '../../../utils/money.js';
 import { joinParts } from '../../../utils/text.js';
 
 /** The units that the text of `line` points to, as ChipGroup options. */
@@ -29,13 +30,22 @@ function useSuggestions({ evidence, status }) {
     .map(id => ({ value: id, label: formatUnitLabel(units.get(id)) }));
 }
 
-/** The account, and in a split the amount, of the part `index` in the form that posts `line`. */
-export default function PartFields({ form, line, index }) {
+/** The account's debt up to `availableCents`. Without a debt, only the last part takes the remainder. */
+const suggestCents = ({ balanceCents }, availableCents, isLast) =>
+  isLast && balanceCents <= 0
+    ? availableCents
+    : Math.min(balanceCents, availableCents);
+
+/**
+ * The account, and in a split the amount, of the part `index` in the form that posts `line`.
+ * `availableCents` is what the other parts leave.
+ */
+export default function PartFields({ form, line, index, availableCents }) {
   const { t } = useTranslation();
   const project = useProject();
   const today = useToday();
   const { parts } = form.values;
-  const { unitId, residentId } = parts[index];
+  const { unitId, residentId, amountCents } = parts[index];
   const path = `parts[${index}]`;
   const accounts = useUnitAccounts(unitId);
   const suggestions = useSuggestions(line);
@@ -50,6 +60,29 @@ export default function PartFields({ form, line, index }) {
     accounts.map(({ resident }) => resident),
     line.date,
   );
+
+  const accountId = residentId ?? owner?.id;
+  const splitAccount =
+    parts.length > 1 && accounts.find(({ id }) => id === accountId);
+
+  // Each choice of an account prefills the amount, unless the user has typed one.
+  const prefill = useRef({ accountId: undefined, text: '' });
+  useEffect(() => {
+    if (!splitAccount || prefill.current.accountId === accountId) {
+      return;
+    }
+    const isTyped = !['', prefill.current.text].includes(amountCents);
+    const cents = suggestCents(
+      splitAccount,
+      availableCents,
+      index === parts.length - 1,
+    );
+    const text = cents > 0 ? formatAmountInput(cents, project) : '';
+    prefill.current = { accountId, text };
+    if (!isTyped) {
+      form.setValue(`${path}.amountCents`, text);
+    }
+  });
 
   function selectUnit(id) {
     form.setValue(`${path}.unitId`, id);
@@ -78,7 +111,7 @@ export default function PartFields({ form, line, index }) {
           <ChipGroup
             label={t('bank.account')}
             options={accountOptions}
-            value={residentId ?? owner?.id}
+            value={accountId}
             onChange={id => form.setValue(`${path}.residentId`, id)}
           />
         </Field>

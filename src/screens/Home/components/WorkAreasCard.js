@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../../components/ui/AppText.js';
 import Card from '../../../components/ui/Card.js';
 import TintedIcon from '../../../components/ui/TintedIcon.js';
 import Touchable from '../../../components/ui/Touchable.js';
 import { COLORS, GAP } from '../../../constants/theme.js';
 import { useContributions } from '../../../hooks/useContributions.js';
+import { useAppStore } from '../../../store/context.js';
 import { openScreen } from '../../../utils/navigate.js';
 import { findScreen } from '../../../utils/screenRegistry.js';
 
@@ -33,7 +35,13 @@ const selectTiles = tiles =>
 export default function WorkAreasCard() {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const tiles = [...selectTiles(useContributions('tiles')), MENU_TILE];
+  const roleTiles = useContributions('tiles');
+  const shownTiles = useAppStore(
+    useShallow(({ records }) =>
+      roleTiles.filter(tile => tile.isShown?.({ records }) ?? true),
+    ),
+  );
+  const tiles = [...selectTiles(shownTiles), MENU_TILE];
   const columnCount = Math.floor(width / (MIN_TILE_WIDTH * fontScale));
   return (
     <Card title={t('desk.home.workAreas')}>
