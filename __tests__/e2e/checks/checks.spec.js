@@ -104,6 +104,12 @@ test('acceptance check 9: a failed quality item raises a rectify order that link
     'heading',
   );
   await expect(getText(page, 'Bins are emptied and closed')).toHaveCount(1);
+  // An inspector does not receive repair orders, so no count of them is shown.
+  await getButton(page, 'Assign').click();
+  await expect(
+    page.getByRole('radio', { name: /Marco Silva/ }),
+  ).not.toContainText('open order');
+  await page.keyboard.press('Escape');
   await getButton(page, 'From: Cleaning quality check').click();
   await expect(getText(page, '4 passed, 1 failed')).toBeVisible();
 
