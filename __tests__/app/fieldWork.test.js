@@ -16,6 +16,7 @@ import {
   openRecord,
   openScreen,
 } from '../../src/utils/navigate.js';
+import { createTestMeter } from '../support/modules/charges.js';
 import { PUMP } from '../support/modules/checks.js';
 import { createTestBill } from '../support/modules/fees.js';
 import { postOrder } from '../support/modules/orders.js';
@@ -146,6 +147,13 @@ test('a closed app announces an assignment once, and a tap starts it on the orde
 
   await signOut(app);
   await waitFor(async () => expect(await listScheduledIds()).toEqual([]));
+});
+
+test('Home has a Meters tile only once the community has a meter', async () => {
+  await signInAs('technician');
+  expect(screen.queryByText('Meters')).toBeNull();
+  await createTestMeter(community.manager);
+  await screen.findByText('Meters');
 });
 
 test('going back from a changed form asks first', async () => {
