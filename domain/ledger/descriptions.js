@@ -15,6 +15,10 @@ export const describeCharge = (
     ? t('fees.bills.recovery', { receiptNo: item })
     : `${formatMonth(period)} ${item}`;
 
+/** Localizes a stored `text` whose lines name bills as "YYYY-MM item". */
+export const describeStoredCharges = ({ formatMonth }, text) =>
+  text?.replace(/^\d{4}-(0[1-9]|1[0-2])(?= )/gm, period => formatMonth(period));
+
 /** The text of a statement's `line`. */
 export const describeEntry = (formats, line) =>
   joinParts(

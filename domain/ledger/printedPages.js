@@ -11,6 +11,7 @@ import {
   describeCharge,
   describeEntry,
   describeReceipt,
+  describeStoredCharges,
   listBillLines,
 } from './descriptions.js';
 
@@ -176,7 +177,10 @@ function renderStatement(formats, { statement, unit, resident }) {
         [renderDate(from), t('fees.statement.opening'), '', openingCents],
         ...lines.map(line => [
           renderDate(line.date),
-          joinParts(describeEntry(formats, line), line.note),
+          joinParts(
+            describeEntry(formats, line),
+            describeStoredCharges(formats, line.note),
+          ),
           line.amountCents,
           line.balanceCents,
         ]),

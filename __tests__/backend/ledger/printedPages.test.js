@@ -160,5 +160,11 @@ describe('printed pages', () => {
     expect(renderStatementPages(chinese, pages).html).toMatch(
       /lang="zh".*期末结欠/s,
     );
+
+    // A late fee's entry stores its overdue bill as a note.
+    statement.lines[0].note = '2026-12 Parking 2026-11';
+    expect(toText(renderStatementPages(formats, pages))).toContain(
+      'Dec 2026 Parking 2026-11',
+    );
   });
 });

@@ -19,7 +19,10 @@ import { formatDateTime } from '../../utils/dates.js';
 import { formatAmount } from '../../utils/money.js';
 import ApplyExceptionSheet from './components/ApplyExceptionSheet.js';
 import FactList from '../../components/lists/FactList.js';
-import { formatMethod } from '../../components/records/fees/feeText.js';
+import {
+  formatMethod,
+  formatStoredCharges,
+} from '../../components/records/fees/feeText.js';
 import ReceiptsCard from '../../components/records/payments/ReceiptsCard.js';
 import CreditExceptionSheet from './components/CreditExceptionSheet.js';
 import RefundExceptionSheet from './components/RefundExceptionSheet.js';
@@ -77,7 +80,10 @@ function PaymentException({ exception }) {
         <FactList
           facts={[
             [t('fees.fields.payer'), payer?.name],
-            [t('fees.fields.meantFor'), exception.description],
+            [
+              t('fees.fields.meantFor'),
+              formatStoredCharges(exception.description),
+            ],
             [t('fees.fields.collector'), getMemberName(exception.collectorId)],
             [t('fees.fields.method'), formatMethod(exception)],
             [t('fees.fields.reference'), exception.reference],

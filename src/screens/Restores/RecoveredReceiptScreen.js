@@ -8,6 +8,7 @@ import AmountRow from '../../components/lists/AmountRow.js';
 import {
   formatCharge,
   formatMethod,
+  formatStoredCharges,
 } from '../../components/records/fees/feeText.js';
 import AppText from '../../components/ui/AppText.js';
 import Badge from '../../components/ui/Badge.js';
@@ -80,7 +81,10 @@ function RecoveredReceipt({ copy }) {
           facts={[
             [t('fees.fields.unit'), copy.unitLabel],
             [t('fees.fields.payer'), copy.payerName],
-            [t('fees.fields.meantFor'), copy.heldCents > 0 && copy.description],
+            [
+              t('fees.fields.meantFor'),
+              copy.heldCents > 0 && formatStoredCharges(copy.description),
+            ],
             [t('restores.firstReceiptNo'), copy.receiptNo],
             [t('fees.fields.temporaryReceiptNo'), copy.temporaryReceiptNo],
             [t('fees.fields.collector'), copy.collectorName],

@@ -3,7 +3,10 @@ import {
   isBillOverdue,
   PAYMENT_METHODS,
 } from '@estatecrew/domain/billing/rules.js';
-import { describeCharge } from '@estatecrew/domain/ledger/descriptions.js';
+import {
+  describeCharge,
+  describeStoredCharges,
+} from '@estatecrew/domain/ledger/descriptions.js';
 import { hasMovedOut } from '@estatecrew/domain/units/payers.js';
 import { t } from 'i18next';
 import { formatDate, formatShortMonth } from '../../../utils/dates.js';
@@ -12,6 +15,9 @@ import { joinParts } from '../../../utils/text.js';
 
 export const formatCharge = bill =>
   describeCharge({ t, formatMonth: formatShortMonth }, bill);
+
+export const formatStoredCharges = text =>
+  describeStoredCharges({ formatMonth: formatShortMonth }, text);
 
 export const formatMethod = ({ method }) => t(`fees.methods.${method}`);
 

@@ -1,4 +1,7 @@
-import { describeEntry } from '@estatecrew/domain/ledger/descriptions.js';
+import {
+  describeEntry,
+  describeStoredCharges,
+} from '@estatecrew/domain/ledger/descriptions.js';
 import { StyleSheet, View } from 'react-native';
 import Row from '../../../components/layout/Row.js';
 import { useFormats } from '../../../hooks/useFormats.js';
@@ -37,7 +40,10 @@ function Line({ line }) {
       <View style={styles.texts}>
         <AppText variant="label">{describeEntry(formats, line)}</AppText>
         <AppText variant="caption">
-          {joinParts(formats.formatDate(line.date), line.note)}
+          {joinParts(
+            formats.formatDate(line.date),
+            describeStoredCharges(formats, line.note),
+          )}
         </AppText>
       </View>
       <Figures

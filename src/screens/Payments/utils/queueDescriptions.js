@@ -8,6 +8,7 @@ import {
   findUnitLabel,
   formatCharge,
   formatMethod,
+  formatStoredCharges,
   formatVisit,
 } from '../../../components/records/fees/feeText.js';
 
@@ -43,7 +44,7 @@ function describeItem({ payload, seenRecord }, { records, project }) {
       payload.outcome && formatVisit(payload),
       joinParts(payload.ownerName, payload.ownerPhone, payload.ownerEmail),
       joinParts(payload.name, payload.phone, payload.email),
-      payload.description,
+      formatStoredCharges(payload.description),
       payload.paymentInstructions,
       joinParts(
         records.members.get(payload.collectorId)?.name,
