@@ -49,13 +49,15 @@ export async function createRecords(server, community) {
   await createTestMeter(manager, { chargeId: meter.chargeId });
   await createSettings(community, meter);
   const bills = [];
+  const deviceIds = [];
   for (const number of ['1', '2', '3']) {
-    await manager.post('/devices', {
+    const device = await manager.post('/devices', {
       code: `PUMP-${number}`,
       name: 'Pump',
       maintIntervalDays: 30,
       lastMaintAt: getDaysAgo(server, 31),
     });
+    deviceIds.push(device.id);
     await createTestReport(manager);
     const unit = await createTestUnit(manager, {
       room: number,
@@ -66,6 +68,13 @@ export async function createRecords(server, community) {
       bills.push(await createTestBill(manager, { unitId: unit.id, period }));
     }
   }
+  const [template] = await manager.get('/templates?kind=equipment-inspection');
+  await manager.post('/check-schedules', {
+    templateId: template.id,
+    frequency: 'daily',
+    scope: 'devices',
+    deviceIds: deviceIds.slice(0, 2),
+  });
   await server.services.transactions.runOperation(
     { projectId: project.id },
     context => recordRestore(context, context.at),

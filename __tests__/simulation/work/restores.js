@@ -36,7 +36,11 @@ export const RESTORE_WORK = {
   reportLostReceipt: {
     weights: { service: 1, finance: 1 },
     plan({ pickRecord, random, newId, now }) {
-      const bill = pickRecord('bills', isBillOpen);
+      // A phone reports only what a server has acknowledged.
+      const bill = pickRecord(
+        'bills',
+        each => isBillOpen(each) && !each.isUnsynced,
+      );
       const money = {
         amountCents: random.drawInteger(1, 60000),
         method: 'cash',
