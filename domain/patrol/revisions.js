@@ -32,8 +32,10 @@ export function insertRevision({ records, receivedAt }, route) {
 }
 
 /** Whether the command comes from a queue, whose phone may not have received the latest changes. */
-export const isQueued = ({ payload, at, receivedAt }) =>
-  Boolean(receivedAt) && (Boolean(payload.routeVersion) || at < receivedAt);
+export const isQueued = context =>
+  Boolean(
+    context.receivedAt && (context.isQueued || context.payload.routeVersion),
+  );
 
 /**
  * Lists the unarchived revisions of `route` that a phone may have held at `at`, oldest first.

@@ -122,11 +122,13 @@ describe('a patrol walked offline', () => {
       });
       await Promise.all(checkpoints.slice(0, earlierCount).map(queueCheckIn));
       await CHANGES['a checkpoint is swapped'](route);
+      suite.server.clock.advance(MINUTE_MS);
       await synchronizeWith(phone, /^\/patrol-runs/, dropRequest);
       await queueCheckIn(
         getRun().checkpoints.find(({ name }) => name === ROOF.name),
       );
-      suite.server.clock.advance(MINUTE_MS);
+      // Without a delay, the check-in's time is that of its receipt.
+      suite.server.clock.advance(earlierCount * MINUTE_MS);
 
       await phone.synchronize();
       expect(phone.getState().queueItems).toEqual([]);
