@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { groupByAction, hasFailed } from '../../src/store/selectors.js';
-import { CLOSED_RECORD_RULES, EVIDENCE_COMMANDS } from './evidenceRules.js';
+import {
+  CLOSED_RECORD_RULES,
+  EVIDENCE_COMMANDS,
+  METER_COMMANDS,
+} from './evidenceRules.js';
 
 /** Statements that log each update of a closed record, with the id of its transaction. */
 export const CLOSED_RECORD_LOG_STATEMENTS = [
@@ -17,17 +21,22 @@ export const CLOSED_RECORD_LOG_STATEMENTS = [
   ),
 ];
 
-/** Checks that no evidence is under "Not sent", except through its user's removal. */
+/** Checks that no evidence is under "Not sent", except through its user's removal, or without a meter to belong to. */
 export function checkEvidenceIsSent({ verify, ledger }, user) {
   const groups = groupByAction(user.phone.getState().queueItems);
   for (const { causes, items } of groups.filter(hasFailed)) {
     const [{ op, error }] = causes;
-    const isExempt = error.code === 'member_removed';
-    const entries = items
-      .filter(item => EVIDENCE_COMMANDS.includes(item.op))
-      .map(({ localId }) => ledger.get(localId));
-    for (const entry of entries) {
-      entry.isExempt ||= isExempt;
+    for (const item of items.filter(each =>
+      EVIDENCE_COMMANDS.includes(each.op),
+    )) {
+      const entry = ledger.get(item.localId);
+      entry.isExempt ||=
+        error.code === 'member_removed' ||
+        (METER_COMMANDS.includes(item.op) &&
+          items.some(
+            other =>
+              other.op === 'createMeter' && other.recordId === item.recordId,
+          ));
       verify(
         entry.isExempt,
         `${entry.label} is not sent: ${op} got ${error.code}, ${error.message}`,

@@ -10,6 +10,7 @@ const PATROL_COMMANDS = [
   'reportPatrolSteps',
 ];
 const CHECK_COMMANDS = ['completeCheckTask', 'recordCheckAttempt'];
+export const METER_COMMANDS = ['recordReading', 'replaceMeter'];
 
 /** The commands that record what happened. None may fail, or be held, for an active member. */
 export const EVIDENCE_COMMANDS = [
@@ -22,8 +23,7 @@ export const EVIDENCE_COMMANDS = [
   'recordReceipt',
   'recordPayment',
   'reportReceipts',
-  'recordReading',
-  'replaceMeter',
+  ...METER_COMMANDS,
   'recordVisit',
 ];
 
