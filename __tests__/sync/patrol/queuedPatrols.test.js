@@ -1,6 +1,7 @@
 import { describe, it } from 'node:test';
 import {
   finishPatrolRun,
+  reportPatrolSteps,
   startPatrolRun,
 } from '@estatecrew/domain/patrol/runCommands.js';
 import { expect } from 'expect';
@@ -39,6 +40,26 @@ describe('a queued patrol', () => {
       ).toMatchObject([{ originalRunId: run.id, status: 'done' }]);
     });
   }
+
+  it("sends a second run's late steps after its finish, which names the first run", async () => {
+    const { phone, path } = await queuePatrol();
+    await suite.secondGuard.post(`${path}/start`);
+    await synchronizeWith(phone, /finish/, dropRequest);
+    const getOwnRun = () =>
+      phone
+        .listRecords('patrolRuns')
+        .find(({ guardId }) => guardId === suite.guard.id);
+    await phone.dispatch(reportPatrolSteps, {
+      recordId: getOwnRun().id,
+      payload: { steps: 900 },
+    });
+    await synchronizeWith(phone, /finish|sync/, dropRequest);
+    expect(getOwnRun()).toMatchObject({ status: 'done', steps: 900 });
+    await phone.synchronize();
+    expect(
+      await suite.manager.get(`/patrol-runs/${getOwnRun().id}`),
+    ).toMatchObject({ status: 'done', steps: 900 });
+  });
 
   it('is held and resent whole when its start is rejected', async () => {
     const { phone, path } = await queuePatrol();

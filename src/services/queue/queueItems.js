@@ -142,7 +142,12 @@ function buildItem(items, scope, { command, ...options }) {
   }
   item.created = numberDrafts(items, changes);
   item.changedIds = [
-    ...new Set([recordId, ...changes.map(({ record }) => record.id)]),
+    ...new Set([
+      recordId,
+      // The server may apply it to a substitute, whose own commands must then follow it.
+      command.getSubstituteId?.(recordId, scope.identity.userId) ?? recordId,
+      ...changes.map(({ record }) => record.id),
+    ]),
   ];
   item.referencedIds = collectIds(item.payload);
   if (command.dropLink) {
