@@ -58,6 +58,7 @@ const addComponents = area =>
  *     With `true`, it is the record screen of the parameter `entity`. `paneParams` make it list a record that is opened from Home.
  * - `stages`: `{ name, load }`, the screens that RootNavigator shows while no project is open.
  * - `tiles`: `{ screen, params?, labelKey, icon, tone, isShown?({ records }) }`, a role's daily work on a phone's Home.
+ *   `isShown` must not read a deferred entity, for which all of Home would wait.
  * - `counters`, `homeCards`: `{ name, Component }`, on Home. A card without content renders nothing.
  *   At a desk its `column` is "main" (the default), "plan" or "side", and `leadsColumn` puts it first.
  * - `homeActions`: `{ labelKey, icon, load }`, sheets that Home's header opens at a desk.

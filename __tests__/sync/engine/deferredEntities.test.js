@@ -48,6 +48,8 @@ it('starts and syncs orders without reading fee records, and loads an entity at 
   await phone.restart();
   await phone.synchronize();
   expect(phone.listRecords('orders')).toHaveLength(1);
+  const { units, meters } = phone.getState().records;
+  expect([units.hasRecords, meters.hasRecords]).toEqual([true, false]);
   expect(listReadEntities()).not.toContain('bills');
 
   const pendingRead = catchRead('bills');

@@ -55,7 +55,7 @@ export default {
       icon: 'speedometer',
       tone: 'violet',
       position: 95,
-      isShown: ({ records }) => records.meters.size > 0,
+      isShown: ({ records }) => records.meters.hasRecords,
       roles: METER_ROLES,
     },
   ],

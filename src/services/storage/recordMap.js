@@ -60,6 +60,11 @@ export class RecordMap {
     return this.readContents().pages;
   }
 
+  /** Does not wait for the contents, since only an entity with many records loads late. */
+  get hasRecords() {
+    return Boolean(this.findOpenPart) || this.size > 0;
+  }
+
   get size() {
     return this.readContents().size;
   }

@@ -26,7 +26,7 @@ const STEPS = [
     tone: 'blue',
     screen: 'UnitForm',
     importEntity: 'units',
-    isComplete: ({ units }) => units.size > 0,
+    isComplete: ({ units }) => units.hasRecords,
   },
   {
     name: 'devices',
@@ -34,7 +34,7 @@ const STEPS = [
     tone: 'cyan',
     screen: 'DeviceForm',
     importEntity: 'devices',
-    isComplete: ({ devices }) => devices.size > 0,
+    isComplete: ({ devices }) => devices.hasRecords,
   },
   {
     name: 'routes',
