@@ -138,6 +138,7 @@ test('a rejected note is edited and resent', async ({ community, openApp }) => {
 test('two tabs share one queue and one session', async ({
   community,
   openApp,
+  server,
 }) => {
   const firstTab = await openApp(community.clerk, { path: 'orders' });
   const secondTab = await firstTab.context().newPage();
@@ -156,19 +157,20 @@ test('two tabs share one queue and one session', async ({
     await expect(getText(tab, 'Draft-2')).toBeVisible();
   }
 
-  const creationResponses = [];
-  firstTab
-    .context()
-    .on(
-      'response',
-      response => response.status() === 201 && creationResponses.push(response),
-    );
+  let creationCount = 0;
+  function countCreation({ method, url, headers }) {
+    creationCount +=
+      `${method} ${url}` === 'POST /orders' &&
+      headers['x-project-id'] === community.project.id;
+  }
+  server.httpServer.prependListener('request', countCreation);
   await Promise.all(tabs.map(tab => setServerReachable(tab, true)));
   for (const tab of tabs) {
     await expect(getText(tab, /^RG\d{8}000[12] ·/)).toHaveCount(2);
     await expect(getText(tab, 'unsynced')).toBeHidden();
   }
-  expect(creationResponses).toHaveLength(2);
+  server.httpServer.off('request', countCreation);
+  expect(creationCount).toBe(2);
 
   // With the server out of reach, only the first tab's signal can sign the second out.
   await setServerReachable(firstTab, false);
